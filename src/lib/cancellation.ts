@@ -1,0 +1,11 @@
+export class CancelledError extends Error {
+  override name = 'CancelledError';
+
+  constructor() {
+    super('The operation was aborted through its signal');
+  }
+}
+
+export function assertNotCancelled(signal: AbortSignal): void {
+  if (signal.aborted) throw new CancelledError();
+}

@@ -1,0 +1,7 @@
+import { INITIAL_SCHEMA } from '@/lib/database/initial-schema';
+
+/**
+ * The script at index N upgrades `PRAGMA user_version` from N to N + 1. A released script is never
+ * edited; a schema change appends a new one.
+ */
+export const MIGRATIONS: readonly string[] = [INITIAL_SCHEMA];

@@ -1,0 +1,6 @@
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.css';

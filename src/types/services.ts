@@ -1,0 +1,27 @@
+import type { Database } from '@/types/database';
+import type { ExtractionServices } from '@/types/extraction';
+import type { QuestionGenerator } from '@/types/generation';
+
+export type Clock = {
+  /** Returns the Unix time in milliseconds. */
+  getNow: () => number;
+  /** Calls `listener` when the time may have jumped past a timer. Returns the unsubscriber. */
+  subscribe: (listener: () => void) => () => void;
+};
+
+export type Crypto = {
+  createId: () => string;
+  /** Returns the SHA-256 digest of `text` in hexadecimal. */
+  hashText: (text: string) => Promise<string>;
+};
+
+/** Everything that the app needs from its platform. Each entry point builds its own. */
+export type Services = ExtractionServices & {
+  database: Database;
+  clock: Clock;
+  crypto: Crypto;
+  questionGenerator: QuestionGenerator;
+};
+
+/** The services that a plain database write needs. */
+export type StorageServices = Pick<Services, 'database' | 'clock' | 'crypto'>;
