@@ -1,0 +1,25 @@
+const FENCED_CODE = /^[ \t]*(```|~~~)[^`\n]*\n[^]*?^[ \t]*\1/gm;
+
+const NON_PROSE_PATTERNS = [
+  /[\uFEFF\u00A0\u202F\r]/g,
+  /^ ?(?:---|\+\+\+|«««) *\n[\w-]+ ?[:=][^]{0,1000}?\n(?:---|\+\+\+|»»»)/g, // front matter
+  FENCED_CODE,
+  /<(pre|figure|script|style)\b[^]{0,5000}?<\/\1>/g,
+  /<!--[^]{0,5000}?-->/g,
+  /\$\$[^$]{1,2000}\$\$/g,
+  /^[ \t]*>[> ]*(?:\[!\w+\][+-]?)?/gm, // quote and callout markers
+  /^ *(?:\[[^\]\n]{1,40}\]:|!!!|:::|\{%).*/gm, // link targets, footnotes and directives
+];
+
+/** Replaces code, front matter and other non-prose with spaces. Every offset stays valid. */
+export function maskNonProse(pageText: string): string {
+  return NON_PROSE_PATTERNS.reduce(
+    (text, pattern) => text.replace(pattern, (match) => match.replace(/[^\n]/g, ' ')),
+    pageText,
+  );
+}
+
+/** Replaces the whitespace in code fences, so that a search for a break passes over them. */
+export function maskBreaksInCode(text: string): string {
+  return text.replace(FENCED_CODE, (code) => code.replace(/\s/g, '_'));
+}

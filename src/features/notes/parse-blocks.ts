@@ -1,0 +1,80 @@
+import { hasFinalPunctuation, joinWrappedLines } from '@/features/notes/join-wrapped-lines';
+import { maskNonProse } from '@/features/notes/mask-non-prose';
+import type { Block, Sentence } from '@/features/notes/note-structure';
+import { readLines, type Line } from '@/features/notes/read-lines';
+import { readAsSentence, splitSentences } from '@/features/notes/split-sentences';
+
+const UNDERLINE = /^(?:=+|-+)$/;
+const MAX_UNDERLINED_HEADING_LENGTH = 80;
+
+/** Reads plain text, extracted text or Markdown as blocks with offsets into `pageText`. */
+export function parseBlocks(pageText: string): Block[] {
+  const text = maskNonProse(pageText);
+  const lines = joinParagraphLines(joinWrappedLines(readLines(text), text), text);
+  return lines
+    .flatMap((line, index) => createBlock(line, lines[index + 1]) ?? [])
+    .filter((block) => block.sentences.some((sentence) => sentence.text !== ''));
+}
+
+/** Joins lines of whole sentences, so that a wrap at a full stop does not start a new block. */
+function joinParagraphLines(lines: readonly Line[], text: string): Line[] {
+  const joinedLines: Line[] = [];
+  for (const line of lines) {
+    const openLine = joinedLines.at(-1);
+    if (openLine && continuesParagraph(openLine, line)) {
+      openLine.content = text.slice(openLine.start, line.start + line.content.length);
+    } else {
+      joinedLines.push({ ...line });
+    }
+  }
+  return joinedLines;
+}
+
+function continuesParagraph(line: Line, nextLine: Line): boolean {
+  return (
+    (line.kind === 'text' || line.kind === 'listItem') &&
+    nextLine.kind === 'text' &&
+    hasFinalPunctuation(line.content) &&
+    hasFinalPunctuation(nextLine.content)
+  );
+}
+
+function createBlock(line: Line, nextLine: Line | undefined): Block | null {
+  const { kind, level, content, start } = line;
+  const rule = nextLine?.kind === 'rule' ? nextLine.content : '';
+  switch (kind) {
+    case 'blank':
+    case 'rule':
+      return null;
+    case 'heading':
+      return createHeading(line, level);
+    case 'tableRow':
+      return { kind: rule.includes('|') ? 'tableHeader' : kind, level, sentences: readCells(line) };
+    case 'listItem':
+      return { kind, level, sentences: splitSentences(content, start) };
+    case 'text':
+      if (isUnderlinedHeading(content, rule)) return createHeading(line, rule[0] === '=' ? 1 : 2);
+      return { kind: 'paragraph', level, sentences: splitSentences(content, start) };
+  }
+}
+
+function isUnderlinedHeading(content: string, rule: string): boolean {
+  const isShort = content.length <= MAX_UNDERLINED_HEADING_LENGTH;
+  return UNDERLINE.test(rule) && isShort && !/: |\.$/.test(content);
+}
+
+function createHeading({ content, start }: Line, level: number): Block {
+  const title = content.replace(/ (?:#{1,6}|\{#[\w-]+\})$/, '');
+  return { kind: 'heading', level, sentences: [readAsSentence(title, start)] };
+}
+
+function readCells({ content, start }: Line): Sentence[] {
+  const separator = content.includes('|') ? '|' : '\t';
+  let cellStart = start;
+  const cells = content.split(separator).map((source) => {
+    const cell = readAsSentence(source, cellStart);
+    cellStart += source.length + separator.length;
+    return cell;
+  });
+  return cells.slice(content.startsWith('|') ? 1 : 0, content.endsWith('|') ? -1 : undefined);
+}

@@ -1,0 +1,58 @@
+export type LineKind = 'blank' | 'rule' | 'heading' | 'listItem' | 'tableRow' | 'text';
+
+export type Line = {
+  kind: LineKind;
+  /** The rank of a heading; otherwise the indentation in columns. */
+  level: number;
+  /** The line without its indentation and marker. */
+  content: string;
+  /** The page offset of `content`. */
+  start: number;
+  /** The length of the line as it was typed, indentation and marker included. */
+  width: number;
+};
+
+const TAB_WIDTH = 4;
+const RULE = /^[-=_*|:+ ]{3,}$/;
+const HEADING_MARKER = /^(#{1,6})(?:\s+|(?=\p{Lu}\p{Ll}))/u;
+const SYMBOL_BULLET = /^[•◦▪▫■□●○◆◇‣⁃∙·►▶▸➢➤❖✓✔☐\uE000-\uF8FF]\s*/;
+const TYPED_BULLET = /^(?:[-*+–—→⇒:]|[-=]>|o(?=\s+\p{Lu}))\s+(?:\[[ x]\] )?|^-(?=\p{L}{2})/u;
+const NUMBERED_BULLET = /^(?:\(?(?:\d{1,3}|[a-z]|[ivx]{2,4})\)|(?:\d{1,3}|[a-h])\.)\s+/;
+
+/** Classifies each line of `text` by its marker alone. */
+export function readLines(text: string): Line[] {
+  let lineStart = 0;
+  return text.split('\n').map((rawLine) => {
+    const line = readLine(rawLine.trimEnd(), lineStart);
+    lineStart += rawLine.length + 1;
+    return line;
+  });
+}
+
+function readLine(rawLine: string, lineStart: number): Line {
+  const body = rawLine.trimStart();
+  const indentation = rawLine.slice(0, rawLine.length - body.length);
+  const columnCount = indentation.replaceAll('\t', ' '.repeat(TAB_WIDTH)).length;
+  const createLine = (kind: LineKind, markerLength = 0, level = columnCount): Line => ({
+    kind,
+    level,
+    content: body.slice(markerLength),
+    start: lineStart + indentation.length + markerLength,
+    width: rawLine.length,
+  });
+
+  if (body === '') return createLine('blank');
+  if (RULE.test(body)) return createLine('rule');
+
+  const bullet = SYMBOL_BULLET.exec(body) ?? TYPED_BULLET.exec(body) ?? NUMBERED_BULLET.exec(body);
+  const bulletLength = bullet?.[0].length ?? 0;
+  const heading = HEADING_MARKER.exec(body.slice(bulletLength));
+  if (bullet) return createLine('listItem', bulletLength + (heading?.[0].length ?? 0));
+  if (heading) return createLine('heading', heading[0].length, heading[1]?.length);
+  return createLine(isTableRow(body) ? 'tableRow' : 'text');
+}
+
+/** Spreadsheets and flashcard apps copy their cells with tabs between them. */
+function isTableRow(body: string): boolean {
+  return body.startsWith('|') || body.includes(' | ') || /[^\s:.]\t/.test(body);
+}

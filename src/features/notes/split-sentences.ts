@@ -1,0 +1,73 @@
+import type { Sentence, TextRange } from '@/features/notes/note-structure';
+import {
+  collapseMaskedText,
+  MARKUP_FILLER,
+  maskMarkup,
+  type MaskedMarkup,
+} from '@/features/notes/strip-markup';
+
+const SENTENCE_END = /[.!?]["”’')\u2060]{0,12}(?=\s)|[。！？]|(?<=[a-z]{3})\.(?=[A-Z][a-z]+ )/g;
+const ABBREVIATION =
+  /\b(?:e\.g|i\.e|eg|ie|vs?|cf|ca|al|approx|fig|dr|mrs?|ms|prof|st|mt|jr|ggf|bzw)\.$/i;
+const INITIALS = /(?:^|[\s(])(?:\p{L}\.){2,}$/u;
+const SINGLE_INITIAL = /(?:^|\p{Lu}[\p{Ll}.]+ |by )\p{Lu}\.$/u;
+const LETTER_LABEL = /\b(?:vitamin|type|group|class|hepatitis|plan) .\.$/i;
+const ABBREVIATION_WINDOW_LENGTH = 16;
+
+/** Splits `source`, which starts at `pageOffset` in its page, into markup-free sentences. */
+export function splitSentences(source: string, pageOffset: number): Sentence[] {
+  const markup = maskMarkup(source);
+  const { maskedText } = markup;
+  const sentences: Sentence[] = [];
+  let start = 0;
+  for (const match of maskedText.matchAll(SENTENCE_END)) {
+    const end = match.index + match[0].length;
+    if (!isSentenceEnd(maskedText, { start, end })) continue;
+    sentences.push(createSentence(markup, { start, end }, pageOffset));
+    start = end;
+  }
+  sentences.push(createSentence(markup, { start, end: maskedText.length }, pageOffset));
+  return sentences.filter((sentence) => sentence.text !== '');
+}
+
+/** Reads `source` as one unit, whatever its punctuation: a heading or a table cell. */
+export function readAsSentence(source: string, pageOffset: number): Sentence {
+  return createSentence(maskMarkup(source), { start: 0, end: source.length }, pageOffset);
+}
+
+function isSentenceEnd(text: string, { start, end }: TextRange): boolean {
+  const ending = text.slice(Math.max(start, end - ABBREVIATION_WINDOW_LENGTH), end);
+  const tail = ending.replace(/\s+/g, ' ').trimStart();
+  if (ABBREVIATION.test(tail) || INITIALS.test(tail)) return false;
+  if (SINGLE_INITIAL.test(tail) && !LETTER_LABEL.test(tail)) return false;
+
+  const continuesInLowercase = /^\s+[a-z(]/.test(text.slice(end, end + 8));
+  return !(continuesInLowercase && /(?:etc\.|\.\.|["”’')])$/.test(tail));
+}
+
+function createSentence(
+  { maskedText, emphases }: MaskedMarkup,
+  range: TextRange,
+  pageOffset: number,
+): Sentence {
+  const { start, end } = trimRange(maskedText, range);
+  const toTextIndex = (index: number): number =>
+    collapseMaskedText(maskedText.slice(start, index)).length;
+
+  return {
+    text: collapseMaskedText(maskedText.slice(start, end)),
+    spanStart: pageOffset + start,
+    spanEnd: pageOffset + end,
+    emphases: emphases
+      .filter((emphasis) => emphasis.start < end && emphasis.end > start)
+      .map((emphasis) => trimRange(maskedText, emphasis))
+      .filter((emphasis) => emphasis.start >= start && emphasis.end <= end)
+      .map((emphasis) => ({ start: toTextIndex(emphasis.start), end: toTextIndex(emphasis.end) })),
+  };
+}
+
+function trimRange(maskedText: string, { start, end }: TextRange): TextRange {
+  const text = maskedText.slice(start, end).replaceAll(MARKUP_FILLER, ' ');
+  const trimmedStart = end - text.trimStart().length;
+  return { start: trimmedStart, end: trimmedStart + text.trim().length };
+}

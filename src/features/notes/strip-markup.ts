@@ -1,0 +1,105 @@
+import { parser, Strikethrough } from '@lezer/markdown';
+
+import type { TextRange } from '@/features/notes/note-structure';
+
+/** Fills the positions of removed markup, so that offsets into the source stay valid. */
+export const MARKUP_FILLER = '\u2060';
+
+/** Stands for a formula that cannot be shown as plain text. */
+export const FORMULA_PLACEHOLDER = '\uFFFC';
+
+export type MaskedMarkup = { maskedText: string; emphases: TextRange[] };
+
+// Lines are classified by `readLines`, which also knows plain-text conventions.
+const inlineParser = parser.configure([
+  Strikethrough,
+  {
+    remove: [
+      'ATXHeading',
+      'Blockquote',
+      'BulletList',
+      'FencedCode',
+      'HTMLBlock',
+      'IndentedCode',
+      'LinkReference',
+      'OrderedList',
+      'SetextHeading',
+    ],
+  },
+]);
+
+const MARKDOWN_CHARACTER = /[*_`[<\\~]/;
+const HIDDEN_NODES = new Set(['CodeMark', 'EmphasisMark', 'HTMLTag', 'Image', 'Strikethrough']);
+const EMPHASIS_NODES = new Set(['Emphasis', 'StrongEmphasis']);
+const TEX_SYNTAX = /[\\_^{}]/;
+const ENTITIES = new Map(
+  Object.entries({ amp: '&', lt: '<', gt: '>', quot: '"', '#39': "'", mdash: '—', rarr: '→' }),
+);
+
+/** Syntax of note apps that Markdown lacks. Each rewrite is at most as long as its match. */
+const REWRITES: [RegExp, (content: string) => string][] = [
+  [/(!\[\[[^\]\n]{1,200}\]\]|\[\^\w{1,20}\]|(?<=[\w.,])\[\d{1,3}\](?!\())/g, () => ''],
+  [/\[\[(?:[^\]|\n]{1,200}\|)?([^\]\n]{1,200})\]\]/g, (label) => label],
+  [/\{\{c\d+::([^}:]{1,200})(?:::[^}]{0,200})?\}\}/g, (gap) => `[${gap}]`],
+  [/==(?=\S)([^=]{1,200})==/g, (highlight) => `**${highlight}**`],
+  [/(<\/?(?:b|strong|mark)>)/g, () => '**'],
+  [/(<br ?\/?>)/g, () => ' '],
+  [/\$(?=\S)([^$]{1,300})(?<=\S)\$(?!\d)/g, renderFormula],
+  [/\\\((.{1,300}?)\\\)/g, renderFormula],
+  [/&(#?\w{2,8});/g, (name) => ENTITIES.get(name) ?? ' '],
+  [/([\uD83C-\uD83E][\uDC00-\uDFFF]|[\u2600-\u2793\u2B50\uFE0F\u200B\u200D\u00AD])/g, () => ''],
+];
+
+/** Replaces the inline markup of `source` with `MARKUP_FILLER`. The length does not change. */
+export function maskMarkup(source: string): MaskedMarkup {
+  let maskedText = REWRITES.reduce(
+    (text, [pattern, rewrite]) =>
+      text.replace(pattern, (match, content: string) =>
+        rewrite(content).padEnd(match.length, MARKUP_FILLER),
+      ),
+    source,
+  );
+  const emphases: TextRange[] = [];
+  if (!MARKDOWN_CHARACTER.test(maskedText)) return { maskedText, emphases };
+
+  const hideRange = (start: number, end: number): void => {
+    maskedText = maskedText.slice(0, start).padEnd(end, MARKUP_FILLER) + maskedText.slice(end);
+  };
+  inlineParser.parse(maskedText).iterate({
+    enter: ({ name, from, to, node }) => {
+      if (EMPHASIS_NODES.has(name)) emphases.push({ start: from, end: to });
+      if (HIDDEN_NODES.has(name)) hideRange(from, to);
+      if (name === 'Escape' || name === 'HardBreak') hideRange(from, from + 1);
+      if (name !== 'Link') return;
+
+      // Brackets with no target are the learner's own text.
+      const labelEnd = node.getChildren('LinkMark')[1];
+      if (!labelEnd || labelEnd.to === to) return;
+      hideRange(from, from + 1);
+      hideRange(labelEnd.from, to);
+    },
+  });
+
+  // Bold that Markdown rejects, as in "**Term:**text", is still meant as bold.
+  for (const match of maskedText.matchAll(/\*\*[^*]{1,80}\*\*/g)) {
+    emphases.push({ start: match.index, end: match.index + match[0].length });
+  }
+  maskedText = maskedText.replace(/\*{2,}|`/g, (mark) => MARKUP_FILLER.repeat(mark.length));
+  return { maskedText, emphases };
+}
+
+/** Turns masked text into one line of plain text. Leading and trailing spaces are kept. */
+export function collapseMaskedText(maskedText: string): string {
+  return maskedText
+    .replaceAll(MARKUP_FILLER, '')
+    .replace(/\s{2,}|[^\S ]/g, ' ')
+    .replace(/[ﬀ-ﬆ]/g, (ligature) => ligature.normalize('NFKC'));
+}
+
+export function stripMarkup(source: string): string {
+  return collapseMaskedText(maskMarkup(source).maskedText).trim();
+}
+
+function renderFormula(formula: string): string {
+  return TEX_SYNTAX.test(formula) ? FORMULA_PLACEHOLDER : formula;
+}
