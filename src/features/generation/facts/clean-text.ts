@@ -1,0 +1,28 @@
+import { FORMULA_PLACEHOLDER } from '@/features/notes/strip-markup';
+
+const CODE_OR_MARKUP = /[{}<>|\\^*#@~[\]]|_|==|\w\(\)|https?:|www\.|\.\.\.|…/;
+const MATHEMATICS_OR_NOISE = /[\u0300-\u036F\u2190-\u22FF\uE000-\uF8FF\uFFFD©]|\uD835/;
+const BROKEN_WORD = /[a-z]- (?!and|or|to)[a-z]/;
+const STRAY_LETTER = /(?:^| )[b-hj-z](?= |$)/g;
+const MAX_STRAY_LETTER_COUNT = 2;
+const CROSS_REFERENCE = / ?\((?:see |Fig|Table|[A-Z][^()]{2,40}, \d{4})[^()]{0,40}\)/g;
+
+/** Tells whether `text` is free of code, formulas, OCR noise and unclosed brackets or quotes. */
+export function isCleanText(text: string): boolean {
+  if (text.includes(FORMULA_PLACEHOLDER) || CODE_OR_MARKUP.test(text)) return false;
+  if (MATHEMATICS_OR_NOISE.test(text) || BROKEN_WORD.test(text)) return false;
+  return (
+    countMatches(text, STRAY_LETTER) <= MAX_STRAY_LETTER_COUNT &&
+    countMatches(text, /[(“]/g) === countMatches(text, /[)”]/g) &&
+    countMatches(text, /"/g) % 2 === 0
+  );
+}
+
+/** Drops "(Figure 2)", "(see below)" and "(Smith, 1999)". */
+export function removeCrossReferences(text: string): string {
+  return text.replace(CROSS_REFERENCE, '');
+}
+
+function countMatches(text: string, pattern: RegExp): number {
+  return text.match(pattern)?.length ?? 0;
+}

@@ -1,0 +1,49 @@
+import type { FactMatch } from '@/features/generation/facts/fact';
+import { capitalizeText, trimFinalPunctuation } from '@/features/generation/language/text';
+import { isNoun, joinWords, type Word, type WordRange } from '@/features/generation/language/word';
+import type { Term } from '@/features/generation/terms/term';
+import type { TextRange } from '@/features/notes/note-structure';
+
+type Cloze = Pick<FactMatch, 'clue' | 'frame' | 'question'>;
+
+/** Cuts `gap` out of an English clause. */
+export function cutWords(words: readonly Word[], gap: WordRange): Cloze {
+  const text = joinWords(words);
+  const end = joinWords(words.slice(0, gap.end)).length;
+  return cutText(text, { start: end - joinWords(words.slice(gap.start, gap.end)).length, end });
+}
+
+/** Cuts `gap` out of a sentence in any language. */
+export function cutText(text: string, gap: TextRange): Cloze {
+  const before = capitalizeText(text.slice(0, gap.start));
+  const rest = trimFinalPunctuation(text.slice(gap.end));
+  const fullStop = /[\u3040-\u9FFF]/.test(text) ? '。' : '.';
+  const after = /[.?]["”]?$/.test(rest) ? rest : rest + fullStop;
+  return {
+    clue: `${before} ${rest}`,
+    frame: { before, after, takesArticle: true },
+    question: null,
+  };
+}
+
+/** Cuts out a term that the learner marked, which may be only the modifier of a noun. */
+export function cutTerm(
+  markedTerm: Term,
+  range: TextRange,
+  { text, words }: { text: string; words: readonly Word[] },
+): Cloze & { term: Term } {
+  const [precedingArticle = ''] =
+    words.length > 0 ? (/\b(?:the|an?) $/i.exec(text.slice(0, range.start)) ?? []) : [];
+  const nextWordText = /^ ([a-z]+)/.exec(text.slice(range.end))?.[1];
+  const nextWord = words.find((word) => word.text === nextWordText);
+  const isModifier = markedTerm.kind === 'concept' && isNoun(nextWord);
+  const term: Term = {
+    ...markedTerm,
+    article: precedingArticle.trim().toLowerCase() || markedTerm.article,
+    ...(isModifier && { kind: 'modifier', category: nextWordText }),
+  };
+  return {
+    term,
+    ...cutText(text, { start: range.start - precedingArticle.length, end: range.end }),
+  };
+}

@@ -1,0 +1,51 @@
+import type { NoteSentence } from '@/features/generation/analyze-notes';
+import type { Term } from '@/features/generation/terms/term';
+import type { Vocabulary } from '@/features/generation/terms/vocabulary';
+import type { Span } from '@/features/notes/note-structure';
+import type { QuestionSpan, QuestionType } from '@/types/question';
+
+/** Finds the facts of one shape in a sentence. `FACT_PATTERNS` lists every pattern. */
+export type FactPattern = (sentence: NoteSentence, vocabulary: Vocabulary) => FactMatch[];
+
+/** How surely a clue rules out every other term. */
+export type Specificity =
+  /** Only one thing can fit, even among near twins: a superlative, a capital, a date. */
+  | 'unique'
+  /** The notes give the clue as what the term means. */
+  | 'defining'
+  /** The clue is true of the term, and might be true of others. */
+  | 'descriptive';
+
+/** A statement with its term, and the term's article, cut out. */
+export type Frame = { before: string; after: string; takesArticle: boolean };
+
+export type FactMatch = {
+  /** The answer. */
+  term: Term;
+  /** What the learner is told about the answer. */
+  clue: string;
+  /** A direct question. Without one, `frame` is asked as a cloze. */
+  question: string | null;
+  /** Without a frame, the fact gives no true/false question. */
+  frame: Frame | null;
+  specificity: Specificity;
+  /** How good a question it makes, from about 3 (passable) to 10. */
+  score: number;
+  /** The types that suit the fact. The default is all. */
+  types?: readonly QuestionType[];
+  /** Facts of a pool take their distractors only from each other. */
+  pool?: string;
+  /** Another sentence of the same page that the span must cover. */
+  relatedSpan?: Span;
+  /** The fact in the notes' words. The default is the sentence. */
+  quote?: string;
+};
+
+export type Fact = FactMatch & {
+  pattern: FactPattern;
+  sentence: NoteSentence;
+  span: QuestionSpan;
+  quote: string;
+  termStems: string[];
+  clueStems: string[];
+};

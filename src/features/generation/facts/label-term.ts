@@ -1,0 +1,49 @@
+import { findMainVerbIndex } from '@/features/generation/language/main-verb';
+import { tagWords } from '@/features/generation/language/tag-words';
+import { countWords } from '@/features/generation/language/text';
+import { hasTag } from '@/features/generation/language/word';
+import {
+  cleanLabel,
+  isAttributeLabel,
+  isOrganizingLabel,
+} from '@/features/generation/outline/labels';
+import { createTermFromLabel } from '@/features/generation/terms/create-term';
+import { isNumericTerm, type Term } from '@/features/generation/terms/term';
+import { isVagueTerm } from '@/features/generation/terms/vague-terms';
+import type { Vocabulary } from '@/features/generation/terms/vocabulary';
+
+const MAX_TERM_WORD_COUNT = 6;
+const NOT_A_TERM = /[?？!,，;:=+→>]|\b(?:vs|versus)\b|^[a-z]\d$|^\d+$/i;
+
+/** Returns the term that a heading, bullet or cell names, or null when it names none. */
+export function readLabelTerm(
+  label: string | null | undefined,
+  vocabulary: Vocabulary,
+): Term | null {
+  if (!label || isOrganizingLabel(label) || isAttributeLabel(label)) return null;
+
+  const term = createTermFromLabel(cleanLabel(label), vocabulary);
+  if (
+    countWords(term.text) > MAX_TERM_WORD_COUNT ||
+    NOT_A_TERM.test(term.text.replace(/\b\++$/, ''))
+  )
+    return null;
+  if (isNumericTerm(term) || isVagueTerm(term)) return null;
+  return vocabulary.language.isEnglish && isSentenceOpening(term.text) ? null : term;
+}
+
+/** True for "There are two kinds", "For each group" and "Choose the size". */
+function isSentenceOpening(text: string): boolean {
+  if (!text.includes(' ')) return false;
+
+  const words = tagWords(text);
+  const [firstWord, secondWord] = words;
+  const verbIndex = findMainVerbIndex(words);
+  return (
+    hasTag(firstWord, 'ADP', 'PRON', 'SCONJ', 'CCONJ', 'AUX', 'PART') ||
+    hasTag(secondWord, 'DET', 'PRON', 'PART') ||
+    hasTag(words.at(-1), 'ADP', 'AUX', 'PART', 'SCONJ') ||
+    /^(?:how|why|when|where) /i.test(text) ||
+    (verbIndex !== null && verbIndex < words.length - 1 && hasTag(words[verbIndex], 'AUX', 'VERB'))
+  );
+}

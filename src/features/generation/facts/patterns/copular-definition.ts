@@ -1,0 +1,98 @@
+import { cutWords } from '@/features/generation/facts/cloze';
+import { findGenus, wordDefinition } from '@/features/generation/facts/description';
+import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import { getContextPenalty } from '@/features/generation/facts/self-contained';
+import { singlesOutOneThing } from '@/features/generation/facts/uniqueness';
+import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
+import { isNounPhrase, readNounPhrase } from '@/features/generation/language/noun-phrase';
+import {
+  findWordIndex,
+  hasTag,
+  isOneOf,
+  joinWords,
+  matchPhrase,
+  type Word,
+} from '@/features/generation/language/word';
+import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
+import { createTermFromWords } from '@/features/generation/terms/create-term';
+import { isEstablishedTerm } from '@/features/generation/terms/vague-terms';
+
+const SCORE = 8.5;
+const DEFINING_VERBS = [
+  'is defined as',
+  'are defined as',
+  'can be defined as',
+  'refers to',
+  'refer to',
+  'means',
+];
+const CLAUSE_OPENERS = createWordSet('how what when where');
+const OPINION_WORDS = createWordSet(`
+  another bad best better common crucial easier easy essential example excellent good great
+  important major perfect popular powerful special useful very vital
+`);
+/** "A gland" says what kind of thing it is; only "a gland that makes tears" says which. */
+const MIN_INDEFINITE_LENGTH = 6;
+const MIN_DEFINITE_LENGTH = 4;
+
+/** "An isotope is an atom that …", "Inertia refers to …". */
+export const matchCopularDefinition: FactPattern = ({ clauses }, vocabulary) =>
+  clauses.flatMap((clause): FactMatch[] => {
+    const subject = getSubjectWords(clause);
+    const definition = readDefinition(clause);
+    if (!definition || !isNounPhrase(subject) || singlesOutOneThing(definition.slice(0, 5)))
+      return [];
+
+    const term = createTermFromWords(subject, vocabulary, findGenus(definition));
+    if (!isEstablishedTerm(term, vocabulary)) return [];
+
+    const words = clause.words.slice(
+      0,
+      clause.words.findLastIndex((word) => word === definition.at(-1)) + 1,
+    );
+    const isMeaning =
+      term.kind === 'concept' && clause.subject.start === 0 && !/^w/.test(clause.verb.text);
+    return [
+      {
+        term,
+        ...cutWords(words, clause.subject),
+        question: isMeaning ? wordDefinition(joinWords(definition)).question : null,
+        specificity: 'defining',
+        score: SCORE - getContextPenalty(words),
+      },
+    ];
+  });
+
+function readDefinition({ words, verb, verbIndex }: Clause): Word[] | null {
+  const verbEnd = matchPhrase(words, verbIndex, DEFINING_VERBS);
+  if (verbEnd === null && !isOneOf(verb, COPULAS)) return null;
+
+  const start = verbEnd ?? verbIndex + 1;
+  const end = findWordIndex(words, start, (_, index) => startsSecondPredicate(words, index));
+  const definition = words.slice(start, end);
+  if (verbEnd !== null)
+    return definition.length > 1 && definition[0]?.text !== 'that' ? definition : null;
+  return isDefining(definition) ? definition : null;
+}
+
+function isDefining(definition: readonly Word[]): boolean {
+  const [firstWord] = definition;
+  const minLength = firstWord?.text === 'the' ? MIN_DEFINITE_LENGTH : MIN_INDEFINITE_LENGTH;
+  if (definition.length < minLength) return false;
+  if (isOneOf(firstWord, CLAUSE_OPENERS)) return true;
+
+  const genus = readNounPhrase(definition, 0);
+  if (!genus || definition.slice(0, genus.end).some((word) => isOneOf(word, OPINION_WORDS)))
+    return false;
+  return (
+    genus.end < definition.length &&
+    !hasTag(definition[genus.end], 'PUNCT') &&
+    definition[genus.end]?.text !== 'because'
+  );
+}
+
+/** The "and is found …" of "X is a cell that … and is found …" is no part of the definition. */
+function startsSecondPredicate(words: readonly Word[], index: number): boolean {
+  const conjunctionIndex = words[index]?.text === ',' ? index + 1 : index;
+  return hasTag(words[conjunctionIndex], 'CCONJ') && isOneOf(words[conjunctionIndex + 1], COPULAS);
+}

@@ -1,0 +1,85 @@
+import type { NoteSentence } from '@/features/generation/analyze-notes';
+import { shortenDescription } from '@/features/generation/facts/description';
+import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import {
+  capitalizeText,
+  countWords,
+  isAcronym,
+  isTitleCase,
+  quoteText,
+  splitWords,
+  trimFinalPunctuation,
+} from '@/features/generation/language/text';
+import { isOrganizingLabel, splitLabel } from '@/features/generation/outline/labels';
+import { createTerm } from '@/features/generation/terms/create-term';
+import { isDate, listYears } from '@/features/generation/terms/dates';
+import type { Term } from '@/features/generation/terms/term';
+import { isAlwaysCapitalized, type Vocabulary } from '@/features/generation/terms/vocabulary';
+
+const SCORE = 8;
+const SECTION_TITLE_SCORE = 0;
+const MIN_EVENT_WORD_COUNT = 2;
+const LEADING_YEAR =
+  /^(\d{4}(?= [A-Z])|\d{3,4}(?= ?(?:год|г\.|年|년)))(?: ?\p{Ll}+\.?|年|년)?[ ,，:–—-]+(.+)/u;
+
+type Entry = { date: string; event: string };
+
+/** A line of a timeline: "1066 - Battle of Hastings", "Magna Carta: 1215" or a dated table row. */
+export const matchDatedEvent: FactPattern = (sentence, vocabulary) => {
+  const entry = readEntry(sentence);
+  const event = shortenDescription(entry?.event ?? '');
+  if (!entry || (countWords(event) < MIN_EVENT_WORD_COUNT && !event.includes('-'))) return [];
+
+  const { node } = sentence;
+  const [year] = listYears(entry.date);
+  // Where the entries around it share the year, only the full date tells them apart.
+  const isYearShared = [node.previous, node.next].every(
+    (entry) => year && entry?.text.includes(year.text),
+  );
+  const date = createTerm(year && !isYearShared ? year.text : entry.date, vocabulary);
+  const term: Term = date.kind === 'quantity' ? { ...date, kind: 'year' } : date;
+  const isSectionTitle =
+    node.children.length > 0 && isTitleCase(event) && !containsName(event, vocabulary);
+  return [
+    {
+      ...askForDate(term, event),
+      score: isSectionTitle ? SECTION_TITLE_SCORE : SCORE,
+      relatedSpan: node.kind === 'tableRow' ? node.sentences[0] : undefined,
+      quote: `${entry.date}: ${event}`,
+    },
+  ];
+};
+
+function readEntry(sentence: NoteSentence): Entry | null {
+  const { node, index, text } = sentence;
+  if (node.kind === 'tableRow')
+    return index === 1 ? orderEntry(node.sentences[0]?.text ?? '', text) : null;
+
+  const parts = splitLabel({
+    ...sentence,
+    text: text.replace(/^(\d{3,4}) ([-–]) (\d{3,4})/, '$1$2$3'),
+  });
+  const [, date, event] = LEADING_YEAR.exec(text) ?? [];
+  const labelledEntry = parts && orderEntry(parts.label, trimFinalPunctuation(parts.description));
+  return labelledEntry ?? (date && event ? { date, event } : null);
+}
+
+function orderEntry(first: string, second: string): Entry | null {
+  if (isDate(first)) return { date: first, event: second };
+  return isDate(second) && !isOrganizingLabel(first) ? { date: second, event: first } : null;
+}
+
+function askForDate(term: Term, event: string): Omit<FactMatch, 'score'> {
+  const quotedEvent = quoteText(capitalizeText(event));
+  return {
+    term,
+    clue: event,
+    question: `Which ${term.kind} goes with ${quotedEvent}?`,
+    frame: { before: `${quotedEvent} dates to `, after: '.', takesArticle: false },
+    specificity: 'unique',
+  };
+}
+
+function containsName(event: string, vocabulary: Vocabulary): boolean {
+  return splitWords(event).some((word) => isAcronym(word) || isAlwaysCapitalized(vocabulary, word));
+}

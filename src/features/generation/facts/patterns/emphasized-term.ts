@@ -1,0 +1,47 @@
+import type { NoteSentence } from '@/features/generation/analyze-notes';
+import { cutTerm } from '@/features/generation/facts/cloze';
+import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import { readLabelTerm } from '@/features/generation/facts/label-term';
+import { getContextPenalty } from '@/features/generation/facts/self-contained';
+import { countWords } from '@/features/generation/language/text';
+import { hasTag, isNoun } from '@/features/generation/language/word';
+import { splitLabel } from '@/features/generation/outline/labels';
+import type { Vocabulary } from '@/features/generation/terms/vocabulary';
+
+const SCORE = 5.5;
+const MIN_CONTEXT_WORD_COUNT = 4;
+
+/** A sentence with a term in bold, italics or highlighter. Works in every language. */
+export const matchEmphasizedTerm: FactPattern = (sentence, vocabulary) => {
+  const { text, emphases, words } = sentence;
+  if (emphases.length === 0 || !isStatement(sentence, vocabulary)) return [];
+
+  return emphases.flatMap((range): FactMatch[] => {
+    const phrase = text.slice(range.start, range.end);
+    const term = readLabelTerm(phrase, vocabulary);
+    const hasContext = countWords(text) - countWords(phrase) >= MIN_CONTEXT_WORD_COUNT;
+    if (!term || !hasContext || isStress(phrase, sentence, vocabulary)) return [];
+
+    const score = SCORE - getContextPenalty(words);
+    return [{ ...cutTerm(term, range, sentence), specificity: 'descriptive', score }];
+  });
+};
+
+function isStatement(sentence: NoteSentence, { language }: Vocabulary): boolean {
+  if (splitLabel(sentence)) return false;
+  return language.isEnglish
+    ? sentence.clauses.length > 0
+    : /^(?:paragraph|listItem)$/.test(sentence.node.kind) && !/[?:？：]$/.test(sentence.text);
+}
+
+/** Emphasis on a verb, an adverb or a stop word stresses it and marks no term. */
+function isStress(phrase: string, { words }: NoteSentence, { language }: Vocabulary): boolean {
+  const parts = phrase.split(' ');
+  if (!language.isEnglish) return language.stopWords.has(parts[0]?.toLowerCase() ?? '');
+
+  const [firstWord, lastWord] = [parts[0], parts.at(-1)].map((part) =>
+    words.find((word) => word.text === part),
+  );
+  const modifiesNoun = lastWord && isNoun(words[words.indexOf(lastWord) + 1]);
+  return !hasTag(firstWord, 'NOUN', 'PROPN', 'ADJ') || !(isNoun(lastWord) || modifiesNoun);
+}

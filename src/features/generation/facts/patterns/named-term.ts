@@ -1,0 +1,101 @@
+import { cutWords } from '@/features/generation/facts/cloze';
+import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import { getContextPenalty } from '@/features/generation/facts/self-contained';
+import { findMainVerbIndex } from '@/features/generation/language/main-verb';
+import { readExtendedNounPhrase } from '@/features/generation/language/noun-phrase';
+import {
+  hasTag,
+  isComma,
+  isNoun,
+  isOneOf,
+  joinWords,
+  matchPhrase,
+  type Word,
+} from '@/features/generation/language/word';
+import { COPULAS } from '@/features/generation/language/word-lists';
+import { createPhraseTerm, createTermFromWords } from '@/features/generation/terms/create-term';
+import { isVagueTerm } from '@/features/generation/terms/vague-terms';
+import type { Vocabulary } from '@/features/generation/terms/vocabulary';
+
+const SCORE = 8.5;
+const NAMING_PHRASES = ['called', 'termed', 'known as', 'referred to as'];
+const MAX_QUESTION_SUBJECT_LENGTH = 16;
+
+/** "A baby kangaroo is called a joey", "Leaves have pores called stomata". */
+export const matchNamedTerm: FactPattern = (sentence, vocabulary) => {
+  if (!NAMING_PHRASES.some((phrase) => sentence.text.includes(phrase))) return [];
+
+  const { clauses } = sentence;
+  const statements = clauses.length > 0 ? clauses.map((clause) => clause.words) : [sentence.words];
+  return statements.flatMap((words) =>
+    words.flatMap((_, index) => matchAt(words, index, vocabulary) ?? []),
+  );
+};
+
+function matchAt(
+  statement: readonly Word[],
+  cueIndex: number,
+  vocabulary: Vocabulary,
+): FactMatch | null {
+  const nameStart = matchPhrase(statement, cueIndex, NAMING_PHRASES);
+  if (nameStart === null || cueIndex < 2) return null;
+
+  const words = retagName(statement, nameStart);
+  const name = readExtendedNounPhrase(words, nameStart);
+  if (!name || (hasTag(words[name.end], 'CCONJ') && !hasTag(words[name.end + 1], 'AUX', 'VERB')))
+    return null;
+
+  const term = createTermFromWords(words.slice(name.start, name.end), vocabulary);
+  if (isVagueTerm(term)) return null;
+
+  const description = words.slice(0, cueIndex);
+  const isComplete =
+    description.some((word) => word.tag === 'AUX') || findMainVerbIndex(description) !== null;
+  const endsClause = isComma(words[name.end]) || hasTag(words[name.end], 'CCONJ');
+  const isInformative = !isNoun(description.at(-1)) || description.length > 8;
+  const keptWords = isComplete && endsClause && isInformative ? words.slice(0, name.end) : words;
+  return {
+    term,
+    ...cutWords(keptWords, name),
+    question: keptWords.length === name.end ? askForName(description, vocabulary) : null,
+    specificity: 'defining',
+    score: SCORE - getContextPenalty(keptWords),
+  };
+}
+
+/** Whatever follows "called" is a noun, though the tagger reads "called weathering" as a verb. */
+function retagName(words: readonly Word[], nameStart: number): Word[] {
+  return words
+    .filter((word, index) => index < nameStart || !'"“”'.includes(word.text))
+    .map((word, index, keptWords) => {
+      const isLastWord = index + 1 === keptWords.length || isComma(keptWords[index + 1]);
+      const isInName = index >= nameStart && index <= nameStart + 2;
+      return isInName && isLastWord && hasTag(word, 'VERB', 'ADJ')
+        ? { ...word, tag: 'NOUN' }
+        : word;
+    });
+}
+
+/** Turns "A baby kangaroo is" into "What is a baby kangaroo called?". */
+function askForName(description: readonly Word[], vocabulary: Vocabulary): string | null {
+  const copulaIndex = description.findLastIndex((word) => word.tag !== 'ADV');
+  const copula = description[copulaIndex];
+  const subject = description.slice(0, copulaIndex);
+  const isPlainSubject =
+    !subject.some(isComma) &&
+    !hasTag(subject[0], 'ADP', 'SCONJ', 'ADV') &&
+    !hasTag(subject.at(-1), 'PRON', 'CCONJ', 'DET');
+  if (
+    !copula ||
+    !isOneOf(copula, COPULAS) ||
+    !isPlainSubject ||
+    subject.length > MAX_QUESTION_SUBJECT_LENGTH
+  )
+    return null;
+
+  const { midSentenceText } = createPhraseTerm(joinWords(subject), vocabulary);
+  const isSecondName = description.at(-1)?.text === 'also';
+  return isSecondName
+    ? `What is another name for ${midSentenceText}?`
+    : `What ${copula.text} ${midSentenceText} called?`;
+}

@@ -1,0 +1,44 @@
+import { cutWords } from '@/features/generation/facts/cloze';
+import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import { getContextPenalty, isQualified } from '@/features/generation/facts/self-contained';
+import { listTermPhrases, type TermPhrase } from '@/features/generation/facts/term-phrases';
+import type { Clause } from '@/features/generation/language/clause';
+import { hasTag, isComma, isOneOf, type Word } from '@/features/generation/language/word';
+import { createWordSet } from '@/features/generation/language/word-lists';
+
+const SCORE = 4.5;
+const QUALIFIED_PENALTY = 1;
+const MID_SENTENCE_PENALTY = 0.3;
+const MAX_CLAUSE_LENGTH = 24;
+const EXAMPLE_MARKERS = createWordSet('include includes including like such e.g. example examples');
+
+/** A plain sentence, asked for a term after its verb: "Bile is stored in the gallbladder". */
+export const matchPredicateTerm: FactPattern = ({ clauses }, vocabulary) =>
+  clauses.flatMap((clause) => {
+    const { words, verbIndex } = clause;
+    const penalty = getContextPenalty(words) + (isQualified(words) ? QUALIFIED_PENALTY : 0);
+    if (words.length > MAX_CLAUSE_LENGTH || penalty > SCORE) return [];
+
+    return listTermPhrases(words, verbIndex + 1, vocabulary)
+      .filter((phrase) => isWholePhrase(phrase, words) && !isExample(phrase, clause))
+      .map(({ term, range }): FactMatch => ({
+        term,
+        ...cutWords(words, range),
+        specificity: 'descriptive',
+        score: SCORE - penalty - (range.end < words.length ? MID_SENTENCE_PENALTY : 0),
+        // "Bees collect nectar" does not make "Bees collect pollen" false.
+        types: ['mcq', 'short'],
+      }));
+  });
+
+/** False after a number, a possessive or a stray modifier, which would single out the answer. */
+function isWholePhrase({ range }: TermPhrase, words: readonly Word[]): boolean {
+  const previousWord = words[range.start - 1];
+  const startsPhrase =
+    hasTag(previousWord, 'VERB', 'AUX', 'ADP', 'PART', 'CCONJ') || isComma(previousWord);
+  return startsPhrase && !hasTag(words[range.end], 'NUM', 'ADJ');
+}
+
+function isExample({ range }: TermPhrase, { words }: Clause): boolean {
+  return words.slice(0, range.start).some((word) => isOneOf(word, EXAMPLE_MARKERS));
+}

@@ -1,0 +1,71 @@
+import { cutWords } from '@/features/generation/facts/cloze';
+import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import { getContextPenalty, isQualified } from '@/features/generation/facts/self-contained';
+import { getStem } from '@/features/generation/language/text';
+import {
+  hasTag,
+  isNoun,
+  isOneOf,
+  matchPhrase,
+  type Word,
+} from '@/features/generation/language/word';
+import { createWordSet, MONTHS } from '@/features/generation/language/word-lists';
+import { createTerm } from '@/features/generation/terms/create-term';
+import type { Vocabulary } from '@/features/generation/terms/vocabulary';
+
+const SCORE = 6;
+const MAX_STATEMENT_LENGTH = 22;
+const MAX_NUMBER_COUNT = 2;
+const BOUNDS = createWordSet('above below least most over than under');
+
+/** A sentence that gives a number: "A spider has eight legs", "There are 88 keys on a piano". */
+export const matchQuantityStatement: FactPattern = ({ words, clauses }, vocabulary) => {
+  if (!words.some((word) => word.tag === 'NUM')) return [];
+  if (matchPhrase(words, 0, ['there are'])) return matchNumbers(words, 1, vocabulary);
+  return clauses.flatMap((clause) => matchNumbers(clause.words, 0, vocabulary));
+};
+
+function matchNumbers(
+  words: readonly Word[],
+  contentStart: number,
+  vocabulary: Vocabulary,
+): FactMatch[] {
+  const numbers = words.filter((word) => word.tag === 'NUM' && !word.text.endsWith('illion'));
+  const listsItsItems = words.some((word) => word.text === ':');
+  if (words.length > MAX_STATEMENT_LENGTH || numbers.length > MAX_NUMBER_COUNT || listsItsItems)
+    return [];
+
+  return numbers.flatMap((word): FactMatch[] => {
+    const index = words.indexOf(word);
+    const term = createTerm(word.text, vocabulary);
+    const nextWord = words[index + 1];
+    const isQuantity =
+      term.kind === 'quantity' ||
+      (term.kind === 'year' &&
+        /^[a-z]+s$/.test(nextWord?.text ?? '') &&
+        isNoun(nextWord) &&
+        words[index - 1]?.lowercase !== 'in');
+    if (!isQuantity || !isExactAmount(words, index)) return [];
+
+    const unit = nextWord && hasTag(nextWord, 'NOUN', 'PROPN', 'NUM') ? getStem(nextWord.text) : '';
+    return [
+      {
+        term: { ...term, kind: 'quantity', category: term.category || unit },
+        ...cutWords(words, { start: index, end: index + 1 }),
+        specificity: 'unique',
+        score: SCORE - getContextPenalty(words.slice(contentStart)) - (isQualified(words) ? 2 : 0),
+        types: isQualified(words) ? ['mcq'] : undefined,
+      },
+    ];
+  });
+}
+
+/** False for "one of", "the two halves", "14 July" and "more than 50". */
+function isExactAmount(words: readonly Word[], index: number): boolean {
+  const [previousWord, word, nextWord] = [words[index - 1], words[index], words[index + 1]];
+  if (!previousWord || word?.lowercase === 'one' || hasTag(previousWord, 'DET', 'PROPN'))
+    return false;
+  return (
+    !isOneOf(previousWord, BOUNDS) && !isOneOf(nextWord, MONTHS) && !isOneOf(previousWord, MONTHS)
+  );
+}

@@ -1,0 +1,84 @@
+import type { NoteSentence } from '@/features/generation/analyze-notes';
+import { describeTerm } from '@/features/generation/facts/description';
+import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import { readLabelTerm } from '@/features/generation/facts/label-term';
+import { readValueTerm } from '@/features/generation/facts/value-term';
+import {
+  capitalizeText,
+  countWords,
+  trimFinalPunctuation,
+} from '@/features/generation/language/text';
+import type { Vocabulary } from '@/features/generation/terms/vocabulary';
+import type { Sentence } from '@/features/notes/note-structure';
+
+const SCORE = 9;
+const LONG_ANSWER_SCORE = 6;
+const MAX_ANSWER_WORD_COUNT = 14;
+const FRONT_MARKER = /^(?:Q\d*|Question ?\d*|T|Term|Front) ?[:.)-] ?/i;
+const BACK_MARKER = /^(?:A\d*|Ans|Answer ?\d*|D|Definition|Back) ?[:.)-] ?|^[-–—=] /i;
+const TERM_MARKER = /^(?:T|Term)\b/i;
+const ASKS_FOR_DEFINITION = /^(?:what(?: is| are|['’]s)|define) (?:an? |the )?(.+?)[?.]?$/i;
+const OPEN_QUESTION = /\b(?:what|which|who|whom|when|where|why|how)\b/i;
+const DEPENDS_ON_PAGE = /\b(?:it|they|them|this|these|you|following|above)\b/i;
+
+type Card = { front: string; back: string; isTermCard: boolean; frontSentence: Sentence };
+
+/** The learner's own card: "Q: … A: …", "Term: … Definition: …" or a question and the next line. */
+export const matchQuestionAndAnswer: FactPattern = (sentence, vocabulary) => {
+  const card = readCard(sentence);
+  const match = card && (askForTerm(card, vocabulary) ?? askForAnswer(card, vocabulary));
+  if (!card || !match) return [];
+
+  const quote = card.isTermCard ? `${card.front}: ${card.back}` : `${card.front} ${card.back}`;
+  return [{ ...match, relatedSpan: card.frontSentence, quote }];
+};
+
+function readCard({ node, index, text, clauses }: NoteSentence): Card | null {
+  const previousNode = node.previous?.pageIndex === node.pageIndex ? node.previous : null;
+  const frontSentence = index > 0 ? node.sentences[index - 1] : previousNode?.sentences.at(-1);
+  if (!frontSentence || text.endsWith('?') || FRONT_MARKER.test(text)) return null;
+
+  const isMarked = FRONT_MARKER.test(frontSentence.text) && BACK_MARKER.test(text);
+  // In prose, what follows a rhetorical question is a whole sentence and seldom its answer.
+  const isBareAnswer =
+    (clauses.length === 0 && node.next?.kind !== 'listItem') || node.next?.text.includes('?');
+  if (!isMarked && !(frontSentence.text.endsWith('?') && isBareAnswer)) return null;
+
+  return {
+    front: frontSentence.text.replace(FRONT_MARKER, ''),
+    back: text.replace(BACK_MARKER, ''),
+    isTermCard: isMarked && TERM_MARKER.test(frontSentence.text),
+    frontSentence,
+  };
+}
+
+/** A long definition is a poor answer, so the card is turned round. */
+function askForTerm({ front, back, isTermCard }: Card, vocabulary: Vocabulary): FactMatch | null {
+  const isDefinition =
+    /^(?:the|an?) (?:\S+ ){3}/i.test(back) && !/ (?:of|for|between|in) /.test(front);
+  const label = isTermCard ? front : ASKS_FOR_DEFINITION.exec(front)?.[1];
+  const term = isTermCard || isDefinition ? readLabelTerm(label, vocabulary) : null;
+  return term && describeTerm(term, back, SCORE);
+}
+
+function askForAnswer(
+  { front, back, frontSentence }: Card,
+  vocabulary: Vocabulary,
+): FactMatch | null {
+  const term = countWords(back) <= MAX_ANSWER_WORD_COUNT ? readValueTerm(back, vocabulary) : null;
+  const isOpen = OPEN_QUESTION.test(front) || FRONT_MARKER.test(frontSentence.text);
+  if (!term || !isOpen || DEPENDS_ON_PAGE.test(front) || back.endsWith(':')) return null;
+
+  const isLongAnswer = term.kind === 'phrase';
+  return {
+    term: /^who /i.test(front) && !isLongAnswer ? { ...term, kind: 'person' } : term,
+    clue: front,
+    question: capitalizeText(front.endsWith('?') ? front : `${trimFinalPunctuation(front)}?`),
+    frame: null,
+    specificity: 'unique',
+    score: isLongAnswer ? LONG_ANSWER_SCORE : SCORE,
+    pool: isLongAnswer
+      ? `long answers, ${back.includes(', ') ? 'lists' : 'statements'}`
+      : undefined,
+  };
+}

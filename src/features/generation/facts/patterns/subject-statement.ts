@@ -1,0 +1,59 @@
+import { cutWords } from '@/features/generation/facts/cloze';
+import { findGenus } from '@/features/generation/facts/description';
+import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import { getContextPenalty, isQualified } from '@/features/generation/facts/self-contained';
+import { singlesOutOneThing } from '@/features/generation/facts/uniqueness';
+import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
+import { askForSubject } from '@/features/generation/language/direct-question';
+import { isNounPhrase } from '@/features/generation/language/noun-phrase';
+import { hasTag, isOneOf } from '@/features/generation/language/word';
+import { COPULAS } from '@/features/generation/language/word-lists';
+import { createTermFromWords } from '@/features/generation/terms/create-term';
+import { PERSONAL_VERBS } from '@/features/generation/terms/name-lists';
+import type { Term } from '@/features/generation/terms/term';
+import { isEstablishedTerm } from '@/features/generation/terms/vague-terms';
+
+const UNIQUE_SCORE = 8;
+const SCORE = 6;
+const QUALIFIED_PENALTY = 1.5;
+
+/** A plain sentence, asked for its subject: "Bees pollinate flowers". */
+export const matchSubjectStatement: FactPattern = ({ clauses }, vocabulary) =>
+  clauses.flatMap((clause): FactMatch[] => {
+    const { words, verbIndex } = clause;
+    const subject = getSubjectWords(clause);
+    if (!isNounPhrase(subject)) return [];
+
+    const term = createTermFromWords(subject, vocabulary, inferGenus(clause));
+    if (!isEstablishedTerm(term, vocabulary)) return [];
+
+    const isCertain = !isQualified(words);
+    const isUnique = isCertain && singlesOutOneThing(words.slice(verbIndex, verbIndex + 6));
+    const penalty = getContextPenalty(words) + (isCertain ? 0 : QUALIFIED_PENALTY);
+    return [
+      {
+        term,
+        ...cutWords(words, clause.subject),
+        question: askDirectly(clause, term, isUnique),
+        specificity: isUnique ? 'unique' : 'descriptive',
+        score: (isUnique ? UNIQUE_SCORE : SCORE) - penalty,
+        types: isCertain ? undefined : ['mcq'],
+      },
+    ];
+  });
+
+function inferGenus({ words, verb, verbIndex }: Clause): string | undefined {
+  if (!isOneOf(verb, COPULAS)) return isOneOf(verb, PERSONAL_VERBS) ? 'person' : undefined;
+  const isAboutPerson = /^(?:born|elected|assassinated|crowned)$/.test(
+    words[verbIndex + 1]?.text ?? '',
+  );
+  return isAboutPerson ? 'person' : findGenus(words.slice(verbIndex + 1));
+}
+
+function askDirectly(clause: Clause, { kind, isPlural }: Term, isUnique: boolean): string | null {
+  // "What is a reptile?" would ask for a definition, and not for the thing that is one.
+  const hasComplement =
+    isOneOf(clause.verb, COPULAS) && !hasTag(clause.words[clause.verbIndex + 1], 'VERB');
+  if (!isUnique && (hasComplement || kind === 'place' || kind === 'name')) return null;
+  return askForSubject(clause, { interrogative: kind === 'person' ? 'Who' : 'What', isPlural });
+}

@@ -1,0 +1,53 @@
+import { cutText } from '@/features/generation/facts/cloze';
+import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import { getContextPenalty } from '@/features/generation/facts/self-contained';
+import type { Clause } from '@/features/generation/language/clause';
+import { invertClause } from '@/features/generation/language/direct-question';
+import { joinWords } from '@/features/generation/language/word';
+import { createWordSet, MONTHS } from '@/features/generation/language/word-lists';
+import { createTerm } from '@/features/generation/terms/create-term';
+import { listYears } from '@/features/generation/terms/dates';
+
+const DIRECT_SCORE = 7;
+const CLOZE_SCORE = 6;
+const MAX_QUESTION_LENGTH = 18;
+const TIME_PREPOSITIONS = createWordSet('in of since until from to year');
+
+/** A sentence that dates an event: "The Berlin Wall fell in 1989". */
+export const matchYearStatement: FactPattern = (sentence, vocabulary) => {
+  if (!/\d/.test(sentence.text)) return [];
+
+  return sentence.clauses.flatMap((clause) => {
+    const text = joinWords(clause.words);
+    return listYears(text)
+      .filter((year) => followsTimeWord(text.slice(0, year.index)))
+      .map((year): FactMatch => {
+        const question = askForYear(clause, year.text);
+        return {
+          term: createTerm(year.text, vocabulary),
+          ...cutText(text, { start: year.index, end: year.index + year.text.length }),
+          question,
+          specificity: 'unique',
+          score: (question ? DIRECT_SCORE : CLOZE_SCORE) - getContextPenalty(clause.words),
+        };
+      });
+  });
+};
+
+function followsTimeWord(precedingText: string): boolean {
+  const previousWord =
+    /([a-z]+)(?: \d{1,2}\w{0,2})?,? $/.exec(precedingText.toLowerCase())?.[1] ?? '';
+  return TIME_PREPOSITIONS.has(previousWord) || MONTHS.has(previousWord);
+}
+
+/** Asks directly when "in <year>" opens or closes the clause. */
+function askForYear(clause: Clause, year: string): string | null {
+  const { words, subject } = clause;
+  const phraseStart = words.length - 1 - year.split(' ').length;
+  const closesClause = subject.start === 0 && joinWords(words.slice(phraseStart)) === `in ${year}`;
+  const opensClause = /^in (.+?),?$/i.exec(joinWords(words.slice(0, subject.start)))?.[1] === year;
+  if (words.length > MAX_QUESTION_LENGTH || !(opensClause || closesClause)) return null;
+
+  const invertedClause = invertClause(clause, closesClause ? phraseStart : words.length);
+  return invertedClause && `In which year ${invertedClause}?`;
+}

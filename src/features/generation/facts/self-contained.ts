@@ -1,0 +1,72 @@
+import { hasTag, isNoun, isOneOf, type Word } from '@/features/generation/language/word';
+import { createWordSet, RELATIVE_WORDS } from '@/features/generation/language/word-lists';
+
+/** Puts a fact below every threshold. Its term can still be a distractor. */
+export const DISQUALIFYING_PENALTY = 10;
+
+const DEPENDENT_OPENERS = createWordSet(`
+  and another both but either he her here his however instead it it's its later like most neither
+  nor now or other others otherwise rather she so some such that that's their then there they yet
+`);
+const REFERENCES = createWordSet(`
+  aforementioned chapter diagram discussed etc etc. exam figure former here i latter lecture let's
+  me mentioned my respectively shown slide these this
+`);
+const POSITION_WORDS = createWordSet('above below earlier following previous');
+const DEMONSTRATIVES = createWordSet('that those such');
+const READER_PRONOUNS = createWordSet("we we'll we're you you'll you're you've");
+const THIRD_PERSON_PRONOUNS = createWordSet('he him his it she they them');
+const NARRATIVE_WORDS = createWordSet(
+  'again another else now other same still then too will would',
+);
+const HEDGES = createWordSet(`
+  can could generally if likely many may might most often perhaps probably should some sometimes
+  such typically unless usually when
+`);
+const NEGATIONS = createWordSet(`
+  aren't can't cannot didn't doesn't don't isn't neither never no nor not wasn't weren't won't
+`);
+
+/** Returns how much `words` lose when they are read without the page around them. */
+export function getContextPenalty(words: readonly Word[]): number {
+  if (isOneOf(words[0], DEPENDENT_OPENERS) || words.some(refersOutside))
+    return DISQUALIFYING_PENALTY;
+
+  const contains = (wordSet: ReadonlySet<string>): number =>
+    Number(words.some((word) => wordSet.has(word.lowercase)));
+  return (
+    1.5 * contains(READER_PRONOUNS) +
+    contains(NARRATIVE_WORDS) +
+    0.5 * contains(THIRD_PERSON_PRONOUNS)
+  );
+}
+
+/** A statement under a hedge, a condition or a negation can stay true when its term changes. */
+export function isQualified(words: readonly Word[]): boolean {
+  return words.some((word, index) => {
+    const isSuperlative = word.lowercase === 'most' && hasTag(words[index - 1], 'DET', 'ADJ');
+    return (
+      (HEDGES.has(word.lowercase) && !isSuperlative && word.text !== 'May') ||
+      NEGATIONS.has(word.lowercase)
+    );
+  });
+}
+
+function refersOutside(word: Word, index: number, words: readonly Word[]): boolean {
+  const previousWord = words[index - 1];
+  const nextWord = words[index + 1];
+  if (word.lowercase === 'i') return !isNoun(previousWord);
+  if (word.text === ':') return nextWord === undefined;
+  if (word.lowercase === 'example' || word.lowercase === 'instance')
+    return previousWord?.lowercase === 'for';
+  if (POSITION_WORDS.has(word.lowercase))
+    return hasTag(previousWord, 'DET') || !hasTag(nextWord, 'DET', 'NUM', 'NOUN');
+  if (DEMONSTRATIVES.has(word.lowercase)) {
+    const isSpecified =
+      hasTag(nextWord, 'ADP', 'SCONJ', 'VERB') || isOneOf(nextWord, RELATIVE_WORDS);
+    return word.lowercase === 'that'
+      ? hasTag(previousWord, 'ADP') && !hasTag(nextWord, 'PRON', 'DET')
+      : !isSpecified;
+  }
+  return REFERENCES.has(word.lowercase);
+}

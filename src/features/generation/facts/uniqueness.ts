@@ -1,0 +1,26 @@
+import { hasTag, isOneOf, type Word } from '@/features/generation/language/word';
+import { createWordSet } from '@/features/generation/language/word-lists';
+
+const RANKING_WORDS = createWordSet('first second third fourth fifth last only most least');
+const ONE_TO_ONE_NOUNS = createWordSet('capital currency formula symbol unit');
+const NOT_SUPERLATIVES = createWordSet(
+  'best chest conquest forest interest protest rainforest request rest test west',
+);
+
+/** Tells whether `words` single out one thing: "the largest moon", "the capital of Peru". */
+export function singlesOutOneThing(words: readonly Word[]): boolean {
+  if (words.some((word, index) => word.lowercase === 'one' && words[index + 1]?.text === 'of'))
+    return false;
+
+  return words.some((word, index) => {
+    const isDefinite = words.slice(Math.max(0, index - 2), index).some(isDefiniteMarker);
+    if (isOneOf(word, ONE_TO_ONE_NOUNS)) return isDefinite;
+    const isSuperlative = word.text.endsWith('est') && !isOneOf(word, NOT_SUPERLATIVES);
+    if (isSuperlative) return isDefinite || hasTag(words[index - 1], 'AUX');
+    return isOneOf(word, RANKING_WORDS) && isDefiniteMarker(words[index - 1]);
+  });
+}
+
+function isDefiniteMarker(word: Word | undefined): boolean {
+  return word !== undefined && (word.lowercase === 'the' || word.lowercase.endsWith("'s"));
+}

@@ -1,0 +1,24 @@
+import { countWords, trimFinalPunctuation } from '@/features/generation/language/text';
+import { createPhraseTerm, createTermFromLabel } from '@/features/generation/terms/create-term';
+import type { Term } from '@/features/generation/terms/term';
+import type { Vocabulary } from '@/features/generation/terms/vocabulary';
+
+const MAX_VALUE_WORD_COUNT = 2;
+const MAX_NAMED_ANSWER_WORD_COUNT = 4;
+const EMPTY_VALUE = /^(?:yes|no|true|false|none|n\/a|tbd|todo|[^\p{L}\p{N}]*)$/iu;
+
+/** A value this short makes a better answer than a clue. */
+export function isShortValue(text: string): boolean {
+  return countWords(text) <= MAX_VALUE_WORD_COUNT;
+}
+
+/** Returns the term for a cell, a value or a learner's own answer, or null when it says nothing. */
+export function readValueTerm(text: string, vocabulary: Vocabulary): Term | null {
+  const value = trimFinalPunctuation(text);
+  if (EMPTY_VALUE.test(value)) return null;
+
+  const namesOneThing = countWords(value) <= MAX_NAMED_ANSWER_WORD_COUNT && !/, |、/.test(value);
+  return namesOneThing
+    ? createTermFromLabel(value, vocabulary)
+    : createPhraseTerm(value, vocabulary);
+}

@@ -1,0 +1,120 @@
+import { findMainVerbIndex } from '@/features/generation/language/main-verb';
+import { isNounPhrase } from '@/features/generation/language/noun-phrase';
+import {
+  findWordIndex,
+  hasTag,
+  isComma,
+  isNoun,
+  isOneOf,
+  type Word,
+  type WordRange,
+} from '@/features/generation/language/word';
+import { createWordSet } from '@/features/generation/language/word-lists';
+
+/** An independent clause. Words before `subject` are an opening phrase such as "In 1066,". */
+export type Clause = { words: Word[]; subject: WordRange; verb: Word; verbIndex: number };
+
+const CLAUSE_JOINERS = createWordSet('and but while whereas');
+const OPENING_WORDS = createWordSet('according although because if once since when whereas while');
+const TRAILING_CLAUSE_OPENERS = createWordSet(`
+  although but especially including meaning so though where which who
+`);
+const MAX_UNTRIMMED_WORD_COUNT = 22;
+const MIN_TRIMMED_PREDICATE_LENGTH = 7;
+
+/** Splits a simplified sentence into its independent clauses. A fragment has none. */
+export function parseClauses(words: readonly Word[]): Clause[] {
+  for (let index = 3; index < words.length; index += 1) {
+    const secondStart = findSecondClauseStart(words, index);
+    if (secondStart === null) continue;
+
+    const firstClause = parseClause(words.slice(0, index));
+    const rest = words.slice(secondStart);
+    if (firstClause && (words[index]?.text === ';' || startsFullClause(rest))) {
+      return [firstClause, ...parseClauses(rest)];
+    }
+  }
+  const clause = parseClause(words);
+  return clause ? [clause] : [];
+}
+
+export function getSubjectWords({ words, subject }: Clause): Word[] {
+  return words.slice(subject.start, subject.end);
+}
+
+function findSecondClauseStart(words: readonly Word[], index: number): number | null {
+  if (words[index]?.text === ';') return index + 1;
+  return isComma(words[index]) && isOneOf(words[index + 1], CLAUSE_JOINERS) ? index + 2 : null;
+}
+
+function startsFullClause(words: readonly Word[]): boolean {
+  const verbIndex = findMainVerbIndex(words);
+  return verbIndex !== null && verbIndex < words.length - 1 && !hasTag(words[0], 'VERB', 'AUX');
+}
+
+function parseClause(sentenceWords: readonly Word[]): Clause | null {
+  const subjectStart = findSubjectStart(sentenceWords);
+  const words = removeInterruption(sentenceWords, subjectStart);
+  const verbOffset = findMainVerbIndex(words.slice(subjectStart));
+  const taggedVerb = verbOffset === null ? undefined : words[subjectStart + verbOffset];
+  if (!taggedVerb) return null;
+
+  const verbIndex = words.indexOf(taggedVerb);
+  let subjectEnd = verbIndex;
+  while (subjectEnd > subjectStart + 1 && hasTag(words[subjectEnd - 1], 'ADV')) subjectEnd -= 1;
+
+  const subject = { start: subjectStart, end: subjectEnd };
+  const verb: Word = { ...taggedVerb, tag: taggedVerb.tag === 'AUX' ? 'AUX' : 'VERB' };
+  const predicate = trimTrailingClause(words.slice(verbIndex + 1), verbIndex);
+  const opening = retagSubject(words.slice(0, verbIndex), subject);
+  return { words: [...opening, verb, ...predicate], subject, verb, verbIndex };
+}
+
+function findSubjectStart(words: readonly Word[]): number {
+  const hasOpening = hasTag(words[0], 'ADP', 'SCONJ') || isOneOf(words[0], OPENING_WORDS);
+  if (!hasOpening) return 0;
+
+  const yearIndex = words.slice(0, 6).findIndex((word) => /^\d{4}$/.test(word.text));
+  if (yearIndex > 0 && !hasTag(words[yearIndex + 1], 'PUNCT', 'ADP', 'CCONJ', 'PART')) {
+    return yearIndex + 1;
+  }
+  return findWordIndex(words, Math.max(yearIndex, 0), isComma) + 1;
+}
+
+/** Drops the aside between subject and verb in "Bile, which the liver makes, digests fat". */
+function removeInterruption(words: readonly Word[], subjectStart: number): readonly Word[] {
+  const openIndex = findWordIndex(words, subjectStart, (word) => ',—'.includes(word.text));
+  const closeIndex = findWordIndex(
+    words,
+    openIndex + 1,
+    ({ text }) => text === words[openIndex]?.text,
+  );
+  if (closeIndex >= words.length) return words;
+
+  const subject = words.slice(subjectStart, openIndex);
+  if (!isNounPhrase(subject) || isNoun(words[openIndex + 1])) return words;
+
+  const remainingWords = [...words.slice(0, openIndex), ...words.slice(closeIndex + 1)];
+  const resumesAtVerb = findMainVerbIndex(remainingWords.slice(subjectStart)) === subject.length;
+  return resumesAtVerb ? remainingWords : words;
+}
+
+/** A subject ends in a noun whatever its tag, and an opening "-ing" word is one: "Boiling point". */
+function retagSubject(words: readonly Word[], subject: WordRange): Word[] {
+  return words.map((word, index) => {
+    const isHead = index === subject.end - 1 && hasTag(word, 'VERB', 'ADJ', 'ADV', 'X', 'INTJ');
+    const isGerund = index === subject.end - 2 && word.tag === 'VERB' && word.text.endsWith('ing');
+    return isHead || isGerund ? { ...word, tag: 'NOUN' } : word;
+  });
+}
+
+function trimTrailingClause(predicate: readonly Word[], precedingWordCount: number): Word[] {
+  const isLong = precedingWordCount + predicate.length > MAX_UNTRIMMED_WORD_COUNT;
+  const end = findWordIndex(
+    predicate,
+    MIN_TRIMMED_PREDICATE_LENGTH,
+    (word, index) =>
+      isLong && isComma(word) && isOneOf(predicate[index + 1], TRAILING_CLAUSE_OPENERS),
+  );
+  return predicate.slice(0, end);
+}

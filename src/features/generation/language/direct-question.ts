@@ -1,0 +1,73 @@
+import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
+import { canBeVerb, isPastTense } from '@/features/generation/language/main-verb';
+import { getVerbLemma } from '@/features/generation/language/tag-words';
+import {
+  hasTag,
+  isComma,
+  isOneOf,
+  joinWords,
+  type Word,
+} from '@/features/generation/language/word';
+import { ARTICLES, COPULAS, createWordSet } from '@/features/generation/language/word-lists';
+
+const SINGULAR_VERBS = new Map(
+  Object.entries({ are: 'is', were: 'was', have: 'has', do: 'does', "don't": 'doesn’t' }),
+);
+const PLURAL_REFERENCES = createWordSet('they their them themselves each together');
+
+/** "Lungs absorb oxygen" gives "What absorbs oxygen?", which hides the answer's number. */
+export function askForSubject(
+  { words, subject, verb, verbIndex }: Clause,
+  { interrogative, isPlural }: { interrogative: string; isPlural: boolean },
+): string | null {
+  const predicate = words.slice(verbIndex + 1);
+  if (isPlural && dependsOnPluralSubject(verb, predicate)) return null;
+
+  const opening = joinWords(words.slice(0, subject.start));
+  const parts = [
+    opening,
+    opening === '' ? interrogative : interrogative.toLowerCase(),
+    joinWords(words.slice(subject.end, verbIndex)),
+    isPlural ? toSingularVerb(verb) : verb.text,
+  ];
+  const question = joinWords([{ ...verb, text: parts.filter(Boolean).join(' ') }, ...predicate]);
+  return `${question}?`;
+}
+
+/** "The war ended in 1945", cut at "in", gives "did the war end". Only the past tense is handled. */
+export function invertClause(clause: Clause, end: number): string | null {
+  const { words, subject, verb, verbIndex } = clause;
+  const predicate = words.slice(verbIndex + 1, end);
+  if (subject.end !== verbIndex || hasCoordinatedVerb(predicate)) return null;
+
+  const subjectText = joinWords(
+    getSubjectWords(clause).map((word, index) =>
+      index === 0 && isOneOf(word, ARTICLES) ? { ...word, text: word.lowercase } : word,
+    ),
+  );
+  const rest = joinWords(predicate);
+  if (isOneOf(verb, COPULAS)) return `${verb.text} ${subjectText} ${rest}`.trim();
+  if (!isPastTense(verb)) return null;
+  return `did ${subjectText} ${getVerbLemma(verb.text)} ${rest}`.trim();
+}
+
+function dependsOnPluralSubject(verb: Word, predicate: readonly Word[]): boolean {
+  const hasComplement = isOneOf(verb, COPULAS) && !hasTag(predicate[0], 'VERB', 'ADP');
+  const hasReference = predicate.some((word) => isOneOf(word, PLURAL_REFERENCES));
+  return hasComplement || hasReference || hasCoordinatedVerb(predicate);
+}
+
+function hasCoordinatedVerb(predicate: readonly Word[]): boolean {
+  const words = predicate.filter((word) => word.tag !== 'ADV');
+  return words.some(
+    (word, index) => (word.tag === 'CCONJ' || isComma(word)) && canBeVerb(words[index + 1]),
+  );
+}
+
+function toSingularVerb(verb: Word): string {
+  const irregularForm = SINGULAR_VERBS.get(verb.lowercase);
+  if (irregularForm) return irregularForm;
+  if (verb.tag === 'AUX' || isPastTense(verb) || /[^s]s$/.test(verb.text)) return verb.text;
+  if (/[^aeiou]y$/.test(verb.text)) return `${verb.text.slice(0, -1)}ies`;
+  return /(?:s|x|z|ch|sh|o)$/.test(verb.text) ? `${verb.text}es` : `${verb.text}s`;
+}

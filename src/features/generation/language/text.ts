@@ -1,0 +1,78 @@
+import { FUNCTION_WORDS } from '@/features/generation/language/word-lists';
+
+// Explicit ranges, because Unicode property classes are several times slower without a JIT.
+const WORD = /[0-9A-Za-zÀ-ÖØ-öø-\u1FFF\uAC00-\uD7AF]+|[\u3040-\u9FFF]/g;
+const UNSPACED_CHARACTER = /[\u3040-\u9FFF]/g;
+const CHARACTERS_PER_UNSPACED_WORD = 2;
+const INFLECTION = /(?<=...)(?:ing|ied|ed|ie|ae|um|on|[aeiouyаеиоуыя])$/;
+const MIN_SHARED_PREFIX_LENGTH = 5;
+const MIN_SHARED_PREFIX_SHARE = 0.8;
+
+export function splitWords(text: string): string[] {
+  return text.match(WORD) ?? [];
+}
+
+/** Estimates reading length in words, also for scripts that are written without spaces. */
+export function countWords(text: string): number {
+  const unspacedCount = text.match(UNSPACED_CHARACTER)?.length ?? 0;
+  return text.split(' ').length + Math.floor(unspacedCount / CHARACTERS_PER_UNSPACED_WORD);
+}
+
+/** Returns a key that the inflections of a word share, Latin plurals included. */
+export function getStem(word: string): string {
+  const lowercaseWord = word.toLowerCase();
+  if (word.length <= 3 || word === word.toUpperCase()) return lowercaseWord;
+  const hasPluralEnding = lowercaseWord.endsWith('s') && !lowercaseWord.endsWith('ss');
+  return (hasPluralEnding ? lowercaseWord.slice(0, -1) : lowercaseWord).replace(INFLECTION, '');
+}
+
+export function listStems(text: string): string[] {
+  return splitWords(text).map(getStem);
+}
+
+/** Returns the stems of the words that carry meaning. A capital "A" after a word is a label. */
+export function listContentStems(text: string): string[] {
+  return splitWords(text)
+    .filter((word, index) => isContentWord(word) || (word === 'A' && index > 0))
+    .map(getStem);
+}
+
+export function isContentWord(word: string): boolean {
+  return word !== 's' && !FUNCTION_WORDS.has(word.toLowerCase());
+}
+
+/** Tells whether two stems visibly belong to one word family, as in "magnet" and "magnetism". */
+export function areStemsRelated(first: string, second: string): boolean {
+  if (first[0] !== second[0]) return false;
+  const sharedLength = Math.ceil(Math.min(first.length, second.length) * MIN_SHARED_PREFIX_SHARE);
+  const prefixLength = Math.max(MIN_SHARED_PREFIX_LENGTH, sharedLength);
+  return first.slice(0, prefixLength) === second.slice(0, prefixLength);
+}
+
+export function isCapitalized(text: string): boolean {
+  const firstLetter = text.charAt(0);
+  return firstLetter !== firstLetter.toLowerCase();
+}
+
+export function isAcronym(text: string): boolean {
+  return /^[a-z]?[A-Z][A-Z\d/&+-]+(?:s|v\d)?$/.test(text);
+}
+
+export function isTitleCase(text: string): boolean {
+  const words = text.split(' ').filter((word) => isContentWord(word) && /^[A-Za-z]/.test(word));
+  return words.length > 1 && words.every(isCapitalized);
+}
+
+/** Uppercases the first letter, except in a word with its own casing, such as "pH" or "mRNA". */
+export function capitalizeText(text: string): string {
+  return /^[a-z]+[A-Z]/.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function trimFinalPunctuation(text: string): string {
+  return text.replace(/(?<!\betc|\.[A-Z])[\s.,;:!。；：，]{1,5}$/, '');
+}
+
+/** Wraps `text` in curly quotes; its own double quotes become single ones. */
+export function quoteText(text: string): string {
+  return `“${text.replace(/["“]([^"“”]*)["”]/g, '‘$1’')}”`;
+}

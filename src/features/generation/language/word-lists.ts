@@ -1,0 +1,62 @@
+export function createWordSet(words: string): ReadonlySet<string> {
+  return new Set(words.trim().split(/\s+/));
+}
+
+export const ARTICLES = createWordSet('a an the');
+
+export const COPULAS = createWordSet('is are was were');
+
+export const FINITE_AUXILIARIES = createWordSet(`
+  is are was were has have had do does did can cannot could may might must shall should will would
+  isn't aren't wasn't weren't don't doesn't didn't can't won't
+`);
+
+export const RELATIVE_WORDS = createWordSet('that which who whom whose where when whereby');
+
+export const FUNCTION_WORDS = createWordSet(`
+  a about across after all along also an and any are around as at be because been before being
+  between both but by called can could did do does during each for from had has have he her his how
+  if in into is it its known may more most must no not of on one onto or other our over own per she
+  should so some such than that the their them then there these they this those through throughout
+  to under until up upon us very via was we were what when where whether which while who whose why
+  will with within would you your
+`);
+
+export const NUMBER_WORDS = `zero one two three four five six seven eight nine ten eleven twelve
+  thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty`.split(/\s+/);
+
+export const MONTHS = createWordSet(`
+  january february march april may june july august september october november december
+  jan feb mar apr jun jul aug sep sept oct nov dec
+`);
+
+/** Verbs that the tagger often reads as nouns or adjectives: "the heart pumps blood". */
+export const AMBIGUOUS_VERBS = createWordSet(`
+  access account act affect aid aim alert anchor attack balance bear beat bend benefit bind block
+  boil bond boost border bounce break breed bridge build burn cache capture carry cast catch cause
+  change charge check circle clean clear close clot code combine compress conduct consist construct
+  contract control convert cool copy count cover cross cushion cut damage date deal decay decrease
+  delay deposit design diffuse digest direct display divide drain draw drive drop empty end equal
+  erupt exchange exit export face fall feed fight fill filter fire fit fix flag float flow fly focus
+  fold force form format forward freeze fuel function fund fuse gain graze group guarantee guard
+  guide handle hatch heat help hold host house hunt import increase index influence issue join
+  judge kill lack land last launch lay lead lie lift limit line link list live load lock look lower
+  make manufacture map mark match mean measure melt merge mix model monitor move need occur offer
+  open orbit order output pack package pair pass pay peak plan play point power print process
+  produce project pull pump push raise range rank reach read record refer reflect release remain
+  repair repeat report request rest result return reverse rise route rule run sample save scan
+  search secrete sense separate serve set shape share shield shift show signal sink sit slide slow
+  sort span speed spin split spread stand start state stop store stretch study style supply support
+  surround switch take target test track trade transfer transport trap travel treat trigger turn
+  update use veto vote warm wash weigh work wrap yield
+`);
+
+export const IRREGULAR_PLURALS = createWordSet(`
+  algae alveoli atria bacteria bronchi canaliculi cattle children cilia criteria feet flagella fungi
+  ganglia geese men mice mitochondria nuclei people phenomena stimuli stomata teeth villi women
+`);
+
+export const SINGULARS_ENDING_IN_S = createWordSet(`
+  atlas bias canvas chaos cosmos diabetes gas herpes kubernetes lens mars measles news pancreas
+  rabies series species
+`);

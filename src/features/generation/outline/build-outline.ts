@@ -1,0 +1,105 @@
+import { countWords, isTitleCase } from '@/features/generation/language/text';
+import { cleanLabel, isLabelShaped, splitLabel } from '@/features/generation/outline/labels';
+import { hasFinalPunctuation } from '@/features/notes/join-wrapped-lines';
+import { isTableBlock, type Block } from '@/features/notes/note-structure';
+
+export type PageBlock = Block & { pageIndex: number };
+
+/** A block under its heading, parent bullet or table header. */
+export type OutlineNode = PageBlock & {
+  text: string;
+  /** What the block names: a heading, a short bullet or the term of "Term: description". */
+  label: string | null;
+  parent: OutlineNode | null;
+  children: OutlineNode[];
+  /** The neighbouring blocks in reading order. */
+  previous: OutlineNode | null;
+  next: OutlineNode | null;
+};
+
+const TITLE_RANK = 1;
+const PLAIN_HEADING_RANK = 7;
+const BODY_RANK = 10;
+const MAX_HEADING_WORD_COUNT = 14;
+
+/** Nests the blocks of all pages. `isStatement` tells an unpunctuated sentence from a heading. */
+export function buildOutline(
+  blocks: readonly PageBlock[],
+  isStatement: (block: PageBlock) => boolean,
+): OutlineNode[] {
+  const nodes: OutlineNode[] = [];
+  blocks.forEach((block, index) => {
+    const previousNode = nodes[index - 1];
+    const isHeading = isPlainHeading(block, blocks[index + 1]) && !isStatement(block);
+    const node = createNode(
+      isHeading ? toHeading(block, index) : toTableHeader(block, previousNode),
+    );
+
+    let parent = previousNode ?? null;
+    while (parent && !canContain(parent, node)) parent = parent.parent;
+    node.parent = parent;
+    node.previous = previousNode ?? null;
+    parent?.children.push(node);
+    if (previousNode) previousNode.next = node;
+    nodes.push(node);
+  });
+  return nodes;
+}
+
+/** Returns the ancestors of `node`, nearest first. */
+export function listAncestors(node: OutlineNode): OutlineNode[] {
+  return node.parent ? [node.parent, ...listAncestors(node.parent)] : [];
+}
+
+function createNode(block: PageBlock): OutlineNode {
+  const text = block.sentences.map((sentence) => sentence.text).join(' ');
+  return {
+    ...block,
+    text,
+    label: readLabel(block, text),
+    parent: null,
+    children: [],
+    previous: null,
+    next: null,
+  };
+}
+
+function readLabel(block: Block, text: string): string | null {
+  const [firstSentence] = block.sentences;
+  if (!firstSentence || isTableBlock(block)) return null;
+  if (block.kind === 'heading') return cleanLabel(text);
+
+  const label = splitLabel(firstSentence)?.label ?? text;
+  return isLabelShaped(label) ? cleanLabel(label) : null;
+}
+
+function isPlainHeading({ kind, sentences }: Block, nextBlock: Block | undefined): boolean {
+  const [sentence, ...otherSentences] = sentences;
+  if (kind !== 'paragraph' || !sentence || otherSentences.length > 0 || !nextBlock) return false;
+
+  const text = cleanLabel(sentence.text);
+  if (hasFinalPunctuation(sentence.text) || /[:：,;]$|[-=]>|→/.test(sentence.text)) return false;
+  if (splitLabel({ text, emphases: [] }) || /^\d{3}/.test(text)) return false;
+  return isLabelShaped(text) || (isTitleCase(text) && countWords(text) <= MAX_HEADING_WORD_COUNT);
+}
+
+function toHeading(block: PageBlock, index: number): PageBlock {
+  return { ...block, kind: 'heading', level: index === 0 ? TITLE_RANK : PLAIN_HEADING_RANK };
+}
+
+/** A table of three or more columns has a header even when no rule underlines it. */
+function toTableHeader(block: PageBlock, previousNode: OutlineNode | undefined): PageBlock {
+  const startsTable = block.kind === 'tableRow' && !(previousNode && isTableBlock(previousNode));
+  return startsTable && block.sentences.length > 2 ? { ...block, kind: 'tableHeader' } : block;
+}
+
+function canContain(parent: OutlineNode, child: OutlineNode): boolean {
+  if (isTableBlock(parent)) return parent.kind === 'tableHeader' && child.kind === 'tableRow';
+  return getRank(parent) < getRank(child);
+}
+
+function getRank({ kind, level }: Block): number {
+  if (kind === 'heading') return level;
+  // A list belongs to the paragraph that introduces it, also at the same indentation.
+  return BODY_RANK + 2 * level + (kind === 'listItem' ? 1 : 0);
+}

@@ -1,0 +1,83 @@
+import { countWords, splitWords } from '@/features/generation/language/text';
+import { createWordSet, FUNCTION_WORDS } from '@/features/generation/language/word-lists';
+import type { Sentence } from '@/features/notes/note-structure';
+
+/** The two sides of "Term: description", "Term - description" or "Term = description". */
+export type LabelledText = { label: string; description: string };
+
+const SEPARATOR =
+  / ?(?<!\d|https?|:)(?:::?|：)(?!\/) ?|(?<=\d) ?: | (?:--?|[–—=]) |(?<=[a-z)])- (?!and|or)/;
+const BRACKETED_DESCRIPTION = /^ ?\((.{20,})\)\.?$/;
+const MAX_LABEL_WORD_COUNT = 8;
+
+/** Words that organise notes and name nothing in the subject. */
+const ORGANIZING_WORDS = createWordSet(`
+  additional agenda aim also analogy answer appendix article aside assignment author background
+  basic bibliography bonus caution chapter cheat comment common concept conclusion content
+  copyright course date day def definition demo description detail diagram eg email etc ex exam
+  example exercise explanation extra fact fig figure final further general glossary goal hint
+  homework idea ie image important info instructor intro introduction key lab lecture lesson link
+  list main meaning misc miscellaneous module nb next note objective option outline overview page
+  part point practice preface problem ps question quick quiz reading reason recap reference related
+  remark remember reminder resource result review revision rule section see sheet short slide
+  solution source step summary syntax table tag takeaway term terminology thing tip title tldr todo
+  topic unit update usage video vocabulary warning week
+`);
+
+/** Labels of the properties that notes list under a term. */
+const ATTRIBUTE_WORDS = createWordSet(`
+  advantage application aspect attribute benefit cause characteristic component con criteria
+  criterion diagnosis difference disadvantage drawback effect feature focus function impact issue
+  limitation location method outcome pro property provision purpose role significance strength
+  structure symptom treatment type use case weakness
+`);
+
+export function splitLabel({
+  text,
+  emphases,
+}: Pick<Sentence, 'text' | 'emphases'>): LabelledText | null {
+  const separator = SEPARATOR.exec(text);
+  const label = text.slice(0, separator?.index ?? 0);
+  if (separator && isLabelShaped(label)) {
+    return { label, description: text.slice(separator.index + separator[0].length) };
+  }
+
+  const [emphasis] = emphases;
+  if (emphasis?.start !== 0) return null;
+  const description = BRACKETED_DESCRIPTION.exec(text.slice(emphasis.end))?.[1];
+  return description ? { label: text.slice(0, emphasis.end), description } : null;
+}
+
+export function isLabelShaped(text: string): boolean {
+  const hasBalancedBrackets = text.split('(').length === text.split(')').length;
+  return text !== '' && countWords(text) <= MAX_LABEL_WORD_COUNT && hasBalancedBrackets;
+}
+
+/** True for "Key points", "Example 2" and "Step 3". */
+export function isOrganizingLabel(label: string): boolean {
+  return listLabelWords(label).every((word) => hasSingularIn(ORGANIZING_WORDS, word));
+}
+
+/** True for "Function", "Pros" and "Key features". */
+export function isAttributeLabel(label: string): boolean {
+  const words = listLabelWords(label).filter((word) => !hasSingularIn(ORGANIZING_WORDS, word));
+  return words.length > 0 && words.every((word) => hasSingularIn(ATTRIBUTE_WORDS, word));
+}
+
+/** Drops numbering and the closing colon: "2.1 Enzymes:" gives "Enzymes". */
+export function cleanLabel(label: string): string {
+  return label
+    .replace(/^(?:[A-Z]?\d*(?:\.\d+)+\.?|\d{1,2}[.)]|[IVX]+\.) +/, '')
+    .replace(/^(?:chapter|lecture|unit|week|part|section|topic|domain) \d+ ?[:.–—-] /i, '')
+    .replace(/ ?[.:：–—-]$/, '');
+}
+
+function listLabelWords(label: string): string[] {
+  return splitWords(label.toLowerCase()).filter(
+    (word) => !/^(?:[a-z]?\d+|[a-z])$/.test(word) && !FUNCTION_WORDS.has(word),
+  );
+}
+
+function hasSingularIn(wordSet: ReadonlySet<string>, word: string): boolean {
+  return wordSet.has(word) || wordSet.has(word.replace(/ies$/, 'y').replace(/s$/, ''));
+}

@@ -1,0 +1,55 @@
+import { analyzeNotes, type ParsedPage } from '@/features/generation/analyze-notes';
+import { extractFacts } from '@/features/generation/facts/extract-facts';
+import type { Fact } from '@/features/generation/facts/fact';
+import {
+  createScoringContext,
+  MIN_FACT_SCORE,
+  scoreFact,
+} from '@/features/generation/facts/score-fact';
+import { getPassageKey } from '@/features/generation/question-identity';
+import { createFactIndex, type FactIndex } from '@/features/generation/questions/fact-index';
+import type { TimeSlicer } from '@/features/generation/time-slicer';
+import type { PageText } from '@/types/source';
+
+/** The facts that share a span, best first. A passage gives at most one question of each type. */
+export type Passage = { key: string; facts: [Fact, ...Fact[]] };
+
+export type IndexedNotes = {
+  pages: Map<number, ParsedPage>;
+  passages: Passage[];
+  index: FactIndex;
+};
+
+/** Runs every stage up to scored facts. `onProgress` gets a fraction from 0 to 1. */
+export async function indexNotes(
+  pageTexts: readonly PageText[],
+  slicer: TimeSlicer,
+  onProgress?: (fraction: number) => void,
+): Promise<IndexedNotes> {
+  const notes = await analyzeNotes(pageTexts, slicer, (fraction) => onProgress?.(fraction / 2));
+  const factLists = await slicer.mapItems(notes.sentences, (sentence) => {
+    onProgress?.((1 + sentence.position / notes.sentences.length) / 2);
+    return extractFacts(sentence, notes.vocabulary);
+  });
+
+  const context = createScoringContext(notes, factLists.flat());
+  const facts = await slicer.mapItems(factLists.flat(), (fact) => ({
+    ...fact,
+    score: scoreFact(fact, context),
+  }));
+
+  const pages = new Map(notes.pages.map((page) => [page.pageIndex, page]));
+  const passagesByKey = new Map<string, Passage>();
+  const askableFacts = facts
+    .filter((fact) => fact.score >= MIN_FACT_SCORE)
+    .sort((first, second) => second.score - first.score);
+  await slicer.mapItems(askableFacts, (fact) => {
+    const page = pages.get(fact.span.pageIndex);
+    if (!page) return;
+    const key = getPassageKey(fact.span, page);
+    const passage = passagesByKey.get(key);
+    if (passage) passage.facts.push(fact);
+    else passagesByKey.set(key, { key, facts: [fact] });
+  });
+  return { pages, passages: [...passagesByKey.values()], index: createFactIndex(facts, context) };
+}

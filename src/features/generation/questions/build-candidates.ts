@@ -1,0 +1,39 @@
+import { MIN_FACT_SCORE } from '@/features/generation/facts/score-fact';
+import type { IndexedNotes, Passage } from '@/features/generation/passages';
+import { revealsOwnAnswer } from '@/features/generation/questions/answer-cues';
+import type { Candidate, QuestionBuilder } from '@/features/generation/questions/candidate';
+import { buildMultipleChoice } from '@/features/generation/questions/multiple-choice';
+import { buildShortAnswer } from '@/features/generation/questions/short-answer';
+import { buildTrueFalse } from '@/features/generation/questions/true-false';
+import { findQuestionFault } from '@/features/generation/validate-question';
+import type { QuestionType } from '@/types/question';
+
+const BUILDERS: Record<QuestionType, QuestionBuilder> = {
+  mcq: buildMultipleChoice,
+  tf: buildTrueFalse,
+  short: buildShortAnswer,
+};
+
+const MAX_FACTS_PER_PASSAGE = 6;
+/** The most that a builder adds to a fact's score. */
+const MAX_BUILDER_BONUS = 1;
+
+/** Returns the passage's best question of `type`. It depends on nothing but the notes' text. */
+export function buildCandidate(
+  passage: Passage,
+  type: QuestionType,
+  { pages, index }: IndexedNotes,
+): Candidate | null {
+  const minScore = index.isFactList ? -Infinity : MIN_FACT_SCORE;
+  let best: Candidate | null = null;
+  for (const fact of passage.facts.slice(0, MAX_FACTS_PER_PASSAGE)) {
+    if (best && best.score >= fact.score + MAX_BUILDER_BONUS) break;
+    if (fact.types?.includes(type) === false || revealsOwnAnswer(fact)) continue;
+
+    const candidate = BUILDERS[type](fact, index);
+    if (!candidate || candidate.score <= (best?.score ?? minScore)) continue;
+    const pageText = pages.get(fact.span.pageIndex)?.text ?? '';
+    if (findQuestionFault(candidate.question, pageText) === null) best = candidate;
+  }
+  return best;
+}

@@ -1,0 +1,9 @@
+import type { Fact } from '@/features/generation/facts/fact';
+import type { FactIndex } from '@/features/generation/questions/fact-index';
+import type { QuestionDraft } from '@/types/question';
+
+/** A question with the fact that it asks. `score` is on the scale of `Fact.score`. */
+export type Candidate = { question: QuestionDraft; fact: Fact; score: number };
+
+/** Returns null when the fact makes no sound question of the builder's type. */
+export type QuestionBuilder = (fact: Fact, index: FactIndex) => Candidate | null;

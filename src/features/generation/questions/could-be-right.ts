@@ -1,0 +1,93 @@
+import type { Fact } from '@/features/generation/facts/fact';
+import { hasInitials } from '@/features/generation/language/acronyms';
+import { listContentStems } from '@/features/generation/language/text';
+import { listAncestors } from '@/features/generation/outline/build-outline';
+import {
+  getPool,
+  type FactIndex,
+  type TermEntry,
+} from '@/features/generation/questions/fact-index';
+import { COUNTRY_ALIASES } from '@/features/generation/terms/name-lists';
+import { isNumericTerm, type Term } from '@/features/generation/terms/term';
+import { getPhraseKey, listMentions } from '@/features/generation/terms/vocabulary';
+
+/** The share of a clue that the notes must also say of another term for that term to fit it. */
+const CONFLICTING_SHARE = { unique: 1, defining: 0.6, descriptive: 0.5 };
+
+/** Tells whether anything in the notes suggests that `candidate` also answers `fact`. */
+export function couldBeRight(fact: Fact, candidate: TermEntry, index: FactIndex): boolean {
+  const { term } = candidate.fact;
+  const answerFacts = getPool(index, fact).get(fact.term.key)?.facts ?? [];
+  return (
+    areOverlappingTerms(fact.term, term) ||
+    isNamedBeside(fact, candidate) ||
+    candidate.facts.some(
+      (other) => coversClue(other.clueStems, fact) || isKindOf(other, fact.term),
+    ) ||
+    answerFacts.some((other) => isKindOf(other, term)) ||
+    listMentions(index.vocabulary, term.key).some(
+      (mention) => mention.position !== fact.sentence.position && coversClue(mention.stems, fact),
+    )
+  );
+}
+
+/** True for aliases, and for a broader and a narrower term: "cell" and "nerve cell". */
+export function areOverlappingTerms(first: Term, second: Term): boolean {
+  if (isNumericTerm(first)) return first.key === second.key;
+  if (hasInitials(first.text, second.text) || hasInitials(second.text, first.text)) return true;
+  if ([first, second].every(({ text }) => COUNTRY_ALIASES.has(text.toLowerCase()))) return true;
+  if (first.kind === 'phrase') {
+    const stems = listContentStems(second.text);
+    return listContentStems(first.text).some((stem) => stem.length > 2 && stems.includes(stem));
+  }
+  const secondKeys = listKeys(second);
+  return listKeys(first).some((key) =>
+    secondKeys.some((other) => containsKey(key, other) || containsKey(other, key)),
+  );
+}
+
+function listKeys({ key, aliases }: Term): string[] {
+  return [key, ...aliases.map(getPhraseKey)];
+}
+
+function containsKey(outerKey: string, innerKey: string): boolean {
+  return ` ${outerKey} `.includes(` ${innerKey} `);
+}
+
+/** A term in the answer's own sentence is listed with it or shown in the prompt, unless contrasted. */
+function isNamedBeside(fact: Fact, candidate: TermEntry): boolean {
+  const isContrasted =
+    fact.sentence.clauses.length > 1 &&
+    candidate.fact.sentence === fact.sentence &&
+    candidate.fact.pattern === fact.pattern;
+  const shownKey = getPhraseKey(isContrasted ? fact.clue : `${fact.clue} ${fact.sentence.text}`);
+  return listKeys(candidate.fact.term).some((key) => containsKey(shownKey, key));
+}
+
+function coversClue(stems: readonly string[], { clueStems, specificity }: Fact): boolean {
+  const sharedCount = clueStems.filter((stem) => stems.includes(stem)).length;
+  return sharedCount >= clueStems.length * CONFLICTING_SHARE[specificity];
+}
+
+/** "The aorta is the largest artery" and a bullet under "Arteries" both make a kind of artery. */
+function isKindOf(fact: Fact, broaderTerm: Term): boolean {
+  const { category } = fact.term;
+  if (category && broaderTerm.key === getPhraseKey(category)) return true;
+  if (
+    fact.specificity === 'defining' &&
+    containsKey(fact.clueStems.slice(0, 3).join(' '), broaderTerm.key)
+  )
+    return true;
+  return listAncestors(fact.sentence.node).some(
+    ({ label }) => label && getPhraseKey(label) === broaderTerm.key,
+  );
+}
+
+/** Tells whether the notes say all of the clue about another term too. */
+export function hasRivalAnswer(fact: Fact, index: FactIndex): boolean {
+  const repeatsClue = ({ clueStems, sentence }: Fact): boolean =>
+    sentence !== fact.sentence && fact.clueStems.every((stem) => clueStems.includes(stem));
+  return [...getPool(index, fact).values()].some(
+    (entry) => entry.facts.some(repeatsClue) && !areOverlappingTerms(fact.term, entry.fact.term),
+  );
+}

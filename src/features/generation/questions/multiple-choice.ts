@@ -1,0 +1,93 @@
+import { clamp } from 'es-toolkit';
+
+import type { Fact } from '@/features/generation/facts/fact';
+import { capitalizeText } from '@/features/generation/language/text';
+import { getRevealedShare } from '@/features/generation/questions/answer-cues';
+import type { QuestionBuilder } from '@/features/generation/questions/candidate';
+import { findDistractors, type Distractor } from '@/features/generation/questions/distractors';
+import { findTopic } from '@/features/generation/questions/topic';
+import {
+  addArticle,
+  explainDistractor,
+  explainFact,
+  formatPrompt,
+  matchCase,
+  neutralizeArticle,
+} from '@/features/generation/questions/wording';
+import type { Term } from '@/features/generation/terms/term';
+import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
+import { createRandomSource, deriveSeed, shuffleItems } from '@/lib/random';
+
+const DISTRACTOR_COUNT = MCQ_OPTION_COUNT - 1;
+const GOOD_SIMILARITY = 4;
+const SCORE_PER_SIMILARITY = 0.5;
+const WORD_CUE_PENALTY = 3.5;
+
+export const buildMultipleChoice: QuestionBuilder = (fact, index) => {
+  const distractors = findDistractors(fact, index, {
+    count: DISTRACTOR_COUNT,
+    mustAgreeInNumber: showsNumber(fact),
+  });
+  if (distractors.length < DISTRACTOR_COUNT) return null;
+
+  // Where the options need different articles, each brings its own into the gap.
+  const hasOwnArticles =
+    !fact.question && distractors.some(({ term }) => !fitsArticle(term, fact.term));
+  const formatOption = (term: Term): string => {
+    if (!hasOwnArticles) return term === fact.term ? term.text : matchCase(term, fact.term);
+    const phrase = addArticle(term.article, term.midSentenceText);
+    return fact.frame?.before === '' ? capitalizeText(phrase) : phrase;
+  };
+  const prompt = formatPrompt(fact, hasOwnArticles ? '' : fact.term.article);
+  if (!prompt) return null;
+
+  const answer = formatOption(fact.term);
+  const options = [answer, ...distractors.map(({ term }) => formatOption(term))];
+  return {
+    fact,
+    score: fact.score + rateDistractors(fact, distractors),
+    question: {
+      ...fact.span,
+      type: 'mcq',
+      topic: findTopic(fact, [fact.term]),
+      prompt,
+      options: shuffleItems(options, createRandomSource(deriveSeed(prompt))),
+      answer,
+      acceptedAnswers: [answer],
+      explanation: explainFact(fact),
+      optionExplanations: distractors.flatMap((distractor) =>
+        distractor.fact
+          ? {
+              option: formatOption(distractor.term),
+              explanation: explainDistractor(distractor.fact),
+            }
+          : [],
+      ),
+      generator: 'ruleBased',
+    },
+  };
+};
+
+/** Tells whether the prompt's grammar shows if the answer is singular or plural. */
+function showsNumber({ question, frame }: Fact): boolean {
+  if (question) return /^What (?:are|were) /.test(question);
+  const isSubjectGap = /(?:^|, )$/.test(frame?.before ?? '');
+  return isSubjectGap && !/^ (?:can|\w+ed) /.test(frame?.after ?? '');
+}
+
+function fitsArticle(term: Term, answer: Term): boolean {
+  if (answer.article === 'the' && (term.kind === 'concept' || term.kind === 'modifier'))
+    return true;
+  return (
+    term.kind === 'modifier' ||
+    neutralizeArticle(term.article) === neutralizeArticle(answer.article)
+  );
+}
+
+function rateDistractors(fact: Fact, distractors: readonly Distractor[]): number {
+  const lowestSimilarity = Math.min(...distractors.map(({ similarity }) => similarity));
+  const answerShare = getRevealedShare(fact.term, fact);
+  const hasWordCue = distractors.every(({ term }) => getRevealedShare(term, fact) < answerShare);
+  const similarityScore = clamp(lowestSimilarity - GOOD_SIMILARITY, -8, 2) * SCORE_PER_SIMILARITY;
+  return similarityScore - (hasWordCue ? WORD_CUE_PENALTY : 0);
+}

@@ -1,0 +1,71 @@
+import type { Fact } from '@/features/generation/facts/fact';
+import { isAcronym } from '@/features/generation/language/text';
+import { isProperName, type Term } from '@/features/generation/terms/term';
+
+/** Distractors below this similarity are a different kind of thing from the answer. */
+export const MIN_SIBLING_SIMILARITY = 0;
+
+const SUFFIX_LENGTH = 3;
+const NEARBY_SENTENCE_COUNT = 15;
+const MAX_PLAUSIBLE_YEAR_GAP = 120;
+const MAX_PLAUSIBLE_RATIO = 20;
+
+/** Rates how plausible the term of `candidate` is as a wrong answer to `fact`. */
+export function rateSimilarity(fact: Fact, candidate: Fact): number {
+  const kindSimilarity = fact.pool ? 2 : rateKinds(fact.term, candidate.term);
+  return kindSimilarity + rateForms(fact.term, candidate.term) + ratePositions(fact, candidate);
+}
+
+function rateKinds(answer: Term, candidate: Term): number {
+  if (answer.kind === 'year' || answer.kind === 'quantity') return rateNumbers(answer, candidate);
+  if (answer.category !== null && answer.category === candidate.category)
+    return answer.category === 'process' ? 2 : 3.5;
+  if (answer.kind !== candidate.kind) return rateKindMismatch(answer, candidate);
+  if (answer.kind === 'person') return 3.5;
+  return answer.category !== null && candidate.category !== null ? -1.5 : 0;
+}
+
+function rateKindMismatch(first: Term, second: Term): number {
+  const isUnclassifiedName = ({ kind, category }: Term): boolean =>
+    kind === 'name' && category === null;
+  if (isUnclassifiedName(first) || isUnclassifiedName(second)) return -3;
+  return isProperName(first) && isProperName(second) ? -6 : -8;
+}
+
+function rateNumbers(answer: Term, candidate: Term): number {
+  const [first = 0, second = 0] = [answer, candidate].map(({ text }) =>
+    Number(text.replace(/[^\d.]/g, '')),
+  );
+  if (answer.kind === 'year') return 2 - (8 * Math.abs(first - second)) / MAX_PLAUSIBLE_YEAR_GAP;
+  return Math.max(first, second) <= MAX_PLAUSIBLE_RATIO * Math.max(1, Math.min(first, second))
+    ? 2
+    : -8;
+}
+
+function rateForms(answer: Term, candidate: Term): number {
+  const lengthRatio =
+    Math.min(answer.text.length, candidate.text.length) /
+    Math.max(answer.text.length, candidate.text.length);
+  return (
+    lengthRatio +
+    (answer.key.slice(-SUFFIX_LENGTH) === candidate.key.slice(-SUFFIX_LENGTH) ? 1.5 : 0) +
+    (answer.isPlural === candidate.isPlural ? 0 : -1) +
+    ((answer.article === '') === (candidate.article === '') ? 0 : -0.5) +
+    (isAcronym(answer.text) === isAcronym(candidate.text) ? 0 : -1.5)
+  );
+}
+
+/** Terms that the notes treat alike, and close together, are usually of one kind. */
+function ratePositions(fact: Fact, candidate: Fact): number {
+  const isSameSection = fact.sentence.node.parent === candidate.sentence.node.parent;
+  const isSamePattern = fact.pattern === candidate.pattern;
+  const isNearby =
+    Math.abs(fact.sentence.position - candidate.sentence.position) <= NEARBY_SENTENCE_COUNT;
+  return (
+    (isSamePattern ? 0.5 : 0) +
+    (isSameSection ? 0.5 : 0) +
+    (isSamePattern && isSameSection ? 1 : 0) +
+    (isNearby ? 0.5 : 0) +
+    (candidate.score - 6) / 3
+  );
+}

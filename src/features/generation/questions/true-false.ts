@@ -1,0 +1,81 @@
+import type { Fact, Frame } from '@/features/generation/facts/fact';
+import { quoteText } from '@/features/generation/language/text';
+import { getRevealedShare } from '@/features/generation/questions/answer-cues';
+import type { QuestionBuilder } from '@/features/generation/questions/candidate';
+import { findDistractors } from '@/features/generation/questions/distractors';
+import type { FactIndex } from '@/features/generation/questions/fact-index';
+import { findTopic } from '@/features/generation/questions/topic';
+import { explainFact, fillFrame, matchCase } from '@/features/generation/questions/wording';
+import type { Term } from '@/features/generation/terms/term';
+import { TRUE_FALSE_OPTIONS } from '@/features/questions/question-format';
+import { createRandomSource, deriveSeed } from '@/lib/random';
+
+/** A statement that the notes contradict, and what was changed to make it. */
+type Falsehood = { statement: string; change: string; insertedTerms: Term[]; penalty: number };
+
+const MIN_SWAP_SIMILARITY = 2;
+/** Learners soon find that "not" means False, so a negation is the last resort. */
+const NEGATION_PENALTY = 3;
+const WORD_CUE_PENALTY = 4;
+const PLAIN_AUXILIARY = /^ (?:is|are|was|were)(?= (?!not|\w+ly ))/;
+
+export const buildTrueFalse: QuestionBuilder = (fact, index) => {
+  const { frame, term } = fact;
+  // A fact is stated as true only where it could also be stated as false, so both look alike.
+  const falsehood = frame && (swapTerm(fact, frame, index) ?? negateVerb(fact, frame));
+  if (!frame || !falsehood) return null;
+
+  const isTrue = createRandomSource(deriveSeed(fact.quote))() < 0.5;
+  const [trueOption, falseOption] = TRUE_FALSE_OPTIONS;
+  const answer = isTrue ? trueOption : falseOption;
+  return {
+    fact,
+    score: fact.score - falsehood.penalty - WORD_CUE_PENALTY * getRevealedShare(term, fact),
+    question: {
+      ...fact.span,
+      type: 'tf',
+      topic: findTopic(fact, [term, ...falsehood.insertedTerms]),
+      prompt: isTrue ? fillFrame(frame, term.article, term.text) : falsehood.statement,
+      options: [...TRUE_FALSE_OPTIONS],
+      answer,
+      acceptedAnswers: [answer],
+      explanation: isTrue ? explainFact(fact) : `${falsehood.change} ${explainFact(fact)}`,
+      optionExplanations: [],
+      generator: 'ruleBased',
+    },
+  };
+};
+
+function swapTerm(fact: Fact, frame: Frame, index: FactIndex): Falsehood | null {
+  // In a list of facts each term has its own line; in prose a description may fit several.
+  if (fact.specificity === 'descriptive' && !index.isFactList) return null;
+
+  const [distractor] = findDistractors(fact, index, { count: 1, mustAgreeInNumber: true });
+  if (!distractor || distractor.similarity < MIN_SWAP_SIMILARITY) return null;
+
+  const { term } = distractor;
+  const text =
+    frame.takesArticle && term.kind === 'concept'
+      ? term.midSentenceText
+      : matchCase(term, fact.term);
+  const originalText = frame.takesArticle ? fact.term.midSentenceText : fact.term.text;
+  return {
+    statement: fillFrame(frame, term.article, text),
+    change: `It’s ${quoteText(originalText)}, not ${quoteText(text)}.`,
+    insertedTerms: [term],
+    penalty: fact.specificity === 'descriptive' ? 1 : 0,
+  };
+}
+
+function negateVerb({ term }: Fact, frame: Frame): Falsehood | null {
+  const isSingleClaim = !/,| (?:and|or|but|not|no) /.test(frame.after);
+  if (frame.before !== '' || !isSingleClaim || !PLAIN_AUXILIARY.test(frame.after)) return null;
+
+  const after = frame.after.replace(PLAIN_AUXILIARY, '$& not');
+  return {
+    statement: fillFrame({ ...frame, after }, term.article, term.text),
+    change: 'The “not” was added.',
+    insertedTerms: [],
+    penalty: NEGATION_PENALTY,
+  };
+}

@@ -1,0 +1,69 @@
+import { removeCrossReferences } from '@/features/generation/facts/clean-text';
+import type { Fact, Frame } from '@/features/generation/facts/fact';
+import {
+  capitalizeText,
+  isAcronym,
+  isCapitalized,
+  isContentWord,
+  isTitleCase,
+  quoteText,
+} from '@/features/generation/language/text';
+import { isProperName, type Term } from '@/features/generation/terms/term';
+import { FORMULA_PLACEHOLDER } from '@/features/notes/strip-markup';
+import { truncateText } from '@/features/notes/truncate-text';
+import { CLOZE_GAP } from '@/features/questions/question-format';
+
+const MAX_QUOTE_LENGTH = 240;
+
+export function addArticle(article: string, text: string): string {
+  return article === '' ? text : `${article} ${text}`;
+}
+
+export function fillFrame(
+  { before, after, takesArticle }: Frame,
+  article: string,
+  text: string,
+): string {
+  return capitalizeText(before + addArticle(takesArticle ? article : '', text) + after);
+}
+
+/** "a" and "an" become "a(n)", which says nothing about the answer's first letter. */
+export function neutralizeArticle(article: string): string {
+  return article === 'a' || article === 'an' ? 'a(n)' : article;
+}
+
+/** Returns the fact's direct question, or else its cloze with `article` before the gap. */
+export function formatPrompt({ question, frame }: Fact, article: string): string | null {
+  return question ?? (frame && fillFrame(frame, neutralizeArticle(article), CLOZE_GAP));
+}
+
+/** Writes `term` in the casing of `model`, so that casing does not single out the answer. */
+export function matchCase(term: Term, model: Term): string {
+  if (isAcronym(model.text) || /^\d/.test(model.text)) return capitalizeText(term.text);
+  if (!isCapitalized(model.text))
+    return isProperName(model) ? term.text.toLowerCase() : term.midSentenceText;
+  if (!model.text.includes(' ') || model.kind === 'phrase') return capitalizeText(term.text);
+  if (!isTitleCase(model.text)) return capitalizeText(term.midSentenceText);
+
+  const words = term.text
+    .split(' ')
+    .map((word) => (isContentWord(word) ? capitalizeText(word) : word));
+  return capitalizeText(words.join(' '));
+}
+
+export function explainFact(fact: Fact): string {
+  return `Your notes say: ${formatQuote(fact)}`;
+}
+
+export function explainDistractor(fact: Fact): string {
+  const { article, midSentenceText, kind } = fact.term;
+  if (kind === 'phrase') return `That belongs elsewhere in your notes: ${formatQuote(fact)}`;
+  return `On ${addArticle(article, midSentenceText)}, your notes say: ${formatQuote(fact)}`;
+}
+
+function formatQuote({ quote }: Fact): string {
+  const text = removeCrossReferences(quote)
+    .replaceAll(FORMULA_PLACEHOLDER, '…')
+    .replace(/[-=]+>/g, '→');
+  return quoteText(truncateText(text, MAX_QUOTE_LENGTH));
+}

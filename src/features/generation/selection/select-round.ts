@@ -1,0 +1,72 @@
+import { maxBy, range } from 'es-toolkit';
+
+import type { Fact } from '@/features/generation/facts/fact';
+import type { Candidate } from '@/features/generation/questions/candidate';
+import { getRegion, type RegionLayout } from '@/features/generation/selection/rank-passages';
+import type { TimeSlicer } from '@/features/generation/time-slicer';
+
+const SAME_TYPE_PENALTY = { mcq: 0.45, tf: 0.8, short: 0.7 };
+const SAME_TRUTH_VALUE_PENALTY = 1;
+const SAME_ANSWER_PENALTY = 2.5;
+const SAME_PATTERN_PENALTY = 0.1;
+const SAME_REGION_PENALTY = 0.5;
+const GIVEAWAY_PENALTY = 3;
+const GIVEAWAY_SHARE = 0.5;
+const DUPLICATE_SHARE = 0.8;
+
+/** Picks the best candidate `count` times, each time marking down those that resemble the pick. */
+export async function selectRound(
+  candidates: readonly Candidate[],
+  { count, layout, slicer }: { count: number; layout: RegionLayout; slicer: TimeSlicer },
+): Promise<Candidate[]> {
+  let remaining = candidates;
+  const picks = await slicer.mapItems(range(count), () => {
+    const pick = maxBy(remaining, ({ score }) => score);
+    if (!pick) return [];
+    remaining = remaining
+      .filter(({ fact }) => !isSameFact(fact, pick.fact))
+      .map((candidate) => ({
+        ...candidate,
+        score: candidate.score - getPenalty(candidate, pick, layout),
+      }));
+    return [pick];
+  });
+  return picks.flat();
+}
+
+function isSameFact(first: Fact, second: Fact): boolean {
+  if (first.sentence === second.sentence || first.quote === second.quote) return true;
+  return givesAway(first, second, DUPLICATE_SHARE) && givesAway(second, first, DUPLICATE_SHARE);
+}
+
+function getPenalty({ fact, question }: Candidate, pick: Candidate, layout: RegionLayout): number {
+  const isSameRegion =
+    getRegion(fact.sentence.position, layout) === getRegion(pick.fact.sentence.position, layout);
+  const isGiveaway =
+    givesAway(fact, pick.fact, GIVEAWAY_SHARE) || givesAway(pick.fact, fact, GIVEAWAY_SHARE);
+  return (
+    getTypePenalty(question, pick.question) +
+    (fact.term.key === pick.fact.term.key ? SAME_ANSWER_PENALTY : 0) +
+    (fact.pattern === pick.fact.pattern ? SAME_PATTERN_PENALTY : 0) +
+    (isSameRegion ? SAME_REGION_PENALTY : 0) +
+    (isGiveaway ? GIVEAWAY_PENALTY : 0)
+  );
+}
+
+/** A true statement makes the next one less welcome and a false one more so, and the reverse. */
+function getTypePenalty(question: Candidate['question'], picked: Candidate['question']): number {
+  if (question.type !== picked.type) return 0;
+  const balance =
+    question.answer === picked.answer ? SAME_TRUTH_VALUE_PENALTY : -SAME_TRUTH_VALUE_PENALTY;
+  return SAME_TYPE_PENALTY[question.type] + (question.type === 'tf' ? balance : 0);
+}
+
+/** Tells whether `source` shows the answer of `target` together with `minShare` of its clue. */
+function givesAway(source: Fact, target: Fact, minShare: number): boolean {
+  const isShown = (stem: string): boolean =>
+    source.clueStems.includes(stem) || source.termStems.includes(stem);
+  return (
+    target.termStems.every(isShown) &&
+    target.clueStems.filter(isShown).length >= target.clueStems.length * minShare
+  );
+}

@@ -1,0 +1,116 @@
+import { isAcronym, isCapitalized, isTitleCase } from '@/features/generation/language/text';
+import { NUMBER_WORDS } from '@/features/generation/language/word-lists';
+import { findCategory } from '@/features/generation/terms/categories';
+import { isDate, isYear } from '@/features/generation/terms/dates';
+import {
+  CATEGORIES_BY_NAME_WORD,
+  COUNTRY_ALIASES,
+  FIRST_NAMES,
+  PERSON_NOUNS,
+  PERSONAL_TITLES,
+  PLACE_NOUNS,
+  WELL_KNOWN_SURNAMES,
+} from '@/features/generation/terms/name-lists';
+import type { Term } from '@/features/generation/terms/term';
+import {
+  isAlwaysCapitalized,
+  occursInLowercase,
+  type Vocabulary,
+} from '@/features/generation/terms/vocabulary';
+
+type Classification = Pick<Term, 'kind' | 'category'>;
+
+export type TermUsage = {
+  article?: string;
+  /** What the sentence says the term is: "hormone" in "Insulin is a hormone", or "person". */
+  genus?: string;
+  /** A label's capitals are a style, not a sign of a name. */
+  isLabel?: boolean;
+};
+
+const QUANTITY = /^([$£€]?)~?\d[\d,.]*(?:[-–]\d+)? ?([^\d\s]{0,12})$/;
+const PROCESS_ENDING = /...(?:tion|sion|sis|ing)$/;
+
+export function classifyTerm(
+  { text, key }: Pick<Term, 'text' | 'key'>,
+  usage: TermUsage,
+  vocabulary: Vocabulary,
+): Classification {
+  const words = text.toLowerCase().split(' ');
+  return (
+    classifyNumber(text) ??
+    classifyPerson(words, usage) ??
+    classifyListedTerm(text, key) ??
+    (isName(text, usage, vocabulary) ? classifyName(words, usage) : classifyConcept(text, usage))
+  );
+}
+
+function classifyNumber(text: string): Classification | null {
+  if (NUMBER_WORDS.includes(text.toLowerCase())) return { kind: 'quantity', category: '' };
+  if (!/\d/.test(text)) return null;
+  if (isYear(text)) return { kind: 'year', category: text.replace(/[\d ]/g, '') };
+  if (isDate(text)) return { kind: 'date', category: null };
+
+  const quantity = QUANTITY.exec(text);
+  return quantity && { kind: 'quantity', category: `${quantity[1]}${quantity[2]}` };
+}
+
+function classifyPerson(
+  words: string[],
+  { article, genus = '' }: TermUsage,
+): Classification | null {
+  const [firstWord = ''] = words;
+  const isFullName =
+    words.length > 1 && (FIRST_NAMES.has(firstWord) || PERSONAL_TITLES.has(firstWord));
+  const isPerson =
+    isFullName || WELL_KNOWN_SURNAMES.has(words.at(-1) ?? '') || PERSON_NOUNS.has(genus);
+  const namesSomethingElse = words.some(
+    (word) => /['’]s$/.test(word) || CATEGORIES_BY_NAME_WORD.has(word),
+  );
+  return isPerson && !article && !namesSomethingElse ? { kind: 'person', category: null } : null;
+}
+
+function classifyListedTerm(text: string, key: string): Classification | null {
+  if (COUNTRY_ALIASES.has(text.toLowerCase())) return { kind: 'place', category: 'country' };
+  const category = findCategory(key);
+  return category ? { kind: category.kind, category: category.name } : null;
+}
+
+function isName(
+  text: string,
+  { article, genus = '', isLabel }: TermUsage,
+  vocabulary: Vocabulary,
+): boolean {
+  if (isAcronym(text)) return false;
+
+  const words = text.split(' ');
+  const lastWord = words.at(-1) ?? '';
+  const hasNoCapitals = vocabulary.capitalizedWords.size === 0;
+  const hasNameWord =
+    words.length > 1 && words.some((word) => findNameCategory(word.toLowerCase()));
+  if (hasNameWord && (isTitleCase(text) || (hasNoCapitals && article === 'the'))) return true;
+  if (PLACE_NOUNS.has(genus) && !/^an?$/.test(article ?? '')) return true;
+  if (isLabel || !isCapitalized(text)) return false;
+  if (words.length > 1)
+    return isTitleCase(text) && !words.every((word) => occursInLowercase(vocabulary, word));
+  return isAlwaysCapitalized(vocabulary, lastWord);
+}
+
+function classifyName(words: string[], { genus }: TermUsage): Classification {
+  const classifications = [...words.toReversed(), genus ?? ''].map(findNameCategory);
+  return (
+    classifications.find((entry) => entry !== null) ?? { kind: 'name', category: genus ?? null }
+  );
+}
+
+function findNameCategory(word: string): Classification | null {
+  if (word === 'capital') return { kind: 'place', category: 'city' };
+  if (PLACE_NOUNS.has(word))
+    return { kind: 'place', category: word === 'mount' ? 'mountain' : word };
+  const category = CATEGORIES_BY_NAME_WORD.get(word);
+  return category ? { kind: 'name', category } : null;
+}
+
+function classifyConcept(text: string, { genus }: TermUsage): Classification {
+  return { kind: 'concept', category: PROCESS_ENDING.test(text) ? 'process' : (genus ?? null) };
+}

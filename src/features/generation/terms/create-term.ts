@@ -1,0 +1,100 @@
+import { hasInitials } from '@/features/generation/language/acronyms';
+import { isAcronym } from '@/features/generation/language/text';
+import { isOneOf, isPluralNoun, joinWords, type Word } from '@/features/generation/language/word';
+import { ARTICLES } from '@/features/generation/language/word-lists';
+import { classifyTerm, type TermUsage } from '@/features/generation/terms/classify-term';
+import { isProperName, type Term } from '@/features/generation/terms/term';
+import {
+  getPhraseKey,
+  isAlwaysCapitalized,
+  occursInLowercase,
+  type Vocabulary,
+} from '@/features/generation/terms/vocabulary';
+
+const BRACKETED_ASIDE = / ?[(（]([^)）]*)[)）]/g;
+const ORDINARY_CAPITALIZED_WORD = /(?<![^ -])[A-ZÀ-ÞА-Я][a-zß-ÿа-я]+(?![^ -])/g;
+
+export function createTerm(text: string, vocabulary: Vocabulary, usage: TermUsage = {}): Term {
+  const key = getPhraseKey(text);
+  const { kind, category } = classifyTerm({ text, key }, usage, vocabulary);
+  const article = usage.article ?? '';
+  const headNoun = text.split(' of ', 1)[0]?.split(' ').at(-1) ?? '';
+  const canBePlural = kind === 'concept' || (kind !== 'person' && article === 'the');
+  const alias = vocabulary.aliasesByKey.get(key);
+  return {
+    text,
+    midSentenceText:
+      isProperName({ kind }) || kind === 'date' ? text : lowercaseCommonWords(text, vocabulary),
+    key,
+    kind,
+    category,
+    article,
+    isPlural: canBePlural && isPluralNoun(headNoun),
+    aliases: alias ? [alias] : [],
+  };
+}
+
+/** Creates the term of a noun phrase, which may start with an article. */
+export function createTermFromWords(
+  words: readonly Word[],
+  vocabulary: Vocabulary,
+  genus?: string,
+): Term {
+  const hasArticle = words.length > 1 && isOneOf(words[0], ARTICLES);
+  const article = hasArticle ? words[0]?.lowercase : '';
+  const term = createTerm(joinWords(words.slice(hasArticle ? 1 : 0)), vocabulary, {
+    article,
+    genus,
+  });
+  const alias = words.at(-1)?.alias;
+  return alias ? { ...term, aliases: [...term.aliases, alias] } : term;
+}
+
+/** Creates the term of a label. In "Voice box / larynx" and "Voice box (larynx)" both are right. */
+export function createTermFromLabel(label: string, vocabulary: Vocabulary, genus?: string): Term {
+  const asides = [...label.matchAll(BRACKETED_ASIDE)].map(([, aside = '']) => aside);
+  const [name = '', ...otherNames] = splitAlternatives(label.replace(BRACKETED_ASIDE, ''));
+  const [, article = '', text = name] = /^(?:(the|an?) (?=..))?["“]?(.+?)["”]?$/i.exec(name) ?? [];
+  const term = createTerm(text, vocabulary, {
+    article: article.toLowerCase(),
+    genus,
+    isLabel: true,
+  });
+
+  // An aside in the middle stays in the answer, so that the answer occurs in the notes as it is.
+  if (!label.includes(text)) return { ...term, text: label, aliases: [text] };
+  const aliases = [...otherNames, ...asides].filter((alias) => /^[^,.\d]{2,40}$/.test(alias));
+  return { ...term, aliases: [...term.aliases, ...aliases] };
+}
+
+/** Creates a term for free text, whose words keep their case. */
+export function createPhraseTerm(text: string, vocabulary: Vocabulary): Term {
+  const [firstWord = '', ...otherWords] = text.split(' ');
+  const opening = firstWord === 'A' ? 'a' : lowercaseCommonWords(firstWord, vocabulary);
+  return {
+    text,
+    midSentenceText: [opening, ...otherWords].join(' '),
+    key: getPhraseKey(text),
+    kind: 'phrase',
+    category: null,
+    article: '',
+    isPlural: false,
+    aliases: [],
+  };
+}
+
+function splitAlternatives(label: string): string[] {
+  const [first = '', second = ''] = label.split(/ [-–] /);
+  if (isAcronym(first) && hasInitials(second, first)) return [first, second];
+  return label.trim().split(/ \/ |(?<=[a-z]{4})\/(?=[A-Za-z]{4})/);
+}
+
+function lowercaseCommonWords(text: string, vocabulary: Vocabulary): string {
+  const isCommonWord = (word: string): boolean =>
+    vocabulary.language.isEnglish
+      ? !isAlwaysCapitalized(vocabulary, word)
+      : occursInLowercase(vocabulary, word);
+  return text.replace(ORDINARY_CAPITALIZED_WORD, (word) =>
+    isCommonWord(word) ? word.toLowerCase() : word,
+  );
+}

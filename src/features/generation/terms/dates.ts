@@ -1,0 +1,26 @@
+import { MONTHS } from '@/features/generation/language/word-lists';
+
+const ERA = '(?:BCE|BC|CE|AD|bce|bc|ce|ad)';
+const YEAR = `(?:\\d{1,4} ?${ERA}\\b|AD \\d{1,4}|(?:1\\d|20)\\d\\d)`;
+const MONTH = `(?:${[...MONTHS].join('|')})\\.?`;
+const DAY = '\\d{1,2}(?:st|nd|rd|th)?';
+const FULL_DATE = `(?:${DAY} ${MONTH}|${MONTH}(?: ${DAY})?),? ${YEAR}`;
+const PERIOD = `\\d{3,4} ?[-–] ?\\d{2,4}(?: ${ERA})?|${YEAR}s`;
+
+const WHOLE_YEAR = new RegExp(`^${YEAR}$`);
+const WHOLE_DATE = new RegExp(`^(?:${FULL_DATE}|${PERIOD}|${YEAR}(?:,? \\(?${MONTH}\\)?)?)$`, 'i');
+const YEAR_IN_TEXT = new RegExp(`(?<![\\w.,$£€/–-])${YEAR}(?![\\w%/–-]|[.,]\\d)`, 'g');
+
+export function isYear(text: string): boolean {
+  return WHOLE_YEAR.test(text);
+}
+
+/** True for "1066", "14 July 1789", "1918 (Nov)", "1914–18" and "1920s". */
+export function isDate(text: string): boolean {
+  return WHOLE_DATE.test(text);
+}
+
+/** Finds the years that stand alone; the ends of a range and decades are left out. */
+export function listYears(text: string): { text: string; index: number }[] {
+  return [...text.matchAll(YEAR_IN_TEXT)].map((match) => ({ text: match[0], index: match.index }));
+}

@@ -1,0 +1,67 @@
+import { createWordSet } from '@/features/generation/language/word-lists';
+
+export const PERSONAL_TITLES = createWordSet(`
+  archduke captain chancellor dr. emperor empress kaiser king lady lord mr. mrs. pope president
+  prince princess professor queen saint sir tsar
+`);
+
+export const FIRST_NAMES = createWordSet(`
+  abraham ada adam adolf alan albert alexander alfred amelia andrew anne antoine arthur barack
+  benito benjamin bill carl catherine charles charlotte christopher claude daniel david dmitri
+  edward edwin elizabeth emily ernest ferdinand fidel francis franklin franz frederick galileo
+  genghis george gregor guido harold harriet harry henry isaac ivan jack james jane jean joan
+  johann johannes john joseph julius karl leo leon leonardo louis ludwig mahatma mao marco margaret
+  maria marie mark martin mary max maximilien michael mikhail napoleon neil nelson neville nicholas
+  nicolaus niels nikita nikola oliver otto pablo paul peter philip pierre richard robert ronald
+  rosa rosalind samuel sigmund stephen steve theodore thomas tim victor vincent vladimir walter
+  wilhelm william winston wolfgang woodrow yuri
+`);
+
+export const WELL_KNOWN_SURNAMES = createWordSet(`
+  archimedes aristotle augustus bach beethoven bismarck bohr caesar churchill cleopatra columbus
+  constantine copernicus curie darwin dickens edison einstein fleming freud galileo gandhi
+  gorbachev hannibal hitler homer jefferson kennedy kepler keynes lenin lincoln mandela marx mendel
+  mendeleev michelangelo mozart mussolini napoleon nero orwell pasteur pavlov piaget picasso plato
+  pythagoras robespierre roosevelt rutherford shakespeare skinner socrates stalin trotsky truman
+`);
+
+/** What only a person does, in the past tense or as a participle. */
+export const PERSONAL_VERBS = createWordSet(`
+  argued assassinated believed born coined composed crowned died discovered elected executed
+  invented married painted proposed reigned said sculpted studied taught written wrote
+`);
+
+export const PERSON_NOUNS = createWordSet(`
+  artist astronaut astronomer author biologist chancellor chemist composer dictator economist
+  emperor explorer father founder god goddess inventor king leader man mathematician minister
+  monarch mother painter person pharaoh philosopher physicist playwright poet president
+  psychologist queen ruler scientist wife woman writer
+`);
+
+export const PLACE_NOUNS = createWordSet(`
+  bay canal canyon capital city coast continent country desert falls gulf harbor harbour island
+  islands lake mount mountain mountains ocean peninsula province rainforest reef river sea strait
+  town trench valley volcano
+`);
+
+/** Countries that go by several names, so that one could be the answer under another. */
+export const COUNTRY_ALIASES = new Set(
+  `america, britain, england, great britain, holland, netherlands, scotland, soviet union, uk,
+  united kingdom, united states, us, usa, ussr, vatican city, wales`.split(/,\s+/),
+);
+
+const NAME_CATEGORIES = {
+  event:
+    'battle blitz crash crisis d-day depression massacre putsch rebellion renaissance revolt revolution siege uprising war',
+  document:
+    'act agreement amendment bill carta charter code constitution declaration doctrine pact plan proclamation treaty',
+  organization:
+    'alliance army assembly association bank board committee company congress council court empire league nations parliament party republic senate union',
+};
+
+/** Maps a word of a name to what the name denotes: "Treaty" to "document". */
+export const CATEGORIES_BY_NAME_WORD = new Map(
+  Object.entries(NAME_CATEGORIES).flatMap(([category, words]) =>
+    [...createWordSet(words)].map((word) => [word, category] as const),
+  ),
+);

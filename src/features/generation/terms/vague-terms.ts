@@ -1,0 +1,51 @@
+import { countWords } from '@/features/generation/language/text';
+import { createWordSet, MONTHS, NUMBER_WORDS } from '@/features/generation/language/word-lists';
+import { isProperName, type Term } from '@/features/generation/terms/term';
+import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
+
+const MAX_TERM_WORD_COUNT = 6;
+
+/** Nouns that name nothing on their own. */
+const GENERIC_NOUNS = createWordSet(`
+  ability action activity advantage aim amount answer approach area aspect author basis benefit
+  body bottom case category cause centre center change chapter choice component concept condition
+  content course day detail difference direction disadvantage effect end event example fact factor
+  feature figure focus form goal group idea individual information instance issue item job key kind
+  lecture level life list location lot majority method name need number object one option order
+  other outcome page part people period person piece place point presence problem process purpose
+  question reason rest result role rule section set side situation size solution sort source
+  stage step student study stuff system task term text thing time today top topic trick type use
+  user value variety version way word world year
+`);
+
+/** Words that make a phrase depend on its context, or a matter of opinion. */
+const VAGUE_MODIFIERS = createWordSet(`
+  actual additional all another any bad best better big both certain corresponding different each
+  either entire every few fewer following former further given good her his important its latter
+  less main major many more most much my neither new next no other others our overall own
+  particular possible previous remaining resulting same several similar some specific such that
+  their these this those typical usual various what whole your
+`);
+
+/** Tells whether a term is too general or too dependent on its context to be an answer. */
+export function isVagueTerm(term: Term): boolean {
+  const words = term.text.toLowerCase().split(' ');
+  const [firstWord = ''] = words;
+  if (isProperName(term)) return MONTHS.has(firstWord) || /^(?:figure|table)$/.test(firstWord);
+  if (VAGUE_MODIFIERS.has(firstWord) || NUMBER_WORDS.includes(firstWord)) return true;
+  if (term.text.length === 1) return true;
+
+  const isGeneric =
+    GENERIC_NOUNS.has(firstWord) || GENERIC_NOUNS.has(firstWord.replace(/(?<=ss)es$|s$/, ''));
+  return isGeneric && (words.length === 1 || words[1] === 'of');
+}
+
+/** "Medium of exchange" is a term where the notes repeat it; "wall of the heart" is a description. */
+export function isEstablishedTerm(term: Term, vocabulary: Vocabulary): boolean {
+  if (isVagueTerm(term) || countWords(term.text) > MAX_TERM_WORD_COUNT) return false;
+  if (isProperName(term) || vocabulary.highlightedKeys.has(term.key)) return true;
+  if (/^(?:law|theory|principle) of |['’]s (?:\w+ )?(?:law|theory|theorem)/i.test(term.text))
+    return true;
+  if (/ of (?:the|an?) |['’]s /.test(term.text)) return false;
+  return !term.text.includes(' of ') || listMentions(vocabulary, term.key).length > 1;
+}

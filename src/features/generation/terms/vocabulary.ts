@@ -1,0 +1,105 @@
+import { listAbbreviations } from '@/features/generation/language/acronyms';
+import type { Language } from '@/features/generation/language/detect-language';
+import { getStem, isCapitalized, listStems, splitWords } from '@/features/generation/language/text';
+import type { OutlineNode } from '@/features/generation/outline/build-outline';
+import type { Sentence } from '@/features/notes/note-structure';
+
+/** A sentence as a sequence of stems. */
+export type Mention = { position: number; stems: string[]; stemText: string };
+
+type PositionedSentence = Sentence & { node: OutlineNode; position: number };
+
+/** How the notes as a whole use their words. Phrases are keyed by `getPhraseKey`. */
+export type Vocabulary = {
+  language: Language;
+  stemsByWord: Map<string, string>;
+  /** Words with a capital that their position does not explain. */
+  capitalizedWords: Set<string>;
+  /** Headings, labels and emphasised phrases. */
+  highlightedKeys: Set<string>;
+  /** Maps an acronym to its expansion and back. */
+  aliasesByKey: Map<string, string>;
+  mentionsByStem: Map<string, Mention[]>;
+};
+
+const CAPITALS_AFTER_LOWERCASE_WORD = / [a-zß-ÿа-я]+,?((?: [A-ZÀ-ÞА-Я][^ ]*)+)/g;
+
+export function createVocabulary(language: Language): Vocabulary {
+  return {
+    language,
+    stemsByWord: new Map(),
+    capitalizedWords: new Set(),
+    highlightedKeys: new Set(),
+    aliasesByKey: new Map(),
+    mentionsByStem: new Map(),
+  };
+}
+
+/** Returns a key that ignores case and inflection. */
+export function getPhraseKey(phrase: string): string {
+  return listStems(phrase).join(' ');
+}
+
+export function addSentence(vocabulary: Vocabulary, sentence: PositionedSentence): void {
+  const { text, node, emphases } = sentence;
+  addMention(vocabulary, sentence);
+  if (node.kind !== 'heading') addCapitalizedWords(vocabulary, text);
+
+  const highlights = emphases.map(({ start, end }) => text.slice(start, end));
+  if (node.label && text.includes(node.label)) highlights.push(node.label.replace(/^the /i, ''));
+  for (const highlight of highlights) vocabulary.highlightedKeys.add(getPhraseKey(highlight));
+
+  for (const { acronym, expansion } of listAbbreviations(text)) {
+    vocabulary.aliasesByKey.set(getPhraseKey(acronym), expansion);
+    vocabulary.aliasesByKey.set(getPhraseKey(expansion), acronym);
+  }
+}
+
+/** Returns the sentences that contain the phrase with this key. */
+export function listMentions({ mentionsByStem }: Vocabulary, key: string): Mention[] {
+  const [firstMentions = [], ...otherLists] = key
+    .split(' ')
+    .map((stem) => mentionsByStem.get(stem) ?? []);
+  if (otherLists.length === 0) return firstMentions;
+
+  const shortestList = otherLists.reduce(
+    (shortest, list) => (list.length < shortest.length ? list : shortest),
+    firstMentions,
+  );
+  const paddedKey = ` ${key} `;
+  return shortestList.filter((mention) => mention.stemText.includes(paddedKey));
+}
+
+/** Tells a name from a word that is capitalised only because it starts a sentence. */
+export function isAlwaysCapitalized(vocabulary: Vocabulary, word: string): boolean {
+  return vocabulary.capitalizedWords.has(word) && !occursInLowercase(vocabulary, word);
+}
+
+export function occursInLowercase({ stemsByWord }: Vocabulary, word: string): boolean {
+  return stemsByWord.has(word.toLowerCase());
+}
+
+function addMention(
+  { stemsByWord, mentionsByStem }: Vocabulary,
+  { text, position }: PositionedSentence,
+): void {
+  const stems = splitWords(text).map((word) => {
+    const stem = stemsByWord.get(word) ?? getStem(word);
+    stemsByWord.set(word, stem);
+    return stem;
+  });
+  const mention = { position, stems, stemText: ` ${stems.join(' ')} ` };
+  for (const stem of new Set(stems)) {
+    const mentions = mentionsByStem.get(stem);
+    if (mentions) mentions.push(mention);
+    else mentionsByStem.set(stem, [mention]);
+  }
+}
+
+function addCapitalizedWords({ capitalizedWords }: Vocabulary, text: string): void {
+  for (const [, phrase = ''] of text
+    .replace(/^The /, ' the ')
+    .matchAll(CAPITALS_AFTER_LOWERCASE_WORD)) {
+    for (const word of splitWords(phrase).filter(isCapitalized)) capitalizedWords.add(word);
+  }
+}
