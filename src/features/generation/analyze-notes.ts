@@ -88,7 +88,7 @@ function analyzeSentence(
 ): NoteSentence {
   const { node } = sentence;
   const isProse = language.isEnglish && node.kind !== 'heading' && !isTableBlock(node);
-  const body = splitLabel(sentence)?.description ?? sentence.text;
+  const body = splitLabel(sentence.text)?.description ?? sentence.text;
   const words = isProse && !body.endsWith('?') ? simplifyWords(tagWords(body)) : [];
   const clauses = parseClauses(words);
 

@@ -1,11 +1,8 @@
 import { analyzeNotes, type ParsedPage } from '@/features/generation/analyze-notes';
 import { extractFacts } from '@/features/generation/facts/extract-facts';
 import type { Fact } from '@/features/generation/facts/fact';
-import {
-  createScoringContext,
-  MIN_FACT_SCORE,
-  scoreFact,
-} from '@/features/generation/facts/score-fact';
+import { createNotesProfile } from '@/features/generation/facts/notes-profile';
+import { MIN_FACT_SCORE, scoreFact } from '@/features/generation/facts/score-fact';
 import { getPassageKey } from '@/features/generation/question-identity';
 import { createFactIndex, type FactIndex } from '@/features/generation/questions/fact-index';
 import type { TimeSlicer } from '@/features/generation/time-slicer';
@@ -32,10 +29,10 @@ export async function indexNotes(
     return extractFacts(sentence, notes.vocabulary);
   });
 
-  const context = createScoringContext(notes, factLists.flat());
+  const profile = createNotesProfile(notes, factLists.flat());
   const facts = await slicer.mapItems(factLists.flat(), (fact) => ({
     ...fact,
-    score: scoreFact(fact, context),
+    score: scoreFact(fact, profile),
   }));
 
   const pages = new Map(notes.pages.map((page) => [page.pageIndex, page]));
@@ -51,5 +48,5 @@ export async function indexNotes(
     if (passage) passage.facts.push(fact);
     else passagesByKey.set(key, { key, facts: [fact] });
   });
-  return { pages, passages: [...passagesByKey.values()], index: createFactIndex(facts, context) };
+  return { pages, passages: [...passagesByKey.values()], index: createFactIndex(facts, profile) };
 }

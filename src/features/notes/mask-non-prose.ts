@@ -5,7 +5,7 @@ const NON_PROSE_PATTERNS = [
   /^ ?(?:---|\+\+\+|«««) *\n[\w-]+ ?[:=][^]{0,1000}?\n(?:---|\+\+\+|»»»)/g, // front matter
   FENCED_CODE,
   /<(pre|figure|script|style)\b[^]{0,5000}?<\/\1>/g,
-  /<!--[^]{0,5000}?-->/g,
+  /<!--[^]{0,5000}?-->|%%[^]{0,5000}?%%/g,
   /\$\$[^$]{1,2000}\$\$/g,
   /^[ \t]*>[> ]*(?:\[!\w+\][+-]?)?/gm, // quote and callout markers
   /^ *(?:\[[^\]\n]{1,40}\]:|!!!|:::|\{%).*/gm, // link targets, footnotes and directives

@@ -3,6 +3,7 @@ import { MAX_PAGE_COUNT } from '@/features/notes/note-limits';
 
 const TARGET_PAGE_LENGTH = 3000;
 const MIN_LAST_PAGE_LENGTH = 300;
+const MAX_CODE_BLOCK_LENGTH = 20_000;
 
 /** From the best break to the worst. A page ends where the match ends. */
 const PAGE_BREAKS = [
@@ -49,6 +50,10 @@ function findPageEnd(text: string, minEnd: number): number {
     if (match) return minEnd + match.index + match[0].length;
   }
   if (reachesTextEnd) return text.length;
+
+  // A long code block stays whole, or its second half would be read as prose.
+  const lineEnd = text.indexOf('\n', minEnd);
+  if (lineEnd >= 0 && lineEnd - minEnd <= MAX_CODE_BLOCK_LENGTH) return lineEnd + 1;
   return isLowSurrogate(text.charAt(minEnd)) ? minEnd + 1 : minEnd;
 }
 

@@ -12,11 +12,13 @@ import {
 } from '@/features/generation/language/text';
 import { isOneOf, type Word } from '@/features/generation/language/word';
 import { ARTICLES } from '@/features/generation/language/word-lists';
-import type { Term } from '@/features/generation/terms/term';
+import type { Term, TermKind } from '@/features/generation/terms/term';
 import { getPhraseKey } from '@/features/generation/terms/vocabulary';
 
 const MAX_UNTRIMMED_WORD_COUNT = 24;
 const MIN_TRIMMED_LENGTH = 40;
+const MIN_RECALLABLE_WORD_COUNT = 7;
+const INTERROGATIVES: Partial<Record<TermKind, string>> = { person: 'Who', place: 'Which place' };
 const EXAMPLE_ASIDE = / ?\((?:e\.?g|i\.e|ex\b|for example)[^)]*\)/gi;
 const CONSEQUENCE = / ?(?:→|⇒|[-=]+>).*/;
 const ELABORATION =
@@ -32,10 +34,12 @@ export function describeTerm(term: Term, text: string, score: number): FactMatch
   const description = shortenDescription(removeRestatedSubject(text, term));
   const penalty =
     DEPENDS_ON_PAGE.test(description) || /[:：]$/.test(text) ? DISQUALIFYING_PENALTY : 0;
-  const wording = isDefinition(description, term)
-    ? wordDefinition(description)
-    : wordMatch(description, term);
-  return { term, ...wording, specificity: 'defining', score: score - penalty };
+  const isMeaning = isDefinition(description, term);
+  const wording = isMeaning ? wordDefinition(description) : wordMatch(description, term);
+  // A brief remark fits its term among options, but would not bring the term to mind.
+  const isRecallable = isMeaning || countWords(description) >= MIN_RECALLABLE_WORD_COUNT;
+  const types = isRecallable ? undefined : (['mcq', 'tf'] as const);
+  return { term, ...wording, specificity: 'defining', score: score - penalty, types };
 }
 
 /** Words a fact whose description is a noun phrase that means the same as its term. */
@@ -76,7 +80,7 @@ function wordMatch(clue: string, term: Term): Pick<FactMatch, 'clue' | 'question
   const quotedClue = quoteText(capitalizeText(clue));
   return {
     clue,
-    question: `${term.kind === 'person' ? 'Who' : 'Which term'} matches ${quotedClue}?`,
+    question: `${INTERROGATIVES[term.kind] ?? 'Which term'} matches ${quotedClue}?`,
     frame: { before: `${quotedClue} describes `, after: '.', takesArticle: false },
   };
 }
@@ -95,7 +99,7 @@ function isDefinition(description: string, term: Term): boolean {
 /** "Valve: A valve is a flap …" and "Valve: It is a flap …" both give "a flap …". */
 function removeRestatedSubject(text: string, term: Term): string {
   const match = RESTATED_SUBJECT.exec(text);
-  const subject = (match?.[1] ?? '').replace(/^(?:the|an?) /i, '');
+  const subject = (match?.[1] ?? '').replace(/^(?:the|an?) |,? ?\b\w,$/gi, '');
   const isRestated =
     PRONOUN_SUBJECT.test(subject.toLowerCase()) || getPhraseKey(subject) === term.key;
   return match && isRestated ? text.slice(match[0].length) : text;

@@ -1,10 +1,12 @@
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { matchAbbreviation } from '@/features/generation/facts/patterns/abbreviation';
 import { matchAppositiveDefinition } from '@/features/generation/facts/patterns/appositive-definition';
+import { matchBracketedDefinition } from '@/features/generation/facts/patterns/bracketed-definition';
 import { matchClozeCard } from '@/features/generation/facts/patterns/cloze-card';
 import { matchCopularDefinition } from '@/features/generation/facts/patterns/copular-definition';
 import { matchDatedEvent } from '@/features/generation/facts/patterns/dated-event';
 import { matchEmphasizedTerm } from '@/features/generation/facts/patterns/emphasized-term';
+import { matchForeignYear } from '@/features/generation/facts/patterns/foreign-year';
 import { matchIdentifiedTerm } from '@/features/generation/facts/patterns/identified-term';
 import { matchLabelledDefinition } from '@/features/generation/facts/patterns/labelled-definition';
 import { matchLabelledValue } from '@/features/generation/facts/patterns/labelled-value';
@@ -12,12 +14,16 @@ import { matchListMember } from '@/features/generation/facts/patterns/list-membe
 import { matchNameInFragment } from '@/features/generation/facts/patterns/name-in-fragment';
 import { matchNamedTerm } from '@/features/generation/facts/patterns/named-term';
 import { matchNestedDefinition } from '@/features/generation/facts/patterns/nested-definition';
+import { matchOpeningTerm } from '@/features/generation/facts/patterns/opening-term';
+import { matchPassiveAuthor } from '@/features/generation/facts/patterns/passive-author';
 import { matchPredicateTerm } from '@/features/generation/facts/patterns/predicate-term';
 import { matchQuantityStatement } from '@/features/generation/facts/patterns/quantity-statement';
 import { matchQuestionAndAnswer } from '@/features/generation/facts/patterns/question-and-answer';
 import { matchRecurringSubject } from '@/features/generation/facts/patterns/recurring-subject';
+import { matchSecondName } from '@/features/generation/facts/patterns/second-name';
 import { matchSubjectStatement } from '@/features/generation/facts/patterns/subject-statement';
 import { matchTableCell } from '@/features/generation/facts/patterns/table-cell';
+import { matchTrendStatement } from '@/features/generation/facts/patterns/trend-statement';
 import { matchYearStatement } from '@/features/generation/facts/patterns/year-statement';
 
 export const FACT_PATTERNS: readonly FactPattern[] = [
@@ -25,6 +31,7 @@ export const FACT_PATTERNS: readonly FactPattern[] = [
   matchLabelledDefinition,
   matchLabelledValue,
   matchNestedDefinition,
+  matchBracketedDefinition,
   matchTableCell,
   matchDatedEvent,
   matchQuestionAndAnswer,
@@ -32,14 +39,20 @@ export const FACT_PATTERNS: readonly FactPattern[] = [
   matchEmphasizedTerm,
   matchAbbreviation,
   matchListMember,
+  // From sentences in other languages
   matchRecurringSubject,
+  matchForeignYear,
   // From English grammar
   matchCopularDefinition,
   matchNamedTerm,
   matchAppositiveDefinition,
   matchIdentifiedTerm,
   matchSubjectStatement,
+  matchSecondName,
+  matchPassiveAuthor,
+  matchOpeningTerm,
   matchPredicateTerm,
+  matchTrendStatement,
   matchYearStatement,
   matchQuantityStatement,
   matchNameInFragment,

@@ -1,6 +1,6 @@
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
 import { tagWords } from '@/features/generation/language/tag-words';
-import { countWords } from '@/features/generation/language/text';
+import { countWords, isAcronym } from '@/features/generation/language/text';
 import { hasTag } from '@/features/generation/language/word';
 import {
   cleanLabel,
@@ -10,17 +10,22 @@ import {
 import { createTermFromLabel } from '@/features/generation/terms/create-term';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
 import { isVagueTerm } from '@/features/generation/terms/vague-terms';
-import type { Vocabulary } from '@/features/generation/terms/vocabulary';
+import {
+  getPhraseKey,
+  listMentions,
+  type Vocabulary,
+} from '@/features/generation/terms/vocabulary';
 
 const MAX_TERM_WORD_COUNT = 6;
-const NOT_A_TERM = /[?？!,，;:=+→>]|\b(?:vs|versus)\b|^[a-z]\d$|^\d+$/i;
+const MIN_FIELD_COUNT = 3;
+const NOT_A_TERM = /[?？!,，;:：=+→>]|\b(?:vs|versus)\b|^[a-z]\d$|^\d+$/i;
 
 /** Returns the term that a heading, bullet or cell names, or null when it names none. */
 export function readLabelTerm(
   label: string | null | undefined,
   vocabulary: Vocabulary,
 ): Term | null {
-  if (!label || isOrganizingLabel(label) || isAttributeLabel(label)) return null;
+  if (!label || isOrganizingLabel(label) || isPropertyLabel(label, vocabulary)) return null;
 
   const term = createTermFromLabel(cleanLabel(label), vocabulary);
   if (
@@ -30,6 +35,16 @@ export function readLabelTerm(
     return null;
   if (isNumericTerm(term) || isVagueTerm(term)) return null;
   return vocabulary.language.isEnglish && isSentenceOpening(term.text) ? null : term;
+}
+
+/** "Function" names a property of a term, and so does any word that only ever opens lines. */
+export function isPropertyLabel(label: string, vocabulary: Vocabulary): boolean {
+  const labelCount = vocabulary.labelCounts.get(label) ?? 0;
+  const isRepeatedField =
+    labelCount >= MIN_FIELD_COUNT &&
+    !isAcronym(label) &&
+    listMentions(vocabulary, getPhraseKey(label)).length < 2 * labelCount;
+  return isRepeatedField || isAttributeLabel(label);
 }
 
 /** True for "There are two kinds", "For each group" and "Choose the size". */
@@ -43,7 +58,8 @@ function isSentenceOpening(text: string): boolean {
     hasTag(firstWord, 'ADP', 'PRON', 'SCONJ', 'CCONJ', 'AUX', 'PART') ||
     hasTag(secondWord, 'DET', 'PRON', 'PART') ||
     hasTag(words.at(-1), 'ADP', 'AUX', 'PART', 'SCONJ') ||
-    /^(?:how|why|when|where) /i.test(text) ||
+    /^(?:how|why|when|where) | [a-z]{3,}[^e]ed$/i.test(text) ||
+    (words.length > 3 && hasTag(firstWord, 'VERB') && !text.includes('ing ')) ||
     (verbIndex !== null && verbIndex < words.length - 1 && hasTag(words[verbIndex], 'AUX', 'VERB'))
   );
 }

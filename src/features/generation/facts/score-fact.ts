@@ -1,14 +1,16 @@
-import type { AnalyzedNotes } from '@/features/generation/analyze-notes';
 import { isCleanText } from '@/features/generation/facts/clean-text';
 import type { Fact } from '@/features/generation/facts/fact';
 import {
-  DISQUALIFYING_PENALTY,
-  getContextPenalty,
-} from '@/features/generation/facts/self-contained';
+  getImportance,
+  mentionsKeyTerm,
+  type Importance,
+  type NotesProfile,
+} from '@/features/generation/facts/notes-profile';
+import { getSubjectWords } from '@/features/generation/language/clause';
+import { isPastTense } from '@/features/generation/language/main-verb';
 import { countWords } from '@/features/generation/language/text';
-import { findCategory } from '@/features/generation/terms/categories';
-import { isProperName, type Term } from '@/features/generation/terms/term';
-import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
+import { joinWords } from '@/features/generation/language/word';
+import { isNumericTerm } from '@/features/generation/terms/term';
 
 /** A fact that scores less is never asked. */
 export const MIN_FACT_SCORE = 3;
@@ -16,71 +18,56 @@ export const MIN_FACT_SCORE = 3;
 const GLANCE_WORD_COUNT = 18;
 const MAX_CLUE_WORD_COUNT = 36;
 const PENALTY_PER_EXTRA_WORD = 0.12;
-const MIN_FACT_LIST_SHARE = 0.6;
-const MAX_FACT_LIST_SENTENCE_LENGTH = 22;
-const MIN_RECURRENCE_COUNT = 3;
-/** A term in a larger share of the sentences is the subject of the notes, and easily guessed. */
-const MAX_MENTION_SHARE = 0.3;
+const PENALTY_PER_MISSING_STEM = 2;
+const INCIDENTAL_NUMBER_PENALTY = 4;
 
-export type ScoringContext = {
-  vocabulary: Vocabulary;
-  sentenceCount: number;
-  definedKeys: ReadonlySet<string>;
-  /** Short sentences that each stand alone. The learner wrote every one down to be asked. */
-  isFactList: boolean;
+const IMPORTANCE_SCORES: Record<'prose' | 'factList', Record<Importance, number>> = {
+  prose: { key: 1, recurring: -0.7, pervasive: -1.2, incidental: -4 },
+  factList: { key: 0.8, recurring: 0, pervasive: -1.5, incidental: 0 },
 };
 
-export function createScoringContext(
-  { sentences, vocabulary }: AnalyzedNotes,
-  facts: readonly Fact[],
-): ScoringContext {
-  const bodySentences = sentences.filter(({ node }) => node.kind !== 'heading');
-  const plainSentences = bodySentences.filter(
-    ({ words, clauses: [clause] }) =>
-      clause &&
-      words.length <= MAX_FACT_LIST_SENTENCE_LENGTH &&
-      getContextPenalty(clause.words) < DISQUALIFYING_PENALTY,
-  );
-  return {
-    vocabulary,
-    sentenceCount: sentences.length,
-    definedKeys: new Set(
-      facts.filter((fact) => fact.specificity === 'defining').map((fact) => fact.term.key),
-    ),
-    isFactList: plainSentences.length >= bodySentences.length * MIN_FACT_LIST_SHARE,
-  };
-}
-
 /** Adjusts a pattern's score by what only the notes as a whole can show. */
-export function scoreFact(fact: Fact, context: ScoringContext): number {
+export function scoreFact(fact: Fact, profile: NotesProfile): number {
   const wordCount = countWords(fact.clue);
   if (fact.score <= 0 || fact.clueStems.length === 0 || wordCount > MAX_CLUE_WORD_COUNT) return 0;
 
-  const lengthPenalty = Math.max(0, wordCount - GLANCE_WORD_COUNT) * PENALTY_PER_EXTRA_WORD;
   const score =
     fact.score -
-    lengthPenalty +
-    (fact.specificity === 'descriptive' ? rateDescription(fact, context) : 0);
-  return score >= MIN_FACT_SCORE && isCleanText(fact.clue) ? score : 0;
+    Math.max(0, wordCount - GLANCE_WORD_COUNT) * PENALTY_PER_EXTRA_WORD +
+    (fact.specificity === 'descriptive' ? rateDescription(fact, profile) : 0) -
+    (isIncidentalNumber(fact, profile) ? INCIDENTAL_NUMBER_PENALTY : 0);
+  return score >= MIN_FACT_SCORE && isCleanText(fact.clue, profile.vocabulary.language) ? score : 0;
 }
 
 /** A description is worth asking when its term matters and its clue says enough to identify it. */
-function rateDescription({ term, clueStems }: Fact, context: ScoringContext): number {
-  const minStemCount = context.isFactList ? 2 : 4;
-  return rateTerm(term, context) - 2 * Math.max(0, minStemCount - clueStems.length);
+function rateDescription({ term, clueStems, sentence }: Fact, profile: NotesProfile): number {
+  const proseStemCount = sentence.node.kind === 'listItem' ? 3 : 4;
+  const missingStemCount = Math.max(
+    0,
+    (profile.isFactList ? 2 : proseStemCount) - clueStems.length,
+  );
+  const scores = IMPORTANCE_SCORES[profile.isFactList ? 'factList' : 'prose'];
+  return scores[getImportance(term, profile)] - missingStemCount * PENALTY_PER_MISSING_STEM;
 }
 
-function rateTerm(
-  term: Term,
-  { vocabulary, sentenceCount, definedKeys, isFactList }: ScoringContext,
-): number {
-  const mentionCount = listMentions(vocabulary, term.key).length;
-  if (mentionCount > Math.max(MIN_RECURRENCE_COUNT, sentenceCount * MAX_MENTION_SHARE))
-    return isFactList ? -1.5 : -2.5;
-  if (definedKeys.has(term.key) || vocabulary.highlightedKeys.has(term.key)) return 1;
-  if (isProperName(term) || term.aliases.length > 0) return 0.7;
-  if (isFactList) return findCategory(term.key) ? 0.7 : 0;
+/** Prose is full of numbers from examples and anecdotes. Those that matter belong to a key term. */
+function isIncidentalNumber({ term, sentence, frame }: Fact, profile: NotesProfile): boolean {
+  const isCutFromSentence = frame?.takesArticle === true;
+  if (
+    !isNumericTerm(term) ||
+    !isCutFromSentence ||
+    profile.isFactList ||
+    sentence.words.length === 0
+  )
+    return false;
 
-  const isTechnical = term.text.includes(' ') || !vocabulary.language.isEnglish;
-  return isTechnical && mentionCount >= MIN_RECURRENCE_COUNT ? -1 : -3.2;
+  const clause = sentence.clauses.find(({ words }) => joinWords(words).includes(term.text));
+  if (!clause || clause.words[0]?.lowercase === 'there')
+    return !mentionsKeyTerm(sentence.words, profile);
+  if (
+    term.kind === 'quantity' &&
+    (isPastTense(clause.verb) || /^(?:was|were|had)$/.test(clause.verb.text))
+  )
+    return true;
+  return !mentionsKeyTerm(getSubjectWords(clause), profile);
 }

@@ -1,4 +1,11 @@
-import { hasTag, isNoun, isOneOf, type Word } from '@/features/generation/language/word';
+import { isCapitalized } from '@/features/generation/language/text';
+import {
+  hasTag,
+  isNoun,
+  isOneOf,
+  isPluralNoun,
+  type Word,
+} from '@/features/generation/language/word';
 import { createWordSet, RELATIVE_WORDS } from '@/features/generation/language/word-lists';
 
 /** Puts a fact below every threshold. Its term can still be a distractor. */
@@ -17,7 +24,10 @@ const DEMONSTRATIVES = createWordSet('that those such');
 const READER_PRONOUNS = createWordSet("we we'll we're you you'll you're you've");
 const THIRD_PERSON_PRONOUNS = createWordSet('he him his it she they them');
 const NARRATIVE_WORDS = createWordSet(
-  'again another else now other same still then too will would',
+  `
+  again another certainly else even may might now other same some still subsequently then too will
+  would
+`,
 );
 const HEDGES = createWordSet(`
   can could generally if likely many may might most often perhaps probably should some sometimes
@@ -36,7 +46,7 @@ export function getContextPenalty(words: readonly Word[]): number {
     Number(words.some((word) => wordSet.has(word.lowercase)));
   return (
     1.5 * contains(READER_PRONOUNS) +
-    contains(NARRATIVE_WORDS) +
+    1.2 * contains(NARRATIVE_WORDS) +
     0.5 * contains(THIRD_PERSON_PRONOUNS)
   );
 }
@@ -56,7 +66,10 @@ function refersOutside(word: Word, index: number, words: readonly Word[]): boole
   const previousWord = words[index - 1];
   const nextWord = words[index + 1];
   if (word.lowercase === 'i') return !isNoun(previousWord);
-  if (word.text === ':') return nextWord === undefined;
+  if (word.text === ':' || word.text === 'e.g.')
+    return nextWord === undefined || isCapitalized(nextWord.text);
+  if (word.lowercase === 'their' || word.lowercase === 'they')
+    return !words.slice(0, index).some(canBePluralAntecedent);
   if (word.lowercase === 'example' || word.lowercase === 'instance')
     return previousWord?.lowercase === 'for';
   if (POSITION_WORDS.has(word.lowercase))
@@ -69,4 +82,12 @@ function refersOutside(word: Word, index: number, words: readonly Word[]): boole
       : !isSpecified;
   }
   return REFERENCES.has(word.lowercase);
+}
+
+function canBePluralAntecedent(word: Word): boolean {
+  return (
+    isPluralNoun(word.text) ||
+    hasTag(word, 'CCONJ', 'PROPN') ||
+    /^(?:person|individual|someone)/.test(word.text)
+  );
 }

@@ -1,4 +1,4 @@
-import { hasTag, isOneOf, type Word } from '@/features/generation/language/word';
+import { hasTag, isNoun, isOneOf, type Word } from '@/features/generation/language/word';
 import { createWordSet } from '@/features/generation/language/word-lists';
 
 const RANKING_WORDS = createWordSet('first second third fourth fifth last only most least');
@@ -16,6 +16,8 @@ export function singlesOutOneThing(words: readonly Word[]): boolean {
     const isDefinite = words.slice(Math.max(0, index - 2), index).some(isDefiniteMarker);
     if (isOneOf(word, ONE_TO_ONE_NOUNS)) return isDefinite;
     const isSuperlative = word.text.endsWith('est') && !isOneOf(word, NOT_SUPERLATIVES);
+    // "The longest" with no noun leaves unsaid what is compared.
+    if (!words.slice(index + 1).some(isNoun)) return false;
     if (isSuperlative) return isDefinite || hasTag(words[index - 1], 'AUX');
     return isOneOf(word, RANKING_WORDS) && isDefiniteMarker(words[index - 1]);
   });

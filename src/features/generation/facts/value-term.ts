@@ -1,8 +1,10 @@
-import { countWords, trimFinalPunctuation } from '@/features/generation/language/text';
+import type { FactMatch } from '@/features/generation/facts/fact';
+import { countWords, quoteText, trimFinalPunctuation } from '@/features/generation/language/text';
 import { createPhraseTerm, createTermFromLabel } from '@/features/generation/terms/create-term';
 import type { Term } from '@/features/generation/terms/term';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
+const PAIR_SCORE = 6.5;
 const MAX_VALUE_WORD_COUNT = 2;
 const MAX_NAMED_ANSWER_WORD_COUNT = 4;
 const EMPTY_VALUE = /^(?:yes|no|true|false|none|n\/a|tbd|todo|[^\p{L}\p{N}]*)$/iu;
@@ -17,8 +19,23 @@ export function readValueTerm(text: string, vocabulary: Vocabulary): Term | null
   const value = trimFinalPunctuation(text);
   if (EMPTY_VALUE.test(value)) return null;
 
-  const namesOneThing = countWords(value) <= MAX_NAMED_ANSWER_WORD_COUNT && !/, |、/.test(value);
+  const namesOneThing =
+    countWords(value) <= MAX_NAMED_ANSWER_WORD_COUNT && !/, |、|^to /i.test(value);
   return namesOneThing
     ? createTermFromLabel(value, vocabulary)
     : createPhraseTerm(value, vocabulary);
+}
+
+/** Asks for the value that the notes put beside `label`. */
+export function askForPairedValue(value: Term, label: string): FactMatch {
+  const isRecallable = value.kind !== 'concept' || countWords(value.text) === 1;
+  return {
+    term: value,
+    clue: label,
+    question: `What goes with ${quoteText(label)}?`,
+    frame: { before: `${quoteText(label)} goes with “`, after: '”.', takesArticle: false },
+    specificity: 'unique',
+    score: PAIR_SCORE,
+    types: isRecallable ? undefined : ['mcq', 'tf'],
+  };
 }

@@ -1,5 +1,5 @@
-import { findMainVerbIndex } from '@/features/generation/language/main-verb';
-import { isNounPhrase } from '@/features/generation/language/noun-phrase';
+import { findMainVerbIndex, isPastTense } from '@/features/generation/language/main-verb';
+import { isNounPhrase, readNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
   findWordIndex,
   hasTag,
@@ -9,7 +9,7 @@ import {
   type Word,
   type WordRange,
 } from '@/features/generation/language/word';
-import { createWordSet } from '@/features/generation/language/word-lists';
+import { createWordSet, RELATIVE_WORDS } from '@/features/generation/language/word-lists';
 
 /** An independent clause. Words before `subject` are an opening phrase such as "In 1066,". */
 export type Clause = { words: Word[]; subject: WordRange; verb: Word; verbIndex: number };
@@ -19,20 +19,17 @@ const OPENING_WORDS = createWordSet('according although because if once since wh
 const TRAILING_CLAUSE_OPENERS = createWordSet(`
   although but especially including meaning so though where which who
 `);
+const MIN_CLAUSE_LENGTH = 3;
 const MAX_UNTRIMMED_WORD_COUNT = 22;
 const MIN_TRIMMED_PREDICATE_LENGTH = 7;
 
 /** Splits a simplified sentence into its independent clauses. A fragment has none. */
 export function parseClauses(words: readonly Word[]): Clause[] {
-  for (let index = 3; index < words.length; index += 1) {
+  for (let index = MIN_CLAUSE_LENGTH; index < words.length; index += 1) {
     const secondStart = findSecondClauseStart(words, index);
-    if (secondStart === null) continue;
-
-    const firstClause = parseClause(words.slice(0, index));
-    const rest = words.slice(secondStart);
-    if (firstClause && (words[index]?.text === ';' || startsFullClause(rest))) {
-      return [firstClause, ...parseClauses(rest)];
-    }
+    const firstClause = secondStart === null ? null : parseClause(words.slice(0, index));
+    if (secondStart !== null && firstClause)
+      return [firstClause, ...parseClauses(words.slice(secondStart))];
   }
   const clause = parseClause(words);
   return clause ? [clause] : [];
@@ -43,13 +40,30 @@ export function getSubjectWords({ words, subject }: Clause): Word[] {
 }
 
 function findSecondClauseStart(words: readonly Word[], index: number): number | null {
-  if (words[index]?.text === ';') return index + 1;
-  return isComma(words[index]) && isOneOf(words[index + 1], CLAUSE_JOINERS) ? index + 2 : null;
+  const word = words[index];
+  if (word?.text === ';') return index + 1;
+  if (!isComma(word) && !isOneOf(word, CLAUSE_JOINERS)) return null;
+  if (isComma(word) && isOneOf(words[index + 1], CLAUSE_JOINERS)) {
+    return startsFullClause(words.slice(index + 2)) ? index + 2 : null;
+  }
+
+  // A bare "and" or comma may join things inside a subordinate clause, or items of a list.
+  const isSubordinate = words
+    .slice(0, index)
+    .some((entry) => entry.tag === 'SCONJ' || isOneOf(entry, RELATIVE_WORDS));
+  return !isSubordinate && startsWithSimpleClause(words.slice(index + 1)) ? index + 1 : null;
 }
 
 function startsFullClause(words: readonly Word[]): boolean {
   const verbIndex = findMainVerbIndex(words);
   return verbIndex !== null && verbIndex < words.length - 1 && !hasTag(words[0], 'VERB', 'AUX');
+}
+
+function startsWithSimpleClause(words: readonly Word[]): boolean {
+  const verbIndex = readNounPhrase(words, 0)?.end ?? words.length;
+  const verb = words[verbIndex];
+  const isFinite = verb?.tag === 'AUX' || (verb?.tag === 'VERB' && !isPastTense(verb));
+  return isFinite && verbIndex < words.length - 1 && findMainVerbIndex(words) === verbIndex;
 }
 
 function parseClause(sentenceWords: readonly Word[]): Clause | null {
@@ -99,12 +113,12 @@ function removeInterruption(words: readonly Word[], subjectStart: number): reado
   return resumesAtVerb ? remainingWords : words;
 }
 
-/** A subject ends in a noun whatever its tag, and an opening "-ing" word is one: "Boiling point". */
+/** A subject ends in a noun whatever its tag, and two words are both nouns: "boiling point". */
 function retagSubject(words: readonly Word[], subject: WordRange): Word[] {
   return words.map((word, index) => {
     const isHead = index === subject.end - 1 && hasTag(word, 'VERB', 'ADJ', 'ADV', 'X', 'INTJ');
-    const isGerund = index === subject.end - 2 && word.tag === 'VERB' && word.text.endsWith('ing');
-    return isHead || isGerund ? { ...word, tag: 'NOUN' } : word;
+    const isModifier = index === subject.start && index === subject.end - 2 && word.tag === 'VERB';
+    return isHead || isModifier ? { ...word, tag: 'NOUN' } : word;
   });
 }
 

@@ -1,6 +1,11 @@
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
-import { canBeVerb, isPastTense } from '@/features/generation/language/main-verb';
+import {
+  canBeVerb,
+  isPassiveParticiple,
+  isPastTense,
+} from '@/features/generation/language/main-verb';
 import { getVerbLemma } from '@/features/generation/language/tag-words';
+import { capitalizeText } from '@/features/generation/language/text';
 import {
   hasTag,
   isComma,
@@ -10,6 +15,7 @@ import {
 } from '@/features/generation/language/word';
 import { ARTICLES, COPULAS, createWordSet } from '@/features/generation/language/word-lists';
 
+const MAX_OPENING_LENGTH = 4;
 const SINGULAR_VERBS = new Map(
   Object.entries({ are: 'is', were: 'was', have: 'has', do: 'does', "don't": 'doesn’t' }),
 );
@@ -21,7 +27,8 @@ export function askForSubject(
   { interrogative, isPlural }: { interrogative: string; isPlural: boolean },
 ): string | null {
   const predicate = words.slice(verbIndex + 1);
-  if (isPlural && dependsOnPluralSubject(verb, predicate)) return null;
+  if (subject.start > MAX_OPENING_LENGTH || (isPlural && dependsOnPluralSubject(verb, predicate)))
+    return null;
 
   const opening = joinWords(words.slice(0, subject.start));
   const parts = [
@@ -31,7 +38,7 @@ export function askForSubject(
     isPlural ? toSingularVerb(verb) : verb.text,
   ];
   const question = joinWords([{ ...verb, text: parts.filter(Boolean).join(' ') }, ...predicate]);
-  return `${question}?`;
+  return `${capitalizeText(question)}?`;
 }
 
 /** "The war ended in 1945", cut at "in", gives "did the war end". Only the past tense is handled. */
@@ -52,7 +59,8 @@ export function invertClause(clause: Clause, end: number): string | null {
 }
 
 function dependsOnPluralSubject(verb: Word, predicate: readonly Word[]): boolean {
-  const hasComplement = isOneOf(verb, COPULAS) && !hasTag(predicate[0], 'VERB', 'ADP');
+  const hasComplement =
+    isOneOf(verb, COPULAS) && !hasTag(predicate[0], 'ADP') && !isPassiveParticiple(predicate[0]);
   const hasReference = predicate.some((word) => isOneOf(word, PLURAL_REFERENCES));
   return hasComplement || hasReference || hasCoordinatedVerb(predicate);
 }

@@ -20,6 +20,8 @@ const IRREGULAR_PAST_FORMS = createWordSet(`
   struck taught took went withdrew won wrote
 `);
 
+const ADJECTIVE_ENDING = /(?:al|ic|ive|ous|ar|an)$/;
+
 /** Returns the index of the finite verb that follows the subject, or null in a fragment. */
 export function findMainVerbIndex(words: readonly Word[]): number | null {
   const limit = findWordIndex(words, 0, isClauseBoundary);
@@ -33,6 +35,10 @@ export function findMainVerbIndex(words: readonly Word[]): number | null {
 
 export function isPastTense(word: Word): boolean {
   return /[^e]ed$/.test(word.lowercase) || IRREGULAR_PAST_FORMS.has(word.lowercase);
+}
+
+export function isPassiveParticiple(word: Word | undefined): boolean {
+  return word?.tag === 'VERB' && !/(?:s|ing)$/.test(word.text);
 }
 
 /** Tells whether `word` is a verb, or one that the tagger may have taken for a noun. */
@@ -104,8 +110,7 @@ function agreesWithSubject(verb: Word, subject: readonly Word[]): boolean {
   if (head.tag === 'PRON' || subject.some((word) => word.tag === 'CCONJ')) return true;
 
   const isSingularVerb = /[^s]s$/.test(verb.text);
+  if (head.tag === 'ADJ' && isAmbiguousVerb(verb) && ADJECTIVE_ENDING.test(head.text)) return false;
   if (isSingularVerb && (verb.tag === 'VERB' || head.tag === 'PROPN')) return true;
-  if (head.tag === 'ADJ' && verb.tag !== 'VERB' && /(?:al|ic|ive|ous|ar)$/.test(head.text))
-    return false;
   return isSingularVerb !== isPluralNoun(head.text);
 }

@@ -1,3 +1,4 @@
+import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import { isAcronym } from '@/features/generation/language/text';
 import {
   findWordIndex,
@@ -10,9 +11,9 @@ import {
 import { ARTICLES, createWordSet } from '@/features/generation/language/word-lists';
 
 const DISCOURSE_MARKERS =
-  `additionally, also, and, as a result, as the name implies, basically, but,
+  `above all, additionally, also, and, as a result, as the name implies, basically, but,
   by contrast, consequently, conversely, essentially, finally, first, fourth, furthermore, hence,
-  however, importantly, in addition, in contrast, in fact, in general, in other words, in short,
+  however, importantly, in addition, in conclusion, in contrast, in fact, in general, in other words, in short,
   in summary, in turn, indeed, interestingly, lastly, likewise, meanwhile, moreover, nevertheless,
   next, notably, of course, on the other hand, overall, second, similarly, simply put, so,
   specifically, therefore, third, thus, ultimately`.split(/,\s+/);
@@ -31,7 +32,8 @@ export function simplifyWords(words: readonly Word[]): Word[] {
     if (aside?.alias && previousWord) {
       simplifiedWords[simplifiedWords.length - 1] = { ...previousWord, alias: aside.alias };
     }
-    const isConnective = isOneOf(word, CONNECTIVES) && !isAliasPhrase(words, index);
+    const isConnective =
+      isOneOf(word, CONNECTIVES) && !isAliasPhrase(words, index) && previousWord?.text !== 'but';
     if (!aside && !isConnective) simplifiedWords.push(word);
     index = aside?.end ?? index + 1;
   }
@@ -83,5 +85,6 @@ function readCommaAside(words: readonly Word[], start: number): Aside | null {
 
 function readAlias(words: readonly Word[]): string | undefined {
   const aliasWords = isOneOf(words[0], ARTICLES) ? words.slice(1) : words;
-  return aliasWords.length <= MAX_ALIAS_WORD_COUNT ? joinWords(aliasWords) : undefined;
+  const isName = aliasWords.length <= MAX_ALIAS_WORD_COUNT && isNounPhrase(aliasWords);
+  return isName ? joinWords(aliasWords) : undefined;
 }

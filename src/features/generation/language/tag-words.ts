@@ -18,8 +18,10 @@ export const loadTagger = once((): WinkMethods => {
 export function tagWords(text: string): Word[] {
   if (text.length > MAX_TEXT_LENGTH || OVERLONG_WORD.test(text)) return [];
 
-  // The tagger takes any capitalised first word for a name.
-  const taggedText = text.replace(/^[A-Z](?=[a-z ])/, (letter) => letter.toLowerCase());
+  // The tagger takes any capitalised first word for a name, and a closing "sun." for "Sunday".
+  const taggedText = text
+    .replace(/^[A-Z](?=[a-z ])(?![a-z]{3,} [A-Z][a-z])/, (letter) => letter.toLowerCase())
+    .replace(/(?<=[a-z]{2})\.$/, '');
   const tagger = loadTagger();
   const tokens = tagger.readDoc(taggedText).tokens();
   const tags = tokens.out(tagger.its.pos) as PartOfSpeech[];

@@ -65,11 +65,16 @@ export function isTitleCase(text: string): boolean {
 
 /** Uppercases the first letter, except in a word with its own casing, such as "pH" or "mRNA". */
 export function capitalizeText(text: string): string {
-  return /^[a-z]+[A-Z]/.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1);
+  return /^“?[a-z]+[A-Z]/.test(text) ? text : text.replace(/^“?./, (start) => start.toUpperCase());
+}
+
+export function toTitleCase(text: string): string {
+  const words = text.split(' ').map((word) => (isContentWord(word) ? capitalizeText(word) : word));
+  return capitalizeText(words.join(' '));
 }
 
 export function trimFinalPunctuation(text: string): string {
-  return text.replace(/(?<!\betc|\.[A-Z])[\s.,;:!。；：，]{1,5}$/, '');
+  return text.replace(/(?<!\betc|\.[A-Z])[\s.,;:!。；：，]{1,5}(?=["”]?$)/, '');
 }
 
 /** Wraps `text` in curly quotes; its own double quotes become single ones. */

@@ -45,7 +45,7 @@ export const AMBIGUOUS_VERBS = createWordSet(`
   open orbit order output pack package pair pass pay peak plan play point power print process
   produce project pull pump push raise range rank reach read record refer reflect release remain
   repair repeat report request rest result return reverse rise route rule run sample save scan
-  search secrete sense separate serve set shape share shield shift show signal sink sit slide slow
+  seal search secrete sense separate serve set shape share shield shift show signal sink sit slide slow
   sort span speed spin split spread stand start state stop store stretch study style supply support
   surround switch take target test track trade transfer transport trap travel treat trigger turn
   update use veto vote warm wash weigh work wrap yield

@@ -27,10 +27,13 @@ export function buildOutline(
   blocks: readonly PageBlock[],
   isStatement: (block: PageBlock) => boolean,
 ): OutlineNode[] {
+  const hasMarkedHeadings = blocks.filter((block) => block.kind === 'heading').length > 1;
   const nodes: OutlineNode[] = [];
   blocks.forEach((block, index) => {
     const previousNode = nodes[index - 1];
-    const isHeading = isPlainHeading(block, blocks[index + 1]) && !isStatement(block);
+    const canBeHeading =
+      (!hasMarkedHeadings || isEmphasizedLine(block)) && index < blocks.length - 1;
+    const isHeading = canBeHeading && isPlainHeading(block) && !isStatement(block);
     const node = createNode(
       isHeading ? toHeading(block, index) : toTableHeader(block, previousNode),
     );
@@ -51,6 +54,10 @@ export function listAncestors(node: OutlineNode): OutlineNode[] {
   return node.parent ? [node.parent, ...listAncestors(node.parent)] : [];
 }
 
+export function isBodyNode({ kind }: OutlineNode): boolean {
+  return kind === 'paragraph' || kind === 'listItem';
+}
+
 function createNode(block: PageBlock): OutlineNode {
   const text = block.sentences.map((sentence) => sentence.text).join(' ');
   return {
@@ -69,17 +76,25 @@ function readLabel(block: Block, text: string): string | null {
   if (!firstSentence || isTableBlock(block)) return null;
   if (block.kind === 'heading') return cleanLabel(text);
 
-  const label = splitLabel(firstSentence)?.label ?? text;
+  const label = splitLabel(firstSentence.text)?.label ?? text;
   return isLabelShaped(label) ? cleanLabel(label) : null;
 }
 
-function isPlainHeading({ kind, sentences }: Block, nextBlock: Block | undefined): boolean {
+function isEmphasizedLine({ sentences: [sentence] }: Block): boolean {
+  return (
+    sentence?.emphases.some(({ start, end }) => start === 0 && end === sentence.text.length) ??
+    false
+  );
+}
+
+function isPlainHeading({ kind, sentences }: Block): boolean {
   const [sentence, ...otherSentences] = sentences;
-  if (kind !== 'paragraph' || !sentence || otherSentences.length > 0 || !nextBlock) return false;
+  if (kind !== 'paragraph' || !sentence || otherSentences.length > 0) return false;
 
   const text = cleanLabel(sentence.text);
-  if (hasFinalPunctuation(sentence.text) || /[:：,;]$|[-=]>|→/.test(sentence.text)) return false;
-  if (splitLabel({ text, emphases: [] }) || /^\d{3}/.test(text)) return false;
+  if (hasFinalPunctuation(sentence.text) || /[:：,;]$|[=，→]|->/.test(sentence.text)) return false;
+  const isAllCapitals = /^[^a-z]*[A-Z]{6}[^a-z]*$/.test(text);
+  if ((splitLabel(text) && !isAllCapitals) || /^\d{3}/.test(text)) return false;
   return isLabelShaped(text) || (isTitleCase(text) && countWords(text) <= MAX_HEADING_WORD_COUNT);
 }
 

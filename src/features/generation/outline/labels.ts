@@ -1,13 +1,12 @@
 import { countWords, splitWords } from '@/features/generation/language/text';
 import { createWordSet, FUNCTION_WORDS } from '@/features/generation/language/word-lists';
-import type { Sentence } from '@/features/notes/note-structure';
 
 /** The two sides of "Term: description", "Term - description" or "Term = description". */
 export type LabelledText = { label: string; description: string };
 
 const SEPARATOR =
   / ?(?<!\d|https?|:)(?:::?|：)(?!\/) ?|(?<=\d) ?: | (?:--?|[–—=]) |(?<=[a-z)])- (?!and|or)/;
-const BRACKETED_DESCRIPTION = /^ ?\((.{20,})\)\.?$/;
+const SEPARATOR_CHARACTER = /[:：=–—]|- /;
 const MAX_LABEL_WORD_COUNT = 8;
 
 /** Words that organise notes and name nothing in the subject. */
@@ -18,7 +17,7 @@ const ORGANIZING_WORDS = createWordSet(`
   example exercise explanation extra fact fig figure final further general glossary goal hint
   homework idea ie image important info instructor intro introduction key lab lecture lesson link
   list main meaning misc miscellaneous module nb next note objective option outline overview page
-  part point practice preface problem ps question quick quiz reading reason recap reference related
+  para paragraph part point practice preface problem ps question quick quiz quote reading reason recap reference related
   remark remember reminder resource result review revision rule section see sheet short slide
   solution source step summary syntax table tag takeaway term terminology thing tip title tldr todo
   topic unit update usage video vocabulary warning week
@@ -27,25 +26,20 @@ const ORGANIZING_WORDS = createWordSet(`
 /** Labels of the properties that notes list under a term. */
 const ATTRIBUTE_WORDS = createWordSet(`
   advantage application aspect attribute benefit cause characteristic component con criteria
-  criterion diagnosis difference disadvantage drawback effect feature focus function impact issue
+  criterion diagnosis difference evidence failure success disadvantage drawback effect feature focus function impact issue
   limitation location method outcome pro property provision purpose role significance strength
-  structure symptom treatment type use case weakness
+  structure symptom treatment type use case weakness basis parameter
 `);
 
-export function splitLabel({
-  text,
-  emphases,
-}: Pick<Sentence, 'text' | 'emphases'>): LabelledText | null {
-  const separator = SEPARATOR.exec(text);
+export function splitLabel(text: string): LabelledText | null {
+  const separator = SEPARATOR_CHARACTER.test(text) ? SEPARATOR.exec(text) : null;
   const label = text.slice(0, separator?.index ?? 0);
-  if (separator && isLabelShaped(label)) {
-    return { label, description: text.slice(separator.index + separator[0].length) };
-  }
+  if (!separator || !isLabelShaped(label) || isEquation(label, separator[0])) return null;
+  return { label, description: text.slice(separator.index + separator[0].length) };
+}
 
-  const [emphasis] = emphases;
-  if (emphasis?.start !== 0) return null;
-  const description = BRACKETED_DESCRIPTION.exec(text.slice(emphasis.end))?.[1];
-  return description ? { label: text.slice(0, emphasis.end), description } : null;
+export function isDefinitionLabel(label: string): boolean {
+  return /^(?:def|definition|description|meaning|what|what it is)$/i.test(label);
 }
 
 export function isLabelShaped(text: string): boolean {
@@ -79,5 +73,12 @@ function listLabelWords(label: string): string[] {
 }
 
 function hasSingularIn(wordSet: ReadonlySet<string>, word: string): boolean {
-  return wordSet.has(word) || wordSet.has(word.replace(/ies$/, 'y').replace(/s$/, ''));
+  return wordSet.has(word) || wordSet.has(word.replace(/ies$/, 'y').replace(/(?<=ss)es$|s$/, ''));
+}
+
+function isEquation(leftSide: string, separator: string): boolean {
+  return (
+    separator === ' = ' &&
+    / [+*×/] |^\W|^.\W?$/.test(leftSide.replace(/["“”]/g, '').replace(/\p{L}/gu, 'x'))
+  );
 }

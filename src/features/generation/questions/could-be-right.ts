@@ -1,6 +1,7 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import { hasInitials } from '@/features/generation/language/acronyms';
-import { listContentStems } from '@/features/generation/language/text';
+import { hasOppositeStem } from '@/features/generation/language/opposites';
+import { areStemsRelated, listContentStems } from '@/features/generation/language/text';
 import { listAncestors } from '@/features/generation/outline/build-outline';
 import {
   getPool,
@@ -42,12 +43,23 @@ export function areOverlappingTerms(first: Term, second: Term): boolean {
   }
   const secondKeys = listKeys(second);
   return listKeys(first).some((key) =>
-    secondKeys.some((other) => containsKey(key, other) || containsKey(other, key)),
+    secondKeys.some((other) => isNarrowerKey(key, other) || isNarrowerKey(other, key)),
   );
 }
 
 function listKeys({ key, aliases }: Term): string[] {
   return [key, ...aliases.map(getPhraseKey)];
+}
+
+/** "nerve cell" narrows "cell", "honeybee" narrows "bee" and "magnetic field" narrows "magnet". */
+function isNarrowerKey(key: string, broaderKey: string): boolean {
+  if (containsKey(key, broaderKey) || (broaderKey.length > 2 && key.endsWith(broaderKey)))
+    return true;
+  return (
+    !broaderKey.includes(' ') &&
+    key.includes(' ') &&
+    key.split(' ').some((stem) => areStemsRelated(stem, broaderKey))
+  );
 }
 
 function containsKey(outerKey: string, innerKey: string): boolean {
@@ -66,7 +78,10 @@ function isNamedBeside(fact: Fact, candidate: TermEntry): boolean {
 
 function coversClue(stems: readonly string[], { clueStems, specificity }: Fact): boolean {
   const sharedCount = clueStems.filter((stem) => stems.includes(stem)).length;
-  return sharedCount >= clueStems.length * CONFLICTING_SHARE[specificity];
+  return (
+    sharedCount >= clueStems.length * CONFLICTING_SHARE[specificity] &&
+    !hasOppositeStem(clueStems, stems)
+  );
 }
 
 /** "The aorta is the largest artery" and a bullet under "Arteries" both make a kind of artery. */

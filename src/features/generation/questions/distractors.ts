@@ -1,11 +1,16 @@
 import { sortBy } from 'es-toolkit';
 
 import type { Fact } from '@/features/generation/facts/fact';
+import { isAcronym } from '@/features/generation/language/text';
 import { areOverlappingTerms, couldBeRight } from '@/features/generation/questions/could-be-right';
-import { getPool, type FactIndex } from '@/features/generation/questions/fact-index';
+import {
+  getPool,
+  type FactIndex,
+  type TermEntry,
+} from '@/features/generation/questions/fact-index';
 import { MIN_SIBLING_SIMILARITY, rateSimilarity } from '@/features/generation/questions/similarity';
 import { listSupplementaryTerms } from '@/features/generation/questions/supplementary-terms';
-import type { Term } from '@/features/generation/terms/term';
+import { isProperName, type Term } from '@/features/generation/terms/term';
 import { containsPhrase } from '@/features/notes/find-passage';
 import { createRandomSource, deriveSeed } from '@/lib/random';
 
@@ -36,12 +41,7 @@ export function findDistractors(
   const random = createRandomSource(deriveSeed(fact.clue));
   const pool = getPool(index, fact);
   const siblings = [...pool.values()]
-    .filter(
-      (entry) =>
-        entry.fact.score > 0 ||
-        entry.fact.specificity !== 'descriptive' ||
-        entry.fact.term.kind !== 'concept',
-    )
+    .filter((entry) => canDistract(entry, fact, index))
     .map(({ fact: sibling }): Distractor => ({
       term: sibling.term,
       fact: sibling,
@@ -77,4 +77,24 @@ export function findDistractors(
     if (distractors.push(candidate) === count) break;
   }
   return distractors;
+}
+
+function canDistract(
+  { fact: sibling, importance }: TermEntry,
+  fact: Fact,
+  { isFactList }: FactIndex,
+): boolean {
+  // Whatever a part does, the subject of the notes can be said to do too.
+  if (importance === 'pervasive')
+    return (
+      fact.specificity !== 'descriptive' ||
+      isAcronym(sibling.term.text) ||
+      isProperName(sibling.term)
+    );
+  return (
+    importance !== 'incidental' ||
+    isFactList ||
+    sibling.score > 0 ||
+    sibling.term.kind !== 'concept'
+  );
 }

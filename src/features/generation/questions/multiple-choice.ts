@@ -49,7 +49,7 @@ export const buildMultipleChoice: QuestionBuilder = (fact, index) => {
     question: {
       ...fact.span,
       type: 'mcq',
-      topic: findTopic(fact, [fact.term]),
+      topic: findTopic(fact, [fact.term], index.vocabulary),
       prompt,
       options: shuffleItems(options, createRandomSource(deriveSeed(prompt))),
       answer,

@@ -12,6 +12,8 @@ import { MAX_SHORT_ANSWER_WORD_COUNT } from '@/features/generation/validate-ques
 
 /** With no options to choose from, a mere description may have several natural answers. */
 const DESCRIPTIVE_PENALTY = 1;
+const MIN_DESCRIPTIVE_SCORE = 6;
+const MAX_REVEALED_SHARE = 0.5;
 const PENALTY_PER_EXTRA_WORD = 0.5;
 
 export const buildShortAnswer: QuestionBuilder = (fact, index) => {
@@ -27,6 +29,10 @@ export const buildShortAnswer: QuestionBuilder = (fact, index) => {
   )
     return null;
 
+  const isWeakClue =
+    fact.specificity === 'descriptive' && !index.isFactList && fact.score < MIN_DESCRIPTIVE_SCORE;
+  if (isWeakClue || getRevealedShare(term, fact) > MAX_REVEALED_SHARE) return null;
+
   const penalty =
     (fact.specificity === 'descriptive' ? DESCRIPTIVE_PENALTY : 0) +
     Math.max(0, wordCount - 2) * PENALTY_PER_EXTRA_WORD +
@@ -37,7 +43,7 @@ export const buildShortAnswer: QuestionBuilder = (fact, index) => {
     question: {
       ...fact.span,
       type: 'short',
-      topic: findTopic(fact, [term]),
+      topic: findTopic(fact, [term], index.vocabulary),
       prompt,
       options: [],
       answer: term.text,

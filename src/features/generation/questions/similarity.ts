@@ -1,6 +1,6 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import { isAcronym } from '@/features/generation/language/text';
-import { isProperName, type Term } from '@/features/generation/terms/term';
+import { isNumericTerm, isProperName, type Term } from '@/features/generation/terms/term';
 
 /** Distractors below this similarity are a different kind of thing from the answer. */
 export const MIN_SIBLING_SIMILARITY = 0;
@@ -12,7 +12,8 @@ const MAX_PLAUSIBLE_RATIO = 20;
 
 /** Rates how plausible the term of `candidate` is as a wrong answer to `fact`. */
 export function rateSimilarity(fact: Fact, candidate: Fact): number {
-  const kindSimilarity = fact.pool ? 2 : rateKinds(fact.term, candidate.term);
+  const isSameKind = isNumericTerm(fact.term) === isNumericTerm(candidate.term);
+  const kindSimilarity = fact.pool ? (isSameKind ? 2 : -8) : rateKinds(fact.term, candidate.term);
   return kindSimilarity + rateForms(fact.term, candidate.term) + ratePositions(fact, candidate);
 }
 
@@ -66,6 +67,6 @@ function ratePositions(fact: Fact, candidate: Fact): number {
     (isSameSection ? 0.5 : 0) +
     (isSamePattern && isSameSection ? 1 : 0) +
     (isNearby ? 0.5 : 0) +
-    (candidate.score - 6) / 3
+    (Math.max(candidate.score, 3) - 6) / 3
   );
 }

@@ -1,9 +1,14 @@
 import { range } from 'es-toolkit';
 
 import type { Fact } from '@/features/generation/facts/fact';
+import { OPPOSITE_DIRECTIONS } from '@/features/generation/language/opposites';
 import { NUMBER_WORDS } from '@/features/generation/language/word-lists';
 import { listCategoryMembers } from '@/features/generation/terms/categories';
-import { createTerm, createTermFromLabel } from '@/features/generation/terms/create-term';
+import {
+  createPhraseTerm,
+  createTerm,
+  createTermFromLabel,
+} from '@/features/generation/terms/create-term';
 import type { Term } from '@/features/generation/terms/term';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
@@ -25,6 +30,8 @@ export function listSupplementaryTerms(
 ): Term[] {
   const { term } = fact;
   if (fact.specificity !== 'unique') return [];
+  if (term.kind === 'direction')
+    return [createPhraseTerm(OPPOSITE_DIRECTIONS.get(term.text) ?? '', vocabulary)];
   if (term.kind === 'year' || term.kind === 'quantity') {
     return listNearbyNumbers(term, random).map((text) => createTerm(text, vocabulary));
   }

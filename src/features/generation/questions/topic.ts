@@ -1,37 +1,55 @@
 import { isCleanText } from '@/features/generation/facts/clean-text';
 import type { Fact } from '@/features/generation/facts/fact';
+import { readLabelTerm } from '@/features/generation/facts/label-term';
 import {
   areStemsRelated,
   capitalizeText,
   listContentStems,
+  toTitleCase,
 } from '@/features/generation/language/text';
-import { listAncestors } from '@/features/generation/outline/build-outline';
+import { listAncestors, type OutlineNode } from '@/features/generation/outline/build-outline';
 import { isAttributeLabel, isOrganizingLabel } from '@/features/generation/outline/labels';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
+import type { Vocabulary } from '@/features/generation/terms/vocabulary';
+import { containsPhrase } from '@/features/notes/find-passage';
 
 const MAX_TOPIC_LENGTH = 48;
-const SENTENCE_WORD = /\b(?:is|are|was|were|has|have|can|this|these|following|we|you)\b/i;
 
 /** Returns the nearest heading or parent bullet that hints at none of `hiddenTerms`. */
-export function findTopic(fact: Fact, hiddenTerms: readonly Term[]): string | null {
-  const hiddenStems = hiddenTerms
-    .flatMap(({ text, aliases }) => [text, ...aliases])
-    .flatMap(listContentStems);
-  const isSafe = (label: string): boolean =>
-    !(isNumericTerm(fact.term) && /\d{3}/.test(label)) &&
-    !listContentStems(label).some((stem) =>
-      hiddenStems.some((hidden) => areStemsRelated(stem, hidden)),
-    );
-
+export function findTopic(
+  fact: Fact,
+  hiddenTerms: readonly Term[],
+  vocabulary: Vocabulary,
+): string | null {
   const topic = listAncestors(fact.sentence.node)
-    .filter(({ kind, text }) => kind === 'heading' || !text.endsWith('.'))
-    .flatMap(({ label }) => label ?? [])
-    .find((label) => isTopicLabel(label) && isSafe(label));
-  return topic ? capitalizeText(topic) : null;
+    .flatMap((node) => (namesSubject(node, vocabulary) ? (node.label ?? []) : []))
+    .find((label) => !hiddenTerms.some((term) => hintsAtTerm(label, term, fact)));
+  if (!topic) return null;
+  return /^[^a-z]+ [^a-z]*[A-Z]{5}[^a-z]*$/.test(topic)
+    ? toTitleCase(topic.toLowerCase())
+    : capitalizeText(topic);
 }
 
-function isTopicLabel(label: string): boolean {
-  const namesSubject =
-    !isOrganizingLabel(label) && !isAttributeLabel(label) && !SENTENCE_WORD.test(label);
-  return namesSubject && label.length <= MAX_TOPIC_LENGTH && isCleanText(label);
+function namesSubject({ kind, label }: OutlineNode, vocabulary: Vocabulary): boolean {
+  if (!label || label.length > MAX_TOPIC_LENGTH || !isCleanText(label, vocabulary.language))
+    return false;
+  if (kind !== 'heading') return readLabelTerm(label, vocabulary) !== null;
+  return !isOrganizingLabel(label) && !isAttributeLabel(label) && !label.endsWith('?');
+}
+
+/** A word of the term is no hint where the clue already shows it. */
+function hintsAtTerm(label: string, term: Term, { clueStems }: Fact): boolean {
+  const names = [term.text, ...term.aliases];
+  if (
+    names.some((name) => containsPhrase(label, name)) ||
+    (isNumericTerm(term) && /\d{3}/.test(label))
+  )
+    return true;
+
+  const isShownBy = (stems: readonly string[], stem: string): boolean =>
+    stems.some((other) => areStemsRelated(stem, other));
+  const labelStems = listContentStems(label);
+  return names
+    .flatMap(listContentStems)
+    .some((stem) => isShownBy(labelStems, stem) && !isShownBy(clueStems, stem));
 }

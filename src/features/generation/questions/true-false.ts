@@ -13,7 +13,7 @@ import { createRandomSource, deriveSeed } from '@/lib/random';
 /** A statement that the notes contradict, and what was changed to make it. */
 type Falsehood = { statement: string; change: string; insertedTerms: Term[]; penalty: number };
 
-const MIN_SWAP_SIMILARITY = 2;
+const MIN_SWAP_SIMILARITY = 3;
 /** Learners soon find that "not" means False, so a negation is the last resort. */
 const NEGATION_PENALTY = 3;
 const WORD_CUE_PENALTY = 4;
@@ -34,7 +34,7 @@ export const buildTrueFalse: QuestionBuilder = (fact, index) => {
     question: {
       ...fact.span,
       type: 'tf',
-      topic: findTopic(fact, [term, ...falsehood.insertedTerms]),
+      topic: findTopic(fact, [term, ...falsehood.insertedTerms], index.vocabulary),
       prompt: isTrue ? fillFrame(frame, term.article, term.text) : falsehood.statement,
       options: [...TRUE_FALSE_OPTIONS],
       answer,

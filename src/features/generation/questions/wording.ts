@@ -4,9 +4,9 @@ import {
   capitalizeText,
   isAcronym,
   isCapitalized,
-  isContentWord,
   isTitleCase,
   quoteText,
+  toTitleCase,
 } from '@/features/generation/language/text';
 import { isProperName, type Term } from '@/features/generation/terms/term';
 import { FORMULA_PLACEHOLDER } from '@/features/notes/strip-markup';
@@ -14,6 +14,8 @@ import { truncateText } from '@/features/notes/truncate-text';
 import { CLOZE_GAP } from '@/features/questions/question-format';
 
 const MAX_QUOTE_LENGTH = 240;
+/** The case of a symbol such as "kg" or "Na" is part of its meaning. */
+const MAX_SYMBOL_LENGTH = 2;
 
 export function addArticle(article: string, text: string): string {
   return article === '' ? text : `${article} ${text}`;
@@ -39,16 +41,13 @@ export function formatPrompt({ question, frame }: Fact, article: string): string
 
 /** Writes `term` in the casing of `model`, so that casing does not single out the answer. */
 export function matchCase(term: Term, model: Term): string {
+  if (term.text.length <= MAX_SYMBOL_LENGTH) return term.text;
   if (isAcronym(model.text) || /^\d/.test(model.text)) return capitalizeText(term.text);
   if (!isCapitalized(model.text))
     return isProperName(model) ? term.text.toLowerCase() : term.midSentenceText;
   if (!model.text.includes(' ') || model.kind === 'phrase') return capitalizeText(term.text);
-  if (!isTitleCase(model.text)) return capitalizeText(term.midSentenceText);
-
-  const words = term.text
-    .split(' ')
-    .map((word) => (isContentWord(word) ? capitalizeText(word) : word));
-  return capitalizeText(words.join(' '));
+  const needsTitleCase = isTitleCase(model.text) && !isProperName(term);
+  return needsTitleCase ? toTitleCase(term.text) : capitalizeText(term.midSentenceText);
 }
 
 export function explainFact(fact: Fact): string {

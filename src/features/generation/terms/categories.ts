@@ -46,6 +46,28 @@ const CATEGORIES = [
     'place',
     'the Alps, the Andes, the Himalayas, the Rockies, the Urals',
   ),
+  defineCategory(
+    'lake',
+    'place',
+    'Lake Baikal, Lake Victoria, Lake Superior, Lake Titicaca, Lake Geneva',
+  ),
+  defineCategory(
+    'writer',
+    'person',
+    `William Shakespeare, Charles Dickens, Jane Austen, George Orwell, Mark Twain, Leo Tolstoy,
+    Mary Shelley, Harper Lee`,
+  ),
+  defineCategory(
+    'painter',
+    'person',
+    'Leonardo da Vinci, Vincent van Gogh, Pablo Picasso, Claude Monet, Frida Kahlo',
+  ),
+  defineCategory(
+    'scientist',
+    'person',
+    `Isaac Newton, Albert Einstein, Charles Darwin, Marie Curie, Louis Pasteur, Gregor Mendel,
+    Alexander Fleming`,
+  ),
   defineCategory('desert', 'place', 'the Sahara, the Gobi, the Kalahari, the Atacama, the Mojave'),
   defineCategory(
     'country',
@@ -69,6 +91,14 @@ const CATEGORIES = [
     'name',
     'English, French, Spanish, Portuguese, German, Italian, Latin, Arabic, Hindi, Mandarin',
   ),
+  defineCategory('programming language', 'name', 'Python, Java, JavaScript, Ruby, Fortran'),
+  defineCategory('protocol', 'concept', 'HTTP, FTP, SMTP, DNS, DHCP, SSH, TCP, UDP'),
+  defineCategory(
+    'computer part',
+    'concept',
+    'the CPU, the GPU, RAM, ROM, the SSD, the motherboard, the hard drive',
+  ),
+  defineCategory('symbol', 'name', 'Au, Ag, Fe, Cu, Pb, Na, Hg, Zn'),
   defineCategory('currency', 'concept', 'the euro, the yen, the dollar, the rupee, the peso'),
   defineCategory(
     'gas',

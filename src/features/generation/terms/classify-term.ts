@@ -1,4 +1,5 @@
 import { isAcronym, isCapitalized, isTitleCase } from '@/features/generation/language/text';
+import { isPluralNoun } from '@/features/generation/language/word';
 import { NUMBER_WORDS } from '@/features/generation/language/word-lists';
 import { findCategory } from '@/features/generation/terms/categories';
 import { isDate, isYear } from '@/features/generation/terms/dates';
@@ -28,7 +29,8 @@ export type TermUsage = {
   isLabel?: boolean;
 };
 
-const QUANTITY = /^([$£€]?)~?\d[\d,.]*(?:[-–]\d+)? ?([^\d\s]{0,12})$/;
+const QUANTITY = /^([$£€]?)~?\d[\d,]{0,12}(?:\.\d{1,4})?(?:[-–]\d+)? ?([^\d\s.]{0,12})$/;
+const DESCRIBED_PLACE = /^(?:capital|\w+est|north|south|east) /;
 const PROCESS_ENDING = /...(?:tion|sion|sis|ing)$/;
 
 export function classifyTerm(
@@ -39,8 +41,8 @@ export function classifyTerm(
   const words = text.toLowerCase().split(' ');
   return (
     classifyNumber(text) ??
+    classifyListedTerm(text, key, usage) ??
     classifyPerson(words, usage) ??
-    classifyListedTerm(text, key) ??
     (isName(text, usage, vocabulary) ? classifyName(words, usage) : classifyConcept(text, usage))
   );
 }
@@ -63,17 +65,25 @@ function classifyPerson(
   const isFullName =
     words.length > 1 && (FIRST_NAMES.has(firstWord) || PERSONAL_TITLES.has(firstWord));
   const isPerson =
-    isFullName || WELL_KNOWN_SURNAMES.has(words.at(-1) ?? '') || PERSON_NOUNS.has(genus);
+    isFullName ||
+    WELL_KNOWN_SURNAMES.has(words.at(-1) ?? '') ||
+    (PERSON_NOUNS.has(genus) && !(words.length === 1 && isPluralNoun(firstWord)));
   const namesSomethingElse = words.some(
     (word) => /['’]s$/.test(word) || CATEGORIES_BY_NAME_WORD.has(word),
   );
   return isPerson && !article && !namesSomethingElse ? { kind: 'person', category: null } : null;
 }
 
-function classifyListedTerm(text: string, key: string): Classification | null {
+function classifyListedTerm(
+  text: string,
+  key: string,
+  { genus }: TermUsage,
+): Classification | null {
   if (COUNTRY_ALIASES.has(text.toLowerCase())) return { kind: 'place', category: 'country' };
   const category = findCategory(key);
-  return category ? { kind: category.kind, category: category.name } : null;
+  // Units are named after people: "Newton discovered gravity".
+  if (!category || (genus === 'person' && category.name === 'unit')) return null;
+  return { kind: category.kind, category: category.name };
 }
 
 function isName(
@@ -88,7 +98,22 @@ function isName(
   const hasNoCapitals = vocabulary.capitalizedWords.size === 0;
   const hasNameWord =
     words.length > 1 && words.some((word) => findNameCategory(word.toLowerCase()));
-  if (hasNameWord && (isTitleCase(text) || (hasNoCapitals && article === 'the'))) return true;
+  if (
+    hasNameWord &&
+    (isTitleCase(text) ||
+      (hasNoCapitals && !DESCRIBED_PLACE.test(text) && !/^an?$/.test(article ?? '')))
+  )
+    return true;
+  if (
+    PERSON_NOUNS.has(
+      text
+        .toLowerCase()
+        .replace(/ of .*/, '')
+        .split(' ')
+        .at(-1) ?? '',
+    )
+  )
+    return false;
   if (PLACE_NOUNS.has(genus) && !/^an?$/.test(article ?? '')) return true;
   if (isLabel || !isCapitalized(text)) return false;
   if (words.length > 1)

@@ -67,6 +67,11 @@ export function createTermFromLabel(label: string, vocabulary: Vocabulary, genus
   return { ...term, aliases: [...term.aliases, ...aliases] };
 }
 
+/** Creates the term of a number that its sentence shows to be a year. */
+export function createYearTerm(text: string, vocabulary: Vocabulary): Term {
+  return { ...createTerm(text, vocabulary), kind: 'year' };
+}
+
 /** Creates a term for free text, whose words keep their case. */
 export function createPhraseTerm(text: string, vocabulary: Vocabulary): Term {
   const [firstWord = '', ...otherWords] = text.split(' ');

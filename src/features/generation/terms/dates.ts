@@ -2,6 +2,8 @@ import { MONTHS } from '@/features/generation/language/word-lists';
 
 const ERA = '(?:BCE|BC|CE|AD|bce|bc|ce|ad)';
 const YEAR = `(?:\\d{1,4} ?${ERA}\\b|AD \\d{1,4}|(?:1\\d|20)\\d\\d)`;
+/** Three digits are a year only in a phrase such as "fell in 476". */
+const EARLY_YEAR = '(?<=\\b[Ii]n )\\d{3}(?=$|[,.])';
 const MONTH = `(?:${[...MONTHS].join('|')})\\.?`;
 const DAY = '\\d{1,2}(?:st|nd|rd|th)?';
 const FULL_DATE = `(?:${DAY} ${MONTH}|${MONTH}(?: ${DAY})?),? ${YEAR}`;
@@ -9,7 +11,10 @@ const PERIOD = `\\d{3,4} ?[-–] ?\\d{2,4}(?: ${ERA})?|${YEAR}s`;
 
 const WHOLE_YEAR = new RegExp(`^${YEAR}$`);
 const WHOLE_DATE = new RegExp(`^(?:${FULL_DATE}|${PERIOD}|${YEAR}(?:,? \\(?${MONTH}\\)?)?)$`, 'i');
-const YEAR_IN_TEXT = new RegExp(`(?<![\\w.,$£€/–-])${YEAR}(?![\\w%/–-]|[.,]\\d)`, 'g');
+const YEAR_IN_TEXT = new RegExp(
+  `(?<![\\w.,$£€/–-])(?:${YEAR}|${EARLY_YEAR})(?![\\w%/–-]|[.,]\\d)`,
+  'g',
+);
 
 export function isYear(text: string): boolean {
   return WHOLE_YEAR.test(text);

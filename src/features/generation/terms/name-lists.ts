@@ -20,7 +20,7 @@ export const FIRST_NAMES = createWordSet(`
 export const WELL_KNOWN_SURNAMES = createWordSet(`
   archimedes aristotle augustus bach beethoven bismarck bohr caesar churchill cleopatra columbus
   constantine copernicus curie darwin dickens edison einstein fleming freud galileo gandhi
-  gorbachev hannibal hitler homer jefferson kennedy kepler keynes lenin lincoln mandela marx mendel
+  gorbachev hadrian hannibal hitler homer jefferson kennedy kepler keynes lenin lincoln mandela marx mendel
   mendeleev michelangelo mozart mussolini napoleon nero orwell pasteur pavlov piaget picasso plato
   pythagoras robespierre roosevelt rutherford shakespeare skinner socrates stalin trotsky truman
 `);
@@ -30,6 +30,10 @@ export const PERSONAL_VERBS = createWordSet(`
   argued assassinated believed born coined composed crowned died discovered elected executed
   invented married painted proposed reigned said sculpted studied taught written wrote
 `);
+
+export const AUTHORSHIP_VERBS = createWordSet(
+  'composed discovered invented painted sculpted written wrote',
+);
 
 export const PERSON_NOUNS = createWordSet(`
   artist astronaut astronomer author biologist chancellor chemist composer dictator economist

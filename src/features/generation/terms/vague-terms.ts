@@ -4,17 +4,19 @@ import { isProperName, type Term } from '@/features/generation/terms/term';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const MAX_TERM_WORD_COUNT = 6;
+const RANKED_PHRASE =
+  /^(?:first|second|third|last|top|original|\w+[^r]est) (?!law|amendment|world)/i;
 
 /** Nouns that name nothing on their own. */
 const GENERIC_NOUNS = createWordSet(`
-  ability action activity advantage aim amount answer approach area aspect author basis benefit
+  ability action activity adult advantage aim amount animal answer approach area aspect author basis benefit
   body bottom case category cause centre center change chapter choice component concept condition
   content course day detail difference direction disadvantage effect end event example fact factor
-  feature figure focus form goal group idea individual information instance issue item job key kind
+  feature figure focus form goal group human idea individual information instance issue item job key kind
   lecture level life list location lot majority method name need number object one option order
-  other outcome page part people period person piece place point presence problem process purpose
+  organism other outcome page part people period person piece place plant point presence problem process purpose
   question reason rest result role rule section set side situation size solution sort source
-  stage step student study stuff system task term text thing time today top topic trick type use
+  stage step student study stuff system task term text thing time today top topic trick type unit use
   user value variety version way word world year
 `);
 
@@ -33,11 +35,11 @@ export function isVagueTerm(term: Term): boolean {
   const [firstWord = ''] = words;
   if (isProperName(term)) return MONTHS.has(firstWord) || /^(?:figure|table)$/.test(firstWord);
   if (VAGUE_MODIFIERS.has(firstWord) || NUMBER_WORDS.includes(firstWord)) return true;
-  if (term.text.length === 1) return true;
+  if (term.text.length === 1 || RANKED_PHRASE.test(term.text)) return true;
 
   const isGeneric =
     GENERIC_NOUNS.has(firstWord) || GENERIC_NOUNS.has(firstWord.replace(/(?<=ss)es$|s$/, ''));
-  return isGeneric && (words.length === 1 || words[1] === 'of');
+  return isGeneric && (words.length === 1 || (words[1] === 'of' && firstWord !== 'unit'));
 }
 
 /** "Medium of exchange" is a term where the notes repeat it; "wall of the heart" is a description. */

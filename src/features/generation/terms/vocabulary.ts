@@ -1,7 +1,14 @@
 import { listAbbreviations } from '@/features/generation/language/acronyms';
 import type { Language } from '@/features/generation/language/detect-language';
-import { getStem, isCapitalized, listStems, splitWords } from '@/features/generation/language/text';
+import {
+  getStem,
+  isCapitalized,
+  isTitleCase,
+  listStems,
+  splitWords,
+} from '@/features/generation/language/text';
 import type { OutlineNode } from '@/features/generation/outline/build-outline';
+import { splitLabel } from '@/features/generation/outline/labels';
 import type { Sentence } from '@/features/notes/note-structure';
 
 /** A sentence as a sequence of stems. */
@@ -17,6 +24,8 @@ export type Vocabulary = {
   capitalizedWords: Set<string>;
   /** Headings, labels and emphasised phrases. */
   highlightedKeys: Set<string>;
+  /** How many lines open with each "Label:". */
+  labelCounts: Map<string, number>;
   /** Maps an acronym to its expansion and back. */
   aliasesByKey: Map<string, string>;
   mentionsByStem: Map<string, Mention[]>;
@@ -30,6 +39,7 @@ export function createVocabulary(language: Language): Vocabulary {
     stemsByWord: new Map(),
     capitalizedWords: new Set(),
     highlightedKeys: new Set(),
+    labelCounts: new Map(),
     aliasesByKey: new Map(),
     mentionsByStem: new Map(),
   };
@@ -43,11 +53,14 @@ export function getPhraseKey(phrase: string): string {
 export function addSentence(vocabulary: Vocabulary, sentence: PositionedSentence): void {
   const { text, node, emphases } = sentence;
   addMention(vocabulary, sentence);
-  if (node.kind !== 'heading') addCapitalizedWords(vocabulary, text);
+  if (node.kind !== 'heading' && !isTitleCase(text)) addCapitalizedWords(vocabulary, text);
 
   const highlights = emphases.map(({ start, end }) => text.slice(start, end));
   if (node.label && text.includes(node.label)) highlights.push(node.label.replace(/^the /i, ''));
   for (const highlight of highlights) vocabulary.highlightedKeys.add(getPhraseKey(highlight));
+
+  const label = splitLabel(text)?.label;
+  if (label) vocabulary.labelCounts.set(label, (vocabulary.labelCounts.get(label) ?? 0) + 1);
 
   for (const { acronym, expansion } of listAbbreviations(text)) {
     vocabulary.aliasesByKey.set(getPhraseKey(acronym), expansion);

@@ -18,7 +18,7 @@ import { createTermFromWords } from '@/features/generation/terms/create-term';
 
 const SCORE = 7.5;
 const MIN_DEFINITION_LENGTH = 5;
-const DEFINITION_CUE = /(?:, |—)(?:an?|the|which (?:is|are|means)) /;
+const DEFINITION_CUE = /—|, (?:or )?(?:an?|the|which (?:is|are|means)) /;
 
 /** "Rain feeds the aquifer, a layer of rock that holds water", also with ", which is …". */
 export const matchAppositiveDefinition: FactPattern = ({ text, words, clauses }, vocabulary) => {
@@ -26,11 +26,12 @@ export const matchAppositiveDefinition: FactPattern = ({ text, words, clauses },
   if (!clause || !DEFINITION_CUE.test(text)) return [];
 
   return listTermPhrases(words, clause.subject.start, vocabulary).flatMap(
-    ({ range }): FactMatch[] => {
+    ({ range, term: { isPlural } }): FactMatch[] => {
       const isListMember =
         range.start > clause.subject.start &&
         (isComma(words[range.start - 1]) || hasTag(words[range.start - 1], 'CCONJ'));
-      const definition = isListMember ? null : readDefinition(words, range.end);
+      // After a plural, a singular description sums up the whole clause.
+      const definition = isListMember || isPlural ? null : readDefinition(words, range.end);
       if (!definition) return [];
 
       const term = createTermFromWords(
@@ -48,12 +49,18 @@ function readDefinition(words: readonly Word[], commaIndex: number): Word[] | nu
 
   const meaningStart = matchPhrase(words, commaIndex + 1, ['which means that']);
   const start =
-    meaningStart ?? matchPhrase(words, commaIndex + 1, ['which is', 'which are']) ?? commaIndex + 1;
+    meaningStart ??
+    matchPhrase(words, commaIndex + 1, ['which is', 'which are', 'or', 'literally']) ??
+    commaIndex + 1;
   const end = findWordIndex(words, start, (word) => ',;—'.includes(word.text));
   const definition = words.slice(start, end);
   const continuesAsList = isComma(words[end]) && !hasTag(words[end + 1], 'VERB', 'AUX', 'DET');
   if (definition.length < MIN_DEFINITION_LENGTH || continuesAsList) return null;
-  return meaningStart !== null || isQualifiedNounPhrase(definition) ? definition : null;
+  const isGloss =
+    words[commaIndex]?.text === '—' &&
+    words[end]?.text === '—' &&
+    /ing$/.test(definition[0]?.text ?? '');
+  return meaningStart !== null || isGloss || isQualifiedNounPhrase(definition) ? definition : null;
 }
 
 function isQualifiedNounPhrase(words: readonly Word[]): boolean {

@@ -50,15 +50,11 @@ export const matchDatedEvent: FactPattern = (sentence, vocabulary) => {
   ];
 };
 
-function readEntry(sentence: NoteSentence): Entry | null {
-  const { node, index, text } = sentence;
+function readEntry({ node, index, text }: NoteSentence): Entry | null {
   if (node.kind === 'tableRow')
     return index === 1 ? orderEntry(node.sentences[0]?.text ?? '', text) : null;
 
-  const parts = splitLabel({
-    ...sentence,
-    text: text.replace(/^(\d{3,4}) ([-–]) (\d{3,4})/, '$1$2$3'),
-  });
+  const parts = splitLabel(text.replace(/^(\d{3,4}) ([-–]) (\d{3,4})/, '$1$2$3'));
   const [, date, event] = LEADING_YEAR.exec(text) ?? [];
   const labelledEntry = parts && orderEntry(parts.label, trimFinalPunctuation(parts.description));
   return labelledEntry ?? (date && event ? { date, event } : null);
@@ -74,7 +70,7 @@ function askForDate(term: Term, event: string): Omit<FactMatch, 'score'> {
   return {
     term,
     clue: event,
-    question: `Which ${term.kind} goes with ${quotedEvent}?`,
+    question: `${quotedEvent} – ${term.kind === 'year' ? 'in which year' : 'when'}?`,
     frame: { before: `${quotedEvent} dates to `, after: '.', takesArticle: false },
     specificity: 'unique',
   };

@@ -5,6 +5,7 @@ import { readLabelTerm } from '@/features/generation/facts/label-term';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import { countWords } from '@/features/generation/language/text';
 import { hasTag, isNoun } from '@/features/generation/language/word';
+import { isBodyNode } from '@/features/generation/outline/build-outline';
 import { splitLabel } from '@/features/generation/outline/labels';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
@@ -28,10 +29,10 @@ export const matchEmphasizedTerm: FactPattern = (sentence, vocabulary) => {
 };
 
 function isStatement(sentence: NoteSentence, { language }: Vocabulary): boolean {
-  if (splitLabel(sentence)) return false;
+  if (splitLabel(sentence.text)) return false;
   return language.isEnglish
     ? sentence.clauses.length > 0
-    : /^(?:paragraph|listItem)$/.test(sentence.node.kind) && !/[?:？：]$/.test(sentence.text);
+    : isBodyNode(sentence.node) && !/[?:？：]$/.test(sentence.text);
 }
 
 /** Emphasis on a verb, an adverb or a stop word stresses it and marks no term. */

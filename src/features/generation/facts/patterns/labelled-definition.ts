@@ -1,17 +1,32 @@
+import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { describeTerm } from '@/features/generation/facts/description';
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
 import { isShortValue } from '@/features/generation/facts/value-term';
+import { isBodyNode } from '@/features/generation/outline/build-outline';
 import { splitLabel } from '@/features/generation/outline/labels';
 
 const SCORE = 9;
 
 /** "Delta: the land that a river builds at its mouth", also with "-" or "=". */
 export const matchLabelledDefinition: FactPattern = (sentence, vocabulary) => {
-  const isBodyText = sentence.node.kind === 'paragraph' || sentence.node.kind === 'listItem';
-  const parts = isBodyText ? splitLabel(sentence) : null;
-  if (!parts || isShortValue(parts.description)) return [];
+  const parts = isBodyNode(sentence.node) ? splitLabel(sentence.text) : null;
+  const term = readLabelTerm(parts?.label, vocabulary);
+  if (!parts || !term || !isEntry(sentence, parts.label)) return [];
 
-  const term = readLabelTerm(parts.label, vocabulary);
-  return term ? [describeTerm(term, parts.description, SCORE)] : [];
+  const match = describeTerm(term, parts.description, SCORE);
+  return isShortValue(match.clue) ? [] : [match];
 };
+
+/** Prose has colons and dashes too. An entry is marked, starts a line or stands among others. */
+function isEntry({ node, index, emphases }: NoteSentence, label: string): boolean {
+  const neighbors = [
+    node.sentences[index - 1] ?? node.previous,
+    node.sentences[index + 1] ?? node.next,
+  ];
+  return (
+    emphases[0]?.start === 0 ||
+    (index === 0 && (node.kind === 'listItem' || label.split(' ').length <= 3)) ||
+    neighbors.some((neighbor) => neighbor && splitLabel(neighbor.text))
+  );
+}

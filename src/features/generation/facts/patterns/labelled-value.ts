@@ -1,6 +1,10 @@
 import type { FactPattern } from '@/features/generation/facts/fact';
-import { isShortValue, readValueTerm } from '@/features/generation/facts/value-term';
-import { capitalizeText, quoteText } from '@/features/generation/language/text';
+import { isPropertyLabel } from '@/features/generation/facts/label-term';
+import {
+  askForPairedValue,
+  isShortValue,
+  readValueTerm,
+} from '@/features/generation/facts/value-term';
 import type { OutlineNode } from '@/features/generation/outline/build-outline';
 import {
   isAttributeLabel,
@@ -10,7 +14,6 @@ import {
 } from '@/features/generation/outline/labels';
 import { isDate } from '@/features/generation/terms/dates';
 
-const SCORE = 6.5;
 /** Only a run of pairs shows what relation they share. */
 const MIN_PAIR_COUNT = 3;
 
@@ -18,28 +21,20 @@ const MIN_PAIR_COUNT = 3;
 export const matchLabelledValue: FactPattern = ({ node, index }, vocabulary) => {
   const pair = index === 0 ? readPair(node) : null;
   const term = pair && readValueTerm(pair.description, vocabulary);
-  if (!pair || !term || countAdjacentPairs(node) < MIN_PAIR_COUNT) return [];
+  if (
+    !pair ||
+    !term ||
+    isPropertyLabel(pair.label, vocabulary) ||
+    countAdjacentPairs(node) < MIN_PAIR_COUNT
+  )
+    return [];
 
-  return [
-    {
-      term,
-      clue: pair.label,
-      question: `What do your notes pair with ${quoteText(pair.label)}?`,
-      frame: {
-        before: `${quoteText(capitalizeText(pair.label))} goes with “`,
-        after: '”.',
-        takesArticle: false,
-      },
-      specificity: 'unique',
-      score: SCORE,
-      pool: `values under ${node.parent?.text}`,
-    },
-  ];
+  return [{ ...askForPairedValue(term, pair.label), pool: `values under ${node.parent?.text}` }];
 };
 
 function readPair(node: OutlineNode | null | undefined): LabelledText | null {
   const [sentence] = node?.sentences ?? [];
-  const pair = sentence && node?.kind !== 'heading' ? splitLabel(sentence) : null;
+  const pair = sentence && node?.kind !== 'heading' ? splitLabel(sentence.text) : null;
   if (!pair || pair.description === '' || !isShortValue(pair.description)) return null;
   const isTermLabel = !isOrganizingLabel(pair.label) && !isAttributeLabel(pair.label);
   return isTermLabel && !isDate(pair.label) && !isDate(pair.description) ? pair : null;

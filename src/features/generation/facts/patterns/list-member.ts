@@ -4,8 +4,9 @@ import type { OutlineNode } from '@/features/generation/outline/build-outline';
 import { isOrganizingLabel } from '@/features/generation/outline/labels';
 import { createPhraseTerm } from '@/features/generation/terms/create-term';
 
-const SCORE = 4;
-const MAX_ITEM_WORD_COUNT = 7;
+const SCORE = 4.5;
+const MAX_ITEM_WORD_COUNT = 4;
+const MIN_SHORT_ITEM_SHARE = 0.75;
 const MIN_ITEM_COUNT = 2;
 const MAX_ITEM_COUNT = 12;
 
@@ -40,10 +41,13 @@ export const matchListMember: FactPattern = ({ node, index }, vocabulary) => {
 function isListOfShortItems({ children }: OutlineNode): boolean {
   return (
     children.length <= MAX_ITEM_COUNT &&
-    children.filter(isShortItem).length >= Math.max(MIN_ITEM_COUNT, children.length / 2)
+    children.filter(isShortItem).length >=
+      Math.max(MIN_ITEM_COUNT, children.length * MIN_SHORT_ITEM_SHARE)
   );
 }
 
 function isShortItem({ kind, text }: OutlineNode): boolean {
-  return kind === 'listItem' && countWords(text) <= MAX_ITEM_WORD_COUNT && !/[:：?]| - /.test(text);
+  return (
+    kind === 'listItem' && countWords(text) <= MAX_ITEM_WORD_COUNT && !/[:：?=]| - /.test(text)
+  );
 }

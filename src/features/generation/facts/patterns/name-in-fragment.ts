@@ -7,7 +7,7 @@ import { findWordIndex, hasTag } from '@/features/generation/language/word';
 import { splitLabel } from '@/features/generation/outline/labels';
 import { isProperName } from '@/features/generation/terms/term';
 
-const SCORE = 3.8;
+const SCORE = 5;
 const MIN_FRAGMENT_LENGTH = 5;
 const ARROW = /^(?:→|⇒|[-=]+>)$/;
 
@@ -17,8 +17,9 @@ export const matchNameInFragment: FactPattern = (sentence, vocabulary) => {
   if (
     node.kind !== 'listItem' ||
     !hasTag(words[0], 'VERB') ||
+    sentence.index > 0 ||
     isTitleCase(text) ||
-    splitLabel(sentence)
+    splitLabel(sentence.text)
   )
     return [];
 

@@ -18,7 +18,14 @@ import { isVagueTerm } from '@/features/generation/terms/vague-terms';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 8.5;
-const NAMING_PHRASES = ['called', 'termed', 'known as', 'referred to as'];
+const NAMING_PHRASES = [
+  'called',
+  'termed',
+  'known as',
+  'referred to as',
+  'said to have',
+  'said to be',
+];
 const MAX_QUESTION_SUBJECT_LENGTH = 16;
 
 /** "A baby kangaroo is called a joey", "Leaves have pores called stomata". */
@@ -57,7 +64,10 @@ function matchAt(
   return {
     term,
     ...cutWords(keptWords, name),
-    question: keptWords.length === name.end ? askForName(description, vocabulary) : null,
+    question:
+      keptWords.length === name.end && words[cueIndex]?.text !== 'said'
+        ? askForName(description, vocabulary)
+        : null,
     specificity: 'defining',
     score: SCORE - getContextPenalty(keptWords),
   };
@@ -66,7 +76,10 @@ function matchAt(
 /** Whatever follows "called" is a noun, though the tagger reads "called weathering" as a verb. */
 function retagName(words: readonly Word[], nameStart: number): Word[] {
   return words
-    .filter((word, index) => index < nameStart || !'"“”'.includes(word.text))
+    .filter((word, index) => index < nameStart || !'"“”‘'.includes(word.text))
+    .map((word, index) =>
+      index < nameStart ? word : { ...word, text: word.text.replace(/^'|['’]$/g, '') },
+    )
     .map((word, index, keptWords) => {
       const isLastWord = index + 1 === keptWords.length || isComma(keptWords[index + 1]);
       const isInName = index >= nameStart && index <= nameStart + 2;

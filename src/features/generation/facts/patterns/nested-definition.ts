@@ -1,78 +1,75 @@
 import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { describeTerm } from '@/features/generation/facts/description';
 import type { FactPattern } from '@/features/generation/facts/fact';
-import { readLabelTerm } from '@/features/generation/facts/label-term';
-import { canBeVerb } from '@/features/generation/language/main-verb';
+import { isPropertyLabel, readLabelTerm } from '@/features/generation/facts/label-term';
+import { canBeVerb, isPastTense } from '@/features/generation/language/main-verb';
 import { countWords } from '@/features/generation/language/text';
 import { hasTag, isOneOf } from '@/features/generation/language/word';
 import { ARTICLES } from '@/features/generation/language/word-lists';
-import { isAttributeLabel, splitLabel } from '@/features/generation/outline/labels';
+import { isBodyNode } from '@/features/generation/outline/build-outline';
+import { isDefinitionLabel, splitLabel } from '@/features/generation/outline/labels';
+import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const DEFINITION_SCORE = 8;
 const PROPERTY_SCORE = 5;
 const MIN_WORD_COUNT = 3;
-const DEFINITION_LABEL = /^(?:def|definition|meaning|description)$/i;
-const DEFINITION_OPENING = /^(?:it|they|this|that) (?:means|refers to|(?:is|are) (?:the|an?)) /i;
+const DEFINITION_OPENING = /^(?:(?:it|this|that) (?:means|refers to)|it is (?:the|an?)) /i;
+const SIMPLE_EQUATION = /^[^=]{1,20} = [^=]{1,20}$/;
+
+type Line = { text: string; isDefinition: boolean };
 
 /** A heading or bullet that names a term, with a line below it that leaves the term unsaid. */
 export const matchNestedDefinition: FactPattern = (sentence, vocabulary) => {
   const { node, index } = sentence;
   const { parent } = node;
-  const isBodyText = node.kind === 'paragraph' || node.kind === 'listItem';
-  if (!isBodyText || index > 0 || parent?.pageIndex !== node.pageIndex) return [];
+  if (!isBodyNode(node) || index > 0 || parent?.pageIndex !== node.pageIndex) return [];
 
-  const line = readLine(sentence);
+  const line = readLine(sentence, vocabulary);
   const term = line && readLabelTerm(parent.label, vocabulary);
   if (!line || !term || countWords(line.text) < MIN_WORD_COUNT) return [];
 
-  return [
-    {
-      ...describeTerm(term, line.text, line.isDefinition ? DEFINITION_SCORE : PROPERTY_SCORE),
-      specificity: line.isDefinition ? 'defining' : 'descriptive',
-      relatedSpan: parent.sentences[0],
-      quote: `${parent.label}: ${line.text}`,
-      types: line.isDefinition ? undefined : ['mcq'],
-    },
-  ];
+  const source = { relatedSpan: parent.sentences[0], quote: `${parent.label}: ${line.text}` };
+  if (line.isDefinition) return [{ ...describeTerm(term, line.text, DEFINITION_SCORE), ...source }];
+
+  const property = describeTerm(term, line.text, PROPERTY_SCORE);
+  return [{ ...property, ...source, specificity: 'descriptive', types: ['mcq'] }];
 };
 
-function readLine(sentence: NoteSentence): { text: string; isDefinition: boolean } | null {
-  const { text, node, words, clauses } = sentence;
-  const parts = splitLabel(sentence);
-  if (parts && DEFINITION_LABEL.test(parts.label))
+function readLine(sentence: NoteSentence, vocabulary: Vocabulary): Line | null {
+  const { text, node } = sentence;
+  const parts = splitLabel(text);
+  if (parts && isDefinitionLabel(parts.label))
     return { text: parts.description, isDefinition: true };
-  if (parts) return isAttributeLabel(parts.label) ? { text, isDefinition: false } : null;
+  if (parts) return isPropertyLabel(parts.label, vocabulary) ? { text, isDefinition: false } : null;
 
-  const isFirstChild =
-    node.previous === node.parent &&
-    !splitLabel({ text: node.parent?.text ?? '', emphases: [] })?.description;
-  if (DEFINITION_OPENING.test(text)) return isFirstChild ? { text, isDefinition: true } : null;
-  if (node.children.length > 0) return null;
+  if (node.children.length > 0 && !DEFINITION_OPENING.test(text)) return null;
+  if (definesParent(sentence)) return { text, isDefinition: true };
+  const isProperty = startsWithPredicate(sentence) || SIMPLE_EQUATION.test(text);
+  return node.kind === 'listItem' && isProperty ? { text, isDefinition: false } : null;
+}
 
-  const isOnlyChild =
-    isFirstChild && node.parent?.children.length === 1 && node.parent.kind === 'listItem';
+function definesParent({ text, node, words, clauses }: NoteSentence): boolean {
+  const { parent } = node;
+  if (!parent || node.previous !== parent || splitLabel(parent.text)?.description) return false;
+  if (DEFINITION_OPENING.test(text)) return true;
+  if (parent.kind === 'listItem' && (parent.children.length === 1 || node.kind === 'paragraph'))
+    return true;
+
+  // Under "Tools", "a hammer" is followed by "a saw" and defines nothing.
+  const startsEnumeration = node.next?.parent === parent && /^(?:the|an?) /i.test(node.next.text);
   const isFragment =
-    clauses.length === 0 && words.length > 0 && !words.some((word) => word.tag === 'AUX');
-  if (isOnlyChild || (isFirstChild && clauses.length === 0 && isOneOf(words[0], ARTICLES))) {
-    return { text, isDefinition: true };
-  }
-  return node.kind === 'listItem' && isFragment && startsWithPredicate(sentence)
-    ? { text, isDefinition: false }
-    : null;
+    clauses.length === 0 && (node.kind === 'listItem' || node.sentences.length === 1);
+  return isFragment && isOneOf(words[0], ARTICLES) && !startsEnumeration;
 }
 
 /** "Stores bile" and "Found in the liver" are said of the parent; "Store it" is an instruction. */
-function startsWithPredicate({ words }: NoteSentence): boolean {
+function startsWithPredicate({ words, clauses: [clause] }: NoteSentence): boolean {
   const [firstWord, secondWord] = words;
-  if (
-    !firstWord ||
-    !canBeVerb(firstWord) ||
-    secondWord?.text === 'of' ||
-    hasTag(secondWord, 'CCONJ')
-  )
+  if (!firstWord || !canBeVerb(firstWord) || secondWord?.text === 'of') return false;
+  if (clause && (clause.verb.tag === 'AUX' || firstWord.tag !== 'VERB' || clause.verbIndex === 1))
     return false;
   return (
     /[^s]s$/.test(firstWord.text) ||
-    (/(?:ed|nd|de)$/.test(firstWord.text) && hasTag(secondWord, 'ADP', 'PART'))
+    (isPastTense(firstWord) && hasTag(secondWord, 'ADP', 'PART', 'DET', 'PROPN'))
   );
 }

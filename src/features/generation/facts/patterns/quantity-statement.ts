@@ -16,6 +16,7 @@ import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 const SCORE = 6;
 const MAX_STATEMENT_LENGTH = 22;
 const MAX_NUMBER_COUNT = 2;
+const APPROXIMATIONS = createWordSet('about almost approximately around nearly roughly to');
 const BOUNDS = createWordSet('above below least most over than under');
 
 /** A sentence that gives a number: "A spider has eight legs", "There are 88 keys on a piano". */
@@ -54,7 +55,8 @@ function matchNumbers(
         ...cutWords(words, { start: index, end: index + 1 }),
         specificity: 'unique',
         score: SCORE - getContextPenalty(words.slice(contentStart)) - (isQualified(words) ? 2 : 0),
-        types: isQualified(words) ? ['mcq'] : undefined,
+        types:
+          isQualified(words) || isOneOf(words[index - 1], APPROXIMATIONS) ? ['mcq'] : undefined,
       },
     ];
   });
@@ -63,7 +65,11 @@ function matchNumbers(
 /** False for "one of", "the two halves", "14 July" and "more than 50". */
 function isExactAmount(words: readonly Word[], index: number): boolean {
   const [previousWord, word, nextWord] = [words[index - 1], words[index], words[index + 1]];
-  if (!previousWord || word?.lowercase === 'one' || hasTag(previousWord, 'DET', 'PROPN'))
+  if (
+    !previousWord ||
+    /^(?:one|0)$/.test(word?.lowercase ?? '') ||
+    hasTag(previousWord, 'DET', 'PROPN')
+  )
     return false;
   return (
     !isOneOf(previousWord, BOUNDS) && !isOneOf(nextWord, MONTHS) && !isOneOf(previousWord, MONTHS)

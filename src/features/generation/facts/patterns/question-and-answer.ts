@@ -44,12 +44,17 @@ function readCard({ node, index, text, clauses }: NoteSentence): Card | null {
     (clauses.length === 0 && node.next?.kind !== 'listItem') || node.next?.text.includes('?');
   if (!isMarked && !(frontSentence.text.endsWith('?') && isBareAnswer)) return null;
 
+  const front = frontSentence.text.replace(FRONT_MARKER, '');
   return {
-    front: frontSentence.text.replace(FRONT_MARKER, ''),
+    front,
     back: text.replace(BACK_MARKER, ''),
-    isTermCard: isMarked && TERM_MARKER.test(frontSentence.text),
+    isTermCard: isMarked && (TERM_MARKER.test(frontSentence.text) || isVocabularyWord(front)),
     frontSentence,
   };
+}
+
+function isVocabularyWord(front: string): boolean {
+  return countWords(front) <= 2 && !front.endsWith('?') && !ASKS_FOR_DEFINITION.test(front);
 }
 
 /** A long definition is a poor answer, so the card is turned round. */
@@ -69,13 +74,15 @@ function askForAnswer(
   const isOpen = OPEN_QUESTION.test(front) || FRONT_MARKER.test(frontSentence.text);
   if (!term || !isOpen || DEPENDS_ON_PAGE.test(front) || back.endsWith(':')) return null;
 
-  const isLongAnswer = term.kind === 'phrase';
+  const isLongAnswer = term.kind === 'phrase' || /^(?:why|how (?!m))|argument|reason/i.test(front);
   return {
     term: /^who /i.test(front) && !isLongAnswer ? { ...term, kind: 'person' } : term,
     clue: front,
     question: capitalizeText(front.endsWith('?') ? front : `${trimFinalPunctuation(front)}?`),
     frame: null,
     specificity: 'unique',
+    // Initials would give a multiple-choice answer away.
+    types: /stand for|abbreviation|short for/i.test(front) ? ['short'] : undefined,
     score: isLongAnswer ? LONG_ANSWER_SCORE : SCORE,
     pool: isLongAnswer
       ? `long answers, ${back.includes(', ') ? 'lists' : 'statements'}`

@@ -8,7 +8,7 @@ import { isProperName } from '@/features/generation/terms/term';
 import { listMentions } from '@/features/generation/terms/vocabulary';
 
 const DEFINITION_SCORE = 6.5;
-const STATEMENT_SCORE = 5;
+const STATEMENT_SCORE = 5.8;
 const MIN_MENTION_COUNT = 2;
 const MIN_WORD_COUNT = 5;
 const OPENING_WORDS = /^([\p{L}-]+) ([\p{L}—-]+) ([\p{L}-]+)/u;
@@ -30,7 +30,7 @@ export const matchRecurringSubject: FactPattern = (sentence, vocabulary) => {
     return [];
 
   const term = createTerm(noun, vocabulary, { article });
-  const isDefinition = COPULAS.has(nextWord);
+  const isDefinition = COPULAS.has(nextWord) || /^\S+ \S+ se (?:defin|refier)/.test(text);
   const recurs = listMentions(vocabulary, term.key).length >= MIN_MENTION_COUNT;
   if (!(article || isProperName(term) || nextWord === '—') || !(recurs || isDefinition)) return [];
 
@@ -38,7 +38,7 @@ export const matchRecurringSubject: FactPattern = (sentence, vocabulary) => {
     {
       term,
       ...cutText(text, { start: 0, end: text.indexOf(noun, article.length) + noun.length }),
-      specificity: 'descriptive',
+      specificity: isDefinition ? 'defining' : 'descriptive',
       score: isDefinition ? DEFINITION_SCORE : STATEMENT_SCORE,
       // Without a grammar, a swap cannot be shown to be false or even well formed.
       types: ['mcq', 'short'],

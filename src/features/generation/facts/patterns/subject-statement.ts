@@ -5,11 +5,12 @@ import { getContextPenalty, isQualified } from '@/features/generation/facts/self
 import { singlesOutOneThing } from '@/features/generation/facts/uniqueness';
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
 import { askForSubject } from '@/features/generation/language/direct-question';
+import { isPassiveParticiple } from '@/features/generation/language/main-verb';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
-import { hasTag, isOneOf } from '@/features/generation/language/word';
+import { isOneOf } from '@/features/generation/language/word';
 import { COPULAS } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
-import { PERSONAL_VERBS } from '@/features/generation/terms/name-lists';
+import { AUTHORSHIP_VERBS, PERSONAL_VERBS } from '@/features/generation/terms/name-lists';
 import type { Term } from '@/features/generation/terms/term';
 import { isEstablishedTerm } from '@/features/generation/terms/vague-terms';
 
@@ -28,7 +29,12 @@ export const matchSubjectStatement: FactPattern = ({ clauses }, vocabulary) =>
     if (!isEstablishedTerm(term, vocabulary)) return [];
 
     const isCertain = !isQualified(words);
-    const isUnique = isCertain && singlesOutOneThing(words.slice(verbIndex, verbIndex + 6));
+    const isAuthor =
+      term.kind === 'person' &&
+      isOneOf(clause.verb, AUTHORSHIP_VERBS) &&
+      words[verbIndex + 1]?.text !== 'that';
+    const isUnique =
+      isCertain && (isAuthor || singlesOutOneThing(words.slice(verbIndex, verbIndex + 6)));
     const penalty = getContextPenalty(words) + (isCertain ? 0 : QUALIFIED_PENALTY);
     return [
       {
@@ -53,7 +59,7 @@ function inferGenus({ words, verb, verbIndex }: Clause): string | undefined {
 function askDirectly(clause: Clause, { kind, isPlural }: Term, isUnique: boolean): string | null {
   // "What is a reptile?" would ask for a definition, and not for the thing that is one.
   const hasComplement =
-    isOneOf(clause.verb, COPULAS) && !hasTag(clause.words[clause.verbIndex + 1], 'VERB');
+    isOneOf(clause.verb, COPULAS) && !isPassiveParticiple(clause.words[clause.verbIndex + 1]);
   if (!isUnique && (hasComplement || kind === 'place' || kind === 'name')) return null;
   return askForSubject(clause, { interrogative: kind === 'person' ? 'Who' : 'What', isPlural });
 }

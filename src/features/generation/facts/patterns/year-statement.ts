@@ -5,7 +5,7 @@ import type { Clause } from '@/features/generation/language/clause';
 import { invertClause } from '@/features/generation/language/direct-question';
 import { joinWords } from '@/features/generation/language/word';
 import { createWordSet, MONTHS } from '@/features/generation/language/word-lists';
-import { createTerm } from '@/features/generation/terms/create-term';
+import { createYearTerm } from '@/features/generation/terms/create-term';
 import { listYears } from '@/features/generation/terms/dates';
 
 const DIRECT_SCORE = 7;
@@ -24,7 +24,7 @@ export const matchYearStatement: FactPattern = (sentence, vocabulary) => {
       .map((year): FactMatch => {
         const question = askForYear(clause, year.text);
         return {
-          term: createTerm(year.text, vocabulary),
+          term: createYearTerm(year.text, vocabulary),
           ...cutText(text, { start: year.index, end: year.index + year.text.length }),
           question,
           specificity: 'unique',

@@ -1,0 +1,82 @@
+import type { AnalyzedNotes, NoteSentence } from '@/features/generation/analyze-notes';
+import type { Fact } from '@/features/generation/facts/fact';
+import {
+  DISQUALIFYING_PENALTY,
+  getContextPenalty,
+} from '@/features/generation/facts/self-contained';
+import { listTermPhrases } from '@/features/generation/facts/term-phrases';
+import { isAcronym } from '@/features/generation/language/text';
+import type { Word } from '@/features/generation/language/word';
+import { splitLabel } from '@/features/generation/outline/labels';
+import { findCategory } from '@/features/generation/terms/categories';
+import { isProperName, type Term } from '@/features/generation/terms/term';
+import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
+
+export type NotesProfile = {
+  vocabulary: Vocabulary;
+  sentenceCount: number;
+  definedKeys: ReadonlySet<string>;
+  /** Short sentences that each stand alone. The learner wrote every one down to be asked. */
+  isFactList: boolean;
+};
+
+export type Importance =
+  /** Defined, highlighted or a name that a teacher would ask for. */
+  | 'key'
+  | 'recurring'
+  /** The subject of the notes as a whole: easily guessed, and true of much that its parts do. */
+  | 'pervasive'
+  | 'incidental';
+
+const MIN_FACT_LIST_SHARE = 0.6;
+const MAX_FACT_LIST_SENTENCE_LENGTH = 26;
+const MIN_RECURRENCE_COUNT = 3;
+const MIN_PERVASIVE_SHARE = 0.3;
+
+export function createNotesProfile(
+  { sentences, vocabulary }: AnalyzedNotes,
+  facts: readonly Fact[],
+): NotesProfile {
+  const bodySentences = sentences.filter(({ node }) => node.kind !== 'heading');
+  const definitions = facts.filter((fact) => fact.specificity === 'defining');
+  return {
+    vocabulary,
+    sentenceCount: sentences.length,
+    definedKeys: new Set(definitions.map((fact) => fact.term.key)),
+    isFactList:
+      bodySentences.filter(isPlainFact).length >= bodySentences.length * MIN_FACT_LIST_SHARE,
+  };
+}
+
+export function getImportance(term: Term, profile: NotesProfile): Importance {
+  const { vocabulary, sentenceCount, definedKeys, isFactList } = profile;
+  const mentionCount = listMentions(vocabulary, term.key).length;
+  const isPervasive =
+    mentionCount > Math.max(MIN_RECURRENCE_COUNT, sentenceCount * MIN_PERVASIVE_SHARE);
+  if (isPervasive) return 'pervasive';
+  if (definedKeys.has(term.key) || vocabulary.highlightedKeys.has(term.key)) return 'key';
+  if (isNotableName(term) || term.aliases.length > 0) return 'key';
+  if (isFactList && (isProperName(term) || findCategory(term.key))) return 'key';
+
+  const isTechnical =
+    term.text.includes(' ') || isAcronym(term.text) || !vocabulary.language.isEnglish;
+  return isTechnical && term.kind !== 'place' && mentionCount >= MIN_RECURRENCE_COUNT
+    ? 'recurring'
+    : 'incidental';
+}
+
+export function mentionsKeyTerm(words: readonly Word[], profile: NotesProfile): boolean {
+  if (words.some((word) => isAcronym(word.text))) return true;
+  return listTermPhrases(words, 0, profile.vocabulary).some(
+    ({ term }) => isProperName(term) || getImportance(term, profile) !== 'incidental',
+  );
+}
+
+function isNotableName({ kind, category, text }: Term): boolean {
+  return kind === 'person' || (kind === 'name' && (category !== null || text.includes(' of ')));
+}
+
+function isPlainFact({ text, words, clauses: [clause] }: NoteSentence): boolean {
+  if (!clause || words.length > MAX_FACT_LIST_SENTENCE_LENGTH || splitLabel(text)) return false;
+  return getContextPenalty(clause.words) < DISQUALIFYING_PENALTY;
+}

@@ -1,0 +1,26 @@
+import { cutWords } from '@/features/generation/facts/cloze';
+import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import { getContextPenalty, isQualified } from '@/features/generation/facts/self-contained';
+import { listTermPhrases } from '@/features/generation/facts/term-phrases';
+
+const SCORE = 6;
+
+/** A sentence that opens with the term it describes: "In meiosis, one cell divides twice". */
+export const matchOpeningTerm: FactPattern = ({ clauses }, vocabulary) =>
+  clauses.flatMap(({ words, subject }): FactMatch[] => {
+    if (!/^(?:in|during)$/.test(words[0]?.lowercase ?? '') || isQualified(words)) return [];
+
+    const commaIndex = subject.start - 1;
+    const [phrase] = listTermPhrases(words.slice(0, commaIndex), 1, vocabulary);
+    if (
+      phrase?.range.start !== 1 ||
+      phrase.range.end !== commaIndex ||
+      phrase.term.kind !== 'concept'
+    )
+      return [];
+
+    const score = SCORE - getContextPenalty(words);
+    return [
+      { term: phrase.term, ...cutWords(words, phrase.range), specificity: 'descriptive', score },
+    ];
+  });

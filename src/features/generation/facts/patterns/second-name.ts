@@ -1,0 +1,36 @@
+import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import { listTermPhrases } from '@/features/generation/facts/term-phrases';
+import { createTerm } from '@/features/generation/terms/create-term';
+import { isVagueTerm } from '@/features/generation/terms/vague-terms';
+
+const SCORE = 6.5;
+
+/** A synonym in an aside: "The trachea, also called the windpipe, …". */
+export const matchSecondName: FactPattern = ({ words }, vocabulary) => {
+  if (!words.some((word) => word.alias)) return [];
+
+  return listTermPhrases(words, 0, vocabulary).flatMap(({ term, range }): FactMatch[] => {
+    const alias = words[range.end - 1]?.alias;
+    const secondName = alias ? createTerm(alias, vocabulary, { article: term.article }) : null;
+    // In "the rate of flow, or flux," the synonym may belong to either noun.
+    if (
+      !secondName ||
+      isVagueTerm(secondName) ||
+      (words[range.start - 1]?.text === 'of' && !term.article)
+    )
+      return [];
+
+    const firstName = `${term.article} ${term.midSentenceText}`.trim();
+    const question = `What is another name for ${firstName}?`;
+    return [
+      {
+        term: secondName,
+        clue: firstName,
+        question,
+        frame: null,
+        specificity: 'defining',
+        score: SCORE,
+      },
+    ];
+  });
+};

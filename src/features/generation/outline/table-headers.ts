@@ -1,0 +1,57 @@
+import { countWords, isAcronym } from '@/features/generation/language/text';
+import type { OutlineNode } from '@/features/generation/outline/build-outline';
+import { isAttributeLabel, isOrganizingLabel } from '@/features/generation/outline/labels';
+import type { Sentence } from '@/features/notes/note-structure';
+
+/** What a cell is about, and which of its properties the cell gives. */
+export type CellHeaders = { subject: Sentence; attribute: string };
+
+type TableLayout =
+  /** Each row is about the term in its first cell. */
+  | 'termRows'
+  /** Each column is about the term in its header, and the first column names the properties. */
+  | 'termColumns'
+  /** Each column is a list under its header, and rows mean nothing. */
+  | 'listColumns';
+
+const MAX_ROW_LABEL_WORD_COUNT = 5;
+const COMPARISON = /\b(?:vs|versus|compar\w+|differences?)\b/i;
+
+export function findCellHeaders(row: OutlineNode, column: number): CellHeaders | null {
+  const header = row.parent?.kind === 'tableHeader' ? row.parent : null;
+  const layout = header ? getTableLayout(header) : 'termRows';
+  const [rowLabel] = row.sentences;
+  const columnLabel = header?.sentences[column];
+  if (!rowLabel || (column === 0 && layout !== 'listColumns')) return null;
+  if (header && header.sentences.length !== row.sentences.length) return null;
+  if (layout === 'termRows') return { subject: rowLabel, attribute: columnLabel?.text ?? '' };
+
+  if (!columnLabel || header?.pageIndex !== row.pageIndex) return null;
+  return { subject: columnLabel, attribute: layout === 'termColumns' ? rowLabel.text : '' };
+}
+
+function getTableLayout(header: OutlineNode): TableLayout {
+  const [corner = '', ...columnLabels] = header.sentences.map((cell) => cell.text);
+  const firstRowLabel = header.children[0]?.sentences[0]?.text ?? '';
+  const hasLongRowLabel =
+    countWords(firstRowLabel.replace(/ ?\(.*\)/, '')) > MAX_ROW_LABEL_WORD_COUNT;
+  if (/^(?:pros|advantages|benefits|strengths)$/i.test(corner)) return 'listColumns';
+  if (columnLabels.some((label) => isAttributeLabel(label) || isOrganizingLabel(label)))
+    return 'termRows';
+  if (hasLongRowLabel || arePeers(corner, columnLabels[0] ?? '', header.parent?.text ?? ''))
+    return 'listColumns';
+  return columnLabels.length > 1 && (corner === '' || isAttributeLabel(corner))
+    ? 'termColumns'
+    : 'termRows';
+}
+
+/** "RAM" and "ROM", "Plant cell" and "Animal cell", or any two that the title compares. */
+function arePeers(first: string, second: string, title: string): boolean {
+  if (first === '') return false;
+  const isInTitle = (label: string): boolean => title.toLowerCase().includes(label.toLowerCase());
+  return (
+    [first, second].every(isAcronym) ||
+    first.split(' ').at(-1) === second.split(' ').at(-1) ||
+    (COMPARISON.test(title) && [first, second].every(isInTitle))
+  );
+}
