@@ -2,7 +2,7 @@ export class CancelledError extends Error {
   override name = 'CancelledError';
 
   constructor() {
-    super('The operation was aborted through its signal');
+    super('The operation was cancelled');
   }
 }
 

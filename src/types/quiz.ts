@@ -4,6 +4,8 @@ export type QuizSession = {
   id: string;
   mode: QuizMode;
   subjectIds: string[];
+  /** The sources that the round draws on. Saving or discarding a quick quiz applies to all. */
+  sourceIds: string[];
   /** In the order asked. An exam appends each id when it draws the question. */
   questionIds: string[];
   /** Stored with `score`, so that both survive the deletion of the questions. */

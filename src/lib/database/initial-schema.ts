@@ -60,6 +60,7 @@ export const INITIAL_SCHEMA = `
     id TEXT PRIMARY KEY,
     mode TEXT NOT NULL CHECK (mode IN ('quick', 'practice', 'review', 'exam')),
     subjectIds TEXT NOT NULL,
+    sourceIds TEXT NOT NULL,
     questionIds TEXT NOT NULL,
     questionCount INTEGER NOT NULL,
     score INTEGER NOT NULL,
@@ -95,7 +96,7 @@ export const INITIAL_SCHEMA = `
       CASE WHEN isSuspended THEN 'suspended' WHEN repetitions = 0 THEN 'learning' ELSE 'review' END
     )
   );
-  CREATE INDEX ReviewItem_dueAt ON ReviewItem (dueAt);
+  CREATE INDEX ReviewItem_dueAt ON ReviewItem (isSuspended, dueAt);
 
   CREATE TABLE Entitlement (
     id INTEGER PRIMARY KEY CHECK (id = 1),
@@ -112,7 +113,7 @@ export const INITIAL_SCHEMA = `
     FROM ReviewItem
     JOIN Question ON Question.id = ReviewItem.questionId
     JOIN Source ON Source.id = Question.sourceId
-    WHERE NOT ReviewItem.isSuspended AND NOT Question.flagged;
+    WHERE ReviewItem.isSuspended = 0 AND NOT Question.flagged;
 
   -- Each unflagged question with the grade and time of its latest attempt (null if it has none).
   CREATE VIEW QuestionProgress AS

@@ -1,0 +1,42 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Pressable } from '@/components/ui/Pressable';
+import { Text, type TextColor } from '@/components/ui/Text';
+
+const LABEL_VARIANTS = { sm: 'captionStrong', md: 'button' } as const;
+
+type TextButtonProps = {
+  label: string;
+  onPress: () => void;
+  color?: TextColor;
+  size?: keyof typeof LABEL_VARIANTS;
+  icon?: IconName;
+  className?: string;
+};
+
+export function TextButton({
+  label,
+  onPress,
+  color = 'muted-foreground',
+  size = 'md',
+  icon,
+  className,
+}: TextButtonProps): ReactNode {
+  return (
+    <Pressable
+      aria-label={label}
+      className={clsx(
+        'min-h-target min-w-target flex-row items-center justify-center gap-2',
+        className,
+      )}
+      onPress={() => onPress()}
+    >
+      {icon && <Icon name={icon} size={size} color={color} />}
+      <Text variant={LABEL_VARIANTS[size]} color={color} className="shrink text-center">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,30 @@
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en');
+}
+
+/** Returns "1 page" or "2 pages". `noun` must form its plural with "s". */
+export function formatCount(count: number, noun: string): string {
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function formatPercent(fraction: number): string {
+  return `${Math.round(fraction * 100)}%`;
+}
+
+/** Returns minutes and seconds, such as "2:41". */
+export function formatDuration(durationMs: number): string {
+  const seconds = Math.round(durationMs / 1000);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+/** Returns "6 Jan", with the year if it is not the year of `now`. */
+export function formatDate(time: number, now: number): string {
+  return format(time, isSameYear(time, now) ? 'd MMM' : 'd MMM yyyy');
+}
+
+export function formatTimeOfDay(time: number): string {
+  return format(time, 'h:mm a');
+}

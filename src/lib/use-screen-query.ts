@@ -1,0 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useServices } from '@/lib/use-services';
+import type { Services } from '@/types/services';
+
+/**
+ * Reads data for a screen. A covered screen keeps its last result and reloads when it regains
+ * focus, so a write reruns only the queries of the visible screen.
+ */
+export function useScreenQuery<Data>(
+  queryKey: QueryKey,
+  loadData: (services: Services) => Promise<Data>,
+): UseQueryResult<Data> {
+  const services = useServices();
+  return useQuery({ queryKey, queryFn: () => loadData(services), enabled: useIsFocused() });
+}
