@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { SOURCE_ERROR_TITLES, SOURCE_KIND_LABELS } from '@/features/sources/source-labels';
+import type { SourceSummary } from '@/features/sources/source-repository';
+import { SourceKindTile } from '@/features/sources/SourceKindTile';
+import { formatCount, formatDate } from '@/lib/format';
+
+type SourceRowProps = { source: SourceSummary; now: number; onPress: () => void };
+
+export function SourceRow({ source, now, onPress }: SourceRowProps): ReactNode {
+  const details = [
+    SOURCE_KIND_LABELS[source.kind],
+    formatDate(source.createdAt, now),
+    formatCount(source.questionCount, 'question'),
+  ];
+  return (
+    <ListRow
+      leading={<SourceKindTile kind={source.kind} />}
+      title={source.title}
+      subtitle={source.errorCode ? SOURCE_ERROR_TITLES[source.errorCode] : details.join(' · ')}
+      subtitleColor={source.errorCode ? 'danger' : 'muted-foreground'}
+      trailing={
+        source.isLocked ? (
+          <Chip icon="lock" label="Locked" />
+        ) : (
+          <Icon name="chevron-right" color="muted-foreground" />
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { deriveTitle } from '@/features/notes/derive-title';
+import { splitPastedText } from '@/features/notes/split-pasted-text';
+import { insertPage } from '@/features/sources/page-repository';
+import { resolveImportSubjectId } from '@/features/sources/resolve-import-subject';
+import { insertSource } from '@/features/sources/source-repository';
+import type { StorageServices } from '@/types/services';
+
+/** Stores pasted notes as a ready source and returns its id. */
+export function createPastedSource(
+  { database, clock, crypto }: StorageServices,
+  { text, subjectId }: { text: string; subjectId: string | null },
+): Promise<string> {
+  return database.runTransaction(async (transaction) => {
+    const sourceId = crypto.createId();
+    const pageTexts = splitPastedText(text);
+
+    await insertSource(transaction, {
+      id: sourceId,
+      subjectId: await resolveImportSubjectId(transaction, subjectId),
+      title: deriveTitle(text),
+      kind: 'paste',
+      pageCount: pageTexts.length,
+      status: 'ready',
+      errorCode: null,
+      createdAt: clock.getNow(),
+    });
+    for (const [pageIndex, pageText] of pageTexts.entries()) {
+      await insertPage(transaction, {
+        id: crypto.createId(),
+        sourceId,
+        pageIndex,
+        text: pageText,
+        imageUri: null,
+        ocrConfidence: 1,
+      });
+    }
+    return sourceId;
+  });
+}
