@@ -1,0 +1,85 @@
+import {
+  getAttempt,
+  insertAttempt,
+  listSessionAttempts,
+  updateAttemptGrade,
+} from '@/features/quiz/attempt-repository';
+import { type Grade, gradeShortAnswer } from '@/features/quiz/grade-short-answer';
+import { updateSessionScore } from '@/features/quiz/session-repository';
+import { scheduleReview } from '@/features/review/review-actions';
+import { listPages } from '@/features/sources/page-repository';
+import type { SqlReader, Transaction } from '@/types/database';
+import type { Question } from '@/types/question';
+import type { Attempt } from '@/types/quiz';
+import type { Crypto, StorageServices } from '@/types/services';
+
+export type Submission = {
+  sessionId: string;
+  question: Question;
+  /** Empty for "I don't know". */
+  response: string;
+  durationMs: number;
+};
+
+export type Verdict = { attempt: Attempt; hasTypo: boolean };
+
+/** Grades and stores an answer. A repeated submission returns the first attempt unchanged. */
+export function submitAnswer(
+  { database, clock, crypto }: StorageServices,
+  { sessionId, question, response, durationMs }: Submission,
+): Promise<Verdict> {
+  return database.runTransaction(async (transaction) => {
+    const attempts = await listSessionAttempts(transaction, sessionId);
+    const storedAttempt = attempts.find((attempt) => attempt.questionId === question.id);
+    if (storedAttempt) return { attempt: storedAttempt, hasTypo: false };
+
+    const grade = await gradeResponse(transaction, question, response);
+    const attempt: Attempt = {
+      id: crypto.createId(),
+      sessionId,
+      questionId: question.id,
+      response,
+      correct: grade !== 'incorrect',
+      answeredAt: clock.getNow(),
+      durationMs,
+      revision: 0,
+    };
+    await insertAttempt(transaction, attempt);
+    await applyGrade(transaction, crypto, attempt);
+    return { attempt, hasTypo: grade === 'typo' };
+  });
+}
+
+export function overrideGrade(
+  { database, crypto }: StorageServices,
+  { attemptId, correct }: { attemptId: string; correct: boolean },
+): Promise<Attempt> {
+  return database.runTransaction(async (transaction) => {
+    const storedAttempt = await getAttempt(transaction, attemptId);
+    const attempt = { ...storedAttempt, correct, revision: storedAttempt.revision + 1 };
+    await updateAttemptGrade(transaction, attempt);
+    await applyGrade(transaction, crypto, attempt);
+    return attempt;
+  });
+}
+
+async function gradeResponse(
+  reader: SqlReader,
+  question: Question,
+  response: string,
+): Promise<Grade> {
+  if (question.type !== 'short') return response === question.answer ? 'correct' : 'incorrect';
+
+  const pages = await listPages(reader, question.sourceId);
+  const sourceText = pages.map((page) => page.text).join('\n');
+  return gradeShortAnswer({ response, acceptedAnswers: question.acceptedAnswers, sourceText });
+}
+
+async function applyGrade(
+  transaction: Transaction,
+  crypto: Crypto,
+  attempt: Attempt,
+): Promise<void> {
+  if (attempt.sessionId !== null) await updateSessionScore(transaction, attempt.sessionId);
+  await scheduleReview(transaction, crypto, attempt);
+}

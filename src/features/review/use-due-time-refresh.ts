@@ -1,0 +1,37 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
+import { useEffect } from 'react';
+
+import { findNextDueAt } from '@/features/review/review-queue-repository';
+import { useServices } from '@/lib/use-services';
+
+/** Reloads the visible screen when an item falls due, at midnight, and when the clock jumps. */
+export function useDueTimeRefresh(): void {
+  const { database, clock } = useServices();
+  const queryClient = useQueryClient();
+
+  const { data: refreshAt, dataUpdatedAt } = useQuery({
+    queryKey: ['dueTimeRefresh'],
+    queryFn: async () => {
+      const now = clock.getNow();
+      const midnight = startOfDay(addDays(now, 1)).getTime();
+      return Math.min(midnight, (await findNextDueAt(database, now)) ?? midnight);
+    },
+  });
+
+  // `dataUpdatedAt` restarts the timer after a clock jump that leaves `refreshAt` unchanged.
+  useEffect(() => {
+    if (refreshAt === undefined) return undefined;
+    const timeout = setTimeout(
+      () => void queryClient.invalidateQueries(),
+      refreshAt - clock.getNow(),
+    );
+    return () => clearTimeout(timeout);
+  }, [clock, queryClient, refreshAt, dataUpdatedAt]);
+
+  useEffect(
+    () => clock.subscribe(() => void queryClient.invalidateQueries()),
+    [clock, queryClient],
+  );
+}
