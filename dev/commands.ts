@@ -1,0 +1,29 @@
+import { minutesInDay } from 'date-fns/constants';
+import { isRunningInExpoGo } from 'expo';
+import { registerDevMenuItems } from 'expo-dev-client';
+import { Platform } from 'react-native';
+
+import type { Services } from '@/types/services';
+
+import { advanceClock } from './dev-clock';
+import { loadSampleLibrary } from './sample-library/load-sample-library';
+
+/** Exposes the dev commands as `dogear` in the console, and in a development build's dev menu. */
+export function registerCommands(services: Services): void {
+  const commands = {
+    advanceClock,
+    loadSampleLibrary: async () => {
+      await loadSampleLibrary(services);
+      // A clock event makes the visible screen reload its data.
+      advanceClock(0);
+    },
+  };
+  Object.assign(globalThis, { dogear: commands });
+
+  if (Platform.OS === 'web' || isRunningInExpoGo()) return;
+  void registerDevMenuItems([
+    { name: 'Advance clock 10 minutes', callback: () => advanceClock(10) },
+    { name: 'Advance clock 1 day', callback: () => advanceClock(minutesInDay) },
+    { name: 'Load sample library', callback: commands.loadSampleLibrary },
+  ]);
+}

@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { commonServices } from '@/common-services';
+import { systemClock } from '@/lib/system-clock';
+import type { Services } from '@/types/services';
+
+import { App } from './App';
+
+const services: Services = {
+  ...commonServices,
+  clock: systemClock,
+};
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,10 @@
+import { getEntitlement } from '@/features/billing/entitlement-repository';
+import { useSettingsStore } from '@/features/settings/settings-store';
+import type { Services } from '@/types/services';
+
+/** Runs once at launch, behind the splash screen. It must not wait for a network. */
+export async function prepareApp(services: Services): Promise<void> {
+  await useSettingsStore.persist.rehydrate();
+  // The first query opens and migrates the database.
+  await getEntitlement(services.database);
+}

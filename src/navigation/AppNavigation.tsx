@@ -1,0 +1,46 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainer, type Theme } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { useDueTimeRefresh } from '@/features/review/use-due-time-refresh';
+import { AppStack } from '@/navigation/AppStack';
+import { fontFamilies } from '@/theme/tokens';
+import { useTheme } from '@/theme/use-theme';
+
+const FONTS: Theme['fonts'] = {
+  regular: { fontFamily: fontFamilies.body, fontWeight: 'normal' },
+  medium: { fontFamily: fontFamilies.strong, fontWeight: 'normal' },
+  bold: { fontFamily: fontFamilies.heavy, fontWeight: 'normal' },
+  heavy: { fontFamily: fontFamilies.heavy, fontWeight: 'normal' },
+};
+
+export function AppNavigation(): ReactNode {
+  const { colorScheme, colors } = useTheme();
+  const theme: Theme = {
+    dark: colorScheme === 'dark',
+    fonts: FONTS,
+    colors: {
+      primary: colors['primary-text'],
+      background: colors.background,
+      card: colors.background,
+      text: colors.foreground,
+      border: colors.border,
+      notification: colors.danger,
+    },
+  };
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <BottomSheetModalProvider>
+        <AppStack />
+      </BottomSheetModalProvider>
+      <AppEffects />
+    </NavigationContainer>
+  );
+}
+
+/** Hosts the hooks that run whichever screen is open, so that their updates rerender no screen. */
+function AppEffects(): null {
+  useDueTimeRefresh();
+  return null;
+}

@@ -1,0 +1,58 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { useSettingsStore } from '@/features/settings/settings-store';
+import { AppTabs } from '@/navigation/AppTabs';
+import { HeaderBackButton } from '@/navigation/HeaderBackButton';
+import type { StackParamList } from '@/navigation/types';
+import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
+import { QuizScreen } from '@/screens/quiz/QuizScreen';
+import { ResultsScreen } from '@/screens/results/ResultsScreen';
+import { SubjectDetailScreen } from '@/screens/subjects/SubjectDetailScreen';
+import { SubjectEditorScreen } from '@/screens/subjects/SubjectEditorScreen';
+import { fontFamilies, typeScale } from '@/theme/tokens';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+const DEFAULT_OPTIONS: NativeStackNavigationOptions = {
+  headerShadowVisible: false,
+  headerTitleStyle: { fontFamily: fontFamilies.heavy, fontSize: typeScale.heading.fontSize },
+  headerLeft: () => <HeaderBackButton label="Back" />,
+};
+
+// Not `presentation: 'modal'`: on iOS a native modal would cover the app's sheets and toasts.
+const MODAL_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  headerLeft: () => <HeaderBackButton label="Close" />,
+};
+
+export function AppStack(): ReactNode {
+  const hasCompletedOnboarding = useSettingsStore((settings) => settings.hasCompletedOnboarding);
+
+  return (
+    <Stack.Navigator
+      initialRouteName={hasCompletedOnboarding ? 'Tabs' : 'Onboarding'}
+      screenOptions={DEFAULT_OPTIONS}
+    >
+      <Stack.Group screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        <Stack.Screen name="Tabs" component={AppTabs} />
+        <Stack.Screen name="Quiz" component={QuizScreen} />
+        <Stack.Screen name="Results" component={ResultsScreen} />
+      </Stack.Group>
+      <Stack.Screen name="SubjectDetail" component={SubjectDetailScreen} options={{ title: '' }} />
+      <Stack.Group screenOptions={MODAL_OPTIONS}>
+        <Stack.Screen
+          name="SubjectEditor"
+          component={SubjectEditorScreen}
+          options={({ route }) => ({
+            title: route.params.subjectId ? 'Edit subject' : 'New subject',
+          })}
+        />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

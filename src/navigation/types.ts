@@ -1,0 +1,41 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { PaywallReason } from '@/features/billing/tier-rules';
+
+export type TabParamList = {
+  Home: undefined;
+  Review: undefined;
+  Library: undefined;
+  Analytics: undefined;
+  Settings: undefined;
+};
+
+export type StackParamList = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  /** Without `subjectId` it creates a subject, and saves the quick quiz `sourceIds` into it. */
+  SubjectEditor: { subjectId?: string; sourceIds?: string[] };
+  SubjectDetail: { subjectId: string };
+  SourceDetail: { sourceId: string };
+  /** A null `subjectId` imports for a quick quiz. */
+  Import: { subjectId: string | null };
+  ExtractionReview: { sourceIds: string[] };
+  /** `requestedCount` is set when the round's questions have just been generated. */
+  Quiz: { sessionId: string; requestedCount?: number };
+  Results: { sessionId: string };
+  ExamSetup: { subjectId: string };
+  QuestionEditor: { questionId: string };
+  Paywall: { reason: PaywallReason };
+};
+
+export type StackScreenProps<Route extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Route
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList {}
+  }
+}

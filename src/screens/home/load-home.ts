@@ -1,0 +1,27 @@
+import { listResumePoints, type ResumePoint } from '@/features/quiz/resume-points';
+import { countReviewItemsDueBy, findNextDueAt } from '@/features/review/review-queue-repository';
+import { listSubjects } from '@/features/subjects/subject-repository';
+import { type SubjectSummary, summarizeSubject } from '@/features/subjects/subject-summary';
+import type { StorageServices } from '@/types/services';
+
+type HomeData = {
+  now: number;
+  subjects: SubjectSummary[];
+  dueCount: number;
+  nextDueAt: number | null;
+  resumePoints: ResumePoint[];
+};
+
+export async function loadHome({ database, clock }: StorageServices): Promise<HomeData> {
+  const now = clock.getNow();
+  const subjects = await listSubjects(database);
+  return {
+    now,
+    subjects: await Promise.all(
+      subjects.map((subject) => summarizeSubject(database, subject, now)),
+    ),
+    dueCount: await countReviewItemsDueBy(database, now),
+    nextDueAt: await findNextDueAt(database, now),
+    resumePoints: await listResumePoints(database),
+  };
+}

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { LoadErrorState } from '@/components/ui/LoadErrorState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { TextButton } from '@/components/ui/TextButton';
+import { FeedbackPanel } from '@/screens/quiz/components/FeedbackPanel';
+import { OptionList } from '@/screens/quiz/components/OptionList';
+import { QuestionCard } from '@/screens/quiz/components/QuestionCard';
+import { QuizHeader } from '@/screens/quiz/components/QuizHeader';
+import { ShortAnswerField } from '@/screens/quiz/components/ShortAnswerField';
+import type { Quiz } from '@/screens/quiz/use-quiz';
+
+type QuestionViewProps = { quiz: Quiz; requestedCount: number };
+
+export function QuestionView({ quiz, requestedCount }: QuestionViewProps): ReactNode {
+  const { state } = quiz;
+  const header = <QuizHeader state={state} />;
+  if (state.phase === 'loading') {
+    return (
+      <Screen header={header}>
+        {quiz.hasLoadError ? <LoadErrorState onRetry={quiz.showNextQuestion} /> : <Skeleton />}
+      </Screen>
+    );
+  }
+
+  const { response } = state;
+  const { question, answeredCount, totalCount } = state.step;
+  const verdict = state.phase === 'feedback' ? state.verdict : undefined;
+  const footer = verdict ? (
+    <FeedbackPanel
+      question={question}
+      verdict={verdict}
+      onOverride={quiz.reverseGrade}
+      onNext={quiz.showNextQuestion}
+    />
+  ) : (
+    <ScreenFooter>
+      <Button label="Submit" isDisabled={response.trim() === ''} onPress={quiz.submitResponse} />
+    </ScreenFooter>
+  );
+
+  return (
+    <Screen header={header} footer={footer} contentKey={question.id}>
+      {answeredCount === 0 && totalCount < requestedCount && (
+        <Callout
+          message={`Generated ${totalCount} of ${requestedCount}. Dogear only asks what your notes clearly answer.`}
+        />
+      )}
+      <QuestionCard question={question} />
+      {question.type === 'short' ? (
+        <ShortAnswerField
+          response={response}
+          attempt={verdict?.attempt}
+          onChange={quiz.setResponse}
+          onSubmit={quiz.submitResponse}
+        />
+      ) : (
+        <OptionList
+          question={question}
+          response={response}
+          isGraded={verdict !== undefined}
+          onSelect={quiz.setResponse}
+        />
+      )}
+      {!verdict && (
+        <TextButton
+          size="sm"
+          label="I don’t know"
+          className="self-center"
+          onPress={quiz.skipQuestion}
+        />
+      )}
+    </Screen>
+  );
+}

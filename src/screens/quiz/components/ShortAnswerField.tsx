@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+
+import { Icon } from '@/components/ui/Icon';
+import { RaisedPressable } from '@/components/ui/Pressable';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import type { Attempt } from '@/types/quiz';
+
+type ShortAnswerFieldProps = {
+  response: string;
+  /** Set once the response is graded. */
+  attempt: Attempt | undefined;
+  onChange: (response: string) => void;
+  onSubmit: () => void;
+};
+
+export function ShortAnswerField({
+  response,
+  attempt,
+  onChange,
+  onSubmit,
+}: ShortAnswerFieldProps): ReactNode {
+  if (attempt) {
+    return (
+      <RaisedPressable
+        disabled
+        role="group"
+        surface={attempt.correct ? 'correct' : 'incorrect'}
+        faceClassName="flex-row items-center gap-element px-3.5 py-element"
+      >
+        <Text variant="option" className="flex-1">
+          {response === '' ? 'No answer' : response}
+        </Text>
+        <Icon
+          name={attempt.correct ? 'check' : 'x'}
+          color={attempt.correct ? 'success' : 'danger'}
+        />
+      </RaisedPressable>
+    );
+  }
+
+  return (
+    <TextField
+      label="Your answer"
+      isLabelHidden
+      placeholder="Type your answer"
+      value={response}
+      autoFocus
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      spellCheck={false}
+      returnKeyType="done"
+      onChangeText={onChange}
+      onSubmitEditing={response.trim() === '' ? undefined : onSubmit}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native';
+import { addQuestions, addSource, addSubject } from '@test/builders';
+import { createTestServices } from '@test/create-test-services';
+import { missAndContinue, submitOption } from '@test/quiz-steps';
+import { fillField, pressButton, renderApp, restartApp } from '@test/render-app';
+import { setTier } from '@test/set-tier';
+
+import { startRound } from '@/features/quiz/start-session';
+import { getSource, listUnsavedSources } from '@/features/sources/source-repository';
+
+/** Answers "Prompt 1" correctly and misses "Prompt 2". */
+async function finishQuickQuiz(services) {
+  const source = await addSource(services);
+  const questions = await addQuestions(services, source.id, 2);
+  await startRound(services, { questionIds: questions.map(({ id }) => id) });
+  renderApp(services);
+  await pressButton(/Continue your quiz/);
+  await submitOption('Mitochondria');
+  await pressButton('Next');
+  await missAndContinue();
+  await screen.findByText('Missed questions');
+  return source;
+}
+
+describe('Results of a quick quiz', () => {
+  it('retries only the missed question', async () => {
+    await finishQuickQuiz(createTestServices());
+    await pressButton('Retry missed');
+    expect(await screen.findByLabelText('Question 1 of 1')).toBeOnTheScreen();
+    expect(screen.getByText('Prompt 2')).toBeOnTheScreen();
+  });
+
+  it('saves to the only subject on Free without asking', async () => {
+    const services = createTestServices();
+    const subject = await addSubject(services);
+    const source = await finishQuickQuiz(services);
+    await pressButton('Save to study loop');
+    await screen.findByText(/Saved to your study loop/);
+    expect(await getSource(services.database, source.id)).toMatchObject({ subjectId: subject.id });
+  });
+
+  it('saves to a chosen subject on Pro', async () => {
+    const services = createTestServices();
+    await setTier(services, 'pro');
+    await addSubject(services);
+    const subject = await addSubject(services, { name: 'Physiology' });
+    const source = await finishQuickQuiz(services);
+    await pressButton('Save to study loop');
+    await pressButton(/Physiology/);
+    await screen.findByText(/Saved to your study loop/);
+    expect(await getSource(services.database, source.id)).toMatchObject({ subjectId: subject.id });
+  });
+
+  it('saves to a new subject when there is none', async () => {
+    await finishQuickQuiz(createTestServices());
+    await pressButton('Save to study loop');
+    await fillField('Name', 'Physiology');
+    await pressButton('Save');
+    await screen.findByText(/Saved to your study loop/);
+    await pressButton('Done');
+    expect(await screen.findByText('1 due today')).toBeOnTheScreen();
+  });
+
+  it('deletes the source when the learner leaves without saving', async () => {
+    const services = createTestServices();
+    await finishQuickQuiz(services);
+    await pressButton('Done');
+    await pressButton('Discard notes');
+    await screen.findByText('Add a subject to start.');
+    expect(await listUnsavedSources(services.database)).toEqual([]);
+  });
+
+  it('is offered again after a restart', async () => {
+    const services = createTestServices();
+    await finishQuickQuiz(services);
+    restartApp(services);
+    await pressButton(/Continue with Organelles/);
+    expect(await screen.findByRole('button', { name: 'Save to study loop' })).toBeOnTheScreen();
+  });
+});

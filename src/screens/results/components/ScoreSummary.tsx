@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Mascot } from '@/components/ui/Mascot';
+import { ProgressRing } from '@/components/ui/ProgressRing';
+import { StatCard } from '@/components/ui/StatCard';
+import { Text } from '@/components/ui/Text';
+import type { SessionResults } from '@/features/quiz/session-results';
+import { formatDuration } from '@/lib/format';
+import { useTheme } from '@/theme/use-theme';
+
+const MIN_GOOD_ACCURACY = 0.7;
+const MIN_FAIR_ACCURACY = 0.4;
+
+export function ScoreSummary({ results }: { results: SessionResults }): ReactNode {
+  const { colors } = useTheme();
+  const { score, questionCount } = results.session;
+  const accuracy = score / questionCount;
+  const isGoodScore = accuracy >= MIN_GOOD_ACCURACY;
+
+  return (
+    <>
+      <View className="flex-row items-center justify-center gap-1 pt-2">
+        <Mascot pose={isGoodScore ? 'celebrating' : 'reading'} size={150} />
+        <ProgressRing
+          size="lg"
+          fraction={accuracy}
+          caption="correct"
+          color={isGoodScore ? colors.success : colors.primary}
+        />
+      </View>
+      <Text role="heading" variant="display" className="text-center">
+        {getHeadline(accuracy)}
+      </Text>
+      <StatCard
+        stats={[
+          { label: 'Score', value: `${score} / ${questionCount}` },
+          { label: 'Time', value: formatDuration(results.durationMs) },
+          { label: 'Missed', value: questionCount - score },
+        ]}
+      />
+    </>
+  );
+}
+
+function getHeadline(accuracy: number): string {
+  if (accuracy === 1) return 'Full marks!';
+  if (accuracy >= MIN_GOOD_ACCURACY) return 'Nicely done!';
+  return accuracy >= MIN_FAIR_ACCURACY ? 'Getting there!' : 'Every try helps!';
+}

@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+import { addSavedQuestion, answerQuestion } from '@test/builders';
+import { createTestServices } from '@test/create-test-services';
+import { submitOption } from '@test/quiz-steps';
+import { advanceClock, pressButton, renderApp } from '@test/render-app';
+
+async function createServicesWithMiss() {
+  const services = createTestServices();
+  const { question } = await addSavedQuestion(services);
+  await answerQuestion(services, question, { correct: false });
+  return services;
+}
+
+async function openQueueAfterMiss({ elapsedMinutes }) {
+  const services = await createServicesWithMiss();
+  renderApp(services);
+  await pressButton('Review');
+  await screen.findByText(/Nothing due/);
+  await advanceClock(services, elapsedMinutes);
+}
+
+describe('Review Queue', () => {
+  it('omits the next review time when there are no items', async () => {
+    renderApp(createTestServices());
+    await pressButton('Review');
+    expect(await screen.findByText('Nothing due.')).toBeOnTheScreen();
+  });
+
+  it('names the next review time while nothing is due', async () => {
+    await openQueueAfterMiss({ elapsedMinutes: 9 });
+    expect(await screen.findByText('Nothing due. Next review at 10:10 AM.')).toBeOnTheScreen();
+  });
+
+  it('acceptance 7: a miss appears after 10 minutes with one lapse', async () => {
+    await openQueueAfterMiss({ elapsedMinutes: 10 });
+    expect(await screen.findByText('Missed once')).toBeOnTheScreen();
+  });
+
+  it('shows an item when its due time passes without any event', async () => {
+    const services = await createServicesWithMiss();
+    const dueAt = services.clock.getNow() + 600_000;
+    const getNow = jest.spyOn(services.clock, 'getNow').mockReturnValue(dueAt - 200);
+    renderApp(services);
+    await pressButton('Review');
+    await screen.findByText(/Nothing due/);
+    getNow.mockReturnValue(dueAt);
+    expect(await screen.findByText('Missed once')).toBeOnTheScreen();
+  });
+
+  it('moves a correctly reviewed item to the next day', async () => {
+    await openQueueAfterMiss({ elapsedMinutes: 10 });
+    await pressButton('Start review');
+    await submitOption('Mitochondria');
+    await pressButton('Next');
+    await pressButton('Done');
+    expect(await screen.findByText(/Next review at 10:10 AM tomorrow/)).toBeOnTheScreen();
+  });
+
+  it.each(['Remove from review', 'Report bad question'])(
+    'drops an item after "%s"',
+    async (action) => {
+      await openQueueAfterMiss({ elapsedMinutes: 10 });
+      await pressButton(/Missed once/);
+      await pressButton(action);
+      expect(await screen.findByText('Nothing due.')).toBeOnTheScreen();
+    },
+  );
+});

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ListCardSegment } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { StatCard } from '@/components/ui/StatCard';
+import { Text } from '@/components/ui/Text';
+import { MAX_REVIEW_QUESTION_COUNT, startReview } from '@/features/quiz/start-session';
+import { formatNextReviewTime } from '@/features/review/review-labels';
+import { useScreenQuery } from '@/lib/use-screen-query';
+import { useWrite } from '@/lib/use-write';
+import { DueItemRow } from '@/screens/review/components/DueItemRow';
+import { DueItemSheet } from '@/screens/review/components/DueItemSheet';
+import { loadReviewQueue } from '@/screens/review/load-review-queue';
+import { spacing } from '@/theme/tokens';
+
+export function ReviewQueueScreen(): ReactNode {
+  const navigation = useNavigation();
+  const [openQuestionId, setOpenQuestionId] = useState<string | null>(null);
+  const query = useScreenQuery(['reviewQueue'], loadReviewQueue);
+  const review = useWrite(startReview, {
+    onSuccess: (sessionId) => navigation.navigate('Quiz', { sessionId }),
+  });
+  if (!query.data) return <QueryFallback query={query} />;
+
+  const { dueItems, nextDueAt, tomorrowCount, weekCount, now } = query.data;
+  if (dueItems.length === 0) {
+    const nextReview =
+      nextDueAt === null ? '' : `\nNext review at ${formatNextReviewTime(nextDueAt, now)}.`;
+    return (
+      <Screen>
+        <EmptyState
+          pose="sleeping"
+          title={`Nothing due.${nextReview}`}
+          message="Questions you miss come back here for another pass."
+        />
+      </Screen>
+    );
+  }
+
+  const stats = [
+    { label: 'Due now', value: dueItems.length },
+    { label: 'Tomorrow', value: tomorrowCount },
+    { label: 'This week', value: weekCount },
+  ];
+  return (
+    <Screen
+      isScrollable={false}
+      footer={
+        <ScreenFooter>
+          {dueItems.length > MAX_REVIEW_QUESTION_COUNT && (
+            <Text variant="caption" color="muted-foreground" className="text-center">
+              {MAX_REVIEW_QUESTION_COUNT} questions a round, oldest first
+            </Text>
+          )}
+          <Button label="Start review" isBusy={review.isPending} onPress={review.mutate} />
+        </ScreenFooter>
+      }
+    >
+      <FlashList
+        data={dueItems}
+        keyExtractor={(item) => item.questionId}
+        showsVerticalScrollIndicator={false}
+        ListHeaderComponent={<StatCard variant="info" stats={stats} />}
+        ListHeaderComponentStyle={{ paddingBottom: spacing.element }}
+        renderItem={({ item, index }) => (
+          <ListCardSegment index={index} rowCount={dueItems.length}>
+            <DueItemRow item={item} now={now} onPress={() => setOpenQuestionId(item.questionId)} />
+          </ListCardSegment>
+        )}
+      />
+      {openQuestionId !== null && (
+        <DueItemSheet questionId={openQuestionId} onClose={() => setOpenQuestionId(null)} />
+      )}
+    </Screen>
+  );
+}

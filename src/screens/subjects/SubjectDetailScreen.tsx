@@ -1,0 +1,81 @@
+import { type ReactNode, useLayoutEffect } from 'react';
+import { View } from 'react-native';
+
+import { ListCard } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { ProgressRing } from '@/components/ui/ProgressRing';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { QuotaChip } from '@/features/billing/QuotaChip';
+import { SourceRow } from '@/features/sources/SourceRow';
+import { formatCount } from '@/lib/format';
+import { useScreenQuery } from '@/lib/use-screen-query';
+import type { StackScreenProps } from '@/navigation/types';
+import { SubjectActions } from '@/screens/subjects/components/SubjectActions';
+import { loadSubjectDetail } from '@/screens/subjects/load-subject-detail';
+
+export function SubjectDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'SubjectDetail'>): ReactNode {
+  const { subjectId } = route.params;
+  const query = useScreenQuery(['subjectDetail', subjectId], (services) =>
+    loadSubjectDetail(services, subjectId),
+  );
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => (
+        <IconButton
+          icon="edit-2"
+          accessibilityLabel="Edit subject"
+          className="mx-1"
+          onPress={() => navigation.navigate('SubjectEditor', { subjectId })}
+        />
+      ),
+    });
+  }, [navigation, subjectId]);
+
+  if (!query.data) return <QueryFallback query={query} />;
+
+  const { subject, sources, isPro, now } = query.data;
+  return (
+    <Screen>
+      <View className="mb-2 flex-row items-center gap-element">
+        <View className="flex-1">
+          <Text role="heading" variant="display">
+            {subject.name}
+          </Text>
+          <Text color="muted-foreground">
+            {formatCount(subject.questionCount, 'question')} · {subject.dueTodayCount} due today
+          </Text>
+        </View>
+        <ProgressRing fraction={subject.mastery} caption="mastery" color={subject.color} />
+      </View>
+      <SubjectActions subject={subject} isPro={isPro} />
+      {sources.length === 0 ? (
+        <EmptyState
+          pose="greeting"
+          title="Add your first notes."
+          message="Import a photo, a PDF or some text, and Dogear will write the questions."
+        />
+      ) : (
+        <Section title="Sources" trailing={!subject.isLocked && <QuotaChip quota="sources" />}>
+          <ListCard>
+            {sources.map((source) => (
+              <SourceRow
+                key={source.id}
+                source={source}
+                now={now}
+                onPress={() => navigation.navigate('SourceDetail', { sourceId: source.id })}
+              />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { type ReactNode, useState } from 'react';
+
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { TextButton } from '@/components/ui/TextButton';
+import { deleteSubject } from '@/features/subjects/subject-actions';
+import { useWrite } from '@/lib/use-write';
+import type { Subject } from '@/types/subject';
+
+type DeleteSubjectButtonProps = { subject: Subject; onDeleted: () => void };
+
+export function DeleteSubjectButton({ subject, onDeleted }: DeleteSubjectButtonProps): ReactNode {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deletion = useWrite(deleteSubject, { onSuccess: onDeleted });
+
+  return (
+    <>
+      <TextButton label="Delete subject" color="danger" onPress={() => setIsConfirming(true)} />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        title={`Delete ${subject.name}?`}
+        message="This removes its sources, questions and progress. It can’t be undone."
+        confirmLabel="Delete"
+        cancelLabel="Keep subject"
+        onConfirm={() => deletion.mutate(subject.id)}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

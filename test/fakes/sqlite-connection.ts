@@ -1,0 +1,30 @@
+import initSqlJs from 'sql.js';
+
+import type { SqliteConnection, SqlValue } from '@/types/database';
+
+/** Real SQLite in memory, behind expo-sqlite's async API. */
+export async function openSqliteConnection(): Promise<SqliteConnection> {
+  const { Database } = await initSqlJs();
+  const database = new Database();
+
+  function convertBooleans(parameters: SqlValue[]) {
+    return parameters.map((value) => (typeof value === 'boolean' ? Number(value) : value));
+  }
+
+  return {
+    execAsync: async (script) => {
+      database.exec(script);
+    },
+    runAsync: async (statement, parameters) => {
+      database.run(statement, convertBooleans(parameters));
+      return { changes: database.getRowsModified() };
+    },
+    getAllAsync: async <Row>(statement: string, parameters: SqlValue[]) => {
+      const preparedStatement = database.prepare(statement, convertBooleans(parameters));
+      const rows: Row[] = [];
+      while (preparedStatement.step()) rows.push(preparedStatement.getAsObject() as Row);
+      preparedStatement.free();
+      return rows;
+    },
+  };
+}
