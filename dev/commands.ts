@@ -3,8 +3,12 @@ import { isRunningInExpoGo } from 'expo';
 import { registerDevMenuItems } from 'expo-dev-client';
 import { Platform } from 'react-native';
 
+import type { ProductKind } from '@/types/billing';
 import type { Services } from '@/types/services';
 
+import { devBilling } from './billing/dev-billing';
+import { BILLING_MODES } from './billing/fake-billing';
+import { setOwnedProduct } from './billing/set-owned-product';
 import { advanceClock } from './dev-clock';
 import { loadSampleLibrary } from './sample-library/load-sample-library';
 
@@ -12,6 +16,9 @@ import { loadSampleLibrary } from './sample-library/load-sample-library';
 export function registerCommands(services: Services): void {
   const commands = {
     advanceClock,
+    grantPro: (product: ProductKind = 'yearly') => setOwnedProduct(services, product),
+    refundPro: () => setOwnedProduct(services, null),
+    setBillingMode: devBilling.setMode,
     loadSampleLibrary: async () => {
       await loadSampleLibrary(services);
       // A clock event makes the visible screen reload its data.
@@ -25,5 +32,11 @@ export function registerCommands(services: Services): void {
     { name: 'Advance clock 10 minutes', callback: () => advanceClock(10) },
     { name: 'Advance clock 1 day', callback: () => advanceClock(minutesInDay) },
     { name: 'Load sample library', callback: commands.loadSampleLibrary },
+    { name: 'Grant Pro', callback: () => commands.grantPro() },
+    { name: 'Refund Pro', callback: commands.refundPro },
+    ...BILLING_MODES.map((mode) => ({
+      name: `Billing mode: ${mode}`,
+      callback: () => devBilling.setMode(mode),
+    })),
   ]);
 }

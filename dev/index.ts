@@ -7,12 +7,14 @@ import { commonServices } from '@/common-services';
 import type { Services } from '@/types/services';
 
 import { App } from '../App';
+import { devBilling } from './billing/dev-billing';
 import { registerCommands } from './commands';
 import { devClock } from './dev-clock';
 
 const services: Services = {
   ...commonServices,
   clock: devClock,
+  billing: devBilling,
 };
 
 registerCommands(services);

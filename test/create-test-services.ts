@@ -6,12 +6,15 @@ import { ruleBasedGenerator } from '@/features/generation/rule-based-generator';
 import { createDatabase } from '@/lib/database/create-database';
 import type { Services } from '@/types/services';
 
+import { createFakeBilling } from '../dev/billing/fake-billing';
+
 function createDefaultServices() {
   const clock = createFakeClock();
   return {
     database: createDatabase(openSqliteConnection),
     clock,
     crypto: nodeCrypto,
+    billing: createFakeBilling(clock),
     questionGenerator: ruleBasedGenerator,
   };
 }

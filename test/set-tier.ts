@@ -1,18 +1,14 @@
 import type { TestServices } from '@test/create-test-services';
 
-import { applyTierLimits } from '@/features/billing/apply-tier-limits';
-import { updateEntitlement } from '@/features/billing/entitlement-repository';
-import type { Tier } from '@/types/billing';
+import { saveEntitlement } from '@/features/billing/save-entitlement';
+import type { ProductKind, Tier } from '@/types/billing';
 
-export function setTier({ database, clock }: TestServices, tier: Tier) {
-  return database.runTransaction(async (transaction) => {
-    const product = tier === 'pro' ? 'lifetime' : null;
-    await updateEntitlement(transaction, {
-      tier,
-      product,
-      expiresAt: null,
-      lastVerifiedAt: clock.getNow(),
-    });
-    await applyTierLimits(transaction);
-  });
+/** Sets the tier in both the fake store and the app's cache. */
+export async function setTier(
+  services: Pick<TestServices, 'database' | 'clock' | 'crypto' | 'billing'>,
+  tier: Tier,
+  product: ProductKind = 'lifetime',
+) {
+  services.billing.setOwnedProduct(tier === 'pro' ? product : null);
+  await saveEntitlement(services, await services.billing.currentEntitlement());
 }

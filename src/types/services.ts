@@ -1,3 +1,4 @@
+import type { Billing } from '@/types/billing';
 import type { Database } from '@/types/database';
 import type { ExtractionServices } from '@/types/extraction';
 import type { QuestionGenerator } from '@/types/generation';
@@ -20,6 +21,7 @@ export type Services = ExtractionServices & {
   database: Database;
   clock: Clock;
   crypto: Crypto;
+  billing: Billing;
   questionGenerator: QuestionGenerator;
 };
 
