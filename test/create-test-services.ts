@@ -1,4 +1,8 @@
 import { createFakeClock } from '@test/fakes/fake-clock';
+import { createFakeFilePicker } from '@test/fakes/fake-file-picker';
+import { createFakeImageStore } from '@test/fakes/fake-image-store';
+import { fixedPdfReader } from '@test/fakes/fake-pdf-reader';
+import { fixedTextRecognizer } from '@test/fakes/fake-text-recognizer';
 import { nodeCrypto } from '@test/fakes/node-crypto';
 import { openSqliteConnection } from '@test/fakes/sqlite-connection';
 
@@ -14,6 +18,10 @@ function createDefaultServices() {
     database: createDatabase(openSqliteConnection),
     clock,
     crypto: nodeCrypto,
+    imageStore: createFakeImageStore(),
+    textRecognizer: fixedTextRecognizer,
+    pdfReader: fixedPdfReader,
+    filePicker: createFakeFilePicker(),
     billing: createFakeBilling(clock),
     questionGenerator: ruleBasedGenerator,
   };
