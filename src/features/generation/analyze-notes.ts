@@ -1,11 +1,16 @@
 import { parseClauses, type Clause } from '@/features/generation/language/clause';
-import { detectLanguage, type Language } from '@/features/generation/language/detect-language';
+import { detectLanguage } from '@/features/generation/language/detect-language';
 import { resolveSubjectPronoun } from '@/features/generation/language/resolve-pronoun';
 import { simplifyWords } from '@/features/generation/language/simplify-words';
 import { tagWords } from '@/features/generation/language/tag-words';
-import { isTitleCase } from '@/features/generation/language/text';
+import { selectSentencesToTag } from '@/features/generation/language/tagging-budget';
+import { getPhraseKey, isTitleCase } from '@/features/generation/language/text';
 import type { Word } from '@/features/generation/language/word';
-import { buildOutline, type OutlineNode } from '@/features/generation/outline/build-outline';
+import {
+  buildOutline,
+  isBodyNode,
+  type OutlineNode,
+} from '@/features/generation/outline/build-outline';
 import { splitLabel } from '@/features/generation/outline/labels';
 import {
   addSentence,
@@ -13,7 +18,7 @@ import {
   type Vocabulary,
 } from '@/features/generation/terms/vocabulary';
 import type { TimeSlicer } from '@/features/generation/time-slicer';
-import { isTableBlock, type Block, type Sentence } from '@/features/notes/note-structure';
+import type { Block, Sentence } from '@/features/notes/note-structure';
 import { parseBlocks } from '@/features/notes/parse-blocks';
 import type { PageText } from '@/types/source';
 
@@ -26,6 +31,8 @@ export type NoteSentence = Sentence & {
   index: number;
   /** The index among all sentences of the notes. */
   position: number;
+  /** The `getPhraseKey` of the whole text. */
+  key: string;
   /** Simplified, and without a leading label. Empty in headings, tables and other languages. */
   words: Word[];
   clauses: Clause[];
@@ -65,8 +72,14 @@ export async function analyzeNotes(
   const entries = nodes.flatMap((node) =>
     node.sentences.map((sentence, index) => ({ ...sentence, node, index })),
   );
+  const proseEntries = entries.filter(({ node, text }) => isBodyNode(node) && !text.endsWith('?'));
+  const taggedEntries = selectSentencesToTag(language.isEnglish ? proseEntries : []);
   await slicer.mapItems(entries, (entry, position) => {
-    const sentence = analyzeSentence({ ...entry, position }, sentences.at(-1), language);
+    const words = taggedEntries.has(entry)
+      ? simplifyWords(tagWords(splitLabel(entry.text)?.description ?? entry.text))
+      : [];
+    const grammar = parseGrammar(words, entry.node, sentences.at(-1));
+    const sentence = { ...entry, ...grammar, position, words, key: getPhraseKey(entry.text) };
     sentences.push(sentence);
     addSentence(vocabulary, sentence);
     onProgress?.(position / entries.length);
@@ -81,27 +94,22 @@ function isStatement({ sentences }: Block): boolean {
   });
 }
 
-function analyzeSentence(
-  sentence: Sentence & Pick<NoteSentence, 'node' | 'index' | 'position'>,
+function parseGrammar(
+  words: readonly Word[],
+  node: OutlineNode,
   previous: NoteSentence | undefined,
-  language: Language,
-): NoteSentence {
-  const { node } = sentence;
-  const isProse = language.isEnglish && node.kind !== 'heading' && !isTableBlock(node);
-  const body = splitLabel(sentence.text)?.description ?? sentence.text;
-  const words = isProse && !body.endsWith('?') ? simplifyWords(tagWords(body)) : [];
+): Pick<NoteSentence, 'clauses' | 'antecedent'> {
   const clauses = parseClauses(words);
-
-  const [firstClause, ...otherClauses] = clauses;
-  const [previousClause, ...otherPreviousClauses] = previous?.clauses ?? [];
-  const isAdjacent =
+  const [firstClause] = clauses;
+  const isContinuation =
     previous?.node.pageIndex === node.pageIndex && previous.node.level <= node.level;
+  const previousClause =
+    isContinuation && previous.clauses.length === 1 ? previous.clauses[0] : undefined;
   const resolvedClause =
-    firstClause && previousClause && isAdjacent && otherPreviousClauses.length === 0
-      ? resolveSubjectPronoun(firstClause, previousClause)
-      : null;
-  if (!resolvedClause || !previous) return { ...sentence, words, clauses, antecedent: null };
-
-  const antecedent = previous.antecedent ?? previous;
-  return { ...sentence, words, clauses: [resolvedClause, ...otherClauses], antecedent };
+    firstClause && previousClause && resolveSubjectPronoun(firstClause, previousClause);
+  if (!resolvedClause || !previous) return { clauses, antecedent: null };
+  return {
+    clauses: [resolvedClause, ...clauses.slice(1)],
+    antecedent: previous.antecedent ?? previous,
+  };
 }

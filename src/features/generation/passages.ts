@@ -4,7 +4,7 @@ import type { Fact } from '@/features/generation/facts/fact';
 import { createNotesProfile } from '@/features/generation/facts/notes-profile';
 import { MIN_FACT_SCORE, scoreFact } from '@/features/generation/facts/score-fact';
 import { getPassageKey } from '@/features/generation/question-identity';
-import { createFactIndex, type FactIndex } from '@/features/generation/questions/fact-index';
+import { addFact, type FactIndex } from '@/features/generation/questions/fact-index';
 import type { TimeSlicer } from '@/features/generation/time-slicer';
 import type { PageText } from '@/types/source';
 
@@ -35,6 +35,9 @@ export async function indexNotes(
     score: scoreFact(fact, profile),
   }));
 
+  const index: FactIndex = { ...profile, poolsByName: new Map() };
+  await slicer.mapItems(facts, (fact) => addFact(index, fact));
+
   const pages = new Map(notes.pages.map((page) => [page.pageIndex, page]));
   const passagesByKey = new Map<string, Passage>();
   const askableFacts = facts
@@ -48,5 +51,5 @@ export async function indexNotes(
     if (passage) passage.facts.push(fact);
     else passagesByKey.set(key, { key, facts: [fact] });
   });
-  return { pages, passages: [...passagesByKey.values()], index: createFactIndex(facts, profile) };
+  return { pages, passages: [...passagesByKey.values()], index };
 }

@@ -14,8 +14,8 @@ import type { PageText } from '@/types/source';
 /** The share of the progress bar that reading the notes takes. */
 const INDEXING_SHARE = 0.7;
 const PROGRESS_STEP = 0.02;
-/** Questions are built for this many times the requested passages, to leave a choice. */
-const SHORTLIST_FACTOR = 2.5;
+/** Questions are built for this many passages more than requested, to leave a choice. */
+const SPARE_PASSAGE_COUNT = 12;
 const ASKED_PASSAGE_PENALTY = 4;
 
 export const ruleBasedGenerator: QuestionGenerator = { generateQuestions };
@@ -56,7 +56,7 @@ async function generateQuestions(request: GenerationRequest): Promise<QuestionDr
     ...rankedPassages.filter(({ key }) => !isAsked(key)),
     ...rankedPassages.filter(({ key }) => isAsked(key)),
   ];
-  const shortlistSize = count * SHORTLIST_FACTOR;
+  const shortlistSize = count + SPARE_PASSAGE_COUNT;
   const shortlist: Candidate[][] = [];
   await slicer.mapItems(passages, (passage) => {
     if (shortlist.length >= shortlistSize) return;

@@ -7,13 +7,13 @@ import { tagWords } from '@/features/generation/language/tag-words';
 import {
   capitalizeText,
   countWords,
+  getPhraseKey,
   quoteText,
   trimFinalPunctuation,
 } from '@/features/generation/language/text';
 import { isOneOf, type Word } from '@/features/generation/language/word';
 import { ARTICLES } from '@/features/generation/language/word-lists';
 import type { Term, TermKind } from '@/features/generation/terms/term';
-import { getPhraseKey } from '@/features/generation/terms/vocabulary';
 
 const MAX_UNTRIMMED_WORD_COUNT = 24;
 const MIN_TRIMMED_LENGTH = 40;
@@ -25,15 +25,20 @@ const ELABORATION =
   /[;:] | [-–—] |, (?:which|including|also|either|such as|so|but|where|while|e\.g)\b| \(/;
 const RESTATED_SUBJECT = /^(.{0,60}?) ?\b(?:is|are|means(?: that)?|refers to) (?!not )/i;
 const PRONOUN_SUBJECT = /^(?:|it|they|this|that|these)$/;
-const DEPENDS_ON_PAGE =
-  /\b(?:as follows|following|figure|(?:above|below)$|see \w+|same as|this one|these)\b|^(?:e\.?g|i\.e|z\.B|ex|for example|this|also|and|or|but|yes|no$)\b|\?$/i;
+const PAGE_REFERENCES = [
+  /\b(?:as follows|the following|figure|see \w+|same as|these)\b/i,
+  /\b(?:on|of|to|in|for|with) (?:this|that)\b/i,
+  /^(?:e\.?g|i\.e|z\.B|ex|for example|this|also|and|or|but|yes)\b/i,
+  /(?:above|below|\?)$/,
+];
 const GENUS_PREFIX = /^(?:type|kind|form|sort)s?$/;
 
 /** Words a fact as a term and what the notes say about it, whatever grammar that has. */
 export function describeTerm(term: Term, text: string, score: number): FactMatch {
   const description = shortenDescription(removeRestatedSubject(text, term));
-  const penalty =
-    DEPENDS_ON_PAGE.test(description) || /[:：]$/.test(text) ? DISQUALIFYING_PENALTY : 0;
+  const dependsOnPage =
+    /[:：]$/.test(text) || PAGE_REFERENCES.some((pattern) => pattern.test(description));
+  const penalty = dependsOnPage ? DISQUALIFYING_PENALTY : 0;
   const isMeaning = isDefinition(description, term);
   const wording = isMeaning ? wordDefinition(description) : wordMatch(description, term);
   // A brief remark fits its term among options, but would not bring the term to mind.
@@ -86,7 +91,7 @@ function wordMatch(clue: string, term: Term): Pick<FactMatch, 'clue' | 'question
 }
 
 function isDefinition(description: string, term: Term): boolean {
-  if (term.kind !== 'concept' || !/^(?:the|an?) /i.test(description)) return false;
+  if (term.kind !== 'concept' || !/^(?:the|an?) \w/i.test(description)) return false;
   const words = tagWords(description);
   const verb = words[findMainVerbIndex(words) ?? -1];
   return (

@@ -1,6 +1,6 @@
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
 import { tagWords } from '@/features/generation/language/tag-words';
-import { countWords, isAcronym } from '@/features/generation/language/text';
+import { countWords, getPhraseKey, isAcronym } from '@/features/generation/language/text';
 import { hasTag } from '@/features/generation/language/word';
 import {
   cleanLabel,
@@ -10,11 +10,7 @@ import {
 import { createTermFromLabel } from '@/features/generation/terms/create-term';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
 import { isVagueTerm } from '@/features/generation/terms/vague-terms';
-import {
-  getPhraseKey,
-  listMentions,
-  type Vocabulary,
-} from '@/features/generation/terms/vocabulary';
+import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const MAX_TERM_WORD_COUNT = 6;
 const MIN_FIELD_COUNT = 3;

@@ -29,7 +29,9 @@ export type Importance =
   | 'incidental';
 
 const MIN_FACT_LIST_SHARE = 0.6;
-const MAX_FACT_LIST_SENTENCE_LENGTH = 26;
+/** Longer notes must be plainer to count, or a textbook section would pass for a list. */
+const MAX_SHORT_NOTES_SENTENCE_COUNT = 30;
+const MAX_PLAIN_SENTENCE_LENGTH = { shortNotes: 28, longNotes: 16 };
 const MIN_RECURRENCE_COUNT = 3;
 const MIN_PERVASIVE_SHARE = 0.3;
 
@@ -38,13 +40,17 @@ export function createNotesProfile(
   facts: readonly Fact[],
 ): NotesProfile {
   const bodySentences = sentences.filter(({ node }) => node.kind !== 'heading');
+  const isShort = bodySentences.length <= MAX_SHORT_NOTES_SENTENCE_COUNT;
+  const maxLength = MAX_PLAIN_SENTENCE_LENGTH[isShort ? 'shortNotes' : 'longNotes'];
+  const plainFacts = bodySentences.filter(
+    (sentence) => sentence.words.length <= maxLength && isPlainFact(sentence),
+  );
   const definitions = facts.filter((fact) => fact.specificity === 'defining');
   return {
     vocabulary,
     sentenceCount: sentences.length,
     definedKeys: new Set(definitions.map((fact) => fact.term.key)),
-    isFactList:
-      bodySentences.filter(isPlainFact).length >= bodySentences.length * MIN_FACT_LIST_SHARE,
+    isFactList: plainFacts.length >= bodySentences.length * MIN_FACT_LIST_SHARE,
   };
 }
 
@@ -53,7 +59,7 @@ export function getImportance(term: Term, profile: NotesProfile): Importance {
   const mentionCount = listMentions(vocabulary, term.key).length;
   const isPervasive =
     mentionCount > Math.max(MIN_RECURRENCE_COUNT, sentenceCount * MIN_PERVASIVE_SHARE);
-  if (isPervasive) return 'pervasive';
+  if (isPervasive && !isAcronym(term.text) && !isProperName(term)) return 'pervasive';
   if (definedKeys.has(term.key) || vocabulary.highlightedKeys.has(term.key)) return 'key';
   if (isNotableName(term) || term.aliases.length > 0) return 'key';
   if (isFactList && (isProperName(term) || findCategory(term.key))) return 'key';
@@ -76,7 +82,7 @@ function isNotableName({ kind, category, text }: Term): boolean {
   return kind === 'person' || (kind === 'name' && (category !== null || text.includes(' of ')));
 }
 
-function isPlainFact({ text, words, clauses: [clause] }: NoteSentence): boolean {
-  if (!clause || words.length > MAX_FACT_LIST_SENTENCE_LENGTH || splitLabel(text)) return false;
+function isPlainFact({ text, clauses: [clause] }: NoteSentence): boolean {
+  if (!clause || splitLabel(text)) return false;
   return getContextPenalty(clause.words) < DISQUALIFYING_PENALTY;
 }

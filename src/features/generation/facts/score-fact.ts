@@ -22,7 +22,7 @@ const PENALTY_PER_MISSING_STEM = 2;
 const INCIDENTAL_NUMBER_PENALTY = 4;
 
 const IMPORTANCE_SCORES: Record<'prose' | 'factList', Record<Importance, number>> = {
-  prose: { key: 1, recurring: -0.7, pervasive: -1.2, incidental: -4 },
+  prose: { key: 1, recurring: -0.3, pervasive: -2.2, incidental: -4 },
   factList: { key: 0.8, recurring: 0, pervasive: -1.5, incidental: 0 },
 };
 

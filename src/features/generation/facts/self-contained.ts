@@ -13,7 +13,7 @@ export const DISQUALIFYING_PENALTY = 10;
 
 const DEPENDENT_OPENERS = createWordSet(`
   and another both but either he her here his however instead it it's its later like most neither
-  nor now or other others otherwise rather she so some such that that's their then there they yet
+  nor now or other others otherwise rather she so some such that that's their then they yet
 `);
 const REFERENCES = createWordSet(`
   aforementioned chapter diagram discussed etc etc. exam figure former here i latter lecture let's

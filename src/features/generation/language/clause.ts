@@ -1,10 +1,9 @@
 import { findMainVerbIndex, isPastTense } from '@/features/generation/language/main-verb';
-import { isNounPhrase, readNounPhrase } from '@/features/generation/language/noun-phrase';
+import { isNounPhrase, readExtendedNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
   findWordIndex,
   hasTag,
   isComma,
-  isNoun,
   isOneOf,
   type Word,
   type WordRange,
@@ -50,7 +49,9 @@ function findSecondClauseStart(words: readonly Word[], index: number): number | 
   // A bare "and" or comma may join things inside a subordinate clause, or items of a list.
   const isSubordinate = words
     .slice(0, index)
-    .some((entry) => entry.tag === 'SCONJ' || isOneOf(entry, RELATIVE_WORDS));
+    .some(
+      (entry) => entry.tag === 'SCONJ' || entry.text === 'so' || isOneOf(entry, RELATIVE_WORDS),
+    );
   return !isSubordinate && startsWithSimpleClause(words.slice(index + 1)) ? index + 1 : null;
 }
 
@@ -60,7 +61,7 @@ function startsFullClause(words: readonly Word[]): boolean {
 }
 
 function startsWithSimpleClause(words: readonly Word[]): boolean {
-  const verbIndex = readNounPhrase(words, 0)?.end ?? words.length;
+  const verbIndex = readExtendedNounPhrase(words, 0)?.end ?? words.length;
   const verb = words[verbIndex];
   const isFinite = verb?.tag === 'AUX' || (verb?.tag === 'VERB' && !isPastTense(verb));
   return isFinite && verbIndex < words.length - 1 && findMainVerbIndex(words) === verbIndex;
@@ -106,7 +107,7 @@ function removeInterruption(words: readonly Word[], subjectStart: number): reado
   if (closeIndex >= words.length) return words;
 
   const subject = words.slice(subjectStart, openIndex);
-  if (!isNounPhrase(subject) || isNoun(words[openIndex + 1])) return words;
+  if (!isNounPhrase(subject)) return words;
 
   const remainingWords = [...words.slice(0, openIndex), ...words.slice(closeIndex + 1)];
   const resumesAtVerb = findMainVerbIndex(remainingWords.slice(subjectStart)) === subject.length;

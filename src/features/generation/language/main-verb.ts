@@ -106,7 +106,7 @@ function isLinkWord(word: Word): boolean {
 
 function agreesWithSubject(verb: Word, subject: readonly Word[]): boolean {
   const head = subject[findWordIndex(subject, 1, (word) => word.tag === 'ADP') - 1];
-  if (!head) return false;
+  if (!head || (head.tag === 'NUM' && subject.length === 1)) return false;
   if (head.tag === 'PRON' || subject.some((word) => word.tag === 'CCONJ')) return true;
 
   const isSingularVerb = /[^s]s$/.test(verb.text);

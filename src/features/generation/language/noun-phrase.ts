@@ -18,7 +18,9 @@ export function readNounPhrase(words: readonly Word[], start: number): WordRange
 
   const tailEnd = words[end]?.lowercase === 'of' ? findBasePhraseEnd(words, end + 1) : null;
   const isName = tailEnd !== null && isNameWord(words[end - 1]) && isNameWord(words[tailEnd - 1]);
-  if (isName) return { start, end: tailEnd };
+  if (isName) return { start, end: skipCoordinatedName(words, tailEnd) };
+  if (words[start]?.lowercase === 'the' && end === start + 2)
+    return { start, end: skipCoordinatedName(words, end) };
 
   const hasEpithet = words[end]?.text === 'the' && words[end + 1] && isNameWord(words[end + 1]);
   return { start, end: hasEpithet && isNameWord(words[end - 1]) ? end + 2 : end };
@@ -31,19 +33,15 @@ export function readExtendedNounPhrase(words: readonly Word[], start: number): W
   return { start, end: readExtendedNounPhrase(words, phrase.end + 1)?.end ?? phrase.end };
 }
 
-export function listNounPhrases(words: readonly Word[], start = 0): WordRange[] {
-  const phrases: WordRange[] = [];
-  let index = start;
-  while (index < words.length) {
-    const phrase = readNounPhrase(words, index);
-    if (phrase) phrases.push(phrase);
-    index = phrase?.end ?? index + 1;
-  }
-  return phrases;
-}
-
 export function isNounPhrase(words: readonly Word[]): boolean {
   return readExtendedNounPhrase(words, 0)?.end === words.length;
+}
+
+/** Keeps "the Food and Drug Act" and "the Department of Health and Welfare" in one piece. */
+function skipCoordinatedName(words: readonly Word[], end: number): number {
+  const isCoordinated =
+    words[end]?.text === 'and' && isNameWord(words[end - 1]) && isNameWord(words[end + 1]);
+  return isCoordinated ? (findBasePhraseEnd(words, end + 1) ?? end) : end;
 }
 
 function findBasePhraseEnd(words: readonly Word[], start: number): number | null {

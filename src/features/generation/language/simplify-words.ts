@@ -79,7 +79,8 @@ function readCommaAside(words: readonly Word[], start: number): Aside | null {
   if (aliasStart === null || endsList) return null;
 
   const alias = readAlias(words.slice(aliasStart, closeIndex));
-  const keepsComma = words[end]?.lowercase === 'which';
+  const closesOpeningPhrase = words[0]?.tag === 'ADP' && words.findIndex(isComma) === start;
+  const keepsComma = closesOpeningPhrase || words[end]?.lowercase === 'which';
   return alias ? { end: keepsComma ? closeIndex : end, alias } : null;
 }
 

@@ -1,6 +1,7 @@
 import { once } from 'es-toolkit';
 import type { ItsFunction, PartOfSpeech, WinkMethods } from 'wink-nlp';
 
+import { repairTags } from '@/features/generation/language/repair-tags';
 import type { Word } from '@/features/generation/language/word';
 
 const STANDALONE_PUNCTUATION = new Set([...',;:()[]"“”‘.!?—…', '--', '...']);
@@ -40,7 +41,7 @@ export function tagWords(text: string): Word[] {
     }
     offset = start + token.length;
   });
-  return words;
+  return repairTags(words);
 }
 
 /** Returns the infinitive of a verb: "fell" gives "fall". */

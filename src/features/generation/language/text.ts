@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { FUNCTION_WORDS } from '@/features/generation/language/word-lists';
 
 // Explicit ranges, because Unicode property classes are several times slower without a JIT.
@@ -19,15 +20,16 @@ export function countWords(text: string): number {
 }
 
 /** Returns a key that the inflections of a word share, Latin plurals included. */
-export function getStem(word: string): string {
+export const getStem = memoize((word: string): string => {
   const lowercaseWord = word.toLowerCase();
   if (word.length <= 3 || word === word.toUpperCase()) return lowercaseWord;
   const hasPluralEnding = lowercaseWord.endsWith('s') && !lowercaseWord.endsWith('ss');
   return (hasPluralEnding ? lowercaseWord.slice(0, -1) : lowercaseWord).replace(INFLECTION, '');
-}
+});
 
-export function listStems(text: string): string[] {
-  return splitWords(text).map(getStem);
+/** Returns a key that ignores case and inflection. */
+export function getPhraseKey(phrase: string): string {
+  return splitWords(phrase).map(getStem).join(' ');
 }
 
 /** Returns the stems of the words that carry meaning. A capital "A" after a word is a label. */
@@ -59,6 +61,7 @@ export function isAcronym(text: string): boolean {
 }
 
 export function isTitleCase(text: string): boolean {
+  if (/ [a-z]{8}/.test(text)) return false;
   const words = text.split(' ').filter((word) => isContentWord(word) && /^[A-Za-z]/.test(word));
   return words.length > 1 && words.every(isCapitalized);
 }

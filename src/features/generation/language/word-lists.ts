@@ -42,7 +42,7 @@ export const AMBIGUOUS_VERBS = createWordSet(`
   guide handle hatch heat help hold host house hunt import increase index influence issue join
   judge kill lack land last launch lay lead lie lift limit line link list live load lock look lower
   make manufacture map mark match mean measure melt merge mix model monitor move need occur offer
-  open orbit order output pack package pair pass pay peak plan play point power print process
+  open orbit order output pack package pair pass pay peak place plan play point power print process
   produce project pull pump push raise range rank reach read record refer reflect release remain
   repair repeat report request rest result return reverse rise route rule run sample save scan
   seal search secrete sense separate serve set shape share shield shift show signal sink sit slide slow

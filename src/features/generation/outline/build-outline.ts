@@ -1,4 +1,4 @@
-import { countWords, isTitleCase } from '@/features/generation/language/text';
+import { countWords, getPhraseKey, isTitleCase } from '@/features/generation/language/text';
 import { cleanLabel, isLabelShaped, splitLabel } from '@/features/generation/outline/labels';
 import { hasFinalPunctuation } from '@/features/notes/join-wrapped-lines';
 import { isTableBlock, type Block } from '@/features/notes/note-structure';
@@ -10,6 +10,7 @@ export type OutlineNode = PageBlock & {
   text: string;
   /** What the block names: a heading, a short bullet or the term of "Term: description". */
   label: string | null;
+  labelKey: string | null;
   parent: OutlineNode | null;
   children: OutlineNode[];
   /** The neighbouring blocks in reading order. */
@@ -60,10 +61,13 @@ export function isBodyNode({ kind }: OutlineNode): boolean {
 
 function createNode(block: PageBlock): OutlineNode {
   const text = block.sentences.map((sentence) => sentence.text).join(' ');
+  const label = readLabel(block, text);
+  const labelKey = label && getPhraseKey(label);
   return {
     ...block,
     text,
-    label: readLabel(block, text),
+    label,
+    labelKey,
     parent: null,
     children: [],
     previous: null,

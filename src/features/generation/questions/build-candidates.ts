@@ -1,4 +1,3 @@
-import { MIN_FACT_SCORE } from '@/features/generation/facts/score-fact';
 import type { IndexedNotes, Passage } from '@/features/generation/passages';
 import { revealsOwnAnswer } from '@/features/generation/questions/answer-cues';
 import type { Candidate, QuestionBuilder } from '@/features/generation/questions/candidate';
@@ -14,6 +13,7 @@ const BUILDERS: Record<QuestionType, QuestionBuilder> = {
   short: buildShortAnswer,
 };
 
+const MIN_QUESTION_SCORE = 3.5;
 const MAX_FACTS_PER_PASSAGE = 6;
 /** The most that a builder adds to a fact's score. */
 const MAX_BUILDER_BONUS = 1;
@@ -24,7 +24,7 @@ export function buildCandidate(
   type: QuestionType,
   { pages, index }: IndexedNotes,
 ): Candidate | null {
-  const minScore = index.isFactList ? -Infinity : MIN_FACT_SCORE;
+  const minScore = index.isFactList ? -Infinity : MIN_QUESTION_SCORE;
   let best: Candidate | null = null;
   for (const fact of passage.facts.slice(0, MAX_FACTS_PER_PASSAGE)) {
     if (best && best.score >= fact.score + MAX_BUILDER_BONUS) break;

@@ -1,16 +1,22 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import { hasInitials } from '@/features/generation/language/acronyms';
 import { hasOppositeStem } from '@/features/generation/language/opposites';
-import { areStemsRelated, listContentStems } from '@/features/generation/language/text';
+import {
+  areStemsRelated,
+  getPhraseKey,
+  getStem,
+  listContentStems,
+} from '@/features/generation/language/text';
 import { listAncestors } from '@/features/generation/outline/build-outline';
 import {
-  getPool,
+  findEntry,
+  listNearbyEntries,
   type FactIndex,
   type TermEntry,
 } from '@/features/generation/questions/fact-index';
 import { COUNTRY_ALIASES } from '@/features/generation/terms/name-lists';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
-import { getPhraseKey, listMentions } from '@/features/generation/terms/vocabulary';
+import { listMentions } from '@/features/generation/terms/vocabulary';
 
 /** The share of a clue that the notes must also say of another term for that term to fit it. */
 const CONFLICTING_SHARE = { unique: 1, defining: 0.6, descriptive: 0.5 };
@@ -18,9 +24,8 @@ const CONFLICTING_SHARE = { unique: 1, defining: 0.6, descriptive: 0.5 };
 /** Tells whether anything in the notes suggests that `candidate` also answers `fact`. */
 export function couldBeRight(fact: Fact, candidate: TermEntry, index: FactIndex): boolean {
   const { term } = candidate.fact;
-  const answerFacts = getPool(index, fact).get(fact.term.key)?.facts ?? [];
+  const answerFacts = findEntry(index, fact, fact.term.key)?.facts ?? [];
   return (
-    areOverlappingTerms(fact.term, term) ||
     isNamedBeside(fact, candidate) ||
     candidate.facts.some(
       (other) => coversClue(other.clueStems, fact) || isKindOf(other, fact.term),
@@ -72,8 +77,11 @@ function isNamedBeside(fact: Fact, candidate: TermEntry): boolean {
     fact.sentence.clauses.length > 1 &&
     candidate.fact.sentence === fact.sentence &&
     candidate.fact.pattern === fact.pattern;
-  const shownKey = getPhraseKey(isContrasted ? fact.clue : `${fact.clue} ${fact.sentence.text}`);
-  return listKeys(candidate.fact.term).some((key) => containsKey(shownKey, key));
+  if (candidate.fact.termStems.every((stem) => fact.clueStems.includes(stem))) return true;
+  return (
+    !isContrasted &&
+    listKeys(candidate.fact.term).some((key) => containsKey(fact.sentence.key, key))
+  );
 }
 
 function coversClue(stems: readonly string[], { clueStems, specificity }: Fact): boolean {
@@ -87,22 +95,20 @@ function coversClue(stems: readonly string[], { clueStems, specificity }: Fact):
 /** "The aorta is the largest artery" and a bullet under "Arteries" both make a kind of artery. */
 function isKindOf(fact: Fact, broaderTerm: Term): boolean {
   const { category } = fact.term;
-  if (category && broaderTerm.key === getPhraseKey(category)) return true;
+  if (category && broaderTerm.key === getStem(category)) return true;
   if (
     fact.specificity === 'defining' &&
     containsKey(fact.clueStems.slice(0, 3).join(' '), broaderTerm.key)
   )
     return true;
-  return listAncestors(fact.sentence.node).some(
-    ({ label }) => label && getPhraseKey(label) === broaderTerm.key,
-  );
+  return listAncestors(fact.sentence.node).some(({ labelKey }) => labelKey === broaderTerm.key);
 }
 
 /** Tells whether the notes say all of the clue about another term too. */
 export function hasRivalAnswer(fact: Fact, index: FactIndex): boolean {
   const repeatsClue = ({ clueStems, sentence }: Fact): boolean =>
     sentence !== fact.sentence && fact.clueStems.every((stem) => clueStems.includes(stem));
-  return [...getPool(index, fact).values()].some(
+  return listNearbyEntries(index, fact).some(
     (entry) => entry.facts.some(repeatsClue) && !areOverlappingTerms(fact.term, entry.fact.term),
   );
 }

@@ -1,16 +1,14 @@
-import { sortBy } from 'es-toolkit';
-
 import type { Fact } from '@/features/generation/facts/fact';
-import { isAcronym } from '@/features/generation/language/text';
 import { areOverlappingTerms, couldBeRight } from '@/features/generation/questions/could-be-right';
 import {
-  getPool,
+  findEntry,
+  listNearbyEntries,
   type FactIndex,
   type TermEntry,
 } from '@/features/generation/questions/fact-index';
 import { MIN_SIBLING_SIMILARITY, rateSimilarity } from '@/features/generation/questions/similarity';
 import { listSupplementaryTerms } from '@/features/generation/questions/supplementary-terms';
-import { isProperName, type Term } from '@/features/generation/terms/term';
+import type { Term } from '@/features/generation/terms/term';
 import { containsPhrase } from '@/features/notes/find-passage';
 import { createRandomSource, deriveSeed } from '@/lib/random';
 
@@ -27,10 +25,10 @@ type DistractorRequest = {
   mustAgreeInNumber: boolean;
 };
 
+/** Below a true sibling from the notes, above a term of another kind. */
 const SUPPLEMENTARY_SIMILARITY = 3;
 /** Varies the choice among equals, so that a round does not repeat the same few options. */
-const SIMILARITY_JITTER = 0.6;
-const MAX_CANDIDATE_COUNT = 30;
+const SIMILARITY_JITTER = 0.5;
 
 /** Returns up to `count` terms that are like the answer and that the notes show to be wrong. */
 export function findDistractors(
@@ -38,45 +36,39 @@ export function findDistractors(
   index: FactIndex,
   { count, mustAgreeInNumber }: DistractorRequest,
 ): Distractor[] {
+  const distractors: Distractor[] = [];
+  for (const candidate of rankCandidates(fact, index)) {
+    if (mustAgreeInNumber && candidate.term.isPlural !== fact.term.isPlural) continue;
+    if ([fact, ...distractors].some(({ term }) => areOverlappingTerms(term, candidate.term)))
+      continue;
+
+    const entry = findEntry(index, fact, candidate.term.key);
+    if (!entry || !couldBeRight(fact, entry, index)) distractors.push(candidate);
+    if (distractors.length === count) break;
+  }
+  return distractors;
+}
+
+function rankCandidates(fact: Fact, index: FactIndex): Distractor[] {
   const random = createRandomSource(deriveSeed(fact.clue));
-  const pool = getPool(index, fact);
-  const siblings = [...pool.values()]
+  const siblings = listNearbyEntries(index, fact)
     .filter((entry) => canDistract(entry, fact, index))
-    .map(({ fact: sibling }): Distractor => ({
+    .map(({ fact: sibling }) => ({
       term: sibling.term,
       fact: sibling,
-      similarity: rateSimilarity(fact, sibling),
+      similarity: rateSimilarity(fact, sibling) + random() * SIMILARITY_JITTER,
     }));
   const supplements = listSupplementaryTerms(fact, index.vocabulary, random)
-    .filter((term) => !containsPhrase(fact.sentence.text, term.text))
-    .map((term): Distractor => ({ term, fact: null, similarity: SUPPLEMENTARY_SIMILARITY }));
+    .filter(
+      (term) => !containsPhrase(fact.sentence.text, term.text) || fact.term.kind === 'direction',
+    )
+    .map((term) => ({ term, fact: null, similarity: SUPPLEMENTARY_SIMILARITY }));
 
   // A few unrelated sentences have no true siblings, and an easy question beats none.
   const minSimilarity = index.isFactList ? -Infinity : MIN_SIBLING_SIMILARITY;
-  const fitsPrompt = ({ term }: Distractor): boolean =>
-    !mustAgreeInNumber || term.isPlural === fact.term.isPlural;
-  const candidates = sortBy(
-    [...siblings, ...supplements]
-      .filter((candidate) => candidate.similarity >= minSimilarity && fitsPrompt(candidate))
-      .sort((first, second) => second.similarity - first.similarity)
-      .slice(0, MAX_CANDIDATE_COUNT)
-      .map((candidate) => ({
-        candidate,
-        rank: -candidate.similarity - (candidate.fact ? random() * SIMILARITY_JITTER : 0),
-      })),
-    ['rank'],
-  );
-
-  const distractors: Distractor[] = [];
-  for (const { candidate } of candidates) {
-    const entry = pool.get(candidate.term.key);
-    const isRedundant = [fact, ...distractors].some(({ term }) =>
-      areOverlappingTerms(term, candidate.term),
-    );
-    if (isRedundant || (entry && couldBeRight(fact, entry, index))) continue;
-    if (distractors.push(candidate) === count) break;
-  }
-  return distractors;
+  return [...siblings, ...supplements]
+    .filter(({ similarity }) => similarity >= minSimilarity)
+    .sort((first, second) => second.similarity - first.similarity);
 }
 
 function canDistract(
@@ -85,12 +77,7 @@ function canDistract(
   { isFactList }: FactIndex,
 ): boolean {
   // Whatever a part does, the subject of the notes can be said to do too.
-  if (importance === 'pervasive')
-    return (
-      fact.specificity !== 'descriptive' ||
-      isAcronym(sibling.term.text) ||
-      isProperName(sibling.term)
-    );
+  if (importance === 'pervasive') return fact.specificity !== 'descriptive';
   return (
     importance !== 'incidental' ||
     isFactList ||

@@ -1,5 +1,3 @@
-import { maxBy } from 'es-toolkit';
-
 import type { Fact } from '@/features/generation/facts/fact';
 import {
   getImportance,
@@ -10,27 +8,46 @@ import {
 /** Everything that the notes say about one term. `fact` is the best of it. */
 export type TermEntry = { fact: Fact; facts: Fact[]; importance: Importance };
 
-export type FactIndex = NotesProfile & { entriesByPool: Map<string, Map<string, TermEntry>> };
+/** Terms that can stand in for each other, and their facts in reading order. */
+type Pool = { entriesByKey: Map<string, TermEntry>; facts: Fact[] };
 
-/** Groups facts by term, and terms by the pool within which they can stand in for each other. */
-export function createFactIndex(facts: readonly Fact[], profile: NotesProfile): FactIndex {
-  const entriesByPool = new Map<string, Map<string, TermEntry>>();
-  for (const fact of facts) {
-    const entries = entriesByPool.get(getPoolName(fact)) ?? new Map<string, TermEntry>();
-    const entry = entries.get(fact.term.key) ?? {
-      fact,
-      facts: [],
-      importance: getImportance(fact.term, profile),
-    };
-    entry.facts.push(fact);
-    entry.fact = maxBy([entry.fact, fact], ({ score }) => score);
-    entriesByPool.set(getPoolName(fact), entries.set(fact.term.key, entry));
-  }
-  return { ...profile, entriesByPool };
+export type FactIndex = NotesProfile & { poolsByName: Map<string, Pool> };
+
+/** How many facts before and after a fact supply its distractors. It spans several pages. */
+const NEIGHBOR_COUNT = 50;
+
+/** Adds `fact` to its pool. Facts must be added in reading order. */
+export function addFact(index: FactIndex, fact: Fact): void {
+  const pool = getPool(index, fact);
+  const entry = pool.entriesByKey.get(fact.term.key) ?? {
+    fact,
+    facts: [],
+    importance: getImportance(fact.term, index),
+  };
+  if (fact.score > entry.fact.score) entry.fact = fact;
+  entry.facts.push(fact);
+  pool.facts.push(fact);
+  pool.entriesByKey.set(fact.term.key, entry);
+  index.poolsByName.set(getPoolName(fact), pool);
 }
 
-export function getPool({ entriesByPool }: FactIndex, fact: Fact): Map<string, TermEntry> {
-  return entriesByPool.get(getPoolName(fact)) ?? new Map();
+/** Looks up the term with this key in the pool of `fact`. */
+export function findEntry(index: FactIndex, fact: Fact, key: string): TermEntry | undefined {
+  return getPool(index, fact).entriesByKey.get(key);
+}
+
+/** Returns the other terms of the fact's pool that the notes treat around it. */
+export function listNearbyEntries(index: FactIndex, fact: Fact): TermEntry[] {
+  const { facts, entriesByKey } = getPool(index, fact);
+  const position = facts.indexOf(fact);
+  const neighbors = facts.slice(Math.max(0, position - NEIGHBOR_COUNT), position + NEIGHBOR_COUNT);
+  const keys = new Set(neighbors.map(({ term }) => term.key));
+  keys.delete(fact.term.key);
+  return [...keys].flatMap((key) => entriesByKey.get(key) ?? []);
+}
+
+function getPool({ poolsByName }: FactIndex, fact: Fact): Pool {
+  return poolsByName.get(getPoolName(fact)) ?? { entriesByKey: new Map(), facts: [] };
 }
 
 function getPoolName({ pool, term }: Fact): string {

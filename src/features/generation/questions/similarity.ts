@@ -6,6 +6,7 @@ import { isNumericTerm, isProperName, type Term } from '@/features/generation/te
 export const MIN_SIBLING_SIMILARITY = 0;
 
 const SUFFIX_LENGTH = 3;
+const MIN_LENGTH_RATIO = 0.3;
 const NEARBY_SENTENCE_COUNT = 15;
 const MAX_PLAUSIBLE_YEAR_GAP = 120;
 const MAX_PLAUSIBLE_RATIO = 20;
@@ -48,7 +49,7 @@ function rateForms(answer: Term, candidate: Term): number {
     Math.min(answer.text.length, candidate.text.length) /
     Math.max(answer.text.length, candidate.text.length);
   return (
-    lengthRatio +
+    (lengthRatio < MIN_LENGTH_RATIO ? -2 : lengthRatio) +
     (answer.key.slice(-SUFFIX_LENGTH) === candidate.key.slice(-SUFFIX_LENGTH) ? 1.5 : 0) +
     (answer.isPlural === candidate.isPlural ? 0 : -1) +
     ((answer.article === '') === (candidate.article === '') ? 0 : -0.5) +

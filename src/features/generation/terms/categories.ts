@@ -1,7 +1,7 @@
 import { once } from 'es-toolkit';
 
+import { getPhraseKey } from '@/features/generation/language/text';
 import type { Term, TermKind } from '@/features/generation/terms/term';
-import { getPhraseKey } from '@/features/generation/terms/vocabulary';
 
 /** Things of one kind that notes mention without saying what they are. */
 export type Category = { name: string; kind: TermKind; members: string[] };

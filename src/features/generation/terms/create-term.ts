@@ -1,11 +1,10 @@
 import { hasInitials } from '@/features/generation/language/acronyms';
-import { isAcronym } from '@/features/generation/language/text';
+import { getPhraseKey, isAcronym } from '@/features/generation/language/text';
 import { isOneOf, isPluralNoun, joinWords, type Word } from '@/features/generation/language/word';
 import { ARTICLES } from '@/features/generation/language/word-lists';
 import { classifyTerm, type TermUsage } from '@/features/generation/terms/classify-term';
 import { isProperName, type Term } from '@/features/generation/terms/term';
 import {
-  getPhraseKey,
   isAlwaysCapitalized,
   occursInLowercase,
   type Vocabulary,

@@ -25,7 +25,7 @@ const VAGUE_MODIFIERS = createWordSet(`
   actual additional all another any bad best better big both certain corresponding different each
   either entire every few fewer following former further given good her his important its latter
   less main major many more most much my neither new next no other others our overall own
-  particular possible previous remaining resulting same several similar some specific such that
+  particular possible previous remaining resulting same several similar some such that
   their these this those typical usual various what whole your
 `);
 

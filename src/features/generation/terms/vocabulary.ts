@@ -1,10 +1,9 @@
 import { listAbbreviations } from '@/features/generation/language/acronyms';
 import type { Language } from '@/features/generation/language/detect-language';
 import {
-  getStem,
+  getPhraseKey,
   isCapitalized,
   isTitleCase,
-  listStems,
   splitWords,
 } from '@/features/generation/language/text';
 import type { OutlineNode } from '@/features/generation/outline/build-outline';
@@ -14,12 +13,12 @@ import type { Sentence } from '@/features/notes/note-structure';
 /** A sentence as a sequence of stems. */
 export type Mention = { position: number; stems: string[]; stemText: string };
 
-type PositionedSentence = Sentence & { node: OutlineNode; position: number };
+type PositionedSentence = Sentence & { node: OutlineNode; position: number; key: string };
 
 /** How the notes as a whole use their words. Phrases are keyed by `getPhraseKey`. */
 export type Vocabulary = {
   language: Language;
-  stemsByWord: Map<string, string>;
+  words: Set<string>;
   /** Words with a capital that their position does not explain. */
   capitalizedWords: Set<string>;
   /** Headings, labels and emphasised phrases. */
@@ -31,12 +30,14 @@ export type Vocabulary = {
   mentionsByStem: Map<string, Mention[]>;
 };
 
+const HEADING_SEPARATOR = / (?:and|&|vs\.?|versus) |: | ?[()]/i;
+const QUOTED_PHRASE = /["“‘][a-z][a-z-]+(?: [a-z-]+){1,3}[,.]?["”’]/g;
 const CAPITALS_AFTER_LOWERCASE_WORD = / [a-zß-ÿа-я]+,?((?: [A-ZÀ-ÞА-Я][^ ]*)+)/g;
 
 export function createVocabulary(language: Language): Vocabulary {
   return {
     language,
-    stemsByWord: new Map(),
+    words: new Set(),
     capitalizedWords: new Set(),
     highlightedKeys: new Set(),
     labelCounts: new Map(),
@@ -45,18 +46,18 @@ export function createVocabulary(language: Language): Vocabulary {
   };
 }
 
-/** Returns a key that ignores case and inflection. */
-export function getPhraseKey(phrase: string): string {
-  return listStems(phrase).join(' ');
-}
-
 export function addSentence(vocabulary: Vocabulary, sentence: PositionedSentence): void {
   const { text, node, emphases } = sentence;
   addMention(vocabulary, sentence);
+  for (const word of splitWords(text)) vocabulary.words.add(word);
   if (node.kind !== 'heading' && !isTitleCase(text)) addCapitalizedWords(vocabulary, text);
 
   const highlights = emphases.map(({ start, end }) => text.slice(start, end));
-  if (node.label && text.includes(node.label)) highlights.push(node.label.replace(/^the /i, ''));
+  highlights.push(...(text.match(QUOTED_PHRASE) ?? []));
+  if (node.label && text.includes(node.label)) {
+    const parts = node.kind === 'heading' ? node.label.split(HEADING_SEPARATOR) : [];
+    highlights.push(...[node.label, ...parts].map((label) => label.replace(/^the /i, '')));
+  }
   for (const highlight of highlights) vocabulary.highlightedKeys.add(getPhraseKey(highlight));
 
   const label = splitLabel(text)?.label;
@@ -88,20 +89,13 @@ export function isAlwaysCapitalized(vocabulary: Vocabulary, word: string): boole
   return vocabulary.capitalizedWords.has(word) && !occursInLowercase(vocabulary, word);
 }
 
-export function occursInLowercase({ stemsByWord }: Vocabulary, word: string): boolean {
-  return stemsByWord.has(word.toLowerCase());
+export function occursInLowercase({ words }: Vocabulary, word: string): boolean {
+  return words.has(word.toLowerCase());
 }
 
-function addMention(
-  { stemsByWord, mentionsByStem }: Vocabulary,
-  { text, position }: PositionedSentence,
-): void {
-  const stems = splitWords(text).map((word) => {
-    const stem = stemsByWord.get(word) ?? getStem(word);
-    stemsByWord.set(word, stem);
-    return stem;
-  });
-  const mention = { position, stems, stemText: ` ${stems.join(' ')} ` };
+function addMention({ mentionsByStem }: Vocabulary, { key, position }: PositionedSentence): void {
+  const stems = key.split(' ');
+  const mention = { position, stems, stemText: ` ${key} ` };
   for (const stem of new Set(stems)) {
     const mentions = mentionsByStem.get(stem);
     if (mentions) mentions.push(mention);

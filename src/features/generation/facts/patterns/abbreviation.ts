@@ -14,4 +14,5 @@ export const matchAbbreviation: FactPattern = ({ text }, vocabulary) =>
     specificity: 'unique',
     score: SCORE,
     types: ['short'],
+    pool: 'abbreviations',
   }));

@@ -18,12 +18,11 @@ import { createTermFromWords } from '@/features/generation/terms/create-term';
 
 const SCORE = 7.5;
 const MIN_DEFINITION_LENGTH = 5;
-const DEFINITION_CUE = /—|, (?:or )?(?:an?|the|which (?:is|are|means)) /;
 
 /** "Rain feeds the aquifer, a layer of rock that holds water", also with ", which is …". */
-export const matchAppositiveDefinition: FactPattern = ({ text, words, clauses }, vocabulary) => {
+export const matchAppositiveDefinition: FactPattern = ({ words, clauses }, vocabulary) => {
   const [clause] = clauses;
-  if (!clause || !DEFINITION_CUE.test(text)) return [];
+  if (!clause || !words.some((_, index) => readDefinition(words, index))) return [];
 
   return listTermPhrases(words, clause.subject.start, vocabulary).flatMap(
     ({ range, term: { isPlural } }): FactMatch[] => {

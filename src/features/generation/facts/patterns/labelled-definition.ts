@@ -7,6 +7,7 @@ import { isBodyNode } from '@/features/generation/outline/build-outline';
 import { splitLabel } from '@/features/generation/outline/labels';
 
 const SCORE = 9;
+const SYNONYM_PENALTY = 3.5;
 
 /** "Delta: the land that a river builds at its mouth", also with "-" or "=". */
 export const matchLabelledDefinition: FactPattern = (sentence, vocabulary) => {
@@ -15,7 +16,9 @@ export const matchLabelledDefinition: FactPattern = (sentence, vocabulary) => {
   if (!parts || !term || !isEntry(sentence, parts.label)) return [];
 
   const match = describeTerm(term, parts.description, SCORE);
-  return isShortValue(match.clue) ? [] : [match];
+  const isMarkedSynonym = sentence.emphases[0]?.start === 0 && !/\d/.test(match.clue);
+  if (!isShortValue(match.clue)) return [match];
+  return isMarkedSynonym ? [{ ...match, score: match.score - SYNONYM_PENALTY }] : [];
 };
 
 /** Prose has colons and dashes too. An entry is marked, starts a line or stands among others. */

@@ -9,7 +9,7 @@ import { createWordSet } from '@/features/generation/language/word-lists';
 const SCORE = 4.5;
 const QUALIFIED_PENALTY = 1;
 const MID_SENTENCE_PENALTY = 0.3;
-const MAX_CLAUSE_LENGTH = 24;
+const MAX_CLAUSE_LENGTH = 28;
 const EXAMPLE_MARKERS = createWordSet('include includes including like such e.g. example examples');
 
 /** A plain sentence, asked for a term after its verb: "Bile is stored in the gallbladder". */

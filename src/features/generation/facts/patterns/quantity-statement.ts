@@ -2,13 +2,7 @@ import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { getContextPenalty, isQualified } from '@/features/generation/facts/self-contained';
 import { getStem } from '@/features/generation/language/text';
-import {
-  hasTag,
-  isNoun,
-  isOneOf,
-  matchPhrase,
-  type Word,
-} from '@/features/generation/language/word';
+import { hasTag, isNoun, isOneOf, type Word } from '@/features/generation/language/word';
 import { createWordSet, MONTHS } from '@/features/generation/language/word-lists';
 import { createTerm } from '@/features/generation/terms/create-term';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
@@ -22,13 +16,13 @@ const BOUNDS = createWordSet('above below least most over than under');
 /** A sentence that gives a number: "A spider has eight legs", "There are 88 keys on a piano". */
 export const matchQuantityStatement: FactPattern = ({ words, clauses }, vocabulary) => {
   if (!words.some((word) => word.tag === 'NUM')) return [];
-  if (matchPhrase(words, 0, ['there are'])) return matchNumbers(words, 1, vocabulary);
-  return clauses.flatMap((clause) => matchNumbers(clause.words, 0, vocabulary));
+
+  return clauses.flatMap((clause) => matchNumbers(clause.words, vocabulary));
 };
 
 function matchNumbers(
   words: readonly Word[],
-  contentStart: number,
+
   vocabulary: Vocabulary,
 ): FactMatch[] {
   const numbers = words.filter((word) => word.tag === 'NUM' && !word.text.endsWith('illion'));
@@ -54,7 +48,7 @@ function matchNumbers(
         term: { ...term, kind: 'quantity', category: term.category || unit },
         ...cutWords(words, { start: index, end: index + 1 }),
         specificity: 'unique',
-        score: SCORE - getContextPenalty(words.slice(contentStart)) - (isQualified(words) ? 2 : 0),
+        score: SCORE - getContextPenalty(words) - (isQualified(words) ? 2 : 0),
         types:
           isQualified(words) || isOneOf(words[index - 1], APPROXIMATIONS) ? ['mcq'] : undefined,
       },

@@ -14,6 +14,7 @@ import type { Sentence } from '@/features/notes/note-structure';
 const SCORE = 9;
 const LONG_ANSWER_SCORE = 6;
 const MAX_ANSWER_WORD_COUNT = 14;
+const MAX_BARE_ANSWER_WORD_COUNT = 6;
 const FRONT_MARKER = /^(?:Q\d*|Question ?\d*|T|Term|Front) ?[:.)-] ?/i;
 const BACK_MARKER = /^(?:A\d*|Ans|Answer ?\d*|D|Definition|Back) ?[:.)-] ?|^[-–—=] /i;
 const TERM_MARKER = /^(?:T|Term)\b/i;
@@ -41,7 +42,10 @@ function readCard({ node, index, text, clauses }: NoteSentence): Card | null {
   const isMarked = FRONT_MARKER.test(frontSentence.text) && BACK_MARKER.test(text);
   // In prose, what follows a rhetorical question is a whole sentence and seldom its answer.
   const isBareAnswer =
-    (clauses.length === 0 && node.next?.kind !== 'listItem') || node.next?.text.includes('?');
+    node.next?.text.includes('?') ||
+    (clauses.length === 0 &&
+      countWords(text) <= MAX_BARE_ANSWER_WORD_COUNT &&
+      node.next?.kind !== 'listItem');
   if (!isMarked && !(frontSentence.text.endsWith('?') && isBareAnswer)) return null;
 
   const front = frontSentence.text.replace(FRONT_MARKER, '');

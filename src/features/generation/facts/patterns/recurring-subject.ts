@@ -1,7 +1,7 @@
 import { removeCrossReferences } from '@/features/generation/facts/clean-text';
 import { cutText } from '@/features/generation/facts/cloze';
 import type { FactPattern } from '@/features/generation/facts/fact';
-import { countWords } from '@/features/generation/language/text';
+import { countWords, getPhraseKey } from '@/features/generation/language/text';
 import { createWordSet } from '@/features/generation/language/word-lists';
 import { createTerm } from '@/features/generation/terms/create-term';
 import { isProperName } from '@/features/generation/terms/term';
@@ -25,7 +25,13 @@ export const matchRecurringSubject: FactPattern = (sentence, vocabulary) => {
   const text = removeCrossReferences(sentence.text);
   const [, first = '', second = '', third = ''] = OPENING_WORDS.exec(text) ?? [];
   const article = ARTICLES.has(first.toLowerCase()) ? first.toLowerCase() : '';
-  const [noun, nextWord] = article ? [second, third] : [first, second];
+  const [headNoun, nextWord] = article ? [second, third] : [first, second];
+  const compound = `${headNoun} ${nextWord}`;
+  const isCompound =
+    !stopWords.has(nextWord) &&
+    !COPULAS.has(nextWord) &&
+    listMentions(vocabulary, getPhraseKey(compound)).length > MIN_MENTION_COUNT;
+  const noun = isCompound ? compound : headNoun;
   if (noun === '' || stopWords.has(noun.toLowerCase()) || countWords(text) < MIN_WORD_COUNT)
     return [];
 

@@ -20,6 +20,9 @@ export const matchSecondName: FactPattern = ({ words }, vocabulary) => {
     )
       return [];
 
+    // In "a meeting, or summit," the writer only chooses between everyday words.
+    if (/^an?$/.test(term.article) && !`${term.text}${alias}`.includes(' ')) return [];
+
     const firstName = `${term.article} ${term.midSentenceText}`.trim();
     const question = `What is another name for ${firstName}?`;
     return [

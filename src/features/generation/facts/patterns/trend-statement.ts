@@ -2,6 +2,7 @@ import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { getContextPenalty, isQualified } from '@/features/generation/facts/self-contained';
+import { isPastTense } from '@/features/generation/language/main-verb';
 import { OPPOSITE_DIRECTIONS } from '@/features/generation/language/opposites';
 import { simplifyWords } from '@/features/generation/language/simplify-words';
 import { tagWords } from '@/features/generation/language/tag-words';
@@ -43,7 +44,8 @@ function readTrend({ text, words }: NoteSentence): Word[] {
   if (cause !== '' && !cause.includes(':') && OPPOSITE_DIRECTIONS.has(firstEffectWord)) {
     return simplifyWords(tagWords(`${quoteText(capitalizeText(cause))} leads to ${effect}`));
   }
-  return COVARIATION.test(text) && words.filter(isDirection).length === 2 ? words : [];
+  const isGeneralRule = COVARIATION.test(text) && !words.some(isPastTense);
+  return isGeneralRule && words.filter(isDirection).length === 2 ? words : [];
 }
 
 function isDirection(word: Word): boolean {

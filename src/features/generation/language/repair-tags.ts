@@ -1,0 +1,32 @@
+import type { PartOfSpeech } from 'wink-nlp';
+
+import { isCapitalized } from '@/features/generation/language/text';
+import type { Word } from '@/features/generation/language/word';
+import { ARTICLES } from '@/features/generation/language/word-lists';
+
+const OPEN_CLASS_TAGS: ReadonlySet<PartOfSpeech> = new Set(['ADJ', 'VERB', 'INTJ', 'X']);
+
+/** Corrects tags that a word's neighbours rule out. The tagger errs most on technical terms. */
+export function repairTags(words: readonly Word[]): Word[] {
+  return words.map((word, index) => {
+    const previousWord = words[index - 1];
+    if (!previousWord || !OPEN_CLASS_TAGS.has(word.tag)) return word;
+    if (
+      isCapitalized(word.text) &&
+      previousWord.tag !== 'PUNCT' &&
+      !word.lowercase.endsWith("'s")
+    ) {
+      return { ...word, tag: 'PROPN' };
+    }
+    return mustBeNoun(word, previousWord, words[index + 1]) ? { ...word, tag: 'NOUN' } : word;
+  });
+}
+
+/** True for "the enable command", "a standard of" and "a hierarchy of needs,". */
+function mustBeNoun(word: Word, previousWord: Word, nextWord: Word | undefined): boolean {
+  const endsPhrase = !nextWord || nextWord.text === 'of' || nextWord.tag === 'AUX';
+  const isFiniteForm = word.tag === 'VERB' && !/(?:ed|en|ing)$/.test(word.text);
+  if (ARTICLES.has(previousWord.lowercase) && previousWord.text !== 'A')
+    return endsPhrase || isFiniteForm;
+  return previousWord.text === 'of' && (isFiniteForm || !nextWord);
+}

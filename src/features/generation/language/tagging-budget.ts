@@ -1,0 +1,38 @@
+import { countWords } from '@/features/generation/language/text';
+
+/** Some 300 sentences, which is many more facts than the rounds on one source ask. */
+const MAX_TAGGED_LENGTH = 30_000;
+const MAX_PLAIN_SENTENCE_WORD_COUNT = 16;
+/** Its multiples, taken modulo 1, fall evenly over the unit interval. */
+const GOLDEN_RATIO = 1.618034;
+
+const NAMING_CUE = /called|termed|known as|referred to as|refers? to|defined as/;
+const DEFINITION_OPENING = /^(?:\S+ ){1,5}(?:is|are|was) (?:the|an?) /;
+const DEPENDENT_OPENING = /^(?:This|These|Those|It|They|Figure)\b/;
+
+/** Tagging takes most of a generation's time, so long notes tag only their promising sentences. */
+export function selectSentencesToTag<Item extends { text: string }>(
+  sentences: readonly Item[],
+): Set<Item> {
+  const rankedSentences = sentences
+    .map((sentence, index) => ({
+      sentence,
+      rank: getTier(sentence.text) + ((index * GOLDEN_RATIO) % 1),
+    }))
+    .sort((first, second) => first.rank - second.rank);
+
+  const selection = new Set<Item>();
+  let totalLength = 0;
+  for (const { sentence } of rankedSentences) {
+    totalLength += sentence.text.length;
+    if (totalLength > MAX_TAGGED_LENGTH) break;
+    selection.add(sentence);
+  }
+  return selection;
+}
+
+function getTier(text: string): number {
+  if (DEPENDENT_OPENING.test(text)) return 2;
+  if (DEFINITION_OPENING.test(text) || NAMING_CUE.test(text)) return 0;
+  return countWords(text) <= MAX_PLAIN_SENTENCE_WORD_COUNT ? 1 : 2;
+}

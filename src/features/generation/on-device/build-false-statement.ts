@@ -1,0 +1,33 @@
+import { getContextPenalty, isQualified } from '@/features/generation/facts/self-contained';
+import { detectLanguage } from '@/features/generation/language/detect-language';
+import { tagWords } from '@/features/generation/language/tag-words';
+import { capitalizeText } from '@/features/generation/language/text';
+import { containsPhrase } from '@/features/notes/find-passage';
+
+const INDEFINITE_ARTICLE_AT_END = /\ban? $/i;
+/** A list, a table row or a second sentence can stay true when one of its terms changes. */
+const CLAIM_SEPARATOR = /[,;|\n]|\. | (?:and|or) /;
+
+/** Returns `sentence` with `distractor` for `answer`, or null unless that makes it plainly false. */
+export function buildFalseStatement(
+  sentence: string,
+  { answer, distractor }: { answer: string; distractor: string },
+): string | null {
+  const [before = '', after, ...otherParts] = sentence.split(answer);
+  const occursOnce = after !== undefined && otherParts.length === 0;
+  if (!occursOnce || !containsPhrase(sentence, answer) || !isPlainClaim(sentence)) return null;
+
+  // "a" or "an" that does not fit the distractor would give the change away.
+  return INDEFINITE_ARTICLE_AT_END.test(before)
+    ? null
+    : capitalizeText(before + distractor + after);
+}
+
+/** The word lists are English, so a sentence in another language is never known to be plain. */
+function isPlainClaim(sentence: string): boolean {
+  if (!sentence.endsWith('.') || CLAIM_SEPARATOR.test(sentence)) return false;
+  if (!detectLanguage(sentence).isEnglish) return false;
+
+  const words = tagWords(sentence);
+  return !isQualified(words) && getContextPenalty(words) === 0;
+}
