@@ -2,6 +2,8 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer, type Theme } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { useBillingRetry } from '@/features/billing/use-billing-retry';
+import { useEntitlementVerification } from '@/features/billing/use-entitlement-verification';
 import { useDueTimeRefresh } from '@/features/review/use-due-time-refresh';
 import { AppStack } from '@/navigation/AppStack';
 import { fontFamilies } from '@/theme/tokens';
@@ -42,5 +44,7 @@ export function AppNavigation(): ReactNode {
 /** Hosts the hooks that run whichever screen is open, so that their updates rerender no screen. */
 function AppEffects(): null {
   useDueTimeRefresh();
+  useEntitlementVerification();
+  useBillingRetry();
   return null;
 }

@@ -9,6 +9,7 @@ import { AppTabs } from '@/navigation/AppTabs';
 import { HeaderBackButton } from '@/navigation/HeaderBackButton';
 import type { StackParamList } from '@/navigation/types';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
+import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { QuizScreen } from '@/screens/quiz/QuizScreen';
 import { ResultsScreen } from '@/screens/results/ResultsScreen';
 import { SubjectDetailScreen } from '@/screens/subjects/SubjectDetailScreen';
@@ -45,6 +46,7 @@ export function AppStack(): ReactNode {
       </Stack.Group>
       <Stack.Screen name="SubjectDetail" component={SubjectDetailScreen} options={{ title: '' }} />
       <Stack.Group screenOptions={MODAL_OPTIONS}>
+        <Stack.Screen name="Paywall" component={PaywallScreen} options={{ headerShown: false }} />
         <Stack.Screen
           name="SubjectEditor"
           component={SubjectEditorScreen}

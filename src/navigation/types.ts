@@ -27,6 +27,9 @@ export type StackParamList = {
   ExamSetup: { subjectId: string };
   QuestionEditor: { questionId: string };
   Paywall: { reason: PaywallReason };
+  About: undefined;
+  LegalDocument: { name: 'privacy' | 'terms' };
+  Licenses: undefined;
 };
 
 export type StackScreenProps<Route extends keyof StackParamList> = NativeStackScreenProps<

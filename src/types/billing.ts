@@ -48,3 +48,5 @@ export type Billing = {
   /** Opens the store's page for changing or cancelling a subscription. */
   openSubscriptionSettings: () => Promise<void>;
 };
+
+export type BillingRequest = { type: 'purchase'; product: ProductKind } | { type: 'restore' };

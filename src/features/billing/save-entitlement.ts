@@ -1,16 +1,31 @@
 import { applyTierLimits } from '@/features/billing/apply-tier-limits';
 import { getEntitlement, updateEntitlement } from '@/features/billing/entitlement-repository';
-import type { StoreEntitlement } from '@/types/billing';
+import type { StoreEntitlement, Tier } from '@/types/billing';
 import type { StorageServices } from '@/types/services';
 
-/** Caches an answer from the store. Nothing else changes the tier. */
+export type EntitlementChange = 'none' | 'upgraded' | 'downgraded' | 'planChanged';
+
+/**
+ * Caches an answer from the store; nothing else changes the tier. With `expectedTier`, the answer
+ * is discarded unless the cache still holds that tier.
+ */
 export function saveEntitlement(
   { database, clock }: StorageServices,
   entitlement: StoreEntitlement,
-): Promise<void> {
+  expectedTier?: Tier,
+): Promise<EntitlementChange> {
   return database.runTransaction(async (transaction) => {
-    const previous = await getEntitlement(transaction);
+    const cached = await getEntitlement(transaction);
+    if (expectedTier !== undefined && cached.tier !== expectedTier) return 'none';
+
     await updateEntitlement(transaction, { ...entitlement, lastVerifiedAt: clock.getNow() });
-    if (entitlement.tier !== previous.tier) await applyTierLimits(transaction);
+    if (entitlement.tier !== cached.tier) await applyTierLimits(transaction);
+    return classifyChange(cached, entitlement);
   });
+}
+
+function classifyChange(previous: StoreEntitlement, next: StoreEntitlement): EntitlementChange {
+  if (next.tier !== previous.tier) return next.tier === 'pro' ? 'upgraded' : 'downgraded';
+  const isSamePlan = next.product === previous.product && next.expiresAt === previous.expiresAt;
+  return isSamePlan ? 'none' : 'planChanged';
 }

@@ -3,15 +3,19 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { Appearance } from '@/theme/ThemeProvider';
+import type { BillingRequest } from '@/types/billing';
 
 type Settings = {
   hasCompletedOnboarding: boolean;
   appearance: Appearance;
+  /** The purchase or restore that the store has not answered. */
+  queuedBillingRequest: BillingRequest | null;
 };
 
 const DEFAULT_SETTINGS: Settings = {
   hasCompletedOnboarding: false,
   appearance: 'system',
+  queuedBillingRequest: null,
 };
 
 /** `prepareApp` loads the stored values before the first screen renders. */

@@ -1,0 +1,49 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
+
+import { showToast } from '@/components/ui/show-toast';
+import { showBillingOutcome } from '@/features/billing/billing-messages';
+import { getEntitlement } from '@/features/billing/entitlement-repository';
+import { getVerificationDelayMs, verifyEntitlement } from '@/features/billing/verify-entitlement';
+import { subscribeToReconnect } from '@/lib/connectivity';
+import { useServices } from '@/lib/use-services';
+import { showWriteError } from '@/lib/use-write';
+
+const EXPIRY_QUERY_KEY = ['entitlementExpiry'];
+
+/** Verifies the entitlement at launch, on foreground, on reconnect, on a store update and at expiry. */
+export function useEntitlementVerification(): void {
+  const services = useServices();
+  const { billing, clock, database } = services;
+  const queryClient = useQueryClient();
+
+  const runVerification = useCallback(async () => {
+    const change = await verifyEntitlement(services).catch(showWriteError);
+    if (change === 'upgraded') showBillingOutcome('purchased');
+    if (change === 'downgraded')
+      showToast('Dogear Pro has ended. Your notes and progress are kept.');
+    await queryClient.invalidateQueries(change === 'none' ? { queryKey: EXPIRY_QUERY_KEY } : {});
+  }, [queryClient, services]);
+
+  useEffect(() => {
+    void runVerification();
+    const unsubscribers = [
+      clock.subscribe(runVerification),
+      billing.subscribe(runVerification),
+      subscribeToReconnect(runVerification),
+    ];
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }, [billing, clock, runVerification]);
+
+  const { data: expiresAt = null, dataUpdatedAt } = useQuery({
+    queryKey: EXPIRY_QUERY_KEY,
+    queryFn: async () => (await getEntitlement(database)).expiresAt,
+  });
+
+  // `dataUpdatedAt` restarts the timer after a verification that leaves `expiresAt` unchanged.
+  useEffect(() => {
+    if (expiresAt === null) return undefined;
+    const timeout = setTimeout(runVerification, getVerificationDelayMs(expiresAt, clock.getNow()));
+    return () => clearTimeout(timeout);
+  }, [clock, runVerification, expiresAt, dataUpdatedAt]);
+}
