@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { commonServices } from '@/common-services';
+import { deviceReminderServices } from '@/features/reminders/device-reminder-services';
 import { systemClock } from '@/lib/system-clock';
 import type { Services } from '@/types/services';
 
@@ -9,6 +10,7 @@ import { App } from './App';
 
 const services: Services = {
   ...commonServices,
+  ...deviceReminderServices,
   clock: systemClock,
 };
 

@@ -10,9 +10,11 @@ import { App } from '../App';
 import { devBilling } from './billing/dev-billing';
 import { registerCommands } from './commands';
 import { devClock } from './dev-clock';
+import { devReminderServices } from './reminders/dev-reminder-services';
 
 const services: Services = {
   ...commonServices,
+  ...devReminderServices,
   clock: devClock,
   billing: devBilling,
 };

@@ -2,11 +2,13 @@ import { createFakeClock } from '@test/fakes/fake-clock';
 import { createFakeFilePicker } from '@test/fakes/fake-file-picker';
 import { createFakeImageStore } from '@test/fakes/fake-image-store';
 import { fixedPdfReader } from '@test/fakes/fake-pdf-reader';
+import { createFakeReminderScheduler } from '@test/fakes/fake-reminder-scheduler';
 import { fixedTextRecognizer } from '@test/fakes/fake-text-recognizer';
 import { nodeCrypto } from '@test/fakes/node-crypto';
 import { openSqliteConnection } from '@test/fakes/sqlite-connection';
 
 import { ruleBasedGenerator } from '@/features/generation/rule-based-generator';
+import { DeviceTimePicker } from '@/features/reminders/DeviceTimePicker';
 import { createDatabase } from '@/lib/database/create-database';
 import type { Services } from '@/types/services';
 
@@ -23,6 +25,8 @@ function createDefaultServices() {
     pdfReader: fixedPdfReader,
     filePicker: createFakeFilePicker(),
     billing: createFakeBilling(clock),
+    reminderScheduler: createFakeReminderScheduler(),
+    TimePicker: DeviceTimePicker,
     questionGenerator: ruleBasedGenerator,
   };
 }

@@ -4,8 +4,10 @@ import type { ReactNode } from 'react';
 
 import { useBillingRetry } from '@/features/billing/use-billing-retry';
 import { useEntitlementVerification } from '@/features/billing/use-entitlement-verification';
+import { useReminderSchedule } from '@/features/reminders/use-reminder-schedule';
 import { useDueTimeRefresh } from '@/features/review/use-due-time-refresh';
 import { AppStack } from '@/navigation/AppStack';
+import { useReminderTaps } from '@/navigation/use-reminder-taps';
 import { fontFamilies } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
@@ -44,6 +46,8 @@ export function AppNavigation(): ReactNode {
 /** Hosts the hooks that run whichever screen is open, so that their updates rerender no screen. */
 function AppEffects(): null {
   useDueTimeRefresh();
+  useReminderSchedule();
+  useReminderTaps();
   useEntitlementVerification();
   useBillingRetry();
   return null;

@@ -2,6 +2,7 @@ import type { Billing } from '@/types/billing';
 import type { Database } from '@/types/database';
 import type { ExtractionServices } from '@/types/extraction';
 import type { QuestionGenerator } from '@/types/generation';
+import type { ReminderServices } from '@/types/reminders';
 
 export type Clock = {
   /** Returns the Unix time in milliseconds. */
@@ -17,13 +18,14 @@ export type Crypto = {
 };
 
 /** Everything that the app needs from its platform. Each entry point builds its own. */
-export type Services = ExtractionServices & {
-  database: Database;
-  clock: Clock;
-  crypto: Crypto;
-  billing: Billing;
-  questionGenerator: QuestionGenerator;
-};
+export type Services = ExtractionServices &
+  ReminderServices & {
+    database: Database;
+    clock: Clock;
+    crypto: Crypto;
+    billing: Billing;
+    questionGenerator: QuestionGenerator;
+  };
 
 /** The services that a plain database write needs. */
 export type StorageServices = Pick<Services, 'database' | 'clock' | 'crypto'>;

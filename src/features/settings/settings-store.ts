@@ -3,11 +3,13 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { Appearance } from '@/theme/ThemeProvider';
+import type { TimeOfDay } from '@/types/reminders';
 import type { BillingRequest } from '@/types/billing';
 
 type Settings = {
   hasCompletedOnboarding: boolean;
   appearance: Appearance;
+  reminder: { isEnabled: boolean; timeOfDay: TimeOfDay };
   /** The purchase or restore that the store has not answered. */
   queuedBillingRequest: BillingRequest | null;
 };
@@ -15,6 +17,7 @@ type Settings = {
 const DEFAULT_SETTINGS: Settings = {
   hasCompletedOnboarding: false,
   appearance: 'system',
+  reminder: { isEnabled: false, timeOfDay: { hours: 18, minutes: 0 } },
   queuedBillingRequest: null,
 };
 
