@@ -1,6 +1,7 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { ruleBasedGenerator } from '@/features/generation/rule-based-generator';
+import { createDeviceLanguageModel } from '@/features/generation/on-device/device-language-model';
+import { createOnDeviceGenerator } from '@/features/generation/on-device/on-device-generator';
 import { createDatabase } from '@/lib/database/create-database';
 import { deviceCrypto } from '@/lib/device-crypto';
 import type { Services } from '@/types/services';
@@ -9,5 +10,5 @@ import type { Services } from '@/types/services';
 export const commonServices = {
   database: createDatabase(() => openDatabaseAsync('dogear.db')),
   crypto: deviceCrypto,
-  questionGenerator: ruleBasedGenerator,
+  questionGenerator: createOnDeviceGenerator(createDeviceLanguageModel()),
 } satisfies Partial<Services>;

@@ -1,7 +1,7 @@
 import { getContextPenalty, isQualified } from '@/features/generation/facts/self-contained';
 import { detectLanguage } from '@/features/generation/language/detect-language';
 import { tagWords } from '@/features/generation/language/tag-words';
-import { capitalizeText } from '@/features/generation/language/text';
+import { capitalizeText, isCapitalized } from '@/features/generation/language/text';
 import { containsPhrase } from '@/features/notes/find-passage';
 
 const INDEFINITE_ARTICLE_AT_END = /\ban? $/i;
@@ -17,10 +17,9 @@ export function buildFalseStatement(
   const occursOnce = after !== undefined && otherParts.length === 0;
   if (!occursOnce || !containsPhrase(sentence, answer) || !isPlainClaim(sentence)) return null;
 
-  // "a" or "an" that does not fit the distractor would give the change away.
-  return INDEFINITE_ARTICLE_AT_END.test(before)
-    ? null
-    : capitalizeText(before + distractor + after);
+  const changesCase = before !== '' && isCapitalized(answer) !== isCapitalized(distractor);
+  const revealsSwap = changesCase || INDEFINITE_ARTICLE_AT_END.test(before);
+  return revealsSwap ? null : capitalizeText(before + distractor + after);
 }
 
 /** The word lists are English, so a sentence in another language is never known to be plain. */

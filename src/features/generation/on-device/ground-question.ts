@@ -1,6 +1,5 @@
 import {
   capitalizeText,
-  isCapitalized,
   listContentStems,
   quoteText,
   splitWords,
@@ -67,10 +66,12 @@ export function groundQuestion(
   return draft && findQuestionFault(draft, passage.page.text) === null ? draft : null;
 }
 
+/** Every option is capitalised, so that casing does not single out the answer. */
 function buildMultipleChoice(base: QuestionDraft, question: ModelQuestion): QuestionDraft {
-  const options = [base.answer, ...listSafeDistractors(question)];
-  const random = createRandomSource(deriveSeed(base.prompt));
-  return { ...base, type: 'mcq', options: shuffleItems(options, random) };
+  const answer = capitalizeText(question.answer);
+  const distractors = listSafeDistractors(question).map(capitalizeText);
+  const options = shuffleItems([answer, ...distractors], createRandomSource(deriveSeed(answer)));
+  return { ...base, type: 'mcq', options, answer, acceptedAnswers: [answer] };
 }
 
 /** The key cannot come from the model: true is the notes' sentence, and false is a swap in it. */
@@ -95,11 +96,11 @@ function buildTrueFalse(base: QuestionDraft, question: ModelQuestion): QuestionD
   };
 }
 
-/** A term that the quote names beside the answer may be right too. */
+/** A term that the quote also names, or a narrower form of the answer, may be right too. */
 function listSafeDistractors({ quote, answer, distractors }: ModelQuestion): string[] {
-  return distractors
-    .filter((distractor) => !containsPhrase(quote, distractor))
-    .map((distractor) => (isCapitalized(answer) ? capitalizeText(distractor) : distractor));
+  return distractors.filter(
+    (distractor) => !containsPhrase(quote, distractor) && !containsPhrase(distractor, answer),
+  );
 }
 
 function selectTopic(heading: string | null, answer: string): string | null {

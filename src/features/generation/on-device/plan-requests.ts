@@ -3,7 +3,6 @@ import { clamp, sortBy } from 'es-toolkit';
 import type { ModelPassage } from '@/features/generation/on-device/model-passages';
 import { doSpansOverlap } from '@/features/notes/note-structure';
 import { createRandomSource, shuffleItems } from '@/lib/random';
-import type { GenerationRequest } from '@/types/generation';
 import type { QuestionSpan } from '@/types/question';
 
 /** Every request takes seconds, so long notes are sampled instead of read whole. */
@@ -13,16 +12,14 @@ const MAX_QUESTIONS_PER_PASSAGE = 5;
 /** Anything shorter is a title or a remainder, about which the model would invent facts. */
 const MIN_PASSAGE_LENGTH = 80;
 
-export type PlannedRequest = { passage: ModelPassage; questionCount: number };
+type PlanOptions = { count: number; existingQuestions: readonly QuestionSpan[]; seed: number };
+
+type PlannedRequest = { passage: ModelPassage; questionCount: number };
 
 /** Spreads `count` over the passages, starting with those that have the fewest questions. */
 export function planRequests(
   passages: readonly ModelPassage[],
-  {
-    count,
-    existingQuestions,
-    seed,
-  }: Pick<GenerationRequest, 'count' | 'existingQuestions' | 'seed'>,
+  { count, existingQuestions, seed }: PlanOptions,
 ): PlannedRequest[] {
   const usablePassages = passages.filter(({ text }) => text.length >= MIN_PASSAGE_LENGTH);
   const countPerPassage = clamp(
