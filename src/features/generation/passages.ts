@@ -26,7 +26,7 @@ export async function indexNotes(
   const notes = await analyzeNotes(pageTexts, slicer, (fraction) => onProgress?.(fraction / 2));
   const factLists = await slicer.mapItems(notes.sentences, (sentence) => {
     onProgress?.((1 + sentence.position / notes.sentences.length) / 2);
-    return extractFacts(sentence, notes.vocabulary);
+    return extractFacts(sentence, notes.vocabulary, notes.sentences.length);
   });
 
   const profile = createNotesProfile(notes, factLists.flat());

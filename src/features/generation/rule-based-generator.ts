@@ -15,7 +15,7 @@ import type { PageText } from '@/types/source';
 const INDEXING_SHARE = 0.7;
 const PROGRESS_STEP = 0.02;
 /** Questions are built for this many passages more than requested, to leave a choice. */
-const SPARE_PASSAGE_COUNT = 12;
+const SPARE_PASSAGE_COUNT = 10;
 const ASKED_PASSAGE_PENALTY = 4;
 
 export const ruleBasedGenerator: QuestionGenerator = { generateQuestions };

@@ -2,31 +2,80 @@ import { uniq } from 'es-toolkit';
 
 import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { isCleanText } from '@/features/generation/facts/clean-text';
-import type { Fact, FactMatch } from '@/features/generation/facts/fact';
-import { FACT_PATTERNS } from '@/features/generation/facts/fact-patterns';
+import type { Fact, FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import {
+  FALLBACK_PATTERNS,
+  SENTENCE_PATTERNS,
+  STRUCTURE_PATTERNS,
+} from '@/features/generation/facts/fact-patterns';
+import { getSubjectWords } from '@/features/generation/language/clause';
 import type { Language } from '@/features/generation/language/detect-language';
-import { getStem, listContentStems, splitWords } from '@/features/generation/language/text';
+import {
+  capitalizeText,
+  getStem,
+  listContentStems,
+  splitWords,
+} from '@/features/generation/language/text';
+import { joinWords } from '@/features/generation/language/word';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 import type { QuestionSpan } from '@/types/question';
 
 const MAX_SENTENCE_LENGTH = 500;
+const STRONG_SCORE = 7.5;
+/** Longer notes have enough siblings for a definition, so it needs no fallback. */
+const MAX_FALLBACK_SENTENCE_COUNT = 150;
 
-export function extractFacts(sentence: NoteSentence, vocabulary: Vocabulary): Fact[] {
+/** Runs the patterns on one of the `sentenceCount` sentences of the notes. */
+export function extractFacts(
+  sentence: NoteSentence,
+  vocabulary: Vocabulary,
+  sentenceCount: number,
+): Fact[] {
   if (sentence.text === '' || sentence.text.length > MAX_SENTENCE_LENGTH) return [];
 
-  const { language } = vocabulary;
-  return FACT_PATTERNS.flatMap((pattern) =>
-    pattern(sentence, vocabulary)
-      .filter(({ term }) => term.key !== '' && isCleanText(term.text, language))
-      .map((match) => ({
+  const facts = applyPatterns(STRUCTURE_PATTERNS, sentence, vocabulary);
+  // The wording of an entry's definition is not a fact of its own.
+  if (facts.some(isStrong)) return facts;
+  if (vocabulary.language.isEnglish && sentence.words.length === 0) return facts;
+
+  facts.push(...applyPatterns(SENTENCE_PATTERNS, sentence, vocabulary));
+  if (facts.some(isStrong) && sentenceCount > MAX_FALLBACK_SENTENCE_COUNT) return facts;
+  return [...facts, ...applyPatterns(FALLBACK_PATTERNS, sentence, vocabulary)];
+}
+
+function isStrong({ score }: Fact): boolean {
+  return score >= STRONG_SCORE;
+}
+
+function applyPatterns(
+  patterns: readonly FactPattern[],
+  sentence: NoteSentence,
+  vocabulary: Vocabulary,
+): Fact[] {
+  const facts: Fact[] = [];
+  for (const pattern of patterns) {
+    for (const match of pattern(sentence, vocabulary)) {
+      if (match.term.key === '' || !isCleanText(match.term.text, vocabulary.language)) continue;
+      facts.push({
         ...match,
         pattern,
         sentence,
         span: getSpan(match, sentence),
-        quote: match.quote ?? sentence.text,
+        quote: match.quote ?? getQuote(sentence),
         termStems: listContentStems(match.term.text),
-        clueStems: listClueStems(match.clue, language),
-      })),
+        clueStems: listClueStems(match.clue, vocabulary.language),
+      });
+    }
+  }
+  return facts;
+}
+
+/** A quote that opens with a pronoun gets its subject back, in brackets. */
+function getQuote({ text, antecedent, clauses: [clause] }: NoteSentence): string {
+  if (!antecedent || !clause) return text;
+  return text.replace(
+    /^(?:it|they|he|she)\b/i,
+    () => `[${capitalizeText(joinWords(getSubjectWords(clause)))}]`,
   );
 }
 

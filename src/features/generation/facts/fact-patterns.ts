@@ -26,34 +26,40 @@ import { matchTableCell } from '@/features/generation/facts/patterns/table-cell'
 import { matchTrendStatement } from '@/features/generation/facts/patterns/trend-statement';
 import { matchYearStatement } from '@/features/generation/facts/patterns/year-statement';
 
-export const FACT_PATTERNS: readonly FactPattern[] = [
-  // From the structure of the notes, in any language
+/** Patterns for the layout of the notes. They work in every language. */
+export const STRUCTURE_PATTERNS: readonly FactPattern[] = [
   matchLabelledDefinition,
   matchLabelledValue,
   matchNestedDefinition,
-  matchBracketedDefinition,
   matchTableCell,
   matchDatedEvent,
   matchQuestionAndAnswer,
   matchClozeCard,
-  matchEmphasizedTerm,
   matchAbbreviation,
   matchListMember,
-  // From sentences in other languages
-  matchRecurringSubject,
-  matchForeignYear,
-  // From English grammar
+];
+
+/** Patterns for sentences that define or identify something, or give a number. */
+export const SENTENCE_PATTERNS: readonly FactPattern[] = [
   matchCopularDefinition,
   matchNamedTerm,
   matchAppositiveDefinition,
+  matchBracketedDefinition,
   matchIdentifiedTerm,
-  matchSubjectStatement,
   matchSecondName,
   matchPassiveAuthor,
-  matchOpeningTerm,
-  matchPredicateTerm,
-  matchTrendStatement,
   matchYearStatement,
   matchQuantityStatement,
+  matchTrendStatement,
+  matchForeignYear,
+];
+
+/** Patterns that fit almost any sentence, and make the weakest questions. */
+export const FALLBACK_PATTERNS: readonly FactPattern[] = [
+  matchSubjectStatement,
+  matchOpeningTerm,
+  matchPredicateTerm,
+  matchEmphasizedTerm,
   matchNameInFragment,
+  matchRecurringSubject,
 ];

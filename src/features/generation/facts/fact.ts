@@ -4,7 +4,7 @@ import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 import type { Span } from '@/features/notes/note-structure';
 import type { QuestionSpan, QuestionType } from '@/types/question';
 
-/** Finds the facts of one shape in a sentence. `FACT_PATTERNS` lists every pattern. */
+/** Finds the facts of one shape in a sentence. fact-patterns.ts lists every pattern. */
 export type FactPattern = (sentence: NoteSentence, vocabulary: Vocabulary) => FactMatch[];
 
 /** How surely a clue rules out every other term. */

@@ -40,7 +40,7 @@ export function getSubjectWords({ words, subject }: Clause): Word[] {
 
 function findSecondClauseStart(words: readonly Word[], index: number): number | null {
   const word = words[index];
-  if (word?.text === ';') return index + 1;
+  if (word?.text === ';') return isComma(words[index + 1]) ? index + 2 : index + 1;
   if (!isComma(word) && !isOneOf(word, CLAUSE_JOINERS)) return null;
   if (isComma(word) && isOneOf(words[index + 1], CLAUSE_JOINERS)) {
     return startsFullClause(words.slice(index + 2)) ? index + 2 : null;
@@ -50,7 +50,10 @@ function findSecondClauseStart(words: readonly Word[], index: number): number | 
   const isSubordinate = words
     .slice(0, index)
     .some(
-      (entry) => entry.tag === 'SCONJ' || entry.text === 'so' || isOneOf(entry, RELATIVE_WORDS),
+      (entry) =>
+        entry.tag === 'SCONJ' ||
+        /^(?:so|how|what|whether)$/.test(entry.text) ||
+        isOneOf(entry, RELATIVE_WORDS),
     );
   return !isSubordinate && startsWithSimpleClause(words.slice(index + 1)) ? index + 1 : null;
 }
@@ -109,7 +112,10 @@ function removeInterruption(words: readonly Word[], subjectStart: number): reado
   const subject = words.slice(subjectStart, openIndex);
   if (!isNounPhrase(subject)) return words;
 
-  const remainingWords = [...words.slice(0, openIndex), ...words.slice(closeIndex + 1)];
+  const predicate = words
+    .slice(closeIndex + 1)
+    .map((word, index) => (index === 0 ? { ...word, hasLeadingSpace: true } : word));
+  const remainingWords = [...words.slice(0, openIndex), ...predicate];
   const resumesAtVerb = findMainVerbIndex(remainingWords.slice(subjectStart)) === subject.length;
   return resumesAtVerb ? remainingWords : words;
 }

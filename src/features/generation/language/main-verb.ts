@@ -20,6 +20,12 @@ const IRREGULAR_PAST_FORMS = createWordSet(`
   struck taught took went withdrew won wrote
 `);
 
+/** Before a preposition, these describe a noun and are not its verb: "the force needed to lift it". */
+const DESCRIBING_PARTICIPLES = createWordSet(`
+  absorbed associated based caused composed connected contained derived designed emitted expressed
+  found given held intended involved located made measured needed obtained produced received
+  related released required stored taken transferred used
+`);
 const ADJECTIVE_ENDING = /(?:al|ic|ive|ous|ar|an)$/;
 
 /** Returns the index of the finite verb that follows the subject, or null in a fragment. */
@@ -64,7 +70,8 @@ function isMainVerb(word: Word, words: readonly Word[]): boolean {
   if (!canEndSubject(subject)) return false;
   if (isOneOf(word, FINITE_AUXILIARIES)) return !isCapitalized(word.text);
   if (isCapitalized(word.text) || /..ing$/.test(word.text)) return false;
-  if (precedesOwnVerb(word, words.slice(index + 1))) return false;
+  if (describesNoun(word, words[index + 1]) || precedesOwnVerb(word, words.slice(index + 1)))
+    return false;
   return isPastTense(word) || agreesWithSubject(word, subject);
 }
 
@@ -74,6 +81,15 @@ function canEndSubject(subject: readonly Word[]): boolean {
   if (lastWord.text === 'A') return subject.length > 1;
   return (
     !hasTag(lastWord, 'DET', 'ADP', 'PART', 'CCONJ', 'SCONJ') && !/'s$/.test(lastWord.lowercase)
+  );
+}
+
+function describesNoun(word: Word, nextWord: Word | undefined): boolean {
+  if (/^(?:called|known|termed)$/.test(word.text) && !hasTag(nextWord, 'DET')) return true;
+  if (isPastTense(word) && nextWord?.text === 'by') return true;
+  return (
+    isOneOf(word, DESCRIBING_PARTICIPLES) &&
+    hasTag(nextWord, 'ADP', 'PART', 'SCONJ', 'CCONJ', 'ADV')
   );
 }
 

@@ -6,7 +6,7 @@ import type { Word } from '@/features/generation/language/word';
 
 const STANDALONE_PUNCTUATION = new Set([...',;:()[]"“”‘.!?—…', '--', '...']);
 /** The tokeniser's time grows quadratically with the length of a word. */
-const OVERLONG_WORD = /\S{60}/;
+const OVERLONG_WORD = /(?:^| )[^ ]{60}/;
 const MAX_TEXT_LENGTH = 500;
 
 // The model takes a fifth of a second to load, so it stays out of the app's start-up.

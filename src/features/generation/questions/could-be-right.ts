@@ -21,18 +21,24 @@ import { listMentions } from '@/features/generation/terms/vocabulary';
 /** The share of a clue that the notes must also say of another term for that term to fit it. */
 const CONFLICTING_SHARE = { unique: 1, defining: 0.6, descriptive: 0.5 };
 
+/** Fewer shared words than this show only that two sentences have the same subject matter. */
+const MIN_TELLING_STEM_COUNT = 3;
+
 /** Tells whether anything in the notes suggests that `candidate` also answers `fact`. */
 export function couldBeRight(fact: Fact, candidate: TermEntry, index: FactIndex): boolean {
   const { term } = candidate.fact;
+  const minSharedCount = fact.specificity === 'descriptive' ? 1 : MIN_TELLING_STEM_COUNT;
   const answerFacts = findEntry(index, fact, fact.term.key)?.facts ?? [];
   return (
     isNamedBeside(fact, candidate) ||
     candidate.facts.some(
-      (other) => coversClue(other.clueStems, fact) || isKindOf(other, fact.term),
+      (other) => coversClue(other.clueStems, fact, minSharedCount) || isKindOf(other, fact.term),
     ) ||
     answerFacts.some((other) => isKindOf(other, term)) ||
     listMentions(index.vocabulary, term.key).some(
-      (mention) => mention.position !== fact.sentence.position && coversClue(mention.stems, fact),
+      (mention) =>
+        mention.position !== fact.sentence.position &&
+        coversClue(mention.stems, fact, MIN_TELLING_STEM_COUNT),
     )
   );
 }
@@ -84,8 +90,13 @@ function isNamedBeside(fact: Fact, candidate: TermEntry): boolean {
   );
 }
 
-function coversClue(stems: readonly string[], { clueStems, specificity }: Fact): boolean {
+function coversClue(
+  stems: readonly string[],
+  { clueStems, specificity }: Fact,
+  minSharedCount: number,
+): boolean {
   const sharedCount = clueStems.filter((stem) => stems.includes(stem)).length;
+  if (sharedCount < Math.min(minSharedCount, clueStems.length)) return false;
   return (
     sharedCount >= clueStems.length * CONFLICTING_SHARE[specificity] &&
     !hasOppositeStem(clueStems, stems)

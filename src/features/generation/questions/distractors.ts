@@ -30,14 +30,20 @@ const SUPPLEMENTARY_SIMILARITY = 3;
 /** Varies the choice among equals, so that a round does not repeat the same few options. */
 const SIMILARITY_JITTER = 0.5;
 
+/** Multiple choice and true/false share one ranking. */
+const rankingsByFact = new WeakMap<Fact, Distractor[]>();
+
 /** Returns up to `count` terms that are like the answer and that the notes show to be wrong. */
 export function findDistractors(
   fact: Fact,
   index: FactIndex,
   { count, mustAgreeInNumber }: DistractorRequest,
 ): Distractor[] {
+  const candidates = rankingsByFact.get(fact) ?? rankCandidates(fact, index);
+  rankingsByFact.set(fact, candidates);
+
   const distractors: Distractor[] = [];
-  for (const candidate of rankCandidates(fact, index)) {
+  for (const candidate of candidates) {
     if (mustAgreeInNumber && candidate.term.isPlural !== fact.term.isPlural) continue;
     if ([fact, ...distractors].some(({ term }) => areOverlappingTerms(term, candidate.term)))
       continue;

@@ -8,13 +8,13 @@ import {
 /** Everything that the notes say about one term. `fact` is the best of it. */
 export type TermEntry = { fact: Fact; facts: Fact[]; importance: Importance };
 
-/** Terms that can stand in for each other, and their facts in reading order. */
-type Pool = { entriesByKey: Map<string, TermEntry>; facts: Fact[] };
+/** Terms that can stand in for each other. `entries[i]` is the entry of `facts[i]`. */
+type Pool = { entriesByKey: Map<string, TermEntry>; facts: Fact[]; entries: TermEntry[] };
 
 export type FactIndex = NotesProfile & { poolsByName: Map<string, Pool> };
 
 /** How many facts before and after a fact supply its distractors. It spans several pages. */
-const NEIGHBOR_COUNT = 50;
+const NEIGHBOR_COUNT = 40;
 
 /** Adds `fact` to its pool. Facts must be added in reading order. */
 export function addFact(index: FactIndex, fact: Fact): void {
@@ -27,6 +27,7 @@ export function addFact(index: FactIndex, fact: Fact): void {
   if (fact.score > entry.fact.score) entry.fact = fact;
   entry.facts.push(fact);
   pool.facts.push(fact);
+  pool.entries.push(entry);
   pool.entriesByKey.set(fact.term.key, entry);
   index.poolsByName.set(getPoolName(fact), pool);
 }
@@ -38,16 +39,17 @@ export function findEntry(index: FactIndex, fact: Fact, key: string): TermEntry 
 
 /** Returns the other terms of the fact's pool that the notes treat around it. */
 export function listNearbyEntries(index: FactIndex, fact: Fact): TermEntry[] {
-  const { facts, entriesByKey } = getPool(index, fact);
+  const { facts, entries } = getPool(index, fact);
   const position = facts.indexOf(fact);
-  const neighbors = facts.slice(Math.max(0, position - NEIGHBOR_COUNT), position + NEIGHBOR_COUNT);
-  const keys = new Set(neighbors.map(({ term }) => term.key));
-  keys.delete(fact.term.key);
-  return [...keys].flatMap((key) => entriesByKey.get(key) ?? []);
+  const neighbors = entries.slice(
+    Math.max(0, position - NEIGHBOR_COUNT),
+    position + NEIGHBOR_COUNT,
+  );
+  return [...new Set(neighbors)].filter((entry) => entry !== entries[position]);
 }
 
 function getPool({ poolsByName }: FactIndex, fact: Fact): Pool {
-  return poolsByName.get(getPoolName(fact)) ?? { entriesByKey: new Map(), facts: [] };
+  return poolsByName.get(getPoolName(fact)) ?? { entriesByKey: new Map(), facts: [], entries: [] };
 }
 
 function getPoolName({ pool, term }: Fact): string {

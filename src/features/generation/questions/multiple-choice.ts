@@ -21,7 +21,7 @@ import { createRandomSource, deriveSeed, shuffleItems } from '@/lib/random';
 const DISTRACTOR_COUNT = MCQ_OPTION_COUNT - 1;
 const GOOD_SIMILARITY = 4;
 const SCORE_PER_SIMILARITY = 0.5;
-const WORD_CUE_PENALTY = 3.5;
+const WORD_CUE_PENALTY = 5;
 
 export const buildMultipleChoice: QuestionBuilder = (fact, index) => {
   const distractors = findDistractors(fact, index, {
@@ -86,8 +86,8 @@ function fitsArticle(term: Term, answer: Term): boolean {
 
 function rateDistractors(fact: Fact, distractors: readonly Distractor[]): number {
   const lowestSimilarity = Math.min(...distractors.map(({ similarity }) => similarity));
-  const answerShare = getRevealedShare(fact.term, fact);
-  const hasWordCue = distractors.every(({ term }) => getRevealedShare(term, fact) < answerShare);
+  const distractorShare = Math.max(...distractors.map(({ term }) => getRevealedShare(term, fact)));
+  const cueStrength = Math.max(0, getRevealedShare(fact.term, fact) - distractorShare);
   const similarityScore = clamp(lowestSimilarity - GOOD_SIMILARITY, -8, 2) * SCORE_PER_SIMILARITY;
-  return similarityScore - (hasWordCue ? WORD_CUE_PENALTY : 0);
+  return similarityScore - cueStrength * WORD_CUE_PENALTY;
 }

@@ -47,8 +47,9 @@ export const buildTrueFalse: QuestionBuilder = (fact, index) => {
 };
 
 function swapTerm(fact: Fact, frame: Frame, index: FactIndex): Falsehood | null {
-  // In a list of facts each term has its own line; in prose a description may fit several.
-  if (fact.specificity === 'descriptive' && !index.isFactList) return null;
+  // A list of facts, or a pair of modifiers, sets terms apart; in prose a description may fit several.
+  const isContrast = index.isFactList || fact.term.kind === 'modifier';
+  if (fact.specificity === 'descriptive' && !isContrast) return null;
 
   const [distractor] = findDistractors(fact, index, { count: 1, mustAgreeInNumber: true });
   if (!distractor || distractor.similarity < MIN_SWAP_SIMILARITY) return null;

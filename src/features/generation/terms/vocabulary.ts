@@ -55,7 +55,10 @@ export function addSentence(vocabulary: Vocabulary, sentence: PositionedSentence
   const highlights = emphases.map(({ start, end }) => text.slice(start, end));
   highlights.push(...(text.match(QUOTED_PHRASE) ?? []));
   if (node.label && text.includes(node.label)) {
-    const parts = node.kind === 'heading' ? node.label.split(HEADING_SEPARATOR) : [];
+    const parts =
+      node.kind === 'heading'
+        ? node.label.split(HEADING_SEPARATOR).filter((part) => / |.[A-Z]/.test(part))
+        : [];
     highlights.push(...[node.label, ...parts].map((label) => label.replace(/^the /i, '')));
   }
   for (const highlight of highlights) vocabulary.highlightedKeys.add(getPhraseKey(highlight));

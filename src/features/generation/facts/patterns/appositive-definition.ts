@@ -46,7 +46,10 @@ export const matchAppositiveDefinition: FactPattern = ({ words, clauses }, vocab
 function readDefinition(words: readonly Word[], commaIndex: number): Word[] | null {
   if (!isComma(words[commaIndex]) && words[commaIndex]?.text !== '—') return null;
 
-  const meaningStart = matchPhrase(words, commaIndex + 1, ['which means that']);
+  const meaningStart = matchPhrase(words, commaIndex + 1, [
+    'which means that it is',
+    'which means that',
+  ]);
   const start =
     meaningStart ??
     matchPhrase(words, commaIndex + 1, ['which is', 'which are', 'or', 'literally']) ??

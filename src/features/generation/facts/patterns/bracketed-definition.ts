@@ -10,7 +10,7 @@ import type { TextRange } from '@/features/notes/note-structure';
 
 const SCORE = 7.5;
 const MIN_DEFINITION_WORD_COUNT = 5;
-const BRACKETED_TEXT = /^ ?\((?!such|like|including|which|as |in |from |see )([^()\d,]+)\)/;
+const BRACKETED_TEXT = /^ ?\((?!such|like|including|which|as |in |from |see |\w+ed )([^()\d,]+)\)/;
 
 /** A term with its meaning in brackets: "**loess** (silt that the wind has laid down)". */
 export const matchBracketedDefinition: FactPattern = (sentence, vocabulary) =>
