@@ -8,10 +8,14 @@ import { useSettingsStore } from '@/features/settings/settings-store';
 import { AppTabs } from '@/navigation/AppTabs';
 import { HeaderBackButton } from '@/navigation/HeaderBackButton';
 import type { StackParamList } from '@/navigation/types';
+import { ExamSetupScreen } from '@/screens/exam/ExamSetupScreen';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { QuizScreen } from '@/screens/quiz/QuizScreen';
 import { ResultsScreen } from '@/screens/results/ResultsScreen';
+import { AboutScreen } from '@/screens/settings/AboutScreen';
+import { LegalDocumentScreen } from '@/screens/settings/LegalDocumentScreen';
+import { LicensesScreen } from '@/screens/settings/LicensesScreen';
 import { SubjectDetailScreen } from '@/screens/subjects/SubjectDetailScreen';
 import { SubjectEditorScreen } from '@/screens/subjects/SubjectEditorScreen';
 import { fontFamilies, typeScale } from '@/theme/tokens';
@@ -45,6 +49,10 @@ export function AppStack(): ReactNode {
         <Stack.Screen name="Results" component={ResultsScreen} />
       </Stack.Group>
       <Stack.Screen name="SubjectDetail" component={SubjectDetailScreen} options={{ title: '' }} />
+      <Stack.Screen name="ExamSetup" component={ExamSetupScreen} options={{ title: 'Exam mode' }} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} options={{ title: 'Licences' }} />
       <Stack.Group screenOptions={MODAL_OPTIONS}>
         <Stack.Screen name="Paywall" component={PaywallScreen} options={{ headerShown: false }} />
         <Stack.Screen

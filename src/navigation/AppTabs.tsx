@@ -11,6 +11,7 @@ import { AddSubjectButton } from '@/screens/home/components/AddSubjectButton';
 import { HomeTitle } from '@/screens/home/components/HomeTitle';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { ReviewQueueScreen } from '@/screens/review/ReviewQueueScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { fontFamilies, spacing, typeScale } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
@@ -64,6 +65,7 @@ export function AppTabs(): ReactNode {
         component={ReviewQueueScreen}
         options={{ headerRight: () => <QuotaChip quota="reviewItems" /> }}
       />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

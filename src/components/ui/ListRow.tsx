@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
+import { Radio } from '@/components/ui/Radio';
 import { Text, type TextColor } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 
 type RowContentProps = {
-  title: string;
+  title: ReactNode;
   titleColor?: TextColor;
   subtitle?: string;
   subtitleColor?: TextColor;
@@ -31,20 +32,22 @@ export function ListRow({ onPress, ...contentProps }: ListRowProps): ReactNode {
   );
 }
 
+const INDICATORS = { checkbox: Checkbox, radio: Radio, switch: Toggle };
+
 type ToggleRowProps = Omit<RowContentProps, 'trailing'> & {
-  role: 'checkbox' | 'switch';
+  role: keyof typeof INDICATORS;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
 };
 
-/** A row that as a whole is a checkbox or a switch. */
+/** A row that as a whole is a checkbox, a radio button or a switch. */
 export function ToggleRow({
   role,
   isChecked,
   onChange,
   ...contentProps
 }: ToggleRowProps): ReactNode {
-  const Indicator = role === 'checkbox' ? Checkbox : Toggle;
+  const Indicator = INDICATORS[role];
   return (
     <Pressable role={role} aria-checked={isChecked} onPress={() => onChange(!isChecked)}>
       <RowContent trailing={<Indicator isChecked={isChecked} />} {...contentProps} />

@@ -33,3 +33,9 @@ export const useSettingsStore = create<Settings>()(
 export function updateSettings(changes: Partial<Settings>): void {
   useSettingsStore.setState(changes);
 }
+
+/** Restores every default except the onboarding flag. */
+export function resetSettings(): void {
+  const { hasCompletedOnboarding } = useSettingsStore.getState();
+  updateSettings({ ...DEFAULT_SETTINGS, hasCompletedOnboarding });
+}

@@ -1,0 +1,55 @@
+import licenseNotices from '@assets/licenses.json';
+import { FlashList } from '@shopify/flash-list';
+import { sortBy } from 'es-toolkit';
+import { type ReactNode, useState } from 'react';
+
+import { ListCardSegment } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/theme/tokens';
+
+type PackageNotice = { name: string; license: string; text: string };
+
+const PACKAGE_NOTICES: PackageNotice[] = sortBy(
+  licenseNotices.flatMap(({ packages, text }) => packages.map((entry) => ({ ...entry, text }))),
+  [({ name }) => name.toLowerCase()],
+);
+
+export function LicensesScreen(): ReactNode {
+  const [openNotice, setOpenNotice] = useState<PackageNotice | null>(null);
+  return (
+    <Screen isScrollable={false}>
+      <FlashList
+        data={PACKAGE_NOTICES}
+        keyExtractor={({ name }) => name}
+        contentContainerStyle={{ paddingBottom: spacing.card }}
+        ListHeaderComponent={
+          <Text color="muted-foreground" className="pb-element">
+            Dogear is built with this open-source software. Thank you to its authors.
+          </Text>
+        }
+        renderItem={({ item, index }) => (
+          <ListCardSegment index={index} rowCount={PACKAGE_NOTICES.length}>
+            <ListRow
+              title={item.name}
+              subtitle={item.license}
+              onPress={() => setOpenNotice(item)}
+            />
+          </ListCardSegment>
+        )}
+      />
+      {openNotice && (
+        <Sheet onClose={() => setOpenNotice(null)}>
+          <Text role="heading" variant="heading">
+            {openNotice.name}
+          </Text>
+          <Text variant="caption" color="muted-foreground">
+            {openNotice.text}
+          </Text>
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
