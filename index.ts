@@ -3,6 +3,7 @@ import { createElement } from 'react';
 
 import { commonServices } from '@/common-services';
 import { deviceReminderServices } from '@/features/reminders/device-reminder-services';
+import { deviceProgressSync } from '@/features/sync/cloud/device-progress-sync';
 import { systemClock } from '@/lib/system-clock';
 import type { Services } from '@/types/services';
 
@@ -12,6 +13,7 @@ const services: Services = {
   ...commonServices,
   ...deviceReminderServices,
   clock: systemClock,
+  progressSync: deviceProgressSync,
 };
 
 registerRootComponent(() => createElement(App, { services }));

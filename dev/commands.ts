@@ -11,6 +11,8 @@ import { BILLING_MODES } from './billing/fake-billing';
 import { setOwnedProduct } from './billing/set-owned-product';
 import { advanceClock } from './dev-clock';
 import { loadSampleLibrary } from './sample-library/load-sample-library';
+import { devCloudFileStore } from './sync/dev-cloud-file-store';
+import { SYNC_MODES } from './sync/fake-cloud-file-store';
 
 /** Exposes the dev commands as `dogear` in the console, and in a development build's dev menu. */
 export function registerCommands(services: Services): void {
@@ -19,6 +21,7 @@ export function registerCommands(services: Services): void {
     grantPro: (product: ProductKind = 'yearly') => setOwnedProduct(services, product),
     refundPro: () => setOwnedProduct(services, null),
     setBillingMode: devBilling.setMode,
+    setSyncMode: devCloudFileStore.setMode,
     loadSampleLibrary: async () => {
       await loadSampleLibrary(services);
       // A clock event makes the visible screen reload its data.
@@ -37,6 +40,10 @@ export function registerCommands(services: Services): void {
     ...BILLING_MODES.map((mode) => ({
       name: `Billing mode: ${mode}`,
       callback: () => devBilling.setMode(mode),
+    })),
+    ...SYNC_MODES.map((mode) => ({
+      name: `Sync mode: ${mode}`,
+      callback: () => devCloudFileStore.setMode(mode),
     })),
   ]);
 }

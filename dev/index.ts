@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { commonServices } from '@/common-services';
+import { createProgressSync } from '@/features/sync/cloud/create-progress-sync';
 import type { Services } from '@/types/services';
 
 import { App } from '../App';
@@ -11,12 +12,14 @@ import { devBilling } from './billing/dev-billing';
 import { registerCommands } from './commands';
 import { devClock } from './dev-clock';
 import { devReminderServices } from './reminders/dev-reminder-services';
+import { devCloudFileStore } from './sync/dev-cloud-file-store';
 
 const services: Services = {
   ...commonServices,
   ...devReminderServices,
   clock: devClock,
   billing: devBilling,
+  progressSync: createProgressSync(devCloudFileStore),
 };
 
 registerCommands(services);

@@ -9,10 +9,12 @@ import { openSqliteConnection } from '@test/fakes/sqlite-connection';
 
 import { ruleBasedGenerator } from '@/features/generation/rule-based-generator';
 import { DeviceTimePicker } from '@/features/reminders/DeviceTimePicker';
+import { createProgressSync } from '@/features/sync/cloud/create-progress-sync';
 import { createDatabase } from '@/lib/database/create-database';
 import type { Services } from '@/types/services';
 
 import { createFakeBilling } from '../dev/billing/fake-billing';
+import { createFakeCloudFileStore, createMemoryJsonFile } from '../dev/sync/fake-cloud-file-store';
 
 function createDefaultServices() {
   const clock = createFakeClock();
@@ -25,6 +27,7 @@ function createDefaultServices() {
     pdfReader: fixedPdfReader,
     filePicker: createFakeFilePicker(),
     billing: createFakeBilling(clock),
+    progressSync: createProgressSync(createFakeCloudFileStore(createMemoryJsonFile())),
     reminderScheduler: createFakeReminderScheduler(),
     TimePicker: DeviceTimePicker,
     questionGenerator: ruleBasedGenerator,

@@ -6,8 +6,10 @@ import { useBillingRetry } from '@/features/billing/use-billing-retry';
 import { useEntitlementVerification } from '@/features/billing/use-entitlement-verification';
 import { useReminderSchedule } from '@/features/reminders/use-reminder-schedule';
 import { useDueTimeRefresh } from '@/features/review/use-due-time-refresh';
+import { useAutoSync } from '@/features/sync/use-auto-sync';
 import { AppStack } from '@/navigation/AppStack';
 import { useReminderTaps } from '@/navigation/use-reminder-taps';
+import { useSyncPause } from '@/navigation/use-sync-pause';
 import { fontFamilies } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
@@ -50,5 +52,6 @@ function AppEffects(): null {
   useReminderTaps();
   useEntitlementVerification();
   useBillingRetry();
+  useAutoSync({ isPaused: useSyncPause() });
   return null;
 }

@@ -3,6 +3,7 @@ import type { Database } from '@/types/database';
 import type { ExtractionServices } from '@/types/extraction';
 import type { QuestionGenerator } from '@/types/generation';
 import type { ReminderServices } from '@/types/reminders';
+import type { ProgressSync } from '@/types/sync';
 
 export type Clock = {
   /** Returns the Unix time in milliseconds. */
@@ -24,6 +25,7 @@ export type Services = ExtractionServices &
     clock: Clock;
     crypto: Crypto;
     billing: Billing;
+    progressSync: ProgressSync;
     questionGenerator: QuestionGenerator;
   };
 

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { TextButton } from '@/components/ui/TextButton';
 import { deleteSubject } from '@/features/subjects/subject-actions';
+import { DeleteProgressDialog } from '@/features/sync/DeleteProgressDialog';
 import { useWrite } from '@/lib/use-write';
 import type { Subject } from '@/types/subject';
 
@@ -15,7 +15,7 @@ export function DeleteSubjectButton({ subject, onDeleted }: DeleteSubjectButtonP
   return (
     <>
       <TextButton label="Delete subject" color="danger" onPress={() => setIsConfirming(true)} />
-      <ConfirmDialog
+      <DeleteProgressDialog
         isVisible={isConfirming}
         title={`Delete ${subject.name}?`}
         message="This removes its sources, questions and progress. It can’t be undone."
