@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy, sumBy } from 'es-toolkit';
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 
@@ -24,4 +24,32 @@ export function deriveSeed(text: string): number {
 export function shuffleItems<Item>(items: readonly Item[], random: RandomSource): Item[] {
   const entries = items.map((item) => ({ item, sortKey: random() }));
   return sortBy(entries, ['sortKey']).map((entry) => entry.item);
+}
+
+/** Returns `count` of `items`, or all if there are fewer, with one random value for each. */
+export function sampleItems<Item>(
+  items: readonly Item[],
+  count: number,
+  random: RandomSource,
+): Item[] {
+  const remainingItems = [...items];
+  const sample: Item[] = [];
+  while (sample.length < count && remainingItems.length > 0) {
+    sample.push(...remainingItems.splice(Math.floor(random() * remainingItems.length), 1));
+  }
+  return sample;
+}
+
+/** Picks an item with a probability proportional to its weight. Returns undefined for no items. */
+export function pickWeightedItem<Item>(
+  items: readonly Item[],
+  getWeight: (item: Item) => number,
+  random: RandomSource,
+): Item | undefined {
+  let remainingWeight = random() * sumBy(items, getWeight);
+  for (const item of items) {
+    remainingWeight -= getWeight(item);
+    if (remainingWeight < 0) return item;
+  }
+  return undefined;
 }

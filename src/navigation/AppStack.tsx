@@ -9,6 +9,7 @@ import { AppTabs } from '@/navigation/AppTabs';
 import { HeaderBackButton } from '@/navigation/HeaderBackButton';
 import type { StackParamList } from '@/navigation/types';
 import { ExamSetupScreen } from '@/screens/exam/ExamSetupScreen';
+import { QuestionEditorScreen } from '@/screens/library/QuestionEditorScreen';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { QuizScreen } from '@/screens/quiz/QuizScreen';
@@ -54,6 +55,11 @@ export function AppStack(): ReactNode {
       <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} options={{ title: 'Licences' }} />
       <Stack.Group screenOptions={MODAL_OPTIONS}>
+        <Stack.Screen
+          name="QuestionEditor"
+          component={QuestionEditorScreen}
+          options={{ title: 'Edit question' }}
+        />
         <Stack.Screen name="Paywall" component={PaywallScreen} options={{ headerShown: false }} />
         <Stack.Screen
           name="SubjectEditor"

@@ -22,6 +22,8 @@ type ButtonProps = {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  /** Ignores presses without a change in appearance. */
+  isInert?: boolean;
   className?: string;
 };
 
@@ -32,6 +34,7 @@ export function Button({
   icon,
   isDisabled = false,
   isBusy = false,
+  isInert = false,
   className,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
@@ -40,7 +43,7 @@ export function Button({
     <RaisedPressable
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
+      disabled={isDisabled || isBusy || isInert}
       surface={surface}
       className={className}
       faceClassName="flex-row items-center justify-center gap-2 px-2 py-2"

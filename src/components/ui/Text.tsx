@@ -38,6 +38,7 @@ const EMPHASIS_CLASSES = {
   strong: 'font-heavy',
   highlight: 'bg-highlight text-foreground',
   underline: 'underline',
+  gap: 'bg-primary-soft font-heavy text-primary-border',
 };
 
 export type TextColor = keyof typeof COLOR_CLASSES;

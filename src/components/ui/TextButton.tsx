@@ -13,6 +13,8 @@ type TextButtonProps = {
   color?: TextColor;
   size?: keyof typeof LABEL_VARIANTS;
   icon?: IconName;
+  /** Ignores presses without a change in appearance. */
+  isInert?: boolean;
   className?: string;
 };
 
@@ -22,11 +24,13 @@ export function TextButton({
   color = 'muted-foreground',
   size = 'md',
   icon,
+  isInert = false,
   className,
 }: TextButtonProps): ReactNode {
   return (
     <Pressable
       aria-label={label}
+      disabled={isInert}
       className={clsx(
         'min-h-target min-w-target flex-row items-center justify-center gap-2',
         className,

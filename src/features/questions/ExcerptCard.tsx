@@ -5,6 +5,7 @@ import type { FoldedCornerCardProps } from '@/components/ui/FoldedCornerCard';
 import { NotePaper } from '@/components/ui/NotePaper';
 import { Text, TextSpan } from '@/components/ui/Text';
 import type { SourcePassage } from '@/features/questions/source-passage';
+import { getDirectionStyle } from '@/lib/text-direction';
 
 type ExcerptCardProps = Pick<FoldedCornerCardProps, 'backdrop'> & { passage: SourcePassage };
 
@@ -13,7 +14,7 @@ export function ExcerptCard({ passage, backdrop }: ExcerptCardProps): ReactNode 
   const { excerpt, question } = passage;
   return (
     <NotePaper backdrop={backdrop}>
-      <Text variant="passage" color="muted-foreground">
+      <Text variant="passage" color="muted-foreground" style={getDirectionStyle(excerpt.highlight)}>
         {excerpt.before}
         <TextSpan testID="excerpt-highlight" emphasis="highlight">
           {question.type === 'tf' ? (

@@ -1,74 +1,85 @@
-import { keyBy } from 'es-toolkit';
-
-import { listQuestions } from '@/features/questions/question-repository';
-import { listSessionAttempts } from '@/features/quiz/attempt-repository';
+import { extendExam } from '@/features/exam/extend-exam';
+import { recordAttempt } from '@/features/quiz/answer-actions';
+import { getDeadline } from '@/features/quiz/session-deadline';
+import { getSessionProgress } from '@/features/quiz/session-progress';
 import { getSession, markSessionEnded } from '@/features/quiz/session-repository';
 import { createRandomSource, deriveSeed, shuffleItems } from '@/lib/random';
-import type { SqlReader } from '@/types/database';
+import type { Transaction } from '@/types/database';
 import type { Question } from '@/types/question';
 import type { QuizSession } from '@/types/quiz';
 import type { StorageServices } from '@/types/services';
 
-export type SessionProgress = {
-  answeredCount: number;
-  /** Excludes unanswered questions that were flagged or deleted after the session started. */
-  totalCount: number;
-  nextQuestion: Question | undefined;
-};
-
-export type QuizStep = Omit<SessionProgress, 'nextQuestion'> & {
+export type QuizStep = {
   session: QuizSession;
   /** Its `options` are in this round's order. */
   question: Question;
+  answeredCount: number;
+  totalCount: number;
 };
-
-export async function getSessionProgress(
-  reader: SqlReader,
-  session: QuizSession,
-): Promise<SessionProgress> {
-  const attempts = await listSessionAttempts(reader, session.id);
-  const answeredIds = new Set(attempts.map((attempt) => attempt.questionId));
-  const unansweredIds = session.questionIds.filter((id) => !answeredIds.has(id));
-  const questionsById = keyBy(
-    await listQuestions(reader, unansweredIds),
-    (question) => question.id,
-  );
-  const pendingQuestions = unansweredIds
-    .flatMap((id) => questionsById[id] ?? [])
-    .filter((question) => !question.flagged);
-
-  return {
-    answeredCount: attempts.length,
-    totalCount: attempts.length + pendingQuestions.length,
-    nextQuestion: pendingQuestions[0],
-  };
-}
 
 /** Returns the session's next unanswered question, or ends the session and returns null. */
 export function advanceSession(
-  { database, clock }: StorageServices,
+  services: StorageServices,
   sessionId: string,
 ): Promise<QuizStep | null> {
-  return database.runTransaction(async (transaction) => {
-    const session = await getSession(transaction, sessionId);
-    const { nextQuestion, ...counts } = await getSessionProgress(transaction, session);
-    if (nextQuestion === undefined) {
-      await markSessionEnded(transaction, sessionId, clock.getNow());
+  return services.database.runTransaction(async (transaction) => {
+    await endSessionIfExpired(transaction, services, sessionId);
+    let session = await getSession(transaction, sessionId);
+    if (session.endedAt !== null) return null;
+
+    let progress = await getSessionProgress(transaction, session);
+    if (progress.pendingQuestions.length === 0 && progress.undrawnCount > 0) {
+      session = await extendExam(transaction, session, 1);
+      progress = await getSessionProgress(transaction, session);
+    }
+
+    const { answeredCount, totalCount, pendingQuestions } = progress;
+    const [question] = pendingQuestions;
+    if (question === undefined) {
+      await markSessionEnded(transaction, sessionId, services.clock.getNow());
       return null;
     }
-    return { session, question: shuffleOptions(nextQuestion, sessionId), ...counts };
+    return { session, question: shuffleOptions(question, sessionId), answeredCount, totalCount };
   });
 }
 
-/** Ends a session before its last question. The unanswered questions do not count. */
-export function endSession(
-  { database, clock }: StorageServices,
-  sessionId: string,
-): Promise<QuizSession> {
-  return database.runTransaction(async (transaction) => {
-    await markSessionEnded(transaction, sessionId, clock.getNow());
+/** Ends a session early. Its unanswered questions do not count, unless its deadline has passed. */
+export function endSession(services: StorageServices, sessionId: string): Promise<QuizSession> {
+  return services.database.runTransaction(async (transaction) => {
+    await endSessionIfExpired(transaction, services, sessionId);
+    await markSessionEnded(transaction, sessionId, services.clock.getNow());
     return getSession(transaction, sessionId);
   });
+}
+
+/**
+ * Past the deadline, stores every unanswered and undrawn question as a miss and ends the session.
+ * All is dated at the deadline, so the outcome does not depend on when the app was next opened.
+ */
+async function endSessionIfExpired(
+  transaction: Transaction,
+  { clock, crypto }: StorageServices,
+  sessionId: string,
+): Promise<void> {
+  const session = await getSession(transaction, sessionId);
+  const deadline = getDeadline(session);
+  if (session.endedAt !== null || deadline === null || clock.getNow() < deadline) return;
+
+  const fullSession = await extendExam(transaction, session, session.questionCount);
+  const { pendingQuestions } = await getSessionProgress(transaction, fullSession);
+  for (const question of pendingQuestions) {
+    await recordAttempt(transaction, crypto, {
+      id: crypto.createId(),
+      sessionId,
+      questionId: question.id,
+      response: '',
+      correct: false,
+      answeredAt: deadline,
+      durationMs: 0,
+      revision: 0,
+    });
+  }
+  await markSessionEnded(transaction, sessionId, deadline);
 }
 
 function shuffleOptions(question: Question, sessionId: string): Question {

@@ -5,7 +5,8 @@ import {
   updateAttemptGrade,
 } from '@/features/quiz/attempt-repository';
 import { type Grade, gradeShortAnswer } from '@/features/quiz/grade-short-answer';
-import { updateSessionScore } from '@/features/quiz/session-repository';
+import { isPastDeadline, SessionEndedError } from '@/features/quiz/session-deadline';
+import { getSession, updateSessionScore } from '@/features/quiz/session-repository';
 import { scheduleReview } from '@/features/review/review-actions';
 import { listPages } from '@/features/sources/page-repository';
 import type { SqlReader, Transaction } from '@/types/database';
@@ -23,7 +24,12 @@ export type Submission = {
 
 export type Verdict = { attempt: Attempt; hasTypo: boolean };
 
-/** Grades and stores an answer. A repeated submission returns the first attempt unchanged. */
+export type GradeOverride = { attemptId: string; correct: boolean };
+
+/**
+ * Grades and stores an answer. A repeated submission returns the first attempt unchanged, and a
+ * late one rejects with `SessionEndedError`.
+ */
 export function submitAnswer(
   { database, clock, crypto }: StorageServices,
   { sessionId, question, response, durationMs }: Submission,
@@ -33,6 +39,12 @@ export function submitAnswer(
     const storedAttempt = attempts.find((attempt) => attempt.questionId === question.id);
     if (storedAttempt) return { attempt: storedAttempt, hasTypo: false };
 
+    const answeredAt = clock.getNow();
+    const session = await getSession(transaction, sessionId);
+    if (session.endedAt !== null || isPastDeadline(session, answeredAt)) {
+      throw new SessionEndedError(sessionId);
+    }
+
     const grade = await gradeResponse(transaction, question, response);
     const attempt: Attempt = {
       id: crypto.createId(),
@@ -40,19 +52,28 @@ export function submitAnswer(
       questionId: question.id,
       response,
       correct: grade !== 'incorrect',
-      answeredAt: clock.getNow(),
+      answeredAt,
       durationMs,
       revision: 0,
     };
-    await insertAttempt(transaction, attempt);
-    await applyGrade(transaction, crypto, attempt);
+    await recordAttempt(transaction, crypto, attempt);
     return { attempt, hasTypo: grade === 'typo' };
   });
 }
 
+/** Stores `attempt` and applies it to the score and the review loop. */
+export async function recordAttempt(
+  transaction: Transaction,
+  crypto: Crypto,
+  attempt: Attempt,
+): Promise<void> {
+  await insertAttempt(transaction, attempt);
+  await applyGrade(transaction, crypto, attempt);
+}
+
 export function overrideGrade(
   { database, crypto }: StorageServices,
-  { attemptId, correct }: { attemptId: string; correct: boolean },
+  { attemptId, correct }: GradeOverride,
 ): Promise<Attempt> {
   return database.runTransaction(async (transaction) => {
     const storedAttempt = await getAttempt(transaction, attemptId);

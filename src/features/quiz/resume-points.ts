@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 
-import { getSessionProgress, type SessionProgress } from '@/features/quiz/advance-session';
+import { getSessionProgress, type SessionProgress } from '@/features/quiz/session-progress';
 import { findLatestQuickSession, listUnfinishedSessions } from '@/features/quiz/session-repository';
 import { listSources, listUnsavedSources } from '@/features/sources/source-repository';
 import type { SqlReader } from '@/types/database';

@@ -48,6 +48,16 @@ export async function insertSession(transaction: Transaction, session: QuizSessi
     )`);
 }
 
+export async function updateSessionQuestions(
+  transaction: Transaction,
+  { id, questionIds, sourceIds }: QuizSession,
+): Promise<void> {
+  await transaction.run(sql`
+    UPDATE QuizSession
+    SET questionIds = ${JSON.stringify(questionIds)}, sourceIds = ${JSON.stringify(sourceIds)}
+    WHERE id = ${id}`);
+}
+
 export async function updateSessionScore(
   transaction: Transaction,
   sessionId: string,

@@ -15,7 +15,6 @@ export type AnsweredQuestion = { question: Question; attempt: Attempt };
 
 export type SessionResults = {
   session: QuizSession;
-  /** The time spent answering, which excludes any break between questions. */
   durationMs: number;
   /** In the order answered, without flagged questions. */
   answers: AnsweredQuestion[];
@@ -39,7 +38,7 @@ export async function getSessionResults(
 
   return {
     session,
-    durationMs: sumBy(attempts, (attempt) => attempt.durationMs),
+    durationMs: getDurationMs(session, attempts),
     answers: attempts.flatMap((attempt) => {
       const question = questionsById[attempt.questionId];
       return question && !question.flagged ? [{ question, attempt }] : [];
@@ -47,4 +46,13 @@ export async function getSessionResults(
     unsavedSourceIds: sources.filter((source) => !source.isSaved).map((source) => source.id),
     unscheduledMissCount: unscheduledMisses.length,
   };
+}
+
+/** A timer runs throughout. Without one, only the time spent on each question counts. */
+function getDurationMs(
+  { startedAt, endedAt, timeLimitSec }: QuizSession,
+  attempts: readonly Attempt[],
+): number {
+  if (timeLimitSec !== null && endedAt !== null) return endedAt - startedAt;
+  return sumBy(attempts, (attempt) => attempt.durationMs);
 }

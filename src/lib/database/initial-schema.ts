@@ -33,6 +33,30 @@ export const INITIAL_SCHEMA = `
     UNIQUE (sourceId, pageIndex)
   );
 
+  CREATE TABLE PendingPdf (
+    sourceId TEXT PRIMARY KEY REFERENCES Source (id) ON DELETE CASCADE,
+    path TEXT NOT NULL,
+    firstPageIndex INTEGER NOT NULL,
+    lastPageIndex INTEGER NOT NULL
+  );
+
+  -- The files that each source owns in the image store.
+  CREATE VIEW SourceFile AS
+    SELECT sourceId, imageUri AS path FROM SourcePage WHERE imageUri IS NOT NULL
+    UNION ALL SELECT sourceId, path FROM PendingPdf;
+
+  -- An edit to a page that has questions, until the learner applies it.
+  CREATE TABLE PageDraft (
+    pageId TEXT PRIMARY KEY REFERENCES SourcePage (id) ON DELETE CASCADE,
+    text TEXT NOT NULL
+  );
+
+  -- The text on the paste screen, until it becomes a source.
+  CREATE TABLE PasteDraft (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    text TEXT NOT NULL
+  );
+
   CREATE TABLE Question (
     id TEXT PRIMARY KEY,
     sourceId TEXT NOT NULL,
@@ -69,6 +93,11 @@ export const INITIAL_SCHEMA = `
     timeLimitSec INTEGER
   );
   CREATE INDEX QuizSession_unfinished ON QuizSession (startedAt) WHERE endedAt IS NULL;
+
+  CREATE TABLE ExamPlan (
+    sessionId TEXT PRIMARY KEY REFERENCES QuizSession (id) ON DELETE CASCADE,
+    planJson TEXT NOT NULL
+  );
 
   CREATE TABLE Attempt (
     id TEXT PRIMARY KEY,

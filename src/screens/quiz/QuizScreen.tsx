@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { endSession } from '@/features/quiz/advance-session';
 import { useLeaveGuard } from '@/lib/use-leave-guard';
 import { useWrite } from '@/lib/use-write';
 import type { StackScreenProps } from '@/navigation/types';
+import { EndSessionDialog } from '@/screens/quiz/components/EndSessionDialog';
 import { QuestionView } from '@/screens/quiz/components/QuestionView';
 import { useQuiz } from '@/screens/quiz/use-quiz';
 
@@ -21,21 +21,19 @@ export function QuizScreen({ navigation, route }: StackScreenProps<'Quiz'>): Rea
   });
 
   function showResults(): void {
+    // The last answer and the timer can both report the end. Only the first finds this screen.
+    if (!navigation.isFocused()) return;
     guard.navigateUnguarded(() => navigation.replace('Results', { sessionId }));
   }
 
   return (
     <>
       <QuestionView quiz={quiz} requestedCount={requestedCount} />
-      <ConfirmDialog
-        isVisible={guard.isConfirming}
-        title="End this quiz?"
-        message="Your answers so far are kept. The remaining questions won’t count."
-        confirmLabel="End quiz"
-        cancelLabel="Keep going"
+      <EndSessionDialog
+        state={quiz.state}
+        guard={guard}
         // If the write fails, the learner can still leave, and Home offers the quiz again.
         onConfirm={() => ending.mutate(sessionId, { onError: guard.resumeNavigation })}
-        onClose={guard.closeConfirmation}
       />
     </>
   );

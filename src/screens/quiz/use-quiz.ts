@@ -1,12 +1,18 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { clamp } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { advanceSession } from '@/features/quiz/advance-session';
-import { overrideGrade, submitAnswer } from '@/features/quiz/answer-actions';
+import { type GradeOverride, overrideGrade, submitAnswer } from '@/features/quiz/answer-actions';
+import { SessionEndedError } from '@/features/quiz/session-deadline';
 import { useServices } from '@/lib/use-services';
-import { useWrite } from '@/lib/use-write';
+import { showWriteError, useWrite } from '@/lib/use-write';
 import { createQuizStore, type QuizState } from '@/screens/quiz/quiz-store';
+
+/** A question that stayed open for longer was interrupted. */
+const MAX_ANSWER_DURATION_MS = 5 * millisecondsInMinute;
 
 export type Quiz = {
   state: QuizState;
@@ -14,7 +20,7 @@ export type Quiz = {
   setResponse: (response: string) => void;
   submitResponse: () => void;
   skipQuestion: () => void;
-  reverseGrade: () => void;
+  overrideGrade: (override: GradeOverride) => void;
   showNextQuestion: () => void;
 };
 
@@ -23,17 +29,31 @@ export function useQuiz(sessionId: string, onFinished: () => void): Quiz {
   const [store] = useState(createQuizStore);
   const { state, showQuestion, setResponse, beginSubmission, cancelSubmission, showVerdict } =
     useStore(store);
+  const isExam = state.phase !== 'loading' && state.step.session.mode === 'exam';
 
   const { mutate: showNextQuestion, isError: hasLoadError } = useWrite(
     (services) => advanceSession(services, sessionId),
-    { onSuccess: (step) => (step === null ? onFinished() : showQuestion(step, clock.getNow())) },
+    {
+      onSuccess: (step) => (step === null ? onFinished() : showQuestion(step, clock.getNow())),
+      onError: reopenQuestion,
+    },
   );
-  const submission = useWrite(submitAnswer, { onSuccess: showVerdict });
+  const submission = useWrite(submitAnswer, {
+    // An exam never enters the feedback phase, so nothing on screen depends on the grade.
+    onSuccess: (verdict) => (isExam ? showNextQuestion() : showVerdict(verdict)),
+    onError: (error) =>
+      error instanceof SessionEndedError ? showNextQuestion() : reopenQuestion(error),
+  });
   const override = useWrite(overrideGrade, {
     onSuccess: (attempt) => showVerdict({ attempt, hasTypo: false }),
   });
 
   useEffect(() => showNextQuestion(), [showNextQuestion]);
+
+  function reopenQuestion(error: Error): void {
+    cancelSubmission();
+    showWriteError(error);
+  }
 
   function submitResponse(): void {
     const activeQuestion = beginSubmission();
@@ -41,21 +61,17 @@ export function useQuiz(sessionId: string, onFinished: () => void): Quiz {
 
     Keyboard.dismiss();
     const { step, response, shownAt } = activeQuestion;
-    submission.mutate(
-      { sessionId, question: step.question, response, durationMs: clock.getNow() - shownAt },
-      { onError: cancelSubmission },
-    );
+    submission.mutate({
+      sessionId,
+      question: step.question,
+      response,
+      durationMs: clamp(clock.getNow() - shownAt, 0, MAX_ANSWER_DURATION_MS),
+    });
   }
 
   function skipQuestion(): void {
     setResponse('');
     submitResponse();
-  }
-
-  function reverseGrade(): void {
-    if (state.phase !== 'feedback') return;
-    const { attempt } = state.verdict;
-    override.mutate({ attemptId: attempt.id, correct: !attempt.correct });
   }
 
   return {
@@ -64,7 +80,7 @@ export function useQuiz(sessionId: string, onFinished: () => void): Quiz {
     setResponse,
     submitResponse,
     skipQuestion,
-    reverseGrade,
+    overrideGrade: override.mutate,
     showNextQuestion,
   };
 }

@@ -8,35 +8,21 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Icon } from '@/components/ui/Icon';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { Text } from '@/components/ui/Text';
-import { TextButton } from '@/components/ui/TextButton';
 import { ExcerptSheet } from '@/features/questions/ExcerptSheet';
-import type { Verdict } from '@/features/quiz/answer-actions';
+import type { GradeOverride, Verdict } from '@/features/quiz/answer-actions';
 import { Explanation } from '@/features/quiz/Explanation';
+import { OverrideButton } from '@/features/quiz/OverrideButton';
+import { useDoubleTapGuard } from '@/features/quiz/use-double-tap-guard';
+import { getVerdictStyle } from '@/features/quiz/verdict-style';
 import { durationsMs } from '@/theme/tokens';
 import type { Question } from '@/types/question';
 
 const MAX_EXPLANATION_HEIGHT_FRACTION = 0.23;
 
-const CORRECT = {
-  title: 'Correct',
-  tone: 'success',
-  icon: 'check-circle',
-  overrideLabel: 'Count as missed',
-  haptic: NotificationFeedbackType.Success,
-} as const;
-
-const INCORRECT = {
-  title: 'Incorrect',
-  tone: 'danger',
-  icon: 'x-circle',
-  overrideLabel: 'I was right',
-  haptic: NotificationFeedbackType.Warning,
-} as const;
-
 type FeedbackPanelProps = {
   question: Question;
   verdict: Verdict;
-  onOverride: () => void;
+  onOverride: (override: GradeOverride) => void;
   onNext: () => void;
 };
 
@@ -48,15 +34,18 @@ export function FeedbackPanel({
 }: FeedbackPanelProps): ReactNode {
   const { height } = useWindowDimensions();
   const [isExcerptOpen, setIsExcerptOpen] = useState(false);
-  const { title, tone, icon, overrideLabel, haptic } = verdict.attempt.correct
-    ? CORRECT
-    : INCORRECT;
-  const canOverride = question.type === 'short' && verdict.attempt.response !== '';
+  const isInert = useDoubleTapGuard();
+  const { attempt } = verdict;
+  const { correct } = attempt;
+  const { title, tone, icon } = getVerdictStyle(attempt);
+  const announcement = correct ? title : `${title}. The answer is ${question.answer}`;
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-    void notificationAsync(haptic);
-  }, [haptic, title]);
+    AccessibilityInfo.announceForAccessibility(announcement);
+    void notificationAsync(
+      correct ? NotificationFeedbackType.Success : NotificationFeedbackType.Warning,
+    );
+  }, [announcement, correct]);
 
   return (
     <Animated.View entering={FadeInDown.duration(durationsMs.fast)}>
@@ -67,7 +56,7 @@ export function FeedbackPanel({
             <Text role="heading" variant="heading" color={tone} className="grow">
               {title}
             </Text>
-            {canOverride && <TextButton size="sm" label={overrideLabel} onPress={onOverride} />}
+            <OverrideButton question={question} attempt={attempt} onOverride={onOverride} />
           </View>
           <ScrollView tabIndex={0} style={{ maxHeight: height * MAX_EXPLANATION_HEIGHT_FRACTION }}>
             <Explanation question={question} verdict={verdict} />
@@ -78,9 +67,10 @@ export function FeedbackPanel({
             label="Show source"
             icon="file-text"
             variant="secondary"
+            isInert={isInert}
             onPress={() => setIsExcerptOpen(true)}
           />
-          <Button label="Next" onPress={onNext} />
+          <Button label="Next" isInert={isInert} onPress={onNext} />
         </ButtonRow>
       </ScreenFooter>
       {isExcerptOpen && (

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { RaisedPressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
+import { getDirectionStyle } from '@/lib/text-direction';
 import type { Question } from '@/types/question';
 
 const OPTION_STATES = {
@@ -81,7 +82,11 @@ export function OptionList({ question, response, isGraded, onSelect }: OptionLis
             ) : (
               <OptionBadge letter={OPTION_LETTERS.charAt(index)} state={state} />
             )}
-            <Text variant={isTrueFalse ? 'heading' : 'option'} className="shrink">
+            <Text
+              variant={isTrueFalse ? 'heading' : 'option'}
+              className={isTrueFalse ? 'shrink' : 'flex-1'}
+              style={getDirectionStyle(option)}
+            >
               {option}
             </Text>
           </RaisedPressable>

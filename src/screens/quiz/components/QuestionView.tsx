@@ -6,19 +6,19 @@ import { LoadErrorState } from '@/components/ui/LoadErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { TextButton } from '@/components/ui/TextButton';
 import { FeedbackPanel } from '@/screens/quiz/components/FeedbackPanel';
 import { OptionList } from '@/screens/quiz/components/OptionList';
 import { QuestionCard } from '@/screens/quiz/components/QuestionCard';
 import { QuizHeader } from '@/screens/quiz/components/QuizHeader';
 import { ShortAnswerField } from '@/screens/quiz/components/ShortAnswerField';
+import { SkipButton } from '@/screens/quiz/components/SkipButton';
 import type { Quiz } from '@/screens/quiz/use-quiz';
 
 type QuestionViewProps = { quiz: Quiz; requestedCount: number };
 
 export function QuestionView({ quiz, requestedCount }: QuestionViewProps): ReactNode {
   const { state } = quiz;
-  const header = <QuizHeader state={state} />;
+  const header = <QuizHeader state={state} onExpire={quiz.showNextQuestion} />;
   if (state.phase === 'loading') {
     return (
       <Screen header={header}>
@@ -34,7 +34,7 @@ export function QuestionView({ quiz, requestedCount }: QuestionViewProps): React
     <FeedbackPanel
       question={question}
       verdict={verdict}
-      onOverride={quiz.reverseGrade}
+      onOverride={quiz.overrideGrade}
       onNext={quiz.showNextQuestion}
     />
   ) : (
@@ -66,14 +66,7 @@ export function QuestionView({ quiz, requestedCount }: QuestionViewProps): React
           onSelect={quiz.setResponse}
         />
       )}
-      {!verdict && (
-        <TextButton
-          size="sm"
-          label="I don’t know"
-          className="self-center"
-          onPress={quiz.skipQuestion}
-        />
-      )}
+      {!verdict && <SkipButton onPress={quiz.skipQuestion} />}
     </Screen>
   );
 }

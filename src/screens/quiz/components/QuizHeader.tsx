@@ -6,22 +6,29 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { QuizStep } from '@/features/quiz/advance-session';
+import { getDeadline } from '@/features/quiz/session-deadline';
+import { TimerChip } from '@/screens/quiz/components/TimerChip';
 import type { QuizState } from '@/screens/quiz/quiz-store';
 import { useTheme } from '@/theme/use-theme';
 
-export function QuizHeader({ state }: { state: QuizState }): ReactNode {
+type QuizHeaderProps = { state: QuizState; onExpire: () => void };
+
+export function QuizHeader({ state, onExpire }: QuizHeaderProps): ReactNode {
   const navigation = useNavigation();
+  const session = state.phase === 'loading' ? null : state.step.session;
+  const deadline = session && getDeadline(session);
   return (
     <View className="flex-row items-center gap-element">
       <IconButton
         icon="x"
-        accessibilityLabel="Close quiz"
+        accessibilityLabel={session?.mode === 'exam' ? 'Close exam' : 'Close quiz'}
         className="-mx-2.5"
         onPress={navigation.goBack}
       />
       {state.phase !== 'loading' && (
         <QuizProgress step={state.step} isAnswered={state.phase === 'feedback'} />
       )}
+      {deadline !== null && <TimerChip deadline={deadline} onExpire={onExpire} />}
     </View>
   );
 }

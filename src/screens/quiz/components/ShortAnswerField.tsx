@@ -4,6 +4,7 @@ import { Icon } from '@/components/ui/Icon';
 import { RaisedPressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { getDirectionStyle } from '@/lib/text-direction';
 import type { Attempt } from '@/types/quiz';
 
 type ShortAnswerFieldProps = {
@@ -21,15 +22,17 @@ export function ShortAnswerField({
   onSubmit,
 }: ShortAnswerFieldProps): ReactNode {
   if (attempt) {
+    const label = response === '' ? 'No answer' : response;
     return (
       <RaisedPressable
         disabled
         role="group"
+        aria-label={`You answered: ${label}`}
         surface={attempt.correct ? 'correct' : 'incorrect'}
         faceClassName="flex-row items-center gap-element px-3.5 py-element"
       >
-        <Text variant="option" className="flex-1">
-          {response === '' ? 'No answer' : response}
+        <Text variant="option" className="flex-1" style={getDirectionStyle(label)}>
+          {label}
         </Text>
         <Icon
           name={attempt.correct ? 'check' : 'x'}

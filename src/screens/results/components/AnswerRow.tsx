@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
-import { Text } from '@/components/ui/Text';
+import { PromptText } from '@/features/quiz/PromptText';
 import type { AnsweredQuestion } from '@/features/quiz/session-results';
+import { AnswerChips } from '@/screens/results/components/AnswerChips';
 
 type AnswerRowProps = AnsweredQuestion & { onPress: () => void };
 
 export function AnswerRow({ question, attempt, onPress }: AnswerRowProps): ReactNode {
-  const response = attempt.response === '' ? 'No answer' : attempt.response;
   return (
     <Pressable
       accessibilityHint="Shows the source"
@@ -18,23 +17,8 @@ export function AnswerRow({ question, attempt, onPress }: AnswerRowProps): React
       onPress={onPress}
     >
       <View className="flex-1 gap-1.5">
-        <Text variant="bodyStrong">{question.prompt}</Text>
-        <View className="flex-row flex-wrap gap-2">
-          {!attempt.correct && (
-            <Chip
-              tone="danger"
-              icon="x"
-              label={response}
-              accessibilityLabel={`Your answer: ${response}`}
-            />
-          )}
-          <Chip
-            tone="success"
-            icon="check"
-            label={question.answer}
-            accessibilityLabel={`Correct answer: ${question.answer}`}
-          />
-        </View>
+        <PromptText variant="bodyStrong" prompt={question.prompt} />
+        <AnswerChips question={question} attempt={attempt} />
       </View>
       <Icon name="file-text" color="muted-foreground" />
     </Pressable>

@@ -7,10 +7,8 @@ import { StatCard } from '@/components/ui/StatCard';
 import { Text } from '@/components/ui/Text';
 import type { SessionResults } from '@/features/quiz/session-results';
 import { formatDuration } from '@/lib/format';
+import { getHeadline, MIN_GOOD_ACCURACY } from '@/screens/results/score-bands';
 import { useTheme } from '@/theme/use-theme';
-
-const MIN_GOOD_ACCURACY = 0.7;
-const MIN_FAIR_ACCURACY = 0.4;
 
 export function ScoreSummary({ results }: { results: SessionResults }): ReactNode {
   const { colors } = useTheme();
@@ -41,10 +39,4 @@ export function ScoreSummary({ results }: { results: SessionResults }): ReactNod
       />
     </>
   );
-}
-
-function getHeadline(accuracy: number): string {
-  if (accuracy === 1) return 'Full marks!';
-  if (accuracy >= MIN_GOOD_ACCURACY) return 'Nicely done!';
-  return accuracy >= MIN_FAIR_ACCURACY ? 'Getting there!' : 'Every try helps!';
 }
