@@ -13,6 +13,7 @@ import { advanceClock } from './dev-clock';
 import { loadSampleLibrary } from './sample-library/load-sample-library';
 import { devCloudFileStore } from './sync/dev-cloud-file-store';
 import { SYNC_MODES } from './sync/fake-cloud-file-store';
+import { type LibrarySize, loadSyntheticLibrary } from './synthetic-library/load-synthetic-library';
 
 /** Exposes the dev commands as `dogear` in the console, and in a development build's dev menu. */
 export function registerCommands(services: Services): void {
@@ -27,6 +28,10 @@ export function registerCommands(services: Services): void {
       // A clock event makes the visible screen reload its data.
       advanceClock(0);
     },
+    loadSyntheticLibrary: async (size: LibrarySize = 'usual') => {
+      await loadSyntheticLibrary(services, size);
+      await setOwnedProduct(services, 'lifetime');
+    },
   };
   Object.assign(globalThis, { dogear: commands });
 
@@ -35,6 +40,14 @@ export function registerCommands(services: Services): void {
     { name: 'Advance clock 10 minutes', callback: () => advanceClock(10) },
     { name: 'Advance clock 1 day', callback: () => advanceClock(minutesInDay) },
     { name: 'Load sample library', callback: commands.loadSampleLibrary },
+    {
+      name: 'Load usual synthetic library',
+      callback: () => commands.loadSyntheticLibrary('usual'),
+    },
+    {
+      name: 'Load large synthetic library',
+      callback: () => commands.loadSyntheticLibrary('large'),
+    },
     { name: 'Grant Pro', callback: () => commands.grantPro() },
     { name: 'Refund Pro', callback: commands.refundPro },
     ...BILLING_MODES.map((mode) => ({

@@ -9,8 +9,10 @@ import type { Services } from '@/types/services';
 
 import { App } from '../App';
 import { devBilling } from './billing/dev-billing';
+import { prepareChartPreview } from './chart-preview';
 import { registerCommands } from './commands';
 import { devClock } from './dev-clock';
+import { ModalPageViewer } from './ModalPageViewer';
 import { devReminderServices } from './reminders/dev-reminder-services';
 import { devCloudFileStore } from './sync/dev-cloud-file-store';
 
@@ -18,9 +20,11 @@ const services: Services = {
   ...commonServices,
   ...devReminderServices,
   clock: devClock,
+  PageViewer: ModalPageViewer,
   billing: devBilling,
   progressSync: createProgressSync(devCloudFileStore),
 };
 
+prepareChartPreview();
 registerCommands(services);
 registerRootComponent(() => createElement(App, { services }));

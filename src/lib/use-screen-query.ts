@@ -1,5 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  type QueryKey,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { useServices } from '@/lib/use-services';
 import type { Services } from '@/types/services';
@@ -11,7 +16,13 @@ import type { Services } from '@/types/services';
 export function useScreenQuery<Data>(
   queryKey: QueryKey,
   loadData: (services: Services) => Promise<Data>,
+  options?: Pick<UseQueryOptions<Data>, 'placeholderData' | 'structuralSharing'>,
 ): UseQueryResult<Data> {
   const services = useServices();
-  return useQuery({ queryKey, queryFn: () => loadData(services), enabled: useIsFocused() });
+  return useQuery({
+    queryKey,
+    queryFn: () => loadData(services),
+    enabled: useIsFocused(),
+    ...options,
+  });
 }

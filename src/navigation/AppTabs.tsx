@@ -7,9 +7,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { QuotaChip } from '@/features/billing/QuotaChip';
 import type { TabParamList } from '@/navigation/types';
+import { AnalyticsScreen } from '@/screens/analytics/AnalyticsScreen';
 import { AddSubjectButton } from '@/screens/home/components/AddSubjectButton';
 import { HomeTitle } from '@/screens/home/components/HomeTitle';
 import { HomeScreen } from '@/screens/home/HomeScreen';
+import { LibraryScreen } from '@/screens/library/LibraryScreen';
 import { ReviewQueueScreen } from '@/screens/review/ReviewQueueScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { fontFamilies, spacing, typeScale } from '@/theme/tokens';
@@ -65,6 +67,12 @@ export function AppTabs(): ReactNode {
         component={ReviewQueueScreen}
         options={{ headerRight: () => <QuotaChip quota="reviewItems" /> }}
       />
+      <Tab.Screen
+        name="Library"
+        component={LibraryScreen}
+        options={{ headerRight: () => <QuotaChip quota="sources" /> }}
+      />
+      <Tab.Screen name="Analytics" component={AnalyticsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

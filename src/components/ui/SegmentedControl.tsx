@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 
 type SegmentedControlProps<Value> = {
   accessibilityLabel: string;
-  segments: readonly { value: Value; label: string }[];
+  segments: readonly { value: Value; label: string; accessibilityLabel?: string }[];
   value: Value;
   onChange: (value: Value) => void;
   className?: string;
@@ -32,6 +32,7 @@ export function SegmentedControl<Value extends string | number>({
           <Pressable
             key={segment.value}
             role="radio"
+            aria-label={segment.accessibilityLabel}
             aria-checked={isSelected}
             className="min-h-target flex-1 py-1"
             onPress={() => onChange(segment.value)}

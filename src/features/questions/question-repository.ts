@@ -60,3 +60,26 @@ export async function updateQuestionFlag(
 ): Promise<void> {
   await transaction.run(sql`UPDATE Question SET flagged = ${flagged} WHERE id = ${questionId}`);
 }
+
+/** Stores what a learner can edit. The hash and the span stay, so progress stays attached. */
+export async function updateQuestionText(
+  transaction: Transaction,
+  question: Question,
+): Promise<void> {
+  await transaction.run(sql`
+    UPDATE Question
+    SET prompt = ${question.prompt}, options = ${JSON.stringify(question.options)},
+      answer = ${question.answer}, acceptedAnswers = ${JSON.stringify(question.acceptedAnswers)},
+      explanation = ${question.explanation},
+      optionExplanations = ${JSON.stringify(question.optionExplanations)},
+      editedByUser = ${question.editedByUser}
+    WHERE id = ${question.id}`);
+}
+
+/** Cascades to the questions' attempts and review items. */
+export async function deleteQuestionRows(
+  transaction: Transaction,
+  questionIds: readonly string[],
+): Promise<void> {
+  await transaction.run(sql`DELETE FROM Question WHERE id IN ${selectValues(questionIds)}`);
+}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Chip } from '@/components/ui/Chip';
+import { HighlightedText, type MatchFinder } from '@/components/ui/HighlightedText';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { SOURCE_ERROR_TITLES, SOURCE_KIND_LABELS } from '@/features/sources/source-labels';
@@ -8,9 +9,14 @@ import type { SourceSummary } from '@/features/sources/source-repository';
 import { SourceKindTile } from '@/features/sources/SourceKindTile';
 import { formatCount, formatDate } from '@/lib/format';
 
-type SourceRowProps = { source: SourceSummary; now: number; onPress: () => void };
+type SourceRowProps = {
+  source: SourceSummary;
+  now: number;
+  findMatches?: MatchFinder;
+  onPress: () => void;
+};
 
-export function SourceRow({ source, now, onPress }: SourceRowProps): ReactNode {
+export function SourceRow({ source, now, findMatches, onPress }: SourceRowProps): ReactNode {
   const details = [
     SOURCE_KIND_LABELS[source.kind],
     formatDate(source.createdAt, now),
@@ -19,7 +25,7 @@ export function SourceRow({ source, now, onPress }: SourceRowProps): ReactNode {
   return (
     <ListRow
       leading={<SourceKindTile kind={source.kind} />}
-      title={source.title}
+      title={<HighlightedText text={source.title} findMatches={findMatches} />}
       subtitle={source.errorCode ? SOURCE_ERROR_TITLES[source.errorCode] : details.join(' · ')}
       subtitleColor={source.errorCode ? 'danger' : 'muted-foreground'}
       trailing={

@@ -43,6 +43,11 @@ export function listSubjectSources(reader: SqlReader, subjectId: string): Promis
   );
 }
 
+/** Returns the newest first. */
+export function listSavedSources(reader: SqlReader): Promise<SourceSummary[]> {
+  return querySources(reader, sql`WHERE isSaved ORDER BY createdAt DESC, rowid DESC`);
+}
+
 export function listUnsavedSources(reader: SqlReader): Promise<SourceSummary[]> {
   return querySources(reader, sql`WHERE subjectId IS NULL ORDER BY rowid`);
 }

@@ -1,0 +1,34 @@
+import { quoteText } from '@/features/generation/language/text';
+import { createQuestionFormSchema, type QuestionForm } from '@/features/library/question-form';
+import type { Question } from '@/types/question';
+
+/**
+ * Validates `form` and returns the edited question. An explanation argues for one prompt and one
+ * answer, so if either changes it becomes a quotation of `passageText`, which is always true.
+ */
+export function applyQuestionEdit(
+  question: Question,
+  form: QuestionForm,
+  passageText: string,
+): Question {
+  const { prompt, choices, answerIndex } = createQuestionFormSchema(question.type).parse(form);
+  const texts = choices.map((choice) => choice.text);
+  const answer = texts[answerIndex] ?? question.answer;
+  const isShortAnswer = question.type === 'short';
+  const keepsExplanations = prompt === question.prompt && answer === question.answer;
+
+  return {
+    ...question,
+    prompt,
+    answer,
+    options: isShortAnswer ? [] : texts,
+    acceptedAnswers: isShortAnswer ? texts : [answer],
+    explanation: keepsExplanations
+      ? question.explanation
+      : `Your notes say: ${quoteText(passageText)}`,
+    optionExplanations: question.optionExplanations.filter(
+      ({ option }) => keepsExplanations && texts.includes(option),
+    ),
+    editedByUser: true,
+  };
+}
