@@ -2,7 +2,7 @@ import { parseBlocks } from '@/features/notes/parse-blocks';
 import { FORMULA_PLACEHOLDER } from '@/features/notes/strip-markup';
 import { truncateText } from '@/features/notes/truncate-text';
 
-const MAX_TITLE_LENGTH = 60;
+export const MAX_TITLE_LENGTH = 60;
 const SEARCH_LENGTH = 3000;
 /** A heading further down names a section, not the notes. */
 const LEADING_BLOCK_COUNT = 3;

@@ -23,10 +23,10 @@ export async function listImagePaths(
   reader: SqlReader,
   sourceIds: readonly string[],
 ): Promise<string[]> {
-  const rows = await reader.getAll<{ imageUri: string }>(sql`
-    SELECT imageUri FROM SourcePage
-    WHERE sourceId IN ${selectValues(sourceIds)} AND imageUri IS NOT NULL`);
-  return rows.map((row) => row.imageUri);
+  const rows = await reader.getAll<{ path: string }>(
+    sql`SELECT path FROM SourceFile WHERE sourceId IN ${selectValues(sourceIds)}`,
+  );
+  return rows.map((row) => row.path);
 }
 
 export async function insertPage(
@@ -36,4 +36,27 @@ export async function insertPage(
   await transaction.run(sql`
     INSERT INTO SourcePage (id, sourceId, pageIndex, text, imageUri, ocrConfidence)
     VALUES (${id}, ${sourceId}, ${pageIndex}, ${text}, ${imageUri}, ${ocrConfidence})`);
+}
+
+export async function countCharacters(
+  reader: SqlReader,
+  sourceIds: readonly string[],
+): Promise<number> {
+  const { characterCount } = await reader.getOne<{ characterCount: number }>(sql`
+    SELECT TOTAL(LENGTH(text)) AS characterCount FROM SourcePage
+    WHERE sourceId IN ${selectValues(sourceIds)}`);
+  return characterCount;
+}
+
+export async function updatePageText(
+  transaction: Transaction,
+  pageId: string,
+  text: string,
+): Promise<void> {
+  await transaction.run(sql`UPDATE SourcePage SET text = ${text} WHERE id = ${pageId}`);
+}
+
+/** Cascades to the page's questions, attempts and review items. */
+export async function deletePageRow(transaction: Transaction, pageId: string): Promise<void> {
+  await transaction.run(sql`DELETE FROM SourcePage WHERE id = ${pageId}`);
 }

@@ -1,4 +1,4 @@
-import { getEntitlement } from '@/features/billing/entitlement-repository';
+import { recoverImports } from '@/features/extraction/recover-imports';
 import { useSettingsStore } from '@/features/settings/settings-store';
 import type { Services } from '@/types/services';
 
@@ -6,5 +6,5 @@ import type { Services } from '@/types/services';
 export async function prepareApp(services: Services): Promise<void> {
   await useSettingsStore.persist.rehydrate();
   // The first query opens and migrates the database.
-  await getEntitlement(services.database);
+  await recoverImports(services);
 }

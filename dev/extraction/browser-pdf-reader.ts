@@ -1,0 +1,72 @@
+import { once } from 'es-toolkit';
+import type { PDFPageProxy, PDFWorker } from 'pdfjs-dist';
+
+import { ExtractionError, type PdfReader, type TextLayer } from '@/types/extraction';
+
+import { fetchBlob } from './fetch-blob';
+import { getVendorUrl, loadVendorScript } from './vendor-scripts';
+
+const JPEG_QUALITY = 0.8;
+/** The share of a font's height that lies above the baseline. */
+const ASCENT_SHARE = 0.8;
+
+const getPdfWorker = once(async (): Promise<PDFWorker> => {
+  await loadVendorScript('pdf.min.mjs');
+  window.pdfjsLib.GlobalWorkerOptions.workerSrc = getVendorUrl('pdf.worker.min.mjs');
+  return new window.pdfjsLib.PDFWorker();
+});
+
+export const browserPdfReader: PdfReader = {
+  openDocument: async (fileUri) => {
+    const worker = await getPdfWorker();
+    const loadingTask = window.pdfjsLib.getDocument({
+      data: await (await fetchBlob(fileUri)).arrayBuffer(),
+      worker,
+      standardFontDataUrl: getVendorUrl('standard_fonts/'),
+      cMapUrl: getVendorUrl('cmaps/'),
+      wasmUrl: getVendorUrl('wasm/'),
+    });
+    const pdf = await loadingTask.promise.catch(async (error: Error) => {
+      await loadingTask.destroy();
+      const code = error.name === 'PasswordException' ? 'PASSWORD_PROTECTED' : 'DAMAGED_FILE';
+      throw new ExtractionError(code, { cause: error });
+    });
+
+    return {
+      pageCount: pdf.numPages,
+      readTextLayer: async (pageIndex) => readTextLayer(await pdf.getPage(pageIndex + 1)),
+      renderPage: async (pageIndex, maxPixelSize) =>
+        renderPage(await pdf.getPage(pageIndex + 1), maxPixelSize),
+      close: () => loadingTask.destroy(),
+    };
+  },
+};
+
+async function readTextLayer(page: PDFPageProxy): Promise<TextLayer> {
+  const viewport = page.getViewport({ scale: 1 });
+  const { items } = await page.getTextContent({ disableNormalization: true });
+  const fragments = items.flatMap((item) => {
+    if (!('str' in item)) return [];
+    const [scaleX, skewY, , , left, baseline] = window.pdfjsLib.Util.transform(
+      viewport.transform,
+      item.transform,
+    );
+    // Watermarks and margin stamps run diagonally or vertically.
+    if (Math.abs(skewY) > Math.abs(scaleX) / 4) return [];
+    const { str: text, width, height } = item;
+    return [{ text, left, top: baseline - height * ASCENT_SHARE, width, height }];
+  });
+  return { width: viewport.width, height: viewport.height, fragments };
+}
+
+async function renderPage(page: PDFPageProxy, maxPixelSize: number): Promise<string> {
+  const { width, height } = page.getViewport({ scale: 1 });
+  const viewport = page.getViewport({ scale: maxPixelSize / Math.max(width, height) });
+  const canvas = document.createElement('canvas');
+  canvas.width = viewport.width;
+  canvas.height = viewport.height;
+  // The display intent waits for animation frames, which a background tab does not get.
+  await page.render({ canvas, viewport, intent: 'print' }).promise;
+  page.cleanup();
+  return canvas.toDataURL('image/jpeg', JPEG_QUALITY);
+}

@@ -1,0 +1,96 @@
+import { composePageTexts } from '@/features/extraction/cleanup/compose-page-texts';
+import { deleteOrphanedFiles } from '@/features/extraction/delete-orphaned-files';
+import {
+  deleteStagedRows,
+  findPendingPdf,
+  updateExtractedSource,
+} from '@/features/extraction/extraction-repository';
+import { getErrorCode } from '@/features/extraction/get-error-code';
+import type { PageProgress, ProgressOptions } from '@/features/extraction/import-progress';
+import { isEmptyPageText } from '@/features/extraction/page-quality';
+import {
+  type ReaderServices,
+  readImagePages,
+  readPdfPages,
+} from '@/features/extraction/read-pages';
+import { UNNAMED_FILE_TITLE } from '@/features/extraction/source-title';
+import { deriveTitle } from '@/features/notes/derive-title';
+import { insertPage, listPages } from '@/features/sources/page-repository';
+import { resolveImportSubjectId } from '@/features/sources/resolve-import-subject';
+import { getSource } from '@/features/sources/source-repository';
+import { assertNotCancelled } from '@/lib/cancellation';
+import type { StorageServices } from '@/types/services';
+import type { SourceErrorCode, SourcePage } from '@/types/source';
+
+type Extraction = { pages: SourcePage[]; errorCode: SourceErrorCode | null };
+
+/** Reads a staged source's files and leaves it ready or failed. A cancellation changes nothing. */
+export async function extractSource(
+  services: StorageServices & ReaderServices,
+  sourceId: string,
+  options: ProgressOptions<PageProgress>,
+): Promise<void> {
+  try {
+    await storeExtraction(services, sourceId, await readSource(services, sourceId, options));
+  } catch (error) {
+    // On a full disk, deleting the rendered pages makes room to record the failure.
+    await deleteOrphanedFiles(services, sourceId);
+    assertNotCancelled(options.signal);
+    await storeExtraction(services, sourceId, { pages: [], errorCode: getErrorCode(error) });
+  }
+  await deleteOrphanedFiles(services, sourceId);
+}
+
+async function readSource(
+  services: StorageServices & ReaderServices,
+  sourceId: string,
+  options: ProgressOptions<PageProgress>,
+): Promise<Extraction> {
+  const { database, crypto } = services;
+  const pendingPdf = await findPendingPdf(database, sourceId);
+  const extractedPages = pendingPdf
+    ? await readPdfPages(services, pendingPdf, options)
+    : await readImagePages(services, await listPages(database, sourceId), options);
+
+  const contents = extractedPages.map((page) => page.content);
+  const texts = await composePageTexts(contents, options.signal);
+  const pages = extractedPages.map(({ pageIndex, imageUri, content, errorCode }, index) => ({
+    id: crypto.createId(),
+    sourceId,
+    pageIndex,
+    text: texts[index] ?? '',
+    imageUri: errorCode === 'DAMAGED_FILE' ? null : imageUri,
+    ocrConfidence: content.confidence,
+  }));
+  if (!texts.every(isEmptyPageText)) return { pages, errorCode: null };
+
+  const failedPage = extractedPages.find((page) => page.errorCode !== null);
+  return { pages, errorCode: failedPage?.errorCode ?? 'NO_TEXT' };
+}
+
+function storeExtraction(
+  { database }: StorageServices,
+  sourceId: string,
+  { pages, errorCode }: Extraction,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const source = await getSource(transaction, sourceId);
+    const firstText = pages.find((page) => !isEmptyPageText(page.text))?.text;
+    // A failed source uses no quota, so a successful retry has to claim it again.
+    const needsQuota = source.status === 'failed' && errorCode === null;
+
+    await deleteStagedRows(transaction, sourceId);
+    for (const page of pages) await insertPage(transaction, page);
+    await updateExtractedSource(transaction, {
+      ...source,
+      subjectId: needsQuota
+        ? await resolveImportSubjectId(transaction, source.subjectId)
+        : source.subjectId,
+      title:
+        source.title === UNNAMED_FILE_TITLE && firstText ? deriveTitle(firstText) : source.title,
+      pageCount: pages.length,
+      status: errorCode === null ? 'ready' : 'failed',
+      errorCode,
+    });
+  });
+}

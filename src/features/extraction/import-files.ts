@@ -1,0 +1,72 @@
+import { assertProAccess } from '@/features/billing/tier-checks';
+import { deleteOrphanedFiles } from '@/features/extraction/delete-orphaned-files';
+import { extractSource } from '@/features/extraction/extract-source';
+import { findLimitViolation, ImportLimitError } from '@/features/extraction/import-limits';
+import type { ImportProgress, ProgressOptions } from '@/features/extraction/import-progress';
+import { type PlanInput, planSources, type SourcePlan } from '@/features/extraction/plan-sources';
+import { stageSource } from '@/features/extraction/stage-source';
+import { deleteSourceRows } from '@/features/sources/source-repository';
+import { assertNotCancelled } from '@/lib/cancellation';
+import type { ExtractionServices } from '@/types/extraction';
+import type { StorageServices } from '@/types/services';
+
+export type { PageRangeRequest } from '@/features/extraction/plan-sources';
+
+type ImportServices = StorageServices & ExtractionServices;
+
+/** A null `subjectId` imports for a quick quiz. */
+export type ImportInput = PlanInput &
+  ProgressOptions<ImportProgress> & { subjectId: string | null };
+
+/**
+ * Turns picked files into sources and returns their ids, failed sources included. A rejection
+ * leaves no rows or files, except that a `TierLimitError` keeps the picked files for a rerun.
+ */
+export async function importFiles(services: ImportServices, input: ImportInput): Promise<string[]> {
+  const violation = findLimitViolation(input.files);
+  if (!violation && input.files.length > 1) await assertProAccess(services.database, 'batchImport');
+
+  let plans: SourcePlan[] = [];
+  try {
+    if (violation) throw new ImportLimitError(violation);
+    plans = await planSources(services, input);
+    await importSources(services, plans, input);
+    return plans.map((plan) => plan.id);
+  } catch (error) {
+    await discardSources(services, plans);
+    throw error;
+  } finally {
+    await services.filePicker.discardFiles(input.files);
+  }
+}
+
+async function importSources(
+  services: ImportServices,
+  plans: readonly SourcePlan[],
+  { subjectId, signal, onProgress }: ImportInput,
+): Promise<void> {
+  // The whole batch is staged first, so that a restart loses none of its files.
+  const readablePlans: SourcePlan[] = [];
+  for (const plan of plans) {
+    if ((await stageSource(services, plan, subjectId)) === 'extracting') readablePlans.push(plan);
+    assertNotCancelled(signal);
+  }
+
+  for (const plan of readablePlans) {
+    const file = { title: plan.title, fileIndex: plans.indexOf(plan), fileCount: plans.length };
+    await extractSource(services, plan.id, {
+      signal,
+      onProgress: (pageProgress) => onProgress({ ...file, ...pageProgress }),
+    });
+    assertNotCancelled(signal);
+  }
+}
+
+async function discardSources(
+  services: ImportServices,
+  plans: readonly SourcePlan[],
+): Promise<void> {
+  const sourceIds = plans.map((plan) => plan.id);
+  await services.database.runTransaction((transaction) => deleteSourceRows(transaction, sourceIds));
+  for (const sourceId of sourceIds) await deleteOrphanedFiles(services, sourceId);
+}

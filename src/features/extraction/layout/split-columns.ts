@@ -1,0 +1,98 @@
+import { maxBy, partition, range, sortBy, sumBy, uniq } from 'es-toolkit';
+
+import { areTextColumns } from '@/features/extraction/layout/detect-columns';
+import { getBottom, getFontHeight, getRight } from '@/features/extraction/layout/geometry';
+import type { TextFragment } from '@/types/extraction';
+
+const MIN_GUTTER_EM = 0.5;
+
+/** A horizontal strip of the page with empty space above and below it. */
+type Band = { top: number; bottom: number; segments: TextFragment[] };
+
+/** A vertical line at `x` that no text crosses from band `start` up to, excluding, band `end`. */
+type Gutter = { x: number; start: number; end: number };
+
+/** Splits a page into regions of one column each, in reading order. A table stays whole. */
+export function splitColumns(segments: readonly TextFragment[]): TextFragment[][] {
+  if (segments.length === 0) return [];
+
+  const bands = splitBands(segments);
+  const splits = listGutterPositions(segments)
+    .flatMap((x) => listGutters(bands, x))
+    .map((gutter) => {
+      const [left, right] = partition(
+        listSegments(bands.slice(gutter.start, gutter.end)),
+        (segment) => segment.left < gutter.x,
+      );
+      return {
+        gutter,
+        left,
+        right,
+        score: Math.min(countCharacters(left), countCharacters(right)),
+      };
+    })
+    .filter(({ score }) => score > 0);
+  const split = sortBy(splits, [({ score }) => -score]).find(({ left, right }) =>
+    areTextColumns(left, right),
+  );
+  if (!split) return [[...segments]];
+
+  const above = listSegments(bands.slice(0, split.gutter.start));
+  const below = listSegments(bands.slice(split.gutter.end));
+  return [above, split.left, split.right, below].flatMap(splitColumns);
+}
+
+function splitBands(segments: readonly TextFragment[]): Band[] {
+  const bands: Band[] = [];
+  for (const segment of sortBy(segments, ['top'])) {
+    const band = bands.at(-1);
+    // The boxes of tightly set lines overlap slightly.
+    if (band && segment.top + segment.height / 4 < band.bottom) {
+      band.segments.push(segment);
+      band.bottom = Math.max(band.bottom, getBottom(segment));
+    } else {
+      bands.push({ top: segment.top, bottom: getBottom(segment), segments: [segment] });
+    }
+  }
+  return bands;
+}
+
+/** A gutter lies just left of where some segment starts. Rounding bounds the number of positions. */
+function listGutterPositions(segments: readonly TextFragment[]): number[] {
+  const step = (MIN_GUTTER_EM * getFontHeight(segments)) / 2;
+  return uniq(segments.map(({ left }) => (Math.floor(left / step) - 1) * step));
+}
+
+function listGutters(bands: readonly Band[], x: number): Gutter[] {
+  const gutters: Gutter[] = [];
+  let start = 0;
+  bands.forEach((band, index) => {
+    if (!band.segments.some((segment) => segment.left < x && getRight(segment) > x)) return;
+    if (index > start) gutters.push(trimGutter(bands, { x, start, end: index }));
+    start = index + 1;
+  });
+  return [...gutters, { x, start, end: bands.length }];
+}
+
+/**
+ * A short heading over the full-width text below does not cross the gutter either. The columns
+ * end at the widest gap below the right one.
+ */
+function trimGutter(bands: readonly Band[], gutter: Gutter): Gutter {
+  const lastRightOffset = bands
+    .slice(gutter.start, gutter.end)
+    .findLastIndex((band) => band.segments.some((segment) => segment.left >= gutter.x));
+  const end = maxBy(
+    range(gutter.start + lastRightOffset + 1, gutter.end + 1),
+    (index) => (bands[index]?.top ?? 0) - (bands[index - 1]?.bottom ?? 0),
+  );
+  return { ...gutter, end: end ?? gutter.end };
+}
+
+function listSegments(bands: readonly Band[]): TextFragment[] {
+  return bands.flatMap((band) => band.segments);
+}
+
+function countCharacters(segments: readonly TextFragment[]): number {
+  return sumBy(segments, (segment) => segment.text.length);
+}

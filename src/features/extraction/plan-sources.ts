@@ -1,0 +1,78 @@
+import { partition } from 'es-toolkit';
+
+import { getErrorCode } from '@/features/extraction/get-error-code';
+import { isValidPageRange, type PageRange } from '@/features/extraction/import-limits';
+import { getFileTitle } from '@/features/extraction/source-title';
+import { MAX_PAGE_COUNT } from '@/features/notes/note-limits';
+import { assertNotCancelled, CancelledError, rejectOnCancel } from '@/lib/cancellation';
+import type { ExtractionErrorCode, PdfReader, PickedFile } from '@/types/extraction';
+import type { Services } from '@/types/services';
+import type { Source } from '@/types/source';
+
+export type PageRangeRequest = { title: string; pageCount: number };
+
+export type PlanInput = {
+  files: readonly PickedFile[];
+  signal: AbortSignal;
+  /** Called for each PDF over the page limit. Resolving to null cancels the import. */
+  requestPageRange: (request: PageRangeRequest) => Promise<PageRange | null>;
+};
+
+type PlannedContent =
+  | { type: 'images'; files: PickedFile[] }
+  | { type: 'pdf'; file: PickedFile; pageRange: PageRange }
+  | { type: 'unreadable'; errorCode: ExtractionErrorCode };
+
+export type SourcePlan = Pick<Source, 'id' | 'title' | 'kind'> & { content: PlannedContent };
+
+/**
+ * Each PDF becomes a source, and all images together become one. Page ranges are requested here,
+ * before any reading, so that a long batch then runs unattended.
+ */
+export async function planSources(
+  { crypto, pdfReader }: Pick<Services, 'crypto' | 'pdfReader'>,
+  input: PlanInput,
+): Promise<SourcePlan[]> {
+  const createPlan = ({ name, kind }: PickedFile, content: PlannedContent): SourcePlan => ({
+    id: crypto.createId(),
+    title: getFileTitle(name),
+    kind,
+    content,
+  });
+
+  const [pdfs, images] = partition(input.files, (file) => file.kind === 'pdf');
+  const plans = images[0] ? [createPlan(images[0], { type: 'images', files: images })] : [];
+  for (const file of pdfs) {
+    assertNotCancelled(input.signal);
+    plans.push(createPlan(file, await planPdf(pdfReader, file, input)));
+  }
+  return plans;
+}
+
+async function planPdf(
+  pdfReader: PdfReader,
+  file: PickedFile,
+  { signal, requestPageRange }: PlanInput,
+): Promise<PlannedContent> {
+  let pageCount: number;
+  try {
+    const document = await pdfReader.openDocument(file.uri);
+    pageCount = document.pageCount;
+    await document.close();
+  } catch (error) {
+    return { type: 'unreadable', errorCode: getErrorCode(error) };
+  }
+  if (pageCount <= MAX_PAGE_COUNT) {
+    return { type: 'pdf', file, pageRange: { firstPageIndex: 0, lastPageIndex: pageCount - 1 } };
+  }
+
+  const request = { title: getFileTitle(file.name), pageCount };
+  const pageRange = await rejectOnCancel(() => requestPageRange(request), signal);
+  if (pageRange === null) throw new CancelledError();
+  if (!isValidPageRange(pageRange, pageCount)) {
+    throw new RangeError(
+      `pageRange ${JSON.stringify(pageRange)} is invalid for pageCount ${pageCount}`,
+    );
+  }
+  return { type: 'pdf', file, pageRange };
+}

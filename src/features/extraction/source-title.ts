@@ -1,0 +1,10 @@
+import { MAX_TITLE_LENGTH } from '@/features/notes/derive-title';
+import { truncateText } from '@/features/notes/truncate-text';
+
+/** Stands in until the text of a file without a name has been read. */
+export const UNNAMED_FILE_TITLE = 'New scan';
+
+export function getFileTitle(fileName: string | null): string {
+  const title = (fileName ?? '').replace(/\.[a-z]{3,4}$/i, '').trim();
+  return title === '' ? UNNAMED_FILE_TITLE : truncateText(title, MAX_TITLE_LENGTH);
+}

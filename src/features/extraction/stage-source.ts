@@ -1,0 +1,77 @@
+import { deleteOrphanedFiles } from '@/features/extraction/delete-orphaned-files';
+import { insertPendingPdf, type PendingPdf } from '@/features/extraction/extraction-repository';
+import { getErrorCode } from '@/features/extraction/get-error-code';
+import type { SourcePlan } from '@/features/extraction/plan-sources';
+import { insertPage } from '@/features/sources/page-repository';
+import { resolveImportSubjectId } from '@/features/sources/resolve-import-subject';
+import { insertSource } from '@/features/sources/source-repository';
+import type { Services, StorageServices } from '@/types/services';
+import type { SourceErrorCode, SourcePage, SourceStatus } from '@/types/source';
+
+type StagingServices = StorageServices & Pick<Services, 'imageStore'>;
+
+type StagedFiles = { pages: SourcePage[]; pendingPdf?: PendingPdf; errorCode?: SourceErrorCode };
+
+/**
+ * Moves a planned source's files into the image store and inserts its rows, after which the import
+ * survives a restart. Returns the source's status: `extracting` or `failed`.
+ */
+export async function stageSource(
+  services: StagingServices,
+  plan: SourcePlan,
+  subjectId: string | null,
+): Promise<SourceStatus> {
+  const { pages, pendingPdf, errorCode } = await saveFiles(services, plan).catch(
+    async (error: unknown): Promise<StagedFiles> => {
+      await deleteOrphanedFiles(services, plan.id);
+      return { pages: [], errorCode: getErrorCode(error) };
+    },
+  );
+  const status = errorCode ? 'failed' : 'extracting';
+
+  await services.database.runTransaction(async (transaction) => {
+    await insertSource(transaction, {
+      ...plan,
+      subjectId: await resolveImportSubjectId(transaction, subjectId),
+      pageCount: pages.length,
+      status,
+      errorCode: errorCode ?? null,
+      createdAt: services.clock.getNow(),
+    });
+    for (const page of pages) await insertPage(transaction, page);
+    if (pendingPdf) await insertPendingPdf(transaction, pendingPdf);
+  });
+  return status;
+}
+
+async function saveFiles(
+  { imageStore, crypto }: StagingServices,
+  { id: sourceId, content }: SourcePlan,
+): Promise<StagedFiles> {
+  switch (content.type) {
+    case 'unreadable':
+      return { pages: [], errorCode: content.errorCode };
+    case 'pdf': {
+      const path = `${sourceId}.pdf`;
+      await imageStore.saveFile(content.file.uri, path);
+      return { pages: [], pendingPdf: { sourceId, path, ...content.pageRange } };
+    }
+    case 'images': {
+      const pages: SourcePage[] = [];
+      for (const [pageIndex, file] of content.files.entries()) {
+        const extension = /\.\w+$/.exec(file.uri)?.[0] ?? '';
+        const imageUri = `${sourceId}-${pageIndex}${extension}`;
+        await imageStore.saveFile(file.uri, imageUri);
+        pages.push({
+          id: crypto.createId(),
+          sourceId,
+          pageIndex,
+          text: '',
+          imageUri,
+          ocrConfidence: 0,
+        });
+      }
+      return { pages };
+    }
+  }
+}
