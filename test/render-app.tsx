@@ -1,6 +1,7 @@
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import type { TestServices } from '@test/create-test-services';
+import { setConnected } from '@test/fakes/net-info';
 
 import { updateSettings, useSettingsStore } from '@/features/settings/settings-store';
 import type { Services } from '@/types/services';
@@ -45,4 +46,12 @@ export async function fillField(label: string | RegExp, text: string) {
 
 export function advanceClock({ clock }: TestServices, minutes: number) {
   return act(async () => clock.advanceMinutes(minutes));
+}
+
+/** Drops the connection, if it is not down already, and brings it back. */
+export function reconnectNetwork() {
+  return act(async () => {
+    setConnected(false);
+    setConnected(true);
+  });
 }

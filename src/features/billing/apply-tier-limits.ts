@@ -28,16 +28,16 @@ async function applyFreeLimits(transaction: Transaction): Promise<void> {
     UPDATE Subject SET isLocked = id NOT IN (
       SELECT id FROM Subject
       ORDER BY isLocked,
-        EXISTS (SELECT 1 FROM Source WHERE subjectId = Subject.id) DESC,
+        EXISTS (SELECT 1 FROM Source WHERE subjectId = Subject.id AND status != 'failed') DESC,
         (SELECT MAX(lastAnsweredAt) FROM QuestionProgress WHERE subjectId = Subject.id) DESC,
-        createdAt DESC
+        createdAt DESC, rowid DESC
       LIMIT ${FREE_LIMITS.subjects})`);
 
   await transaction.run(sql`
     UPDATE Source SET isLocked = isSaved AND status != 'failed' AND id NOT IN (
       SELECT Source.id FROM Source JOIN Subject ON Subject.id = Source.subjectId
       WHERE NOT Subject.isLocked AND Source.status != 'failed'
-      ORDER BY Source.isLocked, Source.createdAt DESC
+      ORDER BY Source.isLocked, Source.createdAt DESC, Source.rowid DESC
       LIMIT ${FREE_LIMITS.sources})`);
 
   await transaction.run(sql`

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
 
 import { hasProAccess } from '@/features/billing/tier-checks';
 import type { PaywallReason } from '@/features/billing/tier-rules';
@@ -15,6 +16,7 @@ export function useUpgradePrompt(): (reason: PaywallReason) => Promise<boolean> 
   return async (reason) => {
     if (await hasProAccess(database)) return true;
 
+    Keyboard.dismiss();
     await new Promise<void>((resolve) => {
       const unsubscribe = navigation.addListener('focus', () => {
         unsubscribe();

@@ -35,3 +35,11 @@ export async function findNextDueAt(reader: SqlReader, now: number): Promise<num
   );
   return item?.dueAt ?? null;
 }
+
+/** Counts the items that an upgrade would bring back. */
+export async function countSuspendedReviewItems(reader: SqlReader): Promise<number> {
+  const { itemCount } = await reader.getOne<{ itemCount: number }>(sql`
+    SELECT COUNT(*) AS itemCount FROM ReviewItem JOIN Question ON Question.id = questionId
+    WHERE isSuspended = 1 AND NOT flagged`);
+  return itemCount;
+}

@@ -3,8 +3,9 @@ import {
   listUnscheduledSessionMisses,
   listUnscheduledSourceMisses,
 } from '@/features/quiz/attempt-repository';
+import { getSession } from '@/features/quiz/session-repository';
 import { recomputeReviewItem } from '@/features/review/review-actions';
-import { assignSourcesToSubject } from '@/features/sources/source-repository';
+import { assignSourcesToSubject, listSources } from '@/features/sources/source-repository';
 import { getSubject } from '@/features/subjects/subject-repository';
 import type { Transaction } from '@/types/database';
 import type { Crypto } from '@/types/services';
@@ -34,6 +35,8 @@ export async function saveRemainingMisses(
   crypto: Crypto,
   sessionId: string,
 ): Promise<void> {
+  const { sourceIds } = await getSession(transaction, sessionId);
+  for (const source of await listSources(transaction, sourceIds)) assertUnlocked(source);
   await addReviewItems(
     transaction,
     crypto,

@@ -8,6 +8,8 @@ import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { Section } from '@/components/ui/Section';
+import { UnlockCard } from '@/features/billing/UnlockCard';
+import { formatCount } from '@/lib/format';
 import { useScreenQuery } from '@/lib/use-screen-query';
 import { ResumeRow } from '@/screens/home/components/ResumeRow';
 import { ReviewBanner } from '@/screens/home/components/ReviewBanner';
@@ -19,7 +21,7 @@ export function HomeScreen(): ReactNode {
   const query = useScreenQuery(['home'], loadHome);
   if (!query.data) return <QueryFallback query={query} />;
 
-  const { subjects, resumePoints, dueCount, nextDueAt, now } = query.data;
+  const { subjects, resumePoints, dueCount, suspendedCount, nextDueAt, now } = query.data;
   const resumeCard = resumePoints.length > 0 && (
     <ListCard>
       {resumePoints.map((resumePoint) => (
@@ -66,6 +68,9 @@ export function HomeScreen(): ReactNode {
           <SubjectCard key={subject.id} subject={subject} />
         ))}
       </Section>
+      {suspendedCount > 0 && (
+        <UnlockCard title={`${formatCount(suspendedCount, 'review')} paused on Free`} />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,9 @@
 import { listResumePoints, type ResumePoint } from '@/features/quiz/resume-points';
-import { countReviewItemsDueBy, findNextDueAt } from '@/features/review/review-queue-repository';
+import {
+  countReviewItemsDueBy,
+  countSuspendedReviewItems,
+  findNextDueAt,
+} from '@/features/review/review-queue-repository';
 import { listSubjects } from '@/features/subjects/subject-repository';
 import { type SubjectSummary, summarizeSubject } from '@/features/subjects/subject-summary';
 import type { StorageServices } from '@/types/services';
@@ -8,6 +12,7 @@ type HomeData = {
   now: number;
   subjects: SubjectSummary[];
   dueCount: number;
+  suspendedCount: number;
   nextDueAt: number | null;
   resumePoints: ResumePoint[];
 };
@@ -21,6 +26,7 @@ export async function loadHome({ database, clock }: StorageServices): Promise<Ho
       subjects.map((subject) => summarizeSubject(database, subject, now)),
     ),
     dueCount: await countReviewItemsDueBy(database, now),
+    suspendedCount: await countSuspendedReviewItems(database),
     nextDueAt: await findNextDueAt(database, now),
     resumePoints: await listResumePoints(database),
   };

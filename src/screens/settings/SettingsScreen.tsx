@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { ReminderRow } from '@/features/reminders/ReminderRow';
+import { SyncSettingsRow } from '@/features/sync/SyncSettingsRow';
 import { useScreenQuery } from '@/lib/use-screen-query';
 import { AppearanceRow } from '@/screens/settings/components/AppearanceRow';
 import { DeleteAllDataRow } from '@/screens/settings/components/DeleteAllDataRow';
@@ -29,6 +30,7 @@ export function SettingsScreen(): ReactNode {
         <FreeStatusCard quotaUsage={quotaUsage} />
       )}
       <ListCard>
+        <SyncSettingsRow />
         <ReminderRow />
         <AppearanceRow />
       </ListCard>

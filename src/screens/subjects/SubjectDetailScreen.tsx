@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { QuotaChip } from '@/features/billing/QuotaChip';
+import { UnlockCard } from '@/features/billing/UnlockCard';
 import { SourceRow } from '@/features/sources/SourceRow';
 import { formatCount } from '@/lib/format';
 import { useScreenQuery } from '@/lib/use-screen-query';
@@ -42,6 +43,7 @@ export function SubjectDetailScreen({
   if (!query.data) return <QueryFallback query={query} />;
 
   const { subject, sources, isPro, now } = query.data;
+  const lockedSourceCount = sources.filter((source) => source.isLocked).length;
   return (
     <Screen>
       <View className="mb-2 flex-row items-center gap-element">
@@ -74,6 +76,9 @@ export function SubjectDetailScreen({
               />
             ))}
           </ListCard>
+          {!subject.isLocked && lockedSourceCount > 0 && (
+            <UnlockCard title={`${formatCount(lockedSourceCount, 'source')} locked on Free`} />
+          )}
         </Section>
       )}
     </Screen>

@@ -1,14 +1,23 @@
 import type { ReactNode } from 'react';
 
 import { Callout } from '@/components/ui/Callout';
-import type { SessionResults } from '@/features/quiz/session-results';
 import { formatCount } from '@/lib/format';
+import type { ResultsData } from '@/screens/results/load-results';
 
 /** Confirms that a quick quiz was saved, or explains why some misses were not. */
-export function LoopStatus({ results }: { results: SessionResults }): ReactNode {
-  const { session, unsavedSourceIds, unscheduledMissCount } = results;
+export function LoopStatus({ results }: { results: ResultsData }): ReactNode {
+  const { session, unsavedSourceIds, unscheduledMissCount, hasLockedSource } = results;
   if (unsavedSourceIds.length > 0) return null;
 
+  if (hasLockedSource) {
+    return (
+      <Callout
+        tone="primary"
+        icon="lock"
+        message="Notes in this round are now locked on Free. Your score is kept, and their reviews are paused."
+      />
+    );
+  }
   if (unscheduledMissCount > 0) {
     const misses = formatCount(unscheduledMissCount, 'missed question');
     return (
