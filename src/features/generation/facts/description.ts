@@ -51,7 +51,9 @@ export function describeTerm(term: Term, text: string, score: number): FactMatch
 export function wordDefinition(
   description: string,
 ): Pick<FactMatch, 'clue' | 'question' | 'frame'> {
-  const clue = description.replace(/^(?:The|An?) /, (article) => article.toLowerCase());
+  const clue = trimFinalPunctuation(description).replace(/^(?:The|An?) /, (article) =>
+    article.toLowerCase(),
+  );
   return {
     clue,
     question: `Which term means ${quoteText(clue)}?`,

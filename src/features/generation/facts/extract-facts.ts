@@ -8,6 +8,7 @@ import {
   SENTENCE_PATTERNS,
   STRUCTURE_PATTERNS,
 } from '@/features/generation/facts/fact-patterns';
+import { matchPassingMention } from '@/features/generation/facts/patterns/passing-mention';
 import { getSubjectWords } from '@/features/generation/language/clause';
 import type { Language } from '@/features/generation/language/detect-language';
 import {
@@ -22,8 +23,8 @@ import type { QuestionSpan } from '@/types/question';
 
 const MAX_SENTENCE_LENGTH = 500;
 const STRONG_SCORE = 7.5;
-/** Longer notes have enough siblings for a definition, so it needs no fallback. */
-const MAX_FALLBACK_SENTENCE_COUNT = 150;
+/** Longer notes have enough siblings for a definition, so they skip the extra search. */
+const MAX_SHORT_NOTES_SENTENCE_COUNT = 150;
 
 /** Runs the patterns on one of the `sentenceCount` sentences of the notes. */
 export function extractFacts(
@@ -39,8 +40,11 @@ export function extractFacts(
   if (vocabulary.language.isEnglish && sentence.words.length === 0) return facts;
 
   facts.push(...applyPatterns(SENTENCE_PATTERNS, sentence, vocabulary));
-  if (facts.some(isStrong) && sentenceCount > MAX_FALLBACK_SENTENCE_COUNT) return facts;
-  return [...facts, ...applyPatterns(FALLBACK_PATTERNS, sentence, vocabulary)];
+  const hasFewSiblings = sentenceCount <= MAX_SHORT_NOTES_SENTENCE_COUNT;
+  if (hasFewSiblings || !facts.some(isStrong))
+    facts.push(...applyPatterns(FALLBACK_PATTERNS, sentence, vocabulary));
+  if (hasFewSiblings) facts.push(...applyPatterns([matchPassingMention], sentence, vocabulary));
+  return facts;
 }
 
 function isStrong({ score }: Fact): boolean {

@@ -12,6 +12,7 @@ import { matchLabelledDefinition } from '@/features/generation/facts/patterns/la
 import { matchLabelledValue } from '@/features/generation/facts/patterns/labelled-value';
 import { matchListMember } from '@/features/generation/facts/patterns/list-member';
 import { matchNameInFragment } from '@/features/generation/facts/patterns/name-in-fragment';
+import { matchNamedAfterwards } from '@/features/generation/facts/patterns/named-afterwards';
 import { matchNamedTerm } from '@/features/generation/facts/patterns/named-term';
 import { matchNestedDefinition } from '@/features/generation/facts/patterns/nested-definition';
 import { matchOpeningTerm } from '@/features/generation/facts/patterns/opening-term';
@@ -43,6 +44,7 @@ export const STRUCTURE_PATTERNS: readonly FactPattern[] = [
 export const SENTENCE_PATTERNS: readonly FactPattern[] = [
   matchCopularDefinition,
   matchNamedTerm,
+  matchNamedAfterwards,
   matchAppositiveDefinition,
   matchBracketedDefinition,
   matchIdentifiedTerm,

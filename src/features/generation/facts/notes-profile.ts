@@ -63,10 +63,9 @@ export function getImportance(term: Term, profile: NotesProfile): Importance {
   if (definedKeys.has(term.key) || vocabulary.highlightedKeys.has(term.key)) return 'key';
   if (isNotableName(term) || term.aliases.length > 0) return 'key';
   if (isFactList && (isProperName(term) || findCategory(term.key))) return 'key';
+  if (!vocabulary.language.isEnglish && isProperName(term)) return 'recurring';
 
-  const isTechnical =
-    term.text.includes(' ') || isAcronym(term.text) || !vocabulary.language.isEnglish;
-  return isTechnical && term.kind !== 'place' && mentionCount >= MIN_RECURRENCE_COUNT
+  return term.kind === 'concept' && mentionCount >= getMinMentionCount(term, vocabulary)
     ? 'recurring'
     : 'incidental';
 }
@@ -74,15 +73,21 @@ export function getImportance(term: Term, profile: NotesProfile): Importance {
 export function mentionsKeyTerm(words: readonly Word[], profile: NotesProfile): boolean {
   if (words.some((word) => isAcronym(word.text))) return true;
   return listTermPhrases(words, 0, profile.vocabulary).some(
-    ({ term }) => isProperName(term) || getImportance(term, profile) !== 'incidental',
+    ({ term }) => isProperName(term) || ['key', 'pervasive'].includes(getImportance(term, profile)),
   );
 }
 
 function isNotableName({ kind, category, text }: Term): boolean {
-  return kind === 'person' || (kind === 'name' && (category !== null || text.includes(' of ')));
+  return kind === 'person' || (kind === 'name' && (category !== null || text.includes(' ')));
 }
 
 function isPlainFact({ text, clauses: [clause] }: NoteSentence): boolean {
   if (!clause || splitLabel(text)) return false;
   return getContextPenalty(clause.words) < DISQUALIFYING_PENALTY;
+}
+
+/** A repeated phrase is rarely chance, while a single word recurs in any text. */
+function getMinMentionCount({ text }: Term, { language }: Vocabulary): number {
+  if (!language.isEnglish || text.includes(' of ')) return MIN_RECURRENCE_COUNT;
+  return text.includes(' ') || isAcronym(text) ? 2 : Infinity;
 }

@@ -7,10 +7,10 @@ import {
   type NotesProfile,
 } from '@/features/generation/facts/notes-profile';
 import { getSubjectWords } from '@/features/generation/language/clause';
-import { isPastTense } from '@/features/generation/language/main-verb';
 import { countWords } from '@/features/generation/language/text';
 import { joinWords } from '@/features/generation/language/word';
-import { isNumericTerm } from '@/features/generation/terms/term';
+import { listYears } from '@/features/generation/terms/dates';
+import { isNumericTerm, isProperName } from '@/features/generation/terms/term';
 
 /** A fact that scores less is never asked. */
 export const MIN_FACT_SCORE = 3;
@@ -40,14 +40,19 @@ export function scoreFact(fact: Fact, profile: NotesProfile): number {
 }
 
 /** A description is worth asking when its term matters and its clue says enough to identify it. */
-function rateDescription({ term, clueStems, sentence }: Fact, profile: NotesProfile): number {
+function rateDescription({ term, clue, clueStems, sentence }: Fact, profile: NotesProfile): number {
   const proseStemCount = sentence.node.kind === 'listItem' ? 3 : 4;
   const missingStemCount = Math.max(
     0,
     (profile.isFactList ? 2 : proseStemCount) - clueStems.length,
   );
   const scores = IMPORTANCE_SCORES[profile.isFactList ? 'factList' : 'prose'];
-  return scores[getImportance(term, profile)] - missingStemCount * PENALTY_PER_MISSING_STEM;
+  // Where or to whom a dated event happened is worth knowing, however rarely the name recurs.
+  const isInDatedEvent = isProperName(term) && listYears(clue).length > 0;
+  return (
+    scores[isInDatedEvent ? 'key' : getImportance(term, profile)] -
+    missingStemCount * PENALTY_PER_MISSING_STEM
+  );
 }
 
 /** Prose is full of numbers from examples and anecdotes. Those that matter belong to a key term. */
@@ -62,12 +67,12 @@ function isIncidentalNumber({ term, sentence, frame }: Fact, profile: NotesProfi
     return false;
 
   const clause = sentence.clauses.find(({ words }) => joinWords(words).includes(term.text));
-  if (!clause || clause.words[0]?.lowercase === 'there')
-    return !mentionsKeyTerm(sentence.words, profile);
-  if (
-    term.kind === 'quantity' &&
-    (isPastTense(clause.verb) || /^(?:was|were|had)$/.test(clause.verb.text))
-  )
-    return true;
-  return !mentionsKeyTerm(getSubjectWords(clause), profile);
+  if (!clause) return true;
+
+  const subject = getSubjectWords(clause);
+  if (mentionsKeyTerm(subject, profile)) return false;
+  // "The company" leaves the reader asking which, whatever else the sentence names.
+  const needsNoSubject =
+    subject[0]?.lowercase === 'there' || (term.kind === 'year' && subject[0]?.lowercase !== 'the');
+  return !(needsNoSubject && mentionsKeyTerm(clause.words, profile));
 }

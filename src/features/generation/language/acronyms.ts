@@ -1,4 +1,4 @@
-import { isContentWord } from '@/features/generation/language/text';
+import { isAcronym, isContentWord } from '@/features/generation/language/text';
 
 export type Abbreviation = { acronym: string; expansion: string };
 
@@ -28,10 +28,12 @@ export function listAbbreviations(text: string): Abbreviation[] {
 }
 
 export function hasInitials(phrase: string, acronym: string): boolean {
+  if (phrase.charAt(0).toUpperCase() !== acronym.charAt(0).toUpperCase()) return false;
+
   const words = phrase.split(/[ -]/);
   const spellsAcronym = (parts: string[]): boolean =>
     parts
-      .map((part) => part.charAt(0))
+      .map((part) => (parts.length > 1 && isAcronym(part) ? part : part.charAt(0)))
       .join('')
       .toUpperCase() === acronym.toUpperCase();
   return spellsAcronym(words) || spellsAcronym(words.filter(isContentWord));

@@ -1,5 +1,10 @@
 import { findMainVerbIndex, isPastTense } from '@/features/generation/language/main-verb';
-import { isNounPhrase, readExtendedNounPhrase } from '@/features/generation/language/noun-phrase';
+import { readExtendedNounPhrase } from '@/features/generation/language/noun-phrase';
+import {
+  removeInterruption,
+  removeOccupation,
+  trimTrailingClause,
+} from '@/features/generation/language/shorten-clause';
 import {
   findWordIndex,
   hasTag,
@@ -15,12 +20,7 @@ export type Clause = { words: Word[]; subject: WordRange; verb: Word; verbIndex:
 
 const CLAUSE_JOINERS = createWordSet('and but while whereas');
 const OPENING_WORDS = createWordSet('according although because if once since when whereas while');
-const TRAILING_CLAUSE_OPENERS = createWordSet(`
-  although but especially including meaning so though where which who
-`);
 const MIN_CLAUSE_LENGTH = 3;
-const MAX_UNTRIMMED_WORD_COUNT = 22;
-const MIN_TRIMMED_PREDICATE_LENGTH = 7;
 
 /** Splits a simplified sentence into its independent clauses. A fragment has none. */
 export function parseClauses(words: readonly Word[]): Clause[] {
@@ -52,7 +52,7 @@ function findSecondClauseStart(words: readonly Word[], index: number): number | 
     .some(
       (entry) =>
         entry.tag === 'SCONJ' ||
-        /^(?:so|how|what|whether)$/.test(entry.text) ||
+        /^(?:as|so|how|what|whether)$/.test(entry.text) ||
         isOneOf(entry, RELATIVE_WORDS),
     );
   return !isSubordinate && startsWithSimpleClause(words.slice(index + 1)) ? index + 1 : null;
@@ -72,7 +72,7 @@ function startsWithSimpleClause(words: readonly Word[]): boolean {
 
 function parseClause(sentenceWords: readonly Word[]): Clause | null {
   const subjectStart = findSubjectStart(sentenceWords);
-  const words = removeInterruption(sentenceWords, subjectStart);
+  const words = removeInterruption(removeOccupation(sentenceWords, subjectStart), subjectStart);
   const verbOffset = findMainVerbIndex(words.slice(subjectStart));
   const taggedVerb = verbOffset === null ? undefined : words[subjectStart + verbOffset];
   if (!taggedVerb) return null;
@@ -99,27 +99,6 @@ function findSubjectStart(words: readonly Word[]): number {
   return findWordIndex(words, Math.max(yearIndex, 0), isComma) + 1;
 }
 
-/** Drops the aside between subject and verb in "Bile, which the liver makes, digests fat". */
-function removeInterruption(words: readonly Word[], subjectStart: number): readonly Word[] {
-  const openIndex = findWordIndex(words, subjectStart, (word) => ',—'.includes(word.text));
-  const closeIndex = findWordIndex(
-    words,
-    openIndex + 1,
-    ({ text }) => text === words[openIndex]?.text,
-  );
-  if (closeIndex >= words.length) return words;
-
-  const subject = words.slice(subjectStart, openIndex);
-  if (!isNounPhrase(subject)) return words;
-
-  const predicate = words
-    .slice(closeIndex + 1)
-    .map((word, index) => (index === 0 ? { ...word, hasLeadingSpace: true } : word));
-  const remainingWords = [...words.slice(0, openIndex), ...predicate];
-  const resumesAtVerb = findMainVerbIndex(remainingWords.slice(subjectStart)) === subject.length;
-  return resumesAtVerb ? remainingWords : words;
-}
-
 /** A subject ends in a noun whatever its tag, and two words are both nouns: "boiling point". */
 function retagSubject(words: readonly Word[], subject: WordRange): Word[] {
   return words.map((word, index) => {
@@ -127,15 +106,4 @@ function retagSubject(words: readonly Word[], subject: WordRange): Word[] {
     const isModifier = index === subject.start && index === subject.end - 2 && word.tag === 'VERB';
     return isHead || isModifier ? { ...word, tag: 'NOUN' } : word;
   });
-}
-
-function trimTrailingClause(predicate: readonly Word[], precedingWordCount: number): Word[] {
-  const isLong = precedingWordCount + predicate.length > MAX_UNTRIMMED_WORD_COUNT;
-  const end = findWordIndex(
-    predicate,
-    MIN_TRIMMED_PREDICATE_LENGTH,
-    (word, index) =>
-      isLong && isComma(word) && isOneOf(predicate[index + 1], TRAILING_CLAUSE_OPENERS),
-  );
-  return predicate.slice(0, end);
 }

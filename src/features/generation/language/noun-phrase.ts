@@ -60,7 +60,7 @@ function isPhraseWord(words: readonly Word[], index: number, coreStart: number):
   if (isLabel(word)) return followsNoun && (word.tag !== 'NUM' || isNameWord(previousWord));
   if (word.text === word.lowercase && isOneOf(word, FUNCTION_WORDS)) return false;
   if (isNoun(word) || (index > 0 && isNameWord(word))) return true;
-  if (isOneOf(word, NAME_PARTICLES)) return followsNoun;
+  if (isOneOf(word, NAME_PARTICLES)) return true;
   if (word.tag === 'ADJ') return !followsNoun || isNoun(words[index + 1]);
   if (!isParticiple(word)) return false;
 

@@ -1,10 +1,15 @@
 import type { PartOfSpeech } from 'wink-nlp';
 
 import { isCapitalized } from '@/features/generation/language/text';
-import type { Word } from '@/features/generation/language/word';
-import { ARTICLES } from '@/features/generation/language/word-lists';
+import { hasTag, type Word } from '@/features/generation/language/word';
+import { ARTICLES, createWordSet } from '@/features/generation/language/word-lists';
 
 const OPEN_CLASS_TAGS: ReadonlySet<PartOfSpeech> = new Set(['ADJ', 'VERB', 'INTJ', 'X']);
+
+const NOUN_LIKE_ADJECTIVES = createWordSet(`
+  chemical complex constant current derivative equivalent executive fluid individual integral liquid
+  material objective potential primary principal solid solvent standard terminal variable
+`);
 
 /** Corrects tags that a word's neighbours rule out. The tagger errs most on technical terms. */
 export function repairTags(words: readonly Word[]): Word[] {
@@ -25,6 +30,9 @@ export function repairTags(words: readonly Word[]): Word[] {
 /** True for "the enable command", "a standard of" and "a hierarchy of needs,". */
 function mustBeNoun(word: Word, previousWord: Word, nextWord: Word | undefined): boolean {
   const endsPhrase = !nextWord || nextWord.text === 'of' || nextWord.tag === 'AUX';
+  if (NOUN_LIKE_ADJECTIVES.has(word.text) && hasTag(previousWord, 'NOUN', 'ADJ', 'DET'))
+    return !hasTag(nextWord, 'NOUN', 'PROPN', 'ADJ');
+
   const isFiniteForm = word.tag === 'VERB' && !/(?:ed|en|ing)$/.test(word.text);
   if (ARTICLES.has(previousWord.lowercase) && previousWord.text !== 'A')
     return endsPhrase || isFiniteForm;

@@ -11,7 +11,7 @@ import {
 import { ARTICLES, createWordSet } from '@/features/generation/language/word-lists';
 
 const DISCOURSE_MARKERS =
-  `above all, additionally, also, and, as a result, as the name implies, basically, but,
+  `above all, additionally, also, and, as a result, as stated earlier, as mentioned, as the name implies, basically, but,
   by contrast, consequently, conversely, essentially, finally, first, fourth, furthermore, hence,
   however, importantly, in addition, in conclusion, in contrast, in fact, in general, in other words, in short,
   in summary, in turn, indeed, interestingly, lastly, likewise, meanwhile, moreover, nevertheless,

@@ -22,7 +22,7 @@ export function tagWords(text: string): Word[] {
   // The tagger takes any capitalised first word for a name, and a closing "sun." for "Sunday".
   const taggedText = text
     .replace(/^[A-Z](?=[a-z ])(?![a-z]{3,} [A-Z][a-z])/, (letter) => letter.toLowerCase())
-    .replace(/(?<=[a-z]{2})\.$/, '');
+    .replace(/(?<!\..)\.$/, '');
   const tagger = loadTagger();
   const tokens = tagger.readDoc(taggedText).tokens();
   const tags = tokens.out(tagger.its.pos) as PartOfSpeech[];

@@ -16,3 +16,13 @@ export function revealsOwnAnswer(fact: Fact): boolean {
     (text) => getRevealedShare({ text }, fact) === 1,
   );
 }
+
+/** Tells whether the clue shows every word that sets the answer apart from `distractors`. */
+export function revealsDistinction(
+  { termStems, clueStems }: Fact,
+  distractors: readonly Term[],
+): boolean {
+  const sharedStems = distractors.flatMap(({ key }) => key.split(' '));
+  const distinctiveStems = termStems.filter((stem) => !sharedStems.includes(stem));
+  return distinctiveStems.length > 0 && distinctiveStems.every((stem) => clueStems.includes(stem));
+}

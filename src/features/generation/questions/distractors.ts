@@ -8,7 +8,9 @@ import {
 } from '@/features/generation/questions/fact-index';
 import { MIN_SIBLING_SIMILARITY, rateSimilarity } from '@/features/generation/questions/similarity';
 import { listSupplementaryTerms } from '@/features/generation/questions/supplementary-terms';
+import { matchNumber } from '@/features/generation/terms/inflect-term';
 import type { Term } from '@/features/generation/terms/term';
+import { listMentions } from '@/features/generation/terms/vocabulary';
 import { containsPhrase } from '@/features/notes/find-passage';
 import { createRandomSource, deriveSeed } from '@/lib/random';
 
@@ -29,6 +31,10 @@ type DistractorRequest = {
 const SUPPLEMENTARY_SIMILARITY = 3;
 /** Varies the choice among equals, so that a round does not repeat the same few options. */
 const SIMILARITY_JITTER = 0.5;
+
+/** A term that the notes never single out must be this long and frequent to look like one. */
+const MIN_PLAIN_TERM_LENGTH = 7;
+const MIN_PLAIN_TERM_MENTION_COUNT = 3;
 
 /** Multiple choice and true/false share one ranking. */
 const rankingsByFact = new WeakMap<Fact, Distractor[]>();
@@ -59,7 +65,11 @@ function rankCandidates(fact: Fact, index: FactIndex): Distractor[] {
   const random = createRandomSource(deriveSeed(fact.clue));
   const siblings = listNearbyEntries(index, fact)
     .filter((entry) => canDistract(entry, fact, index))
-    .map(({ fact: sibling }) => ({
+    .map((entry) => ({
+      ...entry.fact,
+      term: matchNumber(entry.fact.term, fact.term, index.vocabulary),
+    }))
+    .map((sibling) => ({
       term: sibling.term,
       fact: sibling,
       similarity: rateSimilarity(fact, sibling) + random() * SIMILARITY_JITTER,
@@ -80,14 +90,16 @@ function rankCandidates(fact: Fact, index: FactIndex): Distractor[] {
 function canDistract(
   { fact: sibling, importance }: TermEntry,
   fact: Fact,
-  { isFactList }: FactIndex,
+  { isFactList, vocabulary }: FactIndex,
 ): boolean {
   // Whatever a part does, the subject of the notes can be said to do too.
   if (importance === 'pervasive') return fact.specificity !== 'descriptive';
+  if (importance === 'key' || isFactList || sibling.score > 0 || sibling.term.kind !== 'concept')
+    return true;
+
+  const { text, key } = sibling.term;
   return (
-    importance !== 'incidental' ||
-    isFactList ||
-    sibling.score > 0 ||
-    sibling.term.kind !== 'concept'
+    text.length >= MIN_PLAIN_TERM_LENGTH &&
+    listMentions(vocabulary, key).length >= MIN_PLAIN_TERM_MENTION_COUNT
   );
 }

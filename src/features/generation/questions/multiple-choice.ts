@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 
 import type { Fact } from '@/features/generation/facts/fact';
 import { capitalizeText } from '@/features/generation/language/text';
-import { getRevealedShare } from '@/features/generation/questions/answer-cues';
+import { getRevealedShare, revealsDistinction } from '@/features/generation/questions/answer-cues';
 import type { QuestionBuilder } from '@/features/generation/questions/candidate';
 import { findDistractors, type Distractor } from '@/features/generation/questions/distractors';
 import { findTopic } from '@/features/generation/questions/topic';
@@ -29,6 +29,13 @@ export const buildMultipleChoice: QuestionBuilder = (fact, index) => {
     mustAgreeInNumber: showsNumber(fact),
   });
   if (distractors.length < DISTRACTOR_COUNT) return null;
+  if (
+    revealsDistinction(
+      fact,
+      distractors.map(({ term }) => term),
+    )
+  )
+    return null;
 
   // Where the options need different articles, each brings its own into the gap.
   const hasOwnArticles =

@@ -3,7 +3,7 @@ import { isAcronym } from '@/features/generation/language/text';
 import { isNumericTerm, isProperName, type Term } from '@/features/generation/terms/term';
 
 /** Distractors below this similarity are a different kind of thing from the answer. */
-export const MIN_SIBLING_SIMILARITY = 0;
+export const MIN_SIBLING_SIMILARITY = -1;
 
 const SUFFIX_LENGTH = 3;
 const MIN_LENGTH_RATIO = 0.3;
@@ -24,7 +24,8 @@ function rateKinds(answer: Term, candidate: Term): number {
     return answer.category === 'process' ? 2 : 3.5;
   if (answer.kind !== candidate.kind) return rateKindMismatch(answer, candidate);
   if (answer.kind === 'person') return 3.5;
-  return answer.category !== null && candidate.category !== null ? -1.5 : 0;
+  if (answer.kind === 'name') return answer.category === candidate.category ? -0.5 : -1.5;
+  return answer.category !== null && candidate.category !== null ? -1 : 0;
 }
 
 function rateKindMismatch(first: Term, second: Term): number {

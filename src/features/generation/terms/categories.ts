@@ -87,6 +87,12 @@ const CATEGORIES = [
     Buenos Aires`,
   ),
   defineCategory(
+    'state',
+    'place',
+    `California, Texas, Florida, Virginia, Massachusetts, Pennsylvania, Ohio, Oregon, Kansas,
+    Nevada, Alaska, Hawaii, South Carolina`,
+  ),
+  defineCategory(
     'language',
     'name',
     'English, French, Spanish, Portuguese, German, Italian, Latin, Arabic, Hindi, Mandarin',

@@ -7,7 +7,7 @@ import {
   CATEGORIES_BY_NAME_WORD,
   COUNTRY_ALIASES,
   FIRST_NAMES,
-  PERSON_NOUNS,
+  isPersonNoun,
   PERSONAL_TITLES,
   PLACE_NOUNS,
   WELL_KNOWN_SURNAMES,
@@ -42,7 +42,7 @@ export function classifyTerm(
   return (
     classifyNumber(text) ??
     classifyListedTerm(text, key, usage) ??
-    classifyPerson(words, usage) ??
+    classifyPerson(words, usage, vocabulary) ??
     (isName(text, usage, vocabulary) ? classifyName(words, usage) : classifyConcept(text, usage))
   );
 }
@@ -60,14 +60,17 @@ function classifyNumber(text: string): Classification | null {
 function classifyPerson(
   words: string[],
   { article, genus = '' }: TermUsage,
+  vocabulary: Vocabulary,
 ): Classification | null {
   const [firstWord = ''] = words;
+  const lastWord = words.at(-1) ?? '';
   const isFullName =
     words.length > 1 && (FIRST_NAMES.has(firstWord) || PERSONAL_TITLES.has(firstWord));
   const isPerson =
     isFullName ||
-    WELL_KNOWN_SURNAMES.has(words.at(-1) ?? '') ||
-    (PERSON_NOUNS.has(genus) && !(words.length === 1 && isPluralNoun(firstWord)));
+    WELL_KNOWN_SURNAMES.has(lastWord) ||
+    (vocabulary.surnames.has(lastWord) && !occursInLowercase(vocabulary, lastWord)) ||
+    (isPersonNoun(genus) && !(words.length === 1 && isPluralNoun(firstWord)));
   const namesSomethingElse = words.some(
     (word) => /['’]s$/.test(word) || CATEGORIES_BY_NAME_WORD.has(word),
   );
@@ -105,7 +108,7 @@ function isName(
   )
     return true;
   if (
-    PERSON_NOUNS.has(
+    isPersonNoun(
       text
         .toLowerCase()
         .replace(/ of .*/, '')

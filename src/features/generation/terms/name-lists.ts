@@ -2,7 +2,7 @@ import { createWordSet } from '@/features/generation/language/word-lists';
 
 export const PERSONAL_TITLES = createWordSet(`
   archduke captain chancellor dr. emperor empress kaiser king lady lord mr. mrs. pope president
-  prince princess professor queen saint sir tsar
+  prime prince princess professor queen saint senator sir tsar
 `);
 
 export const FIRST_NAMES = createWordSet(`
@@ -35,12 +35,16 @@ export const AUTHORSHIP_VERBS = createWordSet(
   'composed discovered invented painted sculpted written wrote',
 );
 
-export const PERSON_NOUNS = createWordSet(`
+const PERSON_NOUNS = createWordSet(`
   artist astronaut astronomer author biologist chancellor chemist composer dictator economist
-  emperor explorer father founder god goddess inventor king leader man mathematician minister
+  emperor explorer father founder god goddess inventor king lawyer leader man mathematician minister
   monarch mother painter person pharaoh philosopher physicist playwright poet president
   psychologist queen ruler scientist wife woman writer
 `);
+
+export function isPersonNoun(noun: string): boolean {
+  return PERSON_NOUNS.has(noun) || /(?:[gmnrt]ist|ician|holder)$/.test(noun);
+}
 
 export const PLACE_NOUNS = createWordSet(`
   bay canal canyon capital city coast continent country desert falls gulf harbor harbour island

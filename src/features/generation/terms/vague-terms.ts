@@ -13,11 +13,10 @@ const GENERIC_NOUNS = createWordSet(`
   body bottom case category cause centre center change chapter choice component concept condition
   content course day detail difference direction disadvantage effect end event example fact factor
   feature figure focus form goal group human idea individual information instance issue item job key kind
-  lecture level life list location lot majority method name need number object one option order
+  lecture level life list location lot majority material method model name need number object one option order
   organism other outcome page part people period person piece place plant point presence problem process purpose
   question reason rest result role rule section set side situation size solution sort source
-  stage step student study stuff system task term text thing time today top topic trick type unit use
-  user value variety version way word world year
+  stage step student study stuff system task term text thing time today top topic trick type unit use usefulness user value variety version way word world year
 `);
 
 /** Words that make a phrase depend on its context, or a matter of opinion. */
@@ -25,8 +24,8 @@ const VAGUE_MODIFIERS = createWordSet(`
   actual additional all another any bad best better big both certain corresponding different each
   either entire every few fewer following former further given good her his important its latter
   less main major many more most much my neither new next no other others our overall own
-  particular possible previous remaining resulting same several similar some such that
-  their these this those typical usual various what whole your
+  particular possible previous remaining resulting same several similar single some such that
+  their these this those typical usual various what whole wide your
 `);
 
 /** Tells whether a term is too general or too dependent on its context to be an answer. */
@@ -35,7 +34,12 @@ export function isVagueTerm(term: Term): boolean {
   const [firstWord = ''] = words;
   if (isProperName(term)) return MONTHS.has(firstWord) || /^(?:figure|table)$/.test(firstWord);
   if (VAGUE_MODIFIERS.has(firstWord) || NUMBER_WORDS.includes(firstWord)) return true;
-  if (term.text.length === 1 || RANKED_PHRASE.test(term.text)) return true;
+  if (
+    term.text.length === 1 ||
+    / (?:example|way|thing|kind|reason)s?$/.test(term.text) ||
+    RANKED_PHRASE.test(term.text)
+  )
+    return true;
 
   const isGeneric =
     GENERIC_NOUNS.has(firstWord) || GENERIC_NOUNS.has(firstWord.replace(/(?<=ss)es$|s$/, ''));

@@ -8,6 +8,7 @@ import {
 } from '@/features/generation/language/text';
 import type { OutlineNode } from '@/features/generation/outline/build-outline';
 import { splitLabel } from '@/features/generation/outline/labels';
+import { FIRST_NAMES, isPersonNoun, PERSONAL_TITLES } from '@/features/generation/terms/name-lists';
 import type { Sentence } from '@/features/notes/note-structure';
 
 /** A sentence as a sequence of stems. */
@@ -21,6 +22,7 @@ export type Vocabulary = {
   words: Set<string>;
   /** Words with a capital that their position does not explain. */
   capitalizedWords: Set<string>;
+  surnames: Set<string>;
   /** Headings, labels and emphasised phrases. */
   highlightedKeys: Set<string>;
   /** How many lines open with each "Label:". */
@@ -32,13 +34,14 @@ export type Vocabulary = {
 
 const HEADING_SEPARATOR = / (?:and|&|vs\.?|versus) |: | ?[()]/i;
 const QUOTED_PHRASE = /["“‘][a-z][a-z-]+(?: [a-z-]+){1,3}[,.]?["”’]/g;
-const CAPITALS_AFTER_LOWERCASE_WORD = / [a-zß-ÿа-я]+,?((?: [A-ZÀ-ÞА-Я][^ ]*)+)/g;
+const CAPITALS_AFTER_LOWERCASE_WORD = / ([a-zß-ÿа-я\d]+),?((?: [A-ZÀ-ÞА-Я][^ ,]*)+)/g;
 
 export function createVocabulary(language: Language): Vocabulary {
   return {
     language,
     words: new Set(),
     capitalizedWords: new Set(),
+    surnames: new Set(),
     highlightedKeys: new Set(),
     labelCounts: new Map(),
     aliasesByKey: new Map(),
@@ -106,10 +109,16 @@ function addMention({ mentionsByStem }: Vocabulary, { key, position }: Positione
   }
 }
 
-function addCapitalizedWords({ capitalizedWords }: Vocabulary, text: string): void {
-  for (const [, phrase = ''] of text
-    .replace(/^The /, ' the ')
-    .matchAll(CAPITALS_AFTER_LOWERCASE_WORD)) {
-    for (const word of splitWords(phrase).filter(isCapitalized)) capitalizedWords.add(word);
+function addCapitalizedWords({ capitalizedWords, surnames }: Vocabulary, text: string): void {
+  const matches = text.replace(/^The /, ' the ').matchAll(CAPITALS_AFTER_LOWERCASE_WORD);
+  for (const [, previousWord = '', phrase = ''] of matches) {
+    const words = splitWords(phrase).filter(isCapitalized);
+    for (const word of words) capitalizedWords.add(word);
+
+    const [firstWord = '', ...otherWords] = words.map((word) => word.toLowerCase());
+    const isPerson =
+      isPersonNoun(previousWord) || FIRST_NAMES.has(firstWord) || PERSONAL_TITLES.has(firstWord);
+    const surname = otherWords.at(-1);
+    if (isPerson && surname) surnames.add(surname);
   }
 }

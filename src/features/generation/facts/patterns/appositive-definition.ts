@@ -1,7 +1,7 @@
-import { describeTerm, findGenus } from '@/features/generation/facts/description';
+import { describeTerm, findGenus, wordDefinition } from '@/features/generation/facts/description';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
-import { listTermPhrases } from '@/features/generation/facts/term-phrases';
+import { listTermPhrases, type TermPhrase } from '@/features/generation/facts/term-phrases';
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
@@ -9,64 +9,87 @@ import {
   hasTag,
   isComma,
   isOneOf,
+  isPluralNoun,
   joinWords,
   matchPhrase,
   type Word,
 } from '@/features/generation/language/word';
-import { ARTICLES } from '@/features/generation/language/word-lists';
+import { ARTICLES, RELATIVE_WORDS } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
 
 const SCORE = 7.5;
 const MIN_DEFINITION_LENGTH = 5;
+const MEANING_LINKS = ['which means that it is', 'which means that'];
+const IDENTITY_LINKS = ['which is simply', 'which is', 'which are', 'that is ,', 'or', 'literally'];
+
+type Apposition = { words: Word[]; isPlural: boolean };
 
 /** "Rain feeds the aquifer, a layer of rock that holds water", also with ", which is …". */
-export const matchAppositiveDefinition: FactPattern = ({ words, clauses }, vocabulary) => {
-  const [clause] = clauses;
-  if (!clause || !words.some((_, index) => readDefinition(words, index))) return [];
+export const matchAppositiveDefinition: FactPattern = (
+  { words, clauses: [clause] },
+  vocabulary,
+) => {
+  if (!clause || !words.some((_, index) => readApposition(words, index))) return [];
 
-  return listTermPhrases(words, clause.subject.start, vocabulary).flatMap(
-    ({ range, term: { isPlural } }): FactMatch[] => {
-      const isListMember =
-        range.start > clause.subject.start &&
-        (isComma(words[range.start - 1]) || hasTag(words[range.start - 1], 'CCONJ'));
-      // After a plural, a singular description sums up the whole clause.
-      const definition = isListMember || isPlural ? null : readDefinition(words, range.end);
-      if (!definition) return [];
+  return listTermPhrases(words, clause.subject.start, vocabulary).flatMap((phrase): FactMatch[] => {
+    const apposition = readApposition(words, phrase.range.end);
+    if (!apposition || !belongsToPhrase(apposition, phrase, words)) return [];
 
-      const term = createTermFromWords(
-        words.slice(range.start, range.end),
-        vocabulary,
-        findGenus(definition),
-      );
-      return [describeTerm(term, joinWords(definition), SCORE - getContextPenalty(definition))];
-    },
-  );
+    const termWords = words.slice(phrase.range.start, phrase.range.end);
+    const term = createTermFromWords(termWords, vocabulary, findGenus(apposition.words));
+    const match = describeTerm(
+      term,
+      joinWords(apposition.words),
+      SCORE - getContextPenalty(apposition.words),
+    );
+    return [apposition.isPlural ? { ...match, ...wordDefinition(match.clue) } : match];
+  });
 };
 
-function readDefinition(words: readonly Word[], commaIndex: number): Word[] | null {
-  if (!isComma(words[commaIndex]) && words[commaIndex]?.text !== '—') return null;
+function readApposition(sentenceWords: readonly Word[], markIndex: number): Apposition | null {
+  const mark = sentenceWords[markIndex]?.text;
+  if (mark !== ',' && mark !== '—') return null;
 
-  const meaningStart = matchPhrase(words, commaIndex + 1, [
-    'which means that it is',
-    'which means that',
-  ]);
+  const meaningStart = matchPhrase(sentenceWords, markIndex + 1, MEANING_LINKS);
   const start =
-    meaningStart ??
-    matchPhrase(words, commaIndex + 1, ['which is', 'which are', 'or', 'literally']) ??
-    commaIndex + 1;
-  const end = findWordIndex(words, start, (word) => ',;—'.includes(word.text));
-  const definition = words.slice(start, end);
-  const continuesAsList = isComma(words[end]) && !hasTag(words[end + 1], 'VERB', 'AUX', 'DET');
-  if (definition.length < MIN_DEFINITION_LENGTH || continuesAsList) return null;
-  const isGloss =
-    words[commaIndex]?.text === '—' &&
-    words[end]?.text === '—' &&
-    /ing$/.test(definition[0]?.text ?? '');
-  return meaningStart !== null || isGloss || isQualifiedNounPhrase(definition) ? definition : null;
+    meaningStart ?? matchPhrase(sentenceWords, markIndex + 1, IDENTITY_LINKS) ?? markIndex + 1;
+  const end = findWordIndex(sentenceWords, start, (word) => ',;—'.includes(word.text));
+  const words = sentenceWords.slice(start, end);
+  if (words.length < MIN_DEFINITION_LENGTH || continuesAsList(sentenceWords, end)) return null;
+
+  const isGloss = mark === '—' && words[0]?.text.endsWith('ing');
+  return meaningStart !== null || isGloss
+    ? { words, isPlural: false }
+    : readQualifiedNounPhrase(words);
 }
 
-function isQualifiedNounPhrase(words: readonly Word[]): boolean {
-  const genus = isOneOf(words[0], ARTICLES) ? readNounPhrase(words, 0) : null;
-  const verb = words[findMainVerbIndex(words) ?? -1];
-  return genus !== null && genus.end < words.length && !hasTag(words[genus.end], 'CCONJ') && !verb;
+function continuesAsList(words: readonly Word[], end: number): boolean {
+  return isComma(words[end]) && hasTag(words[end + 1], 'NOUN', 'PROPN', 'ADJ');
+}
+
+/** Accepts "a layer of rock" and "cells that …", which say more than a bare noun phrase. */
+function readQualifiedNounPhrase(words: Word[]): Apposition | null {
+  const genus = readNounPhrase(words, 0);
+  const qualifier = genus && words[genus.end];
+  if (!genus || !qualifier || qualifier.tag === 'CCONJ' || findMainVerbIndex(words) !== null)
+    return null;
+
+  const isPlural = isPluralNoun(words[genus.end - 1]?.text ?? '');
+  const isMarked = isOneOf(words[0], ARTICLES) || (isPlural && isOneOf(qualifier, RELATIVE_WORDS));
+  return isMarked ? { words, isPlural } : null;
+}
+
+/** The apposition may instead sum up the clause, continue a list or describe an earlier noun. */
+function belongsToPhrase(
+  apposition: Apposition,
+  { term, range }: TermPhrase,
+  words: readonly Word[],
+): boolean {
+  const previousWord = words[range.start - 1];
+  const followsOpeningPhrase =
+    words[0]?.tag === 'ADP' && words.findIndex(isComma) === range.start - 1;
+  const isListMember =
+    (isComma(previousWord) && !followsOpeningPhrase) ||
+    (previousWord?.tag === 'CCONJ' && !isComma(words[range.start - 2]));
+  return apposition.isPlural === term.isPlural && previousWord?.text !== 'of' && !isListMember;
 }

@@ -2,30 +2,49 @@ import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { describeTerm } from '@/features/generation/facts/description';
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
-import { getSubjectWords } from '@/features/generation/language/clause';
-import { isNounPhrase } from '@/features/generation/language/noun-phrase';
-import { countWords } from '@/features/generation/language/text';
-import { joinWords } from '@/features/generation/language/word';
-import type { TextRange } from '@/features/notes/note-structure';
+import { listTermPhrases } from '@/features/generation/facts/term-phrases';
+import { findMainVerbIndex } from '@/features/generation/language/main-verb';
+import { readNounPhrase } from '@/features/generation/language/noun-phrase';
+import { tagWords } from '@/features/generation/language/tag-words';
+import type { Term } from '@/features/generation/terms/term';
+import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
-const SCORE = 7.5;
-const MIN_DEFINITION_WORD_COUNT = 5;
-const BRACKETED_TEXT = /^ ?\((?!such|like|including|which|as |in |from |see |\w+ed )([^()\d,]+)\)/;
+const SCORE = 7;
+/** Four words or more, with no digit or comma, which would make it a citation or a list. */
+const BRACKETED_PHRASE = / ?\(((?:[^\s()\d,=]+ ){3,}[^\s()\d,=]+)\)/g;
+const ASIDE_OPENING = /^(?:such|like|including|which|as|in|from|see|e\.g\.|\w+ed) /;
+const QUALIFIER = /^(?:of|that|which|who|to|where|for)$/;
 
-/** A term with its meaning in brackets: "**loess** (silt that the wind has laid down)". */
-export const matchBracketedDefinition: FactPattern = (sentence, vocabulary) =>
-  listTermRanges(sentence).flatMap(({ start, end }) => {
-    const { text } = sentence;
-    const definition = BRACKETED_TEXT.exec(text.slice(end))?.[1] ?? '';
-    if (countWords(definition) < MIN_DEFINITION_WORD_COUNT) return [];
+/** A term with its meaning in brackets: "loess (silt that the wind has laid down)". */
+export const matchBracketedDefinition: FactPattern = (sentence, vocabulary) => {
+  if (!sentence.text.includes('(')) return [];
 
-    const term = readLabelTerm(text.slice(start, end), vocabulary);
+  return [...sentence.text.matchAll(BRACKETED_PHRASE)].flatMap(({ 1: definition = '', index }) => {
+    const term = ASIDE_OPENING.test(definition)
+      ? null
+      : findDefinedTerm(sentence, { definition, index }, vocabulary);
     return term ? [describeTerm(term, definition, SCORE)] : [];
   });
+};
 
-/** Brackets explain an emphasised phrase or the subject; elsewhere they are mostly asides. */
-function listTermRanges({ text, emphases, clauses: [clause] }: NoteSentence): TextRange[] {
-  const subject = clause && text.includes(' (') ? getSubjectWords(clause) : [];
-  const hasPlainSubject = isNounPhrase(subject) && text.startsWith(`${joinWords(subject)} (`);
-  return hasPlainSubject ? [...emphases, { start: 0, end: text.indexOf(' (') }] : emphases;
+function findDefinedTerm(
+  { text, emphases, words }: NoteSentence,
+  { definition, index }: { definition: string; index: number },
+  vocabulary: Vocabulary,
+): Term | null {
+  const emphasis = emphases.find(({ end }) => end === index);
+  if (emphasis) return readLabelTerm(text.slice(emphasis.start, emphasis.end), vocabulary);
+  if (words.length === 0 || !isQualifiedNounPhrase(definition)) return null;
+
+  const precedingText = text.slice(0, index);
+  const phrase = listTermPhrases(words, 0, vocabulary).find(({ term }) =>
+    precedingText.endsWith(term.text),
+  );
+  return phrase && words[phrase.range.start - 1]?.text !== 'of' ? phrase.term : null;
+}
+
+function isQualifiedNounPhrase(text: string): boolean {
+  const words = tagWords(text);
+  const qualifier = words[readNounPhrase(words, 0)?.end ?? -1];
+  return QUALIFIER.test(qualifier?.text ?? '') && findMainVerbIndex(words) === null;
 }

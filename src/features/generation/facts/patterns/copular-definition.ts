@@ -34,6 +34,7 @@ const OPINION_WORDS = createWordSet(`
 /** "A gland" says what kind of thing it is; only "a gland that makes tears" says which. */
 const MIN_INDEFINITE_LENGTH = 6;
 const MIN_DEFINITE_LENGTH = 4;
+const MIN_RECALLABLE_LENGTH = 9;
 
 /** "An isotope is an atom that …", "Inertia refers to …". */
 export const matchCopularDefinition: FactPattern = ({ clauses }, vocabulary) =>
@@ -59,6 +60,10 @@ export const matchCopularDefinition: FactPattern = ({ clauses }, vocabulary) =>
         question: isMeaning ? wordDefinition(joinWords(definition)).question : null,
         specificity: 'defining',
         score: SCORE - getContextPenalty(words),
+        types:
+          /^an?$/.test(definition[0]?.text ?? '') && definition.length < MIN_RECALLABLE_LENGTH
+            ? ['mcq', 'tf']
+            : undefined,
       },
     ];
   });

@@ -23,8 +23,13 @@ export const matchEmphasizedTerm: FactPattern = (sentence, vocabulary) => {
     const hasContext = countWords(text) - countWords(phrase) >= MIN_CONTEXT_WORD_COUNT;
     if (!term || !hasContext || isStress(phrase, sentence, vocabulary)) return [];
 
-    const score = SCORE - getContextPenalty(words);
-    return [{ ...cutTerm(term, range, sentence), specificity: 'descriptive', score }];
+    const cloze = cutTerm(term, range, sentence);
+    // English has better patterns for a noun, so here it only earns a multiple-choice question.
+    const types =
+      cloze.term.kind === 'modifier' || words.length === 0 ? undefined : (['mcq'] as const);
+    return [
+      { ...cloze, specificity: 'descriptive', score: SCORE - getContextPenalty(words), types },
+    ];
   });
 };
 
@@ -44,5 +49,11 @@ function isStress(phrase: string, { words }: NoteSentence, { language }: Vocabul
     words.find((word) => word.text === part),
   );
   const modifiesNoun = lastWord && isNoun(words[words.indexOf(lastWord) + 1]);
-  return !hasTag(firstWord, 'NOUN', 'PROPN', 'ADJ') || !(isNoun(lastWord) || modifiesNoun);
+  const isPartOfPhrase =
+    firstWord && hasTag(words[words.indexOf(firstWord) - 1], 'ADJ', 'NOUN', 'CCONJ');
+  return (
+    isPartOfPhrase ||
+    !hasTag(firstWord, 'NOUN', 'PROPN', 'ADJ') ||
+    !(isNoun(lastWord) || modifiesNoun)
+  );
 }

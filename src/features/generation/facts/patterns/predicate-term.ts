@@ -7,7 +7,7 @@ import { hasTag, isComma, isOneOf, type Word } from '@/features/generation/langu
 import { createWordSet } from '@/features/generation/language/word-lists';
 
 const SCORE = 4.5;
-const QUALIFIED_PENALTY = 1;
+const QUALIFIED_PENALTY = 1.5;
 const MID_SENTENCE_PENALTY = 0.3;
 const MAX_CLAUSE_LENGTH = 28;
 const EXAMPLE_MARKERS = createWordSet('include includes including like such e.g. example examples');

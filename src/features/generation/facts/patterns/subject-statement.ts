@@ -5,7 +5,7 @@ import { getContextPenalty, isQualified } from '@/features/generation/facts/self
 import { singlesOutOneThing } from '@/features/generation/facts/uniqueness';
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
 import { askForSubject } from '@/features/generation/language/direct-question';
-import { isPassiveParticiple } from '@/features/generation/language/main-verb';
+import { isPassiveParticiple, isPastTense } from '@/features/generation/language/main-verb';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import { isOneOf } from '@/features/generation/language/word';
 import { COPULAS } from '@/features/generation/language/word-lists';
@@ -17,6 +17,7 @@ import { isEstablishedTerm } from '@/features/generation/terms/vague-terms';
 const UNIQUE_SCORE = 8;
 const SCORE = 6;
 const QUALIFIED_PENALTY = 1.5;
+const NARRATIVE_PENALTY = 1.5;
 
 /** A plain sentence, asked for its subject: "Bees pollinate flowers". */
 export const matchSubjectStatement: FactPattern = ({ clauses }, vocabulary) =>
@@ -35,7 +36,10 @@ export const matchSubjectStatement: FactPattern = ({ clauses }, vocabulary) =>
       words[verbIndex + 1]?.text !== 'that';
     const isUnique =
       isCertain && (isAuthor || singlesOutOneThing(words.slice(verbIndex, verbIndex + 6)));
-    const penalty = getContextPenalty(words) + (isCertain ? 0 : QUALIFIED_PENALTY);
+    const penalty =
+      getContextPenalty(words) +
+      (isCertain ? 0 : QUALIFIED_PENALTY) +
+      (isNarrative(clause, term) ? NARRATIVE_PENALTY : 0);
     return [
       {
         term,
@@ -61,5 +65,12 @@ function askDirectly(clause: Clause, { kind, isPlural }: Term, isUnique: boolean
   const hasComplement =
     isOneOf(clause.verb, COPULAS) && !isPassiveParticiple(clause.words[clause.verbIndex + 1]);
   if (!isUnique && (hasComplement || kind === 'place' || kind === 'name')) return null;
+  // What acted in the past may be a people or an organisation, which "What" does not fit.
+  if (kind !== 'person' && isPastTense(clause.verb)) return null;
   return askForSubject(clause, { interrogative: kind === 'person' ? 'Who' : 'What', isPlural });
+}
+
+/** "Miners needed a larger strike" tells a story; "Darwin proposed …" is a fact to learn. */
+function isNarrative({ verb }: Clause, { kind }: Term): boolean {
+  return kind === 'concept' && (isPastTense(verb) || /^(?:was|were|had|did)$/.test(verb.text));
 }

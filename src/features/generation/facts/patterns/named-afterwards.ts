@@ -1,0 +1,42 @@
+import { cutWords } from '@/features/generation/facts/cloze';
+import type { FactPattern } from '@/features/generation/facts/fact';
+import { getContextPenalty } from '@/features/generation/facts/self-contained';
+import { listTermPhrases } from '@/features/generation/facts/term-phrases';
+import { simplifyWords } from '@/features/generation/language/simplify-words';
+import { tagWords } from '@/features/generation/language/tag-words';
+import { hasTag, joinWords, type Word } from '@/features/generation/language/word';
+
+const SCORE = 8.5;
+const NAMING_OPENING =
+  /^(?:this|these) (?:\S+ ){0,3}(?:is|are) (?:\w+ )?(?:called|termed|known as|referred to as)/i;
+const FULL_STOP: Word = { text: '.', lowercase: '.', tag: 'PUNCT', hasLeadingSpace: false };
+
+/** A sentence that the next one names: "Light bends in water. This is called refraction." */
+export const matchNamedAfterwards: FactPattern = ({ text, node, index, words }, vocabulary) => {
+  const opening = /^th[ie]s/i.test(text) ? NAMING_OPENING.exec(joinWords(words)) : null;
+  const previousNode =
+    node.previous?.pageIndex === node.pageIndex && node.previous.kind !== 'heading'
+      ? node.previous
+      : null;
+  const description = node.sentences[index - 1] ?? previousNode?.sentences.at(-1);
+  if (!opening || !description) return [];
+
+  const nameStart = opening[0].split(' ').length;
+  const [name] = listTermPhrases(words, nameStart, vocabulary);
+  if (name?.range.start !== nameStart || hasTag(words[name.range.end], 'CCONJ', 'ADP', 'ADJ'))
+    return [];
+
+  const context = [...simplifyWords(tagWords(description.text)), FULL_STOP];
+  const naming = words.slice(0, name.range.end).map((word) => ({ ...word, hasLeadingSpace: true }));
+  const statement = [...context, ...naming];
+  return [
+    {
+      term: name.term,
+      ...cutWords(statement, { start: context.length + nameStart, end: statement.length }),
+      specificity: 'defining',
+      score: SCORE - getContextPenalty(context),
+      relatedSpan: description,
+      quote: `${description.text} ${text}`,
+    },
+  ];
+};
