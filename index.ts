@@ -2,8 +2,10 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { commonServices } from '@/common-services';
+import { createStoreBilling } from '@/features/billing/store/store-billing';
 import { deviceReminderServices } from '@/features/reminders/device-reminder-services';
 import { deviceProgressSync } from '@/features/sync/cloud/device-progress-sync';
+import { ZoomablePageViewer } from '@/features/sources/ZoomablePageViewer';
 import { systemClock } from '@/lib/system-clock';
 import type { Services } from '@/types/services';
 
@@ -13,6 +15,8 @@ const services: Services = {
   ...commonServices,
   ...deviceReminderServices,
   clock: systemClock,
+  billing: createStoreBilling(),
+  PageViewer: ZoomablePageViewer,
   progressSync: deviceProgressSync,
 };
 
