@@ -10,6 +10,7 @@ import { openSqliteConnection } from '@test/fakes/sqlite-connection';
 import { ruleBasedGenerator } from '@/features/generation/rule-based-generator';
 import { DeviceTimePicker } from '@/features/reminders/DeviceTimePicker';
 import { createProgressSync } from '@/features/sync/cloud/create-progress-sync';
+import { ZoomablePageViewer } from '@/features/sources/ZoomablePageViewer';
 import { createDatabase } from '@/lib/database/create-database';
 import type { Services } from '@/types/services';
 
@@ -31,6 +32,7 @@ function createDefaultServices() {
     reminderScheduler: createFakeReminderScheduler(),
     TimePicker: DeviceTimePicker,
     questionGenerator: ruleBasedGenerator,
+    PageViewer: ZoomablePageViewer,
   };
 }
 

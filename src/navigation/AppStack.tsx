@@ -9,6 +9,11 @@ import { AppTabs } from '@/navigation/AppTabs';
 import { HeaderBackButton } from '@/navigation/HeaderBackButton';
 import type { StackParamList } from '@/navigation/types';
 import { ExamSetupScreen } from '@/screens/exam/ExamSetupScreen';
+import { ExtractionReviewScreen } from '@/screens/import/ExtractionReviewScreen';
+import { GenerationSettingsScreen } from '@/screens/import/GenerationSettingsScreen';
+import { ImportScreen } from '@/screens/import/ImportScreen';
+import { PasteTextScreen } from '@/screens/import/PasteTextScreen';
+import { SourceEditorScreen } from '@/screens/import/SourceEditorScreen';
 import { QuestionEditorScreen } from '@/screens/library/QuestionEditorScreen';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
@@ -17,6 +22,7 @@ import { ResultsScreen } from '@/screens/results/ResultsScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { LegalDocumentScreen } from '@/screens/settings/LegalDocumentScreen';
 import { LicensesScreen } from '@/screens/settings/LicensesScreen';
+import { SourceDetailScreen } from '@/screens/sources/SourceDetailScreen';
 import { SubjectDetailScreen } from '@/screens/subjects/SubjectDetailScreen';
 import { SubjectEditorScreen } from '@/screens/subjects/SubjectEditorScreen';
 import { fontFamilies, typeScale } from '@/theme/tokens';
@@ -50,6 +56,24 @@ export function AppStack(): ReactNode {
         <Stack.Screen name="Results" component={ResultsScreen} />
       </Stack.Group>
       <Stack.Screen name="SubjectDetail" component={SubjectDetailScreen} options={{ title: '' }} />
+      <Stack.Screen name="SourceDetail" component={SourceDetailScreen} options={{ title: '' }} />
+      <Stack.Screen
+        name="SourceEditor"
+        component={SourceEditorScreen}
+        options={{ title: 'Pages' }}
+      />
+      <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen
+        name="PasteText"
+        component={PasteTextScreen}
+        options={{ title: 'Paste text' }}
+      />
+      <Stack.Screen name="ExtractionReview" component={ExtractionReviewScreen} />
+      <Stack.Screen
+        name="GenerationSettings"
+        component={GenerationSettingsScreen}
+        options={{ title: 'Build your quiz' }}
+      />
       <Stack.Screen name="ExamSetup" component={ExamSetupScreen} options={{ title: 'Exam mode' }} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />

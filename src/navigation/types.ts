@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { PaywallReason } from '@/features/billing/tier-rules';
+import type { PickedFile } from '@/types/extraction';
 
 export type TabParamList = {
   Home: undefined;
@@ -19,8 +20,12 @@ export type StackParamList = {
   SubjectDetail: { subjectId: string };
   SourceDetail: { sourceId: string };
   /** A null `subjectId` imports for a quick quiz. */
-  Import: { subjectId: string | null };
-  ExtractionReview: { sourceIds: string[] };
+  Import: { subjectId: string | null; initialPicker?: PickedFile['kind'] };
+  PasteText: { subjectId: string | null };
+  /** `isManualEntry` opens a failed source in the text editor instead of on its error. */
+  ExtractionReview: { sourceIds: string[]; isManualEntry?: boolean };
+  SourceEditor: { sourceId: string; pageIndex?: number };
+  GenerationSettings: { sourceIds: string[] };
   /** `requestedCount` is set when the round's questions have just been generated. */
   Quiz: { sessionId: string; requestedCount?: number };
   Results: { sessionId: string };

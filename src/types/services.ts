@@ -1,7 +1,10 @@
+import type { ComponentType } from 'react';
+
 import type { Billing } from '@/types/billing';
 import type { Database } from '@/types/database';
 import type { ExtractionServices } from '@/types/extraction';
 import type { QuestionGenerator } from '@/types/generation';
+import type { PageViewerProps } from '@/types/page-viewer';
 import type { ReminderServices } from '@/types/reminders';
 import type { ProgressSync } from '@/types/sync';
 
@@ -27,6 +30,7 @@ export type Services = ExtractionServices &
     billing: Billing;
     progressSync: ProgressSync;
     questionGenerator: QuestionGenerator;
+    PageViewer: ComponentType<PageViewerProps>;
   };
 
 /** The services that a plain database write needs. */

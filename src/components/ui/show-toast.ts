@@ -18,3 +18,7 @@ export function showToast(message: string, options: ToastOptions = {}): void {
     visibilityTime: options.action || options.isError ? ACTION_VISIBILITY_MS : VISIBILITY_MS,
   });
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

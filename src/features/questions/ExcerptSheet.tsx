@@ -9,6 +9,7 @@ import { ExcerptCard } from '@/features/questions/ExcerptCard';
 import { setQuestionFlag } from '@/features/questions/set-question-flag';
 import { getSourcePassage } from '@/features/questions/source-passage';
 import { SourceKindTile } from '@/features/sources/SourceKindTile';
+import { ViewPageButton } from '@/features/sources/ViewPageButton';
 import { useScreenQuery } from '@/lib/use-screen-query';
 import { useWrite } from '@/lib/use-write';
 
@@ -46,6 +47,7 @@ export function ExcerptSheet({ questionId, onClose, children }: ExcerptSheetProp
         leading={<SourceKindTile kind={source.kind} />}
         title={source.title}
         subtitle={`Page ${page.pageIndex + 1}`}
+        trailing={<ViewPageButton page={page} variant="pill" />}
       />
       <ExcerptCard passage={query.data} backdrop="card" />
       {children}

@@ -83,3 +83,13 @@ export async function deleteQuestionRows(
 ): Promise<void> {
   await transaction.run(sql`DELETE FROM Question WHERE id IN ${selectValues(questionIds)}`);
 }
+
+export async function updateQuestionSpan(
+  transaction: Transaction,
+  questionId: string,
+  { spanStart, spanEnd }: Pick<Question, 'spanStart' | 'spanEnd'>,
+): Promise<void> {
+  await transaction.run(
+    sql`UPDATE Question SET spanStart = ${spanStart}, spanEnd = ${spanEnd} WHERE id = ${questionId}`,
+  );
+}

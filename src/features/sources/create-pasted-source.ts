@@ -1,6 +1,7 @@
 import { deriveTitle } from '@/features/notes/derive-title';
 import { splitPastedText } from '@/features/notes/split-pasted-text';
 import { insertPage } from '@/features/sources/page-repository';
+import { deletePasteDraft } from '@/features/sources/paste-draft';
 import { resolveImportSubjectId } from '@/features/sources/resolve-import-subject';
 import { insertSource } from '@/features/sources/source-repository';
 import type { StorageServices } from '@/types/services';
@@ -34,6 +35,7 @@ export function createPastedSource(
         ocrConfidence: 1,
       });
     }
+    await deletePasteDraft(transaction);
     return sourceId;
   });
 }

@@ -16,3 +16,13 @@ export const SOURCE_ERROR_TITLES: Record<SourceErrorCode, string> = {
   DISK_FULL: 'Your phone is out of space.',
   INTERRUPTED: 'This import was interrupted.',
 };
+
+export const SOURCE_ERROR_ADVICE: Record<SourceErrorCode, string> = {
+  NO_TEXT: 'Try again with more light and the page filling the frame.',
+  PASSWORD_PROTECTED: 'Open it in a PDF app, save a copy without the password and import that.',
+  DAMAGED_FILE: 'It may be damaged or only partly downloaded. Get a fresh copy and try again.',
+  RECOGNITION_UNSUPPORTED:
+    'You can still type or paste your notes, or import a PDF whose text can be selected.',
+  DISK_FULL: 'Free up some storage, then import this again.',
+  INTERRUPTED: 'Dogear closed before it had read every page.',
+};

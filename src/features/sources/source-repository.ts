@@ -79,3 +79,14 @@ export async function deleteSourceRows(
 ): Promise<void> {
   await transaction.run(sql`DELETE FROM Source WHERE id IN ${selectValues(sourceIds)}`);
 }
+
+export async function updateSource(
+  transaction: Transaction,
+  { id, subjectId, title, pageCount, status, errorCode }: NewSource,
+): Promise<void> {
+  await transaction.run(sql`
+    UPDATE Source
+    SET subjectId = ${subjectId}, title = ${title}, pageCount = ${pageCount}, status = ${status},
+      errorCode = ${errorCode}
+    WHERE id = ${id}`);
+}

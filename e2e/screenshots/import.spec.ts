@@ -1,0 +1,89 @@
+import { getButton, getText, openApp, pressButton } from '../support/app';
+import { grantPro } from '../support/billing';
+import { captureScreen } from '../support/capture';
+import { test } from '../support/fixtures';
+import { generateQuiz, getPageTextField, pasteNotes, pickFixtures } from '../support/import';
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Quick quiz');
+});
+
+test('pasted notes', async ({ page }) => {
+  await captureScreen(page, 'import', { includesTablet: true });
+  await pressButton(page, 'Paste text');
+  await captureScreen(page, 'paste-empty');
+  await pressButton(page, 'Use sample notes');
+  await captureScreen(page, 'paste');
+  await page.getByRole('textbox', { name: 'Your notes' }).fill('word '.repeat(21_000));
+  await captureScreen(page, 'paste-too-long');
+  await pressButton(page, 'Continue');
+  await captureScreen(page, 'extraction-pasted');
+  await pressButton(page, 'Generate questions');
+  await captureScreen(page, 'generation-settings', { includesTablet: true });
+});
+
+test('notes that give no question', async ({ page }) => {
+  await pasteNotes(page, 'remember to bring it along next time');
+  await pressButton(page, 'Generate questions');
+  await pressButton(page, 'Start quiz');
+  await getText(page, 'No questions found.').waitFor();
+  await captureScreen(page, 'generation-no-questions');
+});
+
+test('a photo', async ({ page }) => {
+  await pickFixtures(page, 'Photo or screenshot', ['blank.png']);
+  await getText(page, 'No readable text found.').waitFor();
+  await captureScreen(page, 'extraction-no-text');
+  await pickFixtures(page, 'Try another photo', ['printed-page.jpg']);
+  await getPageTextField(page).waitFor();
+  await captureScreen(page, 'extraction-photo', { includesTablet: true });
+  await generateQuiz(page);
+  await pressButton(page, 'I don’t know');
+  await pressButton(page, 'Show source');
+  await captureScreen(page, 'excerpt-sheet-photo');
+  await pressButton(page, 'View page');
+  await captureScreen(page, 'page-viewer');
+});
+
+test('a scan of several pages', async ({ page }) => {
+  // Holding back the recognition worker keeps the progress screen open.
+  let releaseWorker = () => {};
+  const workerRelease = new Promise<void>((resolve) => (releaseWorker = resolve));
+  await page
+    .context()
+    .route('**/worker.min.js', (route) => workerRelease.then(() => route.continue()));
+
+  await grantPro(page);
+  await pickFixtures(page, 'Camera scan', ['printed-page.jpg']);
+  await pickFixtures(page, 'Scan another page', ['blank.png']);
+  await getButton(page, 'Read 2 pages').waitFor();
+  await captureScreen(page, 'import-scan');
+  await pressButton(page, 'Read 2 pages');
+  await captureScreen(page, 'import-progress');
+  releaseWorker();
+  await pressButton(page, 'Page 2, empty');
+  await captureScreen(page, 'extraction-empty-page');
+});
+
+test('a batch of PDFs', async ({ page }) => {
+  await grantPro(page);
+  await pressButton(page, /Import up to 20/);
+  await captureScreen(page, 'import-batch');
+  await pickFixtures(page, /Several PDFs/, [
+    'sixty-pages.pdf',
+    'password-protected.pdf',
+    'damaged.pdf',
+  ]);
+  await page.getByLabel('Last page').fill('55');
+  await captureScreen(page, 'import-range-invalid');
+  await page.getByLabel('First page').fill('48');
+  await captureScreen(page, 'import-range');
+  await pressButton(page, 'Read 8 pages');
+  await getPageTextField(page).waitFor();
+  await captureScreen(page, 'extraction-batch', { includesTablet: true });
+  await page.getByRole('tab', { name: 'password' }).click();
+  await captureScreen(page, 'extraction-password');
+  await page.getByRole('tab', { name: 'damaged' }).click();
+  await captureScreen(page, 'extraction-damaged');
+});

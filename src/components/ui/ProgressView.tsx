@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Bar } from 'react-native-progress';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { useTheme } from '@/theme/use-theme';
+
+const BAR_HEIGHT = 12;
+
+type ProgressViewProps = {
+  title: string;
+  message: string;
+  /** From 0 to 1. */
+  fraction: number;
+  onCancel: () => void;
+};
+
+/** The whole screen while a cancellable task runs. */
+export function ProgressView({ title, message, fraction, onCancel }: ProgressViewProps): ReactNode {
+  const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Screen
+      footer={
+        <ScreenFooter>
+          <Button label="Cancel" variant="secondary" onPress={onCancel} />
+        </ScreenFooter>
+      }
+    >
+      <EmptyState pose="reading" title={title} message={message}>
+        <View
+          accessible
+          role="progressbar"
+          aria-label={title}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={Math.round(fraction * 100)}
+        >
+          <Bar
+            progress={fraction}
+            animated={!isMotionReduced}
+            width={null}
+            height={BAR_HEIGHT}
+            borderRadius={BAR_HEIGHT / 2}
+            borderWidth={0}
+            color={colors.primary}
+            unfilledColor={colors.border}
+          />
+        </View>
+      </EmptyState>
+    </Screen>
+  );
+}

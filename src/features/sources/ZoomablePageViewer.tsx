@@ -1,0 +1,25 @@
+import { type ReactNode, useCallback } from 'react';
+import ImageViewing from 'react-native-image-viewing';
+
+import { PageViewerHeader } from '@/features/sources/PageViewerHeader';
+import { useTheme } from '@/theme/use-theme';
+import type { PageViewerProps } from '@/types/page-viewer';
+
+/** Shows a page image full screen, with pinch and double-tap zoom. */
+export function ZoomablePageViewer({ imageUri, title, onClose }: PageViewerProps): ReactNode {
+  const { colors } = useTheme();
+  const renderHeader = useCallback(
+    () => <PageViewerHeader title={title} onClose={onClose} />,
+    [title, onClose],
+  );
+  return (
+    <ImageViewing
+      visible
+      images={[{ uri: imageUri }]}
+      imageIndex={0}
+      backgroundColor={colors.background}
+      HeaderComponent={renderHeader}
+      onRequestClose={onClose}
+    />
+  );
+}

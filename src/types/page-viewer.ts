@@ -1,0 +1,6 @@
+export type PageViewerProps = {
+  /** A displayable URI from `ImageStore.resolveUri`. */
+  imageUri: string;
+  title: string;
+  onClose: () => void;
+};
