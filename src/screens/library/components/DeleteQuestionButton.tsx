@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { TextButton } from '@/components/ui/TextButton';
 import { deleteQuestion } from '@/features/library/question-actions';
 import { DeleteProgressDialog } from '@/features/sync/DeleteProgressDialog';
-import { DeleteProgressDialog } from '@/features/sync/DeleteProgressDialog';
 import { useWrite } from '@/lib/use-write';
 
 type DeleteQuestionButtonProps = { questionId: string; onDeleted: () => void };
