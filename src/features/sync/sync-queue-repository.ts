@@ -7,6 +7,8 @@ import type { ChangeBatch, SyncChange } from '@/types/sync';
 /** Bounds the size of an upload, because each push rewrites its whole batch. */
 export const MAX_BATCH_SIZE = 1000;
 
+const HEAD_BATCH = sql`(SELECT * FROM SyncQueue ORDER BY sequence LIMIT ${MAX_BATCH_SIZE})`;
+
 type QueuedBatch = ChangeBatch & { unpushedChanges: SyncChange[] };
 
 /** Queues the progress from before sync was first switched on. Triggers queue all that follows. */
@@ -33,15 +35,15 @@ export async function getLastSequence(reader: SqlReader): Promise<number> {
 
 /** Returns the batch at the head of the queue, or null if all its changes have been pushed. */
 export async function findUnpushedBatch(reader: SqlReader): Promise<QueuedBatch | null> {
-  const head = await reader.getOne<{ id: string; changeCount: number }>(sql`
+  const head = await reader.getFirst<{ id: string; changeCount: number }>(sql`
     SELECT installationId || '_' || MIN(sequence) AS id, COUNT(*) AS changeCount
-    FROM SyncState, (SELECT sequence FROM SyncQueue ORDER BY sequence LIMIT ${MAX_BATCH_SIZE})`);
+    FROM SyncState, ${HEAD_BATCH} GROUP BY installationId`);
+  if (head === null) return null;
   const pushedCount = (await getCursor(reader))[head.id] ?? 0;
-  // A full batch is still queued only if its push was not confirmed, so it is pushed again.
-  if (pushedCount === head.changeCount && head.changeCount < MAX_BATCH_SIZE) return null;
+  if (pushedCount === head.changeCount) return null;
 
   const rows = await reader.getAll<{ change: string }>(
-    sql`SELECT change FROM SyncQueue ORDER BY sequence LIMIT ${MAX_BATCH_SIZE}`,
+    sql`SELECT change FROM ${HEAD_BATCH} ORDER BY sequence`,
   );
   const changes = rows.map((row): SyncChange => JSON.parse(row.change));
   return { id: head.id, changes, unpushedChanges: changes.slice(pushedCount) };
@@ -54,7 +56,7 @@ export async function markBatchPushed(
 ): Promise<void> {
   await advanceCursor(transaction, { [id]: changes.length });
   if (changes.length < MAX_BATCH_SIZE) return;
-  await transaction.run(sql`
-    DELETE FROM SyncQueue
-    WHERE sequence IN (SELECT sequence FROM SyncQueue ORDER BY sequence LIMIT ${MAX_BATCH_SIZE})`);
+  await transaction.run(
+    sql`DELETE FROM SyncQueue WHERE sequence IN (SELECT sequence FROM ${HEAD_BATCH})`,
+  );
 }

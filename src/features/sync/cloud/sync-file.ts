@@ -8,7 +8,7 @@ const FORMAT_VERSION = 1;
 const FILE_NAME_PATTERN = /^progress\.([\w-]+)\.(\d+)\.json$/;
 
 const idSchema = z.string().min(1);
-const timeSchema = z.int().nonnegative();
+const timeSchema = z.int().nonnegative().max(Date.UTC(9999, 0));
 const revisionSchema = z.int().nonnegative();
 
 const changeSchema: z.ZodType<SyncChange> = z.discriminatedUnion('type', [
