@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { commonServices } from '@/common-services';
+import { deviceExtractionServices } from '@/features/extraction/device-extraction-services';
 import { createStoreBilling } from '@/features/billing/store/store-billing';
 import { deviceReminderServices } from '@/features/reminders/device-reminder-services';
 import { deviceProgressSync } from '@/features/sync/cloud/device-progress-sync';
@@ -13,6 +14,7 @@ import { App } from './App';
 
 const services: Services = {
   ...commonServices,
+  ...deviceExtractionServices,
   ...deviceReminderServices,
   clock: systemClock,
   billing: createStoreBilling(),

@@ -12,14 +12,14 @@ import { devBilling } from './billing/dev-billing';
 import { prepareChartPreview } from './chart-preview';
 import { registerCommands } from './commands';
 import { devClock } from './dev-clock';
-import { browserExtractionServices } from './extraction/browser-extraction-services';
+import { devExtractionServices } from './extraction/dev-extraction-services';
 import { ModalPageViewer } from './ModalPageViewer';
 import { devReminderServices } from './reminders/dev-reminder-services';
 import { devCloudFileStore } from './sync/dev-cloud-file-store';
 
 const services: Services = {
   ...commonServices,
-  ...browserExtractionServices,
+  ...devExtractionServices,
   ...devReminderServices,
   clock: devClock,
   PageViewer: ModalPageViewer,

@@ -1,0 +1,14 @@
+import { createFilePicker } from '@/features/extraction/create-file-picker';
+import {
+  devicePdfReader,
+  deviceTextRecognizer,
+} from '@/features/extraction/device-document-reader';
+import { deleteDeviceFile, deviceImageStore } from '@/features/extraction/device-image-store';
+import type { ExtractionServices } from '@/types/extraction';
+
+export const deviceExtractionServices: ExtractionServices = {
+  imageStore: deviceImageStore,
+  textRecognizer: deviceTextRecognizer,
+  pdfReader: devicePdfReader,
+  filePicker: createFilePicker(deleteDeviceFile),
+};
