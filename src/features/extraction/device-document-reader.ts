@@ -47,15 +47,22 @@ export const devicePdfReader: PdfReader = {
   async openDocument(fileUri) {
     lastDocumentId += 1;
     const documentId = lastDocumentId;
+    const close = (): Promise<void> => getReader().closeDocument(documentId);
+
+    const pageCount = await callReader(z.int(), (reader) =>
+      reader.openDocument(documentId, fileUri),
+    );
+    if (pageCount < 1) {
+      await close();
+      throw new ExtractionError('DAMAGED_FILE');
+    }
     return {
-      pageCount: await callReader(z.int().positive(), (reader) =>
-        reader.openDocument(documentId, fileUri),
-      ),
+      pageCount,
       readTextLayer: (pageIndex) =>
         callReader(textLayerSchema, (reader) => reader.readTextLayer(documentId, pageIndex)),
       renderPage: (pageIndex, maxPixelSize) =>
         callReader(z.string(), (reader) => reader.renderPage(documentId, pageIndex, maxPixelSize)),
-      close: () => getReader().closeDocument(documentId),
+      close,
     };
   },
 };
