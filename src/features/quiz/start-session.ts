@@ -31,6 +31,7 @@ export async function createSession(
     transaction,
     sourceIds ?? questions.map((question) => question.sourceId),
   );
+  sources.forEach(assertUnlocked);
   const savedMode = isReview ? 'review' : 'practice';
   const id = crypto.createId();
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { addQuestions, addSavedQuestion, SPAN_TEXT } from '@test/builders';
 import { createTestServices } from '@test/create-test-services';
 import { missAndContinue, startPracticeFromHome, submitOption, submitText } from '@test/quiz-steps';
-import { fillField, pressButton, renderApp, restartApp } from '@test/render-app';
+import { advanceClock, fillField, pressButton, renderApp, restartApp } from '@test/render-app';
 
 import { getQuestion } from '@/features/questions/question-repository';
 
@@ -22,6 +22,18 @@ describe('Quiz', () => {
   it('disables Submit until there is a response', async () => {
     await openQuiz();
     expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+  });
+
+  it('reads the gap of a cloze prompt as "blank"', async () => {
+    await openQuiz();
+    expect(screen.getByLabelText('blank make most of the cell’s ATP.')).toBeOnTheScreen();
+  });
+
+  it('does not count a long interruption as answering time', async () => {
+    const { services } = await openQuiz();
+    await advanceClock(services, 180);
+    await missAndContinue();
+    expect(await screen.findByLabelText('Time: 5:00')).toBeOnTheScreen();
   });
 
   it('explains the chosen wrong option', async () => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PillButton } from '@/components/ui/PillButton';
 import { Text } from '@/components/ui/Text';
 import type { ExamReportEntry } from '@/features/exam/exam-report';
+import { buildExcerpt } from '@/features/notes/build-excerpt';
 import { ExcerptCard } from '@/features/questions/ExcerptCard';
 import type { GradeOverride } from '@/features/quiz/answer-actions';
 import { Explanation } from '@/features/quiz/Explanation';
@@ -25,8 +26,9 @@ export function ExamAnswerCard({
   onOverride,
   onShowSource,
 }: ExamAnswerCardProps): ReactNode {
-  const { questionNumber, attempt, passage } = entry;
-  const { question, source, page } = passage;
+  const { questionNumber, question, attempt, source, page } = entry;
+  // Built on render, so that Results parses only the pages of the cards in view.
+  const excerpt = useMemo(() => buildExcerpt(page.text, question), [page.text, question]);
   const { title, tone, icon } = getVerdictStyle(attempt);
 
   return (
@@ -42,7 +44,7 @@ export function ExamAnswerCard({
         <AnswerChips question={question} attempt={attempt} />
       </View>
       <Explanation question={question} verdict={{ attempt, hasTypo: false }} />
-      <ExcerptCard passage={passage} backdrop="card" />
+      <ExcerptCard passage={{ question, source, page, excerpt }} backdrop="card" />
       <View className="-mb-1">
         <Text variant="caption" color="muted-foreground">
           {source.title} · Page {page.pageIndex + 1}

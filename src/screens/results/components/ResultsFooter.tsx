@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { useLimitedWrite } from '@/features/billing/use-limited-write';
 import { startRound } from '@/features/quiz/start-session';
 import { useDoubleTapGuard } from '@/features/quiz/use-double-tap-guard';
-import { useWrite } from '@/lib/use-write';
 import { SaveToLoopButton } from '@/screens/results/components/SaveToLoopButton';
 import type { ResultsData } from '@/screens/results/load-results';
 
@@ -23,7 +23,7 @@ export function ResultsFooter({
 }: ResultsFooterProps): ReactNode {
   const navigation = useNavigation();
   const isInert = useDoubleTapGuard();
-  const retry = useWrite(startRound, { onSuccess: onRetryStarted });
+  const retry = useLimitedWrite(startRound, { onSuccess: onRetryStarted });
   const { sourceIds } = results.session;
   const canSave = results.unsavedSourceIds.length > 0 || results.unscheduledMissCount > 0;
 
