@@ -1,14 +1,17 @@
-import { meanBy } from 'es-toolkit';
+import { meanBy, sumBy } from 'es-toolkit';
 import type { Line, Word, Worker } from 'tesseract.js';
 
 import { assertNotCancelled } from '@/lib/cancellation';
 import { ExtractionError, type RecognizedLine, type TextRecognizer } from '@/types/extraction';
 
+import { dewarpImage } from './dewarp-image';
 import { prepareImage } from './prepare-image';
 import { getVendorUrl, loadVendorScript } from './vendor-scripts';
 
 /** Tesseract reads across table cells, where Vision and ML Kit end a line. */
 const MAX_WORD_GAP_EM = 1.8;
+const MAX_LEVEL_SLOPE = 0.02;
+const MAX_SLOPED_LINE_SHARE = 0.25;
 
 let pendingWorker: Promise<Worker> | undefined;
 
@@ -24,16 +27,11 @@ export const browserTextRecognizer: TextRecognizer = {
     };
     signal.addEventListener('abort', terminateWorker);
     try {
-      const { data } = await worker.recognize(
-        image.toDataURL(),
-        { rotateAuto: true },
-        { blocks: true },
-      );
-      const lines = (data.blocks ?? [])
-        .flatMap((block) => block.paragraphs)
-        .flatMap((paragraph) => paragraph.lines)
-        .flatMap((line) => splitAtGaps(line).map((words) => mapWords(words, line)));
-      return { width: image.width, height: image.height, lines };
+      const page = await recognizeImage(worker, image);
+      if (!isCurved(page)) return page;
+
+      const dewarpedPage = await recognizeImage(worker, dewarpImage(image));
+      return scorePage(dewarpedPage) > scorePage(page) ? dewarpedPage : page;
     } finally {
       signal.removeEventListener('abort', terminateWorker);
     }
@@ -56,6 +54,34 @@ async function createWorker(): Promise<Worker> {
   } catch (error) {
     throw new ExtractionError('RECOGNITION_UNSUPPORTED', { cause: error });
   }
+}
+
+async function recognizeImage(
+  worker: Worker,
+  { canvas }: CanvasRenderingContext2D,
+): Promise<RecognizedPage> {
+  const { data } = await worker.recognize(
+    canvas.toDataURL(),
+    { rotateAuto: true },
+    { blocks: true },
+  );
+  const lines = (data.blocks ?? [])
+    .flatMap((block) => block.paragraphs)
+    .flatMap((paragraph) => paragraph.lines)
+    .flatMap((line) => splitAtGaps(line).map((words) => mapWords(words, line)));
+  return { width: canvas.width, height: canvas.height, lines };
+}
+
+function isCurved({ lines }: RecognizedPage): boolean {
+  const slopedLines = lines.filter(
+    ({ corners: [start, end] }) => Math.abs(end.y - start.y) > MAX_LEVEL_SLOPE * (end.x - start.x),
+  );
+  return slopedLines.length > lines.length * MAX_SLOPED_LINE_SHARE;
+}
+
+/** Estimates the number of correct characters. */
+function scorePage({ lines }: RecognizedPage): number {
+  return sumBy(lines, ({ text, confidence }) => text.length * confidence);
 }
 
 function splitAtGaps({ words, rowAttributes }: Line): Word[][] {

@@ -1,14 +1,14 @@
 import { ExtractionError } from '@/types/extraction';
 
+import { createContext, readBrightness } from './canvas';
 import { fetchBlob } from './fetch-blob';
 
 const MAX_PIXEL_SIZE = 2400;
-const MAX_UPSCALE_FACTOR = 2;
-const BACKGROUND_BLUR_PIXELS = 30;
-const BYTES_PER_PIXEL = 4;
+const MAX_UPSCALE_FACTOR = 1.5;
+const BACKGROUND_BLUR = 'blur(30px)';
 
 /** Returns the image upright and as dark text on even white, which Tesseract depends on. */
-export async function prepareImage(imageUri: string): Promise<HTMLCanvasElement> {
+export async function prepareImage(imageUri: string): Promise<CanvasRenderingContext2D> {
   const bitmap = await createImageBitmap(await fetchBlob(imageUri)).catch((error: unknown) => {
     throw new ExtractionError('DAMAGED_FILE', { cause: error });
   });
@@ -16,47 +16,35 @@ export async function prepareImage(imageUri: string): Promise<HTMLCanvasElement>
     MAX_UPSCALE_FACTOR,
     MAX_PIXEL_SIZE / Math.max(bitmap.width, bitmap.height),
   );
-  const context = createContext(bitmap.width * scale, bitmap.height * scale);
-  const { canvas } = context;
-
-  context.fillStyle = 'white';
-  context.fillRect(0, 0, canvas.width, canvas.height);
-  context.filter = 'grayscale(1)';
-  context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
+  const image = createContext(bitmap.width * scale, bitmap.height * scale);
+  const { canvas } = image;
+  image.filter = 'grayscale(1)';
+  image.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
   bitmap.close();
 
-  if (hasLightText(context)) {
-    context.filter = 'invert(1)';
-    context.drawImage(canvas, 0, 0);
+  if (hasLightText(image)) {
+    image.filter = 'invert(1)';
+    image.drawImage(canvas, 0, 0);
   }
 
   // Colour dodge with an inverted blur divides each pixel by its background, removing shadows.
-  context.globalCompositeOperation = 'color-dodge';
-  context.filter = `blur(${BACKGROUND_BLUR_PIXELS}px) invert(1)`;
-  context.drawImage(canvas, 0, 0);
-  return canvas;
-}
-
-function createContext(width: number, height: number): CanvasRenderingContext2D {
-  const canvas = Object.assign(document.createElement('canvas'), { width, height });
-  const context = canvas.getContext('2d', { willReadFrequently: true });
-  if (!context) throw new ExtractionError('RECOGNITION_UNSUPPORTED');
-  context.imageSmoothingQuality = 'high';
-  return context;
+  image.globalCompositeOperation = 'color-dodge';
+  image.filter = `${BACKGROUND_BLUR} invert(1)`;
+  image.drawImage(canvas, 0, 0);
+  return image;
 }
 
 /** Text covers few pixels, so the deviations from the local brightness are skewed towards it. */
-function hasLightText(context: CanvasRenderingContext2D): boolean {
-  const { canvas } = context;
-  const blurredContext = createContext(canvas.width, canvas.height);
-  blurredContext.filter = `blur(${BACKGROUND_BLUR_PIXELS}px)`;
-  blurredContext.drawImage(canvas, 0, 0);
+function hasLightText(image: CanvasRenderingContext2D): boolean {
+  const blurredImage = createContext(image.canvas.width, image.canvas.height);
+  blurredImage.globalCompositeOperation = 'copy';
+  blurredImage.filter = BACKGROUND_BLUR;
+  blurredImage.drawImage(image.canvas, 0, 0);
 
-  const { data: pixels } = context.getImageData(0, 0, canvas.width, canvas.height);
-  const { data: background } = blurredContext.getImageData(0, 0, canvas.width, canvas.height);
-  let skewness = 0;
-  for (let offset = 0; offset < pixels.length; offset += BYTES_PER_PIXEL) {
-    skewness += ((pixels[offset] ?? 0) - (background[offset] ?? 0)) ** 3;
-  }
+  const background = readBrightness(blurredImage);
+  const skewness = readBrightness(image).reduce((sum, value, index) => {
+    const deviation = value - (background[index] ?? value);
+    return sum + deviation * deviation * deviation;
+  }, 0);
   return skewness > 0;
 }

@@ -1,7 +1,7 @@
 import { MIN_PAGE_TEXT_LENGTH } from '@/features/notes/note-limits';
 import type { SourcePage } from '@/types/source';
 
-const MIN_RELIABLE_CONFIDENCE = 0.75;
+const MIN_RELIABLE_CONFIDENCE = 0.7;
 
 export type PageQuality = 'readable' | 'lowConfidence' | 'empty';
 

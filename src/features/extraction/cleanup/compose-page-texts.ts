@@ -3,7 +3,9 @@ import {
   joinLines,
   type Vocabulary,
 } from '@/features/extraction/cleanup/join-lines';
+import { joinPageBreaks } from '@/features/extraction/cleanup/join-page-breaks';
 import { normalizeBullet } from '@/features/extraction/cleanup/list-markers';
+import { removeFigureText } from '@/features/extraction/cleanup/remove-figure-text';
 import { removeRunningText } from '@/features/extraction/cleanup/remove-running-text';
 import { readBlocks, type TextBlock } from '@/features/extraction/layout/read-blocks';
 import { createTimeSlicer } from '@/features/generation/time-slicer';
@@ -18,7 +20,10 @@ export async function composePageTexts(
   signal: AbortSignal,
 ): Promise<string[]> {
   const { mapItems } = createTimeSlicer(signal);
-  const pageBlocks = await mapItems(removeRunningText(pages), (page) => readBlocks(page.fragments));
+  const pageBlocks = await mapItems(removeRunningText(pages), (page) =>
+    removeFigureText(readBlocks(page.fragments)),
+  );
+  joinPageBreaks(pageBlocks);
   const vocabulary = collectVocabulary(
     pageBlocks.flat().flatMap((block) => (block.kind === 'tableRow' ? block.cells : [block.lines])),
   );

@@ -1,3 +1,5 @@
+import { partition } from 'es-toolkit';
+
 const WORD = /\p{L}+(?:-\p{L}+)*/gu;
 const FIRST_WORD = /^\p{L}+/u;
 const BROKEN_WORD = /(\p{L}+)-$/u;
@@ -6,17 +8,26 @@ const UNSPACED_ENDING = /(?:\S[-–—/]|[\u3000-\u30FF\u4E00-\u9FFF\uFF00-\uFFE
 const CONJUNCTION_START = /^(?:and|or|to) \p{L}+-/u;
 const HYPHENATED_PREFIX = /^(?:self|well|non|half|cross|high|low|long|short|one|two|three)$/;
 const MIN_COMPOUND_PART_LENGTH = 4;
+const MIN_LONG_PART_LENGTH = 6;
 
-/** The lowercase words of a document, which show how it spells a word that a line break splits. */
-export type Vocabulary = ReadonlySet<string>;
+/** What a document shows about a word that a line break splits. */
+export type Vocabulary = {
+  /** In lowercase. */
+  words: ReadonlySet<string>;
+  /** False for web pages and slides, which break a line only at a hyphen that the word has. */
+  splitsSyllables: boolean;
+};
 
 export function collectVocabulary(paragraphs: readonly (readonly string[])[]): Vocabulary {
   const text = paragraphs.map((lines) => lines.join('\n')).join(' ');
-  const unbrokenTokens = text
-    .toLowerCase()
-    .split(' ')
-    .filter((token) => !token.includes('-\n'));
-  return new Set(unbrokenTokens.join(' ').match(WORD));
+  const [splitTokens, wholeTokens] = partition(text.toLowerCase().split(' '), (token) =>
+    token.includes('-\n'),
+  );
+  const splitParts = splitTokens.join(' ').match(WORD) ?? [];
+  return {
+    words: new Set(wholeTokens.join(' ').match(WORD)),
+    splitsSyllables: splitParts.some((part) => part.length < MIN_LONG_PART_LENGTH),
+  };
 }
 
 /** Joins the wrapped lines of one paragraph. */
@@ -38,12 +49,12 @@ function hasBreakHyphen(line: string, nextLine: string, vocabulary: Vocabulary):
   if (head === undefined || tail === undefined) return false;
 
   const parts = [head.toLowerCase(), tail.toLowerCase()];
-  if (vocabulary.has(parts.join(''))) return true;
-  if (vocabulary.has(parts.join('-'))) return false;
+  if (vocabulary.words.has(parts.join(''))) return true;
+  if (vocabulary.words.has(parts.join('-'))) return false;
 
   const changesCase = /\p{Lu}$/u.test(head) !== /^\p{Lu}/u.test(tail);
   const isCompound =
-    parts.every((part) => part.length >= MIN_COMPOUND_PART_LENGTH && vocabulary.has(part)) ||
+    parts.every((part) => part.length >= MIN_COMPOUND_PART_LENGTH && vocabulary.words.has(part)) ||
     (HYPHENATED_PREFIX.test(head.toLowerCase()) && tail.length >= MIN_COMPOUND_PART_LENGTH);
-  return !changesCase && !isCompound && head.length > 1;
+  return vocabulary.splitsSyllables && !changesCase && !isCompound && head.length > 1;
 }

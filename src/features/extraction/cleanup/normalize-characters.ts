@@ -1,16 +1,20 @@
-const LIGATURE = /[\uFB00-\uFB06]/g;
+/** Ligatures, and the italic letters of typeset formulas, which no keyboard can type. */
+const TYPESET_LETTER = /[\uFB00-\uFB06\u210E\u{1D434}-\u{1D467}]/gu;
 const FINAL_SOFT_HYPHEN = /\u00AD\s*$/;
 const HYPHEN = /[\u2010\u2011]/g;
-const INVISIBLE_CHARACTER = /[\p{Cc}\u00AD\u200B\uFFFD]/gu;
+/** U+F8E5 to U+F8FE are the pieces from which the Symbol font builds tall brackets. */
+const INVISIBLE_CHARACTER = /[\p{Cc}\u00AD\u200B\uF8E5-\uF8FE\uFFFD]/gu;
+const DOT_LEADER = /(?:\. ?){5,}/g;
 
-/** Only ligatures get NFKC, because it would also turn 10⁹ into 109. */
+/** Only typeset letters get NFKC, because it would also turn 10⁹ into 109. */
 export function normalizeCharacters(text: string): string {
   return text
-    .replace(LIGATURE, (ligature) => ligature.normalize('NFKC'))
+    .replace(TYPESET_LETTER, (letter) => letter.normalize('NFKC'))
     .replace(FINAL_SOFT_HYPHEN, '-')
     .replace(HYPHEN, '-')
     .replace(/\s+/g, ' ')
     .replace(INVISIBLE_CHARACTER, '')
+    .replace(DOT_LEADER, '… ')
     .normalize('NFC')
     .trim();
 }

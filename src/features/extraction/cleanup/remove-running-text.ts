@@ -1,19 +1,28 @@
-import { countBy, uniq } from 'es-toolkit';
+import { countBy, sumBy, uniq, zip } from 'es-toolkit';
 
-import { getBottom, getFontHeight } from '@/features/extraction/layout/geometry';
+import {
+  getBottom,
+  getFontHeight,
+  getHorizontalOverlap,
+} from '@/features/extraction/layout/geometry';
 import { groupRows, type Row } from '@/features/extraction/layout/group-rows';
 import type { TextLayer } from '@/types/extraction';
 
 const MARGIN_SHARE = 0.15;
 const MAX_MARGIN_ROW_COUNT = 2;
 const MIN_BODY_GAP_EM = 0.7;
+const MAX_TABLE_GAP_EM = 2;
 /** Larger text in the top margin is a title, which consecutive slides can share. */
 const MAX_RUNNING_HEIGHT_EM = 1.15;
 const MIN_REPEAT_COUNT = 3;
+const MIN_SPREAD_GAP_EM = 4;
 
 const PAGE_NUMBER = /^[-–— ]*(?:(?:page|slide|p\.) ?)?\d{1,3}(?: ?(?:of|\/) ?\d+)?[-–— ]*$/i;
 const ROMAN_PAGE_NUMBER = /^[ivx]{1,5}$/;
 const BOOK_HEADER = /^\d{2,3} [^\p{Ll}]{8,}$/u;
+const OUTER_NUMBER = /^\d+(?= )|\d+$/;
+/** A number before lowercase words belongs to a heading or a footnote. */
+const INLINE_COUNTER = /^\d+(?= \P{Ll}+$)|\d+$/u;
 const PRINTED_URL = /^https?:\/\//;
 
 /** Drops page numbers, and the headers and footers that repeat across `pages`. */
@@ -50,7 +59,9 @@ function listMarginRows({ fragments, height }: TextLayer, bodyHeight: number): R
     (row) => getBottom(row) > height * (1 - MARGIN_SHARE),
   );
   return [
-    ...headerRows.filter((row) => row.height <= MAX_RUNNING_HEIGHT_EM * bodyHeight),
+    ...headerRows.filter(
+      (row) => isSpread(row) || row.height <= MAX_RUNNING_HEIGHT_EM * bodyHeight,
+    ),
     ...footerRows,
   ];
 }
@@ -61,6 +72,7 @@ function takeDetachedRows(rows: readonly Row[]): Row[] {
     const nextRow = rows[index + 1];
     if (!nextRow) return true;
     const gap = Math.max(nextRow.top - getBottom(row), row.top - getBottom(nextRow));
+    if (gap < MAX_TABLE_GAP_EM * row.height && haveSameCells(row, nextRow)) return false;
     return gap > MIN_BODY_GAP_EM * row.height || PAGE_NUMBER.test(row.text);
   });
   return rows.slice(0, lastIndex + 1);
@@ -70,22 +82,44 @@ function takeDetachedRows(rows: readonly Row[]): Row[] {
  * A running row repeats its text, or, where it names the current section, starts or ends with a
  * number that counts up with the pages.
  */
-function listRepeatKeys({ text, segments }: Row, pageOffset: number): string[] {
+function listRepeatKeys(row: Row, pageOffset: number): string[] {
+  const { text } = row;
   const getCounterKey = (digits: string): string => `#${Number(digits) - pageOffset}`;
   const numberedTextKeys = Array.from(
     text.matchAll(/\d+/g),
     ({ 0: digits, index }) =>
       `text:${text.slice(0, index)}${getCounterKey(digits)}${text.slice(index + digits.length)}`,
   );
-  const counterKeys = segments
-    .filter((segment) => /^\d+$/.test(segment.text))
-    .map((segment) => getCounterKey(segment.text));
+  const counter = (isSpread(row) ? OUTER_NUMBER : INLINE_COUNTER).exec(text);
+  const counterKeys = counter ? [getCounterKey(counter[0])] : [];
   return [`text:${text}`, ...numberedTextKeys, ...counterKeys];
 }
 
 /** Recognizes a header or footer on a single page, where nothing repeats. */
-function hasPageLabel({ text, segments }: Row): boolean {
-  const labels = [PAGE_NUMBER, ROMAN_PAGE_NUMBER, PRINTED_URL];
-  const hasLabel = segments.some((segment) => labels.some((label) => label.test(segment.text)));
-  return (hasLabel && segments.length <= 2) || BOOK_HEADER.test(text);
+function hasPageLabel(row: Row): boolean {
+  if ([PAGE_NUMBER, ROMAN_PAGE_NUMBER, BOOK_HEADER].some((label) => label.test(row.text)))
+    return true;
+  return (
+    isSpread(row) &&
+    row.segments.some(({ text }) => PAGE_NUMBER.test(text) || PRINTED_URL.test(text))
+  );
+}
+
+/** Whether the row has parts far apart, as in a title on the left and a number on the right. */
+function isSpread({ width, height, segments }: Row): boolean {
+  return width - sumBy(segments, (segment) => segment.width) > MIN_SPREAD_GAP_EM * height;
+}
+
+/** The last row of a table can look like a footer, but has the cells of the row before it. */
+function haveSameCells(row: Row, otherRow: Row): boolean {
+  return (
+    isSpread(row) &&
+    isSpread(otherRow) &&
+    row.segments.length === otherRow.segments.length &&
+    zip(row.segments, otherRow.segments).every(
+      ([cell, otherCell]) =>
+        getHorizontalOverlap(cell, otherCell) > 0 &&
+        /\p{L}/u.test(cell.text) === /\p{L}/u.test(otherCell.text),
+    )
+  );
 }

@@ -6,6 +6,7 @@ import type { Row } from '@/features/extraction/layout/group-rows';
 import { hasFinalPunctuation } from '@/features/notes/join-wrapped-lines';
 
 const DEFAULT_LINE_PITCH_EM = 1.3;
+const MIN_LINE_PITCH_EM = 0.8;
 const MAX_LINE_PITCH_EM = 2.6;
 const MIN_INDENT_EM = 0.6;
 const MIN_WRAPPED_LINE_LENGTH = 16;
@@ -29,7 +30,7 @@ export function measureColumn(rows: readonly Row[]): ColumnMetrics {
         ? [{ pitchEm: getPitchEm(row, nextRow) }]
         : [],
     )
-    .filter(({ pitchEm }) => pitchEm >= 0.9 && pitchEm <= MAX_LINE_PITCH_EM);
+    .filter(({ pitchEm }) => pitchEm >= MIN_LINE_PITCH_EM && pitchEm <= MAX_LINE_PITCH_EM);
   const medianWrap = sortBy(wraps, ['pitchEm'])[Math.floor((wraps.length - 1) / 2)];
   return {
     right: Math.max(...rows.map(getRight)),
@@ -37,9 +38,23 @@ export function measureColumn(rows: readonly Row[]): ColumnMetrics {
   };
 }
 
-export function continuesSentence(text: string, nextText: string): boolean {
-  if (startsListItem(nextText) || LABEL_START.test(nextText)) return /\p{L}-$/u.test(text);
-  return LOWERCASE_START.test(nextText) || UNFINISHED_ENDING.test(text.slice(-8));
+/** Whether a sentence runs on from the end of a column or page to the start of the next. */
+export function continuesAfterBreak(
+  lines: readonly string[],
+  nextLines: readonly string[],
+): boolean {
+  const text = lines.at(-1) ?? '';
+  return (
+    text.length >= MIN_WRAPPED_LINE_LENGTH &&
+    !hasFinalPunctuation(text) &&
+    continuesSentence(text, nextLines[0] ?? '')
+  );
+}
+
+function continuesSentence(text: string, nextText: string): boolean {
+  if (startsListItem(nextText)) return false;
+  if (UNFINISHED_ENDING.test(text.slice(-8))) return true;
+  return LOWERCASE_START.test(nextText) && !LABEL_START.test(nextText);
 }
 
 /** Whether `row` ended only for lack of room, so that the first of `nextRows` continues it. */
@@ -48,7 +63,7 @@ export function isWrappedRow(row: Row, nextRows: readonly Row[], column: ColumnM
   if (!nextRow || startsListItem(nextRow.text)) return false;
 
   const isInsideSentence = continuesSentence(row.text, nextRow.text);
-  if (!isInsideSentence && !startsRunningText(nextRows)) return false;
+  if (!isInsideSentence && !isRunningText(row, nextRows)) return false;
 
   const tolerance = isInsideSentence ? TOLERANCES.insideSentence : TOLERANCES.beforeCapital;
   const heightRatio = Math.max(row.height, nextRow.height) / Math.min(row.height, nextRow.height);
@@ -62,9 +77,17 @@ export function isWrappedRow(row: Row, nextRows: readonly Row[], column: ColumnM
 }
 
 /** Notes written one to a line have labels or no full stops, and stay apart even when full. */
-function startsRunningText([row, nextRow]: readonly Row[]): boolean {
-  if (!row || LABEL_START.test(row.text)) return false;
-  return /[.!?:。]/.test(row.text) || (!!nextRow && continuesSentence(row.text, nextRow.text));
+function isRunningText(row: Row, [nextRow, thirdRow]: readonly Row[]): boolean {
+  if (!nextRow) return false;
+  if (LABEL_START.test(nextRow.text)) {
+    const isOpenSentence = !hasFinalPunctuation(row.text) && !LABEL_START.test(row.text);
+    return isOpenSentence && LOWERCASE_START.test(nextRow.text);
+  }
+  return (
+    /\p{Ll}{2}\. \p{Lu}/u.test(row.text) ||
+    /[.!?:。]/.test(nextRow.text) ||
+    (thirdRow !== undefined && continuesSentence(nextRow.text, thirdRow.text))
+  );
 }
 
 function changesIndent(row: Row, nextRow: Row): boolean {

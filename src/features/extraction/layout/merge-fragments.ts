@@ -1,4 +1,4 @@
-import { minBy, sortBy } from 'es-toolkit';
+import { countBy, minBy, sortBy } from 'es-toolkit';
 
 import { isListMarker } from '@/features/extraction/cleanup/list-markers';
 import {
@@ -10,8 +10,10 @@ import {
 import type { TextFragment } from '@/types/extraction';
 
 const MIN_SPACE_EM = 0.12;
-/** Less than the narrowest gutter between two columns. */
-const MAX_SPACE_EM = 0.7;
+const MAX_SPACE_EM = 0.8;
+/** Hyphens and commas that hang into a narrow gutter can make it narrower than a wide space. */
+const MIN_GUTTER_EM = 0.4;
+const MIN_COLUMN_LINE_COUNT = 5;
 const MAX_MARKER_GAP_EM = 3;
 const MAX_SCRIPT_HEIGHT_EM = 0.85;
 const MIN_SCRIPT_OFFSET_EM = 0.08;
@@ -21,23 +23,43 @@ const PLAIN_CHARACTERS = '0123456789+-−';
 const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻';
 const SUBSCRIPTS = '₀₁₂₃₄₅₆₇₈₉₊₋₋';
 
+/** A segment that fragments starting up to `maxNextLeft` can still extend. */
+type Chain = { segment: TextFragment; maxNextLeft: number };
+
 /** Merges fragments into segments: runs of words that cross no gutter or table cell. */
 export function mergeFragments(fragments: readonly TextFragment[]): TextFragment[] {
-  const segments: TextFragment[] = [];
-  let openSegments: TextFragment[] = [];
+  const sortedFragments = sortBy(fragments, ['left']);
+  // A first pass shows where many lines start, which is the left edge of a column.
+  const lineCountsByLeft = countBy(
+    chainFragments(sortedFragments, () => false),
+    ({ left }) => Math.round(left),
+  );
+  return chainFragments(
+    sortedFragments,
+    ({ left }) => (lineCountsByLeft[Math.round(left)] ?? 0) >= MIN_COLUMN_LINE_COUNT,
+  );
+}
 
-  for (const fragment of sortBy(fragments, ['left'])) {
-    openSegments = openSegments.filter((segment) => fragment.left <= getMaxNextLeft(segment));
-    const segment = minBy(
-      openSegments.filter((candidate) => isOnSameRow(candidate, fragment)),
-      (candidate) => Math.abs(getCenterY(candidate) - getCenterY(fragment)),
+function chainFragments(
+  sortedFragments: readonly TextFragment[],
+  isAtColumnEdge: (fragment: TextFragment) => boolean,
+): TextFragment[] {
+  const segments: TextFragment[] = [];
+  let openChains: Chain[] = [];
+
+  for (const fragment of sortedFragments) {
+    openChains = openChains.filter(({ maxNextLeft }) => fragment.left <= maxNextLeft);
+    const chain = minBy(
+      openChains.filter(({ segment }) => isOnSameRow(segment, fragment)),
+      ({ segment }) => Math.abs(getCenterY(segment) - getCenterY(fragment)),
     );
-    if (!segment) {
-      const newSegment = { ...fragment };
-      segments.push(newSegment);
-      openSegments.push(newSegment);
-    } else if (!isOverprint(segment, fragment)) {
-      Object.assign(segment, appendFragment(segment, fragment));
+    if (!chain || (isAtColumnEdge(fragment) && isAcrossGutter(chain.segment, fragment))) {
+      const segment = { ...fragment };
+      segments.push(segment);
+      openChains.push({ segment, maxNextLeft: getMaxNextLeft(segment) });
+    } else if (!isOverprint(chain.segment, fragment)) {
+      Object.assign(chain.segment, appendFragment(chain.segment, fragment));
+      chain.maxNextLeft = getMaxNextLeft(chain.segment);
     }
   }
   return segments;
@@ -46,6 +68,11 @@ export function mergeFragments(fragments: readonly TextFragment[]): TextFragment
 function getMaxNextLeft(segment: TextFragment): number {
   const maxGapEm = isListMarker(segment.text) ? MAX_MARKER_GAP_EM : MAX_SPACE_EM;
   return getRight(segment) + maxGapEm * segment.height;
+}
+
+function isAcrossGutter(segment: TextFragment, fragment: TextFragment): boolean {
+  const gap = fragment.left - getRight(segment);
+  return gap > MIN_GUTTER_EM * segment.height && !isListMarker(segment.text);
 }
 
 /** Shadows and imitated bold type print the same text twice. */

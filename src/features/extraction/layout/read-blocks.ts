@@ -1,13 +1,12 @@
 import { startsListItem } from '@/features/extraction/cleanup/list-markers';
 import {
-  continuesSentence,
+  continuesAfterBreak,
   isWrappedRow,
   measureColumn,
 } from '@/features/extraction/layout/detect-wrap';
 import { groupRows, type Row } from '@/features/extraction/layout/group-rows';
 import { readTable } from '@/features/extraction/layout/read-table';
 import { splitColumns } from '@/features/extraction/layout/split-columns';
-import { hasFinalPunctuation } from '@/features/notes/join-wrapped-lines';
 import type { TextFragment } from '@/types/extraction';
 
 const MIN_NESTING_INDENT_EM = 0.8;
@@ -26,7 +25,7 @@ export function readBlocks(segments: readonly TextFragment[]): TextBlock[] {
     const [firstBlock] = columnBlocks;
     const openBlock = blocks.at(-1);
     if (openBlock && openBlock.kind !== 'tableRow' && firstBlock?.kind === 'paragraph') {
-      if (crossesColumnBreak(openBlock.lines.join(' '), firstBlock.lines.join(' '))) {
+      if (continuesAfterBreak(openBlock.lines, firstBlock.lines)) {
         openBlock.lines.push(...firstBlock.lines);
         columnBlocks.shift();
       }
@@ -34,10 +33,6 @@ export function readBlocks(segments: readonly TextFragment[]): TextBlock[] {
     blocks.push(...columnBlocks);
   }
   return blocks;
-}
-
-function crossesColumnBreak(text: string, nextText: string): boolean {
-  return !hasFinalPunctuation(text) && continuesSentence(text, nextText);
 }
 
 function readColumn(rows: readonly Row[]): TextBlock[] {

@@ -4,7 +4,7 @@ import { areTextColumns } from '@/features/extraction/layout/detect-columns';
 import { getBottom, getFontHeight, getRight } from '@/features/extraction/layout/geometry';
 import type { TextFragment } from '@/types/extraction';
 
-const MIN_GUTTER_EM = 0.5;
+const GUTTER_STEP_EM = 0.2;
 
 /** A horizontal strip of the page with empty space above and below it. */
 type Band = { top: number; bottom: number; segments: TextFragment[] };
@@ -59,7 +59,7 @@ function splitBands(segments: readonly TextFragment[]): Band[] {
 
 /** A gutter lies just left of where some segment starts. Rounding bounds the number of positions. */
 function listGutterPositions(segments: readonly TextFragment[]): number[] {
-  const step = (MIN_GUTTER_EM * getFontHeight(segments)) / 2;
+  const step = GUTTER_STEP_EM * getFontHeight(segments);
   return uniq(segments.map(({ left }) => (Math.floor(left / step) - 1) * step));
 }
 
