@@ -1,5 +1,5 @@
 import { chunk, range } from 'es-toolkit';
-import sql, { raw } from 'sql-template-tag';
+import sql, { bulk, raw } from 'sql-template-tag';
 
 import type { NewSource } from '@/features/sources/source-repository';
 import { createRandomSource } from '@/lib/random';
@@ -15,7 +15,7 @@ import { buildPage, buildTitle, pickItem } from './synthetic-notes';
 /** Each source comes with 20 questions and, on average, 200 attempts. */
 const SOURCE_COUNTS = { usual: 100, large: 1000 };
 const PAGES_PER_SOURCE = 4;
-const ROWS_PER_INSERT = 2000;
+const ROWS_PER_INSERT = 250;
 const SUBJECT_NAMES = [
   'Anatomy',
   'Biochemistry',
@@ -54,8 +54,10 @@ export async function loadSyntheticLibrary(
     createdAt,
     updatedAt: createdAt,
   }));
-  const sources = range(SOURCE_COUNTS[size]).map(() =>
-    buildSourceRows(pickItem(subjects, context.random).id, context),
+  const sources = subjects.flatMap((subject, index) =>
+    range(index, SOURCE_COUNTS[size], subjects.length).map(() =>
+      buildSourceRows(subject.id, context),
+    ),
   );
   const history = buildHistory(
     sources.map(({ source, questions }) => ({
@@ -135,10 +137,12 @@ async function insertRows(
   rows: readonly object[],
 ): Promise<void> {
   const columns = Object.keys(rows[0] ?? {});
-  const values = columns.map((column) => `value ->> '${column}'`);
   for (const batch of chunk(rows, ROWS_PER_INSERT)) {
-    await transaction.run(sql`
-      INSERT INTO ${raw(table)} (${raw(columns.join())})
-      SELECT ${raw(values.join())} FROM json_each(${JSON.stringify(batch)})`);
+    const values = batch.map((row) =>
+      Object.values(row).map((value) => (Array.isArray(value) ? JSON.stringify(value) : value)),
+    );
+    await transaction.run(
+      sql`INSERT INTO ${raw(table)} (${raw(columns.join())}) VALUES ${bulk(values)}`,
+    );
   }
 }

@@ -1,3 +1,4 @@
+import { zipObject } from 'es-toolkit';
 import initSqlJs from 'sql.js';
 
 import type { SqliteConnection, SqlValue } from '@/types/database';
@@ -21,8 +22,11 @@ export async function openSqliteConnection(): Promise<SqliteConnection> {
     },
     getAllAsync: async <Row>(statement: string, parameters: SqlValue[]) => {
       const preparedStatement = database.prepare(statement, convertBooleans(parameters));
+      const columnNames = preparedStatement.getColumnNames();
       const rows: Row[] = [];
-      while (preparedStatement.step()) rows.push(preparedStatement.getAsObject() as Row);
+      while (preparedStatement.step()) {
+        rows.push(zipObject(columnNames, preparedStatement.get()) as Row);
+      }
       preparedStatement.free();
       return rows;
     },

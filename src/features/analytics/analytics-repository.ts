@@ -1,4 +1,4 @@
-import sql, { join, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 
 import type { Timeline } from '@/features/analytics/periods';
 import type { SqlReader } from '@/types/database';
@@ -12,24 +12,33 @@ export type PeriodTally = { periodIndex: number; attemptCount: number; correctCo
 
 export type WeakSource = { id: string; title: string; accuracy: number };
 
-/** A flagged question is a bad one, so its attempts say nothing about the learner. */
+// A flagged question is a bad one, so its attempts say nothing about the learner.
+// CROSS JOIN fixes the join order, so that each source's attempts arrive together and need no sort.
 const COUNTED_ATTEMPTS = sql`
   Source
-  JOIN Question ON Question.sourceId = Source.id AND NOT Question.flagged
-  JOIN Attempt ON Attempt.questionId = Question.id`;
+  CROSS JOIN Question ON Question.sourceId = Source.id AND NOT Question.flagged
+  CROSS JOIN Attempt ON Attempt.questionId = Question.id`;
 
-/** The caller computes local midnights, so SQLite needs no knowledge of time zones. */
+/**
+ * Builds a binary search for `time` in `periodStarts`. The caller computes those local midnights,
+ * so SQLite needs no knowledge of time zones.
+ */
 function selectPeriodIndex(time: Sql, periodStarts: readonly number[]): Sql {
-  const branches = periodStarts.map((start, index) => sql`WHEN ${time} >= ${start} THEN ${index}`);
-  return sql`CASE ${join(branches.toReversed(), ' ')} ELSE ${PREVIOUS_PERIOD_INDEX} END`;
+  function selectBetween(lowIndex: number, highIndex: number): Sql {
+    if (lowIndex === highIndex) return sql`${lowIndex}`;
+    const middleIndex = Math.floor((lowIndex + highIndex + 1) / 2);
+    return sql`IIF(${time} < ${periodStarts[middleIndex]},
+      ${selectBetween(lowIndex, middleIndex - 1)}, ${selectBetween(middleIndex, highIndex)})`;
+  }
+  return selectBetween(PREVIOUS_PERIOD_INDEX, periodStarts.length - 1);
 }
 
 export async function findFirstAnsweredAt(reader: SqlReader): Promise<number | null> {
-  const { answeredAt } = await reader.getOne<{ answeredAt: number | null }>(sql`
-    SELECT MIN((SELECT MIN(answeredAt) FROM Attempt WHERE questionId = Question.id)) AS answeredAt
-    FROM Source JOIN Question ON Question.sourceId = Source.id
-    WHERE Source.isSaved AND NOT Question.flagged`);
-  return answeredAt;
+  const attempt = await reader.getFirst<{ answeredAt: number }>(sql`
+    SELECT answeredAt FROM Attempt CROSS JOIN QuestionProgress USING (questionId)
+    WHERE subjectId IS NOT NULL
+    ORDER BY answeredAt LIMIT 1`);
+  return attempt?.answeredAt ?? null;
 }
 
 /** Returns a tally for each period in which the subject has attempts, the oldest first. */

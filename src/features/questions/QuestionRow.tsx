@@ -8,7 +8,8 @@ import { HighlightedText, type MatchFinder } from '@/components/ui/HighlightedTe
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
-import { QUESTION_TYPE_LABELS } from '@/features/questions/question-format';
+import { formatSpokenPrompt, QUESTION_TYPE_LABELS } from '@/features/questions/question-format';
+import { getDirectionStyle } from '@/lib/text-direction';
 import type { Question } from '@/types/question';
 
 type QuestionRowProps = {
@@ -46,7 +47,11 @@ export function QuestionRow({
           </View>
           <Icon name={isLocked ? 'lock' : 'edit-2'} size="sm" color="muted-foreground" />
         </View>
-        <Text variant="bodyStrong">
+        <Text
+          variant="bodyStrong"
+          aria-label={formatSpokenPrompt(question.prompt)}
+          style={getDirectionStyle(question.prompt)}
+        >
           <HighlightedText text={question.prompt} findMatches={findMatches} />
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">

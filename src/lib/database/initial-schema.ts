@@ -111,6 +111,7 @@ export const INITIAL_SCHEMA = `
     UNIQUE (sessionId, questionId)
   );
   CREATE INDEX Attempt_history ON Attempt (questionId, answeredAt, id, correct);
+  CREATE INDEX Attempt_answeredAt ON Attempt (answeredAt);
 
   CREATE TABLE ReviewItem (
     id TEXT PRIMARY KEY,
