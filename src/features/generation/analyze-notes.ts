@@ -2,6 +2,7 @@ import { parseClauses, type Clause } from '@/features/generation/language/clause
 import { detectLanguage } from '@/features/generation/language/detect-language';
 import { resolveSubjectPronoun } from '@/features/generation/language/resolve-pronoun';
 import { simplifyWords } from '@/features/generation/language/simplify-words';
+import { splitRunOn } from '@/features/generation/language/split-run-on';
 import { tagWords } from '@/features/generation/language/tag-words';
 import { selectSentencesToTag } from '@/features/generation/language/tagging-budget';
 import { getPhraseKey, isTitleCase } from '@/features/generation/language/text';
@@ -10,6 +11,7 @@ import {
   buildOutline,
   isBodyNode,
   type OutlineNode,
+  type PageBlock,
 } from '@/features/generation/outline/build-outline';
 import { splitLabel } from '@/features/generation/outline/labels';
 import {
@@ -18,8 +20,10 @@ import {
   type Vocabulary,
 } from '@/features/generation/terms/vocabulary';
 import type { TimeSlicer } from '@/features/generation/time-slicer';
+import { findPassage } from '@/features/notes/find-passage';
 import type { Block, Sentence } from '@/features/notes/note-structure';
 import { parseBlocks } from '@/features/notes/parse-blocks';
+import { isRunOn } from '@/features/notes/split-sentences';
 import type { PageText } from '@/types/source';
 
 export type ParsedPage = PageText & { blocks: Block[]; sentences: Sentence[] };
@@ -63,10 +67,14 @@ export async function analyzeNotes(
   const language = detectLanguage(sample.map((sentence) => sentence.text).join(' '));
   const vocabulary = createVocabulary(language);
 
-  const blocks = pages.flatMap(({ blocks, pageIndex }) =>
-    blocks.map((block) => ({ ...block, pageIndex })),
+  const blocksByPage = await slicer.mapItems(pages, (page) =>
+    page.blocks.map((block) => readBlock(block, page, language)),
   );
-  const nodes = buildOutline(blocks, (block) => language.isEnglish && isStatement(block));
+  const nodes = await buildOutline(
+    blocksByPage.flat(),
+    slicer,
+    (block) => language.isEnglish && isStatement(block),
+  );
 
   const sentences: NoteSentence[] = [];
   const entries = nodes.flatMap((node) =>
@@ -85,6 +93,24 @@ export async function analyzeNotes(
     onProgress?.(position / entries.length);
   });
   return { pages, sentences, vocabulary };
+}
+
+function readBlock(
+  block: Block,
+  { pageIndex, text }: PageText,
+  { isEnglish }: Language,
+): PageBlock {
+  const [sentence, ...otherSentences] = block.sentences;
+  if (!isEnglish || !sentence || otherSentences.length > 0 || !isRunOn(sentence))
+    return { ...block, pageIndex };
+
+  const statements = splitRunOn(sentence.text);
+  if (statements.length === 1) return { ...block, pageIndex };
+  const sentences = statements.flatMap((statement) => {
+    const span = findPassage(text, statement, sentence.spanStart);
+    return span ? { ...span, text: statement, emphases: [] } : [];
+  });
+  return { ...block, pageIndex, sentences };
 }
 
 function isStatement({ sentences }: Block): boolean {

@@ -1,6 +1,7 @@
 import { normalizePassage } from '@/features/notes/find-passage';
 import { doSpansOverlap, type Sentence, type Span } from '@/features/notes/note-structure';
 import { parseBlocks } from '@/features/notes/parse-blocks';
+import { isRunOn } from '@/features/notes/split-sentences';
 import type { QuestionDraft, QuestionType } from '@/types/question';
 
 /** Returns the text that a question's hash covers: its type and its span in whole sentences. */
@@ -22,7 +23,8 @@ export function getPassageKey(
   page: { text: string; sentences: readonly Sentence[] },
 ): string {
   const sentences = page.sentences.filter((sentence) => doSpansOverlap(sentence, span));
-  if (sentences.length === 0)
+  // Widening to a run-on would give all of its statements one identity.
+  if (sentences.every(isRunOn))
     return normalizePassage(page.text.slice(span.spanStart, span.spanEnd));
   return normalizePassage(sentences.map((sentence) => sentence.text).join(' '));
 }

@@ -6,6 +6,7 @@ import {
 } from '@/features/notes/note-structure';
 import { parseBlocks } from '@/features/notes/parse-blocks';
 import { FORMULA_PLACEHOLDER, stripMarkup } from '@/features/notes/strip-markup';
+import { truncateText } from '@/features/notes/truncate-text';
 
 /** `before + highlight + after` reads as continuous text. */
 export type Excerpt = { before: string; highlight: string; after: string };
@@ -32,9 +33,9 @@ export function buildExcerpt(pageText: string, span: Span): Excerpt {
   const trailingSegments = takeContext(segments.slice(lastIndex + 1));
   const after = passage.slice(highlightStart + highlight.length) + joinSegments(trailingSegments);
   return {
-    before: joinSegments(leadingSegments) + passage.slice(0, highlightStart),
+    before: truncateStart(joinSegments(leadingSegments) + passage.slice(0, highlightStart)),
     highlight,
-    after: after.replace(/ – $/, '.').trimEnd(),
+    after: truncateText(after.replace(/ – $/, '.').trimEnd(), MAX_CONTEXT_LENGTH),
   };
 }
 
@@ -53,6 +54,11 @@ function takeContext(segments: readonly Segment[]): Segment[] {
   const context = segments.slice(0, MAX_CONTEXT_SENTENCE_COUNT);
   while (joinSegments(context).length > MAX_CONTEXT_LENGTH) context.pop();
   return context;
+}
+
+function truncateStart(text: string): string {
+  if (text.length <= MAX_CONTEXT_LENGTH) return text;
+  return `…${text.slice(-MAX_CONTEXT_LENGTH).replace(/^\S{0,30} |^[\uDC00-\uDFFF]/, '')}`;
 }
 
 function joinSegments(segments: readonly Segment[]): string {

@@ -1,27 +1,39 @@
 import type { Line } from '@/features/notes/read-lines';
 
 const MIN_WRAP_WIDTH = 30;
+const MIN_PROSE_WIDTH = 45;
 const MAX_WRAP_WIDTH = 130;
-/** Lines that were set in a proportional font differ in length by about this share. */
+/** A wrapped line falls short of the widest by at most this share. */
 const WIDTH_TOLERANCE = 0.15;
 const MIN_FULL_LINE_SHARE = 0.7;
-const WIDTH_PERCENTILE = 0.9;
 
 const FINAL_PUNCTUATION = /[.!?。！？]["”’')*_]{0,4}$/;
 const UNFINISHED_ENDING = /(?:,| (?:the|an|of|and|or|that|which|than|its|their))$/;
 const LOWERCASE_START = /^[(*_“"]{0,3}\p{Ll}/u;
-const LABEL_START = /^[^\s:.,]+(?: [^\s:.,]+){0,3}(?::\**| [-–—=]) /;
+const LABEL_START = /^[\p{L}\d*][^\s:.,]*(?: [^\s:.,]+){0,3}(?::\**| [-–—=]) /u;
+const SENTENCE_BOUNDARY = /\. [A-ZÀ-ÞА-Я]|: [A-Z].{0,130}\n[a-z]/g;
+const ARROW_MARKER = /^(?:[→⇒]|[-=]>)/;
 
 type LineBreak = { line: Line; nextLine: Line };
 
+type Layout = {
+  /** The column at which the lines wrap, or `Infinity` when they are not hard-wrapped. */
+  wrapWidth: number;
+  /** Where sentences start with capitals, a lowercase line cannot start one. */
+  hasCapitalizedSentences: boolean;
+};
+
 /** Undoes hard wrapping, while notes typed one to a line, with no full stops, stay apart. */
 export function joinWrappedLines(lines: readonly Line[], text: string): Line[] {
-  const wrapWidth = detectWrapWidth(lines);
+  const layout = {
+    wrapWidth: detectWrapWidth(lines),
+    hasCapitalizedSentences: (text.match(SENTENCE_BOUNDARY) ?? []).length > 1,
+  };
   const joinedLines: Line[] = [];
   lines.forEach((nextLine, index) => {
     const line = lines[index - 1];
     const openLine = joinedLines.at(-1);
-    if (line && openLine && isWrapped({ line, nextLine }, wrapWidth)) {
+    if (line && openLine && isWrapped({ line, nextLine }, openLine, layout)) {
       openLine.content = text.slice(openLine.start, nextLine.start + nextLine.content.length);
     } else {
       joinedLines.push({ ...nextLine });
@@ -34,47 +46,61 @@ export function hasFinalPunctuation(text: string): boolean {
   return FINAL_PUNCTUATION.test(text.slice(-5));
 }
 
-function isWrapped(lineBreak: LineBreak, wrapWidth: number): boolean {
+/** `openLine` is everything joined so far, up to and including `line`. */
+function isWrapped(lineBreak: LineBreak, openLine: Line, layout: Layout): boolean {
   if (!isInsideSentence(lineBreak)) return false;
 
   const { line, nextLine } = lineBreak;
-  const startsWithLabel = LABEL_START.test(nextLine.content);
-  const widthWithNextWord = getWidthWithNextWord(lineBreak);
-  if (UNFINISHED_ENDING.test(line.content.slice(-8)) && !startsWithLabel) return true;
-  if (!LOWERCASE_START.test(nextLine.content)) {
-    return widthWithNextWord > wrapWidth && !startsWithLabel;
+  const isUnfinished = UNFINISHED_ENDING.test(line.content.slice(-8));
+  const widthShare = getWidthWithNextWord(lineBreak) / layout.wrapWidth;
+  if (nextLine.kind === 'listItem') {
+    // The wrap fell just before an arrow, or before a number that ends the sentence.
+    const endsInNumber = isUnfinished && !/,$| (?:and|or)$/.test(line.content);
+    return widthShare > 1 && (endsInNumber || ARROW_MARKER.test(nextLine.marker));
   }
-  const continuesListItem = line.kind === 'listItem' && line.width >= MIN_WRAP_WIDTH;
-  return continuesListItem || widthWithNextWord > wrapWidth * (1 - 2 * WIDTH_TOLERANCE);
+
+  const startsWithLabel = LABEL_START.test(nextLine.content);
+  if (isUnfinished && !startsWithLabel) return true;
+  if (!LOWERCASE_START.test(nextLine.content)) return widthShare > 1 && !startsWithLabel;
+  if (openLine.kind === 'listItem' && openLine.width >= MIN_WRAP_WIDTH) return true;
+
+  const continuesProse = layout.hasCapitalizedSentences && openLine.width >= MIN_PROSE_WIDTH;
+  return (continuesProse && !startsWithLabel) || widthShare > 1 - 2 * WIDTH_TOLERANCE;
 }
 
-/** Returns the column at which the lines wrap, or `Infinity` when they are not hard-wrapped. */
+/** Text is hard-wrapped when the breaks that look unintended nearly all end a full line. */
 function detectWrapWidth(lines: readonly Line[]): number {
-  const suspectBreaks = lines
-    .flatMap((line, index) => {
-      const nextLine = lines[index + 1];
-      return nextLine && line.width >= MIN_WRAP_WIDTH / 2 ? [{ line, nextLine }] : [];
-    })
-    .filter((entry) => isInsideSentence(entry) && LOWERCASE_START.test(entry.nextLine.content));
-  const hasSentences = lines.some(
-    (line) => line.kind === 'listItem' || /\.( |$)/.test(line.content),
+  const proseLines = lines.filter((line) => isProseLine(line) && !/^[<!]|:\/\//.test(line.content));
+  const maxWidth = proseLines.reduce((widest, line) => Math.max(widest, line.width), 0);
+  const hasSentences = proseLines.some(
+    (line) => line.kind === 'listItem' || line.content.includes('.'),
   );
-  if (suspectBreaks.length === 0 || !hasSentences) return Infinity;
+  if (maxWidth < MIN_WRAP_WIDTH || maxWidth > MAX_WRAP_WIDTH || !hasSentences) return Infinity;
 
-  const widths = lines.filter(isProseLine).map((line) => line.width);
-  widths.sort((first, second) => first - second);
-  const usualWidth = widths[Math.floor(widths.length * WIDTH_PERCENTILE)] ?? 0;
-  if (usualWidth < MIN_WRAP_WIDTH || usualWidth > MAX_WRAP_WIDTH) return Infinity;
+  const breaks = lines.flatMap((line, index) => {
+    const nextLine = lines[index + 1];
+    return nextLine && looksUnintended({ line, nextLine }, maxWidth) ? [{ line, nextLine }] : [];
+  });
+  const fullBreaks = breaks.filter(
+    (entry) => getWidthWithNextWord(entry) > maxWidth * (1 - WIDTH_TOLERANCE),
+  );
+  const isHardWrapped = fullBreaks.length >= Math.max(1, breaks.length * MIN_FULL_LINE_SHARE);
+  return isHardWrapped ? Math.max(...fullBreaks.map(({ line }) => line.width)) : Infinity;
+}
 
-  const fullWidths = suspectBreaks
-    .filter((entry) => getWidthWithNextWord(entry) > usualWidth * (1 - WIDTH_TOLERANCE))
-    .map((entry) => entry.line.width);
-  const isHardWrapped = fullWidths.length >= suspectBreaks.length * MIN_FULL_LINE_SHARE;
-  return isHardWrapped ? Math.max(...fullWidths) : Infinity;
+function looksUnintended(lineBreak: LineBreak, maxWidth: number): boolean {
+  const { line, nextLine } = lineBreak;
+  if (!isInsideSentence(lineBreak) || nextLine.kind !== 'text' || line.width < maxWidth / 2)
+    return false;
+  return (
+    line.kind === 'listItem' ||
+    line.content.includes('. ') ||
+    LOWERCASE_START.test(nextLine.content)
+  );
 }
 
 function isInsideSentence({ line, nextLine }: LineBreak): boolean {
-  return isProseLine(line) && nextLine.kind === 'text' && !hasFinalPunctuation(line.content);
+  return isProseLine(line) && isProseLine(nextLine) && !hasFinalPunctuation(line.content);
 }
 
 function isProseLine({ kind }: Line): boolean {
@@ -82,6 +108,6 @@ function isProseLine({ kind }: Line): boolean {
 }
 
 function getWidthWithNextWord({ line, nextLine }: LineBreak): number {
-  const [nextWord = ''] = nextLine.content.split(' ', 1);
+  const [nextWord = ''] = (nextLine.marker + nextLine.content).split(' ', 1);
   return line.width + 1 + nextWord.length;
 }

@@ -8,7 +8,8 @@ const NON_PROSE_PATTERNS = [
   /<!--[^]{0,5000}?-->|%%[^]{0,5000}?%%/g,
   /\$\$[^$]{1,2000}\$\$/g,
   /^[ \t]*>[> ]*(?:\[!\w+\][+-]?)?/gm, // quote and callout markers
-  /^ *(?:\[[^\]\n]{1,40}\]:|!!!|:::|\{%).*/gm, // link targets, footnotes and directives
+  /^ *\[[^\]\n]{1,40}\]:.*(?:\n *\S.*){0,10}/gm, // link targets and footnotes
+  /^ *(?:!!!|:::|\{%).*/gm, // directives
 ];
 
 /** Replaces code, front matter and other non-prose with spaces. Every offset stays valid. */

@@ -4,6 +4,8 @@ export type Line = {
   kind: LineKind;
   /** The rank of a heading; otherwise the indentation in columns. */
   level: number;
+  /** The bullet, number or heading sign. */
+  marker: string;
   /** The line without its indentation and marker. */
   content: string;
   /** The page offset of `content`. */
@@ -16,8 +18,12 @@ const TAB_WIDTH = 4;
 const RULE = /^[-=_*|:+ ]{3,}$/;
 const HEADING_MARKER = /^(#{1,6})(?:\s+|(?=\p{Lu}\p{Ll}))/u;
 const SYMBOL_BULLET = /^[•◦▪▫■□●○◆◇‣⁃∙·►▶▸➢➤❖✓✔☐\uE000-\uF8FF]\s*/;
-const TYPED_BULLET = /^(?:[-*+–—→⇒:]|[-=]>|o(?=\s+\p{Lu}))\s+(?:\[[ x]\] )?|^-(?=\p{L}{2})/u;
+const TYPED_BULLET = /^(?:[-*+–—→⇒:]|[-=]>)\s+(?:\[[ x]\] )?|^-(?=\p{L}{2})/u;
+/** What text recognition and symbol fonts make of a bullet. */
+const MISREAD_BULLET = /^[eor¢«»°®©]\s+(?=\p{Lu})/u;
 const NUMBERED_BULLET = /^(?:\(?(?:\d{1,3}|[a-z]|[ivx]{2,4})\)|(?:\d{1,3}|[a-h])\.)\s+/;
+
+const BULLETS = [SYMBOL_BULLET, TYPED_BULLET, MISREAD_BULLET, NUMBERED_BULLET];
 
 /** Classifies each line of `text` by its marker alone. */
 export function readLines(text: string): Line[] {
@@ -36,6 +42,7 @@ function readLine(rawLine: string, lineStart: number): Line {
   const createLine = (kind: LineKind, markerLength = 0, level = columnCount): Line => ({
     kind,
     level,
+    marker: body.slice(0, markerLength),
     content: body.slice(markerLength),
     start: lineStart + indentation.length + markerLength,
     width: rawLine.length,
@@ -44,7 +51,7 @@ function readLine(rawLine: string, lineStart: number): Line {
   if (body === '') return createLine('blank');
   if (RULE.test(body)) return createLine('rule');
 
-  const bullet = SYMBOL_BULLET.exec(body) ?? TYPED_BULLET.exec(body) ?? NUMBERED_BULLET.exec(body);
+  const bullet = BULLETS.find((pattern) => pattern.test(body))?.exec(body);
   const bulletLength = bullet?.[0].length ?? 0;
   const heading = HEADING_MARKER.exec(body.slice(bulletLength));
   if (bullet) return createLine('listItem', bulletLength + (heading?.[0].length ?? 0));

@@ -13,6 +13,8 @@ const INITIALS = /(?:^|[\s(])(?:\p{L}\.){2,}$/u;
 const SINGLE_INITIAL = /(?:^|\p{Lu}[\p{Ll}.]+ |by )\p{Lu}\.$/u;
 const LETTER_LABEL = /\b(?:vitamin|type|group|class|hepatitis|plan) .\.$/i;
 const ABBREVIATION_WINDOW_LENGTH = 16;
+const MAX_SENTENCE_LENGTH = 350;
+const MAX_UNPUNCTUATED_LENGTH = 150;
 
 /** Splits `source`, which starts at `pageOffset` in its page, into markup-free sentences. */
 export function splitSentences(source: string, pageOffset: number): Sentence[] {
@@ -33,6 +35,11 @@ export function splitSentences(source: string, pageOffset: number): Sentence[] {
 /** Reads `source` as one unit, whatever its punctuation: a heading or a table cell. */
 export function readAsSentence(source: string, pageOffset: number): Sentence {
   return createSentence(maskMarkup(source), { start: 0, end: source.length }, pageOffset);
+}
+
+/** Tells whether a "sentence" is more likely several that were typed without full stops. */
+export function isRunOn({ text }: Sentence): boolean {
+  return text.length > (text.endsWith('.') ? MAX_SENTENCE_LENGTH : MAX_UNPUNCTUATED_LENGTH);
 }
 
 function isSentenceEnd(text: string, { start, end }: TextRange): boolean {

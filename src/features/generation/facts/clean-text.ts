@@ -6,7 +6,7 @@ const QUOTED_SYMBOL = /['‘][<>#@*]['’]/g;
 const MATHEMATICS_OR_NOISE = /[\u0300-\u036F\u2190-\u22FF\uE000-\uF8FF\uFFFD©]|\uD835/;
 const NON_LATIN_SCRIPT = /[\u0400-\u1DFF\u3040-\uD7AF]/;
 const CALCULATION = /= -?\d[\d.]|\)\/\(|\bxx\b/;
-const BROKEN_WORD = /[a-z]- (?!and|or|to)[a-z]/;
+const BROKEN_WORD = /[a-z]- (?!and|or|to)[a-z]|[a-z]{2}\d\.\d/;
 const STRAY_LETTER = /(?:^| )[b-hj-z](?= |$)/g;
 const MAX_STRAY_LETTER_COUNT = 2;
 const CROSS_REFERENCE = / ?\((?:see |Fig|Table|[A-Z][^()]{2,40}, \d{4})[^()]{0,40}\)/g;

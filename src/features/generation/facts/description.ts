@@ -30,6 +30,7 @@ const PAGE_REFERENCES = [
   /\b(?:on|of|to|in|for|with) (?:this|that)\b/i,
   /^(?:e\.?g|i\.e|z\.B|ex|for example|this|also|and|or|but|yes)\b/i,
   /(?:above|below|\?)$/,
+  / (?:the|an?|and|or|your|its|their|that|which|than)$/,
 ];
 const GENUS_PREFIX = /^(?:type|kind|form|sort)s?$/;
 

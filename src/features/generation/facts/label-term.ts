@@ -14,7 +14,8 @@ import { listMentions, type Vocabulary } from '@/features/generation/terms/vocab
 
 const MAX_TERM_WORD_COUNT = 6;
 const MIN_FIELD_COUNT = 3;
-const NOT_A_TERM = /[?？!,，;:：=+→>]|\b(?:vs|versus)\b|^[a-z]\d$|^\d+$/i;
+const NOT_A_TERM =
+  /[?？!,，;:：=+→>]|\b(?:vs|versus)\b|^[a-z]\d$|^\d+$|(?:^| )[\u0370-\u03FF](?: |$)/i;
 
 /** Returns the term that a heading, bullet or cell names, or null when it names none. */
 export function readLabelTerm(

@@ -16,7 +16,7 @@ import {
 
 const IRREGULAR_PAST_FORMS = createWordSet(`
   became began broke brought built came chose drew drove fell fled flew fought found gave got grew
-  held kept led left lost made met overthrew paid ran rose said sank saw sent shot sold spoke stood
+  held kept led left lost made met overthrew paid ran rose said sank saw sent shot sold spoke spread stood
   struck taught took went withdrew won wrote
 `);
 

@@ -23,6 +23,8 @@ export function repairTags(words: readonly Word[]): Word[] {
     ) {
       return { ...word, tag: 'PROPN' };
     }
+    const isVerbBeforeObject = word.text.endsWith('ed') && hasTag(words[index + 1], 'DET');
+    if (isVerbBeforeObject) return { ...word, tag: 'VERB' };
     return mustBeNoun(word, previousWord, words[index + 1]) ? { ...word, tag: 'NOUN' } : word;
   });
 }
@@ -36,5 +38,6 @@ function mustBeNoun(word: Word, previousWord: Word, nextWord: Word | undefined):
   const isFiniteForm = word.tag === 'VERB' && !/(?:ed|en|ing)$/.test(word.text);
   if (ARTICLES.has(previousWord.lowercase) && previousWord.text !== 'A')
     return endsPhrase || isFiniteForm;
+  if (previousWord.text === 'are' && word.tag === 'VERB') return word.text.endsWith('s');
   return previousWord.text === 'of' && (isFiniteForm || !nextWord);
 }

@@ -16,8 +16,8 @@ export const loadTagger = once((): WinkMethods => {
 });
 
 /** Tags an English sentence or phrase. Text too long to be asked about gives no words. */
-export function tagWords(text: string): Word[] {
-  if (text.length > MAX_TEXT_LENGTH || OVERLONG_WORD.test(text)) return [];
+export function tagWords(text: string, maxLength = MAX_TEXT_LENGTH): Word[] {
+  if (text.length > maxLength || OVERLONG_WORD.test(text)) return [];
 
   // The tagger takes any capitalised first word for a name, and a closing "sun." for "Sunday".
   const taggedText = text

@@ -1,5 +1,6 @@
 import { countWords, getPhraseKey, isTitleCase } from '@/features/generation/language/text';
 import { cleanLabel, isLabelShaped, splitLabel } from '@/features/generation/outline/labels';
+import type { TimeSlicer } from '@/features/generation/time-slicer';
 import { hasFinalPunctuation } from '@/features/notes/join-wrapped-lines';
 import { isTableBlock, type Block } from '@/features/notes/note-structure';
 
@@ -24,13 +25,14 @@ const BODY_RANK = 10;
 const MAX_HEADING_WORD_COUNT = 14;
 
 /** Nests the blocks of all pages. `isStatement` tells an unpunctuated sentence from a heading. */
-export function buildOutline(
+export async function buildOutline(
   blocks: readonly PageBlock[],
+  slicer: TimeSlicer,
   isStatement: (block: PageBlock) => boolean,
-): OutlineNode[] {
+): Promise<OutlineNode[]> {
   const hasMarkedHeadings = blocks.filter((block) => block.kind === 'heading').length > 1;
   const nodes: OutlineNode[] = [];
-  blocks.forEach((block, index) => {
+  await slicer.mapItems(blocks, (block, index) => {
     const previousNode = nodes[index - 1];
     const canBeHeading =
       (!hasMarkedHeadings || isEmphasizedLine(block)) && index < blocks.length - 1;

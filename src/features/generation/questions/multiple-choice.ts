@@ -41,9 +41,8 @@ export const buildMultipleChoice: QuestionBuilder = (fact, index) => {
   const hasOwnArticles =
     !fact.question && distractors.some(({ term }) => !fitsArticle(term, fact.term));
   const formatOption = (term: Term): string => {
-    if (!hasOwnArticles) return term === fact.term ? term.text : matchCase(term, fact.term);
-    const phrase = addArticle(term.article, term.midSentenceText);
-    return fact.frame?.before === '' ? capitalizeText(phrase) : phrase;
+    const text = hasOwnArticles ? term.midSentenceText : matchCase(term, fact.term);
+    return capitalizeText(addArticle(hasOwnArticles ? term.article : '', text));
   };
   const prompt = formatPrompt(fact, hasOwnArticles ? '' : fact.term.article);
   if (!prompt) return null;

@@ -31,7 +31,7 @@ function rateKinds(answer: Term, candidate: Term): number {
 function rateKindMismatch(first: Term, second: Term): number {
   const isUnclassifiedName = ({ kind, category }: Term): boolean =>
     kind === 'name' && category === null;
-  if (isUnclassifiedName(first) || isUnclassifiedName(second)) return -3;
+  if (isUnclassifiedName(first) || isUnclassifiedName(second)) return -4;
   return isProperName(first) && isProperName(second) ? -6 : -8;
 }
 

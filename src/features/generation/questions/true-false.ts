@@ -35,7 +35,7 @@ export const buildTrueFalse: QuestionBuilder = (fact, index) => {
       ...fact.span,
       type: 'tf',
       topic: findTopic(fact, [term, ...falsehood.insertedTerms], index.vocabulary),
-      prompt: isTrue ? fillFrame(frame, term.article, term.text) : falsehood.statement,
+      prompt: isTrue ? fillFrame(frame, term.article, matchCase(term, term)) : falsehood.statement,
       options: [...TRUE_FALSE_OPTIONS],
       answer,
       acceptedAnswers: [answer],

@@ -43,11 +43,10 @@ export function formatPrompt({ question, frame }: Fact, article: string): string
 export function matchCase(term: Term, model: Term): string {
   if (term.text.length <= MAX_SYMBOL_LENGTH) return term.text;
   if (isAcronym(model.text) || /^\d/.test(model.text)) return capitalizeText(term.text);
-  if (!isCapitalized(model.text))
-    return isProperName(model) ? term.text.toLowerCase() : term.midSentenceText;
+  if (isProperName(term) || !isCapitalized(model.text)) return term.midSentenceText;
   if (!model.text.includes(' ') || model.kind === 'phrase') return capitalizeText(term.text);
-  const needsTitleCase = isTitleCase(model.text) && !isProperName(term);
-  return needsTitleCase ? toTitleCase(term.text) : capitalizeText(term.midSentenceText);
+  if (term === model) return term.text;
+  return isTitleCase(model.text) ? toTitleCase(term.text) : capitalizeText(term.midSentenceText);
 }
 
 export function explainFact(fact: Fact): string {

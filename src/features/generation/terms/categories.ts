@@ -68,6 +68,13 @@ const CATEGORIES = [
     `Isaac Newton, Albert Einstein, Charles Darwin, Marie Curie, Louis Pasteur, Gregor Mendel,
     Alexander Fleming`,
   ),
+  defineCategory('composer', 'person', 'Beethoven, Mozart, Bach, Chopin, Vivaldi, Tchaikovsky'),
+  defineCategory(
+    'president',
+    'person',
+    'George Washington, Thomas Jefferson, Abraham Lincoln, Woodrow Wilson, Richard Nixon',
+  ),
+  defineCategory('astronaut', 'person', 'Neil Armstrong, Yuri Gagarin, John Glenn, Alan Shepard'),
   defineCategory('desert', 'place', 'the Sahara, the Gobi, the Kalahari, the Atacama, the Mojave'),
   defineCategory(
     'country',
@@ -191,7 +198,7 @@ export function findCategory(key: string): Category | undefined {
 
 /** Returns the members of the category that lists the term, or that the notes put it in. */
 export function listCategoryMembers({ key, category }: Pick<Term, 'key' | 'category'>): string[] {
-  const isPlaceCategory = ({ name, kind }: Category): boolean =>
-    name === category && kind === 'place';
-  return (findCategory(key) ?? CATEGORIES.find(isPlaceCategory))?.members ?? [];
+  const isNamedCategory = ({ name, kind }: Category): boolean =>
+    name === category && kind !== 'concept';
+  return (findCategory(key) ?? CATEGORIES.find(isNamedCategory))?.members ?? [];
 }

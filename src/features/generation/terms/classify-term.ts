@@ -74,7 +74,9 @@ function classifyPerson(
   const namesSomethingElse = words.some(
     (word) => /['’]s$/.test(word) || CATEGORIES_BY_NAME_WORD.has(word),
   );
-  return isPerson && !article && !namesSomethingElse ? { kind: 'person', category: null } : null;
+  return isPerson && !article && !namesSomethingElse
+    ? { kind: 'person', category: isPersonNoun(genus) ? genus : null }
+    : null;
 }
 
 function classifyListedTerm(
@@ -101,6 +103,7 @@ function isName(
   const hasNoCapitals = vocabulary.capitalizedWords.size === 0;
   const hasNameWord =
     words.length > 1 && words.some((word) => findNameCategory(word.toLowerCase()));
+  if (/^(?:Congress|Parliament)$|^\d+\w\w [A-Z]/.test(text)) return true;
   if (
     hasNameWord &&
     (isTitleCase(text) ||

@@ -1,5 +1,5 @@
 import { hasInitials } from '@/features/generation/language/acronyms';
-import { getPhraseKey, isAcronym } from '@/features/generation/language/text';
+import { getPhraseKey, isAcronym, toTitleCase } from '@/features/generation/language/text';
 import { isOneOf, isPluralNoun, joinWords, type Word } from '@/features/generation/language/word';
 import { ARTICLES } from '@/features/generation/language/word-lists';
 import { classifyTerm, type TermUsage } from '@/features/generation/terms/classify-term';
@@ -23,7 +23,9 @@ export function createTerm(text: string, vocabulary: Vocabulary, usage: TermUsag
   return {
     text,
     midSentenceText:
-      isProperName({ kind }) || kind === 'date' ? text : lowercaseCommonWords(text, vocabulary),
+      isProperName({ kind }) || kind === 'date'
+        ? restoreCapitals(text)
+        : lowercaseCommonWords(text, vocabulary),
     key,
     kind,
     category,
@@ -101,4 +103,10 @@ function lowercaseCommonWords(text: string, vocabulary: Vocabulary): string {
   return text.replace(ORDINARY_CAPITALIZED_WORD, (word) =>
     isCommonWord(word) ? word.toLowerCase() : word,
   );
+}
+
+/** Notes typed without capitals still get "Queen Elizabeth II" as an option. */
+function restoreCapitals(name: string): string {
+  if (name !== name.toLowerCase()) return name;
+  return toTitleCase(name).replace(/\b(?:[ivx]+|u[sk]a?|ussr)\b/gi, (word) => word.toUpperCase());
 }

@@ -6,6 +6,9 @@ export function matchNumber(term: Term, model: Term, vocabulary: Vocabulary): Te
   if (term.isPlural === model.isPlural || term.kind !== 'concept' || term.text.includes(' of '))
     return term;
 
+  // "The ozone layer" is one of a kind, even where the notes speak of other layers.
+  if (model.isPlural && term.article === 'the' && term.text.includes(' ')) return term;
+
   const inflect = (text: string): string => (model.isPlural ? `${text}s` : text.replace(/s$/, ''));
   const text = inflect(term.text);
   if (text === term.text || !occursInLowercase(vocabulary, text.slice(text.lastIndexOf(' ') + 1)))

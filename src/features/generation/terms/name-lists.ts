@@ -25,14 +25,21 @@ export const WELL_KNOWN_SURNAMES = createWordSet(`
   pythagoras robespierre roosevelt rutherford shakespeare skinner socrates stalin trotsky truman
 `);
 
-/** What only a person does, in the past tense or as a participle. */
-export const PERSONAL_VERBS = createWordSet(`
-  argued assassinated believed born coined composed crowned died discovered elected executed
-  invented married painted proposed reigned said sculpted studied taught written wrote
-`);
+/** Other things that only a person does. */
+export const PERSONAL_VERBS = createWordSet(
+  'argued believed coined died married proposed reigned said sculpted studied taught',
+);
 
-export const AUTHORSHIP_VERBS = createWordSet(
-  'composed discovered invented painted sculpted written wrote',
+/** Verbs that credit one person with a work, and what they make that person. */
+export const OCCUPATIONS_BY_VERB = new Map(
+  Object.entries({
+    composed: 'composer',
+    discovered: 'scientist',
+    invented: 'scientist',
+    painted: 'painter',
+    written: 'writer',
+    wrote: 'writer',
+  }),
 );
 
 const PERSON_NOUNS = createWordSet(`

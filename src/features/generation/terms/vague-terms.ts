@@ -11,12 +11,12 @@ const RANKED_PHRASE =
 const GENERIC_NOUNS = createWordSet(`
   ability action activity adult advantage aim amount animal answer approach area aspect author basis benefit
   body bottom case category cause centre center change chapter choice component concept condition
-  content course day detail difference direction disadvantage effect end event example fact factor
+  content country course day detail difference direction disadvantage effect end event example fact factor
   feature figure focus form goal group human idea individual information instance issue item job key kind
   lecture level life list location lot majority material method model name need number object one option order
   organism other outcome page part people period person piece place plant point presence problem process purpose
-  question reason rest result role rule section set side situation size solution sort source
-  stage step student study stuff system task term text thing time today top topic trick type unit use usefulness user value variety version way word world year
+  question reason rest result right role rule section set side situation size solution sort source
+  stage step structure student study stuff system task term text thing time today top topic trick type unit use usefulness user value variety version way word world year
 `);
 
 /** Words that make a phrase depend on its context, or a matter of opinion. */
@@ -32,7 +32,12 @@ const VAGUE_MODIFIERS = createWordSet(`
 export function isVagueTerm(term: Term): boolean {
   const words = term.text.toLowerCase().split(' ');
   const [firstWord = ''] = words;
-  if (isProperName(term)) return MONTHS.has(firstWord) || /^(?:figure|table)$/.test(firstWord);
+  if (isProperName(term))
+    return (
+      MONTHS.has(firstWord) ||
+      /^(?:different|many|most|other|some)$/.test(firstWord) ||
+      /^(?:figure|table)$/.test(firstWord)
+    );
   if (VAGUE_MODIFIERS.has(firstWord) || NUMBER_WORDS.includes(firstWord)) return true;
   if (
     term.text.length === 1 ||

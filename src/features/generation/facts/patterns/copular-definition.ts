@@ -76,7 +76,7 @@ function readDefinition({ words, verb, verbIndex }: Clause): Word[] | null {
   const end = findWordIndex(words, start, (_, index) => startsSecondPredicate(words, index));
   const definition = words.slice(start, end);
   if (verbEnd !== null)
-    return definition.length > 1 && definition[0]?.text !== 'that' ? definition : null;
+    return definition.length > 0 && definition[0]?.text !== 'that' ? definition : null;
   return isDefining(definition) ? definition : null;
 }
 

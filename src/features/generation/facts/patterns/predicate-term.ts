@@ -6,7 +6,7 @@ import type { Clause } from '@/features/generation/language/clause';
 import { hasTag, isComma, isOneOf, type Word } from '@/features/generation/language/word';
 import { createWordSet } from '@/features/generation/language/word-lists';
 
-const SCORE = 4.5;
+const SCORE = 4.2;
 const QUALIFIED_PENALTY = 1.5;
 const MID_SENTENCE_PENALTY = 0.3;
 const MAX_CLAUSE_LENGTH = 28;
@@ -36,7 +36,7 @@ function isWholePhrase({ range }: TermPhrase, words: readonly Word[]): boolean {
   const previousWord = words[range.start - 1];
   const startsPhrase =
     hasTag(previousWord, 'VERB', 'AUX', 'ADP', 'PART', 'CCONJ') || isComma(previousWord);
-  return startsPhrase && !hasTag(words[range.end], 'NUM', 'ADJ');
+  return startsPhrase && !hasTag(words[range.end], 'NUM', 'ADJ', 'NOUN');
 }
 
 function isExample({ range }: TermPhrase, { words }: Clause): boolean {

@@ -7,10 +7,10 @@ import { getSubjectWords, type Clause } from '@/features/generation/language/cla
 import { askForSubject } from '@/features/generation/language/direct-question';
 import { isPassiveParticiple, isPastTense } from '@/features/generation/language/main-verb';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
-import { isOneOf } from '@/features/generation/language/word';
+import { hasTag, isOneOf } from '@/features/generation/language/word';
 import { COPULAS } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
-import { AUTHORSHIP_VERBS, PERSONAL_VERBS } from '@/features/generation/terms/name-lists';
+import { OCCUPATIONS_BY_VERB, PERSONAL_VERBS } from '@/features/generation/terms/name-lists';
 import type { Term } from '@/features/generation/terms/term';
 import { isEstablishedTerm } from '@/features/generation/terms/vague-terms';
 
@@ -32,8 +32,9 @@ export const matchSubjectStatement: FactPattern = ({ clauses }, vocabulary) =>
     const isCertain = !isQualified(words);
     const isAuthor =
       term.kind === 'person' &&
-      isOneOf(clause.verb, AUTHORSHIP_VERBS) &&
-      words[verbIndex + 1]?.text !== 'that';
+      OCCUPATIONS_BY_VERB.has(clause.verb.text) &&
+      hasTag(words[verbIndex + 1], 'DET', 'PROPN', 'NOUN', 'ADJ') &&
+      !/^(?:that|a|many|[a-z]+s)$/.test(words[verbIndex + 1]?.text ?? '');
     const isUnique =
       isCertain && (isAuthor || singlesOutOneThing(words.slice(verbIndex, verbIndex + 6)));
     const penalty =
@@ -53,7 +54,8 @@ export const matchSubjectStatement: FactPattern = ({ clauses }, vocabulary) =>
   });
 
 function inferGenus({ words, verb, verbIndex }: Clause): string | undefined {
-  if (!isOneOf(verb, COPULAS)) return isOneOf(verb, PERSONAL_VERBS) ? 'person' : undefined;
+  if (!isOneOf(verb, COPULAS))
+    return isOneOf(verb, PERSONAL_VERBS) ? 'person' : OCCUPATIONS_BY_VERB.get(verb.text);
   const isAboutPerson = /^(?:born|elected|assassinated|crowned)$/.test(
     words[verbIndex + 1]?.text ?? '',
   );
