@@ -16,6 +16,7 @@ it.each([
   ['an indefinite article before the answer', 'A barometer measures air pressure.'],
   ['a repeated answer', 'The aneroid barometer replaced the mercury barometer.'],
   ['the answer inside a longer word', 'Mercury barometers measure air pressure.'],
+  ['no verb', 'The old brass barometer.'],
   ['no sentence ending', 'The barometer'],
 ])('returns null for a sentence with %s', (_description, sentence) => {
   expect(buildFalseStatement(sentence, SWAP)).toBeNull();

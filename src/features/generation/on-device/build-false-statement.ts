@@ -1,4 +1,5 @@
 import { getContextPenalty, isQualified } from '@/features/generation/facts/self-contained';
+import { parseClauses } from '@/features/generation/language/clause';
 import { detectLanguage } from '@/features/generation/language/detect-language';
 import { tagWords } from '@/features/generation/language/tag-words';
 import { capitalizeText, isCapitalized } from '@/features/generation/language/text';
@@ -6,7 +7,7 @@ import { containsPhrase } from '@/features/notes/find-passage';
 
 const INDEFINITE_ARTICLE_AT_END = /\ban? $/i;
 /** A list, a table row or a second sentence can stay true when one of its terms changes. */
-const CLAIM_SEPARATOR = /[,;|\n]|\. | (?:and|or) /;
+const CLAIM_SEPARATOR = /[,;:=|\n]|\. | (?:and|or) /;
 
 /** Returns `sentence` with `distractor` for `answer`, or null unless that makes it plainly false. */
 export function buildFalseStatement(
@@ -28,5 +29,5 @@ function isPlainClaim(sentence: string): boolean {
   if (!detectLanguage(sentence).isEnglish) return false;
 
   const words = tagWords(sentence);
-  return !isQualified(words) && getContextPenalty(words) === 0;
+  return parseClauses(words).length === 1 && !isQualified(words) && getContextPenalty(words) === 0;
 }

@@ -2,7 +2,7 @@ import { requireOptionalNativeModule } from 'expo';
 import { z } from 'zod';
 
 import type { LanguageModel, ModelRequest } from '@/features/generation/on-device/language-model';
-import { assertNotCancelled, CancelledError } from '@/lib/cancellation';
+import { rejectOnCancel } from '@/lib/cancellation';
 
 type LanguageModelModule = {
   isAvailable: () => Promise<unknown>;
@@ -21,23 +21,19 @@ export function createDeviceLanguageModel(
   }
 
   async function generateJson(request: ModelRequest, signal: AbortSignal): Promise<string> {
-    assertNotCancelled(signal);
     if (!nativeModule) throw new Error('The LanguageModel native module is not installed');
 
     requestCount += 1;
     const requestId = requestCount;
-    const json = await new Promise((resolve, reject) => {
-      const cancelRequest = (): void => {
-        reject(new CancelledError());
-        void nativeModule.cancelRequest(requestId);
-      };
-      signal.addEventListener('abort', cancelRequest);
-      nativeModule
-        .generateJson(requestId, request)
-        .finally(() => signal.removeEventListener('abort', cancelRequest))
-        .then(resolve, reject);
-    });
-    return z.string().parse(json);
+    try {
+      const json = await rejectOnCancel(
+        () => nativeModule.generateJson(requestId, request),
+        signal,
+      );
+      return z.string().parse(json);
+    } finally {
+      if (signal.aborted) void nativeModule.cancelRequest(requestId);
+    }
   }
 
   return { isAvailable, generateJson };

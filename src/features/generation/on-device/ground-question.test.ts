@@ -4,7 +4,7 @@ import { splitIntoPassages } from '@/features/generation/on-device/model-passage
 import type { ModelQuestion } from '@/features/generation/on-device/model-prompt';
 import type { QuestionType } from '@/types/question';
 
-const NOTES = `# Instruments
+const NOTES = `# 2.1 Instruments
 
 The **barometer** measures [air pressure](https://example.com/pressure).
 The anemometer measures wind speed. The hygrometer measures relative humidity.
@@ -12,7 +12,11 @@ The ceilometer measures cloud height. Sleet and hail are frozen precipitation.
 
 # Cold fronts
 
-A cold front pushes under warmer air.`;
+A cold front pushes under warmer air.
+
+# Summary
+
+The radiosonde samples the upper air.`;
 
 function groundProposal(overrides: Partial<ModelQuestion>, type: QuestionType = 'mcq') {
   const [passage] = splitIntoPassages(parsePage({ pageIndex: 4, text: NOTES }));
@@ -75,6 +79,12 @@ it.each([
 
 it('takes the topic from the nearest heading', () => {
   expect(groundProposal({})?.topic).toBe('Instruments');
+});
+
+it('omits a heading that names no subject', () => {
+  const question = groundProposal({ quote: 'The radiosonde samples', answer: 'radiosonde' });
+
+  expect(question).toMatchObject({ topic: null });
 });
 
 it('omits a heading that hints at the answer', () => {

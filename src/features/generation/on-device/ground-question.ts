@@ -10,6 +10,7 @@ import {
   type ModelPassage,
 } from '@/features/generation/on-device/model-passages';
 import type { ModelQuestion } from '@/features/generation/on-device/model-prompt';
+import { cleanLabel, isLabelShaped, isOrganizingLabel } from '@/features/generation/outline/labels';
 import { findQuestionFault } from '@/features/generation/validate-question';
 import { containsPhrase } from '@/features/notes/find-passage';
 import { FORMULA_PLACEHOLDER } from '@/features/notes/strip-markup';
@@ -104,6 +105,9 @@ function listSafeDistractors({ quote, answer, distractors }: ModelQuestion): str
 }
 
 function selectTopic(heading: string | null, answer: string): string | null {
-  const headingStems = listContentStems(heading ?? '');
-  return listContentStems(answer).some((stem) => headingStems.includes(stem)) ? null : heading;
+  const topic = cleanLabel(heading ?? '');
+  if (!isLabelShaped(topic) || isOrganizingLabel(topic)) return null;
+
+  const topicStems = listContentStems(topic);
+  return listContentStems(answer).some((stem) => topicStems.includes(stem)) ? null : topic;
 }
