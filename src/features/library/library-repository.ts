@@ -8,12 +8,13 @@ import type { Question } from '@/types/question';
 type QuestionSummary = Pick<
   Question,
   'id' | 'sourceId' | 'type' | 'prompt' | 'answer' | 'pageIndex' | 'flagged'
-> & {
+>;
+
+export type LibraryQuestion = QuestionSummary & {
+  source: SourceSummary;
   /** True if the question has a review item that can fall due. */
   isInReview: boolean;
 };
-
-export type LibraryQuestion = QuestionSummary & { source: SourceSummary };
 
 export type Library = { sources: SourceSummary[]; questions: LibraryQuestion[] };
 
@@ -21,10 +22,9 @@ export type Library = { sources: SourceSummary[]; questions: LibraryQuestion[] }
 export async function getLibrary(reader: SqlReader): Promise<Library> {
   const sources = await listSavedSources(reader);
   const rows = await reader.getAll<SqlRow<QuestionSummary>>(sql`
-    SELECT Question.id, sourceId, type, prompt, answer, pageIndex, flagged,
-      isSuspended IS 0 AND NOT flagged AS isInReview
-    FROM Question LEFT JOIN ReviewItem ON questionId = Question.id
+    SELECT id, sourceId, type, prompt, answer, pageIndex, flagged FROM Question
     ORDER BY sourceId, pageIndex, spanStart`);
+  const reviewQuestionIds = new Set(await listReviewQuestionIds(reader));
   const rowsBySourceId = groupBy(rows, (row) => row.sourceId);
 
   const questions = sources.flatMap((source) =>
@@ -32,8 +32,15 @@ export async function getLibrary(reader: SqlReader): Promise<Library> {
       ...row,
       source,
       flagged: row.flagged === 1,
-      isInReview: row.isInReview === 1,
+      isInReview: reviewQuestionIds.has(row.id),
     })),
   );
   return { sources, questions };
+}
+
+async function listReviewQuestionIds(reader: SqlReader): Promise<string[]> {
+  const { idsJson } = await reader.getOne<{ idsJson: string }>(
+    sql`SELECT json_group_array(questionId) AS idsJson FROM ActiveReviewItem`,
+  );
+  return JSON.parse(idsJson);
 }

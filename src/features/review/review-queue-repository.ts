@@ -16,7 +16,8 @@ export function listDueReviewItems(reader: SqlReader, now: number): Promise<DueR
       Subject.name AS subjectName, Subject.color AS subjectColor
     FROM ActiveReviewItem
     JOIN Question ON Question.id = questionId
-    JOIN Subject ON Subject.id = subjectId
+    JOIN Source ON Source.id = Question.sourceId
+    JOIN Subject ON Subject.id = Source.subjectId
     WHERE dueAt <= ${now}
     ORDER BY dueAt`);
 }

@@ -5,6 +5,9 @@ import { DatabaseVersionError, RowNotFoundError } from '@/lib/database/errors';
 import { MIGRATIONS } from '@/lib/database/migrations';
 import type { Database, SqliteConnection, SqlValue, Transaction } from '@/types/database';
 
+/** The default of 2 MB does not hold the indexes of a large library. */
+const MAX_PAGE_CACHE_KIB = 32 * 1024;
+
 /**
  * Creates the app's database. The first query opens and migrates the connection; if that fails,
  * the next query tries again. Queries and transactions run one at a time, in call order.
@@ -45,6 +48,7 @@ async function prepareConnection(
 ): Promise<SqliteConnection> {
   // secure_delete overwrites deleted rows, so deleted notes do not remain in the file.
   await connection.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
+  await connection.execAsync(`PRAGMA cache_size = -${MAX_PAGE_CACHE_KIB}`);
 
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const storedVersion = row?.user_version ?? 0;

@@ -79,6 +79,7 @@ export const INITIAL_SCHEMA = `
     FOREIGN KEY (sourceId, pageIndex) REFERENCES SourcePage (sourceId, pageIndex) ON DELETE CASCADE
   );
   CREATE INDEX Question_page ON Question (sourceId, pageIndex, flagged, id);
+  CREATE INDEX Question_flagged ON Question (id) WHERE flagged;
 
   CREATE TABLE QuizSession (
     id TEXT PRIMARY KEY,
@@ -126,7 +127,7 @@ export const INITIAL_SCHEMA = `
       CASE WHEN isSuspended THEN 'suspended' WHEN repetitions = 0 THEN 'learning' ELSE 'review' END
     )
   );
-  CREATE INDEX ReviewItem_dueAt ON ReviewItem (isSuspended, dueAt);
+  CREATE INDEX ReviewItem_dueAt ON ReviewItem (isSuspended, dueAt, questionId, lapses);
 
   CREATE TABLE Entitlement (
     id INTEGER PRIMARY KEY CHECK (id = 1),
@@ -139,11 +140,8 @@ export const INITIAL_SCHEMA = `
 
   -- The review items that can fall due: not suspended, and on an unflagged question.
   CREATE VIEW ActiveReviewItem AS
-    SELECT ReviewItem.*, Question.sourceId, Source.subjectId
-    FROM ReviewItem
-    JOIN Question ON Question.id = ReviewItem.questionId
-    JOIN Source ON Source.id = Question.sourceId
-    WHERE ReviewItem.isSuspended = 0 AND NOT Question.flagged;
+    SELECT * FROM ReviewItem
+    WHERE isSuspended = 0 AND questionId NOT IN (SELECT id FROM Question WHERE flagged);
 
   -- Each unflagged question with the grade and time of its latest attempt (null if it has none).
   CREATE VIEW QuestionProgress AS

@@ -88,7 +88,11 @@ function QuestionEditor({ passage, reviewItem, now }: QuestionEditorData): React
       footer={
         <ScreenFooter>
           {source.isLocked ? (
-            <Button label="Unlock with Pro" icon="unlock" onPress={() => promptUpgrade('locked')} />
+            <Button
+              label="Unlock with Pro"
+              icon="unlock"
+              onPress={() => void promptUpgrade('locked')}
+            />
           ) : (
             <Button label="Save" isBusy={save.isPending} onPress={handleSubmit(saveForm)} />
           )}

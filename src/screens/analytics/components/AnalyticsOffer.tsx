@@ -19,7 +19,7 @@ export function AnalyticsOffer(): ReactNode {
           <Button
             label="Unlock with Pro"
             icon="unlock"
-            onPress={() => promptUpgrade('analytics')}
+            onPress={() => void promptUpgrade('analytics')}
           />
         </ScreenFooter>
       }

@@ -21,7 +21,7 @@ export function FreeLibraryCard({ lockedSourceCount }: { lockedSourceCount: numb
             : 'Keep it all with Pro'
         }
         subtitle={`Free holds ${FREE_LIMITS.sources} sources and ${FREE_LIMITS.reviewItems} questions in review. Pro has no limits.`}
-        onPress={() => promptUpgrade(hasLockedSources ? 'locked' : 'upgrade')}
+        onPress={() => void promptUpgrade(hasLockedSources ? 'locked' : 'upgrade')}
       />
     </Card>
   );
