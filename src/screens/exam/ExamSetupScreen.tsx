@@ -45,7 +45,7 @@ export function ExamSetupScreen({ navigation, route }: StackScreenProps<'ExamSet
         <EmptyState
           pose="reading"
           title="No questions yet."
-          message="An exam draws on the questions made from your notes. Import some to get started."
+          message="Exams use the questions made from your notes, so import some first."
         >
           <Button
             label="Import notes"

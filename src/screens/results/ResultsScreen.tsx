@@ -61,6 +61,7 @@ export function ResultsScreen({ navigation, route }: StackScreenProps<'Results'>
         <>
           {summary}
           <AnswerList title="Missed questions" answers={misses} />
+          {misses.length === 0 && <AnswerList title="Your answers" answers={results.answers} />}
         </>
       )}
       <DiscardSourcesDialog guard={guard} sourceIds={unsavedSourceIds} />

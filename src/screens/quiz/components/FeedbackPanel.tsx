@@ -1,5 +1,5 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
@@ -34,6 +34,7 @@ export function FeedbackPanel({
 }: FeedbackPanelProps): ReactNode {
   const { height } = useWindowDimensions();
   const [isExcerptOpen, setIsExcerptOpen] = useState(false);
+  const explanationRef = useRef<ScrollView>(null);
   const isInert = useDoubleTapGuard();
   const { attempt } = verdict;
   const { correct } = attempt;
@@ -58,7 +59,14 @@ export function FeedbackPanel({
             </Text>
             <OverrideButton question={question} attempt={attempt} onOverride={onOverride} />
           </View>
-          <ScrollView tabIndex={0} style={{ maxHeight: height * MAX_EXPLANATION_HEIGHT_FRACTION }}>
+          <ScrollView
+            ref={explanationRef}
+            tabIndex={0}
+            // The scroll indicator shows that a long explanation continues.
+            persistentScrollbar
+            onContentSizeChange={() => explanationRef.current?.flashScrollIndicators()}
+            style={{ maxHeight: height * MAX_EXPLANATION_HEIGHT_FRACTION }}
+          >
             <Explanation question={question} verdict={verdict} />
           </ScrollView>
         </View>
