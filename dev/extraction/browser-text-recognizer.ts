@@ -2,7 +2,12 @@ import { meanBy, sumBy } from 'es-toolkit';
 import type { Line, Word, Worker } from 'tesseract.js';
 
 import { assertNotCancelled } from '@/lib/cancellation';
-import { ExtractionError, type RecognizedLine, type TextRecognizer } from '@/types/extraction';
+import {
+  ExtractionError,
+  type RecognizedLine,
+  type RecognizedPage,
+  type TextRecognizer,
+} from '@/types/extraction';
 
 import { dewarpImage } from './dewarp-image';
 import { prepareImage } from './prepare-image';

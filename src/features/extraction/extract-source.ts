@@ -1,10 +1,6 @@
 import { composePageTexts } from '@/features/extraction/cleanup/compose-page-texts';
 import { deleteOrphanedFiles } from '@/features/extraction/delete-orphaned-files';
-import {
-  deleteStagedRows,
-  findPendingPdf,
-  updateExtractedSource,
-} from '@/features/extraction/extraction-repository';
+import { deleteStagedRows, findPendingPdf } from '@/features/extraction/extraction-repository';
 import { getErrorCode } from '@/features/extraction/get-error-code';
 import type { PageProgress, ProgressOptions } from '@/features/extraction/import-progress';
 import { isEmptyPageText } from '@/features/extraction/page-quality';
@@ -16,8 +12,8 @@ import {
 import { UNNAMED_FILE_TITLE } from '@/features/extraction/source-title';
 import { deriveTitle } from '@/features/notes/derive-title';
 import { insertPage, listPages } from '@/features/sources/page-repository';
-import { resolveImportSubjectId } from '@/features/sources/resolve-import-subject';
 import { getSource } from '@/features/sources/source-repository';
+import { updateSourceStatus } from '@/features/sources/update-source-status';
 import { assertNotCancelled } from '@/lib/cancellation';
 import type { StorageServices } from '@/types/services';
 import type { SourceErrorCode, SourcePage } from '@/types/source';
@@ -76,21 +72,11 @@ function storeExtraction(
   return database.runTransaction(async (transaction) => {
     const source = await getSource(transaction, sourceId);
     const firstText = pages.find((page) => !isEmptyPageText(page.text))?.text;
-    // A failed source uses no quota, so a successful retry has to claim it again.
-    const needsQuota = source.status === 'failed' && errorCode === null;
+    const title =
+      source.title === UNNAMED_FILE_TITLE && firstText ? deriveTitle(firstText) : source.title;
 
     await deleteStagedRows(transaction, sourceId);
     for (const page of pages) await insertPage(transaction, page);
-    await updateExtractedSource(transaction, {
-      ...source,
-      subjectId: needsQuota
-        ? await resolveImportSubjectId(transaction, source.subjectId)
-        : source.subjectId,
-      title:
-        source.title === UNNAMED_FILE_TITLE && firstText ? deriveTitle(firstText) : source.title,
-      pageCount: pages.length,
-      status: errorCode === null ? 'ready' : 'failed',
-      errorCode,
-    });
+    await updateSourceStatus(transaction, { ...source, title, pageCount: pages.length }, errorCode);
   });
 }

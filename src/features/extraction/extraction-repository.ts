@@ -2,7 +2,6 @@ import sql from 'sql-template-tag';
 
 import type { PageRange } from '@/features/extraction/import-limits';
 import type { SqlReader, Transaction } from '@/types/database';
-import type { Source } from '@/types/source';
 
 /** A PDF that stays in the image store until its pages are read, so that a retry can reread it. */
 export type PendingPdf = PageRange & { sourceId: string; path: string };
@@ -24,17 +23,6 @@ export async function insertPendingPdf(
 export async function deleteStagedRows(transaction: Transaction, sourceId: string): Promise<void> {
   await transaction.run(sql`DELETE FROM PendingPdf WHERE sourceId = ${sourceId}`);
   await transaction.run(sql`DELETE FROM SourcePage WHERE sourceId = ${sourceId}`);
-}
-
-export async function updateExtractedSource(
-  transaction: Transaction,
-  { id, subjectId, title, pageCount, status, errorCode }: Source,
-): Promise<void> {
-  await transaction.run(sql`
-    UPDATE Source
-    SET subjectId = ${subjectId}, title = ${title}, pageCount = ${pageCount}, status = ${status},
-      errorCode = ${errorCode}
-    WHERE id = ${id}`);
 }
 
 export async function markInterruptedSources(transaction: Transaction): Promise<void> {

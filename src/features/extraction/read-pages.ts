@@ -52,15 +52,13 @@ export async function readPdfPages(
   const document = await pdfReader.openDocument(await imageStore.resolveUri(path));
   try {
     return await readEachPage(pages, options, async (page) => {
-      const textLayer = segmentTextLayer(await document.readTextLayer(page.pageIndex));
-      const isScanned = !hasUsableText(textLayer);
+      page.content = segmentTextLayer(await document.readTextLayer(page.pageIndex));
+      const isScanned = !hasUsableText(page.content);
       const pixelSize = isScanned ? RECOGNITION_PIXEL_SIZE : DISPLAY_PIXEL_SIZE;
       const imagePath = `${sourceId}-${page.pageIndex}.jpg`;
       await imageStore.saveFile(await document.renderPage(page.pageIndex, pixelSize), imagePath);
       page.imageUri = imagePath;
-      page.content = isScanned
-        ? await recognizeImage(services, imagePath, options.signal)
-        : textLayer;
+      if (isScanned) page.content = await recognizeImage(services, imagePath, options.signal);
     });
   } finally {
     await document.close();

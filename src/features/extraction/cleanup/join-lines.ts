@@ -23,10 +23,12 @@ export function collectVocabulary(paragraphs: readonly (readonly string[])[]): V
   const [splitTokens, wholeTokens] = partition(text.toLowerCase().split(' '), (token) =>
     token.includes('-\n'),
   );
-  const splitParts = splitTokens.join(' ').match(WORD) ?? [];
+  const syllableSplits = splitTokens.filter((token) =>
+    token.match(WORD)?.some((part) => part.length < MIN_LONG_PART_LENGTH),
+  );
   return {
     words: new Set(wholeTokens.join(' ').match(WORD)),
-    splitsSyllables: splitParts.some((part) => part.length < MIN_LONG_PART_LENGTH),
+    splitsSyllables: syllableSplits.length >= splitTokens.length / 2,
   };
 }
 

@@ -20,6 +20,9 @@ export function joinPageBreaks(pages: TextBlock[][]): void {
     if (!sentenceEnd) return;
 
     const splitOffset = sentenceEnd.index + sentenceEnd[0].length;
+    // A page that lost all its text would be marked as empty.
+    if (splitOffset === text.length && blocks.length === 1) return;
+
     openBlock.lines.push(...text.slice(0, splitOffset).split('\n'));
     nextBlock.lines = text.slice(splitOffset).trim().split('\n');
     if (splitOffset === text.length) blocks.splice(blocks.indexOf(nextBlock), 1);

@@ -23,7 +23,8 @@ const BOOK_HEADER = /^\d{2,3} [^\p{Ll}]{8,}$/u;
 const OUTER_NUMBER = /^\d+(?= )|\d+$/;
 /** A number before lowercase words belongs to a heading or a footnote. */
 const INLINE_COUNTER = /^\d+(?= \P{Ll}+$)|\d+$/u;
-const PRINTED_URL = /^https?:\/\//;
+/** The address or the date and time that a browser adds to a printed page. */
+const PRINT_STAMP = /^https?:\/\/|^[\d/.-]{6,10},? \d{1,2}:\d\d/;
 
 /** Drops page numbers, and the headers and footers that repeat across `pages`. */
 export function removeRunningText(pages: readonly TextLayer[]): TextLayer[] {
@@ -70,7 +71,7 @@ function listMarginRows({ fragments, height }: TextLayer, bodyHeight: number): R
 function takeDetachedRows(rows: readonly Row[]): Row[] {
   const lastIndex = rows.slice(0, MAX_MARGIN_ROW_COUNT).findLastIndex((row, index) => {
     const nextRow = rows[index + 1];
-    if (!nextRow) return true;
+    if (!nextRow) return index === 0;
     const gap = Math.max(nextRow.top - getBottom(row), row.top - getBottom(nextRow));
     if (gap < MAX_TABLE_GAP_EM * row.height && haveSameCells(row, nextRow)) return false;
     return gap > MIN_BODY_GAP_EM * row.height || PAGE_NUMBER.test(row.text);
@@ -97,11 +98,11 @@ function listRepeatKeys(row: Row, pageOffset: number): string[] {
 
 /** Recognizes a header or footer on a single page, where nothing repeats. */
 function hasPageLabel(row: Row): boolean {
-  if ([PAGE_NUMBER, ROMAN_PAGE_NUMBER, BOOK_HEADER].some((label) => label.test(row.text)))
-    return true;
+  const parts = isSpread(row) ? row.segments : [row];
   return (
-    isSpread(row) &&
-    row.segments.some(({ text }) => PAGE_NUMBER.test(text) || PRINTED_URL.test(text))
+    BOOK_HEADER.test(row.text) ||
+    parts.some(({ text }) => PAGE_NUMBER.test(text) || ROMAN_PAGE_NUMBER.test(text)) ||
+    (isSpread(row) && parts.some(({ text }) => PRINT_STAMP.test(text)))
   );
 }
 

@@ -1,9 +1,14 @@
 import { meanBy } from 'es-toolkit';
 
 import { startsListItem } from '@/features/extraction/cleanup/list-markers';
-import { getBounds, getCenterY, getTypicalValue } from '@/features/extraction/layout/geometry';
-import { groupRows, type Row } from '@/features/extraction/layout/group-rows';
-import type { TextFragment } from '@/types/extraction';
+import {
+  areCentered,
+  getBounds,
+  getFontHeight,
+  getTypicalValue,
+} from '@/features/extraction/layout/geometry';
+import { groupRows, groupStacks, type Row } from '@/features/extraction/layout/group-rows';
+import type { Box, TextFragment } from '@/types/extraction';
 
 const MIN_COLUMN_ROW_COUNT = 2;
 const MIN_PROSE_LINE_LENGTH = 18;
@@ -11,7 +16,6 @@ const MIN_PROSE_WIDTH_SHARE = 0.7;
 const MIN_CONTINUED_ROW_SHARE = 0.25;
 const MIN_LIST_ROW_SHARE = 0.3;
 const MIN_TABLE_ALIGNED_SHARE = 0.6;
-const MAX_ALIGNMENT_OFFSET_EM = 0.3;
 
 /** Tells columns, which are read one after the other, from a table, which is read across. */
 export function areTextColumns(
@@ -24,9 +28,15 @@ export function areTextColumns(
   if (isList(leftRows) && isList(rightRows)) return true;
   if (isProse(left, leftRows) && hasLongLines(right)) return true;
 
+  const fontHeight = getFontHeight(left);
   const alignedShare = Math.max(
-    getAlignedShare(leftRows, rightRows),
-    getAlignedShare(rightRows, leftRows),
+    getCenteredShare(leftRows, rightRows, fontHeight),
+    getCenteredShare(rightRows, leftRows, fontHeight),
+    getCenteredShare(
+      listStackBounds(leftRows),
+      [...rightRows, ...listStackBounds(rightRows)],
+      fontHeight,
+    ),
   );
   return alignedShare < MIN_TABLE_ALIGNED_SHARE && (hasLongLines(left) || hasLongLines(right));
 }
@@ -41,6 +51,7 @@ function isProse(segments: readonly TextFragment[], rows: readonly Row[]): boole
   const continuedShare = meanBy(rows, ({ text }) => Number(/^[\p{Ll}\p{Lo}]/u.test(text)));
   return (
     hasLongLines(segments) &&
+    rows.some(({ text }) => /[.。]/.test(text)) &&
     widthShare >= MIN_PROSE_WIDTH_SHARE &&
     continuedShare >= MIN_CONTINUED_ROW_SHARE
   );
@@ -50,10 +61,16 @@ function isList(rows: readonly Row[]): boolean {
   return meanBy(rows, ({ text }) => Number(startsListItem(text))) >= MIN_LIST_ROW_SHARE;
 }
 
-function getAlignedShare(rows: readonly Row[], otherRows: readonly Row[]): number {
-  return meanBy(rows, (row) => Number(otherRows.some((otherRow) => areAligned(row, otherRow))));
+function listStackBounds(rows: readonly Row[]): Box[] {
+  return groupStacks(rows).map(getBounds);
 }
 
-function areAligned(first: Row, second: Row): boolean {
-  return Math.abs(getCenterY(first) - getCenterY(second)) < MAX_ALIGNMENT_OFFSET_EM * first.height;
+function getCenteredShare(
+  boxes: readonly Box[],
+  otherBoxes: readonly Box[],
+  fontHeight: number,
+): number {
+  return meanBy(boxes, (box) =>
+    Number(otherBoxes.some((other) => areCentered(box, other, fontHeight))),
+  );
 }

@@ -79,6 +79,7 @@ export function isWrappedRow(row: Row, nextRows: readonly Row[], column: ColumnM
 /** Notes written one to a line have labels or no full stops, and stay apart even when full. */
 function isRunningText(row: Row, [nextRow, thirdRow]: readonly Row[]): boolean {
   if (!nextRow) return false;
+  if (startsListItem(row.text)) return true;
   if (LABEL_START.test(nextRow.text)) {
     const isOpenSentence = !hasFinalPunctuation(row.text) && !LABEL_START.test(row.text);
     return isOpenSentence && LOWERCASE_START.test(nextRow.text);

@@ -2,6 +2,8 @@ import { sortBy, sumBy } from 'es-toolkit';
 
 import type { Box, TextFragment } from '@/types/extraction';
 
+const MAX_ALIGNMENT_OFFSET_EM = 0.3;
+
 export function getRight({ left, width }: Box): number {
   return left + width;
 }
@@ -27,9 +29,15 @@ export function getHorizontalOverlap(first: Box, second: Box): number {
   return Math.min(getRight(first), getRight(second)) - Math.max(first.left, second.left);
 }
 
+/** Whether the centre of the smaller box lies within the height of the larger one. */
 export function isOnSameRow(first: Box, second: Box): boolean {
-  const overlap = Math.min(getBottom(first), getBottom(second)) - Math.max(first.top, second.top);
-  return overlap > Math.min(first.height, second.height) / 2;
+  const centerOffset = first.top - second.top + (first.height - second.height) / 2;
+  return Math.abs(centerOffset) < Math.max(first.height, second.height) / 2;
+}
+
+/** Whether the boxes have the same vertical centre. */
+export function areCentered(first: Box, second: Box, fontHeight: number): boolean {
+  return Math.abs(getCenterY(first) - getCenterY(second)) < MAX_ALIGNMENT_OFFSET_EM * fontHeight;
 }
 
 /** Returns the median of `getValue`, with each item weighted by the length of its text. */

@@ -1,7 +1,14 @@
 import { sortBy } from 'es-toolkit';
 
-import { getBounds, getCenterY, isOnSameRow } from '@/features/extraction/layout/geometry';
+import {
+  getBottom,
+  getBounds,
+  getCenterY,
+  isOnSameRow,
+} from '@/features/extraction/layout/geometry';
 import type { TextFragment } from '@/types/extraction';
+
+const MAX_STACK_GAP_EM = 0.7;
 
 /** `top` and `height` are those of the longest segment; `segments` run from left to right. */
 export type Row = TextFragment & { segments: TextFragment[] };
@@ -24,4 +31,16 @@ export function groupRows(segments: readonly TextFragment[]): Row[] {
     const text = rowSegments.map((segment) => segment.text).join(' ');
     return { ...getBounds(members), top, height, text, segments: rowSegments };
   });
+}
+
+/** Groups consecutive rows that are set as closely as the lines of one paragraph or cell. */
+export function groupStacks(rows: readonly Row[]): Row[][] {
+  const stacks: Row[][] = [];
+  let bottom = -Infinity;
+  for (const row of rows) {
+    if (row.top - bottom > MAX_STACK_GAP_EM * row.height) stacks.push([]);
+    stacks.at(-1)?.push(row);
+    bottom = getBottom(row);
+  }
+  return stacks;
 }

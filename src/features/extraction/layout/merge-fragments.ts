@@ -1,4 +1,4 @@
-import { countBy, minBy, sortBy } from 'es-toolkit';
+import { countBy, minBy, sortBy, sumBy } from 'es-toolkit';
 
 import { isListMarker } from '@/features/extraction/cleanup/list-markers';
 import {
@@ -19,8 +19,9 @@ const MAX_SCRIPT_HEIGHT_EM = 0.85;
 const MIN_SCRIPT_OFFSET_EM = 0.08;
 const MAX_OVERPRINT_OFFSET_EM = 0.15;
 
-const PLAIN_CHARACTERS = '0123456789+-−';
-const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻';
+// The letters are common exponents. They spell none of the endings of "1st" to "4th".
+const PLAIN_CHARACTERS = '0123456789+-−ikntxyz';
+const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻ⁱᵏⁿᵗˣʸᶻ';
 const SUBSCRIPTS = '₀₁₂₃₄₅₆₇₈₉₊₋₋';
 
 /** A segment that fragments starting up to `maxNextLeft` can still extend. */
@@ -36,7 +37,9 @@ export function mergeFragments(fragments: readonly TextFragment[]): TextFragment
   );
   return chainFragments(
     sortedFragments,
-    ({ left }) => (lineCountsByLeft[Math.round(left)] ?? 0) >= MIN_COLUMN_LINE_COUNT,
+    ({ left }) =>
+      sumBy([-1, 0, 1], (offset) => lineCountsByLeft[Math.round(left) + offset] ?? 0) >=
+      MIN_COLUMN_LINE_COUNT,
   );
 }
 
@@ -99,9 +102,9 @@ function appendFragment(segment: TextFragment, fragment: TextFragment): TextFrag
 /** A text layer stores 10⁹ as "10" and a small raised "9", which must not become 109. */
 function convertScript(segment: TextFragment, script: TextFragment): string {
   const offsetEm = (getBottom(script) - getBottom(segment)) / segment.height;
-  const indexes = Array.from(script.text, (character) => PLAIN_CHARACTERS.indexOf(character));
-  if (Math.abs(offsetEm) < MIN_SCRIPT_OFFSET_EM || indexes.includes(-1)) return script.text;
+  if (Math.abs(offsetEm) < MIN_SCRIPT_OFFSET_EM) return script.text;
 
-  const scriptCharacters = offsetEm < 0 ? SUPERSCRIPTS : SUBSCRIPTS;
-  return indexes.map((index) => scriptCharacters[index]).join('');
+  const alphabet = offsetEm < 0 ? SUPERSCRIPTS : SUBSCRIPTS;
+  const characters = Array.from(script.text, (plain) => alphabet[PLAIN_CHARACTERS.indexOf(plain)]);
+  return characters.includes(undefined) ? script.text : characters.join('');
 }

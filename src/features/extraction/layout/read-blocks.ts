@@ -4,6 +4,7 @@ import {
   isWrappedRow,
   measureColumn,
 } from '@/features/extraction/layout/detect-wrap';
+import { getFontHeight } from '@/features/extraction/layout/geometry';
 import { groupRows, type Row } from '@/features/extraction/layout/group-rows';
 import { readTable } from '@/features/extraction/layout/read-table';
 import { splitColumns } from '@/features/extraction/layout/split-columns';
@@ -19,23 +20,27 @@ export type TextBlock =
 
 /** Returns the paragraphs, list items and table rows of a page in reading order. */
 export function readBlocks(segments: readonly TextFragment[]): TextBlock[] {
-  const blocks: TextBlock[] = [];
-  for (const column of splitColumns(segments)) {
-    const columnBlocks = readColumn(groupRows(column));
-    const [firstBlock] = columnBlocks;
-    const openBlock = blocks.at(-1);
-    if (openBlock && openBlock.kind !== 'tableRow' && firstBlock?.kind === 'paragraph') {
-      if (continuesAfterBreak(openBlock.lines, firstBlock.lines)) {
-        openBlock.lines.push(...firstBlock.lines);
-        columnBlocks.shift();
-      }
-    }
-    blocks.push(...columnBlocks);
-  }
-  return blocks;
+  const columns = splitColumns(segments).map((column) => readColumn(groupRows(column)));
+  columns.forEach((blocks, index) => {
+    const [firstBlock] = blocks;
+    if (firstBlock?.kind !== 'paragraph') return;
+
+    // Text that flows around a sidebar continues from the column before the sidebar.
+    const openLines = columns
+      .slice(0, index)
+      .flatMap((column) => column.slice(-1))
+      .slice(-2)
+      .flatMap((block) => (block.kind === 'tableRow' ? [] : [block.lines]))
+      .findLast((lines) => continuesAfterBreak(lines, firstBlock.lines));
+    if (!openLines) return;
+    openLines.push(...firstBlock.lines);
+    blocks.shift();
+  });
+  return columns.flat();
 }
 
 function readColumn(rows: readonly Row[]): TextBlock[] {
+  const fontHeight = getFontHeight(rows);
   const metrics = measureColumn(rows);
   const blocks: TextBlock[] = [];
   let openLines: string[] | null = null;
@@ -45,7 +50,7 @@ function readColumn(rows: readonly Row[]): TextBlock[] {
   for (const [index, row] of rows.entries()) {
     if (index < tableEnd) continue;
 
-    const table = readTable(rows.slice(index));
+    const table = readTable(rows.slice(index), fontHeight);
     if (table) {
       for (const cells of table.rows) {
         blocks.push({ kind: 'tableRow', cells: cells.map((cell) => cell.lines) });

@@ -1,13 +1,14 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy, sortBy } from 'es-toolkit';
 
 import {
+  areCentered,
   getBottom,
   getBounds,
   getHorizontalOverlap,
   getRight,
 } from '@/features/extraction/layout/geometry';
-import type { Row } from '@/features/extraction/layout/group-rows';
-import type { Box } from '@/types/extraction';
+import { groupRows, groupStacks, type Row } from '@/features/extraction/layout/group-rows';
+import type { Box, TextFragment } from '@/types/extraction';
 
 const MIN_CELL_GAP_EM = 1;
 /** Justified text has wide spaces too, and two of them can line up by chance. */
@@ -15,6 +16,8 @@ const MIN_CERTAIN_CELL_GAP_EM = 2;
 const MIN_CERTAIN_ROW_COUNT = 3;
 const MAX_ROW_GAP_EM = 3;
 const MAX_WRAPPED_LINE_GAP_EM = 0.7;
+const MAX_CELL_LINE_COUNT = 8;
+const SECTION_NUMBER = /^(?:\d{1,2}(?:\.\d+)*|[IVX]+)$/;
 
 type Cell = Box & { lines: string[] };
 
@@ -22,60 +25,84 @@ type Cell = Box & { lines: string[] };
 export type Table = { rows: Cell[][]; lineCount: number };
 
 /** Reads the table that starts at the first of `lines`, if there is one. */
-export function readTable(lines: readonly Row[]): Table | null {
+export function readTable(lines: readonly Row[], fontHeight: number): Table | null {
   const rows: Cell[][] = [];
   let lineCount = 0;
 
-  for (const line of lines) {
-    const cells = splitCells(line);
+  while (lineCount < lines.length) {
+    const nextLines = takeRowLines(
+      lines.slice(lineCount, lineCount + MAX_CELL_LINE_COUNT),
+      fontHeight,
+    );
+    const cells = splitCells(nextLines, MIN_CELL_GAP_EM * fontHeight);
     const openRow = rows.at(-1);
-    if (openRow && !fitsColumns(openRow, cells, line)) break;
+    const gapEm = openRow ? (getBounds(cells).top - getBottom(getBounds(openRow))) / fontHeight : 0;
+    if (openRow && (gapEm > MAX_ROW_GAP_EM || !haveSameColumns(openRow, cells))) break;
 
-    if (openRow && continuesRow(openRow, cells, line)) {
+    if (openRow && gapEm <= MAX_WRAPPED_LINE_GAP_EM && continuesRow(openRow, cells)) {
       cells.forEach((cell) => appendToColumn(openRow, cell));
     } else if (cells.length > 1) {
       rows.push(cells);
     } else {
       break;
     }
-    lineCount += 1;
+    lineCount += nextLines.length;
   }
 
   const hasWideGap = lines
     .slice(0, lineCount)
-    .some((line) => splitCells(line, MIN_CERTAIN_CELL_GAP_EM).length > 1);
-  return rows.length >= (hasWideGap ? 2 : MIN_CERTAIN_ROW_COUNT) ? { rows, lineCount } : null;
+    .some((line) => splitCells([line], MIN_CERTAIN_CELL_GAP_EM * fontHeight).length > 1);
+  const areHeadings = rows.every(
+    (row) => row.length === 2 && SECTION_NUMBER.test(row[0]?.lines[0] ?? ''),
+  );
+  const isTable = hasWideGap
+    ? rows.length > 1
+    : rows.length >= MIN_CERTAIN_ROW_COUNT && !areHeadings;
+  return isTable ? { rows, lineCount } : null;
 }
 
-function splitCells(line: Row, minGapEm = MIN_CELL_GAP_EM): Cell[] {
-  const cells: Cell[] = [];
-  for (const { text, ...box } of line.segments) {
-    const cell = cells.at(-1);
-    if (cell && box.left - getRight(cell) < minGapEm * line.height) {
-      Object.assign(cell, getBounds([cell, box]), { lines: [[...cell.lines, text].join(' ')] });
-    } else {
-      cells.push({ ...box, lines: [text] });
-    }
+/** Takes one line, or all lines of a row whose cells differ in height and are centred. */
+function takeRowLines(lines: readonly Row[], fontHeight: number): Row[] {
+  const [stack = []] = groupStacks(lines);
+  const [firstCell, ...otherCells] = splitCells(stack, MIN_CELL_GAP_EM * fontHeight);
+  const isCenteredRow =
+    firstCell !== undefined &&
+    otherCells.every((cell) => areCentered(firstCell, cell, fontHeight)) &&
+    otherCells.some((cell) => Math.abs(cell.height - firstCell.height) >= fontHeight);
+  return isCenteredRow ? stack : lines.slice(0, 1);
+}
+
+function splitCells(lines: readonly Row[], minGap: number): Cell[] {
+  const groups: TextFragment[][] = [];
+  let right = -Infinity;
+  for (const segment of sortBy(
+    lines.flatMap((line) => line.segments),
+    ['left'],
+  )) {
+    if (segment.left - right >= minGap) groups.push([]);
+    groups.at(-1)?.push(segment);
+    right = Math.max(right, getRight(segment));
   }
-  return cells;
+  return groups.map((group) => ({
+    ...getBounds(group),
+    lines: groupRows(group).map((row) => row.text),
+  }));
 }
 
 /** No cell of either row spans two cells of the other. */
-function fitsColumns(row: readonly Cell[], cells: readonly Cell[], line: Row): boolean {
+function haveSameColumns(row: readonly Cell[], cells: readonly Cell[]): boolean {
   return (
-    getGapEm(row, line) < MAX_ROW_GAP_EM &&
     cells.every((cell) => countOverlaps(cell, row) <= 1) &&
     row.every((cell) => countOverlaps(cell, cells) <= 1)
   );
 }
 
-function continuesRow(row: readonly Cell[], cells: readonly Cell[], line: Row): boolean {
+function continuesRow(row: readonly Cell[], cells: readonly Cell[]): boolean {
   const [firstCell] = row;
-  if (!firstCell || getGapEm(row, line) > MAX_WRAPPED_LINE_GAP_EM) return false;
-  if (cells.some((cell) => countOverlaps(cell, row) === 0)) return false;
+  if (!firstCell || cells.some((cell) => countOverlaps(cell, row) === 0)) return false;
 
   const wrapsFirstCell =
-    /^\p{Lu}/u.test(firstCell.lines.join(' ')) && /^\p{Ll}{2}/u.test(line.text);
+    /^\p{Lu}/u.test(firstCell.lines[0] ?? '') && /^\p{Ll}{2}/u.test(cells[0]?.lines[0] ?? '');
   return wrapsFirstCell || countOverlaps(firstCell, cells) === 0;
 }
 
@@ -87,8 +114,4 @@ function appendToColumn(row: readonly Cell[], cell: Cell): void {
 
 function countOverlaps(cell: Cell, otherCells: readonly Cell[]): number {
   return otherCells.filter((otherCell) => getHorizontalOverlap(cell, otherCell) > 0).length;
-}
-
-function getGapEm(row: readonly Cell[], line: Row): number {
-  return (line.top - getBottom(getBounds(row))) / line.height;
 }

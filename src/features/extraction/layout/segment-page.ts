@@ -1,7 +1,11 @@
 import { sortBy, sumBy } from 'es-toolkit';
 
 import { isListMarker, repairMisreadBullets } from '@/features/extraction/cleanup/list-markers';
-import { normalizeCharacters } from '@/features/extraction/cleanup/normalize-characters';
+import {
+  normalizeCharacters,
+  removeReferenceMarks,
+} from '@/features/extraction/cleanup/normalize-characters';
+import { flattenFractions } from '@/features/extraction/layout/flatten-fractions';
 import { mergeFragments } from '@/features/extraction/layout/merge-fragments';
 import { straightenPage } from '@/features/extraction/layout/straighten-page';
 import type { RecognizedLine, RecognizedPage, TextLayer } from '@/types/extraction';
@@ -18,11 +22,11 @@ export function segmentTextLayer({ fragments, ...size }: TextLayer): SegmentedPa
   const visibleFragments = fragments
     .map((fragment) => ({ ...fragment, text: normalizeCharacters(fragment.text) }))
     .filter(({ text, height }) => text !== '' && height > 0);
-  return {
-    ...size,
-    fragments: repairMisreadBullets(mergeFragments(visibleFragments)),
-    confidence: 1,
-  };
+  const segments = mergeFragments(visibleFragments).map((segment) => ({
+    ...segment,
+    text: removeReferenceMarks(segment.text),
+  }));
+  return { ...size, fragments: flattenFractions(repairMisreadBullets(segments)), confidence: 1 };
 }
 
 export function segmentRecognizedPage(page: RecognizedPage): SegmentedPage {

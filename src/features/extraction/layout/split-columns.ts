@@ -1,13 +1,15 @@
-import { maxBy, partition, range, sortBy, sumBy, uniq } from 'es-toolkit';
+import { countBy, maxBy, partition, range, sortBy, sumBy } from 'es-toolkit';
 
 import { areTextColumns } from '@/features/extraction/layout/detect-columns';
 import { getBottom, getFontHeight, getRight } from '@/features/extraction/layout/geometry';
 import type { TextFragment } from '@/types/extraction';
 
 const GUTTER_STEP_EM = 0.2;
+const MAX_GUTTER_POSITION_COUNT = 8;
+const MIN_SECTION_GAP_RATIO = 2;
 
 /** A horizontal strip of the page with empty space above and below it. */
-type Band = { top: number; bottom: number; segments: TextFragment[] };
+type Band = { top: number; bottom: number; right: number; segments: TextFragment[] };
 
 /** A vertical line at `x` that no text crosses from band `start` up to, excluding, band `end`. */
 type Gutter = { x: number; start: number; end: number };
@@ -50,17 +52,29 @@ function splitBands(segments: readonly TextFragment[]): Band[] {
     if (band && segment.top + segment.height / 4 < band.bottom) {
       band.segments.push(segment);
       band.bottom = Math.max(band.bottom, getBottom(segment));
+      band.right = Math.max(band.right, getRight(segment));
     } else {
-      bands.push({ top: segment.top, bottom: getBottom(segment), segments: [segment] });
+      bands.push({
+        top: segment.top,
+        bottom: getBottom(segment),
+        right: getRight(segment),
+        segments: [segment],
+      });
     }
   }
   return bands;
 }
 
-/** A gutter lies just left of where some segment starts. Rounding bounds the number of positions. */
+/** Returns the positions just left of where the most segments start. */
 function listGutterPositions(segments: readonly TextFragment[]): number[] {
   const step = GUTTER_STEP_EM * getFontHeight(segments);
-  return uniq(segments.map(({ left }) => (Math.floor(left / step) - 1) * step));
+  const minRight = Math.min(...segments.map(getRight));
+  const positions = segments
+    .map(({ left }) => (Math.floor(left / step) - 1) * step)
+    .filter((x) => x >= minRight);
+  return sortBy(Object.entries(countBy(positions, String)), [([, count]) => -count])
+    .slice(0, MAX_GUTTER_POSITION_COUNT)
+    .map(([x]) => Number(x));
 }
 
 function listGutters(bands: readonly Band[], x: number): Gutter[] {
@@ -71,22 +85,34 @@ function listGutters(bands: readonly Band[], x: number): Gutter[] {
     if (index > start) gutters.push(trimGutter(bands, { x, start, end: index }));
     start = index + 1;
   });
-  return [...gutters, { x, start, end: bands.length }];
+  return [...gutters, trimGutter(bands, { x, start, end: bands.length })];
 }
 
 /**
- * A short heading over the full-width text below does not cross the gutter either. The columns
- * end at the widest gap below the right one.
+ * Short lines below the columns, such as the next heading, do not cross the gutter either. The
+ * columns end at the widest gap below the right one.
  */
 function trimGutter(bands: readonly Band[], gutter: Gutter): Gutter {
-  const lastRightOffset = bands
-    .slice(gutter.start, gutter.end)
-    .findLastIndex((band) => band.segments.some((segment) => segment.left >= gutter.x));
-  const end = maxBy(
-    range(gutter.start + lastRightOffset + 1, gutter.end + 1),
-    (index) => (bands[index]?.top ?? 0) - (bands[index - 1]?.bottom ?? 0),
+  const { x, start, end } = gutter;
+  const rightEnd = start + bands.slice(start, end).findLastIndex((band) => band.right > x) + 1;
+  if (rightEnd === start || rightEnd === end) return { x, start, end: rightEnd };
+  if (end < bands.length) {
+    const trimmedEnd = maxBy(range(rightEnd, end + 1), (index) => getGapAbove(bands, index));
+    return { x, start, end: trimmedEnd ?? end };
+  }
+
+  // With no full-width text below, the left column may simply be the longer one.
+  const leftBands = splitBands(
+    listSegments(bands.slice(start, rightEnd)).filter(({ left }) => left < x),
   );
-  return { ...gutter, end: end ?? gutter.end };
+  const isSectionBreak = range(1, leftBands.length).every(
+    (index) => getGapAbove(leftBands, index) * MIN_SECTION_GAP_RATIO < getGapAbove(bands, rightEnd),
+  );
+  return isSectionBreak ? { x, start, end: rightEnd } : gutter;
+}
+
+function getGapAbove(bands: readonly Band[], index: number): number {
+  return Math.max(0, (bands[index]?.top ?? 0) - (bands[index - 1]?.bottom ?? 0));
 }
 
 function listSegments(bands: readonly Band[]): TextFragment[] {

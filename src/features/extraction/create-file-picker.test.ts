@@ -1,0 +1,34 @@
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+
+import { createFilePicker } from '@/features/extraction/create-file-picker';
+
+jest.mock('expo-image-picker');
+
+const filePicker = createFilePicker(() => {});
+
+it('reports a denied camera without opening it', async () => {
+  (requestCameraPermissionsAsync as jest.Mock).mockResolvedValue({ granted: false });
+
+  expect(await filePicker.takePhoto()).toEqual({ status: 'denied' });
+  expect(launchCameraAsync).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['image/png', 'screenshot'],
+  ['image/heic', 'photo'],
+])('gives a picked %s the kind %s', async (mimeType, kind) => {
+  const assets = [{ uri: 'file:///cache/image', width: 1, height: 1, mimeType }];
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
+
+  expect(await filePicker.pickImages({ allowsMultiple: false })).toMatchObject([{ kind }]);
+});
+
+it('returns no files when the picker is dismissed', async () => {
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await filePicker.pickImages({ allowsMultiple: true })).toEqual([]);
+});
