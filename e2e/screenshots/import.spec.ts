@@ -47,21 +47,12 @@ test('a photo', async ({ page }) => {
 });
 
 test('a scan of several pages', async ({ page }) => {
-  // Holding back the recognition worker keeps the progress screen open.
-  let releaseWorker = () => {};
-  const workerRelease = new Promise<void>((resolve) => (releaseWorker = resolve));
-  await page
-    .context()
-    .route('**/worker.min.js', (route) => workerRelease.then(() => route.continue()));
-
   await grantPro(page);
   await pickFixtures(page, 'Camera scan', ['printed-page.jpg']);
   await pickFixtures(page, 'Scan another page', ['blank.png']);
   await getButton(page, 'Read 2 pages').waitFor();
   await captureScreen(page, 'import-scan');
   await pressButton(page, 'Read 2 pages');
-  await captureScreen(page, 'import-progress');
-  releaseWorker();
   await pressButton(page, 'Page 2, empty');
   await captureScreen(page, 'extraction-empty-page');
 });
@@ -86,4 +77,22 @@ test('a batch of PDFs', async ({ page }) => {
   await captureScreen(page, 'extraction-password');
   await page.getByRole('tab', { name: 'damaged' }).click();
   await captureScreen(page, 'extraction-damaged');
+});
+
+test('an import that a restart cuts off', async ({ page }) => {
+  // Without a response for the recognition worker, the import stays in progress.
+  await page.context().route('**/worker.min.js', () => {});
+  await pickFixtures(page, 'Photo or screenshot', ['printed-page.jpg']);
+  await getText(page, 'Page 1 of 1').waitFor();
+  await captureScreen(page, 'import-progress');
+  await page.reload();
+  await pressButton(page, /Continue with/);
+  await captureScreen(page, 'extraction-interrupted');
+});
+
+test('too many files', async ({ page }) => {
+  await grantPro(page);
+  await pickFixtures(page, 'PDF file', Array(21).fill('lecture-1.pdf'));
+  await getButton(page, 'Choose again').waitFor();
+  await captureScreen(page, 'import-too-many');
 });

@@ -1,4 +1,5 @@
-import { openApp, pressButton, runDevCommand } from '../support/app';
+import { getButton, openApp, pressButton, runDevCommand } from '../support/app';
+import { grantPro } from '../support/billing';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 import { getPageTextField, pickFixtures } from '../support/import';
@@ -34,4 +35,16 @@ test('a source without questions, at the Free limit', async ({ page }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Import');
   await captureScreen(page, 'import-at-limit');
+});
+
+test('a locked source', async ({ page }) => {
+  await grantPro(page);
+  await pressButton(page, 'Import');
+  await pickFixtures(page, 'PDF file', ['lecture-1.pdf', 'lecture-2.pdf', 'lecture-3.pdf']);
+  await getPageTextField(page).waitFor();
+  await pressButton(page, 'Back');
+  await pressButton(page, /Lecture 4/);
+  await runDevCommand(page, 'refundPro');
+  await getButton(page, 'Unlock with Pro').waitFor();
+  await captureScreen(page, 'source-detail-locked');
 });

@@ -9,7 +9,7 @@ import type { Source } from '@/types/source';
 type DeleteSourceDialogProps = {
   source: Source;
   isVisible: boolean;
-  onDeleted?: () => void;
+  onDeleted: () => void;
   onClose: () => void;
 };
 

@@ -9,7 +9,7 @@ import { retryImport } from '@/features/extraction/retry-import';
 import { ensureEditablePage } from '@/features/sources/edit-source';
 import { ImportProgressView } from '@/features/sources/ImportProgressView';
 import { ReplaceSourceButton } from '@/features/sources/ReplaceSourceButton';
-import { SOURCE_ERROR_ADVICE, SOURCE_ERROR_TITLES } from '@/features/sources/source-labels';
+import { getErrorAdvice, SOURCE_ERROR_TITLES } from '@/features/sources/source-labels';
 import { useCancellation } from '@/lib/use-cancellation';
 import { useWrite } from '@/lib/use-write';
 import type { Source, SourceErrorCode } from '@/types/source';
@@ -60,7 +60,7 @@ export function FailedSourceView({
       <EmptyState
         pose="confused"
         title={SOURCE_ERROR_TITLES[errorCode]}
-        message={SOURCE_ERROR_ADVICE[errorCode]}
+        message={getErrorAdvice(errorCode, source.kind)}
       />
     </Screen>
   );

@@ -9,6 +9,7 @@ import {
 import { replacePageText } from '@/features/sources/edit-source';
 import { deleteSourceDrafts, listEditablePages } from '@/features/sources/page-draft-repository';
 import type { SqlReader } from '@/types/database';
+import type { Question } from '@/types/question';
 import type { StorageServices } from '@/types/services';
 
 /** `span` is null if the draft no longer contains the question's passage. */
@@ -50,7 +51,17 @@ async function listRelocations(reader: SqlReader, sourceId: string): Promise<Rel
       .filter((question) => question.pageIndex === pageIndex)
       .map((question) => ({
         questionId: question.id,
-        span: relocateSpan(text, draftText, question),
+        span: relocateQuestion(question, text, draftText),
       }));
   });
+}
+
+function relocateQuestion(question: Question, text: string, draftText: string): Span | null {
+  const span = relocateSpan(text, draftText, question);
+  if (span === null) return null;
+
+  // `relocateSpan` ignores punctuation, so it also matches an answer corrected from "-5" to "5".
+  const answer = question.answer.toLowerCase();
+  const hadAnswer = text.slice(question.spanStart, question.spanEnd).toLowerCase().includes(answer);
+  return hadAnswer && !draftText.toLowerCase().includes(answer) ? null : span;
 }

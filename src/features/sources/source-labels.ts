@@ -17,7 +17,7 @@ export const SOURCE_ERROR_TITLES: Record<SourceErrorCode, string> = {
   INTERRUPTED: 'This import was interrupted.',
 };
 
-export const SOURCE_ERROR_ADVICE: Record<SourceErrorCode, string> = {
+const ERROR_ADVICE: Record<SourceErrorCode, string> = {
   NO_TEXT: 'Try again with more light and the page filling the frame.',
   PASSWORD_PROTECTED: 'Open it in a PDF app, save a copy without the password and import that.',
   DAMAGED_FILE: 'It may be damaged or only partly downloaded. Get a fresh copy and try again.',
@@ -26,3 +26,10 @@ export const SOURCE_ERROR_ADVICE: Record<SourceErrorCode, string> = {
   DISK_FULL: 'Free up some storage, then import this again.',
   INTERRUPTED: 'Dogear closed before it had read every page.',
 };
+
+export function getErrorAdvice(errorCode: SourceErrorCode, kind: SourceKind): string {
+  const isPhotographed = kind !== 'pdf' && kind !== 'paste';
+  return errorCode === 'NO_TEXT' && !isPhotographed
+    ? 'These pages are blank, or have too few words to make questions from.'
+    : ERROR_ADVICE[errorCode];
+}

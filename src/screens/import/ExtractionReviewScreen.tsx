@@ -1,13 +1,14 @@
-import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useState } from 'react';
 
 import { QueryFallback } from '@/components/ui/QueryFallback';
+import { DiscardSourcesDialog } from '@/features/sources/DiscardSourcesDialog';
 import { useScreenQuery } from '@/lib/use-screen-query';
 import type { StackScreenProps } from '@/navigation/types';
 import { GenerateFooter } from '@/screens/import/components/GenerateFooter';
 import { SourceReview } from '@/screens/import/components/SourceReview';
 import { SourceSwitcher } from '@/screens/import/components/SourceSwitcher';
-import { UnsavedSourcesGuard } from '@/screens/import/components/UnsavedSourcesGuard';
 import { loadSourceBatch } from '@/screens/import/load-source-batch';
+import { useUnsavedSourcesGuard } from '@/screens/import/use-unsaved-sources-guard';
 
 export function ExtractionReviewScreen({
   navigation,
@@ -21,14 +22,11 @@ export function ExtractionReviewScreen({
   const sources = query.data?.sources ?? [];
   const source = sources.find(({ id }) => id === selectedSourceId) ?? sources[0];
   const isBatch = sources.length > 1;
+  const unsavedSources = sources.filter(({ isSaved }) => !isSaved);
+  const guard = useUnsavedSourcesGuard(unsavedSources);
 
   const title = source?.status === 'failed' && !isBatch ? source.title : 'Check the text';
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
-
-  const areAllDeleted = query.data?.sources.length === 0;
-  useEffect(() => {
-    if (areAllDeleted && navigation.isFocused()) navigation.goBack();
-  }, [navigation, areAllDeleted]);
 
   if (!query.data || !source) return <QueryFallback query={query} />;
 
@@ -47,8 +45,11 @@ export function ExtractionReviewScreen({
         isInBatch={isBatch}
         isManualEntry={isManualEntry}
         footer={<GenerateFooter batch={query.data} />}
+        onSourceDeleted={() => {
+          if (!isBatch) guard.navigateUnguarded(navigation.goBack);
+        }}
       />
-      <UnsavedSourcesGuard sources={sources} />
+      <DiscardSourcesDialog guard={guard} sourceIds={unsavedSources.map(({ id }) => id)} />
     </>
   );
 }

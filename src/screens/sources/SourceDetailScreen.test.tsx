@@ -105,6 +105,7 @@ describe('a source with page images', () => {
   });
 
   it('asks before it deletes a page that has questions', async () => {
+    await pressButton('Edit text');
     await pressButton('Page 2');
     await pressButton('Delete page');
     expect(await screen.findByText(/This also removes 1 question/)).toBeOnTheScreen();
@@ -137,6 +138,7 @@ describe('generating more', () => {
 
 describe('a locked source', () => {
   beforeEach(async () => {
+    await setTier(services, 'pro');
     const { subjectId } = await addSavedSource({ createdAt: 0 });
     await Promise.all(range(3).map(() => addSource(services, { subjectId, title: 'Newer notes' })));
     await setTier(services, 'free');

@@ -30,7 +30,7 @@ export function BatchImportRow({ isPro, onPick }: BatchImportRowProps): ReactNod
           leading={<IconTile icon="layers" tone="primary" />}
           title={`Import up to ${MAX_BATCH_FILE_COUNT} at once`}
           trailing={<Chip tone="primary" icon={isPro ? 'check' : 'lock'} label="Pro" />}
-          onPress={async () => setIsSheetOpen(await promptUpgrade('batchImport'))}
+          onPress={() => void promptUpgrade('batchImport').then(setIsSheetOpen)}
         />
       </ListCard>
       {isSheetOpen && (

@@ -11,7 +11,7 @@ import type { Source } from '@/types/source';
 type DeletePageButtonProps = {
   source: Source;
   page: EditablePage;
-  onSourceDeleted?: () => void;
+  onSourceDeleted: () => void;
 };
 
 /** Asks first if the deletion cannot be undone: the page has questions or is its source's last. */

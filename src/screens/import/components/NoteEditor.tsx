@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { TextInput } from 'react-native';
 
 import { NotePaper } from '@/components/ui/NotePaper';
+import { getDirectionStyle } from '@/lib/text-direction';
 import { useTheme } from '@/theme/use-theme';
 
 type NoteEditorProps = {
@@ -39,6 +40,7 @@ export function NoteEditor({
           'p-0 font-notes text-passage text-foreground outline-none',
           isScrollable ? 'flex-1' : 'grow [field-sizing:content]',
         )}
+        style={getDirectionStyle(inputProps.value)}
         {...inputProps}
       />
     </NotePaper>

@@ -14,6 +14,7 @@ type SourceReviewProps = {
   isInBatch: boolean;
   isManualEntry: boolean;
   footer: ReactNode;
+  onSourceDeleted: () => void;
 };
 
 /** One imported source: its editable text, or its error. */
@@ -22,9 +23,12 @@ export function SourceReview({
   isInBatch,
   isManualEntry,
   footer,
+  onSourceDeleted,
 }: SourceReviewProps): ReactNode {
-  // Editing can change the source's status and subject, and the editor must stay open meanwhile.
-  const [isEditorOpen, setIsEditorOpen] = useState(isManualEntry || source.errorCode === null);
+  // Once open, the editor stays open, although erasing all the text fails the source.
+  const [isEditorOpen, setIsEditorOpen] = useState(isManualEntry);
+  if (source.errorCode === null && !isEditorOpen) setIsEditorOpen(true);
+
   const [wasSaved] = useState(source.isSaved);
   const query = useScreenQuery(['editablePages', source.id], ({ database }) =>
     listEditablePages(database, source.id),
@@ -45,7 +49,7 @@ export function SourceReview({
   return (
     <Screen footer={footer}>
       {wasSaved && !source.isSaved && <SourceLimitNotice />}
-      <SourceTextEditor source={source} pages={query.data} />
+      <SourceTextEditor source={source} pages={query.data} onSourceDeleted={onSourceDeleted} />
     </Screen>
   );
 }

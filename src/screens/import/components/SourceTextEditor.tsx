@@ -27,7 +27,7 @@ type SourceTextEditorProps = {
   source: Source;
   pages: readonly EditablePage[];
   initialPageIndex?: number;
-  onSourceDeleted?: () => void;
+  onSourceDeleted: () => void;
 };
 
 /** The title, thumbnails and page text of one source. Every change is stored as it is typed. */

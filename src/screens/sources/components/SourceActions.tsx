@@ -26,7 +26,11 @@ export function SourceActions({ source }: { source: SourceSummary }): ReactNode 
           icon="lock"
           message="This source is locked on Free. You can still read it, and your progress is kept."
         />
-        <Button label="Unlock with Pro" icon="unlock" onPress={() => promptUpgrade('locked')} />
+        <Button
+          label="Unlock with Pro"
+          icon="unlock"
+          onPress={() => void promptUpgrade('locked')}
+        />
       </>
     );
   }
