@@ -1,5 +1,5 @@
 import { parseClauses, type Clause } from '@/features/generation/language/clause';
-import { detectLanguage } from '@/features/generation/language/detect-language';
+import { detectLanguage, type Language } from '@/features/generation/language/detect-language';
 import { resolveSubjectPronoun } from '@/features/generation/language/resolve-pronoun';
 import { simplifyWords } from '@/features/generation/language/simplify-words';
 import { splitRunOn } from '@/features/generation/language/split-run-on';

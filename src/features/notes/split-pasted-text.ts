@@ -15,9 +15,9 @@ const PAGE_BREAKS = [
   /\s/,
 ];
 
-/** Splits `text` into at most `MAX_PAGE_COUNT` pages. Only the whitespace between pages is lost. */
+/** Splits `text` into at most `MAX_PAGE_COUNT` pages. Only invisible characters are lost. */
 export function splitPastedText(text: string): string[] {
-  const normalizedText = normalizeWhitespace(text);
+  const normalizedText = normalizeText(text);
   const searchText = maskBreaksInCode(normalizedText);
   const minLength = Math.max(TARGET_PAGE_LENGTH, Math.ceil(searchText.length / MAX_PAGE_COUNT));
 
@@ -31,11 +31,15 @@ export function splitPastedText(text: string): string[] {
   return pages.filter((page) => page !== '');
 }
 
-function normalizeWhitespace(text: string): string {
+function normalizeText(text: string): string {
   return text
+    .normalize('NFC')
     .replaceAll('\uFEFF', '')
-    .replace(/\r\n?|[\f\v\u2028\u2029]/g, '\n')
+    .replaceAll('\0', '')
     .replace(/[\u00A0\u2007\u202F]/g, ' ')
+    .split(/\r\n|[\n\r\f\v\u2028\u2029]/)
+    .map((line) => line.trimEnd())
+    .join('\n')
     .trim();
 }
 

@@ -12,7 +12,7 @@ import {
   joinWords,
   type Word,
 } from '@/features/generation/language/word';
-import { ARTICLES, FUNCTION_WORDS } from '@/features/generation/language/word-lists';
+import { ARTICLES, createWordSet, FUNCTION_WORDS } from '@/features/generation/language/word-lists';
 
 const MAX_RUN_ON_LENGTH = 1500;
 const MIN_STATEMENT_LENGTH = 3;
@@ -20,6 +20,8 @@ const MAX_STATEMENT_LENGTH = 24;
 const MAX_SUBJECT_LENGTH = 5;
 /** Fewer statements than this are more likely the clauses of one long sentence. */
 const MIN_STATEMENT_COUNT = 4;
+
+const NAME_PREFIXES = createWordSet('east great new north south united west');
 
 /** Splits statements that were typed one after another with no full stops. */
 export function splitRunOn(text: string): string[] {
@@ -80,6 +82,7 @@ function isCompleteStatement(words: readonly Word[]): boolean {
 function rateStart(words: readonly Word[], start: number): number {
   const [previousWord, word] = [words[start - 1], words[start]];
   if (isComma(previousWord) || isOneOf(word, ARTICLES)) return 3;
+  if (isOneOf(previousWord, NAME_PREFIXES) || /^\d{1,3}$/.test(previousWord?.text ?? '')) return -1;
   if (word && isCapitalized(word.text)) return 2;
   return isNoun(previousWord) && hasTag(word, 'ADJ') ? 1 : 0;
 }

@@ -14,7 +14,7 @@ import {
   type FactIndex,
   type TermEntry,
 } from '@/features/generation/questions/fact-index';
-import { COUNTRY_ALIASES } from '@/features/generation/terms/name-lists';
+import { OVERLAPPING_NAME_GROUPS } from '@/features/generation/terms/name-lists';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
 import { listMentions } from '@/features/generation/terms/vocabulary';
 
@@ -47,7 +47,10 @@ export function couldBeRight(fact: Fact, candidate: TermEntry, index: FactIndex)
 export function areOverlappingTerms(first: Term, second: Term): boolean {
   if (isNumericTerm(first)) return first.key === second.key;
   if (hasInitials(first.text, second.text) || hasInitials(second.text, first.text)) return true;
-  if ([first, second].every(({ text }) => COUNTRY_ALIASES.has(text.toLowerCase()))) return true;
+  const nameGroup = OVERLAPPING_NAME_GROUPS.find((group) =>
+    group.includes(first.text.toLowerCase()),
+  );
+  if (nameGroup?.includes(second.text.toLowerCase())) return true;
   if (first.kind === 'phrase') {
     const stems = listContentStems(second.text);
     return listContentStems(first.text).some((stem) => stem.length > 2 && stems.includes(stem));

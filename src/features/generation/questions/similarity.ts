@@ -1,5 +1,6 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import { isAcronym } from '@/features/generation/language/text';
+import { findCategory } from '@/features/generation/terms/categories';
 import { isNumericTerm, isProperName, type Term } from '@/features/generation/terms/term';
 
 /** Distractors below this similarity are a different kind of thing from the answer. */
@@ -25,7 +26,8 @@ function rateKinds(answer: Term, candidate: Term): number {
   if (answer.kind !== candidate.kind) return rateKindMismatch(answer, candidate);
   if (answer.kind === 'person') return 3.5;
   if (answer.kind === 'name') return answer.category === candidate.category ? -0.5 : -1.5;
-  return answer.category !== null && candidate.category !== null ? -1 : 0;
+  if (answer.category === null || candidate.category === null) return 0;
+  return answer.kind === 'place' || findCategory(answer.key) ? -2.5 : -1;
 }
 
 function rateKindMismatch(first: Term, second: Term): number {

@@ -5,7 +5,7 @@ import { findCategory } from '@/features/generation/terms/categories';
 import { isDate, isYear } from '@/features/generation/terms/dates';
 import {
   CATEGORIES_BY_NAME_WORD,
-  COUNTRY_ALIASES,
+  COUNTRY_NAME_GROUPS,
   FIRST_NAMES,
   isPersonNoun,
   PERSONAL_TITLES,
@@ -30,6 +30,7 @@ export type TermUsage = {
 };
 
 const QUANTITY = /^([$£€]?)~?\d[\d,]{0,12}(?:\.\d{1,4})?(?:[-–]\d+)? ?([^\d\s.]{0,12})$/;
+const COUNTRY_NAMES = new Set(COUNTRY_NAME_GROUPS.flat());
 const DESCRIBED_PLACE = /^(?:capital|\w+est|north|south|east) /;
 const PROCESS_ENDING = /...(?:tion|sion|sis|ing)$/;
 
@@ -84,7 +85,7 @@ function classifyListedTerm(
   key: string,
   { genus }: TermUsage,
 ): Classification | null {
-  if (COUNTRY_ALIASES.has(text.toLowerCase())) return { kind: 'place', category: 'country' };
+  if (COUNTRY_NAMES.has(text.toLowerCase())) return { kind: 'place', category: 'country' };
   const category = findCategory(key);
   // Units are named after people: "Newton discovered gravity".
   if (!category || (genus === 'person' && category.name === 'unit')) return null;

@@ -59,11 +59,22 @@ export const PLACE_NOUNS = createWordSet(`
   town trench valley volcano
 `);
 
-/** Countries that go by several names, so that one could be the answer under another. */
-export const COUNTRY_ALIASES = new Set(
-  `america, britain, england, great britain, holland, netherlands, scotland, soviet union, uk,
-  united kingdom, united states, us, usa, ussr, vatican city, wales`.split(/,\s+/),
-);
+/** Countries that go by several names. None is offered as a supplementary distractor. */
+export const COUNTRY_NAME_GROUPS = [
+  ['america', 'united states', 'us', 'usa'],
+  ['britain', 'england', 'great britain', 'scotland', 'uk', 'united kingdom', 'wales'],
+  ['holland', 'netherlands'],
+  ['russia', 'soviet union', 'ussr'],
+  ['vatican', 'vatican city'],
+];
+
+/** Names for one thing, or for a whole and its part, so that either could be the answer. */
+export const OVERLAPPING_NAME_GROUPS = [
+  ...COUNTRY_NAME_GROUPS,
+  ['congress', 'house of representatives', 'senate'],
+  ['house of commons', 'house of lords', 'parliament'],
+  ['bill of rights', 'constitution'],
+];
 
 const NAME_CATEGORIES = {
   event:
