@@ -1,10 +1,15 @@
 import { Platform } from 'react-native';
-import { Path } from 'react-native-svg-charts';
+
+const CHART_PATH_PROPS = new Set<unknown>(['animate', 'animationDuration', 'renderPlaceholder']);
 
 /**
- * The charts' `Path` passes its default animation props on to the SVG element, which React DOM
- * reports as errors. The app animates no chart, so the browser preview drops those defaults.
+ * react-native-svg-charts passes three props of its own on to every SVG path. A phone ignores them,
+ * but React DOM logs each as an error, whose overlay would cover the preview.
  */
-export function prepareChartPreview(): void {
-  if (Platform.OS === 'web') Path.defaultProps = {};
+export function ignoreChartPropErrors(): void {
+  if (Platform.OS !== 'web') return;
+  const logError = console.error;
+  console.error = (...logArguments: unknown[]) => {
+    if (!logArguments.some((value) => CHART_PATH_PROPS.has(value))) logError(...logArguments);
+  };
 }

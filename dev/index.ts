@@ -9,7 +9,7 @@ import type { Services } from '@/types/services';
 
 import { App } from '../App';
 import { devBilling } from './billing/dev-billing';
-import { prepareChartPreview } from './chart-preview';
+import { ignoreChartPropErrors } from './chart-preview';
 import { registerCommands } from './commands';
 import { devClock } from './dev-clock';
 import { devExtractionServices } from './extraction/dev-extraction-services';
@@ -27,6 +27,6 @@ const services: Services = {
   progressSync: createProgressSync(devCloudFileStore),
 };
 
-prepareChartPreview();
+ignoreChartPropErrors();
 registerCommands(services);
 registerRootComponent(() => createElement(App, { services }));

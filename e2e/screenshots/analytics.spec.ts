@@ -8,16 +8,22 @@ import { test } from '../support/fixtures';
 test('analytics', async ({ page }) => {
   await openApp(page);
   await openTab(page, 'Analytics');
+  await getText(page, 'Unlock with Pro').waitFor();
   await captureScreen(page, 'analytics-locked');
   await grantPro(page);
+  await getText(page, 'No answers yet.').waitFor();
   await captureScreen(page, 'analytics-empty');
   await runDevCommand(page, 'loadSampleLibrary');
+  await getText(page, 'Weakest sources').waitFor();
   await captureScreen(page, 'analytics', { includesTablet: true });
   await runDevCommand(page, 'advanceClock', 5 * minutesInDay);
+  await page.getByLabel(/Cell Biology: \d+% overall\./).waitFor();
   await captureScreen(page, 'analytics-one-day');
   await runDevCommand(page, 'advanceClock', minutesInDay);
+  await getText(page, 'No answers lately.').waitFor();
   await captureScreen(page, 'analytics-empty-range');
   await page.getByRole('radio', { name: '30 days' }).click();
+  await page.getByLabel(/^Accuracy over time/).waitFor();
   await captureScreen(page, 'analytics-30-days');
 });
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, openApp, openTab, pressButton, runDevCommand } from '../support/app';
+import { getButton, getText, openApp, openTab, pressButton, runDevCommand } from '../support/app';
 import { grantPro } from '../support/billing';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
@@ -22,13 +22,16 @@ async function openFirstQuestion(page: Page, typeLabel: string) {
   await getButton(page, new RegExp(`^${typeLabel}`))
     .first()
     .click();
+  await getButton(page, 'Delete question').waitFor();
 }
 
 test('the library', async ({ page }) => {
   await openSampleLibrary(page);
+  await getText(page, 'Network devices').waitFor();
   await captureScreen(page, 'library-sources');
   await showQuestions(page);
   await page.getByLabel('Search your library').fill('chromosoms');
+  await page.getByTestId('search-match').first().waitFor();
   await captureScreen(page, 'library-search', { includesTablet: true });
   await pressButton(page, /^Subject:/);
   await captureScreen(page, 'library-filter');
@@ -39,10 +42,12 @@ test('the library', async ({ page }) => {
 test('the library on Free', async ({ page }) => {
   await openApp(page);
   await openTab(page, 'Library');
+  await getText(page, 'Your library is empty.').waitFor();
   await captureScreen(page, 'library-empty');
   await grantPro(page);
   await runDevCommand(page, 'loadSampleLibrary');
   await runDevCommand(page, 'refundPro');
+  await getText(page, /^Unlock \d sources/).waitFor();
   await captureScreen(page, 'library-locked-sources');
   await showQuestions(page);
   await pressButton(page, /^Subject:/);
@@ -83,5 +88,6 @@ test('the question editor', async ({ page }) => {
   await page.getByRole('checkbox', { name: 'Reported' }).click();
   await captureScreen(page, 'library-reported');
   await pressButton(page, /Reported$/);
+  await getButton(page, 'Restore question').waitFor();
   await captureScreen(page, 'question-editor-reported');
 });

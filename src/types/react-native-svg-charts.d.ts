@@ -1,6 +1,6 @@
 /** The part of react-native-svg-charts that the app uses. The package ships no types. */
 declare module 'react-native-svg-charts' {
-  import type { ComponentClass, PropsWithChildren } from 'react';
+  import type { PropsWithChildren, ReactNode } from 'react';
   import type { ViewStyle } from 'react-native';
   import type { PathProps } from 'react-native-svg';
 
@@ -9,7 +9,6 @@ declare module 'react-native-svg-charts' {
     x?: (value: number) => number;
     y?: (value: number) => number;
     width?: number;
-    height?: number;
     /** The width of one bar. */
     bandwidth?: number;
     /** Set by the caller to draw the child before the data. */
@@ -32,11 +31,9 @@ declare module 'react-native-svg-charts' {
       xMin: number;
       xMax: number;
     },
-  ): React.ReactNode;
+  ): ReactNode;
 
   export function BarChart<Item>(
     props: ChartProps<Item> & { data: readonly Item[]; spacingInner: number; spacingOuter: number },
-  ): React.ReactNode;
-
-  export const Path: ComponentClass<PathProps>;
+  ): ReactNode;
 }

@@ -51,7 +51,7 @@ export function TextField({
         {leading}
         <TextInput
           aria-label={label}
-          className="min-w-0 flex-1 self-stretch py-element font-strong text-foreground outline-none"
+          className="min-w-0 flex-1 self-stretch py-element font-strong text-foreground outline-none [field-sizing:content]"
           // A class name would also set lineHeight, which misaligns a single-line input on iOS.
           style={{ fontSize: typeScale.control.fontSize }}
           maxFontSizeMultiplier={2}

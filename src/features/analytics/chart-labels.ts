@@ -1,25 +1,23 @@
-import { daysInWeek } from 'date-fns/constants';
+import { daysInWeek, daysInYear } from 'date-fns/constants';
 import { format } from 'date-fns/format';
+import { at } from 'es-toolkit';
 
 import type { AccuracyReport } from '@/features/analytics/accuracy-report';
 import { getDayStart, type Timeline } from '@/features/analytics/periods';
-import { formatCount, formatDate, formatPercent } from '@/lib/format';
+import { formatCount, formatPercent } from '@/lib/format';
 
 export type AxisLabel = { index: number; text: string };
 
 /** Labels every day of a single week, or else the first, middle and last period. */
-export function listPeriodLabels(
-  { periodStarts, daysPerPeriod }: Timeline,
-  now: number,
-): AxisLabel[] {
-  if (periodStarts.length * daysPerPeriod === daysInWeek) {
-    return periodStarts.map((start, index) => ({ index, text: format(start, 'EEE') }));
-  }
+export function listPeriodLabels({ periodStarts, daysPerPeriod }: Timeline): AxisLabel[] {
+  const formatPeriods = (pattern: string): AxisLabel[] =>
+    periodStarts.map((start, index) => ({ index, text: format(start, pattern) }));
+  const dayCount = periodStarts.length * daysPerPeriod;
+  if (dayCount === daysInWeek) return formatPeriods('EEE');
+
   const lastIndex = periodStarts.length - 1;
-  return [0, Math.round(lastIndex / 2), lastIndex].map((index) => ({
-    index,
-    text: formatDate(periodStarts[index] ?? now, now),
-  }));
+  const labels = formatPeriods(dayCount < daysInYear ? 'd MMM' : 'MMM yyyy');
+  return at(labels, [0, Math.round(lastIndex / 2), lastIndex]);
 }
 
 export function formatForecastDay(dayOffset: number, now: number): string {

@@ -45,7 +45,9 @@ export function QuestionRow({
               {sourceTitle === undefined ? `Page ${pageNumber}` : ` · p. ${pageNumber}`}
             </Text>
           </View>
-          <Icon name={isLocked ? 'lock' : 'edit-2'} size="sm" color="muted-foreground" />
+          <View role="img" aria-label={isLocked ? 'Locked' : 'Edit'}>
+            <Icon name={isLocked ? 'lock' : 'edit-2'} size="sm" color="muted-foreground" />
+          </View>
         </View>
         <Text
           variant="bodyStrong"
@@ -63,7 +65,6 @@ export function QuestionRow({
           </View>
           {isInReview && <Chip tone="info" icon="repeat" label="In review" />}
           {question.flagged && <Chip tone="danger" icon="flag" label="Reported" />}
-          {isLocked && <Chip label="Locked" />}
         </View>
       </Card>
     </Pressable>

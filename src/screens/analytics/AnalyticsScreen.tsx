@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
 import { type ReactNode, useLayoutEffect, useState } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -24,6 +25,7 @@ const RANGE_SEGMENTS = [
   { value: '30d', label: '30d', accessibilityLabel: '30 days' },
   { value: 'all', label: 'All', accessibilityLabel: 'All time' },
 ] as const;
+const RANGE_CONTROL_WIDTH = 140;
 
 export function AnalyticsScreen(): ReactNode {
   const navigation = useNavigation();
@@ -39,13 +41,14 @@ export function AnalyticsScreen(): ReactNode {
     navigation.setOptions({
       headerRight: () =>
         hasCharts && (
-          <SegmentedControl
-            accessibilityLabel="Time range"
-            segments={RANGE_SEGMENTS}
-            value={timeRange}
-            className="w-[140px]"
-            onChange={setTimeRange}
-          />
+          <View style={{ width: RANGE_CONTROL_WIDTH }}>
+            <SegmentedControl
+              accessibilityLabel="Time range"
+              segments={RANGE_SEGMENTS}
+              value={timeRange}
+              onChange={setTimeRange}
+            />
+          </View>
         ),
     });
   }, [navigation, hasCharts, timeRange]);
@@ -72,7 +75,7 @@ export function AnalyticsScreen(): ReactNode {
   const { report, timeline, dueCounts, weakestSources, now } = query.data;
   return (
     <Screen>
-      {report ? <AccuracyCard report={report} timeline={timeline} now={now} /> : <EmptyRangeCard />}
+      {report ? <AccuracyCard report={report} timeline={timeline} /> : <EmptyRangeCard />}
       <DueForecastCard dueCounts={dueCounts} now={now} />
       <WeakestSourcesCard sources={weakestSources} />
     </Screen>

@@ -16,9 +16,9 @@ import { useTheme } from '@/theme/use-theme';
 /** More lines than this are unreadable at equal weight, so one leads and the rest are dimmed. */
 const MAX_EQUAL_LINE_COUNT = 4;
 
-type AccuracyCardProps = { report: AccuracyReport; timeline: Timeline; now: number };
+type AccuracyCardProps = { report: AccuracyReport; timeline: Timeline };
 
-export function AccuracyCard({ report, timeline, now }: AccuracyCardProps): ReactNode {
+export function AccuracyCard({ report, timeline }: AccuracyCardProps): ReactNode {
   const { colors } = useTheme();
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
 
@@ -45,7 +45,7 @@ export function AccuracyCard({ report, timeline, now }: AccuracyCardProps): Reac
   const { accuracy, change } = selectedLine ?? overallLine;
 
   return (
-    <Card className="gap-1 pb-2">
+    <Card className="gap-1 pb-element">
       <View className="flex-row flex-wrap items-center gap-x-element">
         <Text role="heading" variant="heading" className="grow">
           Accuracy
@@ -56,7 +56,7 @@ export function AccuracyCard({ report, timeline, now }: AccuracyCardProps): Reac
       <View accessible role="img" aria-label={describeAccuracyChart(report)}>
         <AccuracyChart
           lines={sortBy(chartLines, [(line) => (line.isDimmed ? 0 : 1)])}
-          labels={listPeriodLabels(timeline, now)}
+          labels={listPeriodLabels(timeline)}
         />
       </View>
       {timeline.daysPerPeriod > 1 && (
@@ -64,7 +64,7 @@ export function AccuracyCard({ report, timeline, now }: AccuracyCardProps): Reac
           Each point covers {timeline.daysPerPeriod} days.
         </Text>
       )}
-      <View className="-mx-2 flex-row flex-wrap">
+      <View className="flex-row flex-wrap gap-x-1.5">
         {lines.map((line) => (
           <LegendItem
             key={line.key}

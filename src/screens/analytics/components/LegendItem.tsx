@@ -16,7 +16,12 @@ export function LegendItem({ name, color, isSelected, onPress }: LegendItemProps
       className="min-h-target max-w-full justify-center"
       onPress={onPress}
     >
-      <View className={clsx('rounded-control px-2 py-1.5', isSelected ? 'bg-muted' : 'bg-card')}>
+      <View
+        className={clsx(
+          'rounded-card border px-2.5 py-2',
+          isSelected ? 'border-primary bg-primary-soft' : 'border-border bg-card',
+        )}
+      >
         <SubjectLabel color={color} label={name} />
       </View>
     </Pressable>

@@ -43,6 +43,7 @@ function OptionFields({ control }: FieldsProps): ReactNode {
           <FormTextField
             key={id}
             isLabelHidden
+            multiline
             control={control}
             name={`choices.${index}.text`}
             label={`Option ${index + 1}`}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -13,16 +14,18 @@ export function FreeLibraryCard({ lockedSourceCount }: { lockedSourceCount: numb
   const hasLockedSources = lockedSourceCount > 0;
   return (
     <Card variant="primary" className="mt-element">
-      <ListRow
-        leading={<Mascot pose="graduate" size={64} />}
-        title={
-          hasLockedSources
-            ? `Unlock ${formatCount(lockedSourceCount, 'source')} with Pro`
-            : 'Keep it all with Pro'
-        }
-        subtitle={`Free holds ${FREE_LIMITS.sources} sources and ${FREE_LIMITS.reviewItems} questions in review. Pro has no limits.`}
-        onPress={() => void promptUpgrade(hasLockedSources ? 'locked' : 'upgrade')}
-      />
+      <View className="-my-element">
+        <ListRow
+          leading={<Mascot pose="graduate" size={64} />}
+          title={
+            hasLockedSources
+              ? `Unlock ${formatCount(lockedSourceCount, 'source')} with Pro`
+              : 'Keep it all with Pro'
+          }
+          subtitle={`Free holds ${FREE_LIMITS.sources} sources and ${FREE_LIMITS.reviewItems} questions in review. Pro has no limits.`}
+          onPress={() => void promptUpgrade(hasLockedSources ? 'locked' : 'upgrade')}
+        />
+      </View>
     </Card>
   );
 }
