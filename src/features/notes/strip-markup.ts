@@ -44,6 +44,7 @@ const REWRITES: [RegExp, (content: string) => string][] = [
   [/==(?=\S)([^=]{1,200})==/g, (highlight) => `**${highlight}**`],
   [/(<\/?(?:b|strong|mark)>)/g, () => '**'],
   [/(<br ?\/?>)/g, () => ' '],
+  [/(\.)(?<=\w\w\.)(?=\S{0,9}["?®])[^\sa-km-z*]{2,14}[\])!](?= [A-Z]|$)/g, (stop) => stop], // misread citation marks
   [/\$(?=\S)([^$]{1,300})(?<=\S)\$(?!\d)/g, renderFormula],
   [/\\\((.{1,300}?)\\\)/g, renderFormula],
   [/&(#?\w{2,8});/g, (name) => ENTITIES.get(name) ?? ' '],

@@ -13,7 +13,7 @@ import {
 } from '@/features/generation/language/text';
 import { isOneOf, type Word } from '@/features/generation/language/word';
 import { ARTICLES } from '@/features/generation/language/word-lists';
-import type { Term, TermKind } from '@/features/generation/terms/term';
+import { isProperName, type Term, type TermKind } from '@/features/generation/terms/term';
 
 const MAX_UNTRIMMED_WORD_COUNT = 24;
 const MIN_TRIMMED_LENGTH = 40;
@@ -42,8 +42,10 @@ export function describeTerm(term: Term, text: string, score: number): FactMatch
   const penalty = dependsOnPage ? DISQUALIFYING_PENALTY : 0;
   const isMeaning = isDefinition(description, term);
   const wording = isMeaning ? wordDefinition(description) : wordMatch(description, term);
-  // A brief remark fits its term among options, but would not bring the term to mind.
-  const isRecallable = isMeaning || countWords(description) >= MIN_RECALLABLE_WORD_COUNT;
+  // A remark fits its label among options, but seldom brings the label's exact words to mind.
+  const hasFixedWording = !term.text.includes(' ') || isProperName(term) || term.aliases.length > 0;
+  const isRecallable =
+    isMeaning || (hasFixedWording && countWords(description) >= MIN_RECALLABLE_WORD_COUNT);
   const types = isRecallable ? undefined : (['mcq', 'tf'] as const);
   return { term, ...wording, specificity: 'defining', score: score - penalty, types };
 }

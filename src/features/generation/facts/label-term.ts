@@ -55,7 +55,7 @@ function isSentenceOpening(text: string): boolean {
     hasTag(firstWord, 'ADP', 'PRON', 'SCONJ', 'CCONJ', 'AUX', 'PART') ||
     hasTag(secondWord, 'DET', 'PRON', 'PART') ||
     hasTag(words.at(-1), 'ADP', 'AUX', 'PART', 'SCONJ') ||
-    /^(?:how|why|when|where) | [a-z]{3,}[^e]ed$/i.test(text) ||
+    /^(?:how|why|when|where|here|there)  | [a-z]{3,}[^e]ed$/i.test(text) ||
     (words.length > 3 && hasTag(firstWord, 'VERB') && !text.includes('ing ')) ||
     (verbIndex !== null && verbIndex < words.length - 1 && hasTag(words[verbIndex], 'AUX', 'VERB'))
   );

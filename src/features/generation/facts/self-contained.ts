@@ -25,8 +25,8 @@ const READER_PRONOUNS = createWordSet("we we'll we're you you'll you're you've")
 const THIRD_PERSON_PRONOUNS = createWordSet('he him his it she they them');
 const NARRATIVE_WORDS = createWordSet(
   `
-  again another certainly else even may might now other same some still subsequently then too will
-  would
+  again amazingly another certainly else even extremely may might now other popular quite really same
+  some still subsequently then today too will would
 `,
 );
 const HEDGES = createWordSet(`

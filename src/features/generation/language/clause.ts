@@ -20,10 +20,16 @@ export type Clause = { words: Word[]; subject: WordRange; verb: Word; verbIndex:
 
 const CLAUSE_JOINERS = createWordSet('and but while whereas');
 const OPENING_WORDS = createWordSet('according although because if once since when whereas while');
+const GERUND_COMPOUND_HEADS = createWordSet('agent capital class memory point rate system systems');
 const MIN_CLAUSE_LENGTH = 3;
 
 /** Splits a simplified sentence into its independent clauses. A fragment has none. */
 export function parseClauses(words: readonly Word[]): Clause[] {
+  if (words[0]?.lowercase === 'whereas') {
+    const commaIndex = findWordIndex(words, 0, isComma);
+    return [words.slice(1, commaIndex), words.slice(commaIndex + 1)].flatMap(parseClauses);
+  }
+
   for (let index = MIN_CLAUSE_LENGTH; index < words.length; index += 1) {
     const secondStart = findSecondClauseStart(words, index);
     const firstClause = secondStart === null ? null : parseClause(words.slice(0, index));
@@ -66,7 +72,8 @@ function startsFullClause(words: readonly Word[]): boolean {
 function startsWithSimpleClause(words: readonly Word[]): boolean {
   const verbIndex = readExtendedNounPhrase(words, 0)?.end ?? words.length;
   const verb = words[verbIndex];
-  const isFinite = verb?.tag === 'AUX' || (verb?.tag === 'VERB' && !isPastTense(verb));
+  const isClearVerb = hasTag(verb, 'AUX', 'VERB') || hasTag(words[verbIndex + 1], 'DET');
+  const isFinite = verb !== undefined && isClearVerb && !isPastTense(verb);
   return isFinite && verbIndex < words.length - 1 && findMainVerbIndex(words) === verbIndex;
 }
 
@@ -103,7 +110,16 @@ function findSubjectStart(words: readonly Word[]): number {
 function retagSubject(words: readonly Word[], subject: WordRange): Word[] {
   return words.map((word, index) => {
     const isHead = index === subject.end - 1 && hasTag(word, 'VERB', 'ADJ', 'ADV', 'X', 'INTJ');
-    const isModifier = index === subject.start && index === subject.end - 2 && word.tag === 'VERB';
+    const isModifier =
+      index === subject.start &&
+      index === subject.end - 2 &&
+      word.tag === 'VERB' &&
+      !isGerundWithObject(word, words[index + 1]);
     return isHead || isModifier ? { ...word, tag: 'NOUN' } : word;
   });
+}
+
+/** "Storing food" is an activity, while "working memory" is a term. */
+function isGerundWithObject(word: Word, nextWord: Word | undefined): boolean {
+  return word.text.endsWith('ing') && !isOneOf(nextWord, GERUND_COMPOUND_HEADS);
 }

@@ -6,6 +6,7 @@ const WORD = /[0-9A-Za-zÀ-ÖØ-öø-\u1FFF\uAC00-\uD7AF]+|[\u3040-\u9FFF]/g;
 const UNSPACED_CHARACTER = /[\u3040-\u9FFF]/g;
 const CHARACTERS_PER_UNSPACED_WORD = 2;
 const INFLECTION = /(?<=...)(?:ing|ied|ed|ie|ae|um|on|[aeiouyаеиоуыя])$/;
+const DERIVATION = /^(?:[ai]bil|[ai]ti|ment|ness|ical|(?:ic|al|er|or|l|iv)$)/;
 const MIN_SHARED_PREFIX_LENGTH = 5;
 const MIN_SHARED_PREFIX_SHARE = 0.8;
 
@@ -46,7 +47,15 @@ export function isContentWord(word: string): boolean {
 /** Tells whether two stems visibly belong to one word family, as in "magnet" and "magnetism". */
 export function areStemsRelated(first: string, second: string): boolean {
   if (first[0] !== second[0]) return false;
-  const sharedLength = Math.ceil(Math.min(first.length, second.length) * MIN_SHARED_PREFIX_SHARE);
+  const [shorter, longer] = first.length < second.length ? [first, second] : [second, first];
+  if (
+    shorter.length > 3 &&
+    longer.startsWith(shorter) &&
+    DERIVATION.test(longer.slice(shorter.length))
+  )
+    return true;
+
+  const sharedLength = Math.ceil(shorter.length * MIN_SHARED_PREFIX_SHARE);
   const prefixLength = Math.max(MIN_SHARED_PREFIX_LENGTH, sharedLength);
   return first.slice(0, prefixLength) === second.slice(0, prefixLength);
 }

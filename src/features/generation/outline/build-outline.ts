@@ -36,7 +36,8 @@ export async function buildOutline(
     const previousNode = nodes[index - 1];
     const canBeHeading =
       (!hasMarkedHeadings || isEmphasizedLine(block)) && index < blocks.length - 1;
-    const isHeading = canBeHeading && isPlainHeading(block) && !isStatement(block);
+    const isAnswer = previousNode?.text.endsWith('?') && previousNode.sentences.length === 1;
+    const isHeading = canBeHeading && !isAnswer && isPlainHeading(block) && !isStatement(block);
     const node = createNode(
       isHeading ? toHeading(block, index) : toTableHeader(block, previousNode),
     );
@@ -105,7 +106,9 @@ function isPlainHeading({ kind, sentences }: Block): boolean {
 }
 
 function toHeading(block: PageBlock, index: number): PageBlock {
-  return { ...block, kind: 'heading', level: index === 0 ? TITLE_RANK : PLAIN_HEADING_RANK };
+  const isTitle =
+    index === 0 && !/^(?:\d|I\b|(?:chapter|part|unit) )/i.test(block.sentences[0]?.text ?? '');
+  return { ...block, kind: 'heading', level: isTitle ? TITLE_RANK : PLAIN_HEADING_RANK };
 }
 
 /** A table of three or more columns has a header even when no rule underlines it. */

@@ -34,7 +34,11 @@ function namesSubject({ kind, label }: OutlineNode, vocabulary: Vocabulary): boo
   if (!label || label.length > MAX_TOPIC_LENGTH || !isCleanText(label, vocabulary.language))
     return false;
   if (kind !== 'heading') return readLabelTerm(label, vocabulary) !== null;
-  return !isOrganizingLabel(label) && !isAttributeLabel(label) && !label.endsWith('?');
+  return (
+    !isOrganizingLabel(label) &&
+    !isAttributeLabel(label) &&
+    !/\?$|^(?:example|from|here|there)\b/i.test(label)
+  );
 }
 
 /** A word of the term is no hint where the clue already shows it. */

@@ -9,6 +9,7 @@ const SAME_TYPE_PENALTY = { mcq: 0.45, tf: 0.8, short: 0.7 };
 const SAME_TRUTH_VALUE_PENALTY = 1;
 const SAME_ANSWER_PENALTY = 2.5;
 const SAME_PATTERN_PENALTY = 0.1;
+const SAME_POOL_PENALTY = 0.6;
 const SAME_REGION_PENALTY = 0.5;
 const GIVEAWAY_PENALTY = 3;
 const GIVEAWAY_SHARE = 0.5;
@@ -48,6 +49,7 @@ function getPenalty({ fact, question }: Candidate, pick: Candidate, layout: Regi
     getTypePenalty(question, pick.question) +
     (fact.term.key === pick.fact.term.key ? SAME_ANSWER_PENALTY : 0) +
     (fact.pattern === pick.fact.pattern ? SAME_PATTERN_PENALTY : 0) +
+    (fact.pool && fact.pool === pick.fact.pool ? SAME_POOL_PENALTY : 0) +
     (isSameRegion ? SAME_REGION_PENALTY : 0) +
     (isGiveaway ? GIVEAWAY_PENALTY : 0)
   );

@@ -7,7 +7,9 @@ export function matchNumber(term: Term, model: Term, vocabulary: Vocabulary): Te
     return term;
 
   // "The ozone layer" is one of a kind, even where the notes speak of other layers.
-  if (model.isPlural && term.article === 'the' && term.text.includes(' ')) return term;
+  const isCountable =
+    /^an?$/.test(term.article) || (term.article === 'the' && !term.text.includes(' '));
+  if (model.isPlural && !isCountable) return term;
 
   const inflect = (text: string): string => (model.isPlural ? `${text}s` : text.replace(/s$/, ''));
   const text = inflect(term.text);

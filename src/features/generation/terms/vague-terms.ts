@@ -40,7 +40,7 @@ export function isVagueTerm(term: Term): boolean {
     );
   if (VAGUE_MODIFIERS.has(firstWord) || NUMBER_WORDS.includes(firstWord)) return true;
   if (
-    term.text.length === 1 ||
+    /^(?:.$|[a-z] )/.test(term.text) ||
     / (?:example|way|thing|kind|reason)s?$/.test(term.text) ||
     RANKED_PHRASE.test(term.text)
   )

@@ -55,7 +55,8 @@ function readApposition(sentenceWords: readonly Word[], markIndex: number): Appo
     meaningStart ?? matchPhrase(sentenceWords, markIndex + 1, IDENTITY_LINKS) ?? markIndex + 1;
   const end = findWordIndex(sentenceWords, start, (word) => ',;—'.includes(word.text));
   const words = sentenceWords.slice(start, end);
-  if (words.length < MIN_DEFINITION_LENGTH || continuesAsList(sentenceWords, end)) return null;
+  if (words.length < MIN_DEFINITION_LENGTH || continuesAsList(sentenceWords.slice(end), words))
+    return null;
 
   const isGloss = mark === '—' && words[0]?.text.endsWith('ing');
   return meaningStart !== null || isGloss
@@ -63,8 +64,13 @@ function readApposition(sentenceWords: readonly Word[], markIndex: number): Appo
     : readQualifiedNounPhrase(words);
 }
 
-function continuesAsList(words: readonly Word[], end: number): boolean {
-  return isComma(words[end]) && hasTag(words[end + 1], 'NOUN', 'PROPN', 'ADJ');
+function continuesAsList(
+  [mark, nextWord, wordAfterNext]: readonly Word[],
+  words: readonly Word[],
+): boolean {
+  const hasRelativeClause = words.some((word) => isOneOf(word, RELATIVE_WORDS));
+  const nextItemStart = nextWord?.tag === 'CCONJ' && !hasRelativeClause ? wordAfterNext : nextWord;
+  return isComma(mark) && hasTag(nextItemStart, 'NOUN', 'PROPN', 'ADJ');
 }
 
 /** Accepts "a layer of rock" and "cells that …", which say more than a bare noun phrase. */

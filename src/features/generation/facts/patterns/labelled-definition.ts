@@ -8,12 +8,14 @@ import { splitLabel } from '@/features/generation/outline/labels';
 
 const SCORE = 9;
 const SYNONYM_PENALTY = 3.5;
+const FORMULA = /^(?:\S+ ){1,2}[=+] |^\d+ (?:means|and|if|is|when) /;
 
 /** "Delta: the land that a river builds at its mouth", also with "-" or "=". */
 export const matchLabelledDefinition: FactPattern = (sentence, vocabulary) => {
   const parts = isBodyNode(sentence.node) ? splitLabel(sentence.text) : null;
   const term = readLabelTerm(parts?.label, vocabulary);
-  if (!parts || !term || !isEntry(sentence, parts.label)) return [];
+  if (!parts || !term || !isEntry(sentence, parts.label) || FORMULA.test(parts.description))
+    return [];
 
   const match = describeTerm(term, parts.description, SCORE);
   const isMarkedSynonym = sentence.emphases[0]?.start === 0 && !/\d/.test(match.clue);

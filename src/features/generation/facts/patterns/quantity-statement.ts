@@ -8,6 +8,7 @@ import { createTerm } from '@/features/generation/terms/create-term';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 6;
+const WEAK_NUMBER_PENALTY = 2;
 const MAX_STATEMENT_LENGTH = 22;
 const MAX_NUMBER_COUNT = 2;
 const APPROXIMATIONS = createWordSet('about almost approximately around nearly roughly to');
@@ -48,7 +49,10 @@ function matchNumbers(
         term: { ...term, kind: 'quantity', category: term.category || unit },
         ...cutWords(words, { start: index, end: index + 1 }),
         specificity: 'unique',
-        score: SCORE - getContextPenalty(words) - (isQualified(words) ? 2 : 0),
+        score:
+          SCORE -
+          getContextPenalty(words) -
+          (isQualified(words) || /\.\d+%/.test(word.text) ? WEAK_NUMBER_PENALTY : 0),
         types:
           isQualified(words) || isOneOf(words[index - 1], APPROXIMATIONS) ? ['mcq'] : undefined,
       },

@@ -8,13 +8,13 @@ import {
   countWords,
   trimFinalPunctuation,
 } from '@/features/generation/language/text';
+import { isBodyNode, type OutlineNode } from '@/features/generation/outline/build-outline';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 import type { Sentence } from '@/features/notes/note-structure';
 
 const SCORE = 9;
 const LONG_ANSWER_SCORE = 6;
 const MAX_ANSWER_WORD_COUNT = 14;
-const MAX_BARE_ANSWER_WORD_COUNT = 6;
 const FRONT_MARKER = /^(?:Q\d*|Question ?\d*|T|Term|Front) ?[:.)-] ?/i;
 const BACK_MARKER = /^(?:A\d*|Ans|Answer ?\d*|D|Definition|Back) ?[:.)-] ?|^[-–—=] /i;
 const TERM_MARKER = /^(?:T|Term)\b/i;
@@ -34,19 +34,14 @@ export const matchQuestionAndAnswer: FactPattern = (sentence, vocabulary) => {
   return [{ ...match, relatedSpan: card.frontSentence, quote }];
 };
 
-function readCard({ node, index, text, clauses }: NoteSentence): Card | null {
+function readCard({ node, index, text }: NoteSentence): Card | null {
   const previousNode = node.previous?.pageIndex === node.pageIndex ? node.previous : null;
   const frontSentence = index > 0 ? node.sentences[index - 1] : previousNode?.sentences.at(-1);
   if (!frontSentence || text.endsWith('?') || FRONT_MARKER.test(text)) return null;
 
   const isMarked = FRONT_MARKER.test(frontSentence.text) && BACK_MARKER.test(text);
-  // In prose, what follows a rhetorical question is a whole sentence and seldom its answer.
-  const isBareAnswer =
-    node.next?.text.includes('?') ||
-    (clauses.length === 0 &&
-      countWords(text) <= MAX_BARE_ANSWER_WORD_COUNT &&
-      node.next?.kind !== 'listItem');
-  if (!isMarked && !(frontSentence.text.endsWith('?') && isBareAnswer)) return null;
+  if (!isMarked && !(frontSentence.text.endsWith('?') && isInQuestionList(node, index)))
+    return null;
 
   const front = frontSentence.text.replace(FRONT_MARKER, '');
   return {
@@ -55,6 +50,25 @@ function readCard({ node, index, text, clauses }: NoteSentence): Card | null {
     isTermCard: isMarked && (TERM_MARKER.test(frontSentence.text) || isVocabularyWord(front)),
     frontSentence,
   };
+}
+
+/** A lone question in prose is rhetorical. In a list, another comes right before or after. */
+function isInQuestionList(answerNode: OutlineNode, answerIndex: number): boolean {
+  const isFirstOfSeveral =
+    answerNode.kind === 'listItem' &&
+    answerIndex === 0 &&
+    (answerNode.parent?.children.length ?? 0) > 1 &&
+    !answerNode.next?.text.includes('?');
+  if (!isBodyNode(answerNode) || isFirstOfSeveral) return false;
+
+  const previousQuestionNode =
+    answerIndex > 0 ? answerNode.previous : answerNode.previous?.previous?.previous;
+  const neighbors = [
+    answerNode.sentences[answerIndex + 1],
+    answerNode.next?.sentences[0],
+    previousQuestionNode?.sentences[0],
+  ];
+  return neighbors.some((sentence) => sentence?.text.endsWith('?'));
 }
 
 function isVocabularyWord(front: string): boolean {
