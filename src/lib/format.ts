@@ -1,3 +1,6 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 
@@ -27,4 +30,14 @@ export function formatDate(time: number, now: number): string {
 
 export function formatTimeOfDay(time: number): string {
   return format(time, 'h:mm a');
+}
+
+export function formatTimeAgo(time: number, now: number): string {
+  const minuteCount = differenceInMinutes(now, time);
+  if (minuteCount < 1) return 'just now';
+  if (minuteCount < 60) return `${minuteCount} min ago`;
+
+  const dayCount = differenceInCalendarDays(now, time);
+  if (dayCount === 0) return `${formatCount(differenceInHours(now, time), 'hour')} ago`;
+  return dayCount === 1 ? 'yesterday' : `${formatCount(dayCount, 'day')} ago`;
 }

@@ -1,6 +1,4 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { differenceInHours } from 'date-fns/differenceInHours';
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 
@@ -17,16 +15,6 @@ export function formatNextReviewTime(dueAt: number, now: number): string {
   if (dayCount === 0) return timeOfDay;
   if (dayCount === 1) return `${timeOfDay} tomorrow`;
   return `${timeOfDay} on ${dayCount < 7 ? format(time, 'EEEE') : formatDate(time, now)}`;
-}
-
-export function formatOverdueTime(dueAt: number, now: number): string {
-  const minuteCount = differenceInMinutes(now, dueAt);
-  if (minuteCount < 1) return 'just now';
-  if (minuteCount < 60) return `${minuteCount} min ago`;
-
-  const dayCount = differenceInCalendarDays(now, dueAt);
-  if (dayCount === 0) return `${formatCount(differenceInHours(now, dueAt), 'hour')} ago`;
-  return dayCount === 1 ? 'yesterday' : `${formatCount(dayCount, 'day')} ago`;
 }
 
 export function formatLapses(lapses: number): string {

@@ -1,6 +1,5 @@
-import { formatOverdueTime as formatTimeAgo } from '@/features/review/review-labels';
 import type { SyncSummary } from '@/features/sync/use-sync-summary';
-import { formatCount } from '@/lib/format';
+import { formatCount, formatTimeAgo } from '@/lib/format';
 import type { SyncErrorCode } from '@/types/sync';
 
 export type CloudName = 'iCloud' | 'Google Drive';
@@ -16,7 +15,7 @@ const ERROR_SUMMARIES: Record<SyncErrorCode, string> = {
 
 export function formatSyncStatus(summary: SyncSummary, cloudName: CloudName): string {
   const { isPro, enabled, status, errorCode, lastSyncAt, now } = summary;
-  if (!isPro) return enabled ? 'Paused until you’re on Pro again' : 'Included in Pro';
+  if (!isPro) return enabled ? 'Paused without Pro' : 'Included in Pro';
   if (!enabled) return `Through your own ${cloudName}`;
   if (status === 'syncing') return 'Syncing…';
   if (errorCode !== null) return ERROR_SUMMARIES[errorCode];
@@ -27,7 +26,7 @@ export function getSyncAdvice(errorCode: SyncErrorCode, cloudName: CloudName): S
   switch (errorCode) {
     case 'UNREACHABLE':
       return {
-        message: `Your progress is safe here. If you’re online, check that ${cloudName} has free space.`,
+        message: `${cloudName} can’t be reached or is full. Your progress is safe on this device.`,
         action: 'retry',
       };
     case 'SIGNED_OUT':

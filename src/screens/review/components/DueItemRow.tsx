@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
-import { formatLapses, formatOverdueTime } from '@/features/review/review-labels';
+import { formatLapses } from '@/features/review/review-labels';
 import type { DueReviewItem } from '@/features/review/review-queue-repository';
 import { SubjectLabel } from '@/features/subjects/SubjectLabel';
+import { formatTimeAgo } from '@/lib/format';
 
 const MIN_HIGHLIGHTED_LAPSES = 3;
 
@@ -21,7 +22,7 @@ export function DueItemRow({ item, now, onPress }: DueItemRowProps): ReactNode {
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <SubjectLabel
           color={item.subjectColor}
-          label={`${item.subjectName} · ${formatOverdueTime(item.dueAt, now)}`}
+          label={`${item.subjectName} · ${formatTimeAgo(item.dueAt, now)}`}
         />
         <Chip
           tone={item.lapses >= MIN_HIGHLIGHTED_LAPSES ? 'danger' : 'neutral'}
