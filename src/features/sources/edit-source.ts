@@ -1,10 +1,10 @@
 import { applyTierLimits } from '@/features/billing/apply-tier-limits';
+import { isEmptyPageText } from '@/features/extraction/page-quality';
 import {
   deletePageDraft,
   getEditablePage,
   upsertPageDraft,
 } from '@/features/sources/page-draft-repository';
-import { isEmptyPageText } from '@/features/extraction/page-quality';
 import {
   deletePageRow,
   insertPage,

@@ -5,8 +5,8 @@ import { generateQuiz, pasteNotes } from '@test/import-steps';
 import { missAndContinue } from '@test/quiz-steps';
 import { pressButton, pressControl, renderApp } from '@test/render-app';
 
-import { listUnsavedSources } from '@/features/sources/source-repository';
 import { ruleBasedGenerator } from '@/features/generation/rule-based-generator';
+import { listUnsavedSources } from '@/features/sources/source-repository';
 import { SAMPLE_NOTES } from '@/screens/import/sample-notes';
 import type { QuestionGenerator } from '@/types/generation';
 

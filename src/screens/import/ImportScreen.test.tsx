@@ -8,10 +8,11 @@ import {
   slowTextRecognizer,
   unsupportedTextRecognizer,
 } from '@test/fakes/fake-text-recognizer';
-import { fillField, pressButton, renderApp, restartApp } from '@test/render-app';
+import { fillField, pressButton, renderApp } from '@test/render-app';
 import { setTier } from '@test/set-tier';
 import { range } from 'es-toolkit';
 
+import { importFiles } from '@/features/extraction/import-files';
 import { listUnsavedSources } from '@/features/sources/source-repository';
 import type { Tier } from '@/types/billing';
 import type { Services } from '@/types/services';
@@ -182,11 +183,18 @@ describe('extraction in progress', () => {
 
   it('can be retried after a restart', async () => {
     const services = createTestServices();
-    renderApp({ ...services, textRecognizer: slowTextRecognizer });
-    await pressButton('Quick quiz');
-    await pressButton('Photo or screenshot');
-    await screen.findByText(/Page 1 of 1/);
-    restartApp(services);
+    await new Promise((onProgress) => {
+      void importFiles(
+        { ...services, textRecognizer: slowTextRecognizer },
+        {
+          files: [buildImageFile()],
+          subjectId: null,
+          signal: new AbortController().signal,
+          onProgress,
+        },
+      );
+    });
+    renderApp(services);
     await pressButton(/Continue with Whiteboard/);
     await pressButton('Try again');
     expect(await screen.findByLabelText('Page text')).toHaveDisplayValue(RECOGNIZED_TEXT);

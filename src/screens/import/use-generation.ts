@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import { useLimitedWrite } from '@/features/billing/use-limited-write';
 import { generateRound, type RoundRequest } from '@/features/questions/generate-round';
-import { replaceImportRoutes } from '@/screens/import/replace-import-routes';
 import { useCancellation } from '@/lib/use-cancellation';
+import { replaceImportRoutes } from '@/screens/import/replace-import-routes';
 import type { GenerationProgress } from '@/types/generation';
 
 const INITIAL_PROGRESS: GenerationProgress = { fraction: 0, readyCount: 0 };

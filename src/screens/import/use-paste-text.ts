@@ -3,9 +3,9 @@ import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 
 import { showToast } from '@/components/ui/show-toast';
+import { isEmptyPageText } from '@/features/extraction/page-quality';
 import { MIN_PAGE_TEXT_LENGTH } from '@/features/notes/note-limits';
 import { createPastedSource } from '@/features/sources/create-pasted-source';
-import { isEmptyPageText } from '@/features/extraction/page-quality';
 import { savePasteDraft } from '@/features/sources/paste-draft';
 import { useAutosave } from '@/lib/use-autosave';
 import { useWrite } from '@/lib/use-write';

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { useDoubleTapGuard } from '@/features/quiz/use-double-tap-guard';
 import { useTheme } from '@/theme/use-theme';
 
 const BAR_HEIGHT = 12;
@@ -23,11 +24,12 @@ type ProgressViewProps = {
 export function ProgressView({ title, message, fraction, onCancel }: ProgressViewProps): ReactNode {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const isInert = useDoubleTapGuard();
   return (
     <Screen
       footer={
         <ScreenFooter>
-          <Button label="Cancel" variant="secondary" onPress={onCancel} />
+          <Button label="Cancel" variant="secondary" isInert={isInert} onPress={onCancel} />
         </ScreenFooter>
       }
     >
