@@ -1,8 +1,15 @@
+import { once } from 'es-toolkit';
+
 import { ExtractionError, type ImageStore } from '@/types/extraction';
 
 import { fetchBlob } from './fetch-blob';
 
 const objectUrlsByPath = new Map<string, string>();
+
+const getStoreDirectory = once(async (): Promise<FileSystemDirectoryHandle> => {
+  const root = await navigator.storage.getDirectory();
+  return root.getDirectoryHandle('page-images', { create: true });
+});
 
 /** Keeps files in the origin private file system. A temporary file is an object URL. */
 export const browserImageStore: ImageStore = {
@@ -10,8 +17,8 @@ export const browserImageStore: ImageStore = {
     try {
       const directory = await getStoreDirectory();
       const fileHandle = await directory.getFileHandle(path, { create: true });
-      const writable = await fileHandle.createWritable();
-      await writable.write(await fetchBlob(fileUri));
+      const [writable, blob] = await Promise.all([fileHandle.createWritable(), fetchBlob(fileUri)]);
+      await writable.write(blob);
       await writable.close();
     } catch (error) {
       if (!isDomException(error, 'QuotaExceededError')) throw error;
@@ -50,11 +57,6 @@ export const browserImageStore: ImageStore = {
 
   deleteAllFiles: async () => browserImageStore.deleteImages(await browserImageStore.listPaths()),
 };
-
-async function getStoreDirectory(): Promise<FileSystemDirectoryHandle> {
-  const root = await navigator.storage.getDirectory();
-  return root.getDirectoryHandle('page-images', { create: true });
-}
 
 function releaseObjectUrl(path: string): void {
   const objectUrl = objectUrlsByPath.get(path);

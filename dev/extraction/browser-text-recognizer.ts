@@ -10,7 +10,7 @@ import {
 } from '@/types/extraction';
 
 import { dewarpImage } from './dewarp-image';
-import { prepareImage } from './prepare-image';
+import { decodeImage, isBlankImage, prepareImage } from './prepare-image';
 import { getVendorUrl, loadVendorScript } from './vendor-scripts';
 
 /** Tesseract reads across table cells, where Vision and ML Kit end a line. */
@@ -22,8 +22,13 @@ let pendingWorker: Promise<Worker> | undefined;
 
 export const browserTextRecognizer: TextRecognizer = {
   recognizeText: async (imageUri, signal) => {
+    const bitmap = await decodeImage(imageUri);
+    // The blank pages of a book are not worth the seconds that Tesseract takes to start.
+    if (isBlankImage(bitmap)) return { width: bitmap.width, height: bitmap.height, lines: [] };
+
     pendingWorker ??= createWorker();
-    const [worker, image] = await Promise.all([pendingWorker, prepareImage(imageUri)]);
+    const image = prepareImage(bitmap);
+    const worker = await pendingWorker;
     assertNotCancelled(signal);
 
     const terminateWorker = (): void => {

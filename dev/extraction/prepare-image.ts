@@ -5,13 +5,25 @@ import { fetchBlob } from './fetch-blob';
 
 const MAX_PIXEL_SIZE = 2400;
 const MAX_UPSCALE_FACTOR = 1.5;
+const THUMBNAIL_PIXEL_SIZE = 128;
 const BACKGROUND_BLUR = 'blur(30px)';
 
-/** Returns the image upright and as dark text on even white, which Tesseract depends on. */
-export async function prepareImage(imageUri: string): Promise<CanvasRenderingContext2D> {
-  const bitmap = await createImageBitmap(await fetchBlob(imageUri)).catch((error: unknown) => {
+/** Applies the image's EXIF rotation. */
+export async function decodeImage(imageUri: string): Promise<ImageBitmap> {
+  return createImageBitmap(await fetchBlob(imageUri)).catch((error: unknown) => {
     throw new ExtractionError('DAMAGED_FILE', { cause: error });
   });
+}
+
+export function isBlankImage(bitmap: ImageBitmap): boolean {
+  const thumbnail = createContext(THUMBNAIL_PIXEL_SIZE, THUMBNAIL_PIXEL_SIZE);
+  thumbnail.filter = 'grayscale(1)';
+  thumbnail.drawImage(bitmap, 0, 0, THUMBNAIL_PIXEL_SIZE, THUMBNAIL_PIXEL_SIZE);
+  return new Set(readBrightness(thumbnail)).size === 1;
+}
+
+/** Returns the image as dark text on even white, which Tesseract depends on. */
+export function prepareImage(bitmap: ImageBitmap): CanvasRenderingContext2D {
   const scale = Math.min(
     MAX_UPSCALE_FACTOR,
     MAX_PIXEL_SIZE / Math.max(bitmap.width, bitmap.height),
