@@ -32,17 +32,12 @@ const BUILD_TOOL_PATTERNS = [
   /^(chalk|commander|comment-json|lightningcss|react-devtools-core|tinyglobby|ws|xml2js|yargs)$/,
 ];
 
-/** Android libraries come from Maven, so the lockfile does not list them. */
-const APACHE_ANDROID_LIBRARIES = ['AndroidX', 'Kotlin', 'PdfBox-Android'];
-const APACHE_LICENSE_PATH = 'node_modules/typescript/LICENSE.txt';
-
 /** Reads the notices of the production dependencies. Paths are relative to the project root. */
 export function collectLicenseNotices(): LicenseNotice[] {
   const { packages } = lockfileSchema.parse(JSON.parse(readFileSync('package-lock.json', 'utf8')));
-  const apacheText = readUnwrappedText(APACHE_LICENSE_PATH);
   const notices = [
     ...listRuntimePackagePaths(packages).map((packagePath) => readNotice(packages, packagePath)),
-    ...APACHE_ANDROID_LIBRARIES.map((name) => ({ name, license: 'Apache-2.0', text: apacheText })),
+    ...listAndroidNotices(),
   ];
   const uniqueNotices = sortBy(
     uniqBy(notices, ({ name }) => name),
@@ -88,6 +83,21 @@ function readNotice(packages: LockedPackages, packagePath: string): PackageNotic
     text:
       text || `Released under the ${license} licence. The package includes no notice of its own.`,
   };
+}
+
+/** The lockfile omits Maven libraries. Their standard licence texts are read from npm packages. */
+function listAndroidNotices(): PackageNotice[] {
+  const apacheText = readUnwrappedText('node_modules/typescript/LICENSE.txt');
+  const bouncyCastleText = readUnwrappedText('node_modules/react/LICENSE').replace(
+    /^Copyright .*$/m,
+    'Copyright (c) 2000-2023 The Legion of the Bouncy Castle Inc. (https://www.bouncycastle.org)',
+  );
+  return [
+    { name: 'AndroidX', license: 'Apache-2.0', text: apacheText },
+    { name: 'Bouncy Castle', license: 'MIT', text: bouncyCastleText },
+    { name: 'Kotlin', license: 'Apache-2.0', text: apacheText },
+    { name: 'PdfBox-Android', license: 'Apache-2.0', text: apacheText },
+  ];
 }
 
 /** Joins the lines of each paragraph, which would otherwise wrap twice on a phone. */

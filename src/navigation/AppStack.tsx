@@ -84,7 +84,11 @@ export function AppStack(): ReactNode {
           component={QuestionEditorScreen}
           options={{ title: 'Edit question' }}
         />
-        <Stack.Screen name="Paywall" component={PaywallScreen} options={{ headerShown: false }} />
+        <Stack.Screen
+          name="Paywall"
+          component={PaywallScreen}
+          options={{ headerShown: false, headerLeft: undefined }}
+        />
         <Stack.Screen
           name="SubjectEditor"
           component={SubjectEditorScreen}

@@ -10,7 +10,7 @@ export function Radio({ isChecked }: { isChecked: boolean }): ReactNode {
     <View
       className={clsx(
         'h-7 w-7 items-center justify-center rounded-full border-2',
-        isChecked ? 'border-primary bg-primary' : 'border-border bg-muted',
+        isChecked ? 'border-primary bg-primary' : 'border-muted-foreground',
       )}
     >
       {isChecked && <Icon name="check" size="sm" color="primary-foreground" />}

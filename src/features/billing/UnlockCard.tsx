@@ -14,7 +14,7 @@ export function UnlockCard({ title }: { title: string }): ReactNode {
         leading={<IconTile icon="lock" tone="primary" />}
         title={title}
         subtitle="Nothing is lost. Unlock with Pro."
-        onPress={() => promptUpgrade('locked')}
+        onPress={() => void promptUpgrade('locked')}
       />
     </ListCard>
   );

@@ -13,7 +13,7 @@ export const OUTCOME_MESSAGES: Record<Exclude<BillingOutcome, 'cancelled'>, stri
   restored: 'Dogear Pro is restored.',
   nothingToRestore: 'This store account has no active Dogear Pro purchase.',
   pending: 'Your purchase is awaiting approval. Pro unlocks as soon as it’s approved.',
-  queued: 'That didn’t go through. Will retry when online.',
+  queued: 'That didn’t go through.\nWill retry when online.',
 };
 
 export function showBillingOutcome(outcome: BillingOutcome): void {

@@ -1,8 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
-import { showBillingOutcome } from '@/features/billing/billing-messages';
+import { OUTCOME_MESSAGES, showBillingOutcome } from '@/features/billing/billing-messages';
 import { buildPlans, type Plan } from '@/features/billing/build-plans';
 import { type BillingOutcome, sendBillingRequest } from '@/features/billing/send-billing-request';
 import { hasProAccess } from '@/features/billing/tier-checks';
@@ -33,8 +34,11 @@ export function usePaywall(): PaywallController {
 
   const request = useWrite(sendBillingRequest, {
     onSuccess: (outcome) => {
+      if (outcome === 'cancelled') return;
       const isClosing = outcome === 'purchased' || outcome === 'restored';
       if (isClosing || !navigation.isFocused()) showBillingOutcome(outcome);
+      // The footer shows this message, but iOS has no live regions.
+      else AccessibilityInfo.announceForAccessibility(OUTCOME_MESSAGES[outcome]);
     },
   });
 

@@ -26,10 +26,11 @@ export function LicensesScreen(): ReactNode {
         keyExtractor={({ name }) => name}
         contentContainerStyle={{ paddingBottom: spacing.card }}
         ListHeaderComponent={
-          <Text color="muted-foreground" className="pb-element">
+          <Text color="muted-foreground">
             Dogear is built with this open-source software. Thank you to its authors.
           </Text>
         }
+        ListHeaderComponentStyle={{ paddingBottom: spacing.element }}
         renderItem={({ item, index }) => (
           <ListCardSegment index={index} rowCount={PACKAGE_NOTICES.length}>
             <ListRow

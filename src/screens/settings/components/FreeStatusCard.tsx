@@ -37,7 +37,11 @@ export function FreeStatusCard({ quotaUsage }: { quotaUsage: Record<Quota, numbe
           limit={FREE_LIMITS[quota]}
         />
       ))}
-      <Button label="Get Dogear Pro" className="mt-1" onPress={() => promptUpgrade('upgrade')} />
+      <Button
+        label="Get Dogear Pro"
+        className="mt-1"
+        onPress={() => void promptUpgrade('upgrade')}
+      />
     </Card>
   );
 }

@@ -31,7 +31,7 @@ export function ProStatusCard({ entitlement, now }: ProStatusCardProps): ReactNo
 
   const card = (
     <Card variant="primary" className="flex-row items-center gap-element">
-      <View className="-my-2">
+      <View className="-my-2 -ml-1">
         <Mascot pose="graduate" size={76} />
       </View>
       <View className="flex-1">
@@ -40,12 +40,14 @@ export function ProStatusCard({ entitlement, now }: ProStatusCardProps): ReactNo
           {describeEntitlement(entitlement, now)}
         </Text>
         {isSubscription && (
-          <Text variant="captionStrong" color="primary-text">
-            Manage subscription
-          </Text>
+          <View className="mt-0.5 flex-row items-center gap-1.5">
+            <Text variant="captionStrong" color="primary-text" className="shrink">
+              Manage subscription
+            </Text>
+            <Icon name="external-link" size="sm" color="primary-text" />
+          </View>
         )}
       </View>
-      {isSubscription && <Icon name="external-link" color="primary-text" />}
     </Card>
   );
 

@@ -28,7 +28,11 @@ export function SubjectActions({ subject, isPro }: SubjectActionsProps): ReactNo
           icon="lock"
           message="This subject is locked on Free. You can still read your notes, and your progress is kept."
         />
-        <Button label="Unlock with Pro" icon="unlock" onPress={() => promptUpgrade('locked')} />
+        <Button
+          label="Unlock with Pro"
+          icon="unlock"
+          onPress={() => void promptUpgrade('locked')}
+        />
       </>
     );
   }

@@ -1,0 +1,120 @@
+import type { Page } from '@playwright/test';
+import { minutesInDay } from 'date-fns/constants';
+
+import { SAMPLE_SUBJECTS } from '../../dev/sample-library/sample-subjects';
+import { getButton, getText, openApp, openTab, pressButton, runDevCommand } from '../support/app';
+import { expect, test } from '../support/fixtures';
+import { generateQuiz, getPageTextField, pasteNotes, pickFixtures } from '../support/import';
+
+async function saveNewSubject(page: Page, name: string) {
+  await pressButton(page, 'New subject');
+  await page.getByLabel('Name').fill(name);
+  await pressButton(page, 'Save');
+}
+
+async function saveSecondSubject(page: Page) {
+  await saveNewSubject(page, 'Biology');
+  await pressButton(page, 'Back');
+  await saveNewSubject(page, 'Chemistry');
+}
+
+async function missQuestions(page: Page, questionCount: number) {
+  for (let index = 0; index < questionCount; index += 1) {
+    await pressButton(page, 'I don’t know');
+    await pressButton(page, 'Next');
+  }
+}
+
+function countImageFiles(page: Page) {
+  return page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const directory = await root.getDirectoryHandle('page-images', { create: true });
+    let fileCount = 0;
+    for await (const _fileName of directory.keys()) fileCount += 1;
+    return fileCount;
+  });
+}
+
+test.beforeEach(({ page }) => openApp(page));
+
+test('acceptance 2: a second subject on Free opens the Paywall and is not created', async ({
+  page,
+}) => {
+  await saveSecondSubject(page);
+
+  await expect(page.getByRole('heading', { name: 'Dogear Pro' })).toBeVisible();
+  await page.reload();
+  await expect(getButton(page, /Biology/)).toBeVisible();
+  await expect(getButton(page, /Chemistry/)).toBeHidden();
+});
+
+test('acceptance 8: saving a miss to a full Free loop opens the Paywall and leaves 30 items', async ({
+  page,
+}) => {
+  await saveNewSubject(page, 'Everything');
+  await pressButton(page, 'Import');
+  await pasteNotes(page, SAMPLE_SUBJECTS.flatMap(({ notes }) => notes).join('\n\n'));
+  await generateQuiz(page, { count: 30 });
+  await missQuestions(page, 30);
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Quick quiz');
+  await pasteNotes(page);
+  await generateQuiz(page, { count: 5 });
+  await missQuestions(page, 5);
+  await pressButton(page, 'Save to study loop');
+
+  await expect(page.getByRole('heading', { name: 'Dogear Pro' })).toBeVisible();
+  await page.reload();
+  await openTab(page, 'Review');
+  await expect(getText(page, '30 of 30 on Free')).toBeVisible();
+});
+
+test('acceptance 12: Delete all data empties Home and removes the image files', async ({
+  page,
+}) => {
+  await saveNewSubject(page, 'Biology');
+  await pressButton(page, 'Import');
+  await pickFixtures(page, 'Photo or screenshot', ['printed-page.jpg']);
+  await expect(getPageTextField(page)).not.toBeEmpty();
+  await page.reload();
+  await openTab(page, 'Settings');
+  expect(await countImageFiles(page)).toBeGreaterThan(0);
+
+  await pressButton(page, 'Delete all data');
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await pressButton(page, 'Delete everything');
+
+  await expect(getText(page, 'Add a subject to start.')).toBeVisible();
+  expect(await countImageFiles(page)).toBe(0);
+});
+
+test('an offline purchase completes the blocked action when the connection returns', async ({
+  page,
+  context,
+}) => {
+  await saveSecondSubject(page);
+  await getText(page, 'Save 49%').waitFor();
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+  await pressButton(page, 'Continue with Yearly');
+  await expect(getText(page, 'Will retry when online.')).toBeVisible();
+
+  await context.setOffline(false);
+
+  await expect(page.getByRole('heading', { name: 'Chemistry' })).toBeVisible();
+});
+
+test('a subscription survives a reload and locks a subject when it expires', async ({ page }) => {
+  await saveSecondSubject(page);
+  await pressButton(page, 'Continue with Yearly');
+  await page.getByRole('heading', { name: 'Chemistry' }).waitFor();
+  await page.reload();
+  await getButton(page, /Chemistry/).waitFor();
+  await expect(getButton(page, /Locked/)).toHaveCount(0);
+
+  await runDevCommand(page, 'advanceClock', 367 * minutesInDay);
+
+  await expect(getButton(page, /Locked/)).toHaveCount(1);
+});
