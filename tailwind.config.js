@@ -6,7 +6,7 @@ const formatPixels = (value) => `${value}px`;
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: { relative: true, files: ['./App.tsx', './src/**/*.{ts,tsx}'] },
+  content: { relative: true, files: ['./src/**/*.tsx', './src/components/ui/tones.ts'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
