@@ -1,18 +1,12 @@
-import { groupBy, partition, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
-import {
-  listPeriodTallies,
-  type PeriodTally,
-  PREVIOUS_PERIOD_INDEX,
-} from '@/features/analytics/analytics-repository';
+import type { SourceAttempts } from '@/features/analytics/analytics-repository';
 import type { Timeline } from '@/features/analytics/periods';
-import { listSubjects } from '@/features/subjects/subject-repository';
-import type { SqlReader } from '@/types/database';
 import type { Subject } from '@/types/subject';
 
 export type AccuracyPoint = { periodIndex: number; accuracy: number };
 
-export type AccuracySeries = {
+type AccuracySeries = {
   /** One point for each period that has attempts. */
   points: AccuracyPoint[];
   /** The share of correct attempts on the whole timeline, from 0 to 1. */
@@ -21,52 +15,79 @@ export type AccuracySeries = {
   change: number | null;
 };
 
-export type SubjectSeries = AccuracySeries & { subject: Subject };
+export type AccuracyReport = {
+  overall: AccuracySeries;
+  subjects: (AccuracySeries & { subject: Subject })[];
+};
 
-export type AccuracyReport = { overall: AccuracySeries; subjects: SubjectSeries[] };
+type Tally = { correctCount: number; attemptCount: number };
 
-/** Leaves out subjects without attempts on `timeline`, and returns null if that is all of them. */
-export async function getAccuracyReport(
-  reader: SqlReader,
-  timeline: Timeline,
-): Promise<AccuracyReport | null> {
-  const subjects: SubjectSeries[] = [];
-  const allTallies: PeriodTally[] = [];
-  for (const subject of await listSubjects(reader)) {
-    const tallies = await listPeriodTallies(reader, subject.id, timeline);
-    const series = buildSeries(tallies);
-    if (series) subjects.push({ ...series, subject });
-    allTallies.push(...tallies);
-  }
+// Bucket 0 holds the attempts before `previousStart`.
+const PREVIOUS_BUCKET = 1;
+const FIRST_PERIOD_BUCKET = 2;
 
-  const overall = buildSeries(allTallies);
-  return overall && { overall, subjects };
+/** Returns the boundaries by which `buildAccuracyReport` expects the attempts to be bucketed. */
+export function listBucketBoundaries({ previousStart, periodStarts }: Timeline): number[] {
+  return [previousStart, ...periodStarts];
 }
 
-function buildSeries(tallies: readonly PeriodTally[]): AccuracySeries | null {
-  const [previousTallies, currentTallies] = partition(
-    tallies,
-    (tally) => tally.periodIndex === PREVIOUS_PERIOD_INDEX,
-  );
-  if (currentTallies.length === 0) return null;
+/** Leaves out subjects without attempts on `timeline`, and returns null if that is all of them. */
+export function buildAccuracyReport(
+  subjects: readonly Subject[],
+  sources: readonly SourceAttempts[],
+  timeline: Timeline,
+): AccuracyReport | null {
+  const overall = buildSeries(sources, timeline);
+  const subjectSeries = subjects.flatMap((subject) => {
+    const subjectSources = sources.filter((source) => source.subjectId === subject.id);
+    const series = buildSeries(subjectSources, timeline);
+    return series ? [{ ...series, subject }] : [];
+  });
+  return overall && { overall, subjects: subjectSeries };
+}
 
-  // Integer keys enumerate in ascending order.
-  const talliesByPeriod = Object.entries(groupBy(currentTallies, (tally) => tally.periodIndex));
-  const accuracy = computeAccuracy(currentTallies);
+function buildSeries(
+  sources: readonly SourceAttempts[],
+  timeline: Timeline,
+): AccuracySeries | null {
+  const correctCounts = countBuckets(sources.map((source) => source.correctBuckets));
+  const missCounts = countBuckets(sources.map((source) => source.missedBuckets));
+
+  function getTally(bucket: number): Tally {
+    const correctCount = correctCounts[bucket] ?? 0;
+    return { correctCount, attemptCount: correctCount + (missCounts[bucket] ?? 0) };
+  }
+
+  const tallies = timeline.periodStarts
+    .map((_start, periodIndex) => ({ periodIndex, ...getTally(FIRST_PERIOD_BUCKET + periodIndex) }))
+    .filter((tally) => tally.attemptCount > 0);
+  if (tallies.length === 0) return null;
+
+  const accuracy = computeAccuracy(tallies);
+  const previousTally = getTally(PREVIOUS_BUCKET);
   return {
-    points: talliesByPeriod.map(([periodIndex, periodTallies]) => ({
-      periodIndex: Number(periodIndex),
-      accuracy: computeAccuracy(periodTallies),
+    points: tallies.map((tally) => ({
+      periodIndex: tally.periodIndex,
+      accuracy: computeAccuracy([tally]),
     })),
     accuracy,
     change:
-      previousTallies.length === 0
+      previousTally.attemptCount === 0
         ? null
-        : Math.round((accuracy - computeAccuracy(previousTallies)) * 100),
+        : Math.round((accuracy - computeAccuracy([previousTally])) * 100),
   };
 }
 
-function computeAccuracy(tallies: readonly PeriodTally[]): number {
+/** Returns a sparse array of counts, indexed by bucket. */
+function countBuckets(bucketLists: readonly number[][]): number[] {
+  const counts: number[] = [];
+  for (const buckets of bucketLists) {
+    for (const bucket of buckets) counts[bucket] = (counts[bucket] ?? 0) + 1;
+  }
+  return counts;
+}
+
+function computeAccuracy(tallies: readonly Tally[]): number {
   return (
     sumBy(tallies, (tally) => tally.correctCount) / sumBy(tallies, (tally) => tally.attemptCount)
   );

@@ -1,38 +1,31 @@
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 
-import type { Timeline } from '@/features/analytics/periods';
-import type { SqlReader } from '@/types/database';
-
-/** The `periodIndex` of a time before the first period. */
-export const PREVIOUS_PERIOD_INDEX = -1;
-
-const MAX_WEAK_SOURCE_COUNT = 5;
-
-export type PeriodTally = { periodIndex: number; attemptCount: number; correctCount: number };
-
-export type WeakSource = { id: string; title: string; accuracy: number };
-
-// A flagged question is a bad one, so its attempts say nothing about the learner.
-// CROSS JOIN fixes the join order, so that each source's attempts arrive together and need no sort.
-const COUNTED_ATTEMPTS = sql`
-  Source
-  CROSS JOIN Question ON Question.sourceId = Source.id AND NOT Question.flagged
-  CROSS JOIN Attempt ON Attempt.questionId = Question.id`;
+import type { SqlReader, SqlRow } from '@/types/database';
 
 /**
- * Builds a binary search for `time` in `periodStarts`. The caller computes those local midnights,
- * so SQLite needs no knowledge of time zones.
+ * The attempts on one saved source, each reduced to the bucket of its time. Given ascending
+ * boundaries, a time's bucket is the number of boundaries that it has reached.
  */
-function selectPeriodIndex(time: Sql, periodStarts: readonly number[]): Sql {
-  function selectBetween(lowIndex: number, highIndex: number): Sql {
-    if (lowIndex === highIndex) return sql`${lowIndex}`;
-    const middleIndex = Math.floor((lowIndex + highIndex + 1) / 2);
-    return sql`IIF(${time} < ${periodStarts[middleIndex]},
-      ${selectBetween(lowIndex, middleIndex - 1)}, ${selectBetween(middleIndex, highIndex)})`;
+export type SourceAttempts = {
+  sourceId: string;
+  subjectId: string;
+  title: string;
+  correctBuckets: number[];
+  missedBuckets: number[];
+};
+
+/** Builds a binary search. The caller computes local midnights, so SQLite needs no time zone. */
+function selectBucket(time: Sql, boundaries: readonly number[]): Sql {
+  function selectBetween(lowBucket: number, highBucket: number): Sql {
+    if (lowBucket === highBucket) return raw(String(lowBucket));
+    const middleBucket = Math.floor((lowBucket + highBucket) / 2);
+    return sql`IIF(${time} < ${boundaries[middleBucket]},
+      ${selectBetween(lowBucket, middleBucket)}, ${selectBetween(middleBucket + 1, highBucket)})`;
   }
-  return selectBetween(PREVIOUS_PERIOD_INDEX, periodStarts.length - 1);
+  return selectBetween(0, boundaries.length);
 }
 
+/** Like every figure of Analytics, it ignores unsaved sources and flagged questions. */
 export async function findFirstAnsweredAt(reader: SqlReader): Promise<number | null> {
   const attempt = await reader.getFirst<{ answeredAt: number }>(sql`
     SELECT answeredAt FROM Attempt CROSS JOIN QuestionProgress USING (questionId)
@@ -41,42 +34,36 @@ export async function findFirstAnsweredAt(reader: SqlReader): Promise<number | n
   return attempt?.answeredAt ?? null;
 }
 
-/** Returns a tally for each period in which the subject has attempts, the oldest first. */
-export function listPeriodTallies(
+export async function listSourceAttempts(
   reader: SqlReader,
-  subjectId: string,
-  { periodStarts, previousStart }: Timeline,
-): Promise<PeriodTally[]> {
-  return reader.getAll(sql`
-    SELECT ${selectPeriodIndex(sql`answeredAt`, periodStarts)} AS periodIndex,
-      COUNT(*) AS attemptCount, SUM(correct) AS correctCount
-    FROM ${COUNTED_ATTEMPTS}
-    WHERE Source.subjectId = ${subjectId} AND answeredAt >= ${previousStart}
-    GROUP BY periodIndex ORDER BY periodIndex`);
+  boundaries: readonly number[],
+): Promise<SourceAttempts[]> {
+  const bucket = selectBucket(sql`answeredAt`, boundaries);
+  // CROSS JOIN fixes the join order, so that each source's attempts arrive together. Grouping by
+  // bucket as well would sort every attempt, which takes longer than reading them.
+  const rows = await reader.getAll<SqlRow<SourceAttempts>>(sql`
+    SELECT sourceId, subjectId, title,
+      json_group_array(${bucket}) FILTER (WHERE correct) AS correctBuckets,
+      json_group_array(${bucket}) FILTER (WHERE NOT correct) AS missedBuckets
+    FROM Source
+    CROSS JOIN Question ON Question.sourceId = Source.id
+    CROSS JOIN Attempt ON Attempt.questionId = Question.id
+    WHERE isSaved AND NOT flagged
+    GROUP BY Source.id`);
+  return rows.map((row) => ({
+    ...row,
+    correctBuckets: JSON.parse(row.correctBuckets),
+    missedBuckets: JSON.parse(row.missedBuckets),
+  }));
 }
 
-/** Returns the saved sources that have a miss, by their accuracy over all time, the lowest first. */
-export function listWeakestSources(reader: SqlReader): Promise<WeakSource[]> {
-  return reader.getAll(sql`
-    SELECT Source.id, Source.title, AVG(correct) AS accuracy
-    FROM ${COUNTED_ATTEMPTS}
-    WHERE Source.isSaved
-    GROUP BY Source.id HAVING accuracy < 1
-    ORDER BY accuracy, COUNT(*) DESC
-    LIMIT ${MAX_WEAK_SOURCE_COUNT}`);
-}
-
-/** Counts the items due before `end` for each of `dayStarts`. The first day includes overdue ones. */
+/** Counts the items that fall due before each of `dayEnds`. The first day includes overdue ones. */
 export async function countDueItemsByDay(
   reader: SqlReader,
-  dayStarts: readonly number[],
-  end: number,
+  dayEnds: readonly number[],
 ): Promise<number[]> {
   const rows = await reader.getAll<{ dayIndex: number; itemCount: number }>(sql`
-    SELECT MAX(0, ${selectPeriodIndex(sql`dueAt`, dayStarts)}) AS dayIndex, COUNT(*) AS itemCount
-    FROM ActiveReviewItem WHERE dueAt < ${end}
-    GROUP BY dayIndex`);
-  return dayStarts.map(
-    (_start, index) => rows.find((row) => row.dayIndex === index)?.itemCount ?? 0,
-  );
+    SELECT ${selectBucket(sql`dueAt`, dayEnds)} AS dayIndex, COUNT(*) AS itemCount
+    FROM ActiveReviewItem GROUP BY dayIndex`);
+  return dayEnds.map((_end, index) => rows.find((row) => row.dayIndex === index)?.itemCount ?? 0);
 }

@@ -10,7 +10,7 @@ type QuestionSummary = Pick<
   'id' | 'sourceId' | 'type' | 'prompt' | 'answer' | 'pageIndex' | 'flagged'
 >;
 
-export type LibraryQuestion = QuestionSummary & {
+export type LibraryQuestion = Omit<QuestionSummary, 'sourceId'> & {
   source: SourceSummary;
   /** True if the question has a review item that can fall due. */
   isInReview: boolean;
@@ -27,9 +27,14 @@ export async function getLibrary(reader: SqlReader): Promise<Library> {
   const reviewQuestionIds = new Set(await listReviewQuestionIds(reader));
   const rowsBySourceId = groupBy(rows, (row) => row.sourceId);
 
+  // The fields are listed because spreading thousands of rows is slow without a JIT.
   const questions = sources.flatMap((source) =>
     (rowsBySourceId[source.id] ?? []).map((row) => ({
-      ...row,
+      id: row.id,
+      type: row.type,
+      prompt: row.prompt,
+      answer: row.answer,
+      pageIndex: row.pageIndex,
       source,
       flagged: row.flagged === 1,
       isInReview: reviewQuestionIds.has(row.id),

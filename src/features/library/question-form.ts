@@ -9,7 +9,7 @@ import {
 import { getAnswerKey } from '@/features/quiz/grade-short-answer';
 import type { Question, QuestionType } from '@/types/question';
 
-export const MAX_PROMPT_LENGTH = 500;
+const MAX_PROMPT_LENGTH = 500;
 export const MAX_ACCEPTED_ANSWER_COUNT = 10;
 
 const MAX_ANSWER_LENGTH = 300;

@@ -1,11 +1,14 @@
 import { range } from 'es-toolkit';
 
-import { type AccuracyReport, getAccuracyReport } from '@/features/analytics/accuracy-report';
+import {
+  type AccuracyReport,
+  buildAccuracyReport,
+  listBucketBoundaries,
+} from '@/features/analytics/accuracy-report';
 import {
   countDueItemsByDay,
   findFirstAnsweredAt,
-  listWeakestSources,
-  type WeakSource,
+  listSourceAttempts,
 } from '@/features/analytics/analytics-repository';
 import {
   buildTimeline,
@@ -13,7 +16,9 @@ import {
   type Timeline,
   type TimeRange,
 } from '@/features/analytics/periods';
+import { selectWeakestSources, type WeakSource } from '@/features/analytics/weakest-sources';
 import { hasProAccess } from '@/features/billing/tier-checks';
+import { listSubjects } from '@/features/subjects/subject-repository';
 import type { StorageServices } from '@/types/services';
 
 const FORECAST_DAY_COUNT = 14;
@@ -42,13 +47,14 @@ export async function loadAnalytics(
 
   const now = clock.getNow();
   const timeline = buildTimeline(timeRange, firstAnsweredAt, now);
-  const dayStarts = range(FORECAST_DAY_COUNT).map((dayOffset) => getDayStart(now, dayOffset));
+  const sources = await listSourceAttempts(database, listBucketBoundaries(timeline));
+  const dayEnds = range(FORECAST_DAY_COUNT).map((dayOffset) => getDayStart(now, dayOffset + 1));
   return {
     status: 'ready',
     now,
     timeline,
-    report: await getAccuracyReport(database, timeline),
-    dueCounts: await countDueItemsByDay(database, dayStarts, getDayStart(now, FORECAST_DAY_COUNT)),
-    weakestSources: await listWeakestSources(database),
+    report: buildAccuracyReport(await listSubjects(database), sources, timeline),
+    dueCounts: await countDueItemsByDay(database, dayEnds),
+    weakestSources: selectWeakestSources(sources),
   };
 }

@@ -8,7 +8,7 @@ import {
 import { createLibrarySearch, type SearchResult } from '@/features/library/library-search';
 import type { LibraryData } from '@/screens/library/load-library';
 
-export type LibrarySection = 'sources' | 'questions';
+type LibrarySection = 'sources' | 'questions';
 
 export type LibraryView = {
   section: LibrarySection;

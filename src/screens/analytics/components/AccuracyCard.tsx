@@ -60,7 +60,7 @@ export function AccuracyCard({ report, timeline }: AccuracyCardProps): ReactNode
         />
       </View>
       {timeline.daysPerPeriod > 1 && (
-        <Text variant="micro" color="muted-foreground" className="text-right">
+        <Text variant="micro" color="muted-foreground">
           Each point covers {timeline.daysPerPeriod} days.
         </Text>
       )}

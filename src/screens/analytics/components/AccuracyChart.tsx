@@ -14,7 +14,7 @@ const ACCURACY_TICKS = [0, 0.5, 1];
 /** A longer label, centred on the last period, would be cut off by the chart's edge. */
 const MAX_CENTERED_LABEL_LENGTH = 3;
 
-export type ChartLine = { key: string; color: string; points: AccuracyPoint[]; isDimmed: boolean };
+type ChartLine = { key: string; color: string; points: AccuracyPoint[]; isDimmed: boolean };
 
 /** `labels` must include the last period. */
 type AccuracyChartProps = { lines: readonly ChartLine[]; labels: readonly AxisLabel[] };

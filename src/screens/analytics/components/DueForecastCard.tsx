@@ -59,11 +59,13 @@ function Bars({
 }: DecoratorProps & Pick<DueForecastProps, 'dueCounts'>): ReactNode {
   const { colors } = useTheme();
   if (!x || !y || !bandwidth) return null;
+  // Where neighbouring counts would overlap, only every second or third bar shows its count.
+  const maxLabelWidth = getLabelWidth(Math.max(...dueCounts.slice(1)));
+  const labelInterval = Math.ceil(maxLabelWidth / (x(1) - x(0)));
+
   return dueCounts.map((count, dayOffset) => {
     const height = y(0) - y(count) + MIN_BAR_HEIGHT;
     const top = y(0) - height;
-    const label = String(count);
-    const minLabelX = (label.length * DIGIT_WIDTH) / 2;
     return (
       <G key={dayOffset}>
         <Rect
@@ -74,10 +76,10 @@ function Bars({
           rx={Math.min(BAR_RADIUS, height / 2)}
           fill={dayOffset === 0 ? colors.primary : colors['chart-bar']}
         />
-        {count > 0 && (
+        {count > 0 && dayOffset % labelInterval === 0 && (
           <ChartLabel
-            text={label}
-            x={Math.max(minLabelX, x(dayOffset) + bandwidth / 2)}
+            text={String(count)}
+            x={Math.max(getLabelWidth(count) / 2, x(dayOffset) + bandwidth / 2)}
             centerY={top - 8}
           />
         )}
@@ -113,4 +115,8 @@ function DayAxis({
       />
     </G>
   );
+}
+
+function getLabelWidth(count: number): number {
+  return String(count).length * DIGIT_WIDTH;
 }

@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { PillButton } from '@/components/ui/PillButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import type { WeakSource } from '@/features/analytics/analytics-repository';
+import type { WeakSource } from '@/features/analytics/weakest-sources';
 import { useStartPractice } from '@/features/quiz/use-start-practice';
 import { formatPercent } from '@/lib/format';
 import { useTheme } from '@/theme/use-theme';

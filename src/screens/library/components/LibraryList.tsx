@@ -82,7 +82,11 @@ export function LibraryList({ data, view }: { data: LibraryData; view: LibraryVi
             <FilterBar data={data} view={view} />
           </View>
         }
-        ListEmptyComponent={<NoMatches view={view} />}
+        ListEmptyComponent={
+          <View className="py-element">
+            <NoMatches view={view} />
+          </View>
+        }
         ListFooterComponent={
           data.isPro || result[section].length === 0 ? null : (
             <FreeLibraryCard lockedSourceCount={lockedSourceCount} />
