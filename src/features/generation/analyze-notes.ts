@@ -83,9 +83,7 @@ export async function analyzeNotes(
   const proseEntries = entries.filter(({ node, text }) => isBodyNode(node) && !text.endsWith('?'));
   const taggedEntries = selectSentencesToTag(language.isEnglish ? proseEntries : []);
   await slicer.mapItems(entries, (entry, position) => {
-    const words = taggedEntries.has(entry)
-      ? simplifyWords(tagWords(splitLabel(entry.text)?.description ?? entry.text))
-      : [];
+    const words = taggedEntries.has(entry) ? simplifyWords(tagWords(removeLabel(entry.text))) : [];
     const grammar = parseGrammar(words, entry.node, sentences.at(-1));
     const sentence = { ...entry, ...grammar, position, words, key: getPhraseKey(entry.text) };
     sentences.push(sentence);
@@ -118,6 +116,12 @@ function isStatement({ sentences }: Block): boolean {
     const [clause] = isTitleCase(text) ? [] : parseClauses(tagWords(text));
     return clause !== undefined && clause.verbIndex < clause.words.length - 1;
   });
+}
+
+/** "A cell has two parts: …" opens with a clause, not a label, and stays whole. */
+function removeLabel(text: string): string {
+  const parts = splitLabel(text);
+  return parts && !/ (?:is|are|has|have)\b/.test(parts.label) ? parts.description : text;
 }
 
 function parseGrammar(

@@ -47,8 +47,8 @@ export function extractFacts(
   return facts;
 }
 
-function isStrong({ score }: Fact): boolean {
-  return score >= STRONG_SCORE;
+function isStrong({ score, termStems, clueStems }: Fact): boolean {
+  return score >= STRONG_SCORE && !termStems.every((stem) => clueStems.includes(stem));
 }
 
 function applyPatterns(

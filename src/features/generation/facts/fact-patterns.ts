@@ -4,6 +4,7 @@ import { matchAppositiveDefinition } from '@/features/generation/facts/patterns/
 import { matchBracketedDefinition } from '@/features/generation/facts/patterns/bracketed-definition';
 import { matchClozeCard } from '@/features/generation/facts/patterns/cloze-card';
 import { matchCopularDefinition } from '@/features/generation/facts/patterns/copular-definition';
+import { matchCountedList } from '@/features/generation/facts/patterns/counted-list';
 import { matchDatedEvent } from '@/features/generation/facts/patterns/dated-event';
 import { matchEmphasizedTerm } from '@/features/generation/facts/patterns/emphasized-term';
 import { matchForeignYear } from '@/features/generation/facts/patterns/foreign-year';
@@ -48,6 +49,7 @@ export const SENTENCE_PATTERNS: readonly FactPattern[] = [
   matchAppositiveDefinition,
   matchBracketedDefinition,
   matchIdentifiedTerm,
+  matchCountedList,
   matchSecondName,
   matchPassiveAuthor,
   matchYearStatement,

@@ -17,6 +17,8 @@ const MIN_FIELD_COUNT = 3;
 const NOT_A_TERM =
   /[?？!,，;:：=+→>]|\b(?:vs|versus)\b|^[a-z]\d$|^\d+$|(?:^| )[\u0370-\u03FF](?: |$)/i;
 
+const MEASUREMENT = /(?:^|of )\d+ [a-z]+s\b/;
+
 /** Returns the term that a heading, bullet or cell names, or null when it names none. */
 export function readLabelTerm(
   label: string | null | undefined,
@@ -30,7 +32,7 @@ export function readLabelTerm(
     NOT_A_TERM.test(term.text.replace(/\b\++$/, ''))
   )
     return null;
-  if (isNumericTerm(term) || isVagueTerm(term)) return null;
+  if (MEASUREMENT.test(term.text) || isNumericTerm(term) || isVagueTerm(term)) return null;
   return vocabulary.language.isEnglish && isSentenceOpening(term.text) ? null : term;
 }
 
@@ -47,6 +49,7 @@ export function isPropertyLabel(label: string, vocabulary: Vocabulary): boolean 
 /** True for "There are two kinds", "For each group" and "Choose the size". */
 function isSentenceOpening(text: string): boolean {
   if (!text.includes(' ')) return false;
+  if (/^(?:how|why|when|where|here|there) /i.test(text)) return true;
 
   const words = tagWords(text);
   const [firstWord, secondWord] = words;
@@ -55,7 +58,7 @@ function isSentenceOpening(text: string): boolean {
     hasTag(firstWord, 'ADP', 'PRON', 'SCONJ', 'CCONJ', 'AUX', 'PART') ||
     hasTag(secondWord, 'DET', 'PRON', 'PART') ||
     hasTag(words.at(-1), 'ADP', 'AUX', 'PART', 'SCONJ') ||
-    /^(?:how|why|when|where|here|there)  | [a-z]{3,}[^e]ed$/i.test(text) ||
+    / [a-z]{3,}[^e]ed$/.test(text) ||
     (words.length > 3 && hasTag(firstWord, 'VERB') && !text.includes('ing ')) ||
     (verbIndex !== null && verbIndex < words.length - 1 && hasTag(words[verbIndex], 'AUX', 'VERB'))
   );

@@ -62,7 +62,7 @@ export function getImportance(term: Term, profile: NotesProfile): Importance {
   if (isPervasive && !isAcronym(term.text) && !isProperName(term)) return 'pervasive';
   if (definedKeys.has(term.key) || vocabulary.highlightedKeys.has(term.key)) return 'key';
   if (isNotableName(term) || term.aliases.length > 0) return 'key';
-  if (isFactList && (isProperName(term) || findCategory(term.key))) return 'key';
+  if (isFactList && (isProperName(term) || findCategory(term))) return 'key';
   if (!vocabulary.language.isEnglish && isProperName(term)) return 'recurring';
 
   return term.kind === 'concept' && mentionCount >= getMinMentionCount(term, vocabulary)

@@ -9,6 +9,7 @@ import {
 } from '@/features/generation/language/word';
 import {
   AMBIGUOUS_VERBS,
+  ARTICLES,
   createWordSet,
   FINITE_AUXILIARIES,
   RELATIVE_WORDS,
@@ -36,7 +37,10 @@ export function findMainVerbIndex(words: readonly Word[]): number | null {
     1,
     (word, index) => index >= limit || isMainVerb(word, words),
   );
-  return verbIndex < limit ? verbIndex : null;
+  if (verbIndex < limit) return verbIndex;
+
+  const nounIndex = findWordIndex(words, 1, (_, index) => isUnlistedVerb(words, index));
+  return nounIndex < limit ? nounIndex : null;
 }
 
 export function isPastTense(word: Word): boolean {
@@ -73,6 +77,27 @@ function isMainVerb(word: Word, words: readonly Word[]): boolean {
   if (describesNoun(word, words[index + 1]) || precedesOwnVerb(word, words.slice(index + 1)))
     return false;
   return isPastTense(word) || agreesWithSubject(word, subject);
+}
+
+/** With no verb in sight, a "noun" that an object follows is one: "Kelp shelters young fish". */
+function isUnlistedVerb(words: readonly Word[], index: number): boolean {
+  const [word, nextWord, wordAfterNext] = words.slice(index, index + 3);
+  const startsObject =
+    isOneOf(nextWord, ARTICLES) || (hasTag(nextWord, 'ADJ') && isNoun(wordAfterNext));
+  if (
+    word?.tag !== 'NOUN' ||
+    !startsObject ||
+    isCapitalized(word.text) ||
+    word.text.endsWith('ing')
+  )
+    return false;
+
+  const subject = words.slice(0, index);
+  return (
+    subject.every((entry) => hasTag(entry, 'DET', 'ADJ', 'NOUN', 'PROPN', 'PRON')) &&
+    !hasTag(subject.at(-1), 'DET', 'ADJ') &&
+    agreesWithSubject(word, subject)
+  );
 }
 
 function canEndSubject(subject: readonly Word[]): boolean {

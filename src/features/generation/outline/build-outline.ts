@@ -119,6 +119,8 @@ function toTableHeader(block: PageBlock, previousNode: OutlineNode | undefined):
 
 function canContain(parent: OutlineNode, child: OutlineNode): boolean {
   if (isTableBlock(parent)) return parent.kind === 'tableHeader' && child.kind === 'tableRow';
+  const isFinishedParagraph = parent.kind === 'paragraph' && parent.text.endsWith('.');
+  if (isFinishedParagraph && child.level <= parent.level) return false;
   return getRank(parent) < getRank(child);
 }
 

@@ -1,4 +1,5 @@
 import type { Fact } from '@/features/generation/facts/fact';
+import { isAcronym } from '@/features/generation/language/text';
 import { areOverlappingTerms, couldBeRight } from '@/features/generation/questions/could-be-right';
 import {
   findEntry,
@@ -32,8 +33,8 @@ const SUPPLEMENTARY_SIMILARITY = 3;
 /** Varies the choice among equals, so that a round does not repeat the same few options. */
 const SIMILARITY_JITTER = 0.5;
 
-/** A term that the notes never single out must be this long and frequent to look like one. */
-const MIN_PLAIN_TERM_LENGTH = 7;
+/** A term that the notes never single out must recur, and look technical, to pass for one. */
+const TECHNICAL_ENDING = /...(?:ane|ein|gen|[ao]se|sis|yte|ule|ism|some|ide|tor|ron|um|ia)s?$/;
 const MIN_PLAIN_TERM_MENTION_COUNT = 3;
 
 /** Multiple choice and true/false share one ranking. */
@@ -98,8 +99,10 @@ function canDistract(
     return true;
 
   const { text, key } = sibling.term;
-  return (
-    text.length >= MIN_PLAIN_TERM_LENGTH &&
-    listMentions(vocabulary, key).length >= MIN_PLAIN_TERM_MENTION_COUNT
-  );
+  const looksTechnical =
+    text.includes(' ') ||
+    isAcronym(text) ||
+    TECHNICAL_ENDING.test(text) ||
+    !vocabulary.language.isEnglish;
+  return looksTechnical && listMentions(vocabulary, key).length >= MIN_PLAIN_TERM_MENTION_COUNT;
 }

@@ -58,6 +58,7 @@ export const buildShortAnswer: QuestionBuilder = (fact, index) => {
 function listOtherSpellings({ kind, text }: Term): string[] {
   switch (kind) {
     case 'person':
+      if (text.includes(' and ')) return [text.split(' and ').reverse().join(' and ')];
       return /(?<= )(?![IVX]+$|the )[^\s\d]{3,}$/i.exec(text.replace(/ (?:the|of) .*/, '')) ?? [];
     case 'place':
       return [text.replace(/^(?:mount|lake|river) | (?:ocean|river|desert)$/i, '')];

@@ -27,7 +27,7 @@ function rateKinds(answer: Term, candidate: Term): number {
   if (answer.kind === 'person') return 3.5;
   if (answer.kind === 'name') return answer.category === candidate.category ? -0.5 : -1.5;
   if (answer.category === null || candidate.category === null) return 0;
-  return answer.kind === 'place' || findCategory(answer.key) ? -2.5 : -1;
+  return answer.kind === 'place' || findCategory(answer) ? -2.5 : -1;
 }
 
 function rateKindMismatch(first: Term, second: Term): number {

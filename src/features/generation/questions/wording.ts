@@ -1,5 +1,5 @@
 import { removeCrossReferences } from '@/features/generation/facts/clean-text';
-import type { Fact, Frame } from '@/features/generation/facts/fact';
+import type { Fact, FactMatch, Frame } from '@/features/generation/facts/fact';
 import {
   capitalizeText,
   isAcronym,
@@ -35,7 +35,7 @@ export function neutralizeArticle(article: string): string {
 }
 
 /** Returns the fact's direct question, or else its cloze with `article` before the gap. */
-export function formatPrompt({ question, frame }: Fact, article: string): string | null {
+export function formatPrompt({ question, frame }: FactMatch, article: string): string | null {
   return question ?? (frame && fillFrame(frame, neutralizeArticle(article), CLOZE_GAP));
 }
 

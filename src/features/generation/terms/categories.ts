@@ -183,22 +183,27 @@ const CATEGORIES = [
   ),
 ];
 
+// A concept matches in any inflection, but a name only as it is: "rock" is not "the Rockies".
 const getCategoriesByKey = once(() => {
   const entries = CATEGORIES.flatMap((category) =>
     category.members.map(
-      (member) => [getPhraseKey(member.replace(/^the /, '')), category] as const,
+      (member) => [getMemberKey(member.replace(/^the /, ''), category.kind), category] as const,
     ),
   );
   return new Map(entries.reverse());
 });
 
-export function findCategory(key: string): Category | undefined {
-  return getCategoriesByKey().get(key);
+export function findCategory({ text, key }: Pick<Term, 'text' | 'key'>): Category | undefined {
+  return getCategoriesByKey().get(getMemberKey(text, 'name')) ?? getCategoriesByKey().get(key);
 }
 
 /** Returns the members of the category that lists the term, or that the notes put it in. */
-export function listCategoryMembers({ key, category }: Pick<Term, 'key' | 'category'>): string[] {
+export function listCategoryMembers(term: Term): string[] {
   const isNamedCategory = ({ name, kind }: Category): boolean =>
-    name === category && kind !== 'concept';
-  return (findCategory(key) ?? CATEGORIES.find(isNamedCategory))?.members ?? [];
+    name === term.category && kind !== 'concept';
+  return (findCategory(term) ?? CATEGORIES.find(isNamedCategory))?.members ?? [];
+}
+
+function getMemberKey(text: string, kind: TermKind): string {
+  return kind === 'concept' ? getPhraseKey(text) : text.toUpperCase();
 }

@@ -86,7 +86,7 @@ function classifyListedTerm(
   { genus }: TermUsage,
 ): Classification | null {
   if (COUNTRY_NAMES.has(text.toLowerCase())) return { kind: 'place', category: 'country' };
-  const category = findCategory(key);
+  const category = findCategory({ text, key });
   // Units are named after people: "Newton discovered gravity".
   if (!category || (genus === 'person' && category.name === 'unit')) return null;
   return { kind: category.kind, category: category.name };

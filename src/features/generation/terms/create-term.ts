@@ -55,7 +55,7 @@ export function createTermFromWords(
 export function createTermFromLabel(label: string, vocabulary: Vocabulary, genus?: string): Term {
   const asides = [...label.matchAll(BRACKETED_ASIDE)].map(([, aside = '']) => aside);
   const [name = '', ...otherNames] = splitAlternatives(label.replace(BRACKETED_ASIDE, ''));
-  const [, article = '', text = name] = /^(?:(the|an?) (?=..))?["“]?(.+?)["”]?$/i.exec(name) ?? [];
+  const [, article = '', text = name] = /^(?:(the) (?=..))?["“]?(.+?)["”]?$/i.exec(name) ?? [];
   const term = createTerm(text, vocabulary, {
     article: article.toLowerCase(),
     genus,

@@ -82,7 +82,7 @@ const NAME_CATEGORIES = {
   document:
     'act agreement amendment bill carta charter code constitution declaration doctrine pact plan proclamation treaty',
   organization:
-    'alliance army assembly association bank board committee company congress council court empire league nations parliament party republic senate union',
+    'alliance army assembly association bank board committee company congress council court empire league nations navy parliament party republic senate union',
 };
 
 /** Maps a word of a name to what the name denotes: "Treaty" to "document". */

@@ -14,7 +14,7 @@ const GENERIC_NOUNS = createWordSet(`
   content country course day detail difference direction disadvantage effect end event example fact factor
   feature figure focus form goal group human idea individual information instance issue item job key kind
   lecture level life list location lot majority material method model name need number object one option order
-  organism other outcome page part people period person piece place plant point presence problem process purpose
+  organism other outcome page part people period person piece place plant point presence problem process purchase purpose
   question reason rest result right role rule section set side situation size solution sort source
   stage step structure student study stuff system task term text thing time today top topic trick type unit use usefulness user value variety version way word world year
 `);
@@ -22,8 +22,7 @@ const GENERIC_NOUNS = createWordSet(`
 /** Words that make a phrase depend on its context, or a matter of opinion. */
 const VAGUE_MODIFIERS = createWordSet(`
   actual additional all another any bad best better big both certain corresponding different each
-  either entire every few fewer following former further given good her his important its latter
-  less main major many more most much my neither new next no other others our overall own
+  either entire every few fewer following former further given good her higher his important its larger latter less main major many more most much my neither new next no other others our overall own
   particular possible previous remaining resulting same several similar single some such that
   their these this those typical usual various what whole wide your
 `);
@@ -41,7 +40,7 @@ export function isVagueTerm(term: Term): boolean {
   if (VAGUE_MODIFIERS.has(firstWord) || NUMBER_WORDS.includes(firstWord)) return true;
   if (
     /^(?:.$|[a-z] )/.test(term.text) ||
-    / (?:example|way|thing|kind|reason)s?$/.test(term.text) ||
+    / (?:example|information|way|thing|kind|reason)s?$/.test(term.text) ||
     RANKED_PHRASE.test(term.text)
   )
     return true;

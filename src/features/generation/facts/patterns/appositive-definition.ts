@@ -19,6 +19,7 @@ import { createTermFromWords } from '@/features/generation/terms/create-term';
 
 const SCORE = 7.5;
 const MIN_DEFINITION_LENGTH = 5;
+const MAX_EXAMPLE_LIST_LENGTH = 10;
 const MEANING_LINKS = ['which means that it is', 'which means that'];
 const IDENTITY_LINKS = ['which is simply', 'which is', 'which are', 'that is ,', 'or', 'literally'];
 
@@ -53,7 +54,7 @@ function readApposition(sentenceWords: readonly Word[], markIndex: number): Appo
   const meaningStart = matchPhrase(sentenceWords, markIndex + 1, MEANING_LINKS);
   const start =
     meaningStart ?? matchPhrase(sentenceWords, markIndex + 1, IDENTITY_LINKS) ?? markIndex + 1;
-  const end = findWordIndex(sentenceWords, start, (word) => ',;—'.includes(word.text));
+  const end = findAppositionEnd(sentenceWords, start);
   const words = sentenceWords.slice(start, end);
   if (words.length < MIN_DEFINITION_LENGTH || continuesAsList(sentenceWords.slice(end), words))
     return null;
@@ -62,6 +63,15 @@ function readApposition(sentenceWords: readonly Word[], markIndex: number): Appo
   return meaningStart !== null || isGloss
     ? { words, isPlural: false }
     : readQualifiedNounPhrase(words);
+}
+
+/** The commas after "such as" belong to the apposition's own list of examples. */
+function findAppositionEnd(words: readonly Word[], start: number): number {
+  const end = findWordIndex(words, start, (word) => ',;—'.includes(word.text));
+  const listsExamples = words
+    .slice(start, end)
+    .some((word) => word.text === 'like' || word.text === 'such');
+  return listsExamples && words.length - end <= MAX_EXAMPLE_LIST_LENGTH ? words.length : end;
 }
 
 function continuesAsList(

@@ -5,7 +5,7 @@ import {
   isShortValue,
   readValueTerm,
 } from '@/features/generation/facts/value-term';
-import type { OutlineNode } from '@/features/generation/outline/build-outline';
+import { listAncestors, type OutlineNode } from '@/features/generation/outline/build-outline';
 import {
   isAttributeLabel,
   isOrganizingLabel,
@@ -29,7 +29,8 @@ export const matchLabelledValue: FactPattern = ({ node, index }, vocabulary) => 
   )
     return [];
 
-  return [{ ...askForPairedValue(term, pair.label), pool: `values under ${node.parent?.text}` }];
+  const heading = listAncestors(node).find(({ kind }) => kind === 'heading');
+  return [{ ...askForPairedValue(term, pair.label), pool: `values under ${heading?.text}` }];
 };
 
 function readPair(node: OutlineNode | null | undefined): LabelledText | null {

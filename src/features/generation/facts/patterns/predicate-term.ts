@@ -6,7 +6,7 @@ import type { Clause } from '@/features/generation/language/clause';
 import { hasTag, isComma, isOneOf, type Word } from '@/features/generation/language/word';
 import { createWordSet } from '@/features/generation/language/word-lists';
 
-const SCORE = 4.2;
+const SCORE = 4.5;
 const QUALIFIED_PENALTY = 1.5;
 const MID_SENTENCE_PENALTY = 0.3;
 const MAX_CLAUSE_LENGTH = 28;

@@ -65,11 +65,16 @@ function isExactAmount(words: readonly Word[], index: number): boolean {
   const [previousWord, word, nextWord] = [words[index - 1], words[index], words[index + 1]];
   if (
     !previousWord ||
-    /^(?:one|0)$/.test(word?.lowercase ?? '') ||
+    /^(?:one|0\d*)$/.test(word?.lowercase ?? '') ||
     hasTag(previousWord, 'DET', 'PROPN')
   )
     return false;
+  const isOneOfSeveral =
+    hasTag(nextWord, 'CCONJ') || (hasTag(previousWord, 'CCONJ') && hasTag(words[index - 2], 'NUM'));
   return (
-    !isOneOf(previousWord, BOUNDS) && !isOneOf(nextWord, MONTHS) && !isOneOf(previousWord, MONTHS)
+    !isOneOfSeveral &&
+    !isOneOf(previousWord, BOUNDS) &&
+    !isOneOf(nextWord, MONTHS) &&
+    !isOneOf(previousWord, MONTHS)
   );
 }

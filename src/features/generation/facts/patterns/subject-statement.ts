@@ -7,7 +7,7 @@ import { getSubjectWords, type Clause } from '@/features/generation/language/cla
 import { askForSubject } from '@/features/generation/language/direct-question';
 import { isPassiveParticiple, isPastTense } from '@/features/generation/language/main-verb';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
-import { hasTag, isOneOf } from '@/features/generation/language/word';
+import { hasTag, isOneOf, joinWords } from '@/features/generation/language/word';
 import { COPULAS } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
 import { OCCUPATIONS_BY_VERB, PERSONAL_VERBS } from '@/features/generation/terms/name-lists';
@@ -24,7 +24,7 @@ export const matchSubjectStatement: FactPattern = ({ clauses }, vocabulary) =>
   clauses.flatMap((clause): FactMatch[] => {
     const { words, verbIndex } = clause;
     const subject = getSubjectWords(clause);
-    if (!isNounPhrase(subject)) return [];
+    if (!isNounPhrase(subject) && !isPairOfAuthors(clause)) return [];
 
     const term = createTermFromWords(subject, vocabulary, inferGenus(clause));
     if (!isEstablishedTerm(term, vocabulary)) return [];
@@ -52,6 +52,12 @@ export const matchSubjectStatement: FactPattern = ({ clauses }, vocabulary) =>
       },
     ];
   });
+
+function isPairOfAuthors(clause: Clause): boolean {
+  const isPersonalVerb =
+    isOneOf(clause.verb, PERSONAL_VERBS) || OCCUPATIONS_BY_VERB.has(clause.verb.text);
+  return isPersonalVerb && /^[A-Z]\w+ and [A-Z]\w+$/.test(joinWords(getSubjectWords(clause)));
+}
 
 function inferGenus({ words, verb, verbIndex }: Clause): string | undefined {
   if (!isOneOf(verb, COPULAS))

@@ -8,6 +8,7 @@ import {
 } from '@/features/generation/facts/value-term';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import { tagWords } from '@/features/generation/language/tag-words';
+import { isAcronym } from '@/features/generation/language/text';
 import { isDefinitionLabel } from '@/features/generation/outline/labels';
 import { findCellHeaders } from '@/features/generation/outline/table-headers';
 import { createTerm } from '@/features/generation/terms/create-term';
@@ -45,7 +46,7 @@ export const matchTableCell: FactPattern = ({ node, index, text }, vocabulary) =
 };
 
 function askForValue(value: Term, subject: Term, attribute: Term, isEnglish: boolean): FactMatch {
-  const property = `the ${attribute.midSentenceText}`;
+  const property = `the ${isAcronym(attribute.text) ? attribute.text : attribute.text.toLowerCase()}`;
   const pair = askForPairedValue(value, [subject.text, attribute.text].filter(Boolean).join(': '));
   if (!isEnglish || attribute.isPlural || !isNounPhrase(tagWords(property))) return pair;
 

@@ -1,0 +1,27 @@
+import { matchAbbreviation } from '@/features/generation/facts/patterns/abbreviation';
+import { applyPattern } from '@test/generation';
+
+describe('matchAbbreviation', () => {
+  it.each([
+    [
+      'an acronym in brackets',
+      'Note the estimated time of arrival (ETA).',
+      'What does ETA stand for?',
+      'estimated time of arrival',
+    ],
+    [
+      'an expansion after its acronym',
+      'VHF stands for very high frequency.',
+      'What does VHF stand for?',
+      'very high frequency',
+    ],
+  ])('asks about %s', async (_, text, prompt, answer) => {
+    expect(await applyPattern(matchAbbreviation, text)).toContainEqual([prompt, answer]);
+  });
+
+  it('ignores brackets that do not hold initials', async () => {
+    const matches = await applyPattern(matchAbbreviation, 'Call the coastguard (VHF).');
+
+    expect(matches).toEqual([]);
+  });
+});

@@ -1,0 +1,25 @@
+import { matchBracketedDefinition } from '@/features/generation/facts/patterns/bracketed-definition';
+import { applyPattern } from '@test/generation';
+
+describe('matchBracketedDefinition', () => {
+  it('asks about a definition in brackets', async () => {
+    const matches = await applyPattern(
+      matchBracketedDefinition,
+      'The plain is covered in loess (silt that the wind has laid down).',
+    );
+
+    expect(matches).toContainEqual([
+      'Which term matches “Silt that the wind has laid down”?',
+      'loess',
+    ]);
+  });
+
+  it('ignores a remark in brackets', async () => {
+    const matches = await applyPattern(
+      matchBracketedDefinition,
+      'The plain is covered in loess (as we saw last week).',
+    );
+
+    expect(matches).toEqual([]);
+  });
+});

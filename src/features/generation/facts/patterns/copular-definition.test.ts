@@ -1,0 +1,35 @@
+import { matchCopularDefinition } from '@/features/generation/facts/patterns/copular-definition';
+import { applyPattern } from '@test/generation';
+
+describe('matchCopularDefinition', () => {
+  it.each([
+    [
+      '"is"',
+      'An estuary is the tidal mouth of a river.',
+      'Which term means “the tidal mouth of a river”?',
+      'estuary',
+    ],
+    [
+      '"refers to"',
+      'Fetch refers to the distance that wind blows over water.',
+      'Which term means “the distance that wind blows over water”?',
+      'Fetch',
+    ],
+    [
+      'the second of two clauses',
+      'A gulf is a deep inlet of the sea, and a cape is a point of land by the sea.',
+      'Which term means “a point of land by the sea”?',
+      'cape',
+    ],
+  ])('asks about %s', async (_, text, prompt, answer) => {
+    expect(await applyPattern(matchCopularDefinition, text)).toContainEqual([prompt, answer]);
+  });
+
+  it.each([
+    ['an opinion', 'Sailing is a great way of seeing the coast.'],
+    ['a mere classification', 'A tern is a bird.'],
+    ['an unresolved pronoun', 'It is the tidal mouth of a river.'],
+  ])('ignores %s', async (_, text) => {
+    expect(await applyPattern(matchCopularDefinition, text)).toEqual([]);
+  });
+});

@@ -1,0 +1,25 @@
+import { matchCountedList } from '@/features/generation/facts/patterns/counted-list';
+import { applyPattern } from '@test/generation';
+
+describe('matchCountedList', () => {
+  it('asks about a complete list', async () => {
+    const matches = await applyPattern(
+      matchCountedList,
+      'The three parts of an insect are the head, the thorax and the abdomen.',
+    );
+
+    expect(matches).toContainEqual([
+      'The three parts of an insect are the head, the thorax and the _____.',
+      'abdomen',
+    ]);
+  });
+
+  it('ignores a list that may have other members', async () => {
+    const matches = await applyPattern(
+      matchCountedList,
+      'Common insects are ants, bees and wasps.',
+    );
+
+    expect(matches).toEqual([]);
+  });
+});

@@ -1,0 +1,29 @@
+import { matchDatedEvent } from '@/features/generation/facts/patterns/dated-event';
+import { applyPattern } from '@test/generation';
+
+describe('matchDatedEvent', () => {
+  it.each([
+    [
+      'a year before the event',
+      '1805 - Battle of Trafalgar',
+      '“Battle of Trafalgar” – in which year?',
+      '1805',
+    ],
+    [
+      'a year after the event',
+      'Suez Canal opens: 1869',
+      '“Suez Canal opens” – in which year?',
+      '1869',
+    ],
+    ['a full date', '- 15 April 1912: Titanic sinks', '“Titanic sinks” – in which year?', '1912'],
+  ])('asks about %s', async (_, text, prompt, answer) => {
+    expect(await applyPattern(matchDatedEvent, text)).toContainEqual([prompt, answer]);
+  });
+
+  it.each([
+    ['the date of the notes', 'Lecture date: 3 May 2024'],
+    ['a vague section title', '## 1930 - Hard Times Return\n- Prices fall'],
+  ])('ignores %s', async (_, text) => {
+    expect(await applyPattern(matchDatedEvent, text)).toEqual([]);
+  });
+});

@@ -1,0 +1,22 @@
+import { matchEmphasizedTerm } from '@/features/generation/facts/patterns/emphasized-term';
+import { applyPattern } from '@test/generation';
+
+describe('matchEmphasizedTerm', () => {
+  it('asks about a bold modifier', async () => {
+    const matches = await applyPattern(
+      matchEmphasizedTerm,
+      'A **neap** tide has the smallest range.',
+    );
+
+    expect(matches).toContainEqual(['A(n) _____ tide has the smallest range.', 'neap']);
+  });
+
+  it('ignores stress on an adverb', async () => {
+    const matches = await applyPattern(
+      matchEmphasizedTerm,
+      'A compass does **not** point to true north.',
+    );
+
+    expect(matches).toEqual([]);
+  });
+});

@@ -1,0 +1,42 @@
+import { matchLabelledDefinition } from '@/features/generation/facts/patterns/labelled-definition';
+import { applyPattern } from '@test/generation';
+
+describe('matchLabelledDefinition', () => {
+  it.each([
+    [
+      'a colon',
+      'Keel: the beam along the bottom of a hull',
+      'Which term means “the beam along the bottom of a hull”?',
+      'Keel',
+    ],
+    [
+      'a dash after bold text',
+      '- **Tiller** – the bar that turns the rudder',
+      'Which term means “the bar that turns the rudder”?',
+      'Tiller',
+    ],
+    [
+      'a description that repeats the term',
+      'Cleat: A cleat is a fitting that holds a rope.',
+      'Which term means “a fitting that holds a rope”?',
+      'Cleat',
+    ],
+    [
+      'a description that is no noun phrase',
+      'Reefing = reduces the area of a sail',
+      'Which term matches “Reduces the area of a sail”?',
+      'Reefing',
+    ],
+  ])('asks about %s', async (_, text, prompt, answer) => {
+    expect(await applyPattern(matchLabelledDefinition, text)).toContainEqual([prompt, answer]);
+  });
+
+  it.each([
+    ['a label that only organises the notes', 'Example 2: a boat with two masts'],
+    ['a clause before a colon', 'There are two rules: keep watch and give way'],
+    ['a formula', 'Drag = friction + wave resistance'],
+    ['a description that points at the page', 'Knots: the three shown in the figure'],
+  ])('ignores %s', async (_, text) => {
+    expect(await applyPattern(matchLabelledDefinition, text)).toEqual([]);
+  });
+});

@@ -1,0 +1,19 @@
+import { matchLabelledValue } from '@/features/generation/facts/patterns/labelled-value';
+import { applyPattern } from '@test/generation';
+
+describe('matchLabelledValue', () => {
+  it('asks about a run of pairs', async () => {
+    const matches = await applyPattern(
+      matchLabelledValue,
+      'Peru - Lima\nGhana - Accra\nNepal - Kathmandu',
+    );
+
+    expect(matches).toContainEqual(['What goes with “Ghana”?', 'Accra']);
+  });
+
+  it('ignores a lone pair', async () => {
+    const matches = await applyPattern(matchLabelledValue, 'Tutor: Ms Okafor');
+
+    expect(matches).toEqual([]);
+  });
+});

@@ -1,0 +1,25 @@
+import { matchNamedAfterwards } from '@/features/generation/facts/patterns/named-afterwards';
+import { applyPattern } from '@test/generation';
+
+describe('matchNamedAfterwards', () => {
+  it('asks about a name for the previous sentence', async () => {
+    const matches = await applyPattern(
+      matchNamedAfterwards,
+      'Waves bend in shallow water. This is called refraction.',
+    );
+
+    expect(matches).toContainEqual([
+      'Waves bend in shallow water. This is called _____.',
+      'refraction',
+    ]);
+  });
+
+  it('ignores a previous sentence that cannot stand alone', async () => {
+    const matches = await applyPattern(
+      matchNamedAfterwards,
+      'They bend there. This is called refraction.',
+    );
+
+    expect(matches).toEqual([]);
+  });
+});

@@ -1,0 +1,23 @@
+import { matchNamedTerm } from '@/features/generation/facts/patterns/named-term';
+import { applyPattern } from '@test/generation';
+
+describe('matchNamedTerm', () => {
+  it.each([
+    ['"is called"', 'A young eel is called an elver.', 'What is a young eel called?', 'elver'],
+    [
+      'a name inside the sentence',
+      'Fish breathe through organs called gills.',
+      'Fish breathe through organs called _____.',
+      'gills',
+    ],
+  ])('asks about %s', async (_, text, prompt, answer) => {
+    expect(await applyPattern(matchNamedTerm, text)).toContainEqual([prompt, answer]);
+  });
+
+  it.each([
+    ['a description that is elsewhere', 'This stage is called the smolt.'],
+    ['two names at once', 'Mars has two moons called Phobos and Deimos.'],
+  ])('ignores %s', async (_, text) => {
+    expect(await applyPattern(matchNamedTerm, text)).toEqual([]);
+  });
+});

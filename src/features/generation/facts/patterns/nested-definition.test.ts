@@ -1,0 +1,37 @@
+import { matchNestedDefinition } from '@/features/generation/facts/patterns/nested-definition';
+import { applyPattern } from '@test/generation';
+
+describe('matchNestedDefinition', () => {
+  it.each([
+    [
+      'an only child bullet',
+      '- Leeway\n  - The sideways drift of a boat',
+      'Which term means “the sideways drift of a boat”?',
+      'Leeway',
+    ],
+    [
+      'a definition list',
+      'draught\n:   the depth of water that a hull needs',
+      'Which term means “the depth of water that a hull needs”?',
+      'draught',
+    ],
+    [
+      'a property under a heading',
+      '## Ballast\n- Keeps the boat upright\n- Adds weight low down',
+      'Which term matches “Keeps the boat upright”?',
+      'Ballast',
+    ],
+  ])('asks about %s', async (_, text, prompt, answer) => {
+    expect(await applyPattern(matchNestedDefinition, text)).toContainEqual([prompt, answer]);
+  });
+
+  it.each([
+    [
+      'the items of a list',
+      '## Equipment\n- A spare coil of rope\n- A waterproof chart of the bay',
+    ],
+    ['bullets after a finished sentence', 'Painted steel.\n\n- Keeps the boat upright'],
+  ])('ignores %s', async (_, text) => {
+    expect(await applyPattern(matchNestedDefinition, text)).toEqual([]);
+  });
+});

@@ -1,0 +1,16 @@
+import { matchOpeningTerm } from '@/features/generation/facts/patterns/opening-term';
+import { applyPattern } from '@test/generation';
+
+describe('matchOpeningTerm', () => {
+  it('asks about a term after "In"', async () => {
+    const matches = await applyPattern(matchOpeningTerm, 'In meiosis, a cell divides twice.');
+
+    expect(matches).toContainEqual(['In _____, a cell divides twice.', 'meiosis']);
+  });
+
+  it('ignores a set phrase', async () => {
+    const matches = await applyPattern(matchOpeningTerm, 'In many cases, a cell divides twice.');
+
+    expect(matches).toEqual([]);
+  });
+});

@@ -1,0 +1,16 @@
+import { matchPredicateTerm } from '@/features/generation/facts/patterns/predicate-term';
+import { applyPattern } from '@test/generation';
+
+describe('matchPredicateTerm', () => {
+  it('asks about the last noun phrase', async () => {
+    const matches = await applyPattern(matchPredicateTerm, 'Bile is stored in the gallbladder.');
+
+    expect(matches).toContainEqual(['Bile is stored in the _____.', 'gallbladder']);
+  });
+
+  it('ignores an open list of examples', async () => {
+    const matches = await applyPattern(matchPredicateTerm, 'Seabirds include gulls.');
+
+    expect(matches).toEqual([]);
+  });
+});

@@ -1,0 +1,17 @@
+import { matchQuantityStatement } from '@/features/generation/facts/patterns/quantity-statement';
+import { applyPattern } from '@test/generation';
+
+describe('matchQuantityStatement', () => {
+  it('asks about a count', async () => {
+    const matches = await applyPattern(matchQuantityStatement, 'A spider has eight legs.');
+
+    expect(matches).toContainEqual(['A spider has _____ legs.', 'eight']);
+  });
+
+  it.each([
+    ['a bound', 'The reef holds more than 400 species.'],
+    ['a day of the month', 'The ship sailed on 10 April.'],
+  ])('ignores %s', async (_, text) => {
+    expect(await applyPattern(matchQuantityStatement, text)).toEqual([]);
+  });
+});

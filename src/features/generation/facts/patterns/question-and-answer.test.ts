@@ -1,0 +1,36 @@
+import { matchQuestionAndAnswer } from '@/features/generation/facts/patterns/question-and-answer';
+import { applyPattern } from '@test/generation';
+
+describe('matchQuestionAndAnswer', () => {
+  it.each([
+    [
+      'a marked card',
+      'Q: Which knot makes a fixed loop?\nA: Bowline.',
+      'Which knot makes a fixed loop?',
+      'Bowline',
+    ],
+    [
+      'questions with the answer on the next line',
+      'Which side is port?\nLeft\n\nWhich light is green?\nStarboard',
+      'Which side is port?',
+      'Left',
+    ],
+    [
+      'a definition, turned round',
+      'Q: What is a halyard?\nA: A rope that raises a sail.',
+      'Which term means “a rope that raises a sail”?',
+      'halyard',
+    ],
+  ])('asks about %s', async (_, text, prompt, answer) => {
+    expect(await applyPattern(matchQuestionAndAnswer, text)).toContainEqual([prompt, answer]);
+  });
+
+  it('ignores a rhetorical question', async () => {
+    const matches = await applyPattern(
+      matchQuestionAndAnswer,
+      'So what keeps a boat afloat? Think about a bath.',
+    );
+
+    expect(matches).toEqual([]);
+  });
+});

@@ -1,0 +1,37 @@
+import { matchSubjectStatement } from '@/features/generation/facts/patterns/subject-statement';
+import { applyPattern } from '@test/generation';
+
+describe('matchSubjectStatement', () => {
+  it.each([
+    ['a verb that looks like a noun', 'the gizzard stores grit', 'What stores grit?', 'gizzard'],
+    [
+      'a plural subject, hiding its number',
+      'Gills absorb oxygen from water.',
+      'What absorbs oxygen from water?',
+      'Gills',
+    ],
+    [
+      'a person after an occupation',
+      'The Norwegian explorer Roald Amundsen reached the South Pole.',
+      'Who reached the South Pole?',
+      'Roald Amundsen',
+    ],
+    [
+      'a pronoun after a definition',
+      'Kelp is a brown seaweed. It shelters young fish.',
+      'What shelters young fish?',
+      'Kelp',
+    ],
+  ])('asks about %s', async (_, text, prompt, answer) => {
+    expect(await applyPattern(matchSubjectStatement, text)).toContainEqual([prompt, answer]);
+  });
+
+  it.each([
+    ['a demonstrative subject', 'These organs absorb oxygen from water.'],
+    ['a reference to a figure', 'Gills absorb oxygen as shown in the diagram.'],
+    ['a vague subject', 'Many people enjoy sailing.'],
+    ['a fragment with a participle', 'the force needed to lift an anchor'],
+  ])('ignores %s', async (_, text) => {
+    expect(await applyPattern(matchSubjectStatement, text)).toEqual([]);
+  });
+});

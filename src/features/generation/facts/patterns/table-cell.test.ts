@@ -1,0 +1,42 @@
+import { matchTableCell } from '@/features/generation/facts/patterns/table-cell';
+import { applyPattern } from '@test/generation';
+
+describe('matchTableCell', () => {
+  it.each([
+    [
+      'a glossary row',
+      '| Term | Meaning |\n|---|---|\n| Bow | the front end of a boat |',
+      'Which term means “the front end of a boat”?',
+      'Bow',
+    ],
+    [
+      'a short value',
+      '| Country | Capital | Currency |\n|---|---|---|\n| Peru | Lima | Sol |',
+      'What is the currency of Peru?',
+      'Sol',
+    ],
+    [
+      'a column of a comparison',
+      '| | Sloop | Ketch |\n|---|---|---|\n| Rig | One tall mast | Two shorter masts |',
+      'Which term matches “Rig: Two shorter masts”?',
+      'Ketch',
+    ],
+    [
+      'columns that are separate lists',
+      '| RAM | ROM |\n|---|---|\n| Volatile | Permanent |',
+      'Which term matches “Permanent”?',
+      'ROM',
+    ],
+  ])('asks about %s', async (_, text, prompt, answer) => {
+    expect(await applyPattern(matchTableCell, text)).toContainEqual([prompt, answer]);
+  });
+
+  it('ignores a yes or no', async () => {
+    const matches = await applyPattern(
+      matchTableCell,
+      '| Boat | Keel | Engine |\n|---|---|---|\n| Dinghy | no | no |',
+    );
+
+    expect(matches).toEqual([]);
+  });
+});

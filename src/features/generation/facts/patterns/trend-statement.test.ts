@@ -1,0 +1,25 @@
+import { matchTrendStatement } from '@/features/generation/facts/patterns/trend-statement';
+import { applyPattern } from '@test/generation';
+
+describe('matchTrendStatement', () => {
+  it.each([
+    [
+      'two linked changes',
+      'As depth increases, the temperature falls.',
+      'As depth increases, the temperature _____.',
+      'falls',
+    ],
+    ['an arrow', 'warm water -> less oxygen', '“Warm water” leads to _____ oxygen.', 'less'],
+  ])('asks about %s', async (_, text, prompt, answer) => {
+    expect(await applyPattern(matchTrendStatement, text)).toContainEqual([prompt, answer]);
+  });
+
+  it('ignores a hedged trend', async () => {
+    const matches = await applyPattern(
+      matchTrendStatement,
+      'As depth increases, the temperature sometimes falls.',
+    );
+
+    expect(matches).toEqual([]);
+  });
+});

@@ -1,0 +1,22 @@
+import { matchYearStatement } from '@/features/generation/facts/patterns/year-statement';
+import { applyPattern } from '@test/generation';
+
+describe('matchYearStatement', () => {
+  it.each([
+    ['a closing year', 'The Titanic sank in 1912.', 'In which year did the Titanic sink?', '1912'],
+    [
+      'an opening year',
+      'In 1914, the Panama Canal was opened.',
+      'In which year was the Panama Canal opened?',
+      '1914',
+    ],
+  ])('asks about %s', async (_, text, prompt, answer) => {
+    expect(await applyPattern(matchYearStatement, text)).toContainEqual([prompt, answer]);
+  });
+
+  it('ignores a count that looks like a year', async () => {
+    const matches = await applyPattern(matchYearStatement, 'The ship carried 1500 passengers.');
+
+    expect(matches).toEqual([]);
+  });
+});

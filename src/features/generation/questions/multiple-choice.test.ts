@@ -1,0 +1,70 @@
+import { listCandidates } from '@test/generation';
+
+const BOAT_PARTS = `The rudder steers the boat.
+The anchor grips the seabed.
+The mast supports the sails.
+The keel prevents sideways drift.
+`;
+
+async function findQuestion(text: string, answer: string) {
+  const questions = await listCandidates(text, 'mcq');
+  return questions.find((question) => question.answer === answer)!;
+}
+
+describe('buildMultipleChoice', () => {
+  it('takes distractors of the same kind from the notes', async () => {
+    const { options } = await findQuestion(`${BOAT_PARTS}James Cook mapped New Zealand.`, 'Rudder');
+
+    expect(options.sort()).toEqual(['Anchor', 'Keel', 'Mast', 'Rudder']);
+  });
+
+  it.each([
+    ['a term of which the notes say the same', 'The tiller steers a small boat.', 'Tiller'],
+    ['a narrower term', 'The spade rudder hangs from one shaft.', 'Spade rudder'],
+    [
+      'a term defined as a kind of the answer',
+      'A skeg is a rudder with a fixed front edge.',
+      'Skeg',
+    ],
+  ])('does not offer %s', async (_, sentence, rival) => {
+    const { options } = await findQuestion(BOAT_PARTS + sentence, 'Rudder');
+
+    expect(options).not.toContain(rival);
+  });
+
+  it('offers a term of which the notes say the opposite', async () => {
+    const text =
+      'Cations carry positive charge.\nAnions carry negative charge.\nAcids donate protons.\nSalts form crystals.';
+
+    expect((await findQuestion(text, 'Cations')).options).toContain('Anions');
+  });
+
+  it('supplies nearby years when the notes hold no others', async () => {
+    const { options } = await findQuestion('The Titanic sank in 1912.', '1912');
+
+    expect(options.filter((option) => Math.abs(Number(option) - 1912) <= 20)).toHaveLength(4);
+  });
+
+  it('supplies members of a known category for a fact with one possible answer', async () => {
+    const { options } = await findQuestion('The Pacific is the largest ocean.', 'Pacific');
+
+    expect(options).toContain('Atlantic');
+  });
+
+  it('supplies nothing for a fact that an outside term might also fit', async () => {
+    expect(await listCandidates('Saturn has rings of ice.', 'mcq')).toEqual([]);
+  });
+
+  it('explains a wrong option with what the notes say about it', async () => {
+    expect((await findQuestion(BOAT_PARTS, 'Rudder')).optionExplanations).toContainEqual({
+      option: 'Mast',
+      explanation: 'On the mast, your notes say: “The mast supports the sails.”',
+    });
+  });
+
+  it('takes its topic from the nearest heading that does not name the answer', async () => {
+    const { topic } = await findQuestion(`# Dinghies\n## Rudder and rig\n${BOAT_PARTS}`, 'Rudder');
+
+    expect(topic).toBe('Dinghies');
+  });
+});

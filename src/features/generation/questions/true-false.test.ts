@@ -1,0 +1,40 @@
+import { listCandidates } from '@test/generation';
+
+const CAPITALS = Object.entries({
+  Peru: 'Lima',
+  Ghana: 'Accra',
+  Cuba: 'Havana',
+  Norway: 'Oslo',
+  Kenya: 'Nairobi',
+  Latvia: 'Riga',
+})
+  .map(([country, capital]) => `The capital of ${country} is ${capital}.`)
+  .join('\n');
+
+describe('buildTrueFalse', () => {
+  it('marks a statement true exactly when the notes make it', async () => {
+    const questions = await listCandidates(CAPITALS, 'tf');
+
+    const expectedAnswers = questions.map(({ prompt }) =>
+      CAPITALS.includes(prompt) ? 'True' : 'False',
+    );
+    expect(questions).toHaveLength(6);
+    expect(questions.map(({ answer }) => answer)).toEqual(expectedAnswers);
+  });
+
+  it('says what was changed in a false statement', async () => {
+    const questions = await listCandidates(CAPITALS, 'tf');
+
+    expect(questions.find(({ answer }) => answer === 'False')?.explanation).toMatch(
+      /^It’s “(\w+)”, not “\w+”\. Your notes say: “The capital of \w+ is \1\.”$/,
+    );
+  });
+
+  it.each([
+    ['a hedge', 'Gulls may steal food.\nTerns sometimes dive deep.'],
+    ['a condition', 'Gulls fly inland if storms come.\nTerns leave when winter starts.'],
+    ['a negation', 'Gulls do not migrate far.\nTerns never swim underwater.'],
+  ])('changes no statement under %s', async (_, text) => {
+    expect(await listCandidates(text, 'tf')).toEqual([]);
+  });
+});

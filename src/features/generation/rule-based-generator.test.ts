@@ -1,0 +1,148 @@
+import { countBy, uniq } from 'es-toolkit';
+
+import { getQuestionIdentity } from '@/features/generation/question-identity';
+import { listCandidateQuestions } from '@/features/generation/rule-based-generator';
+import { CancelledError } from '@/lib/cancellation';
+import type { QuestionDraft } from '@/types/question';
+import { generateRound, toPages } from '@test/generation';
+
+const FACTS = [
+  'The rudder steers the boat',
+  'The keel prevents sideways drift',
+  'The anchor grips the seabed',
+  'The mast supports the sails',
+  'A compass points to magnetic north',
+  'A barometer measures air pressure',
+  'Fenders protect the hull in harbour',
+  'Flares signal distress at night',
+  'The Pacific is the largest ocean',
+  'The Titanic sank in 1912',
+  'A fathom equals six feet',
+  'Herman Melville wrote Moby Dick',
+];
+
+const NOTES = `# Coasts
+
+Waves wear a cliff away at its base until the rock above falls. The flat shelf of rock that the retreating cliff leaves behind is called a platform. An estuary is the tidal mouth of a large river.
+
+## Landforms
+
+- **Spit**: a ridge of sand that grows out from the shore where the coastline changes direction
+- **Tombolo**: a bar of shingle that joins an island to the mainland
+- **Lagoon**: a shallow pool cut off from the open sea
+- **Stack**: a pillar left standing after the roof of an arch has collapsed into the water
+- **Dune**: a mound piled up by the wind behind a beach`;
+
+function wrapText(text: string, width: number) {
+  return text.replace(new RegExp(`(?=.{${width + 1}})(.{1,${width}}) `, 'g'), '$1\n');
+}
+
+function toVisibleParts({ topic, prompt, options, answer, explanation }: QuestionDraft) {
+  return { topic, prompt, options, answer, explanation };
+}
+
+describe('ruleBasedGenerator', () => {
+  it.each([
+    ['one to a line', FACTS.join('.\n')],
+    ['in one paragraph', FACTS.join('. ')],
+    ['without full stops', FACTS.join('\n')],
+    ['without capitals', FACTS.join('. ').toLowerCase()],
+    ['without capitals or full stops', FACTS.join('\n').toLowerCase()],
+    ['run together', FACTS.join(' ')],
+    ['separated by commas', FACTS.join(', ').toLowerCase()],
+  ])('makes ten multiple-choice questions from twelve sentences typed %s', async (_, text) => {
+    expect(await generateRound(text, { types: ['mcq'] })).toHaveLength(10);
+  });
+
+  it.each([
+    ['CRLF line ends', NOTES.replaceAll('\n', '\r\n')],
+    ['a byte-order mark', `\uFEFF${NOTES}`],
+    ['non-breaking spaces', NOTES.replaceAll(' ', '\u00A0')],
+    ['hard wraps', wrapText(NOTES, 60)],
+    ['round bullets', NOTES.replaceAll('\n- ', '\n• ')],
+    ['dashes as bullets', NOTES.replaceAll('\n- ', '\n– ')],
+  ])('asks the same questions of notes with %s', async (_, text) => {
+    const expectedRound = await generateRound(NOTES);
+
+    expect((await generateRound(text)).map(toVisibleParts)).toEqual(
+      expectedRound.map(toVisibleParts),
+    );
+  });
+
+  it('mixes all three types', async () => {
+    const round = await generateRound(FACTS.join('\n'));
+
+    expect(uniq(round.map(({ type }) => type)).sort()).toEqual(['mcq', 'short', 'tf']);
+  });
+
+  it('makes only the requested types', async () => {
+    const round = await generateRound(NOTES, { types: ['short'] });
+
+    expect(uniq(round.map(({ type }) => type))).toEqual(['short']);
+  });
+
+  it('asks each fact once rather than pad the round', async () => {
+    expect(await generateRound(NOTES, { count: 30 })).toHaveLength(7);
+  });
+
+  it('makes nothing of text without facts', async () => {
+    expect(await generateRound('See you on Monday! Bring this with you, please.')).toEqual([]);
+  });
+
+  it('balances true and false statements', async () => {
+    const timeline = Array.from(
+      { length: 40 },
+      (_, index) => `${1800 + index}: Voyage ${index} ends`,
+    );
+
+    const round = await generateRound(timeline.join('\n'), { types: ['tf'] });
+
+    expect(countBy(round, ({ answer }) => answer)).toEqual({ True: 5, False: 5 });
+  });
+
+  it('adds only new identities when generating again', async () => {
+    const existingQuestions = await generateRound(NOTES);
+
+    const newQuestions = await generateRound(NOTES, { existingQuestions });
+
+    const identities = [...existingQuestions, ...newQuestions].map((question) =>
+      getQuestionIdentity(question, NOTES),
+    );
+    expect(uniq(identities)).toHaveLength(14);
+  });
+
+  it('keeps the page numbers that it is given', async () => {
+    const round = await generateRound('', { pages: [{ pageIndex: 7, text: NOTES }] });
+
+    expect(uniq(round.map(({ pageIndex }) => pageIndex))).toEqual([7]);
+  });
+
+  it('reports progress that rises to completion', async () => {
+    const fractions: number[] = [];
+
+    await generateRound(NOTES, { onProgress: ({ fraction }) => fractions.push(fraction) });
+
+    expect(fractions).toEqual([...fractions.slice(0, -1).sort(), 1]);
+  });
+
+  it('rejects when it is cancelled midway', async () => {
+    const controller = new AbortController();
+
+    const round = generateRound(NOTES, {
+      signal: controller.signal,
+      onProgress: () => controller.abort(),
+    });
+
+    await expect(round).rejects.toThrow(CancelledError);
+  });
+});
+
+describe('listCandidateQuestions', () => {
+  it('holds every question of a round, whatever its seed and size', async () => {
+    const candidates = await listCandidateQuestions(toPages(NOTES), new AbortController().signal);
+
+    expect(candidates).toEqual(
+      expect.arrayContaining(await generateRound(NOTES, { seed: 9, count: 5 })),
+    );
+  });
+});

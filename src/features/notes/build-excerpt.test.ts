@@ -1,0 +1,47 @@
+import { buildExcerpt } from '@/features/notes/build-excerpt';
+
+function buildExcerptOf(passage: string, pageText: string) {
+  const spanStart = pageText.indexOf(passage);
+  return buildExcerpt(pageText, { spanStart, spanEnd: spanStart + passage.length });
+}
+
+describe('buildExcerpt', () => {
+  it('adds two sentences on each side', () => {
+    expect(buildExcerptOf('Four.', 'One. Two. Three. Four. Five. Six. Seven.')).toEqual({
+      before: 'Two. Three. ',
+      highlight: 'Four.',
+      after: ' Five. Six.',
+    });
+  });
+
+  it('highlights only the span within its sentence', () => {
+    expect(buildExcerptOf('Moon', 'The **Moon** pulls the sea.')).toEqual({
+      before: 'The ',
+      highlight: 'Moon',
+      after: ' pulls the sea.',
+    });
+  });
+
+  it.each([
+    [
+      'headings and bullets',
+      '## Tides\n- *Neap*: weak\n- Spring: strong',
+      'Tides. Neap: weak. Spring: strong.',
+    ],
+    ['a table', '| Tide | Range |\n|---|---|\n| Neap | small |', 'Tide – Range. Neap – small.'],
+    ['a formula', 'Neap tides follow $h_{min}$.', 'Neap tides follow (formula).'],
+  ])('reads %s as continuous text', (_, pageText, expectedText) => {
+    const { before, highlight, after } = buildExcerptOf('Neap', pageText);
+
+    expect(before + highlight + after).toBe(expectedText);
+  });
+
+  it('shortens the context in text without sentences', () => {
+    const { before, after } = buildExcerptOf(
+      'Moon',
+      `${'sea '.repeat(500)}Moon${' sea'.repeat(500)}`,
+    );
+
+    expect((before + after).length).toBeLessThan(700);
+  });
+});

@@ -1,0 +1,62 @@
+import { parseBlocks } from '@/features/notes/parse-blocks';
+
+function listSentences(text: string) {
+  return parseBlocks(text).flatMap((block) => block.sentences.map((sentence) => sentence.text));
+}
+
+describe('parseBlocks', () => {
+  it('tells the kinds of block apart', () => {
+    const blocks = parseBlocks(
+      '## Tides\r\nThey turn.\r\n\r\n  • Neap\r\n\r\n| a | b |\r\n|---|---|\r\n| c | d |',
+    );
+
+    expect(blocks.map(({ kind, level }) => `${kind} ${level}`)).toEqual([
+      'heading 2',
+      'paragraph 0',
+      'listItem 2',
+      'tableHeader 0',
+      'tableRow 0',
+    ]);
+  });
+
+  it('locates a sentence in the page and its emphasis in the sentence', () => {
+    expect(parseBlocks('- Ebb. The **Moon** pulls.')[0]?.sentences[1]).toEqual({
+      text: 'The Moon pulls.',
+      spanStart: 7,
+      spanEnd: 26,
+      emphases: [{ start: 4, end: 8 }],
+    });
+  });
+
+  it.each([
+    ['front matter', '---\ntitle: Sea\n---\nTides turn.'],
+    ['code', '```\ndepth = 4\n```\nTides turn.'],
+    ['images and link targets', '![chart](chart.png)\n\n[Tides](https://example.com) turn.'],
+    ['HTML and highlights', '<span>==Tides==</span>&nbsp;turn.'],
+    ['footnotes', 'Tides turn.[^1]\n\n[^1]: Twice a day.'],
+    ['misread citation marks', 'Tides turn.["?I]'],
+  ])('drops %s', (_, text) => {
+    expect(listSentences(text)).toEqual(['Tides turn.']);
+  });
+
+  it.each([
+    'Dr. Moss sails, e.g. on Sundays.',
+    'John F. Kennedy sailed 2.5 miles.',
+    'It costs $5 or $6.',
+  ])('keeps %j whole', (text) => {
+    expect(listSentences(text)).toEqual([text]);
+  });
+
+  it('joins hard-wrapped lines', () => {
+    const text =
+      'The highest tides of the year reach the Bay of\nFundy in spring, when the Sun and Moon pull\ntogether.';
+
+    expect(listSentences(text)).toEqual([text.replaceAll('\n', ' ')]);
+  });
+
+  it('keeps lines typed without capitals or full stops apart', () => {
+    const lines = ['the moon pulls the sea into two bulges', 'neap tides have the smallest range'];
+
+    expect(listSentences(lines.join('\n'))).toEqual(lines);
+  });
+});
