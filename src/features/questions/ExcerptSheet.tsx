@@ -10,6 +10,7 @@ import { setQuestionFlag } from '@/features/questions/set-question-flag';
 import { getSourcePassage } from '@/features/questions/source-passage';
 import { SourceKindTile } from '@/features/sources/SourceKindTile';
 import { ViewPageButton } from '@/features/sources/ViewPageButton';
+import { useDoubleTapGuard } from '@/lib/use-double-tap-guard';
 import { useScreenQuery } from '@/lib/use-screen-query';
 import { useWrite } from '@/lib/use-write';
 
@@ -20,6 +21,7 @@ export function ExcerptSheet({ questionId, onClose, children }: ExcerptSheetProp
   const query = useScreenQuery(['sourcePassage', questionId], ({ database }) =>
     getSourcePassage(database, questionId),
   );
+  const isInert = useDoubleTapGuard();
   const restore = useWrite((services) => setQuestionFlag(services, { questionId, flagged: false }));
   const report = useWrite((services) => setQuestionFlag(services, { questionId, flagged: true }), {
     onSuccess: () => {
@@ -54,7 +56,12 @@ export function ExcerptSheet({ questionId, onClose, children }: ExcerptSheetProp
       {question.flagged ? (
         <TextButton icon="rotate-ccw" label="Restore question" onPress={restore.mutate} />
       ) : (
-        <TextButton icon="flag" label="Report bad question" onPress={report.mutate} />
+        <TextButton
+          icon="flag"
+          label="Report bad question"
+          isInert={isInert}
+          onPress={report.mutate}
+        />
       )}
     </Sheet>
   );

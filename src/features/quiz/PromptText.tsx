@@ -5,7 +5,7 @@ import { CLOZE_GAP, formatSpokenPrompt } from '@/features/questions/question-for
 import { getDirectionStyle } from '@/lib/text-direction';
 
 // Text, not an inline view, so that it keeps the baseline and the font scale on both platforms.
-const DISPLAYED_GAP = '_'.repeat(8);
+const DISPLAYED_GAP = '_'.repeat(9);
 
 type PromptTextProps = Pick<ComponentProps<typeof Text>, 'variant' | 'role' | 'testID'> & {
   prompt: string;

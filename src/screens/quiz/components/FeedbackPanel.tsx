@@ -12,8 +12,8 @@ import { ExcerptSheet } from '@/features/questions/ExcerptSheet';
 import type { GradeOverride, Verdict } from '@/features/quiz/answer-actions';
 import { Explanation } from '@/features/quiz/Explanation';
 import { OverrideButton } from '@/features/quiz/OverrideButton';
-import { useDoubleTapGuard } from '@/features/quiz/use-double-tap-guard';
 import { getVerdictStyle } from '@/features/quiz/verdict-style';
+import { useDoubleTapGuard } from '@/lib/use-double-tap-guard';
 import { durationsMs } from '@/theme/tokens';
 import type { Question } from '@/types/question';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { TextButton } from '@/components/ui/TextButton';
-import { useDoubleTapGuard } from '@/features/quiz/use-double-tap-guard';
+import { useDoubleTapGuard } from '@/lib/use-double-tap-guard';
 
 /** In an exam the next question follows at once, so a double tap would skip that one too. */
 export function SkipButton({ onPress }: { onPress: () => void }): ReactNode {

@@ -25,7 +25,7 @@ export function ExamResults({ report, summary }: ExamResultsProps): ReactNode {
   const canFilter = misses.length > 0 && misses.length < entries.length;
 
   const header = (
-    <View className="gap-element pb-screen">
+    <View className="gap-element pb-element">
       {summary}
       {expiredCount > 0 && (
         <Callout

@@ -6,7 +6,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { useLimitedWrite } from '@/features/billing/use-limited-write';
 import { startRound } from '@/features/quiz/start-session';
-import { useDoubleTapGuard } from '@/features/quiz/use-double-tap-guard';
+import { useDoubleTapGuard } from '@/lib/use-double-tap-guard';
 import { SaveToLoopButton } from '@/screens/results/components/SaveToLoopButton';
 import type { ResultsData } from '@/screens/results/load-results';
 

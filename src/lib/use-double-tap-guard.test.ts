@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { useDoubleTapGuard } from '@/features/quiz/use-double-tap-guard';
+import { useDoubleTapGuard } from '@/lib/use-double-tap-guard';
 
 jest.useFakeTimers();
 
