@@ -1,19 +1,22 @@
 import { screen } from '@testing-library/react-native';
-import { addSavedQuestion, missQuestions, SPAN_TEXT } from '@test/builders';
-import { createTestServices } from '@test/create-test-services';
+import { addSavedQuestion, addSource, missQuestions, SPAN_TEXT } from '@test/builders';
+import { createTestServices, type TestServices } from '@test/create-test-services';
 import { fillField, pressButton, pressControl, renderApp } from '@test/render-app';
+import { setTier } from '@test/set-tier';
 
+import { FREE_LIMITS } from '@/features/billing/tier-rules';
 import { getQuestion } from '@/features/questions/question-repository';
 import { findReviewItem } from '@/features/review/review-repository';
 import type { Question } from '@/types/question';
 
-async function openEditor(overrides: Partial<Question> = {}) {
+async function openEditor(overrides: Partial<Question> = {}, { isLocked = false } = {}) {
   const services = createTestServices();
-  const { question } = await addSavedQuestion(services, {
+  const { subject, question } = await addSavedQuestion(services, {
     prompt: 'What makes ATP?',
     ...overrides,
   });
   await missQuestions(services, [question]);
+  if (isLocked) await lockOldestSource(services, subject.id);
   renderApp(services);
   await pressButton('Library');
   await pressControl('radio', /^Questions/);
@@ -22,6 +25,15 @@ async function openEditor(overrides: Partial<Question> = {}) {
     getStoredQuestion: () => getQuestion(services.database, question.id),
     findStoredReviewItem: () => findReviewItem(services.database, question.id),
   };
+}
+
+async function lockOldestSource(services: TestServices, subjectId: string) {
+  services.clock.advanceMinutes(1);
+  for (let index = 0; index < FREE_LIMITS.sources; index += 1) {
+    await addSource(services, { subjectId });
+  }
+  await setTier(services, 'pro');
+  await setTier(services, 'free');
 }
 
 async function saveQuestion() {
@@ -111,4 +123,30 @@ it('deletes a question after a confirmation', async () => {
   await pressButton('Delete');
 
   expect(await screen.findByText('No questions yet.')).toBeOnTheScreen();
+});
+
+describe('a locked question', () => {
+  it('is read-only', async () => {
+    await openEditor({}, { isLocked: true });
+
+    expect(await screen.findByLabelText('Question')).toHaveProp('readOnly', true);
+  });
+
+  it('can be deleted', async () => {
+    await openEditor({}, { isLocked: true });
+    await pressButton('Delete question');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('No questions yet.')).toBeOnTheScreen();
+  });
+
+  it('can be edited after an upgrade', async () => {
+    const { getStoredQuestion } = await openEditor({}, { isLocked: true });
+    await pressButton('Unlock with Pro');
+    await pressButton('Continue with Yearly');
+    await pressControl('radio', 'Option 3 is correct');
+    await saveQuestion();
+
+    expect((await getStoredQuestion()).answer).toBe('Lysosomes');
+  });
 });

@@ -10,7 +10,7 @@ import { describeAccuracyChart, listPeriodLabels } from '@/features/analytics/ch
 import type { Timeline } from '@/features/analytics/periods';
 import { formatCount, formatPercent } from '@/lib/format';
 import { AccuracyChart } from '@/screens/analytics/components/AccuracyChart';
-import { LegendItem } from '@/screens/analytics/components/LegendItem';
+import { ChartLegend } from '@/screens/analytics/components/ChartLegend';
 import { useTheme } from '@/theme/use-theme';
 
 /** More lines than this are unreadable at equal weight, so one leads and the rest are dimmed. */
@@ -64,17 +64,11 @@ export function AccuracyCard({ report, timeline }: AccuracyCardProps): ReactNode
           Each point covers {timeline.daysPerPeriod} days.
         </Text>
       )}
-      <View className="flex-row flex-wrap gap-x-1.5">
-        {lines.map((line) => (
-          <LegendItem
-            key={line.key}
-            name={line.name}
-            color={line.color}
-            isSelected={line === selectedLine}
-            onPress={() => setSelectedKey(line === selectedLine ? null : line.key)}
-          />
-        ))}
-      </View>
+      <ChartLegend
+        lines={lines}
+        selectedKey={selectedLine?.key ?? null}
+        onSelect={setSelectedKey}
+      />
     </Card>
   );
 }
