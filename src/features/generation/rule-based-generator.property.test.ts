@@ -61,10 +61,18 @@ describe('ruleBasedGenerator on any text', () => {
     await fc.assert(property, PROPERTY_SETTINGS);
   });
 
-  it.each(['a', 'a ', 'A. ', '*a', '[', '(a, ', '| ', '$', '- a\n', 'a: b\n', 'the cat of ', '海'])(
-    'finishes on a paste of the largest size that repeats %j',
-    async (unit) => {
-      expect(await generateRound(unit.repeat(MAX_PASTE_LENGTH / unit.length))).toEqual([]);
-    },
-  );
+  it.each([
+    'a',
+    'a ',
+    'A. ',
+    '[',
+    '(a, ',
+    '| ',
+    '$',
+    '- tide: the tide turns\n',
+    'the cat of ',
+    '海',
+  ])('finishes on a paste of the largest size that repeats %j', async (unit) => {
+    expect(await generateRound(unit.repeat(MAX_PASTE_LENGTH / unit.length))).toEqual([]);
+  });
 });

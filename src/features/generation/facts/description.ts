@@ -11,13 +11,15 @@ import {
   quoteText,
   trimFinalPunctuation,
 } from '@/features/generation/language/text';
-import { isOneOf, type Word } from '@/features/generation/language/word';
-import { ARTICLES } from '@/features/generation/language/word-lists';
+import type { Word } from '@/features/generation/language/word';
 import { isProperName, type Term, type TermKind } from '@/features/generation/terms/term';
+import { QUESTION_TYPES } from '@/features/questions/question-format';
 
 const MAX_UNTRIMMED_WORD_COUNT = 24;
 const MIN_TRIMMED_LENGTH = 40;
-const MIN_RECALLABLE_WORD_COUNT = 7;
+const MIN_FULL_REMARK_WORD_COUNT = 6;
+const REMARK_PENALTY = 0.5;
+const BRIEF_REMARK_PENALTY = 1.5;
 const INTERROGATIVES: Partial<Record<TermKind, string>> = { person: 'Who', place: 'Which place' };
 const EXAMPLE_ASIDE = / ?\((?:e\.?g|i\.e|ex\b|for example)[^)]*\)/gi;
 const CONSEQUENCE = / ?(?:→|⇒|[-=]+>).*/;
@@ -26,12 +28,14 @@ const ELABORATION =
 const RESTATED_SUBJECT = /^(.{0,60}?) ?\b(?:is|are|means(?: that)?|refers to) (?!not )/i;
 const PRONOUN_SUBJECT = /^(?:|it|they|this|that|these)$/;
 const PAGE_REFERENCES = [
-  /\b(?:as follows|the following|figure|see \w+|same as|these)\b/i,
+  /\b(?:as follows|the following|figure|see \w+|same as|link to|these)\b/i,
   /\b(?:on|of|to|in|for|with) (?:this|that)\b/i,
   /^(?:e\.?g|i\.e|z\.B|ex|for example|this|also|and|or|but|yes)\b/i,
   /(?:above|below|\?)$/,
+  /: .*: .*: /,
   / (?:the|an?|and|or|your|its|their|that|which|than)$/,
 ];
+const RATIO = /^\w+ (?:per|divided by) /;
 const GENUS_PREFIX = /^(?:type|kind|form|sort)s?$/;
 
 /** Words a fact as a term and what the notes say about it, whatever grammar that has. */
@@ -39,15 +43,9 @@ export function describeTerm(term: Term, text: string, score: number): FactMatch
   const description = shortenDescription(removeRestatedSubject(text, term));
   const dependsOnPage =
     /[:：]$/.test(text) || PAGE_REFERENCES.some((pattern) => pattern.test(description));
-  const penalty = dependsOnPage ? DISQUALIFYING_PENALTY : 0;
-  const isMeaning = isDefinition(description, term);
-  const wording = isMeaning ? wordDefinition(description) : wordMatch(description, term);
-  // A remark fits its label among options, but seldom brings the label's exact words to mind.
-  const hasFixedWording = !term.text.includes(' ') || isProperName(term) || term.aliases.length > 0;
-  const isRecallable =
-    isMeaning || (hasFixedWording && countWords(description) >= MIN_RECALLABLE_WORD_COUNT);
-  const types = isRecallable ? undefined : (['mcq', 'tf'] as const);
-  return { term, ...wording, specificity: 'defining', score: score - penalty, types };
+  const baseScore = dependsOnPage ? score - DISQUALIFYING_PENALTY : score;
+  if (!isDefinition(description, term)) return describeByRemark(term, description, baseScore);
+  return { term, ...wordDefinition(description), specificity: 'defining', score: baseScore };
 }
 
 /** Words a fact whose description is a noun phrase that means the same as its term. */
@@ -86,24 +84,33 @@ export function shortenDescription(text: string): string {
   return trimFinalPunctuation(description.slice(0, end)).trim();
 }
 
-function wordMatch(clue: string, term: Term): Pick<FactMatch, 'clue' | 'question' | 'frame'> {
+/** A remark tells its term from others in the same list, but may fit terms from elsewhere. */
+function describeByRemark(term: Term, clue: string, score: number): FactMatch {
   const quotedClue = quoteText(capitalizeText(clue));
+  const isBrief = countWords(clue) < MIN_FULL_REMARK_WORD_COUNT;
+  // Nobody recalls the exact words of a label such as "Growing demand".
+  const hasFixedWording = !term.text.includes(' ') || isProperName(term) || term.aliases.length > 0;
+  const fullRemarkTypes = hasFixedWording ? QUESTION_TYPES : (['mcq', 'tf'] as const);
   return {
+    term,
     clue,
     question: `${INTERROGATIVES[term.kind] ?? 'Which term'} matches ${quotedClue}?`,
     frame: { before: `${quotedClue} describes `, after: '.', takesArticle: false },
+    specificity: 'defining',
+    score: score - (isBrief ? BRIEF_REMARK_PENALTY : REMARK_PENALTY),
+    types: isBrief ? ['mcq'] : fullRemarkTypes,
+    siblingOnlyTypes: isBrief ? ['mcq'] : ['tf'],
   };
 }
 
 function isDefinition(description: string, term: Term): boolean {
-  if (term.kind !== 'concept' || !/^(?:the|an?) \w/i.test(description)) return false;
+  if (term.kind !== 'concept') return false;
+  if (RATIO.test(description)) return true;
+  if (!/^(?:the|an?) \w/i.test(description)) return false;
+
   const words = tagWords(description);
   const verb = words[findMainVerbIndex(words) ?? -1];
-  return (
-    isOneOf(words[0], ARTICLES) &&
-    !/^\w+ (?:more|less|\w+er) the /.test(description) &&
-    (!verb || verb.text.endsWith('ed'))
-  );
+  return !/^\w+ (?:more|less|\w+er) the /.test(description) && (!verb || verb.text.endsWith('ed'));
 }
 
 /** "Valve: A valve is a flap …" and "Valve: It is a flap …" both give "a flap …". */

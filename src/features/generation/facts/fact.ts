@@ -33,6 +33,8 @@ export type FactMatch = {
   score: number;
   /** The types that suit the fact. The default is all. */
   types?: readonly QuestionType[];
+  /** The types whose wrong terms must come from the fact's own list or table. */
+  siblingOnlyTypes?: readonly QuestionType[];
   /** Facts of a pool take their distractors only from each other. */
   pool?: string;
   /** Another sentence of the same page that the span must cover. */

@@ -57,7 +57,7 @@ function isSentenceOpening(text: string): boolean {
   return (
     hasTag(firstWord, 'ADP', 'PRON', 'SCONJ', 'CCONJ', 'AUX', 'PART') ||
     hasTag(secondWord, 'DET', 'PRON', 'PART') ||
-    hasTag(words.at(-1), 'ADP', 'AUX', 'PART', 'SCONJ') ||
+    hasTag(words.at(-1), 'ADP', 'AUX', 'PART', 'PRON', 'SCONJ') ||
     / [a-z]{3,}[^e]ed$/.test(text) ||
     (words.length > 3 && hasTag(firstWord, 'VERB') && !text.includes('ing ')) ||
     (verbIndex !== null && verbIndex < words.length - 1 && hasTag(words[verbIndex], 'AUX', 'VERB'))

@@ -53,13 +53,17 @@ export function getContextPenalty(words: readonly Word[]): number {
 
 /** A statement under a hedge, a condition or a negation can stay true when its term changes. */
 export function isQualified(words: readonly Word[]): boolean {
-  return words.some((word, index) => {
-    const isSuperlative = word.lowercase === 'most' && hasTag(words[index - 1], 'DET', 'ADJ');
-    return (
-      (HEDGES.has(word.lowercase) && !isSuperlative && word.text !== 'May') ||
-      NEGATIONS.has(word.lowercase)
-    );
-  });
+  return (
+    isNegated(words) ||
+    words.some((word, index) => {
+      const isSuperlative = word.lowercase === 'most' && hasTag(words[index - 1], 'DET', 'ADJ');
+      return HEDGES.has(word.lowercase) && !isSuperlative && word.text !== 'May';
+    })
+  );
+}
+
+export function isNegated(words: readonly Word[]): boolean {
+  return words.some((word) => NEGATIONS.has(word.lowercase));
 }
 
 function refersOutside(word: Word, index: number, words: readonly Word[]): boolean {

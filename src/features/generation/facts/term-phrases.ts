@@ -2,7 +2,7 @@ import { readExtendedNounPhrase, readNounPhrase } from '@/features/generation/la
 import { isOneOf, type Word, type WordRange } from '@/features/generation/language/word';
 import { createWordSet } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
-import type { Term } from '@/features/generation/terms/term';
+import type { Term, TermKind } from '@/features/generation/terms/term';
 import { isEstablishedTerm } from '@/features/generation/terms/vague-terms';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
@@ -19,9 +19,7 @@ export function listTermPhrases(
   const readTerm = (range: WordRange): TermPhrase | null => {
     const term = createTermFromWords(words.slice(range.start, range.end), vocabulary);
     if (!isEstablishedTerm(term, vocabulary)) return null;
-    const isPlace =
-      term.kind === 'name' && !term.category && isOneOf(words[range.start - 1], PLACE_PREPOSITIONS);
-    return { term: isPlace ? { ...term, kind: 'place' } : term, range };
+    return { term: { ...term, kind: inferKind(term, words[range.start - 1]) }, range };
   };
 
   const phrases: TermPhrase[] = [];
@@ -35,4 +33,14 @@ export function listTermPhrases(
     index = phrase?.range.end ?? shortRange?.end ?? index + 1;
   }
   return phrases;
+}
+
+/** The preposition before an unknown name shows what it names: "in Tromsø", "by Fridtjof Nansen". */
+function inferKind(
+  { kind, category, article, text }: Term,
+  previousWord: Word | undefined,
+): TermKind {
+  if (kind !== 'name' || category !== null) return kind;
+  if (isOneOf(previousWord, PLACE_PREPOSITIONS)) return 'place';
+  return previousWord?.text === 'by' && article === '' && /^\S+ \S+$/.test(text) ? 'person' : kind;
 }

@@ -9,7 +9,6 @@ import {
 } from '@/features/generation/language/word';
 import {
   AMBIGUOUS_VERBS,
-  ARTICLES,
   createWordSet,
   FINITE_AUXILIARIES,
   RELATIVE_WORDS,
@@ -27,6 +26,9 @@ const DESCRIBING_PARTICIPLES = createWordSet(`
   found given held intended involved located made measured needed obtained produced received
   related released required stored taken transferred used
 `);
+const INVARIANT_PLURALS = createWordSet(
+  'aircraft data deer fish media plankton police salmon sheep species',
+);
 const ADJECTIVE_ENDING = /(?:al|ic|ive|ous|ar|an)$/;
 
 /** Returns the index of the finite verb that follows the subject, or null in a fragment. */
@@ -73,7 +75,7 @@ function isMainVerb(word: Word, words: readonly Word[]): boolean {
   const subject = words.slice(0, index).filter((entry) => entry.tag !== 'ADV');
   if (!canEndSubject(subject)) return false;
   if (isOneOf(word, FINITE_AUXILIARIES)) return !isCapitalized(word.text);
-  if (isCapitalized(word.text) || /..ing$/.test(word.text)) return false;
+  if (isCapitalized(word.text) || /[aeiouy].*ing$/.test(word.text)) return false;
   if (describesNoun(word, words[index + 1]) || precedesOwnVerb(word, words.slice(index + 1)))
     return false;
   return isPastTense(word) || agreesWithSubject(word, subject);
@@ -82,8 +84,12 @@ function isMainVerb(word: Word, words: readonly Word[]): boolean {
 /** With no verb in sight, a "noun" that an object follows is one: "Kelp shelters young fish". */
 function isUnlistedVerb(words: readonly Word[], index: number): boolean {
   const [word, nextWord, wordAfterNext] = words.slice(index, index + 3);
+  const followsPlural =
+    isPluralNoun(words[index - 1]?.text ?? '') && nextWord !== undefined && nextWord.text !== 'of';
   const startsObject =
-    isOneOf(nextWord, ARTICLES) || (hasTag(nextWord, 'ADJ') && isNoun(wordAfterNext));
+    followsPlural ||
+    (hasTag(nextWord, 'DET') && !isOneOf(nextWord, RELATIVE_WORDS)) ||
+    (hasTag(nextWord, 'ADJ') && isNoun(wordAfterNext));
   if (
     word?.tag !== 'NOUN' ||
     !startsObject ||
@@ -153,5 +159,7 @@ function agreesWithSubject(verb: Word, subject: readonly Word[]): boolean {
   const isSingularVerb = /[^s]s$/.test(verb.text);
   if (head.tag === 'ADJ' && isAmbiguousVerb(verb) && ADJECTIVE_ENDING.test(head.text)) return false;
   if (isSingularVerb && (verb.tag === 'VERB' || head.tag === 'PROPN')) return true;
+
+  if (isOneOf(head, INVARIANT_PLURALS)) return true;
   return isSingularVerb !== isPluralNoun(head.text);
 }

@@ -12,14 +12,14 @@ const MAX_LABEL_WORD_COUNT = 8;
 /** Words that organise notes and name nothing in the subject. */
 const ORGANIZING_WORDS = createWordSet(`
   additional agenda aim also analogy answer appendix article aside assignment author background
-  basic bibliography bonus caution chapter cheat comment common concept conclusion content
+  basic bibliography bonus case caution chapter cheat comment common concept conclusion content
   copyright course date day def definition demo description detail diagram eg email etc ex exam
   example exercise explanation extra fact fig figure final further general glossary goal hint
-  homework idea ie image important info instructor intro introduction key lab lecture lesson link
+  homework idea ie image important info instance instructor intro introduction key lab lecture lesson link
   list main meaning misc miscellaneous module nb next note objective option outline overview page
   para paragraph part point practice preface problem ps question quick quiz quote reading reason recap reference related
   remark remember reminder resource result review revision rule section see sheet short slide
-  solution source step summary syntax table tag takeaway term terminology thing tip title tldr todo
+  solution source step study summary syntax table tag takeaway term terminology thing tip title tldr todo
   topic unit update usage video vocabulary warning week
 `);
 

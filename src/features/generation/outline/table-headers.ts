@@ -24,10 +24,16 @@ export function findCellHeaders(row: OutlineNode, column: number): CellHeaders |
   const columnLabel = header?.sentences[column];
   if (!rowLabel || (column === 0 && layout !== 'listColumns')) return null;
   if (header && header.sentences.length !== row.sentences.length) return null;
-  if (layout === 'termRows') return { subject: rowLabel, attribute: columnLabel?.text ?? '' };
+  if (layout === 'termRows') return { subject: rowLabel, attribute: readAttribute(columnLabel) };
 
   if (!columnLabel || header?.pageIndex !== row.pageIndex) return null;
   return { subject: columnLabel, attribute: layout === 'termColumns' ? rowLabel.text : '' };
+}
+
+/** Markdown demands a header, so a table without one has data there. */
+function readAttribute(header: Sentence | undefined): string {
+  const text = header?.text ?? '';
+  return /^\d+$/.test(text) || countWords(text) > MAX_ROW_LABEL_WORD_COUNT ? '' : text;
 }
 
 function getTableLayout(header: OutlineNode): TableLayout {

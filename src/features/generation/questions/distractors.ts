@@ -7,13 +7,18 @@ import {
   type FactIndex,
   type TermEntry,
 } from '@/features/generation/questions/fact-index';
-import { MIN_SIBLING_SIMILARITY, rateSimilarity } from '@/features/generation/questions/similarity';
+import {
+  areSiblings,
+  MIN_SIBLING_SIMILARITY,
+  rateSimilarity,
+} from '@/features/generation/questions/similarity';
 import { listSupplementaryTerms } from '@/features/generation/questions/supplementary-terms';
 import { matchNumber } from '@/features/generation/terms/inflect-term';
 import type { Term } from '@/features/generation/terms/term';
 import { listMentions } from '@/features/generation/terms/vocabulary';
 import { containsPhrase } from '@/features/notes/find-passage';
 import { createRandomSource, deriveSeed } from '@/lib/random';
+import type { QuestionType } from '@/types/question';
 
 export type Distractor = {
   term: Term;
@@ -23,6 +28,7 @@ export type Distractor = {
 };
 
 type DistractorRequest = {
+  type: QuestionType;
   count: number;
   /** True when the term goes into the fact's sentence, whose verb must agree with it. */
   mustAgreeInNumber: boolean;
@@ -44,13 +50,15 @@ const rankingsByFact = new WeakMap<Fact, Distractor[]>();
 export function findDistractors(
   fact: Fact,
   index: FactIndex,
-  { count, mustAgreeInNumber }: DistractorRequest,
+  { type, count, mustAgreeInNumber }: DistractorRequest,
 ): Distractor[] {
   const candidates = rankingsByFact.get(fact) ?? rankCandidates(fact, index);
   rankingsByFact.set(fact, candidates);
 
   const distractors: Distractor[] = [];
   for (const candidate of candidates) {
+    const isSibling = candidate.fact !== null && areSiblings(fact, candidate.fact);
+    if (fact.siblingOnlyTypes?.includes(type) && !isSibling) continue;
     if (mustAgreeInNumber && candidate.term.isPlural !== fact.term.isPlural) continue;
     if ([fact, ...distractors].some(({ term }) => areOverlappingTerms(term, candidate.term)))
       continue;

@@ -25,6 +25,7 @@ const WORD_CUE_PENALTY = 5;
 
 export const buildMultipleChoice: QuestionBuilder = (fact, index) => {
   const distractors = findDistractors(fact, index, {
+    type: 'mcq',
     count: DISTRACTOR_COUNT,
     mustAgreeInNumber: showsNumber(fact),
   });

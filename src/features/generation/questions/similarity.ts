@@ -6,6 +6,8 @@ import { isNumericTerm, isProperName, type Term } from '@/features/generation/te
 /** Distractors below this similarity are a different kind of thing from the answer. */
 export const MIN_SIBLING_SIMILARITY = -1;
 
+/** A term with a good fact of its own is one that the learner has had to learn. */
+const MIN_OWN_FACT_SCORE = 5;
 const SUFFIX_LENGTH = 3;
 const MIN_LENGTH_RATIO = 0.3;
 const NEARBY_SENTENCE_COUNT = 15;
@@ -17,6 +19,14 @@ export function rateSimilarity(fact: Fact, candidate: Fact): number {
   const isSameKind = isNumericTerm(fact.term) === isNumericTerm(candidate.term);
   const kindSimilarity = fact.pool ? (isSameKind ? 2 : -8) : rateKinds(fact.term, candidate.term);
   return kindSimilarity + rateForms(fact.term, candidate.term) + ratePositions(fact, candidate);
+}
+
+/** Tells whether two facts are entries of one list, table or section. */
+export function areSiblings(first: Fact, second: Fact): boolean {
+  const [firstParent, secondParent] = [first.sentence.node.parent, second.sentence.node.parent];
+  const areCousins =
+    first.relatedSpan !== undefined && firstParent?.parent === secondParent?.parent;
+  return first.pattern === second.pattern && (firstParent === secondParent || areCousins);
 }
 
 function rateKinds(answer: Term, candidate: Term): number {
@@ -34,7 +44,8 @@ function rateKindMismatch(first: Term, second: Term): number {
   const isUnclassifiedName = ({ kind, category }: Term): boolean =>
     kind === 'name' && category === null;
   if (isUnclassifiedName(first) || isUnclassifiedName(second)) return -4;
-  return isProperName(first) && isProperName(second) ? -6 : -8;
+  const involvesPerson = first.kind === 'person' || second.kind === 'person';
+  return isProperName(first) && isProperName(second) && !involvesPerson ? -6 : -8;
 }
 
 function rateNumbers(answer: Term, candidate: Term): number {
@@ -69,8 +80,8 @@ function ratePositions(fact: Fact, candidate: Fact): number {
   return (
     (isSamePattern ? 0.5 : 0) +
     (isSameSection ? 0.5 : 0) +
-    (isSamePattern && isSameSection ? 1 : 0) +
+    (areSiblings(fact, candidate) ? 1 : 0) +
     (isNearby ? 0.5 : 0) +
-    (Math.max(candidate.score, 3) - 6) / 3
+    (candidate.score >= MIN_OWN_FACT_SCORE ? 0.5 : -1)
   );
 }

@@ -29,7 +29,9 @@ export function listSupplementaryTerms(
   random: RandomSource,
 ): Term[] {
   const { term } = fact;
-  if (fact.specificity !== 'unique') return [];
+  const identifiesPerson =
+    term.kind === 'person' && fact.specificity === 'defining' && / (?:is|was) the /.test(fact.clue);
+  if (fact.specificity !== 'unique' && !identifiesPerson) return [];
   if (term.kind === 'direction')
     return [createPhraseTerm(OPPOSITE_DIRECTIONS.get(term.text) ?? '', vocabulary)];
   if (term.kind === 'year' || term.kind === 'quantity') {
@@ -78,6 +80,8 @@ function listNearbyNumbers(term: Term, random: RandomSource): string[] {
 
 /** About a fifth of the value, and as round as the value itself. */
 function getStep(value: number, decimalCount: number): number {
+  if (value === 0) return 10;
+
   const trailingZeroCount = /(?<=\d)0*$/.exec(String(value))?.[0].length ?? 0;
   const precision = decimalCount > 0 ? 10 ** -decimalCount : 10 ** trailingZeroCount;
   if (value === precision && value > 1) return value / 5;

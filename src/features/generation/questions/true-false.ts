@@ -51,7 +51,11 @@ function swapTerm(fact: Fact, frame: Frame, index: FactIndex): Falsehood | null 
   const isContrast = index.isFactList || fact.term.kind === 'modifier';
   if (fact.specificity === 'descriptive' && !isContrast) return null;
 
-  const [distractor] = findDistractors(fact, index, { count: 1, mustAgreeInNumber: true });
+  const [distractor] = findDistractors(fact, index, {
+    type: 'tf',
+    count: 1,
+    mustAgreeInNumber: true,
+  });
   if (!distractor || distractor.similarity < MIN_SWAP_SIMILARITY) return null;
 
   const { term } = distractor;

@@ -104,7 +104,7 @@ const CATEGORIES = [
     'name',
     'English, French, Spanish, Portuguese, German, Italian, Latin, Arabic, Hindi, Mandarin',
   ),
-  defineCategory('programming language', 'name', 'Python, Java, JavaScript, Ruby, Fortran'),
+  defineCategory('programming language', 'concept', 'Python, Java, JavaScript, Ruby, Fortran'),
   defineCategory('protocol', 'concept', 'HTTP, FTP, SMTP, DNS, DHCP, SSH, TCP, UDP'),
   defineCategory(
     'computer part',

@@ -44,6 +44,7 @@ export function classifyTerm(
     classifyNumber(text) ??
     classifyListedTerm(text, key, usage) ??
     classifyPerson(words, usage, vocabulary) ??
+    classifyLetteredTerm(words) ??
     (isName(text, usage, vocabulary) ? classifyName(words, usage) : classifyConcept(text, usage))
   );
 }
@@ -72,12 +73,22 @@ function classifyPerson(
     WELL_KNOWN_SURNAMES.has(lastWord) ||
     (vocabulary.surnames.has(lastWord) && !occursInLowercase(vocabulary, lastWord)) ||
     (isPersonNoun(genus) && !(words.length === 1 && isPluralNoun(firstWord)));
-  const namesSomethingElse = words.some(
-    (word) => /['’]s$/.test(word) || CATEGORIES_BY_NAME_WORD.has(word),
-  );
+  const namesSomethingElse =
+    isOffice(words) ||
+    words.some((word) => /['’]s$/.test(word) || CATEGORIES_BY_NAME_WORD.has(word));
   return isPerson && !article && !namesSomethingElse
     ? { kind: 'person', category: isPersonNoun(genus) ? genus : null }
     : null;
+}
+
+/** "Vitamin C" and "hepatitis B" are each one of a lettered series. */
+function classifyLetteredTerm([
+  series = '',
+  letter,
+  ...otherWords
+]: string[]): Classification | null {
+  const isLettered = otherWords.length === 0 && /^[a-hk]\d*$/.test(letter ?? '');
+  return isLettered ? { kind: 'concept', category: series } : null;
 }
 
 function classifyListedTerm(
@@ -111,16 +122,7 @@ function isName(
       (hasNoCapitals && !DESCRIBED_PLACE.test(text) && !/^an?$/.test(article ?? '')))
   )
     return true;
-  if (
-    isPersonNoun(
-      text
-        .toLowerCase()
-        .replace(/ of .*/, '')
-        .split(' ')
-        .at(-1) ?? '',
-    )
-  )
-    return false;
+  if (isOffice(words)) return false;
   if (PLACE_NOUNS.has(genus) && !/^an?$/.test(article ?? '')) return true;
   if (isLabel || !isCapitalized(text)) return false;
   if (words.length > 1)
@@ -145,4 +147,13 @@ function findNameCategory(word: string): Classification | null {
 
 function classifyConcept(text: string, { genus }: TermUsage): Classification {
   return { kind: 'concept', category: PROCESS_ENDING.test(text) ? 'process' : (genus ?? null) };
+}
+
+/** "Prime Minister of Canada" is a post, not the person who holds it. */
+function isOffice(words: string[]): boolean {
+  const headIndex = words.includes('of') ? words.indexOf('of') - 1 : words.length - 1;
+  return (
+    isPersonNoun(words[headIndex]?.toLowerCase() ?? '') &&
+    !FIRST_NAMES.has(words[0]?.toLowerCase() ?? '')
+  );
 }

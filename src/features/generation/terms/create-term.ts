@@ -10,7 +10,7 @@ import {
   type Vocabulary,
 } from '@/features/generation/terms/vocabulary';
 
-const BRACKETED_ASIDE = / ?[(（]([^)）]*)[)）]/g;
+const BRACKETED_ASIDE = / ?[(（]((?:[^()）]|\([^()]*\))*)[)）]/g;
 const ORDINARY_CAPITALIZED_WORD = /(?<![^ -])[A-ZÀ-ÞА-Я][a-zß-ÿа-я]+(?![^ -])/g;
 
 export function createTerm(text: string, vocabulary: Vocabulary, usage: TermUsage = {}): Term {

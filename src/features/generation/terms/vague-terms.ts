@@ -31,6 +31,7 @@ const VAGUE_MODIFIERS = createWordSet(`
 export function isVagueTerm(term: Term): boolean {
   const words = term.text.toLowerCase().split(' ');
   const [firstWord = ''] = words;
+  if (/^(?:example|step|chapter|section|page) \d/i.test(term.text)) return true;
   if (isProperName(term))
     return (
       MONTHS.has(firstWord) ||
@@ -39,7 +40,7 @@ export function isVagueTerm(term: Term): boolean {
     );
   if (VAGUE_MODIFIERS.has(firstWord) || NUMBER_WORDS.includes(firstWord)) return true;
   if (
-    /^(?:.$|[a-z] )/.test(term.text) ||
+    /^(?:.$|[a-z] )| [k-z]$/.test(term.text) ||
     / (?:example|information|way|thing|kind|reason)s?$/.test(term.text) ||
     RANKED_PHRASE.test(term.text)
   )

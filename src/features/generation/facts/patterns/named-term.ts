@@ -33,6 +33,8 @@ export const matchNamedTerm: FactPattern = (sentence, vocabulary) => {
   if (!NAMING_PHRASES.some((phrase) => sentence.text.includes(phrase))) return [];
 
   const { clauses } = sentence;
+  if (clauses.length === 0 && !sentence.words.some((word) => word.tag === 'AUX')) return [];
+
   const statements = clauses.length > 0 ? clauses.map((clause) => clause.words) : [sentence.words];
   return statements.flatMap((words) =>
     words.flatMap((_, index) => matchAt(words, index, vocabulary) ?? []),

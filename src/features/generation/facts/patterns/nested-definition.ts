@@ -11,7 +11,7 @@ import { isDefinitionLabel, splitLabel } from '@/features/generation/outline/lab
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const DEFINITION_SCORE = 8;
-const PROPERTY_SCORE = 5;
+const PROPERTY_SCORE = 5.5;
 const MIN_WORD_COUNT = 3;
 const DEFINITION_OPENING = /^(?:(?:it|this|that) (?:means|refers to)|it is (?:the|an?)) /i;
 const SIMPLE_EQUATION = /^[^=]{1,20} = [^=]{1,20}$/;
@@ -27,6 +27,9 @@ export const matchNestedDefinition: FactPattern = (sentence, vocabulary) => {
   const line = readLine(sentence, vocabulary);
   const term = line && readLabelTerm(parent.label, vocabulary);
   if (!line || !term || countWords(line.text) < MIN_WORD_COUNT) return [];
+
+  // A heading such as "Tides and currents" names two things, and the line describes one.
+  if (parent.kind === 'heading' && term.text.includes(' and ')) return [];
 
   const source = { relatedSpan: parent.sentences[0], quote: `${parent.label}: ${line.text}` };
   if (line.isDefinition) return [{ ...describeTerm(term, line.text, DEFINITION_SCORE), ...source }];

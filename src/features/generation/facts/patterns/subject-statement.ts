@@ -1,7 +1,11 @@
 import { cutWords } from '@/features/generation/facts/cloze';
 import { findGenus } from '@/features/generation/facts/description';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
-import { getContextPenalty, isQualified } from '@/features/generation/facts/self-contained';
+import {
+  getContextPenalty,
+  isNegated,
+  isQualified,
+} from '@/features/generation/facts/self-contained';
 import { singlesOutOneThing } from '@/features/generation/facts/uniqueness';
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
 import { askForSubject } from '@/features/generation/language/direct-question';
@@ -28,6 +32,11 @@ export const matchSubjectStatement: FactPattern = ({ clauses }, vocabulary) =>
 
     const term = createTermFromWords(subject, vocabulary, inferGenus(clause));
     if (!isEstablishedTerm(term, vocabulary)) return [];
+
+    // Many things besides penguins cannot fly.
+    const isBareDenial =
+      isNegated(words.slice(verbIndex, verbIndex + 2)) && words[verbIndex + 1]?.text !== 'no';
+    if (isBareDenial) return [];
 
     const isCertain = !isQualified(words);
     const isAuthor =

@@ -15,7 +15,7 @@ import { createTerm } from '@/features/generation/terms/create-term';
 import type { Term } from '@/features/generation/terms/term';
 
 const DEFINITION_SCORE = 8.5;
-const PROPERTY_SCORE = 6;
+const PROPERTY_SCORE = 6.5;
 
 /** A table cell, whether the table lists its terms down the side or across the top. */
 export const matchTableCell: FactPattern = ({ node, index, text }, vocabulary) => {
@@ -40,8 +40,11 @@ export const matchTableCell: FactPattern = ({ node, index, text }, vocabulary) =
     return [{ ...match, ...source, pool: `column ${attribute} of ${node.parent?.text}` }];
   }
   if (isDefinition) return [{ ...describeTerm(subject, description, DEFINITION_SCORE), ...source }];
+
+  // A table sets its terms against each other, so even a brief cell is false of the others.
+  const property = describeTerm(subject, description, PROPERTY_SCORE);
   return [
-    { ...describeTerm(subject, description, PROPERTY_SCORE), ...source, types: ['mcq', 'tf'] },
+    { ...property, ...source, types: ['mcq', 'tf'], siblingOnlyTypes: ['tf'], pool: 'table terms' },
   ];
 };
 
