@@ -12,7 +12,7 @@ import { submitAnswer } from '@/features/quiz/answer-actions';
 import { listSessionAttempts } from '@/features/quiz/attempt-repository';
 import { SessionEndedError } from '@/features/quiz/session-deadline';
 import { getSession } from '@/features/quiz/session-repository';
-import { listDueReviewItems } from '@/features/review/review-queue-repository';
+import { countReviewItemsDueBy } from '@/features/review/review-queue-repository';
 import type { Question } from '@/types/question';
 
 let services: TestServices;
@@ -168,6 +168,6 @@ describe('an exam past its deadline', () => {
   it('schedules its misses for review', async () => {
     await advanceSession(services, sessionId);
     services.clock.advanceMinutes(10);
-    expect(await listDueReviewItems(services.database, services.clock.getNow())).toHaveLength(9);
+    expect(await countReviewItemsDueBy(services.database, services.clock.getNow())).toBe(9);
   });
 });

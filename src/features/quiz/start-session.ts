@@ -74,8 +74,12 @@ export function startPractice(
 
 export function startReview(services: StorageServices): Promise<string> {
   return services.database.runTransaction(async (transaction) => {
-    const dueItems = await listDueReviewItems(transaction, services.clock.getNow());
-    const questionIds = dueItems.slice(0, MAX_REVIEW_QUESTION_COUNT).map((item) => item.questionId);
+    const dueItems = await listDueReviewItems(
+      transaction,
+      services.clock.getNow(),
+      MAX_REVIEW_QUESTION_COUNT,
+    );
+    const questionIds = dueItems.map((item) => item.questionId);
     return createSession(transaction, services, { questionIds, isReview: true });
   });
 }

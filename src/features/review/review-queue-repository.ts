@@ -9,8 +9,12 @@ export type DueReviewItem = Pick<ReviewItem, 'questionId' | 'dueAt' | 'lapses'> 
   subjectColor: string;
 };
 
-/** Returns the items due at `now`, the longest overdue first. */
-export function listDueReviewItems(reader: SqlReader, now: number): Promise<DueReviewItem[]> {
+/** Returns up to `maxCount` items due at `now`, the longest overdue first. */
+export function listDueReviewItems(
+  reader: SqlReader,
+  now: number,
+  maxCount: number,
+): Promise<DueReviewItem[]> {
   return reader.getAll(sql`
     SELECT questionId, dueAt, lapses, Question.prompt,
       Subject.name AS subjectName, Subject.color AS subjectColor
@@ -19,7 +23,7 @@ export function listDueReviewItems(reader: SqlReader, now: number): Promise<DueR
     JOIN Source ON Source.id = Question.sourceId
     JOIN Subject ON Subject.id = Source.subjectId
     WHERE dueAt <= ${now}
-    ORDER BY dueAt`);
+    ORDER BY dueAt LIMIT ${maxCount}`);
 }
 
 export async function countReviewItemsDueBy(reader: SqlReader, time: number): Promise<number> {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { keepPreviousData } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -16,19 +17,24 @@ import { useScreenQuery } from '@/lib/use-screen-query';
 import { useWrite } from '@/lib/use-write';
 import { DueItemRow } from '@/screens/review/components/DueItemRow';
 import { DueItemSheet } from '@/screens/review/components/DueItemSheet';
-import { loadReviewQueue } from '@/screens/review/load-review-queue';
+import { loadReviewQueue, QUEUE_PAGE_SIZE } from '@/screens/review/load-review-queue';
 import { spacing } from '@/theme/tokens';
 
 export function ReviewQueueScreen(): ReactNode {
   const navigation = useNavigation();
   const [openQuestionId, setOpenQuestionId] = useState<string | null>(null);
-  const query = useScreenQuery(['reviewQueue'], loadReviewQueue);
+  const [maxItemCount, setMaxItemCount] = useState(QUEUE_PAGE_SIZE);
+  const query = useScreenQuery(
+    ['reviewQueue', maxItemCount],
+    (services) => loadReviewQueue(services, maxItemCount),
+    { placeholderData: keepPreviousData },
+  );
   const review = useWrite(startReview, {
     onSuccess: (sessionId) => navigation.navigate('Quiz', { sessionId }),
   });
   if (!query.data) return <QueryFallback query={query} />;
 
-  const { dueItems, nextDueAt, tomorrowCount, weekCount, now } = query.data;
+  const { dueCount, dueItems, nextDueAt, tomorrowCount, weekCount, now } = query.data;
   if (dueItems.length === 0) {
     const nextReview =
       nextDueAt === null ? '' : `\nNext review at ${formatNextReviewTime(nextDueAt, now)}.`;
@@ -44,7 +50,7 @@ export function ReviewQueueScreen(): ReactNode {
   }
 
   const stats = [
-    { label: 'Due now', value: dueItems.length },
+    { label: 'Due now', value: dueCount },
     { label: 'Tomorrow', value: tomorrowCount },
     { label: 'This week', value: weekCount },
   ];
@@ -53,7 +59,7 @@ export function ReviewQueueScreen(): ReactNode {
       isScrollable={false}
       footer={
         <ScreenFooter>
-          {dueItems.length > MAX_REVIEW_QUESTION_COUNT && (
+          {dueCount > MAX_REVIEW_QUESTION_COUNT && (
             <Text variant="caption" color="muted-foreground" className="text-center">
               {MAX_REVIEW_QUESTION_COUNT} questions a round, oldest first
             </Text>
@@ -68,6 +74,10 @@ export function ReviewQueueScreen(): ReactNode {
         showsVerticalScrollIndicator={false}
         ListHeaderComponent={<StatCard variant="info" stats={stats} />}
         ListHeaderComponentStyle={{ paddingBottom: spacing.element }}
+        onEndReached={() => {
+          if (dueItems.length < dueCount) setMaxItemCount(dueItems.length + QUEUE_PAGE_SIZE);
+        }}
+        onEndReachedThreshold={2}
         renderItem={({ item, index }) => (
           <ListCardSegment index={index} rowCount={dueItems.length}>
             <DueItemRow item={item} now={now} onPress={() => setOpenQuestionId(item.questionId)} />

@@ -9,8 +9,12 @@ import {
 } from '@/features/review/review-queue-repository';
 import type { StorageServices } from '@/types/services';
 
+/** The list starts with this many items, and grows by as many when its end comes near. */
+export const QUEUE_PAGE_SIZE = 100;
+
 type ReviewQueue = {
   now: number;
+  dueCount: number;
   dueItems: DueReviewItem[];
   nextDueAt: number | null;
   /** Items that fall due tomorrow. */
@@ -19,7 +23,10 @@ type ReviewQueue = {
   weekCount: number;
 };
 
-export async function loadReviewQueue({ database, clock }: StorageServices): Promise<ReviewQueue> {
+export async function loadReviewQueue(
+  { database, clock }: StorageServices,
+  maxItemCount: number,
+): Promise<ReviewQueue> {
   const now = clock.getNow();
 
   function countDueByDay(dayOffset: number): Promise<number> {
@@ -28,7 +35,8 @@ export async function loadReviewQueue({ database, clock }: StorageServices): Pro
 
   return {
     now,
-    dueItems: await listDueReviewItems(database, now),
+    dueCount: await countReviewItemsDueBy(database, now),
+    dueItems: await listDueReviewItems(database, now, maxItemCount),
     nextDueAt: await findNextDueAt(database, now),
     tomorrowCount: (await countDueByDay(1)) - (await countDueByDay(0)),
     weekCount: await countDueByDay(6),
