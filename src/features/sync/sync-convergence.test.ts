@@ -21,7 +21,7 @@ const STEP_WEIGHTS: Record<StepName, number> = {
   importMaterial: 3,
   answer: 10,
   override: 3,
-  removeFromReview: 2,
+  removeFromReview: 4,
   renameSubject: 2,
   deleteQuestion: 1,
   deleteSource: 1,
