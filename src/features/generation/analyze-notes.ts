@@ -99,8 +99,9 @@ function readBlock(
   { isEnglish }: Language,
 ): PageBlock {
   const [sentence, ...otherSentences] = block.sentences;
-  if (!isEnglish || !sentence || otherSentences.length > 0 || !isRunOn(sentence))
+  if (!isEnglish || !sentence || otherSentences.length > 0 || !isRunOn(sentence)) {
     return { ...block, pageIndex };
+  }
 
   const statements = splitRunOn(sentence.text);
   if (statements.length === 1) return { ...block, pageIndex };

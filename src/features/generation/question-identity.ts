@@ -24,7 +24,8 @@ export function getPassageKey(
 ): string {
   const sentences = page.sentences.filter((sentence) => doSpansOverlap(sentence, span));
   // Widening to a run-on would give all of its statements one identity.
-  if (sentences.every(isRunOn))
+  if (sentences.every(isRunOn)) {
     return normalizePassage(page.text.slice(span.spanStart, span.spanEnd));
+  }
   return normalizePassage(sentences.map((sentence) => sentence.text).join(' '));
 }

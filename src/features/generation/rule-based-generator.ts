@@ -1,8 +1,6 @@
-import { indexNotes, type IndexedNotes } from '@/features/generation/passages';
-import { formatIdentity, getPassageKey } from '@/features/generation/question-identity';
+import { indexNotes } from '@/features/generation/passages';
 import { buildCandidate } from '@/features/generation/questions/build-candidates';
-import type { Candidate } from '@/features/generation/questions/candidate';
-import { rankPassages } from '@/features/generation/selection/rank-passages';
+import { buildShortlist } from '@/features/generation/selection/build-shortlist';
 import { selectRound } from '@/features/generation/selection/select-round';
 import { createTimeSlicer } from '@/features/generation/time-slicer';
 import { QUESTION_TYPES } from '@/features/questions/question-format';
@@ -14,9 +12,6 @@ import type { PageText } from '@/types/source';
 /** The share of the progress bar that reading the notes takes. */
 const INDEXING_SHARE = 0.7;
 const PROGRESS_STEP = 0.02;
-/** Questions are built for this many passages more than requested, to leave a choice. */
-const SPARE_PASSAGE_COUNT = 10;
-const ASKED_PASSAGE_PENALTY = 4;
 
 export const ruleBasedGenerator: QuestionGenerator = { generateQuestions };
 
@@ -34,7 +29,7 @@ export async function listCandidateQuestions(
 }
 
 async function generateQuestions(request: GenerationRequest): Promise<QuestionDraft[]> {
-  const { count, types, seed, signal, onProgress } = request;
+  const { count, seed, signal, onProgress } = request;
   const slicer = createTimeSlicer(signal);
   const reportProgress = createProgressReporter(onProgress);
   await slicer.yieldToInterface();
@@ -42,36 +37,19 @@ async function generateQuestions(request: GenerationRequest): Promise<QuestionDr
   const notes = await indexNotes(request.pages, slicer, (fraction) =>
     reportProgress(fraction * INDEXING_SHARE, 0),
   );
-  const existingIdentities = new Set(
-    await slicer.mapItems(request.existingQuestions, (question) =>
-      identifyQuestion(question, notes),
-    ),
-  );
-  const isAsked = (key: string): boolean =>
-    QUESTION_TYPES.some((type) => existingIdentities.has(formatIdentity(type, key)));
-
   const layout = { sentenceCount: notes.index.sentenceCount, regionCount: count };
-  const rankedPassages = rankPassages(notes.passages, layout);
-  const passages = [
-    ...rankedPassages.filter(({ key }) => !isAsked(key)),
-    ...rankedPassages.filter(({ key }) => isAsked(key)),
-  ];
-  const shortlistSize = count + SPARE_PASSAGE_COUNT;
-  const shortlist: Candidate[][] = [];
-  await slicer.mapItems(passages, (passage) => {
-    if (shortlist.length >= shortlistSize) return;
-    const penalty = isAsked(passage.key) ? ASKED_PASSAGE_PENALTY : 0;
-    const candidates = types
-      .filter((type) => !existingIdentities.has(formatIdentity(type, passage.key)))
-      .flatMap((type) => buildCandidate(passage, type, notes) ?? [])
-      .map((candidate) => ({ ...candidate, score: candidate.score - penalty }));
-    if (candidates.length > 0) shortlist.push(candidates);
-
-    const share = Math.min(1, shortlist.length / shortlistSize);
-    reportProgress(INDEXING_SHARE + share * (1 - INDEXING_SHARE), Math.floor(share * count));
+  const shortlist = await buildShortlist(notes, {
+    ...request,
+    layout,
+    slicer,
+    onProgress: (fraction) =>
+      reportProgress(
+        INDEXING_SHARE + fraction * (1 - INDEXING_SHARE),
+        Math.floor(fraction * count),
+      ),
   });
 
-  const round = await selectRound(shortlist.flat(), { count, layout, slicer });
+  const round = await selectRound(shortlist, { count, layout, slicer });
   onProgress({ fraction: 1, readyCount: round.length });
   return shuffleItems(round, createRandomSource(seed)).map(({ question }) => question);
 }
@@ -86,9 +64,4 @@ function createProgressReporter(
     reportedFraction = fraction;
     onProgress({ fraction, readyCount });
   };
-}
-
-function identifyQuestion(question: QuestionDraft, { pages }: IndexedNotes): string | null {
-  const page = pages.get(question.pageIndex);
-  return page ? formatIdentity(question.type, getPassageKey(question, page)) : null;
 }

@@ -11,8 +11,7 @@ import {
 import { getAnswerKey } from '@/features/quiz/grade-short-answer';
 import type { QuestionDraft } from '@/types/question';
 
-export type QuestionFault =
-  'invalidSpan' | 'invalidOptions' | 'answerNotInSpan' | 'answerLeak' | 'markup';
+type QuestionFault = 'invalidSpan' | 'invalidOptions' | 'answerNotInSpan' | 'answerLeak' | 'markup';
 
 export const MAX_SHORT_ANSWER_WORD_COUNT = 4;
 

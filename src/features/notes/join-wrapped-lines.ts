@@ -90,8 +90,9 @@ function detectWrapWidth(lines: readonly Line[]): number {
 
 function looksUnintended(lineBreak: LineBreak, maxWidth: number): boolean {
   const { line, nextLine } = lineBreak;
-  if (!isInsideSentence(lineBreak) || nextLine.kind !== 'text' || line.width < maxWidth / 2)
+  if (!isInsideSentence(lineBreak) || nextLine.kind !== 'text' || line.width < maxWidth / 2) {
     return false;
+  }
   return (
     line.kind === 'listItem' ||
     line.content.includes('. ') ||

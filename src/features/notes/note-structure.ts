@@ -7,7 +7,7 @@ export type TextRange = { start: number; end: number };
 /** A sentence or a table cell. `text` has no markup; the span locates it in the page. */
 export type Sentence = Span & { text: string; emphases: TextRange[] };
 
-export type BlockKind = 'heading' | 'paragraph' | 'listItem' | 'tableHeader' | 'tableRow';
+type BlockKind = 'heading' | 'paragraph' | 'listItem' | 'tableHeader' | 'tableRow';
 
 export type Block = {
   kind: BlockKind;

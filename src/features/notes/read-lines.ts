@@ -1,4 +1,4 @@
-export type LineKind = 'blank' | 'rule' | 'heading' | 'listItem' | 'tableRow' | 'text';
+type LineKind = 'blank' | 'rule' | 'heading' | 'listItem' | 'tableRow' | 'text';
 
 export type Line = {
   kind: LineKind;

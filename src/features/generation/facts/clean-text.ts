@@ -14,8 +14,9 @@ const CROSS_REFERENCE = / ?\((?:see |Fig|Table|[A-Z][^()]{2,40}, \d{4})[^()]{0,4
 /** Tells whether `text` is free of code, formulas, OCR noise and unclosed brackets or quotes. */
 export function isCleanText(text: string, { isEnglish }: Language): boolean {
   if ((isEnglish && NON_LATIN_SCRIPT.test(text)) || CALCULATION.test(text)) return false;
-  if (text.includes(FORMULA_PLACEHOLDER) || CODE_OR_MARKUP.test(text.replace(QUOTED_SYMBOL, '')))
+  if (text.includes(FORMULA_PLACEHOLDER) || CODE_OR_MARKUP.test(text.replace(QUOTED_SYMBOL, ''))) {
     return false;
+  }
   if (MATHEMATICS_OR_NOISE.test(text) || BROKEN_WORD.test(text)) return false;
   return (
     countMatches(text, STRAY_LETTER) <= MAX_STRAY_LETTER_COUNT &&

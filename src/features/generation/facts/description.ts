@@ -35,6 +35,7 @@ const PAGE_REFERENCES = [
   /: .*: .*: /,
   / (?:the|an?|and|or|your|its|their|that|which|than)$/,
 ];
+const CORRELATIVE = /^the (?:more|less|\w+er) the /i;
 const RATIO = /^\w+ (?:per|divided by) /;
 const GENUS_PREFIX = /^(?:type|kind|form|sort)s?$/;
 
@@ -64,11 +65,9 @@ export function wordDefinition(
 
 /** Returns the noun that says what kind of thing is described: "gland" in "a small gland that …". */
 export function findGenus(words: readonly Word[]): string | undefined {
-  const phrase = readNounPhrase(
-    words.filter((word) => word.tag !== 'ADV'),
-    0,
-  );
-  const head = phrase && words.filter((word) => word.tag !== 'ADV')[phrase.end - 1];
+  const phraseWords = words.filter((word) => word.tag !== 'ADV');
+  const phrase = readNounPhrase(phraseWords, 0);
+  const head = phrase && phraseWords[phrase.end - 1];
   if (!head) return undefined;
   if (GENUS_PREFIX.test(head.lowercase)) return findGenus(words.slice(words.indexOf(head) + 2));
   return head.lowercase.replace(/(?<![sua])s$/, '');
@@ -110,7 +109,7 @@ function isDefinition(description: string, term: Term): boolean {
 
   const words = tagWords(description);
   const verb = words[findMainVerbIndex(words) ?? -1];
-  return !/^\w+ (?:more|less|\w+er) the /.test(description) && (!verb || verb.text.endsWith('ed'));
+  return !CORRELATIVE.test(description) && (!verb || verb.text.endsWith('ed'));
 }
 
 /** "Valve: A valve is a flap …" and "Valve: It is a flap …" both give "a flap …". */

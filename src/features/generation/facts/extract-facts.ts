@@ -41,8 +41,9 @@ export function extractFacts(
 
   facts.push(...applyPatterns(SENTENCE_PATTERNS, sentence, vocabulary));
   const hasFewSiblings = sentenceCount <= MAX_SHORT_NOTES_SENTENCE_COUNT;
-  if (hasFewSiblings || !facts.some(isStrong))
+  if (hasFewSiblings || !facts.some(isStrong)) {
     facts.push(...applyPatterns(FALLBACK_PATTERNS, sentence, vocabulary));
+  }
   if (hasFewSiblings) facts.push(...applyPatterns([matchPassingMention], sentence, vocabulary));
   return facts;
 }

@@ -8,7 +8,7 @@ import type { QuestionSpan, QuestionType } from '@/types/question';
 export type FactPattern = (sentence: NoteSentence, vocabulary: Vocabulary) => FactMatch[];
 
 /** How surely a clue rules out every other term. */
-export type Specificity =
+type Specificity =
   /** Only one thing can fit, even among near twins: a superlative, a capital, a date. */
   | 'unique'
   /** The notes give the clue as what the term means. */

@@ -14,10 +14,12 @@ import { listMentions, type Vocabulary } from '@/features/generation/terms/vocab
 
 const MAX_TERM_WORD_COUNT = 6;
 const MIN_FIELD_COUNT = 3;
-const NOT_A_TERM =
-  /[?？!,，;:：=+→>]|\b(?:vs|versus)\b|^[a-z]\d$|^\d+$|(?:^| )[\u0370-\u03FF](?: |$)/i;
-
-const MEASUREMENT = /(?:^|of )\d+ [a-z]+s\b/;
+const NOT_A_TERM = [
+  /[?？!,，;:：=→>]| \+ /, // part of a sentence or a formula
+  /\b(?:vs|versus)\b/i, // two terms
+  /^[a-z]?\d+$|(?:^| )[\u0370-\u03FF](?: |$)/i, // a variable
+  /(?:^|of )\d+ [a-z]+s\b/, // a measurement
+];
 
 /** Returns the term that a heading, bullet or cell names, or null when it names none. */
 export function readLabelTerm(
@@ -27,12 +29,8 @@ export function readLabelTerm(
   if (!label || isOrganizingLabel(label) || isPropertyLabel(label, vocabulary)) return null;
 
   const term = createTermFromLabel(cleanLabel(label), vocabulary);
-  if (
-    countWords(term.text) > MAX_TERM_WORD_COUNT ||
-    NOT_A_TERM.test(term.text.replace(/\b\++$/, ''))
-  )
-    return null;
-  if (MEASUREMENT.test(term.text) || isNumericTerm(term) || isVagueTerm(term)) return null;
+  if (countWords(term.text) > MAX_TERM_WORD_COUNT || isNumericTerm(term)) return null;
+  if (NOT_A_TERM.some((pattern) => pattern.test(term.text)) || isVagueTerm(term)) return null;
   return vocabulary.language.isEnglish && isSentenceOpening(term.text) ? null : term;
 }
 

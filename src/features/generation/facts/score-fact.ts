@@ -18,6 +18,7 @@ export const MIN_FACT_SCORE = 3;
 const GLANCE_WORD_COUNT = 18;
 const MAX_CLUE_WORD_COUNT = 36;
 const PENALTY_PER_EXTRA_WORD = 0.12;
+const MIN_CLUE_STEM_COUNTS = { factList: 2, bullet: 3, prose: 4 };
 const PENALTY_PER_MISSING_STEM = 2;
 const INCIDENTAL_NUMBER_PENALTY = 4;
 
@@ -41,11 +42,9 @@ export function scoreFact(fact: Fact, profile: NotesProfile): number {
 
 /** A description is worth asking when its term matters and its clue says enough to identify it. */
 function rateDescription({ term, clue, clueStems, sentence }: Fact, profile: NotesProfile): number {
-  const proseStemCount = sentence.node.kind === 'listItem' ? 3 : 4;
-  const missingStemCount = Math.max(
-    0,
-    (profile.isFactList ? 2 : proseStemCount) - clueStems.length,
-  );
+  const setting = sentence.node.kind === 'listItem' ? 'bullet' : 'prose';
+  const minStemCount = MIN_CLUE_STEM_COUNTS[profile.isFactList ? 'factList' : setting];
+  const missingStemCount = Math.max(0, minStemCount - clueStems.length);
   const scores = IMPORTANCE_SCORES[profile.isFactList ? 'factList' : 'prose'];
   // Where or to whom a dated event happened is worth knowing, however rarely the name recurs.
   const isInDatedEvent = isProperName(term) && listYears(clue).length > 0;
@@ -57,14 +56,8 @@ function rateDescription({ term, clue, clueStems, sentence }: Fact, profile: Not
 
 /** Prose is full of numbers from examples and anecdotes. Those that matter belong to a key term. */
 function isIncidentalNumber({ term, sentence, frame }: Fact, profile: NotesProfile): boolean {
-  const isCutFromSentence = frame?.takesArticle === true;
-  if (
-    !isNumericTerm(term) ||
-    !isCutFromSentence ||
-    profile.isFactList ||
-    sentence.words.length === 0
-  )
-    return false;
+  const isCutFromProse = frame?.takesArticle && sentence.words.length > 0 && !profile.isFactList;
+  if (!isNumericTerm(term) || !isCutFromProse) return false;
 
   const clause = sentence.clauses.find(({ words }) => joinWords(words).includes(term.text));
   if (!clause) return true;

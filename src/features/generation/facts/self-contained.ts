@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { isCapitalized } from '@/features/generation/language/text';
 import {
   hasTag,
@@ -23,12 +24,15 @@ const POSITION_WORDS = createWordSet('above below earlier following previous');
 const DEMONSTRATIVES = createWordSet('that those such');
 const READER_PRONOUNS = createWordSet("we we'll we're you you'll you're you've");
 const THIRD_PERSON_PRONOUNS = createWordSet('he him his it she they them');
-const NARRATIVE_WORDS = createWordSet(
-  `
-  again amazingly another certainly else even extremely may might now other popular quite really same
-  some still subsequently then today too will would
-`,
-);
+const NARRATIVE_WORDS = createWordSet(`
+  again amazingly another certainly else even extremely may might now other popular quite really
+  same some still subsequently then today too will would
+`);
+const WORD_PENALTIES = [
+  { wordSet: READER_PRONOUNS, penalty: 1.5 },
+  { wordSet: NARRATIVE_WORDS, penalty: 1.2 },
+  { wordSet: THIRD_PERSON_PRONOUNS, penalty: 0.5 },
+];
 const HEDGES = createWordSet(`
   can could generally if likely many may might most often perhaps probably should some sometimes
   such typically unless usually when
@@ -39,15 +43,12 @@ const NEGATIONS = createWordSet(`
 
 /** Returns how much `words` lose when they are read without the page around them. */
 export function getContextPenalty(words: readonly Word[]): number {
-  if (isOneOf(words[0], DEPENDENT_OPENERS) || words.some(refersOutside))
+  if (isOneOf(words[0], DEPENDENT_OPENERS) || words.some(refersOutside)) {
     return DISQUALIFYING_PENALTY;
+  }
 
-  const contains = (wordSet: ReadonlySet<string>): number =>
-    Number(words.some((word) => wordSet.has(word.lowercase)));
-  return (
-    1.5 * contains(READER_PRONOUNS) +
-    1.2 * contains(NARRATIVE_WORDS) +
-    0.5 * contains(THIRD_PERSON_PRONOUNS)
+  return sumBy(WORD_PENALTIES, ({ wordSet, penalty }) =>
+    words.some((word) => isOneOf(word, wordSet)) ? penalty : 0,
   );
 }
 
@@ -70,14 +71,18 @@ function refersOutside(word: Word, index: number, words: readonly Word[]): boole
   const previousWord = words[index - 1];
   const nextWord = words[index + 1];
   if (word.lowercase === 'i') return !isNoun(previousWord);
-  if (word.text === ':' || word.text === 'e.g.')
+  if (word.text === ':' || word.text === 'e.g.') {
     return nextWord === undefined || isCapitalized(nextWord.text);
-  if (word.lowercase === 'their' || word.lowercase === 'they')
+  }
+  if (word.lowercase === 'their' || word.lowercase === 'they') {
     return !words.slice(0, index).some(canBePluralAntecedent);
-  if (word.lowercase === 'example' || word.lowercase === 'instance')
+  }
+  if (word.lowercase === 'example' || word.lowercase === 'instance') {
     return previousWord?.lowercase === 'for';
-  if (POSITION_WORDS.has(word.lowercase))
+  }
+  if (POSITION_WORDS.has(word.lowercase)) {
     return hasTag(previousWord, 'DET') || !hasTag(nextWord, 'DET', 'NUM', 'NOUN');
+  }
   if (DEMONSTRATIVES.has(word.lowercase)) {
     const isSpecified =
       hasTag(nextWord, 'ADP', 'SCONJ', 'VERB') || isOneOf(nextWord, RELATIVE_WORDS);

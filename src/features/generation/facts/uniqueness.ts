@@ -9,8 +9,9 @@ const NOT_SUPERLATIVES = createWordSet(
 
 /** Tells whether `words` single out one thing: "the largest moon", "the capital of Peru". */
 export function singlesOutOneThing(words: readonly Word[]): boolean {
-  if (words.some((word, index) => word.lowercase === 'one' && words[index + 1]?.text === 'of'))
+  if (words.some((word, index) => word.lowercase === 'one' && words[index + 1]?.text === 'of')) {
     return false;
+  }
 
   return words.some((word, index) => {
     const isDefinite = words.slice(Math.max(0, index - 2), index).some(isDefiniteMarker);

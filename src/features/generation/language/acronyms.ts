@@ -1,6 +1,6 @@
 import { isAcronym, isContentWord } from '@/features/generation/language/text';
 
-export type Abbreviation = { acronym: string; expansion: string };
+type Abbreviation = { acronym: string; expansion: string };
 
 const ACRONYM_IN_BRACKETS = /\(([A-Z][A-Za-z]{0,5}[A-Z])s?\)/g;
 const ACRONYM_BEFORE_EXPANSION = /\b([A-Z]{2,7})(?: ?\(| [-–—=] |: | stands for |, )(?:the )?/g;

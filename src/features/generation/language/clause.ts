@@ -1,10 +1,11 @@
-import { findMainVerbIndex, isPastTense } from '@/features/generation/language/main-verb';
+import { findMainVerbIndex } from '@/features/generation/language/main-verb';
 import { readExtendedNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
   removeInterruption,
   removeOccupation,
   trimTrailingClause,
 } from '@/features/generation/language/shorten-clause';
+import { isPastTense } from '@/features/generation/language/verb-forms';
 import {
   findWordIndex,
   hasTag,
@@ -33,8 +34,9 @@ export function parseClauses(words: readonly Word[]): Clause[] {
   for (let index = MIN_CLAUSE_LENGTH; index < words.length; index += 1) {
     const secondStart = findSecondClauseStart(words, index);
     const firstClause = secondStart === null ? null : parseClause(words.slice(0, index));
-    if (secondStart !== null && firstClause)
+    if (secondStart !== null && firstClause) {
       return [firstClause, ...parseClauses(words.slice(secondStart))];
+    }
   }
   const clause = parseClause(words);
   return clause ? [clause] : [];

@@ -1,11 +1,11 @@
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
+import { getVerbLemma } from '@/features/generation/language/tag-words';
+import { capitalizeText } from '@/features/generation/language/text';
 import {
   canBeVerb,
   isPassiveParticiple,
   isPastTense,
-} from '@/features/generation/language/main-verb';
-import { getVerbLemma } from '@/features/generation/language/tag-words';
-import { capitalizeText } from '@/features/generation/language/text';
+} from '@/features/generation/language/verb-forms';
 import {
   hasTag,
   isComma,
@@ -27,8 +27,9 @@ export function askForSubject(
   { interrogative, isPlural }: { interrogative: string; isPlural: boolean },
 ): string | null {
   const predicate = words.slice(verbIndex + 1);
-  if (subject.start > MAX_OPENING_LENGTH || (isPlural && dependsOnPluralSubject(verb, predicate)))
+  if (subject.start > MAX_OPENING_LENGTH || (isPlural && dependsOnPluralSubject(verb, predicate))) {
     return null;
+  }
 
   const opening = joinWords(words.slice(0, subject.start));
   const parts = [

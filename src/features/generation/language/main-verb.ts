@@ -1,4 +1,13 @@
+import { isKnownVerb } from '@/features/generation/language/tag-words';
 import { isCapitalized } from '@/features/generation/language/text';
+import {
+  canBeVerb,
+  isAmbiguousVerb,
+  isGerund,
+  isPastTense,
+  isThirdPersonSingular,
+  toBaseForm,
+} from '@/features/generation/language/verb-forms';
 import {
   findWordIndex,
   hasTag,
@@ -8,115 +17,90 @@ import {
   type Word,
 } from '@/features/generation/language/word';
 import {
-  AMBIGUOUS_VERBS,
   createWordSet,
   FINITE_AUXILIARIES,
   RELATIVE_WORDS,
 } from '@/features/generation/language/word-lists';
 
-const IRREGULAR_PAST_FORMS = createWordSet(`
-  became began broke brought built came chose drew drove fell fled flew fought found gave got grew
-  held kept led left lost made met overthrew paid ran rose said sank saw sent shot sold spoke spread stood
-  struck taught took went withdrew won wrote
-`);
-
-/** Before a preposition, these describe a noun and are not its verb: "the force needed to lift it". */
+/** Before a preposition, these describe a noun and are not its verb: "the force needed to lift". */
 const DESCRIBING_PARTICIPLES = createWordSet(`
   absorbed associated based caused composed connected contained derived designed emitted expressed
-  found given held intended involved located made measured needed obtained produced received
-  related released required stored taken transferred used
+  found given held intended involved located made measured needed obtained produced received related
+  released required stored taken transferred used
 `);
+const NAMING_PARTICIPLES = createWordSet('called known termed');
+const VERBS_BEFORE_OF = createWordSet('consist consisted consists died dispose disposes');
 const INVARIANT_PLURALS = createWordSet(
-  'aircraft data deer fish media plankton police salmon sheep species',
+  'aircraft data deer fish media police salmon sheep species',
 );
+const LINK_WORDS = createWordSet('as how so what why');
 const ADJECTIVE_ENDING = /(?:al|ic|ive|ous|ar|an)$/;
 
 /** Returns the index of the finite verb that follows the subject, or null in a fragment. */
 export function findMainVerbIndex(words: readonly Word[]): number | null {
   const limit = findWordIndex(words, 0, isClauseBoundary);
-  const verbIndex = findWordIndex(
-    words,
-    1,
-    (word, index) => index >= limit || isMainVerb(word, words),
-  );
-  if (verbIndex < limit) return verbIndex;
-
-  const nounIndex = findWordIndex(words, 1, (_, index) => isUnlistedVerb(words, index));
-  return nounIndex < limit ? nounIndex : null;
-}
-
-export function isPastTense(word: Word): boolean {
-  return /[^e]ed$/.test(word.lowercase) || IRREGULAR_PAST_FORMS.has(word.lowercase);
-}
-
-export function isPassiveParticiple(word: Word | undefined): boolean {
-  return word?.tag === 'VERB' && !/(?:s|ing)$/.test(word.text);
-}
-
-/** Tells whether `word` is a verb, or one that the tagger may have taken for a noun. */
-export function canBeVerb(word: Word | undefined): boolean {
-  return word !== undefined && (hasTag(word, 'VERB', 'AUX') || isAmbiguousVerb(word));
-}
-
-function isAmbiguousVerb({ lowercase }: Word): boolean {
-  if (!lowercase.endsWith('s')) return AMBIGUOUS_VERBS.has(lowercase);
-  const baseForms = [lowercase, lowercase.slice(0, -1), lowercase.replace(/(?<=[shx])es$/, '')];
-  return [...baseForms, lowercase.replace(/ies$/, 'y')].some((form) => AMBIGUOUS_VERBS.has(form));
+  for (const isVerb of [isMainVerb, isMistaggedVerb]) {
+    const verbIndex = findWordIndex(
+      words,
+      1,
+      (word, index) => index >= limit || isVerb(word, index, words),
+    );
+    if (verbIndex < limit) return verbIndex;
+  }
+  return null;
 }
 
 function isClauseBoundary(word: Word): boolean {
   return ',;:—'.includes(word.text) || isOneOf(word, RELATIVE_WORDS);
 }
 
-function isMainVerb(word: Word, words: readonly Word[]): boolean {
-  if (!canBeVerb(word) && !isOneOf(word, FINITE_AUXILIARIES)) return false;
+function isMainVerb(word: Word, index: number, words: readonly Word[]): boolean {
+  const isAuxiliary = isOneOf(word, FINITE_AUXILIARIES);
+  if (!(isAuxiliary || canBeVerb(word)) || isCapitalized(word.text)) return false;
 
-  const index = words.indexOf(word);
   const subject = words.slice(0, index).filter((entry) => entry.tag !== 'ADV');
   if (!canEndSubject(subject)) return false;
-  if (isOneOf(word, FINITE_AUXILIARIES)) return !isCapitalized(word.text);
-  if (isCapitalized(word.text) || /[aeiouy].*ing$/.test(word.text)) return false;
-  if (describesNoun(word, words[index + 1]) || precedesOwnVerb(word, words.slice(index + 1)))
-    return false;
+  if (isAuxiliary) return true;
+
+  const rest = words.slice(index + 1);
+  if (isGerund(word) || describesNoun(word, rest[0]) || precedesOwnVerb(word, rest)) return false;
   return isPastTense(word) || agreesWithSubject(word, subject);
 }
 
-/** With no verb in sight, a "noun" that an object follows is one: "Kelp shelters young fish". */
-function isUnlistedVerb(words: readonly Word[], index: number): boolean {
-  const [word, nextWord, wordAfterNext] = words.slice(index, index + 3);
-  const followsPlural =
-    isPluralNoun(words[index - 1]?.text ?? '') && nextWord !== undefined && nextWord.text !== 'of';
-  const startsObject =
-    followsPlural ||
-    (hasTag(nextWord, 'DET') && !isOneOf(nextWord, RELATIVE_WORDS)) ||
-    (hasTag(nextWord, 'ADJ') && isNoun(wordAfterNext));
-  if (
-    word?.tag !== 'NOUN' ||
-    !startsObject ||
-    isCapitalized(word.text) ||
-    word.text.endsWith('ing')
-  )
-    return false;
-
+/** With no verb in sight, a "noun" that can be one probably is: "Kelp shelters young fish". */
+function isMistaggedVerb(word: Word, index: number, words: readonly Word[]): boolean {
   const subject = words.slice(0, index);
-  return (
-    subject.every((entry) => hasTag(entry, 'DET', 'ADJ', 'NOUN', 'PROPN', 'PRON')) &&
-    !hasTag(subject.at(-1), 'DET', 'ADJ') &&
-    agreesWithSubject(word, subject)
+  const nextWord = words[index + 1];
+  if (word.tag !== 'NOUN' || isCapitalized(word.text) || isGerund(word) || !nextWord) return false;
+
+  // "Blood types in humans" is a title, and only "Snakes smell with …" a sentence.
+  const canFollowVerb = isThirdPersonSingular(word)
+    ? hasTag(nextWord, 'DET', 'ADJ', 'NOUN', 'NUM')
+    : nextWord.text !== 'of';
+  const isPlainSubject = subject.every((entry) =>
+    hasTag(entry, 'DET', 'ADJ', 'NOUN', 'PROPN', 'PRON'),
   );
+  if (
+    !canFollowVerb ||
+    isClauseBoundary(nextWord) ||
+    !isPlainSubject ||
+    hasTag(subject.at(-1), 'DET', 'ADJ')
+  ) {
+    return false;
+  }
+  return agreesWithSubject(word, subject) && isKnownVerb(toBaseForm(word));
 }
 
 function canEndSubject(subject: readonly Word[]): boolean {
   const lastWord = subject.at(-1);
-  if (!lastWord) return false;
-  if (lastWord.text === 'A') return subject.length > 1;
-  return (
-    !hasTag(lastWord, 'DET', 'ADP', 'PART', 'CCONJ', 'SCONJ') && !/'s$/.test(lastWord.lowercase)
-  );
+  if (!lastWord || lastWord.lowercase.endsWith("'s")) return false;
+
+  const isLetterLabel = lastWord.text === 'A' && subject.length > 1;
+  return isLetterLabel || !hasTag(lastWord, 'DET', 'ADP', 'PART', 'CCONJ', 'SCONJ');
 }
 
 function describesNoun(word: Word, nextWord: Word | undefined): boolean {
-  if (/^(?:called|known|termed)$/.test(word.text) && !hasTag(nextWord, 'DET')) return true;
+  if (isOneOf(word, NAMING_PARTICIPLES)) return !hasTag(nextWord, 'DET');
   if (isPastTense(word) && nextWord?.text === 'by') return true;
   return (
     isOneOf(word, DESCRIBING_PARTICIPLES) &&
@@ -124,42 +108,49 @@ function describesNoun(word: Word, nextWord: Word | undefined): boolean {
   );
 }
 
-/** "stores" is no verb in "fat stores are low", nor is "used" in "the gas used in signs is neon". */
+/** "stores" is no verb in "fat stores are low", nor is "pumps" in "heat pumps move warm air". */
 function precedesOwnVerb(word: Word, rest: readonly Word[]): boolean {
-  const [nextWord, wordAfterNext] = rest;
+  const [nextWord] = rest;
   if (!nextWord) return false;
   if (isOneOf(nextWord, FINITE_AUXILIARIES)) return true;
-  if (nextWord.lowercase === 'of') return !/^(?:consist|die|dispose)/.test(word.lowercase);
+  if (nextWord.lowercase === 'of') return !isOneOf(word, VERBS_BEFORE_OF);
 
-  const phraseEnd = findWordIndex(rest, 0, (entry) => isClauseBoundary(entry) || isLinkWord(entry));
-  const hasLaterAuxiliary = rest
-    .slice(0, phraseEnd)
-    .some((entry) => isOneOf(entry, FINITE_AUXILIARIES));
   const canBeModifier =
     word.tag !== 'VERB' || (isPastTense(word) && hasTag(nextWord, 'ADP', 'PART'));
-  if (hasLaterAuxiliary && canBeModifier) return true;
-  if (isPastTense(word) || isCapitalized(nextWord.text) || !canBeVerb(nextWord)) return false;
-  if (isPastTense(nextWord)) return !isNoun(wordAfterNext) || hasTag(wordAfterNext, 'PROPN');
-
-  const takesObject = hasTag(wordAfterNext, 'DET', 'NOUN', 'PROPN', 'ADJ', 'NUM', 'PRON');
-  const isLikelierVerb = nextWord.tag === 'VERB' || (word.tag !== 'VERB' && takesObject);
-  const agrees = isPluralNoun(word.text) !== isPluralNoun(nextWord.text);
-  return isLikelierVerb && agrees && !nextWord.text.endsWith('ing');
+  return (canBeModifier && reachesAuxiliary(rest)) || isLikelierVerb(nextWord, word, rest[1]);
 }
 
-function isLinkWord(word: Word): boolean {
-  return hasTag(word, 'CCONJ', 'SCONJ', 'PRON') || /^(?:how|why|what|as|so)$/.test(word.lowercase);
+function reachesAuxiliary(words: readonly Word[]): boolean {
+  const startsOtherClause = (word: Word): boolean =>
+    isClauseBoundary(word) || hasTag(word, 'CCONJ', 'SCONJ', 'PRON') || isOneOf(word, LINK_WORDS);
+  return words
+    .slice(0, findWordIndex(words, 0, startsOtherClause))
+    .some((word) => isOneOf(word, FINITE_AUXILIARIES));
+}
+
+function isLikelierVerb(word: Word, previousWord: Word, nextWord: Word | undefined): boolean {
+  if (isPastTense(previousWord) || isCapitalized(word.text) || isGerund(word) || !canBeVerb(word)) {
+    return false;
+  }
+  // Before a noun, a participle is an adjective: "pumps oxygenated blood".
+  if (isPastTense(word)) return !isNoun(nextWord) || hasTag(nextWord, 'PROPN');
+
+  const takesObject = hasTag(nextWord, 'DET', 'NOUN', 'PROPN', 'ADJ', 'NUM', 'PRON');
+  const agrees = isPluralNoun(previousWord.text) !== isThirdPersonSingular(word);
+  return agrees && (word.tag === 'VERB' || (previousWord.tag !== 'VERB' && takesObject));
 }
 
 function agreesWithSubject(verb: Word, subject: readonly Word[]): boolean {
   const head = subject[findWordIndex(subject, 1, (word) => word.tag === 'ADP') - 1];
   if (!head || (head.tag === 'NUM' && subject.length === 1)) return false;
-  if (head.tag === 'PRON' || subject.some((word) => word.tag === 'CCONJ')) return true;
-
-  const isSingularVerb = /[^s]s$/.test(verb.text);
   if (head.tag === 'ADJ' && isAmbiguousVerb(verb) && ADJECTIVE_ENDING.test(head.text)) return false;
-  if (isSingularVerb && (verb.tag === 'VERB' || head.tag === 'PROPN')) return true;
 
-  if (isOneOf(head, INVARIANT_PLURALS)) return true;
-  return isSingularVerb !== isPluralNoun(head.text);
+  const hidesNumber =
+    head.tag === 'PRON' ||
+    isOneOf(head, INVARIANT_PLURALS) ||
+    subject.some((word) => word.tag === 'CCONJ');
+  // A subject such as "Athens" or "rickets" looks plural and is not.
+  const trustsVerb = head.tag === 'PROPN' || verb.tag === 'VERB';
+  if (hidesNumber || (isThirdPersonSingular(verb) && trustsVerb)) return true;
+  return isThirdPersonSingular(verb) !== isPluralNoun(head.text);
 }

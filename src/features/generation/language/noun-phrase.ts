@@ -19,8 +19,9 @@ export function readNounPhrase(words: readonly Word[], start: number): WordRange
   const tailEnd = words[end]?.lowercase === 'of' ? findBasePhraseEnd(words, end + 1) : null;
   const isName = tailEnd !== null && isNameWord(words[end - 1]) && isNameWord(words[tailEnd - 1]);
   if (isName) return { start, end: skipCoordinatedName(words, tailEnd) };
-  if (words[start]?.lowercase === 'the' && end === start + 2)
+  if (words[start]?.lowercase === 'the' && end === start + 2) {
     return { start, end: skipCoordinatedName(words, end) };
+  }
 
   const hasEpithet = words[end]?.text === 'the' && words[end + 1] && isNameWord(words[end + 1]);
   return { start, end: hasEpithet && isNameWord(words[end - 1]) ? end + 2 : end };

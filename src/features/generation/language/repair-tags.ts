@@ -32,12 +32,14 @@ export function repairTags(words: readonly Word[]): Word[] {
 /** True for "the enable command", "a standard of" and "a hierarchy of needs,". */
 function mustBeNoun(word: Word, previousWord: Word, nextWord: Word | undefined): boolean {
   const endsPhrase = !nextWord || nextWord.text === 'of' || nextWord.tag === 'AUX';
-  if (NOUN_LIKE_ADJECTIVES.has(word.text) && hasTag(previousWord, 'NOUN', 'ADJ', 'DET'))
+  if (NOUN_LIKE_ADJECTIVES.has(word.text) && hasTag(previousWord, 'NOUN', 'ADJ', 'DET')) {
     return !hasTag(nextWord, 'NOUN', 'PROPN', 'ADJ');
+  }
 
   const isFiniteForm = word.tag === 'VERB' && !/(?:ed|en|ing)$/.test(word.text);
-  if (ARTICLES.has(previousWord.lowercase) && previousWord.text !== 'A')
+  if (ARTICLES.has(previousWord.lowercase) && previousWord.text !== 'A') {
     return endsPhrase || isFiniteForm;
+  }
   if (previousWord.text === 'are' && word.tag === 'VERB') return word.text.endsWith('s');
   return previousWord.text === 'of' && (isFiniteForm || !nextWord);
 }

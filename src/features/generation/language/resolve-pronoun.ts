@@ -17,8 +17,9 @@ export function resolveSubjectPronoun(clause: Clause, previousClause: Clause): C
   const isPlural = isPluralNoun(antecedent.at(-1)?.text ?? '');
   const isSimpleSubject = readNounPhrase(antecedent, 0)?.end === antecedent.length;
   if (clause.subject.start > 0 || !isSimpleSubject) return null;
-  if (isPlural !== (pronoun.lowercase === 'they') || !isAboutItsSubject(previousClause))
+  if (isPlural !== (pronoun.lowercase === 'they') || !isAboutItsSubject(previousClause)) {
     return null;
+  }
 
   return {
     words: [...antecedent, ...clause.words.slice(1)],

@@ -1,6 +1,7 @@
-import { findMainVerbIndex, isPastTense } from '@/features/generation/language/main-verb';
+import { findMainVerbIndex } from '@/features/generation/language/main-verb';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import { isCapitalized } from '@/features/generation/language/text';
+import { isPastTense } from '@/features/generation/language/verb-forms';
 import {
   findWordIndex,
   hasTag,

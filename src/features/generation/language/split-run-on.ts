@@ -74,8 +74,9 @@ function isCompleteStatement(words: readonly Word[]): boolean {
   if (
     isOneOf(lastWord, FUNCTION_WORDS) ||
     (hasTag(lastWord, 'ADJ') && !hasTag(previousWord, 'AUX'))
-  )
+  ) {
     return false;
+  }
   return (findMainVerbIndex(words) ?? words.length) < words.length - 1;
 }
 

@@ -53,6 +53,11 @@ export function getVerbLemma(verb: string): string {
   return tagger.readDoc(`they ${verb}`).tokens().out(lemma)[1] ?? verb;
 }
 
+/** Tells whether the tagger's lexicon allows `baseForm` as a verb: "shelter", but not "vessel". */
+export function isKnownVerb(baseForm: string): boolean {
+  return tagWords(`they ${baseForm} it`)[1]?.tag === 'VERB';
+}
+
 function createWord(text: string, tag: PartOfSpeech | undefined, hasLeadingSpace: boolean): Word {
   return {
     text,

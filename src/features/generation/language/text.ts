@@ -52,8 +52,9 @@ export function areStemsRelated(first: string, second: string): boolean {
     shorter.length > 3 &&
     longer.startsWith(shorter) &&
     DERIVATION.test(longer.slice(shorter.length))
-  )
+  ) {
     return true;
+  }
 
   const sharedLength = Math.ceil(shorter.length * MIN_SHARED_PREFIX_SHARE);
   const prefixLength = Math.max(MIN_SHARED_PREFIX_LENGTH, sharedLength);

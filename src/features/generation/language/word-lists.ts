@@ -26,8 +26,8 @@ export const NUMBER_WORDS = `zero one two three four five six seven eight nine t
   thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty`.split(/\s+/);
 
 export const MONTHS = createWordSet(`
-  january february march april may june july august september october november december
-  jan feb mar apr jun jul aug sep sept oct nov dec
+  january february march april may june july august september october november december jan feb mar
+  apr jun jul aug sep sept oct nov dec
 `);
 
 /** Verbs that the tagger often reads as nouns or adjectives: "the heart pumps blood". */
@@ -39,13 +39,13 @@ export const AMBIGUOUS_VERBS = createWordSet(`
   delay deposit design diffuse digest direct display divide drain draw drive drop empty end equal
   erupt exchange exit export face fall feed fight fill filter fire fit fix flag float flow fly focus
   fold force form format forward freeze fuel function fund fuse gain graze group guarantee guard
-  guide handle hatch heat help hold host house hunt import increase index influence issue join
-  judge kill lack land last launch lay lead lie lift limit line link list live load lock look lower
-  make manufacture map mark match mean measure melt merge mix model monitor move need occur offer
-  open orbit order output pack package pair pass pay peak place plan play point power print process
+  guide handle hatch heat help hold host house hunt import increase index influence issue join judge
+  kill lack land last launch lay lead lie lift limit line link list live load lock look lower make
+  manufacture map mark match mean measure melt merge mix model monitor move need occur offer open
+  orbit order output pack package pair pass pay peak place plan play point power print process
   produce project pull pump push raise range rank reach read record refer reflect release remain
-  repair repeat report request rest result return reverse rise route rule run sample save scan
-  seal search secrete sense separate serve set shape share shield shift show signal sink sit slide slow
+  repair repeat report request rest result return reverse rise route rule run sample save scan seal
+  search secrete sense separate serve set shape share shield shift show signal sink sit slide slow
   sort span speed spin split spread stand start state stop store stretch study style supply support
   surround switch take target test track trade transfer transport trap travel treat trigger turn
   update use veto vote warm wash weigh work wrap yield

@@ -15,20 +15,20 @@ const ORGANIZING_WORDS = createWordSet(`
   basic bibliography bonus case caution chapter cheat comment common concept conclusion content
   copyright course date day def definition demo description detail diagram eg email etc ex exam
   example exercise explanation extra fact fig figure final further general glossary goal hint
-  homework idea ie image important info instance instructor intro introduction key lab lecture lesson link
-  list main meaning misc miscellaneous module nb next note objective option outline overview page
-  para paragraph part point practice preface problem ps question quick quiz quote reading reason recap reference related
-  remark remember reminder resource result review revision rule section see sheet short slide
-  solution source step study summary syntax table tag takeaway term terminology thing tip title tldr todo
-  topic unit update usage video vocabulary warning week
+  homework idea ie image important info instance instructor intro introduction key lab lecture
+  lesson link list main meaning misc miscellaneous module nb next note objective option outline
+  overview page para paragraph part point practice preface problem ps question quick quiz quote
+  reading reason recap reference related remark remember reminder resource result review revision
+  rule section see sheet short slide solution source step study summary syntax table tag takeaway
+  term terminology thing tip title tldr todo topic unit update usage video vocabulary warning week
 `);
 
 /** Labels of the properties that notes list under a term. */
 const ATTRIBUTE_WORDS = createWordSet(`
-  advantage application aspect attribute benefit cause characteristic component con criteria
-  criterion diagnosis difference evidence failure success disadvantage drawback effect feature focus function impact issue
-  limitation location method outcome pro property provision purpose role significance strength
-  structure symptom treatment type use case weakness basis parameter
+  advantage application aspect attribute basis benefit case cause characteristic component con
+  criteria criterion diagnosis difference disadvantage drawback effect evidence failure feature
+  focus function impact issue limitation location method outcome parameter pro property provision
+  purpose role significance strength structure success symptom treatment type use weakness
 `);
 
 export function splitLabel(text: string): LabelledText | null {

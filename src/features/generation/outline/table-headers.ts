@@ -4,7 +4,7 @@ import { isAttributeLabel, isOrganizingLabel } from '@/features/generation/outli
 import type { Sentence } from '@/features/notes/note-structure';
 
 /** What a cell is about, and which of its properties the cell gives. */
-export type CellHeaders = { subject: Sentence; attribute: string };
+type CellHeaders = { subject: Sentence; attribute: string };
 
 type TableLayout =
   /** Each row is about the term in its first cell. */
@@ -42,10 +42,12 @@ function getTableLayout(header: OutlineNode): TableLayout {
   const hasLongRowLabel =
     countWords(firstRowLabel.replace(/ ?\(.*\)/, '')) > MAX_ROW_LABEL_WORD_COUNT;
   if (/^(?:pros|advantages|benefits|strengths)$/i.test(corner)) return 'listColumns';
-  if (columnLabels.some((label) => isAttributeLabel(label) || isOrganizingLabel(label)))
+  if (columnLabels.some((label) => isAttributeLabel(label) || isOrganizingLabel(label))) {
     return 'termRows';
-  if (hasLongRowLabel || arePeers(corner, columnLabels[0] ?? '', header.parent?.text ?? ''))
+  }
+  if (hasLongRowLabel || arePeers(corner, columnLabels[0] ?? '', header.parent?.text ?? '')) {
     return 'listColumns';
+  }
   return columnLabels.length > 1 && (corner === '' || isAttributeLabel(corner))
     ? 'termColumns'
     : 'termRows';

@@ -1,6 +1,10 @@
 import type { IndexedNotes, Passage } from '@/features/generation/passages';
 import { revealsOwnAnswer } from '@/features/generation/questions/answer-cues';
-import type { Candidate, QuestionBuilder } from '@/features/generation/questions/candidate';
+import {
+  MAX_BUILDER_BONUS,
+  type Candidate,
+  type QuestionBuilder,
+} from '@/features/generation/questions/candidate';
 import { buildMultipleChoice } from '@/features/generation/questions/multiple-choice';
 import { buildShortAnswer } from '@/features/generation/questions/short-answer';
 import { buildTrueFalse } from '@/features/generation/questions/true-false';
@@ -15,8 +19,6 @@ const BUILDERS: Record<QuestionType, QuestionBuilder> = {
 
 const MIN_QUESTION_SCORE = 3.5;
 const MAX_FACTS_PER_PASSAGE = 6;
-/** The most that a builder adds to a fact's score. */
-const MAX_BUILDER_BONUS = 1;
 
 /** Returns the passage's best question of `type`. It depends on nothing but the notes' text. */
 export function buildCandidate(

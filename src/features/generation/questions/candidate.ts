@@ -7,3 +7,6 @@ export type Candidate = { question: QuestionDraft; fact: Fact; score: number };
 
 /** Returns null when the fact makes no sound question of the builder's type. */
 export type QuestionBuilder = (fact: Fact, index: FactIndex) => Candidate | null;
+
+/** The most that a builder adds to a fact's score. */
+export const MAX_BUILDER_BONUS = 1;

@@ -67,8 +67,9 @@ function listKeys({ key, aliases }: Term): string[] {
 
 /** "nerve cell" narrows "cell", "honeybee" narrows "bee" and "magnetic field" narrows "magnet". */
 function isNarrowerKey(key: string, broaderKey: string): boolean {
-  if (containsKey(key, broaderKey) || (broaderKey.length > 2 && key.endsWith(broaderKey)))
+  if (containsKey(key, broaderKey) || (broaderKey.length > 2 && key.endsWith(broaderKey))) {
     return true;
+  }
   return (
     !broaderKey.includes(' ') &&
     key.includes(' ') &&
@@ -113,8 +114,9 @@ function isKindOf(fact: Fact, broaderTerm: Term): boolean {
   if (
     fact.specificity === 'defining' &&
     containsKey(fact.clueStems.slice(0, 3).join(' '), broaderTerm.key)
-  )
+  ) {
     return true;
+  }
   return listAncestors(fact.sentence.node).some(({ labelKey }) => labelKey === broaderTerm.key);
 }
 

@@ -60,8 +60,9 @@ export function findDistractors(
     const isSibling = candidate.fact !== null && areSiblings(fact, candidate.fact);
     if (fact.siblingOnlyTypes?.includes(type) && !isSibling) continue;
     if (mustAgreeInNumber && candidate.term.isPlural !== fact.term.isPlural) continue;
-    if ([fact, ...distractors].some(({ term }) => areOverlappingTerms(term, candidate.term)))
+    if ([fact, ...distractors].some(({ term }) => areOverlappingTerms(term, candidate.term))) {
       continue;
+    }
 
     const entry = findEntry(index, fact, candidate.term.key);
     if (!entry || !couldBeRight(fact, entry, index)) distractors.push(candidate);
@@ -103,8 +104,9 @@ function canDistract(
 ): boolean {
   // Whatever a part does, the subject of the notes can be said to do too.
   if (importance === 'pervasive') return fact.specificity !== 'descriptive';
-  if (importance === 'key' || isFactList || sibling.score > 0 || sibling.term.kind !== 'concept')
+  if (importance === 'key' || isFactList || sibling.score > 0 || sibling.term.kind !== 'concept') {
     return true;
+  }
 
   const { text, key } = sibling.term;
   const looksTechnical =

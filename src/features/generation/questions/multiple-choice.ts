@@ -1,9 +1,7 @@
-import { clamp } from 'es-toolkit';
-
 import type { Fact } from '@/features/generation/facts/fact';
 import { capitalizeText } from '@/features/generation/language/text';
 import { getRevealedShare, revealsDistinction } from '@/features/generation/questions/answer-cues';
-import type { QuestionBuilder } from '@/features/generation/questions/candidate';
+import { MAX_BUILDER_BONUS, type QuestionBuilder } from '@/features/generation/questions/candidate';
 import { findDistractors, type Distractor } from '@/features/generation/questions/distractors';
 import { findTopic } from '@/features/generation/questions/topic';
 import {
@@ -35,8 +33,9 @@ export const buildMultipleChoice: QuestionBuilder = (fact, index) => {
       fact,
       distractors.map(({ term }) => term),
     )
-  )
+  ) {
     return null;
+  }
 
   // Where the options need different articles, each brings its own into the gap.
   const hasOwnArticles =
@@ -83,8 +82,9 @@ function showsNumber({ question, frame }: Fact): boolean {
 }
 
 function fitsArticle(term: Term, answer: Term): boolean {
-  if (answer.article === 'the' && (term.kind === 'concept' || term.kind === 'modifier'))
+  if (answer.article === 'the' && (term.kind === 'concept' || term.kind === 'modifier')) {
     return true;
+  }
   return (
     term.kind === 'modifier' ||
     neutralizeArticle(term.article) === neutralizeArticle(answer.article)
@@ -95,6 +95,9 @@ function rateDistractors(fact: Fact, distractors: readonly Distractor[]): number
   const lowestSimilarity = Math.min(...distractors.map(({ similarity }) => similarity));
   const distractorShare = Math.max(...distractors.map(({ term }) => getRevealedShare(term, fact)));
   const cueStrength = Math.max(0, getRevealedShare(fact.term, fact) - distractorShare);
-  const similarityScore = clamp(lowestSimilarity - GOOD_SIMILARITY, -8, 2) * SCORE_PER_SIMILARITY;
+  const similarityScore = Math.min(
+    (lowestSimilarity - GOOD_SIMILARITY) * SCORE_PER_SIMILARITY,
+    MAX_BUILDER_BONUS,
+  );
   return similarityScore - cueStrength * WORD_CUE_PENALTY;
 }

@@ -14,6 +14,7 @@ import { MAX_SHORT_ANSWER_WORD_COUNT } from '@/features/generation/validate-ques
 const DESCRIPTIVE_PENALTY = 1;
 const MIN_DESCRIPTIVE_SCORE = 6;
 const MAX_REVEALED_SHARE = 0.5;
+const WORD_CUE_PENALTY = 2;
 const PENALTY_PER_EXTRA_WORD = 0.5;
 
 export const buildShortAnswer: QuestionBuilder = (fact, index) => {
@@ -26,8 +27,9 @@ export const buildShortAnswer: QuestionBuilder = (fact, index) => {
     !hasOneSpelling ||
     wordCount > MAX_SHORT_ANSWER_WORD_COUNT ||
     hasRivalAnswer(fact, index)
-  )
+  ) {
     return null;
+  }
 
   const isWeakClue =
     fact.specificity === 'descriptive' && !index.isFactList && fact.score < MIN_DESCRIPTIVE_SCORE;
@@ -36,7 +38,7 @@ export const buildShortAnswer: QuestionBuilder = (fact, index) => {
   const penalty =
     (fact.specificity === 'descriptive' ? DESCRIPTIVE_PENALTY : 0) +
     Math.max(0, wordCount - 2) * PENALTY_PER_EXTRA_WORD +
-    2 * getRevealedShare(term, fact);
+    WORD_CUE_PENALTY * getRevealedShare(term, fact);
   return {
     fact,
     score: fact.score - penalty,

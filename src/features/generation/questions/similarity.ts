@@ -1,24 +1,52 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import { isAcronym } from '@/features/generation/language/text';
 import { findCategory } from '@/features/generation/terms/categories';
-import { isNumericTerm, isProperName, type Term } from '@/features/generation/terms/term';
+import { isNumericTerm, type Term } from '@/features/generation/terms/term';
 
 /** Distractors below this similarity are a different kind of thing from the answer. */
 export const MIN_SIBLING_SIMILARITY = -1;
 
-/** A term with a good fact of its own is one that the learner has had to learn. */
+/** What each relation between two terms adds to their similarity. A total of 4 is a good match. */
+const WEIGHTS = {
+  sameCategory: 3.5,
+  sameBroadKind: 2,
+  unclassifiedNames: -0.5,
+  otherGenus: -1,
+  otherNameCategory: -1.5,
+  otherCategory: -2.5,
+  possiblyOtherKind: -4,
+  placeAndName: -6,
+  otherKind: -8,
+
+  sameEnding: 1.5,
+  otherArticleUse: -0.5,
+  otherNumber: -1,
+  oneIsAcronym: -1.5,
+  unlikeLength: -2,
+
+  siblings: 1,
+  samePattern: 0.5,
+  sameSection: 0.5,
+  nearby: 0.5,
+  hasOwnFact: 0.5,
+  onlyMentioned: -1,
+};
+
 const MIN_OWN_FACT_SCORE = 5;
-const SUFFIX_LENGTH = 3;
+const ENDING_LENGTH = 3;
 const MIN_LENGTH_RATIO = 0.3;
 const NEARBY_SENTENCE_COUNT = 15;
-const MAX_PLAUSIBLE_YEAR_GAP = 120;
-const MAX_PLAUSIBLE_RATIO = 20;
+const YEARS_PER_POINT = 15;
+const MAX_QUANTITY_RATIO = 20;
 
 /** Rates how plausible the term of `candidate` is as a wrong answer to `fact`. */
 export function rateSimilarity(fact: Fact, candidate: Fact): number {
-  const isSameKind = isNumericTerm(fact.term) === isNumericTerm(candidate.term);
-  const kindSimilarity = fact.pool ? (isSameKind ? 2 : -8) : rateKinds(fact.term, candidate.term);
-  return kindSimilarity + rateForms(fact.term, candidate.term) + ratePositions(fact, candidate);
+  const rateKind = fact.pool ? ratePooledKinds : rateKinds;
+  return (
+    rateKind(fact.term, candidate.term) +
+    rateForms(fact.term, candidate.term) +
+    ratePositions(fact, candidate)
+  );
 }
 
 /** Tells whether two facts are entries of one list, table or section. */
@@ -29,59 +57,69 @@ export function areSiblings(first: Fact, second: Fact): boolean {
   return first.pattern === second.pattern && (firstParent === secondParent || areCousins);
 }
 
-function rateKinds(answer: Term, candidate: Term): number {
-  if (answer.kind === 'year' || answer.kind === 'quantity') return rateNumbers(answer, candidate);
-  if (answer.category !== null && answer.category === candidate.category)
-    return answer.category === 'process' ? 2 : 3.5;
-  if (answer.kind !== candidate.kind) return rateKindMismatch(answer, candidate);
-  if (answer.kind === 'person') return 3.5;
-  if (answer.kind === 'name') return answer.category === candidate.category ? -0.5 : -1.5;
-  if (answer.category === null || candidate.category === null) return 0;
-  return answer.kind === 'place' || findCategory(answer) ? -2.5 : -1;
+function ratePooledKinds(answer: Term, candidate: Term): number {
+  return isNumericTerm(answer) === isNumericTerm(candidate)
+    ? WEIGHTS.sameBroadKind
+    : WEIGHTS.otherKind;
 }
 
-function rateKindMismatch(first: Term, second: Term): number {
-  const isUnclassifiedName = ({ kind, category }: Term): boolean =>
-    kind === 'name' && category === null;
-  if (isUnclassifiedName(first) || isUnclassifiedName(second)) return -4;
-  const involvesPerson = first.kind === 'person' || second.kind === 'person';
-  return isProperName(first) && isProperName(second) && !involvesPerson ? -6 : -8;
+function rateKinds(answer: Term, candidate: Term): number {
+  if (answer.kind === 'year' || answer.kind === 'quantity') return rateNumbers(answer, candidate);
+  if (answer.category !== null && answer.category === candidate.category) {
+    return answer.category === 'process' ? WEIGHTS.sameBroadKind : WEIGHTS.sameCategory;
+  }
+  if (answer.kind !== candidate.kind) return rateKindMismatch([answer, candidate]);
+  if (answer.kind === 'person') return WEIGHTS.sameCategory;
+  if (answer.kind === 'name') {
+    return answer.category === candidate.category
+      ? WEIGHTS.unclassifiedNames
+      : WEIGHTS.otherNameCategory;
+  }
+  if (answer.category === null || candidate.category === null) return 0;
+  return answer.kind === 'place' || findCategory(answer)
+    ? WEIGHTS.otherCategory
+    : WEIGHTS.otherGenus;
+}
+
+function rateKindMismatch(terms: readonly Term[]): number {
+  if (terms.some(({ kind, category }) => kind === 'name' && category === null)) {
+    return WEIGHTS.possiblyOtherKind;
+  }
+  return terms.every(({ kind }) => kind === 'name' || kind === 'place')
+    ? WEIGHTS.placeAndName
+    : WEIGHTS.otherKind;
 }
 
 function rateNumbers(answer: Term, candidate: Term): number {
-  const [first = 0, second = 0] = [answer, candidate].map(({ text }) =>
-    Number(text.replace(/[^\d.]/g, '')),
-  );
-  if (answer.kind === 'year') return 2 - (8 * Math.abs(first - second)) / MAX_PLAUSIBLE_YEAR_GAP;
-  return Math.max(first, second) <= MAX_PLAUSIBLE_RATIO * Math.max(1, Math.min(first, second))
-    ? 2
-    : -8;
+  const values = [answer, candidate].map(({ text }) => Number(text.replace(/[^\d.]/g, '')));
+  const [smaller, larger] = [Math.min(...values), Math.max(...values)];
+  if (answer.kind === 'year') return WEIGHTS.sameBroadKind - (larger - smaller) / YEARS_PER_POINT;
+  return larger <= MAX_QUANTITY_RATIO * Math.max(1, smaller)
+    ? WEIGHTS.sameBroadKind
+    : WEIGHTS.otherKind;
 }
 
 function rateForms(answer: Term, candidate: Term): number {
-  const lengthRatio =
-    Math.min(answer.text.length, candidate.text.length) /
-    Math.max(answer.text.length, candidate.text.length);
+  const lengths = [answer.text.length, candidate.text.length];
+  const lengthRatio = Math.min(...lengths) / Math.max(...lengths);
+  const hasSameEnding = answer.key.slice(-ENDING_LENGTH) === candidate.key.slice(-ENDING_LENGTH);
   return (
-    (lengthRatio < MIN_LENGTH_RATIO ? -2 : lengthRatio) +
-    (answer.key.slice(-SUFFIX_LENGTH) === candidate.key.slice(-SUFFIX_LENGTH) ? 1.5 : 0) +
-    (answer.isPlural === candidate.isPlural ? 0 : -1) +
-    ((answer.article === '') === (candidate.article === '') ? 0 : -0.5) +
-    (isAcronym(answer.text) === isAcronym(candidate.text) ? 0 : -1.5)
+    (lengthRatio < MIN_LENGTH_RATIO ? WEIGHTS.unlikeLength : lengthRatio) +
+    (hasSameEnding ? WEIGHTS.sameEnding : 0) +
+    (answer.isPlural === candidate.isPlural ? 0 : WEIGHTS.otherNumber) +
+    ((answer.article === '') === (candidate.article === '') ? 0 : WEIGHTS.otherArticleUse) +
+    (isAcronym(answer.text) === isAcronym(candidate.text) ? 0 : WEIGHTS.oneIsAcronym)
   );
 }
 
 /** Terms that the notes treat alike, and close together, are usually of one kind. */
 function ratePositions(fact: Fact, candidate: Fact): number {
-  const isSameSection = fact.sentence.node.parent === candidate.sentence.node.parent;
-  const isSamePattern = fact.pattern === candidate.pattern;
-  const isNearby =
-    Math.abs(fact.sentence.position - candidate.sentence.position) <= NEARBY_SENTENCE_COUNT;
+  const distance = Math.abs(fact.sentence.position - candidate.sentence.position);
   return (
-    (isSamePattern ? 0.5 : 0) +
-    (isSameSection ? 0.5 : 0) +
-    (areSiblings(fact, candidate) ? 1 : 0) +
-    (isNearby ? 0.5 : 0) +
-    (candidate.score >= MIN_OWN_FACT_SCORE ? 0.5 : -1)
+    (areSiblings(fact, candidate) ? WEIGHTS.siblings : 0) +
+    (fact.pattern === candidate.pattern ? WEIGHTS.samePattern : 0) +
+    (fact.sentence.node.parent === candidate.sentence.node.parent ? WEIGHTS.sameSection : 0) +
+    (distance <= NEARBY_SENTENCE_COUNT ? WEIGHTS.nearby : 0) +
+    (candidate.score >= MIN_OWN_FACT_SCORE ? WEIGHTS.hasOwnFact : WEIGHTS.onlyMentioned)
   );
 }

@@ -32,8 +32,9 @@ export function listSupplementaryTerms(
   const identifiesPerson =
     term.kind === 'person' && fact.specificity === 'defining' && / (?:is|was) the /.test(fact.clue);
   if (fact.specificity !== 'unique' && !identifiesPerson) return [];
-  if (term.kind === 'direction')
+  if (term.kind === 'direction') {
     return [createPhraseTerm(OPPOSITE_DIRECTIONS.get(term.text) ?? '', vocabulary)];
+  }
   if (term.kind === 'year' || term.kind === 'quantity') {
     return listNearbyNumbers(term, random).map((text) => createTerm(text, vocabulary));
   }

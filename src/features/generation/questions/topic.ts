@@ -31,8 +31,9 @@ export function findTopic(
 }
 
 function namesSubject({ kind, label }: OutlineNode, vocabulary: Vocabulary): boolean {
-  if (!label || label.length > MAX_TOPIC_LENGTH || !isCleanText(label, vocabulary.language))
+  if (!label || label.length > MAX_TOPIC_LENGTH || !isCleanText(label, vocabulary.language)) {
     return false;
+  }
   if (kind !== 'heading') return readLabelTerm(label, vocabulary) !== null;
   return (
     !isOrganizingLabel(label) &&
@@ -47,8 +48,9 @@ function hintsAtTerm(label: string, term: Term, { clueStems }: Fact): boolean {
   if (
     names.some((name) => containsPhrase(label, name)) ||
     (isNumericTerm(term) && /\d{3}/.test(label))
-  )
+  ) {
     return true;
+  }
 
   const isShownBy = (stems: readonly string[], stem: string): boolean =>
     stems.some((other) => areStemsRelated(stem, other));

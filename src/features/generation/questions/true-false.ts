@@ -16,6 +16,7 @@ type Falsehood = { statement: string; change: string; insertedTerms: Term[]; pen
 const MIN_SWAP_SIMILARITY = 3;
 /** Learners soon find that "not" means False, so a negation is the last resort. */
 const NEGATION_PENALTY = 3;
+const DESCRIPTIVE_PENALTY = 1;
 const WORD_CUE_PENALTY = 4;
 const PLAIN_AUXILIARY = /^ (?:is|are|was|were)(?= (?!not|\w+ly ))/;
 
@@ -68,7 +69,7 @@ function swapTerm(fact: Fact, frame: Frame, index: FactIndex): Falsehood | null 
     statement: fillFrame(frame, term.article, text),
     change: `It’s ${quoteText(originalText)}, not ${quoteText(text)}.`,
     insertedTerms: [term],
-    penalty: fact.specificity === 'descriptive' ? 1 : 0,
+    penalty: fact.specificity === 'descriptive' ? DESCRIPTIVE_PENALTY : 0,
   };
 }
 

@@ -31,7 +31,8 @@ export type TermUsage = {
 
 const QUANTITY = /^([$£€]?)~?\d[\d,]{0,12}(?:\.\d{1,4})?(?:[-–]\d+)? ?([^\d\s.]{0,12})$/;
 const COUNTRY_NAMES = new Set(COUNTRY_NAME_GROUPS.flat());
-const DESCRIBED_PLACE = /^(?:capital|\w+est|north|south|east) /;
+const INSTITUTION_NAME = /^(?:Congress|Parliament)$|^\d+\w\w [A-Z]/;
+const LOWERCASE_NAME = /^(?:(?:battle|treaty) of|mount|lake|world war) | (?:empire|revolution)$/;
 const PROCESS_ENDING = /...(?:tion|sion|sis|ing)$/;
 
 export function classifyTerm(
@@ -103,31 +104,21 @@ function classifyListedTerm(
   return { kind: category.kind, category: category.name };
 }
 
-function isName(
-  text: string,
-  { article, genus = '', isLabel }: TermUsage,
-  vocabulary: Vocabulary,
-): boolean {
-  if (isAcronym(text)) return false;
-
+function isName(text: string, usage: TermUsage, vocabulary: Vocabulary): boolean {
+  const { article, genus = '', isLabel } = usage;
   const words = text.split(' ');
-  const lastWord = words.at(-1) ?? '';
-  const hasNoCapitals = vocabulary.capitalizedWords.size === 0;
-  const hasNameWord =
-    words.length > 1 && words.some((word) => findNameCategory(word.toLowerCase()));
-  if (/^(?:Congress|Parliament)$|^\d+\w\w [A-Z]/.test(text)) return true;
-  if (
-    hasNameWord &&
-    (isTitleCase(text) ||
-      (hasNoCapitals && !DESCRIBED_PLACE.test(text) && !/^an?$/.test(article ?? '')))
-  )
-    return true;
-  if (isOffice(words)) return false;
-  if (PLACE_NOUNS.has(genus) && !/^an?$/.test(article ?? '')) return true;
+  if (isAcronym(text) || isOffice(words) || article === 'a' || article === 'an') return false;
+  if (PLACE_NOUNS.has(genus) || hasNameForm(text, vocabulary)) return true;
   if (isLabel || !isCapitalized(text)) return false;
-  if (words.length > 1)
-    return isTitleCase(text) && !words.every((word) => occursInLowercase(vocabulary, word));
-  return isAlwaysCapitalized(vocabulary, lastWord);
+  if (words.length === 1) return isAlwaysCapitalized(vocabulary, text);
+  return isTitleCase(text) && !words.every((word) => occursInLowercase(vocabulary, word));
+}
+
+/** True for "Treaty of Rome" and, in notes typed without capitals, for "lake victoria". */
+function hasNameForm(text: string, { capitalizedWords }: Vocabulary): boolean {
+  if (INSTITUTION_NAME.test(text)) return true;
+  if (isTitleCase(text)) return text.toLowerCase().split(' ').some(findNameCategory);
+  return capitalizedWords.size === 0 && LOWERCASE_NAME.test(text);
 }
 
 function classifyName(words: string[], { genus }: TermUsage): Classification {
@@ -139,8 +130,9 @@ function classifyName(words: string[], { genus }: TermUsage): Classification {
 
 function findNameCategory(word: string): Classification | null {
   if (word === 'capital') return { kind: 'place', category: 'city' };
-  if (PLACE_NOUNS.has(word))
+  if (PLACE_NOUNS.has(word)) {
     return { kind: 'place', category: word === 'mount' ? 'mountain' : word };
+  }
   const category = CATEGORIES_BY_NAME_WORD.get(word);
   return category ? { kind: 'name', category } : null;
 }

@@ -9,18 +9,18 @@ export const FIRST_NAMES = createWordSet(`
   abraham ada adam adolf alan albert alexander alfred amelia andrew anne antoine arthur barack
   benito benjamin bill carl catherine charles charlotte christopher claude daniel david dmitri
   edward edwin elizabeth emily ernest ferdinand fidel francis franklin franz frederick galileo
-  genghis george gregor guido harold harriet harry henry isaac ivan jack james jane jean joan
-  johann johannes john joseph julius karl leo leon leonardo louis ludwig mahatma mao marco margaret
-  maria marie mark martin mary max maximilien michael mikhail napoleon neil nelson neville nicholas
-  nicolaus niels nikita nikola oliver otto pablo paul peter philip pierre richard robert ronald
-  rosa rosalind samuel sigmund stephen steve theodore thomas tim victor vincent vladimir walter
-  wilhelm william winston wolfgang woodrow yuri
+  genghis george gregor guido harold harriet harry henry isaac ivan jack james jane jean joan johann
+  johannes john joseph julius karl leo leon leonardo louis ludwig mahatma mao marco margaret maria
+  marie mark martin mary max maximilien michael mikhail napoleon neil nelson neville nicholas
+  nicolaus niels nikita nikola oliver otto pablo paul peter philip pierre richard robert ronald rosa
+  rosalind samuel sigmund stephen steve theodore thomas tim victor vincent vladimir walter wilhelm
+  william winston wolfgang woodrow yuri
 `);
 
 export const WELL_KNOWN_SURNAMES = createWordSet(`
   archimedes aristotle augustus bach beethoven bismarck bohr caesar churchill cleopatra columbus
-  constantine copernicus curie darwin dickens edison einstein fleming freud galileo gandhi
-  gorbachev hadrian hannibal hitler homer jefferson kennedy kepler keynes lenin lincoln mandela marx mendel
+  constantine copernicus curie darwin dickens edison einstein fleming freud galileo gandhi gorbachev
+  hadrian hannibal hitler homer jefferson kennedy kepler keynes lenin lincoln mandela marx mendel
   mendeleev michelangelo mozart mussolini napoleon nero orwell pasteur pavlov piaget picasso plato
   pythagoras robespierre roosevelt rutherford shakespeare skinner socrates stalin trotsky truman
 `);
@@ -45,8 +45,8 @@ export const OCCUPATIONS_BY_VERB = new Map(
 const PERSON_NOUNS = createWordSet(`
   artist astronaut astronomer author biologist chancellor chemist composer dictator economist
   emperor explorer father founder god goddess inventor king lawyer leader man mathematician minister
-  monarch mother painter person pharaoh philosopher physicist playwright poet president
-  psychologist queen ruler scientist wife woman writer
+  monarch mother painter person pharaoh philosopher physicist playwright poet president psychologist
+  queen ruler scientist wife woman writer
 `);
 
 export function isPersonNoun(noun: string): boolean {

@@ -12,7 +12,7 @@ import { FIRST_NAMES, isPersonNoun, PERSONAL_TITLES } from '@/features/generatio
 import type { Sentence } from '@/features/notes/note-structure';
 
 /** A sentence as a sequence of stems. */
-export type Mention = { position: number; stems: string[]; stemText: string };
+type Mention = { position: number; stems: string[]; stemText: string };
 
 type PositionedSentence = Sentence & { node: OutlineNode; position: number; key: string };
 

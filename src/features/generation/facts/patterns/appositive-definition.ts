@@ -56,8 +56,9 @@ function readApposition(sentenceWords: readonly Word[], markIndex: number): Appo
     meaningStart ?? matchPhrase(sentenceWords, markIndex + 1, IDENTITY_LINKS) ?? markIndex + 1;
   const end = findAppositionEnd(sentenceWords, start);
   const words = sentenceWords.slice(start, end);
-  if (words.length < MIN_DEFINITION_LENGTH || continuesAsList(sentenceWords.slice(end), words))
+  if (words.length < MIN_DEFINITION_LENGTH || continuesAsList(sentenceWords.slice(end), words)) {
     return null;
+  }
 
   const isGloss = mark === '—' && words[0]?.text.endsWith('ing');
   return meaningStart !== null || isGloss
@@ -87,8 +88,9 @@ function continuesAsList(
 function readQualifiedNounPhrase(words: Word[]): Apposition | null {
   const genus = readNounPhrase(words, 0);
   const qualifier = genus && words[genus.end];
-  if (!genus || !qualifier || qualifier.tag === 'CCONJ' || findMainVerbIndex(words) !== null)
+  if (!genus || !qualifier || qualifier.tag === 'CCONJ' || findMainVerbIndex(words) !== null) {
     return null;
+  }
 
   const isPlural = isPluralNoun(words[genus.end - 1]?.text ?? '');
   const isMarked = isOneOf(words[0], ARTICLES) || (isPlural && isOneOf(qualifier, RELATIVE_WORDS));

@@ -41,8 +41,9 @@ export const matchCopularDefinition: FactPattern = ({ clauses }, vocabulary) =>
   clauses.flatMap((clause): FactMatch[] => {
     const subject = getSubjectWords(clause);
     const definition = readDefinition(clause);
-    if (!definition || !isNounPhrase(subject) || singlesOutOneThing(definition.slice(0, 5)))
+    if (!definition || !isNounPhrase(subject) || singlesOutOneThing(definition.slice(0, 5))) {
       return [];
+    }
 
     const term = createTermFromWords(subject, vocabulary, findGenus(definition));
     if (!isEstablishedTerm(term, vocabulary)) return [];
@@ -75,8 +76,9 @@ function readDefinition({ words, verb, verbIndex }: Clause): Word[] | null {
   const start = verbEnd ?? verbIndex + 1;
   const end = findWordIndex(words, start, (_, index) => startsSecondPredicate(words, index));
   const definition = words.slice(start, end);
-  if (verbEnd !== null)
+  if (verbEnd !== null) {
     return definition.length > 0 && definition[0]?.text !== 'that' ? definition : null;
+  }
   return isDefining(definition) ? definition : null;
 }
 
@@ -87,8 +89,9 @@ function isDefining(definition: readonly Word[]): boolean {
   if (isOneOf(firstWord, CLAUSE_OPENERS)) return true;
 
   const genus = readNounPhrase(definition, 0);
-  if (!genus || definition.slice(0, genus.end).some((word) => isOneOf(word, OPINION_WORDS)))
+  if (!genus || definition.slice(0, genus.end).some((word) => isOneOf(word, OPINION_WORDS))) {
     return false;
+  }
   return (
     genus.end < definition.length &&
     !hasTag(definition[genus.end], 'PUNCT') &&

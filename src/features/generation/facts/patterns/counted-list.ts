@@ -26,8 +26,9 @@ export const matchCountedList: FactPattern = (sentence, vocabulary) => {
   const counts = [NUMBER_WORDS[items.length], String(items.length)];
   const isCounted =
     items.length > 1 && words.slice(0, listStart).some((word) => counts.includes(word.lowercase));
-  if (!lastItem || !isCounted || items.some(({ start, end }) => end - start > MAX_ITEM_LENGTH))
+  if (!lastItem || !isCounted || items.some(({ start, end }) => end - start > MAX_ITEM_LENGTH)) {
     return [];
+  }
 
   const item = createTermFromWords(words.slice(lastItem.start, lastItem.end), vocabulary);
   const term: Term = isNoun(words.at(-1)) ? item : { ...item, kind: 'modifier' };

@@ -51,8 +51,9 @@ export const matchDatedEvent: FactPattern = (sentence, vocabulary) => {
 };
 
 function readEntry({ node, index, text }: NoteSentence): Entry | null {
-  if (node.kind === 'tableRow')
+  if (node.kind === 'tableRow') {
     return index === 1 ? orderEntry(node.sentences[0]?.text ?? '', text) : null;
+  }
 
   const parts = splitLabel(text.replace(/^(\d{3,4}) ([-–]) (\d{3,4})/, '$1$2$3'));
   const [, date, event] = LEADING_YEAR.exec(text) ?? [];

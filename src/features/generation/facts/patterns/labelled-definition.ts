@@ -14,8 +14,9 @@ const FORMULA = /^(?:\S+ ){1,2}[=+] |^\d+ (?:means|and|if|is|when|[-x×/]) /;
 export const matchLabelledDefinition: FactPattern = (sentence, vocabulary) => {
   const parts = isBodyNode(sentence.node) ? splitLabel(sentence.text) : null;
   const term = readLabelTerm(parts?.label, vocabulary);
-  if (!parts || !term || !isEntry(sentence, parts.label) || FORMULA.test(parts.description))
+  if (!parts || !term || !isEntry(sentence, parts.label) || FORMULA.test(parts.description)) {
     return [];
+  }
 
   const match = describeTerm(term, parts.description, SCORE);
   const isMarkedSynonym = sentence.emphases[0]?.start === 0 && !/\d/.test(match.clue);

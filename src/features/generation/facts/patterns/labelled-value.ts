@@ -26,8 +26,9 @@ export const matchLabelledValue: FactPattern = ({ node, index }, vocabulary) => 
     !term ||
     isPropertyLabel(pair.label, vocabulary) ||
     countAdjacentPairs(node) < MIN_PAIR_COUNT
-  )
+  ) {
     return [];
+  }
 
   const heading = listAncestors(node).find(({ kind }) => kind === 'heading');
   return [{ ...askForPairedValue(term, pair.label), pool: `values under ${heading?.text}` }];

@@ -19,8 +19,9 @@ export const matchListMember: FactPattern = ({ node, index }, vocabulary) => {
     !isListOfShortItems(list) ||
     isOrganizingLabel(list.label) ||
     /[?？]$/.test(list.label)
-  )
+  ) {
     return [];
+  }
 
   return [
     {

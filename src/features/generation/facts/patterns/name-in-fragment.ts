@@ -20,8 +20,9 @@ export const matchNameInFragment: FactPattern = (sentence, vocabulary) => {
     sentence.index > 0 ||
     isTitleCase(text) ||
     splitLabel(sentence.text)
-  )
+  ) {
     return [];
+  }
 
   const fragment = words.slice(
     0,

@@ -23,8 +23,9 @@ export const matchNamedAfterwards: FactPattern = ({ text, node, index, words }, 
 
   const nameStart = opening[0].split(' ').length;
   const [name] = listTermPhrases(words, nameStart, vocabulary);
-  if (name?.range.start !== nameStart || hasTag(words[name.range.end], 'CCONJ', 'ADP', 'ADJ'))
+  if (name?.range.start !== nameStart || hasTag(words[name.range.end], 'CCONJ', 'ADP', 'ADJ')) {
     return [];
+  }
 
   const context = [...simplifyWords(tagWords(description.text)), FULL_STOP];
   const naming = words.slice(0, name.range.end).map((word) => ({ ...word, hasLeadingSpace: true }));

@@ -26,6 +26,7 @@ const NAMING_PHRASES = [
   'said to have',
   'said to be',
 ];
+const MIN_INFORMATIVE_LENGTH = 9;
 const MAX_QUESTION_SUBJECT_LENGTH = 16;
 
 /** "A baby kangaroo is called a joey", "Leaves have pores called stomata". */
@@ -51,28 +52,31 @@ function matchAt(
 
   const words = retagName(statement, nameStart);
   const name = readExtendedNounPhrase(words, nameStart);
-  if (!name || (hasTag(words[name.end], 'CCONJ') && !hasTag(words[name.end + 1], 'AUX', 'VERB')))
+  if (!name || (hasTag(words[name.end], 'CCONJ') && !hasTag(words[name.end + 1], 'AUX', 'VERB'))) {
     return null;
+  }
 
   const term = createTermFromWords(words.slice(name.start, name.end), vocabulary);
   if (isVagueTerm(term)) return null;
 
   const description = words.slice(0, cueIndex);
-  const isComplete =
-    description.some((word) => word.tag === 'AUX') || findMainVerbIndex(description) !== null;
-  const endsClause = isComma(words[name.end]) || hasTag(words[name.end], 'CCONJ');
-  const isInformative = !isNoun(description.at(-1)) || description.length > 8;
-  const keptWords = isComplete && endsClause && isInformative ? words.slice(0, name.end) : words;
+  const keptWords = canEndAtName(description, words[name.end]) ? words.slice(0, name.end) : words;
+  const isPlainNaming = keptWords.length === name.end && words[cueIndex]?.text !== 'said';
   return {
     term,
     ...cutWords(keptWords, name),
-    question:
-      keptWords.length === name.end && words[cueIndex]?.text !== 'said'
-        ? askForName(description, vocabulary)
-        : null,
+    question: isPlainNaming ? askForName(description, vocabulary) : null,
     specificity: 'defining',
     score: SCORE - getContextPenalty(keptWords),
   };
+}
+
+/** What follows the name is dropped, unless the description is incomplete or too thin without it. */
+function canEndAtName(description: readonly Word[], nextWord: Word | undefined): boolean {
+  const hasVerb =
+    description.some((word) => word.tag === 'AUX') || findMainVerbIndex(description) !== null;
+  const isInformative = !isNoun(description.at(-1)) || description.length >= MIN_INFORMATIVE_LENGTH;
+  return hasVerb && isInformative && (isComma(nextWord) || hasTag(nextWord, 'CCONJ'));
 }
 
 /** Whatever follows "called" is a noun, though the tagger reads "called weathering" as a verb. */
@@ -97,16 +101,11 @@ function askForName(description: readonly Word[], vocabulary: Vocabulary): strin
   const copula = description[copulaIndex];
   const subject = description.slice(0, copulaIndex);
   const isPlainSubject =
+    subject.length <= MAX_QUESTION_SUBJECT_LENGTH &&
     !subject.some(isComma) &&
     !hasTag(subject[0], 'ADP', 'SCONJ', 'ADV') &&
     !hasTag(subject.at(-1), 'PRON', 'CCONJ', 'DET');
-  if (
-    !copula ||
-    !isOneOf(copula, COPULAS) ||
-    !isPlainSubject ||
-    subject.length > MAX_QUESTION_SUBJECT_LENGTH
-  )
-    return null;
+  if (!copula || !isOneOf(copula, COPULAS) || !isPlainSubject) return null;
 
   const { midSentenceText } = createPhraseTerm(joinWords(subject), vocabulary);
   const isSecondName = description.at(-1)?.text === 'also';

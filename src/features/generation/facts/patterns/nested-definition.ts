@@ -2,8 +2,8 @@ import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { describeTerm } from '@/features/generation/facts/description';
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { isPropertyLabel, readLabelTerm } from '@/features/generation/facts/label-term';
-import { canBeVerb, isPastTense } from '@/features/generation/language/main-verb';
 import { countWords } from '@/features/generation/language/text';
+import { canBeVerb, isPastTense } from '@/features/generation/language/verb-forms';
 import { hasTag, isOneOf } from '@/features/generation/language/word';
 import { ARTICLES } from '@/features/generation/language/word-lists';
 import { isBodyNode } from '@/features/generation/outline/build-outline';
@@ -41,8 +41,9 @@ export const matchNestedDefinition: FactPattern = (sentence, vocabulary) => {
 function readLine(sentence: NoteSentence, vocabulary: Vocabulary): Line | null {
   const { text, node } = sentence;
   const parts = splitLabel(text);
-  if (parts && isDefinitionLabel(parts.label))
+  if (parts && isDefinitionLabel(parts.label)) {
     return { text: parts.description, isDefinition: true };
+  }
   if (parts) return isPropertyLabel(parts.label, vocabulary) ? { text, isDefinition: false } : null;
 
   if (node.children.length > 0 && !DEFINITION_OPENING.test(text)) return null;
@@ -55,8 +56,9 @@ function definesParent({ text, node, words, clauses }: NoteSentence): boolean {
   const { parent } = node;
   if (!parent || node.previous !== parent || splitLabel(parent.text)?.description) return false;
   if (DEFINITION_OPENING.test(text)) return true;
-  if (parent.kind === 'listItem' && (parent.children.length === 1 || node.kind === 'paragraph'))
+  if (parent.kind === 'listItem' && (parent.children.length === 1 || node.kind === 'paragraph')) {
     return true;
+  }
 
   // Under "Tools", "a hammer" is followed by "a saw" and defines nothing.
   const startsEnumeration = node.next?.parent === parent && /^(?:the|an?) /i.test(node.next.text);
@@ -69,8 +71,9 @@ function definesParent({ text, node, words, clauses }: NoteSentence): boolean {
 function startsWithPredicate({ words, clauses: [clause] }: NoteSentence): boolean {
   const [firstWord, secondWord] = words;
   if (!firstWord || !canBeVerb(firstWord) || secondWord?.text === 'of') return false;
-  if (clause && (clause.verb.tag === 'AUX' || firstWord.tag !== 'VERB' || clause.verbIndex === 1))
+  if (clause && (clause.verb.tag === 'AUX' || firstWord.tag !== 'VERB' || clause.verbIndex === 1)) {
     return false;
+  }
   return (
     /[^s]s$/.test(firstWord.text) ||
     (isPastTense(firstWord) && hasTag(secondWord, 'ADP', 'PART', 'DET', 'PROPN'))

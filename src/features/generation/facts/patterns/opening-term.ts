@@ -16,8 +16,9 @@ export const matchOpeningTerm: FactPattern = ({ clauses }, vocabulary) =>
       phrase?.range.start !== 1 ||
       phrase.range.end !== commaIndex ||
       phrase.term.kind !== 'concept'
-    )
+    ) {
       return [];
+    }
 
     const score = SCORE - getContextPenalty(words);
     return [

@@ -2,79 +2,72 @@ import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { getContextPenalty, isQualified } from '@/features/generation/facts/self-contained';
 import { getStem } from '@/features/generation/language/text';
-import { hasTag, isNoun, isOneOf, type Word } from '@/features/generation/language/word';
+import { hasTag, isOneOf, isPluralNoun, type Word } from '@/features/generation/language/word';
 import { createWordSet, MONTHS } from '@/features/generation/language/word-lists';
 import { createTerm } from '@/features/generation/terms/create-term';
+import type { Term } from '@/features/generation/terms/term';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 6;
-const WEAK_NUMBER_PENALTY = 2;
-const MAX_STATEMENT_LENGTH = 22;
+const WEAK_NUMBER_SCORE = 4;
+const MAX_CLAUSE_LENGTH = 22;
 const MAX_NUMBER_COUNT = 2;
 const APPROXIMATIONS = createWordSet('about almost approximately around nearly roughly to');
 const BOUNDS = createWordSet('above below least most over than under');
+const PRECISE_PERCENTAGE = /\.\d+%/;
+const PRONOUN_OR_CODE = /^(?:one|0\d*)$/i;
 
 /** A sentence that gives a number: "A spider has eight legs", "There are 88 keys on a piano". */
-export const matchQuantityStatement: FactPattern = ({ words, clauses }, vocabulary) => {
-  if (!words.some((word) => word.tag === 'NUM')) return [];
+export const matchQuantityStatement: FactPattern = ({ clauses }, vocabulary) =>
+  clauses.flatMap(({ words }) => {
+    const numbers = words.filter((word) => word.tag === 'NUM' && !word.text.endsWith('illion'));
+    const listsItsItems = words.some((word) => word.text === ':');
+    if (words.length > MAX_CLAUSE_LENGTH || numbers.length > MAX_NUMBER_COUNT || listsItsItems) {
+      return [];
+    }
 
-  return clauses.flatMap((clause) => matchNumbers(clause.words, vocabulary));
-};
+    return numbers.flatMap((number): FactMatch[] => {
+      const index = words.indexOf(number);
+      const term = isExactAmount(number, words) ? readQuantity(number, words, vocabulary) : null;
+      if (!term) return [];
 
-function matchNumbers(
-  words: readonly Word[],
-
-  vocabulary: Vocabulary,
-): FactMatch[] {
-  const numbers = words.filter((word) => word.tag === 'NUM' && !word.text.endsWith('illion'));
-  const listsItsItems = words.some((word) => word.text === ':');
-  if (words.length > MAX_STATEMENT_LENGTH || numbers.length > MAX_NUMBER_COUNT || listsItsItems)
-    return [];
-
-  return numbers.flatMap((word): FactMatch[] => {
-    const index = words.indexOf(word);
-    const term = createTerm(word.text, vocabulary);
-    const nextWord = words[index + 1];
-    const isQuantity =
-      term.kind === 'quantity' ||
-      (term.kind === 'year' &&
-        /^[a-z]+s$/.test(nextWord?.text ?? '') &&
-        isNoun(nextWord) &&
-        words[index - 1]?.lowercase !== 'in');
-    if (!isQuantity || !isExactAmount(words, index)) return [];
-
-    const unit = nextWord && hasTag(nextWord, 'NOUN', 'PROPN', 'NUM') ? getStem(nextWord.text) : '';
-    return [
-      {
-        term: { ...term, kind: 'quantity', category: term.category || unit },
-        ...cutWords(words, { start: index, end: index + 1 }),
-        specificity: 'unique',
-        score:
-          SCORE -
-          getContextPenalty(words) -
-          (isQualified(words) || /\.\d+%/.test(word.text) ? WEAK_NUMBER_PENALTY : 0),
-        types:
-          isQualified(words) || isOneOf(words[index - 1], APPROXIMATIONS) ? ['mcq'] : undefined,
-      },
-    ];
+      const isWeak = isQualified(words) || PRECISE_PERCENTAGE.test(number.text);
+      const isApproximate = isWeak || isOneOf(words[index - 1], APPROXIMATIONS);
+      return [
+        {
+          term,
+          ...cutWords(words, { start: index, end: index + 1 }),
+          specificity: 'unique',
+          score: (isWeak ? WEAK_NUMBER_SCORE : SCORE) - getContextPenalty(words),
+          types: isApproximate ? ['mcq'] : undefined,
+        },
+      ];
+    });
   });
+
+function readQuantity(number: Word, words: readonly Word[], vocabulary: Vocabulary): Term | null {
+  const [previousWord, , nextWord] = words.slice(words.indexOf(number) - 1);
+  const term = createTerm(number.text, vocabulary);
+  const unit = nextWord && hasTag(nextWord, 'NOUN', 'PROPN', 'NUM') ? nextWord.text : '';
+  // "carried 1500 passengers" gives a count, but "in 1500 sailors …" a year.
+  const isCount = term.kind === 'year' && isPluralNoun(unit) && previousWord?.lowercase !== 'in';
+  if (term.kind !== 'quantity' && !isCount) return null;
+  return { ...term, kind: 'quantity', category: term.category || getStem(unit) };
 }
 
-/** False for "one of", "the two halves", "14 July" and "more than 50". */
-function isExactAmount(words: readonly Word[], index: number): boolean {
-  const [previousWord, word, nextWord] = [words[index - 1], words[index], words[index + 1]];
-  if (
-    !previousWord ||
-    /^(?:one|0\d*)$/.test(word?.lowercase ?? '') ||
-    hasTag(previousWord, 'DET', 'PROPN')
-  )
-    return false;
+/** False for "one of", "the two halves", "14 July", "pins 1 and 2" and "more than 50". */
+function isExactAmount(number: Word, words: readonly Word[]): boolean {
+  const index = words.indexOf(number);
+  const [previousWord, nextWord] = [words[index - 1], words[index + 1]];
+  if (!previousWord || PRONOUN_OR_CODE.test(number.text)) return false;
+
+  const isDay = isOneOf(previousWord, MONTHS) || isOneOf(nextWord, MONTHS);
   const isOneOfSeveral =
-    hasTag(nextWord, 'CCONJ') || (hasTag(previousWord, 'CCONJ') && hasTag(words[index - 2], 'NUM'));
+    hasTag(nextWord, 'CCONJ') || (previousWord.tag === 'CCONJ' && hasTag(words[index - 2], 'NUM'));
   return (
+    !isDay &&
     !isOneOfSeveral &&
-    !isOneOf(previousWord, BOUNDS) &&
-    !isOneOf(nextWord, MONTHS) &&
-    !isOneOf(previousWord, MONTHS)
+    !hasTag(previousWord, 'DET', 'PROPN') &&
+    !isOneOf(previousWord, BOUNDS)
   );
 }

@@ -15,10 +15,15 @@ import type { Sentence } from '@/features/notes/note-structure';
 const SCORE = 9;
 const LONG_ANSWER_SCORE = 6;
 const MAX_ANSWER_WORD_COUNT = 14;
+const MIN_DEFINITION_WORD_COUNT = 4;
 const FRONT_MARKER = /^(?:Q\d*|Question ?\d*|T|Term|Front) ?[:.)-] ?/i;
 const BACK_MARKER = /^(?:A\d*|Ans|Answer ?\d*|D|Definition|Back) ?[:.)-] ?|^[-–—=] /i;
 const TERM_MARKER = /^(?:T|Term)\b/i;
 const ASKS_FOR_DEFINITION = /^(?:what(?: is| are|['’]s)|define) (?:an? |the )?(.+?)[?.]?$/i;
+const ASKS_ABOUT_RELATION = / (?:of|for|between|in) /;
+const ASKS_ABOUT_ACRONYM = /stand for|abbreviation|short for/i;
+const ASKS_FOR_REASON = /^(?:why|how (?!m))|argument|reason/i;
+const LIST = /^(?:[^,]{1,25}, ){2}/;
 const OPEN_QUESTION = /\b(?:what|which|who|whom|when|where|why|how)\b/i;
 const DEPENDS_ON_PAGE = /\b(?:it|they|them|this|these|you|following|above)\b/i;
 
@@ -40,8 +45,9 @@ function readCard({ node, index, text }: NoteSentence): Card | null {
   if (!frontSentence || text.endsWith('?') || FRONT_MARKER.test(text)) return null;
 
   const isMarked = FRONT_MARKER.test(frontSentence.text) && BACK_MARKER.test(text);
-  if (!isMarked && !(frontSentence.text.endsWith('?') && isInQuestionList(node, index)))
+  if (!isMarked && !(frontSentence.text.endsWith('?') && isInQuestionList(node, index))) {
     return null;
+  }
 
   const front = frontSentence.text.replace(FRONT_MARKER, '');
   return {
@@ -78,7 +84,9 @@ function isVocabularyWord(front: string): boolean {
 /** A long definition is a poor answer, so the card is turned round. */
 function askForTerm({ front, back, isTermCard }: Card, vocabulary: Vocabulary): FactMatch | null {
   const isDefinition =
-    /^(?:the|an?) (?:\S+ ){3}/i.test(back) && !/ (?:of|for|between|in) /.test(front);
+    countWords(back) >= MIN_DEFINITION_WORD_COUNT &&
+    !ASKS_ABOUT_RELATION.test(front) &&
+    !LIST.test(back);
   const label = isTermCard ? front : ASKS_FOR_DEFINITION.exec(front)?.[1];
   const term = isTermCard || isDefinition ? readLabelTerm(label, vocabulary) : null;
   return term && describeTerm(term, back, SCORE);
@@ -92,7 +100,8 @@ function askForAnswer(
   const isOpen = OPEN_QUESTION.test(front) || FRONT_MARKER.test(frontSentence.text);
   if (!term || !isOpen || DEPENDS_ON_PAGE.test(front) || back.endsWith(':')) return null;
 
-  const isLongAnswer = term.kind === 'phrase' || /^(?:why|how (?!m))|argument|reason/i.test(front);
+  const isLongAnswer = term.kind === 'phrase' || ASKS_FOR_REASON.test(front);
+  const longAnswerPool = LIST.test(back) ? 'listed answers' : 'worded answers';
   return {
     term: /^who /i.test(front) && !isLongAnswer ? { ...term, kind: 'person' } : term,
     clue: front,
@@ -100,10 +109,8 @@ function askForAnswer(
     frame: null,
     specificity: 'unique',
     // Initials would give a multiple-choice answer away.
-    types: /stand for|abbreviation|short for/i.test(front) ? ['short'] : undefined,
+    types: ASKS_ABOUT_ACRONYM.test(front) ? ['short'] : undefined,
     score: isLongAnswer ? LONG_ANSWER_SCORE : SCORE,
-    pool: isLongAnswer
-      ? `long answers, ${back.includes(', ') ? 'lists' : 'statements'}`
-      : undefined,
+    pool: isLongAnswer ? longAnswerPool : undefined,
   };
 }

@@ -17,8 +17,9 @@ export const matchSecondName: FactPattern = ({ words }, vocabulary) => {
       !secondName ||
       isVagueTerm(secondName) ||
       (words[range.start - 1]?.text === 'of' && !term.article)
-    )
+    ) {
       return [];
+    }
 
     // In "a meeting, or summit," the writer only chooses between everyday words.
     if (/^an?$/.test(term.article) && !`${term.text}${alias}`.includes(' ')) return [];

@@ -9,10 +9,10 @@ import {
 import { singlesOutOneThing } from '@/features/generation/facts/uniqueness';
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
 import { askForSubject } from '@/features/generation/language/direct-question';
-import { isPassiveParticiple, isPastTense } from '@/features/generation/language/main-verb';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
+import { isPassiveParticiple, isPastTense } from '@/features/generation/language/verb-forms';
 import { hasTag, isOneOf, joinWords } from '@/features/generation/language/word';
-import { COPULAS } from '@/features/generation/language/word-lists';
+import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
 import { OCCUPATIONS_BY_VERB, PERSONAL_VERBS } from '@/features/generation/terms/name-lists';
 import type { Term } from '@/features/generation/terms/term';
@@ -22,6 +22,9 @@ const UNIQUE_SCORE = 8;
 const SCORE = 6;
 const QUALIFIED_PENALTY = 1.5;
 const NARRATIVE_PENALTY = 1.5;
+const PREDICATE_START_LENGTH = 6;
+const INDEFINITE_OBJECT = /^(?:that|an?|many|[a-z]+s)$/;
+const PERSONAL_PARTICIPLES = createWordSet('assassinated born crowned elected');
 
 /** A plain sentence, asked for its subject: "Bees pollinate flowers". */
 export const matchSubjectStatement: FactPattern = ({ clauses }, vocabulary) =>
@@ -31,21 +34,11 @@ export const matchSubjectStatement: FactPattern = ({ clauses }, vocabulary) =>
     if (!isNounPhrase(subject) && !isPairOfAuthors(clause)) return [];
 
     const term = createTermFromWords(subject, vocabulary, inferGenus(clause));
-    if (!isEstablishedTerm(term, vocabulary)) return [];
-
-    // Many things besides penguins cannot fly.
-    const isBareDenial =
-      isNegated(words.slice(verbIndex, verbIndex + 2)) && words[verbIndex + 1]?.text !== 'no';
-    if (isBareDenial) return [];
+    if (!isEstablishedTerm(term, vocabulary) || isBareDenial(clause)) return [];
 
     const isCertain = !isQualified(words);
-    const isAuthor =
-      term.kind === 'person' &&
-      OCCUPATIONS_BY_VERB.has(clause.verb.text) &&
-      hasTag(words[verbIndex + 1], 'DET', 'PROPN', 'NOUN', 'ADJ') &&
-      !/^(?:that|a|many|[a-z]+s)$/.test(words[verbIndex + 1]?.text ?? '');
-    const isUnique =
-      isCertain && (isAuthor || singlesOutOneThing(words.slice(verbIndex, verbIndex + 6)));
+    const predicateStart = words.slice(verbIndex, verbIndex + PREDICATE_START_LENGTH);
+    const isUnique = isCertain && (namesAuthor(clause, term) || singlesOutOneThing(predicateStart));
     const penalty =
       getContextPenalty(words) +
       (isCertain ? 0 : QUALIFIED_PENALTY) +
@@ -62,6 +55,19 @@ export const matchSubjectStatement: FactPattern = ({ clauses }, vocabulary) =>
     ];
   });
 
+/** Many things besides penguins cannot fly, while "has no charge" is as telling as a claim. */
+function isBareDenial({ words, verbIndex }: Clause): boolean {
+  return isNegated(words.slice(verbIndex, verbIndex + 2)) && words[verbIndex + 1]?.text !== 'no';
+}
+
+/** One person wrote "Emma", but many wrote novels. */
+function namesAuthor({ words, verb, verbIndex }: Clause, { kind }: Term): boolean {
+  const object = words[verbIndex + 1];
+  const isParticularWork =
+    hasTag(object, 'DET', 'PROPN', 'NOUN', 'ADJ') && !INDEFINITE_OBJECT.test(object?.text ?? '');
+  return kind === 'person' && OCCUPATIONS_BY_VERB.has(verb.text) && isParticularWork;
+}
+
 function isPairOfAuthors(clause: Clause): boolean {
   const isPersonalVerb =
     isOneOf(clause.verb, PERSONAL_VERBS) || OCCUPATIONS_BY_VERB.has(clause.verb.text);
@@ -69,11 +75,10 @@ function isPairOfAuthors(clause: Clause): boolean {
 }
 
 function inferGenus({ words, verb, verbIndex }: Clause): string | undefined {
-  if (!isOneOf(verb, COPULAS))
+  if (!isOneOf(verb, COPULAS)) {
     return isOneOf(verb, PERSONAL_VERBS) ? 'person' : OCCUPATIONS_BY_VERB.get(verb.text);
-  const isAboutPerson = /^(?:born|elected|assassinated|crowned)$/.test(
-    words[verbIndex + 1]?.text ?? '',
-  );
+  }
+  const isAboutPerson = isOneOf(words[verbIndex + 1], PERSONAL_PARTICIPLES);
   return isAboutPerson ? 'person' : findGenus(words.slice(verbIndex + 1));
 }
 

@@ -2,11 +2,11 @@ import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { getContextPenalty, isQualified } from '@/features/generation/facts/self-contained';
-import { isPastTense } from '@/features/generation/language/main-verb';
 import { OPPOSITE_DIRECTIONS } from '@/features/generation/language/opposites';
 import { simplifyWords } from '@/features/generation/language/simplify-words';
 import { tagWords } from '@/features/generation/language/tag-words';
 import { capitalizeText, quoteText } from '@/features/generation/language/text';
+import { isPastTense } from '@/features/generation/language/verb-forms';
 import type { Word } from '@/features/generation/language/word';
 import { createPhraseTerm } from '@/features/generation/terms/create-term';
 
@@ -24,8 +24,9 @@ export const matchTrendStatement: FactPattern = (sentence, vocabulary): FactMatc
     !direction ||
     words.length > MAX_STATEMENT_LENGTH ||
     isQualified(words.filter((word) => word.text !== 'when'))
-  )
+  ) {
     return [];
+  }
 
   return [
     {

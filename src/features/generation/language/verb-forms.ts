@@ -1,0 +1,39 @@
+import { hasTag, type Word } from '@/features/generation/language/word';
+import { AMBIGUOUS_VERBS, createWordSet } from '@/features/generation/language/word-lists';
+
+const IRREGULAR_PAST_FORMS = createWordSet(`
+  became began broke brought built came chose drew drove fell fled flew fought found gave got grew
+  held kept led left lost made met overthrew paid ran rose said sank saw sent shot sold spoke spread
+  stood struck taught took went withdrew won wrote
+`);
+
+export function isPastTense(word: Word): boolean {
+  return /[^e]ed$/.test(word.lowercase) || IRREGULAR_PAST_FORMS.has(word.lowercase);
+}
+
+/** True for "sailing", but not for "bring". */
+export function isGerund(word: Word): boolean {
+  return /[aeiouy].*ing$/.test(word.lowercase);
+}
+
+export function isThirdPersonSingular(word: Word): boolean {
+  return /[^s]s$/.test(word.text);
+}
+
+export function isPassiveParticiple(word: Word | undefined): boolean {
+  return word?.tag === 'VERB' && !isThirdPersonSingular(word) && !isGerund(word);
+}
+
+/** Tells whether `word` is a verb, or one that the tagger may have taken for a noun. */
+export function canBeVerb(word: Word | undefined): boolean {
+  return word !== undefined && (hasTag(word, 'VERB', 'AUX') || isAmbiguousVerb(word));
+}
+
+export function isAmbiguousVerb(word: Word): boolean {
+  return AMBIGUOUS_VERBS.has(word.lowercase) || AMBIGUOUS_VERBS.has(toBaseForm(word));
+}
+
+/** "carries" gives "carry", and "pushes" gives "push". */
+export function toBaseForm({ lowercase }: Word): string {
+  return lowercase.replace(/ies$/, 'y').replace(/(?<=ss|[cs]h|x)es$|(?<!s)s$/, '');
+}

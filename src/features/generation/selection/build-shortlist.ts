@@ -1,0 +1,55 @@
+import { partition } from 'es-toolkit';
+
+import type { IndexedNotes, Passage } from '@/features/generation/passages';
+import { formatIdentity, getPassageKey } from '@/features/generation/question-identity';
+import { buildCandidate } from '@/features/generation/questions/build-candidates';
+import type { Candidate } from '@/features/generation/questions/candidate';
+import { rankPassages, type RegionLayout } from '@/features/generation/selection/rank-passages';
+import type { TimeSlicer } from '@/features/generation/time-slicer';
+import { QUESTION_TYPES } from '@/features/questions/question-format';
+import type { GenerationRequest } from '@/types/generation';
+import type { QuestionDraft, QuestionType } from '@/types/question';
+
+/** Questions are built for this many passages more than requested, to leave a choice. */
+const SPARE_PASSAGE_COUNT = 10;
+const ASKED_PASSAGE_PENALTY = 4;
+
+type ShortlistRequest = Pick<GenerationRequest, 'count' | 'types' | 'existingQuestions'> & {
+  layout: RegionLayout;
+  slicer: TimeSlicer;
+  onProgress: (fraction: number) => void;
+};
+
+/** Builds new questions for the most promising passages, those never asked about first. */
+export async function buildShortlist(
+  notes: IndexedNotes,
+  { count, types, existingQuestions, layout, slicer, onProgress }: ShortlistRequest,
+): Promise<Candidate[]> {
+  const identities = new Set(
+    await slicer.mapItems(existingQuestions, (question) => identifyQuestion(question, notes)),
+  );
+  const hasQuestion = ({ key }: Passage, type: QuestionType): boolean =>
+    identities.has(formatIdentity(type, key));
+  const isAsked = (passage: Passage): boolean =>
+    QUESTION_TYPES.some((type) => hasQuestion(passage, type));
+  const [askedPassages, newPassages] = partition(rankPassages(notes.passages, layout), isAsked);
+
+  const maxPassageCount = count + SPARE_PASSAGE_COUNT;
+  const shortlist: Candidate[][] = [];
+  await slicer.mapItems([...newPassages, ...askedPassages], (passage) => {
+    if (shortlist.length >= maxPassageCount) return;
+    const penalty = isAsked(passage) ? ASKED_PASSAGE_PENALTY : 0;
+    const candidates = types
+      .filter((type) => !hasQuestion(passage, type))
+      .flatMap((type) => buildCandidate(passage, type, notes) ?? [])
+      .map((candidate) => ({ ...candidate, score: candidate.score - penalty }));
+    if (candidates.length > 0) shortlist.push(candidates);
+    onProgress(shortlist.length / maxPassageCount);
+  });
+  return shortlist.flat();
+}
+
+function identifyQuestion(question: QuestionDraft, { pages }: IndexedNotes): string | null {
+  const page = pages.get(question.pageIndex);
+  return page ? formatIdentity(question.type, getPassageKey(question, page)) : null;
+}
