@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
-import { useDoubleTapGuard } from '@/features/quiz/use-double-tap-guard';
+import { useDoubleTapGuard } from '@/lib/use-double-tap-guard';
 import { useTheme } from '@/theme/use-theme';
 
 const BAR_HEIGHT = 12;
