@@ -10,16 +10,20 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('pasted notes', async ({ page }) => {
+  await getButton(page, 'Paste text').waitFor();
   await captureScreen(page, 'import', { includesTablet: true });
   await pressButton(page, 'Paste text');
+  await getButton(page, 'Use sample notes').waitFor();
   await captureScreen(page, 'paste-empty');
   await pressButton(page, 'Use sample notes');
   await captureScreen(page, 'paste');
   await page.getByRole('textbox', { name: 'Your notes' }).fill('word '.repeat(21_000));
   await captureScreen(page, 'paste-too-long');
   await pressButton(page, 'Continue');
+  await getPageTextField(page).waitFor();
   await captureScreen(page, 'extraction-pasted');
   await pressButton(page, 'Generate questions');
+  await getButton(page, 'Start quiz').waitFor();
   await captureScreen(page, 'generation-settings', { includesTablet: true });
 });
 
@@ -41,6 +45,7 @@ test('a photo', async ({ page }) => {
   await generateQuiz(page);
   await pressButton(page, 'I don’t know');
   await pressButton(page, 'Show source');
+  await getButton(page, 'View page').waitFor();
   await captureScreen(page, 'excerpt-sheet-photo');
   await pressButton(page, 'View page');
   await captureScreen(page, 'page-viewer');
@@ -87,6 +92,7 @@ test('an import that a restart cuts off', async ({ page }) => {
   await captureScreen(page, 'import-progress');
   await page.reload();
   await pressButton(page, /Continue with/);
+  await getButton(page, 'Try again').waitFor();
   await captureScreen(page, 'extraction-interrupted');
 });
 

@@ -38,5 +38,7 @@ function getCompletedFraction({
   completedPageCount,
   pageCount,
 }: ImportProgress): number {
-  return (fileIndex + completedPageCount / Math.max(1, pageCount)) / fileCount;
+  // The current page counts as half done, so that the bar is not empty throughout a single photo.
+  const fileFraction = Math.min(1, (completedPageCount + 0.5) / pageCount);
+  return (fileIndex + fileFraction) / fileCount;
 }

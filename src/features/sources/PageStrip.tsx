@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { PageThumbnail } from '@/features/sources/PageThumbnail';
@@ -15,13 +15,14 @@ type PageStripProps = {
 /** A horizontal list of page thumbnails that scrolls to the edges of the screen. */
 export function PageStrip({ pages, selectedPageIndex, onSelect }: PageStripProps): ReactNode {
   const selectedItemIndex = pages.findIndex((page) => page.pageIndex === selectedPageIndex);
+  const [initialScrollIndex] = useState(selectedItemIndex > 1 ? selectedItemIndex - 1 : undefined);
   return (
     <View className="-mx-screen">
       <FlashList
         horizontal
         data={pages}
         keyExtractor={(page) => page.id}
-        initialScrollIndex={selectedItemIndex > 1 ? selectedItemIndex - 1 : undefined}
+        initialScrollIndex={initialScrollIndex}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}

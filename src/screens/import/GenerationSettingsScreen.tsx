@@ -62,7 +62,11 @@ export function GenerationSettingsScreen({
         <ScreenFooter>
           {!hasTypes && <Callout message="Choose at least one question type." />}
           {hasTypes && generation.isResultEmpty && (
-            <Callout tone="primary" icon="alert-triangle" message={getEmptyResultAdvice(sources)} />
+            <Callout
+              tone="primary"
+              icon="alert-triangle"
+              message={getEmptyResultAdvice(sources, types)}
+            />
           )}
           <Button label="Start quiz" isDisabled={!hasTypes} onPress={generation.startGeneration} />
         </ScreenFooter>
@@ -106,8 +110,13 @@ export function GenerationSettingsScreen({
   );
 }
 
-function getEmptyResultAdvice(sources: readonly SourceSummary[]): string {
-  return sources.some((source) => source.questionCount > 0)
-    ? 'No new questions found. You already have every one of these types that the notes allow. Try another type, or add more text.'
-    : 'No questions found. Try more question types, or go back and add full sentences or “term: meaning” lines.';
+function getEmptyResultAdvice(
+  sources: readonly SourceSummary[],
+  types: readonly QuestionType[],
+): string {
+  const hasQuestions = sources.some((source) => source.questionCount > 0);
+  const outcome = hasQuestions ? 'No new questions found.' : 'No questions found.';
+  return types.length < QUESTION_TYPES.length
+    ? `${outcome} Try more question types, or add to the text.`
+    : `${outcome} Go back and add facts as full sentences or “term: meaning” lines.`;
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 
-import { showToast } from '@/components/ui/show-toast';
+import { hideToast, showToast } from '@/components/ui/show-toast';
 import { isEmptyPageText } from '@/features/extraction/page-quality';
 import { MIN_PAGE_TEXT_LENGTH } from '@/features/notes/note-limits';
 import { createPastedSource } from '@/features/sources/create-pasted-source';
@@ -36,6 +36,8 @@ export function usePasteText(subjectId: string | null, draftText: string): Paste
     const lengthError = findLengthError(nextText);
     setError(lengthError);
     if (lengthError !== null) return;
+    // The Undo of an earlier Clear would overwrite the new text.
+    if (text === '') hideToast();
     setText(nextText);
     saveDraft(nextText);
   }

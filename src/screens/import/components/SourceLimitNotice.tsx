@@ -7,7 +7,7 @@ export function SourceLimitNotice(): ReactNode {
   return (
     <Callout
       icon="zap"
-      message={`You’ve used your ${FREE_LIMITS.sources} saved sources on Free, so this import runs as a quick quiz and isn’t saved.`}
+      message={`You’ve used your ${FREE_LIMITS.sources} saved sources on Free, so this import runs as a quick quiz.`}
     />
   );
 }

@@ -18,7 +18,7 @@ export function DraftNotice({ sourceId, onResume }: DraftNoticeProps): ReactNode
     <Card variant="info">
       <Text variant="label">You have unfinished edits</Text>
       <Text variant="caption" color="info">
-        Your questions use the earlier text until you finish.
+        Your questions still use the earlier text.
       </Text>
       <View className="-mb-2 flex-row flex-wrap gap-x-section">
         <TextButton

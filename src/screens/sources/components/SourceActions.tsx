@@ -49,16 +49,10 @@ export function SourceActions({ source }: { source: SourceSummary }): ReactNode 
       )}
       <ButtonRow>
         {hasQuestions && (
-          <Button
-            label="Generate more"
-            icon="plus"
-            variant="secondary"
-            onPress={openGenerationSettings}
-          />
+          <Button label="Generate more" variant="secondary" onPress={openGenerationSettings} />
         )}
         <Button
           label="Edit text"
-          icon="edit-2"
           variant="secondary"
           onPress={() => navigation.navigate('SourceEditor', { sourceId })}
         />
