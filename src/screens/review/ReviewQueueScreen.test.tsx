@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { addSavedQuestion, answerQuestion } from '@test/builders';
 import { createTestServices } from '@test/create-test-services';
-import { submitOption } from '@test/quiz-steps';
+import { setConnected } from '@test/fakes/net-info';
+import { missAndContinue, startPracticeFromHome, submitOption } from '@test/quiz-steps';
 import { advanceClock, pressButton, renderApp } from '@test/render-app';
 
 async function createServicesWithMiss() {
@@ -54,6 +55,26 @@ describe('Review Queue', () => {
     await pressButton('Next');
     await pressButton('Done');
     expect(await screen.findByText(/Next review at 10:10 AM tomorrow/)).toBeOnTheScreen();
+  });
+
+  it('acceptance 11: a quiz and a review complete in airplane mode', async () => {
+    setConnected(false);
+    const services = createTestServices();
+    services.billing.setMode('fail');
+    await addSavedQuestion(services);
+    renderApp(services);
+    await startPracticeFromHome();
+    await missAndContinue();
+    await pressButton('Done');
+    await pressButton('Back');
+    await advanceClock(services, 10);
+    await pressButton(/Review due \(1\)/);
+    await pressButton('Start review');
+    await submitOption('Mitochondria');
+    await pressButton('Next');
+
+    expect(await screen.findByLabelText('Score: 1 / 1')).toBeOnTheScreen();
+    expect(screen.queryByText(/online/)).toBeNull();
   });
 
   it.each(['Remove from review', 'Report bad question'])(
