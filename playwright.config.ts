@@ -21,11 +21,13 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath },
+    // Without a GPU, Chromium emulates one, which is slower than drawing in software.
+    launchOptions: { executablePath, args: ['--disable-gpu'] },
   },
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
+    { name: 'benchmark', testDir: 'e2e/benchmark' },
   ],
   webServer: E2E_BASE_URL
     ? undefined
