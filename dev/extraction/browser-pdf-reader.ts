@@ -1,12 +1,17 @@
 import { once } from 'es-toolkit';
-import type { PDFPageProxy, PDFWorker } from 'pdfjs-dist';
+import type { PDFDocumentProxy, PDFPageProxy, PDFWorker } from 'pdfjs-dist';
 
-import { ExtractionError, type PdfReader, type TextLayer } from '@/types/extraction';
+import {
+  ExtractionError,
+  type PdfDocument,
+  type PdfReader,
+  type TextLayer,
+} from '@/types/extraction';
 
+import { encodeJpeg } from './encode-jpeg';
 import { fetchBlob } from './fetch-blob';
 import { getVendorUrl, loadVendorScript } from './vendor-scripts';
 
-const JPEG_QUALITY = 0.8;
 /** The share of a font's height that lies above the baseline. */
 const ASCENT_SHARE = 0.8;
 
@@ -35,8 +40,7 @@ export const browserPdfReader: PdfReader = {
     return {
       pageCount: pdf.numPages,
       readTextLayer: async (pageIndex) => readTextLayer(await pdf.getPage(pageIndex + 1)),
-      renderPage: async (pageIndex, maxPixelSize) =>
-        renderPage(await pdf.getPage(pageIndex + 1), maxPixelSize),
+      renderPage: createPageRenderer(pdf),
       close: () => loadingTask.destroy(),
     };
   },
@@ -59,7 +63,31 @@ async function readTextLayer(page: PDFPageProxy): Promise<TextLayer> {
   return { width: viewport.width, height: viewport.height, fragments };
 }
 
-async function renderPage(page: PDFPageProxy, maxPixelSize: number): Promise<string> {
+/** Each call also starts on the next page, which is drawn while this one is encoded and saved. */
+function createPageRenderer(pdf: PDFDocumentProxy): PdfDocument['renderPage'] {
+  let nextPage: { pageIndex: number; maxPixelSize: number; jpeg: Promise<Blob | null> } | undefined;
+
+  return async (pageIndex, maxPixelSize) => {
+    const startedPage = nextPage;
+    const isStarted =
+      startedPage?.pageIndex === pageIndex && startedPage.maxPixelSize === maxPixelSize;
+    const pendingJpeg = isStarted ? startedPage.jpeg : renderJpeg(pdf, pageIndex, maxPixelSize);
+    // This fails past the last page, and when the document is closed first.
+    const nextJpeg = renderJpeg(pdf, pageIndex + 1, maxPixelSize).catch(() => null);
+    nextPage = { pageIndex: pageIndex + 1, maxPixelSize, jpeg: nextJpeg };
+
+    const jpeg = await pendingJpeg;
+    if (!jpeg) throw new ExtractionError('DAMAGED_FILE');
+    return URL.createObjectURL(jpeg);
+  };
+}
+
+async function renderJpeg(
+  pdf: PDFDocumentProxy,
+  pageIndex: number,
+  maxPixelSize: number,
+): Promise<Blob> {
+  const page = await pdf.getPage(pageIndex + 1);
   const { width, height } = page.getViewport({ scale: 1 });
   const viewport = page.getViewport({ scale: maxPixelSize / Math.max(width, height) });
   const canvas = document.createElement('canvas');
@@ -68,5 +96,5 @@ async function renderPage(page: PDFPageProxy, maxPixelSize: number): Promise<str
   // The display intent waits for animation frames, which a background tab does not get.
   await page.render({ canvas, viewport, intent: 'print' }).promise;
   page.cleanup();
-  return canvas.toDataURL('image/jpeg', JPEG_QUALITY);
+  return encodeJpeg(canvas);
 }

@@ -1,3 +1,5 @@
+import { throttle } from 'es-toolkit';
+
 import { composePageTexts } from '@/features/extraction/cleanup/compose-page-texts';
 import { deleteOrphanedFiles } from '@/features/extraction/delete-orphaned-files';
 import { deleteStagedRows, findPendingPdf } from '@/features/extraction/extraction-repository';
@@ -18,21 +20,27 @@ import { assertNotCancelled } from '@/lib/cancellation';
 import type { StorageServices } from '@/types/services';
 import type { SourceErrorCode, SourcePage } from '@/types/source';
 
+/** Redrawing the screen for every page would slow a PDF whose pages take milliseconds. */
+const PROGRESS_INTERVAL_MS = 300;
+
 type Extraction = { pages: SourcePage[]; errorCode: SourceErrorCode | null };
 
 /** Reads a staged source's files and leaves it ready or failed. A cancellation changes nothing. */
 export async function extractSource(
   services: StorageServices & ReaderServices,
   sourceId: string,
-  options: ProgressOptions<PageProgress>,
+  { signal, onProgress }: ProgressOptions<PageProgress>,
 ): Promise<void> {
+  const options = { signal, onProgress: throttle(onProgress, PROGRESS_INTERVAL_MS, { signal }) };
   try {
     await storeExtraction(services, sourceId, await readSource(services, sourceId, options));
   } catch (error) {
     // On a full disk, deleting the rendered pages makes room to record the failure.
     await deleteOrphanedFiles(services, sourceId);
-    assertNotCancelled(options.signal);
+    assertNotCancelled(signal);
     await storeExtraction(services, sourceId, { pages: [], errorCode: getErrorCode(error) });
+  } finally {
+    options.onProgress.flush();
   }
   await deleteOrphanedFiles(services, sourceId);
 }
