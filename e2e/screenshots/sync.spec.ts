@@ -59,6 +59,7 @@ test('sync states', async ({ page }) => {
   await expectAndCapture(page, /Last synced/, 'sync-idle');
 
   await runDevCommand(page, 'refundPro');
+  await expect(getText(page, 'Dogear Free')).toBeVisible();
   await expectAndCapture(page, 'Paused without Pro', 'sync-paused');
 });
 
