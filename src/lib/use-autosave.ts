@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { debounce } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 
+import { refreshQueries } from '@/lib/query-client';
 import { useServices } from '@/lib/use-services';
 import { showWriteError, type WriteAction } from '@/lib/use-write';
 
@@ -12,7 +13,7 @@ export function useAutosave<Input>(action: WriteAction<Input, void>): (input: In
   const services = useServices();
   const queryClient = useQueryClient();
   const [reloadQueries] = useState(() =>
-    debounce(() => queryClient.invalidateQueries(), RELOAD_DELAY_MS),
+    debounce(() => refreshQueries(queryClient), RELOAD_DELAY_MS),
   );
   useEffect(() => reloadQueries.cancel, [reloadQueries]);
 

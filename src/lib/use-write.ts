@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/r
 
 import { showToast } from '@/components/ui/show-toast';
 import { CancelledError } from '@/lib/cancellation';
+import { refreshQueries } from '@/lib/query-client';
 import { useServices } from '@/lib/use-services';
 import type { Services } from '@/types/services';
 
@@ -29,7 +30,7 @@ export function useWrite<Input = void, Result = void>(
     mutationFn: (input: Input) => action(services, input),
     onSuccess: (result) => onSuccess?.(result),
     onError,
-    onSettled: () => queryClient.invalidateQueries(),
+    onSettled: () => refreshQueries(queryClient),
   });
 }
 

@@ -6,6 +6,7 @@ import { showBillingOutcome } from '@/features/billing/billing-messages';
 import { getEntitlement } from '@/features/billing/entitlement-repository';
 import { getVerificationDelayMs, verifyEntitlement } from '@/features/billing/verify-entitlement';
 import { subscribeToReconnect } from '@/lib/connectivity';
+import { refreshQueries } from '@/lib/query-client';
 import { useServices } from '@/lib/use-services';
 import { showWriteError } from '@/lib/use-write';
 
@@ -22,7 +23,8 @@ export function useEntitlementVerification(): void {
     if (change === 'upgraded') showBillingOutcome('purchased');
     if (change === 'downgraded')
       showToast('Dogear Pro has ended. Your notes and progress are kept.');
-    await queryClient.invalidateQueries(change === 'none' ? { queryKey: EXPIRY_QUERY_KEY } : {});
+    if (change === 'none') await queryClient.invalidateQueries({ queryKey: EXPIRY_QUERY_KEY });
+    else await refreshQueries(queryClient);
   }, [queryClient, services]);
 
   useEffect(() => {

@@ -4,6 +4,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { useEffect } from 'react';
 
 import { findNextDueAt } from '@/features/review/review-queue-repository';
+import { refreshQueries } from '@/lib/query-client';
 import { useServices } from '@/lib/use-services';
 
 /** Reloads the visible screen when an item falls due, at midnight, and when the clock jumps. */
@@ -23,15 +24,9 @@ export function useDueTimeRefresh(): void {
   // `dataUpdatedAt` restarts the timer after a clock jump that leaves `refreshAt` unchanged.
   useEffect(() => {
     if (refreshAt === undefined) return undefined;
-    const timeout = setTimeout(
-      () => void queryClient.invalidateQueries(),
-      refreshAt - clock.getNow(),
-    );
+    const timeout = setTimeout(() => void refreshQueries(queryClient), refreshAt - clock.getNow());
     return () => clearTimeout(timeout);
   }, [clock, queryClient, refreshAt, dataUpdatedAt]);
 
-  useEffect(
-    () => clock.subscribe(() => void queryClient.invalidateQueries()),
-    [clock, queryClient],
-  );
+  useEffect(() => clock.subscribe(() => void refreshQueries(queryClient)), [clock, queryClient]);
 }

@@ -5,6 +5,7 @@ import { runSync } from '@/features/sync/run-sync';
 import { getLastSequence } from '@/features/sync/sync-queue-repository';
 import { isSyncActive } from '@/features/sync/sync-state-repository';
 import { isOnline, subscribeToReconnect } from '@/lib/connectivity';
+import { refreshQueries } from '@/lib/query-client';
 import { useServices } from '@/lib/use-services';
 import { showWriteError } from '@/lib/use-write';
 
@@ -36,7 +37,7 @@ export function useAutoSync({ isPaused }: { isPaused: boolean }): void {
     mutationFn: async (signal: AbortSignal) =>
       runSync(services, { isConnected: await isOnline(), signal }),
     onError: showWriteError,
-    onSettled: () => queryClient.invalidateQueries(),
+    onSettled: () => refreshQueries(queryClient),
   });
 
   useEffect(() => {
