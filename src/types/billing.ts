@@ -37,6 +37,7 @@ export type PurchaseResult =
  * dialog, and with any other error if the store is unreachable or refuses.
  */
 export type Billing = {
+  /** Rejects if the store has no product to offer. */
   getProducts: () => Promise<Product[]>;
   purchase: (product: ProductKind) => Promise<PurchaseResult>;
   /** May ask the learner to sign in to the store. */

@@ -12,7 +12,7 @@ import { subscribeToReconnect } from '@/lib/connectivity';
 import { useScreenQuery } from '@/lib/use-screen-query';
 import { useServices } from '@/lib/use-services';
 import { useWrite, type Write } from '@/lib/use-write';
-import type { Billing, BillingRequest } from '@/types/billing';
+import type { BillingRequest } from '@/types/billing';
 
 export type PaywallController = {
   plansQuery: UseQueryResult<Plan[]>;
@@ -27,7 +27,7 @@ export function usePaywall(): PaywallController {
 
   const plansQuery = useQuery({
     queryKey: ['plans'],
-    queryFn: () => loadPlans(billing),
+    queryFn: async () => buildPlans(await billing.getProducts()),
     // A static query ignores invalidation, so that no write waits for the store.
     staleTime: 'static',
   });
@@ -63,10 +63,4 @@ export function usePaywall(): PaywallController {
   );
 
   return { plansQuery, request };
-}
-
-async function loadPlans(billing: Billing): Promise<Plan[]> {
-  const products = await billing.getProducts();
-  if (products.length === 0) throw new Error('Billing.getProducts returned no products');
-  return buildPlans(products);
 }
