@@ -12,6 +12,7 @@ import { removeFromReview } from '@/features/review/review-actions';
 import { saveRemainingMisses } from '@/features/review/save-to-study-loop';
 import { deleteSources } from '@/features/sources/delete-sources';
 import { deleteSubject } from '@/features/subjects/subject-actions';
+import type { Question } from '@/types/question';
 
 let services: TestServices;
 
@@ -39,6 +40,14 @@ async function addSources(subjectId: string, titles: string[]) {
     services.clock.advanceMinutes(1);
   }
   return sources;
+}
+
+/** Starts a round on Pro and misses its question on Free. Returns the session's id. */
+async function missAcrossDowngrade(question: Question) {
+  const sessionId = await startRound(services, { questionIds: [question.id] });
+  await setTier(services, 'free');
+  await submitAnswer(services, { sessionId, question, response: '', durationMs: 1000 });
+  return sessionId;
 }
 
 async function listLockedSubjectNames() {
@@ -150,8 +159,7 @@ describe('after a downgrade', () => {
   it('keeps an item suspended when its question is answered', async () => {
     const { questions } = await addStudiedSubject('Biology');
     await addStudiedSubject('History');
-    await setTier(services, 'free');
-    await missQuestions(services, questions);
+    await missAcrossDowngrade(questions[0]!);
     await services.database.runTransaction(applyTierLimits);
     expect(await listSuspendedQuestionIds()).toEqual([questions[0]!.id]);
   });
@@ -191,14 +199,7 @@ describe('after a downgrade', () => {
     const { source } = await addStudiedSubject('Biology', 0);
     const [question] = await addQuestions(services, source.id, 1);
     await addStudiedSubject('History');
-    const sessionId = await startRound(services, { questionIds: [question!.id] });
-    await setTier(services, 'free');
-    await submitAnswer(services, {
-      sessionId,
-      question: question!,
-      response: '',
-      durationMs: 1000,
-    });
+    const sessionId = await missAcrossDowngrade(question!);
 
     const save = services.database.runTransaction((transaction) =>
       saveRemainingMisses(transaction, services.crypto, sessionId),
