@@ -20,6 +20,6 @@ export function createQueryClient(): QueryClient {
 /** Reloads every query that is in use, after stored data or the time has changed. */
 export async function refreshQueries(queryClient: QueryClient): Promise<void> {
   // Invalidation alone would keep the result of a first load that began before the change.
-  await queryClient.cancelQueries({ type: 'active', predicate: (query) => !query.isStatic() });
+  await queryClient.cancelQueries({ type: 'active' });
   await queryClient.invalidateQueries();
 }
