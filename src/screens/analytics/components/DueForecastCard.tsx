@@ -16,6 +16,7 @@ const INSET = { top: 18, bottom: 22 };
 const MIN_BAR_HEIGHT = 2;
 const BAR_RADIUS = 5;
 const DIGIT_WIDTH = 7.5;
+const MIN_LABEL_GAP = 2.5;
 
 type DueForecastProps = { dueCounts: readonly number[]; now: number };
 
@@ -61,7 +62,7 @@ function Bars({
   if (!x || !y || !bandwidth) return null;
   // Where neighbouring counts would overlap, only every second or third bar shows its count.
   const maxLabelWidth = getLabelWidth(Math.max(...dueCounts.slice(1)));
-  const labelInterval = Math.ceil(maxLabelWidth / (x(1) - x(0)));
+  const labelInterval = Math.ceil((maxLabelWidth + MIN_LABEL_GAP) / (x(1) - x(0)));
 
   return dueCounts.map((count, dayOffset) => {
     const height = y(0) - y(count) + MIN_BAR_HEIGHT;
