@@ -34,6 +34,11 @@ describe('findQuestionFault', () => {
       'invalidOptions',
     ],
     ['the answer in the prompt', { prompt: 'What is a rudder?' }, 'answerLeak'],
+    [
+      'an accepted acronym spelt out in the prompt',
+      { acceptedAnswers: ['Rudder', 'STB'] },
+      'answerLeak',
+    ],
     ['the answer in the topic', { topic: 'The rudder' }, 'answerLeak'],
     ['markup in the prompt', { prompt: 'What **steers** the boat?' }, 'markup'],
   ])('rejects %s', (_, overrides, expectedFault) => {

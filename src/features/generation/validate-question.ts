@@ -1,5 +1,6 @@
 import { isEqual, uniq } from 'es-toolkit';
 
+import { containsExpansion } from '@/features/generation/language/acronyms';
 import { countWords } from '@/features/generation/language/text';
 import { containsPhrase } from '@/features/notes/find-passage';
 import { FORMULA_PLACEHOLDER } from '@/features/notes/strip-markup';
@@ -48,8 +49,10 @@ function areDistinct(options: readonly string[]): boolean {
 }
 
 function leaksAnswer({ prompt, topic, acceptedAnswers }: QuestionDraft): boolean {
-  return acceptedAnswers.some(
-    (answer) => containsPhrase(prompt, answer) || containsPhrase(topic ?? '', answer),
+  return acceptedAnswers.some((answer) =>
+    [prompt, topic ?? ''].some(
+      (text) => containsPhrase(text, answer) || containsExpansion(text, answer),
+    ),
   );
 }
 

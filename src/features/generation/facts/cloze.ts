@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import type { FactMatch } from '@/features/generation/facts/fact';
 import { capitalizeText, trimFinalPunctuation } from '@/features/generation/language/text';
 import { isNoun, joinWords, type Word, type WordRange } from '@/features/generation/language/word';
@@ -42,8 +43,11 @@ export function cutTerm(
     article: precedingArticle.trim().toLowerCase() || markedTerm.article,
     ...(isModifier && { kind: 'modifier', category: nextWordText }),
   };
+  // The words start after a discourse marker such as "However,", which the cloze leaves out too.
+  const gapStart = range.start - precedingArticle.length;
+  const offset = clamp(text.indexOf(words[0]?.text ?? ''), 0, gapStart);
   return {
     term,
-    ...cutText(text, { start: range.start - precedingArticle.length, end: range.end }),
+    ...cutText(text.slice(offset), { start: gapStart - offset, end: range.end - offset }),
   };
 }

@@ -22,7 +22,7 @@ const REMARK_PENALTY = 0.5;
 const BRIEF_REMARK_PENALTY = 1.5;
 const INTERROGATIVES: Partial<Record<TermKind, string>> = { person: 'Who', place: 'Which place' };
 const EXAMPLE_ASIDE = / ?\((?:e\.?g|i\.e|ex\b|for example)[^)]*\)/gi;
-const CONSEQUENCE = / ?(?:→|⇒|[-=]+>).*/;
+const AFTERTHOUGHT = /(?: ?(?:→|⇒|[-=]+>)|, i\.e\.).*/;
 const ELABORATION =
   /[;:] | [-–—] |, (?:which|including|also|either|such as|so|but|where|while|e\.g)\b| \(/;
 const RESTATED_SUBJECT = /^(.{0,60}?) ?\b(?:is|are|means(?: that)?|refers to) (?!not )/i;
@@ -36,6 +36,7 @@ const PAGE_REFERENCES = [
   / (?:the|an?|and|or|your|its|their|that|which|than)$/,
 ];
 const CORRELATIVE = /^the (?:more|less|\w+er) the /i;
+const SEVERAL_POINTS = /[;:—]|, but |,.*,/;
 const RATIO = /^\w+ (?:per|divided by) /;
 const GENUS_PREFIX = /^(?:type|kind|form|sort)s?$/;
 
@@ -76,7 +77,7 @@ export function findGenus(words: readonly Word[]): string | undefined {
 export function shortenDescription(text: string): string {
   const description = removeCrossReferences(text)
     .replace(EXAMPLE_ASIDE, '')
-    .replace(CONSEQUENCE, '');
+    .replace(AFTERTHOUGHT, '');
   const elaborationIndex = description.slice(MIN_TRIMMED_LENGTH).search(ELABORATION);
   const isTooLong = countWords(description) > MAX_UNTRIMMED_WORD_COUNT && elaborationIndex >= 0;
   const end = isTooLong ? MIN_TRIMMED_LENGTH + elaborationIndex : description.length;
@@ -89,7 +90,8 @@ function describeByRemark(term: Term, clue: string, score: number): FactMatch {
   const isBrief = countWords(clue) < MIN_FULL_REMARK_WORD_COUNT;
   // Nobody recalls the exact words of a label such as "Growing demand".
   const hasFixedWording = !term.text.includes(' ') || isProperName(term) || term.aliases.length > 0;
-  const fullRemarkTypes = hasFixedWording ? QUESTION_TYPES : (['mcq', 'tf'] as const);
+  const fullRemarkTypes =
+    hasFixedWording && !SEVERAL_POINTS.test(clue) ? QUESTION_TYPES : (['mcq', 'tf'] as const);
   return {
     term,
     clue,

@@ -14,6 +14,7 @@ import type { Language } from '@/features/generation/language/detect-language';
 import {
   capitalizeText,
   getStem,
+  isTitleCase,
   listContentStems,
   splitWords,
 } from '@/features/generation/language/text';
@@ -37,7 +38,9 @@ export function extractFacts(
   const facts = applyPatterns(STRUCTURE_PATTERNS, sentence, vocabulary);
   // The wording of an entry's definition is not a fact of its own.
   if (facts.some(isStrong)) return facts;
-  if (vocabulary.language.isEnglish && sentence.words.length === 0) return facts;
+  const isProse =
+    sentence.words.length > 0 && !(isTitleCase(sentence.text) && sentence.clauses.length === 0);
+  if (vocabulary.language.isEnglish && !isProse) return facts;
 
   facts.push(...applyPatterns(SENTENCE_PATTERNS, sentence, vocabulary));
   const hasFewSiblings = sentenceCount <= MAX_SHORT_NOTES_SENTENCE_COUNT;

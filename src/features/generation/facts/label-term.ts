@@ -19,6 +19,7 @@ const NOT_A_TERM = [
   /\b(?:vs|versus)\b/i, // two terms
   /^[a-z]?\d+$|(?:^| )[\u0370-\u03FF](?: |$)/i, // a variable
   /(?:^|of )\d+ [a-z]+s\b/, // a measurement
+  / (?:than|to) \d/, // a range of values
 ];
 
 /** Returns the term that a heading, bullet or cell names, or null when it names none. */

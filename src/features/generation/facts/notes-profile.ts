@@ -5,7 +5,7 @@ import {
   getContextPenalty,
 } from '@/features/generation/facts/self-contained';
 import { listTermPhrases } from '@/features/generation/facts/term-phrases';
-import { isAcronym } from '@/features/generation/language/text';
+import { getStem, isAcronym } from '@/features/generation/language/text';
 import type { Word } from '@/features/generation/language/word';
 import { splitLabel } from '@/features/generation/outline/labels';
 import { findCategory } from '@/features/generation/terms/categories';
@@ -71,7 +71,9 @@ export function getImportance(term: Term, profile: NotesProfile): Importance {
 }
 
 export function mentionsKeyTerm(words: readonly Word[], profile: NotesProfile): boolean {
-  if (words.some((word) => isAcronym(word.text))) return true;
+  const isKeyWord = ({ text }: Word): boolean =>
+    isAcronym(text) || profile.definedKeys.has(getStem(text));
+  if (words.some(isKeyWord)) return true;
   return listTermPhrases(words, 0, profile.vocabulary).some(
     ({ term }) => isProperName(term) || ['key', 'pervasive'].includes(getImportance(term, profile)),
   );

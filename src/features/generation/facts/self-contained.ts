@@ -7,7 +7,11 @@ import {
   isPluralNoun,
   type Word,
 } from '@/features/generation/language/word';
-import { createWordSet, RELATIVE_WORDS } from '@/features/generation/language/word-lists';
+import {
+  createWordSet,
+  INSTRUCTION_VERBS,
+  RELATIVE_WORDS,
+} from '@/features/generation/language/word-lists';
 
 /** Puts a fact below every threshold. Its term can still be a distractor. */
 export const DISQUALIFYING_PENALTY = 10;
@@ -43,7 +47,11 @@ const NEGATIONS = createWordSet(`
 
 /** Returns how much `words` lose when they are read without the page around them. */
 export function getContextPenalty(words: readonly Word[]): number {
-  if (isOneOf(words[0], DEPENDENT_OPENERS) || words.some(refersOutside)) {
+  if (
+    isOneOf(words[0], DEPENDENT_OPENERS) ||
+    isOneOf(words[0], INSTRUCTION_VERBS) ||
+    words.some(refersOutside)
+  ) {
     return DISQUALIFYING_PENALTY;
   }
 

@@ -1,10 +1,12 @@
-import { isAcronym, isContentWord } from '@/features/generation/language/text';
+import { isAcronym, isContentWord, splitWords } from '@/features/generation/language/text';
 
 type Abbreviation = { acronym: string; expansion: string };
 
 const ACRONYM_IN_BRACKETS = /\(([A-Z][A-Za-z]{0,5}[A-Z])s?\)/g;
 const ACRONYM_BEFORE_EXPANSION = /\b([A-Z]{2,7})(?: ?\(| [-–—=] |: | stands for |, )(?:the )?/g;
 const MAX_EXPANSION_WORD_COUNT = 8;
+/** Two initials follow each other by chance in many sentences. */
+const MIN_TELLING_ACRONYM_LENGTH = 3;
 
 /** Finds "central processing unit (CPU)", "CPU (central processing unit)" and "CPU = central …". */
 export function listAbbreviations(text: string): Abbreviation[] {
@@ -31,10 +33,34 @@ export function hasInitials(phrase: string, acronym: string): boolean {
   if (phrase.charAt(0).toUpperCase() !== acronym.charAt(0).toUpperCase()) return false;
 
   const words = phrase.split(/[ -]/);
-  const spellsAcronym = (parts: string[]): boolean =>
-    parts
-      .map((part) => (parts.length > 1 && isAcronym(part) ? part : part.charAt(0)))
-      .join('')
-      .toUpperCase() === acronym.toUpperCase();
-  return spellsAcronym(words) || spellsAcronym(words.filter(isContentWord));
+  return words.length > 1 && countSpellingWords(words, acronym.toUpperCase()) === words.length;
+}
+
+/** Tells whether `text` spells `acronym` out, as "estimated time of arrival" does "ETA". */
+export function containsExpansion(text: string, acronym: string): boolean {
+  if (!isAcronym(acronym) || acronym.length < MIN_TELLING_ACRONYM_LENGTH) return false;
+
+  const words = splitWords(text);
+  return words.some(
+    (word, index) =>
+      isContentWord(word) && countSpellingWords(words.slice(index), acronym) !== null,
+  );
+}
+
+/** Returns how many of the leading `words` spell `letters`. A function word may be passed over. */
+function countSpellingWords(
+  [word, ...otherWords]: readonly string[],
+  letters: string,
+): number | null {
+  if (letters === '') return 0;
+  if (!word) return null;
+
+  const initials =
+    isAcronym(word) && letters.startsWith(word) ? word : word.charAt(0).toUpperCase();
+  const countIfUsed = letters.startsWith(initials)
+    ? countSpellingWords(otherWords, letters.slice(initials.length))
+    : null;
+  const count =
+    countIfUsed ?? (isContentWord(word) ? null : countSpellingWords(otherWords, letters));
+  return count === null ? null : count + 1;
 }

@@ -1,5 +1,5 @@
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
-import { readExtendedNounPhrase } from '@/features/generation/language/noun-phrase';
+import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
   removeInterruption,
   removeOccupation,
@@ -72,11 +72,12 @@ function startsFullClause(words: readonly Word[]): boolean {
 }
 
 function startsWithSimpleClause(words: readonly Word[]): boolean {
-  const verbIndex = readExtendedNounPhrase(words, 0)?.end ?? words.length;
-  const verb = words[verbIndex];
-  const isClearVerb = hasTag(verb, 'AUX', 'VERB') || hasTag(words[verbIndex + 1], 'DET');
-  const isFinite = verb !== undefined && isClearVerb && !isPastTense(verb);
-  return isFinite && verbIndex < words.length - 1 && findMainVerbIndex(words) === verbIndex;
+  const verbIndex = findMainVerbIndex(words) ?? words.length;
+  const [verb, nextWord] = words.slice(verbIndex);
+  if (!verb || !nextWord || isPastTense(verb)) return false;
+
+  const isClearVerb = hasTag(verb, 'AUX', 'VERB') || hasTag(nextWord, 'DET');
+  return isClearVerb && isNounPhrase(words.slice(0, verbIndex));
 }
 
 function parseClause(sentenceWords: readonly Word[]): Clause | null {

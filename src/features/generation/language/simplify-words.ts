@@ -38,7 +38,9 @@ export function simplifyWords(words: readonly Word[]): Word[] {
     index = aside?.end ?? index + 1;
   }
   while (/^[.!,;]$/.test(simplifiedWords.at(-1)?.text ?? '')) simplifiedWords.pop();
-  return simplifiedWords;
+  // "There are three laws:" is complete without the list that it announces.
+  const announcesCount = words[0]?.lowercase === 'there' && simplifiedWords.at(-1)?.text === ':';
+  return announcesCount ? simplifiedWords.slice(0, -1) : simplifiedWords;
 }
 
 type Aside = { end: number; alias?: string };

@@ -60,3 +60,9 @@ export const SINGULARS_ENDING_IN_S = createWordSet(`
   atlas bias canvas chaos cosmos diabetes gas herpes kubernetes lens mars measles news pancreas
   rabies series species
 `);
+
+/** Verbs that open an exercise or an aim, not a fact. */
+export const INSTRUCTION_VERBS = createWordSet(`
+  assume calculate choose compare consider define describe discuss explain identify imagine let
+  notice observe see suppose think try understand
+`);

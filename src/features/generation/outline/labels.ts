@@ -14,13 +14,14 @@ const ORGANIZING_WORDS = createWordSet(`
   additional agenda aim also analogy answer appendix article aside assignment author background
   basic bibliography bonus case caution chapter cheat comment common concept conclusion content
   copyright course date day def definition demo description detail diagram eg email etc ex exam
-  example exercise explanation extra fact fig figure final further general glossary goal hint
-  homework idea ie image important info instance instructor intro introduction key lab lecture
-  lesson link list main meaning misc miscellaneous module nb next note objective option outline
-  overview page para paragraph part point practice preface problem ps question quick quiz quote
-  reading reason recap reference related remark remember reminder resource result review revision
-  rule section see sheet short slide solution source step study summary syntax table tag takeaway
-  term terminology thing tip title tldr todo topic unit update usage video vocabulary warning week
+  example exercise explanation extra fact fig figure final friday further general glossary goal hint
+  homework idea ie image important info instance instructor intro introduction key lab learning
+  lecture lesson link list main meaning misc miscellaneous module monday nb next note objective
+  observation option outline overview page para paragraph part platform point practice preface
+  problem ps question quick quiz quote reading reason recap reference related remark remember
+  reminder resource result review revision rule section see sheet short slide solution source step
+  study summary syntax table tag takeaway term terminology thing thursday tip title tldr todo tool
+  topic tuesday unit update usage video vocabulary warning wednesday week
 `);
 
 /** Labels of the properties that notes list under a term. */

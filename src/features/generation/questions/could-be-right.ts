@@ -117,7 +117,11 @@ function isKindOf(fact: Fact, broaderTerm: Term): boolean {
   ) {
     return true;
   }
-  return listAncestors(fact.sentence.node).some(({ labelKey }) => labelKey === broaderTerm.key);
+  // A passing mention under a heading says nothing about what the term is.
+  return (
+    fact.score > 0 &&
+    listAncestors(fact.sentence.node).some(({ labelKey }) => labelKey === broaderTerm.key)
+  );
 }
 
 /** Tells whether the notes say all of the clue about another term too. */

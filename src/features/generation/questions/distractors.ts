@@ -73,8 +73,10 @@ export function findDistractors(
 
 function rankCandidates(fact: Fact, index: FactIndex): Distractor[] {
   const random = createRandomSource(deriveSeed(fact.clue));
-  const siblings = listNearbyEntries(index, fact)
-    .filter((entry) => canDistract(entry, fact, index))
+  const entries = listNearbyEntries(index, fact);
+  const broadKeys = listBroadKeys(entries);
+  const siblings = entries
+    .filter((entry) => canDistract(entry, fact, index) && !broadKeys.has(entry.fact.term.key))
     .map((entry) => ({
       ...entry.fact,
       term: matchNumber(entry.fact.term, fact.term, index.vocabulary),
@@ -97,6 +99,17 @@ function rankCandidates(fact: Fact, index: FactIndex): Distractor[] {
     .sort((first, second) => second.similarity - first.similarity);
 }
 
+/** Notes that define "spring tide" use "tide" for a family, to which the answer may belong. */
+function listBroadKeys(entries: readonly TermEntry[]): Set<string> {
+  const compounds = entries.filter(
+    ({ fact }) =>
+      fact.specificity === 'defining' &&
+      fact.term.text.includes(' ') &&
+      !fact.term.text.includes(' of '),
+  );
+  return new Set(compounds.map(({ fact }) => fact.termStems.at(-1) ?? ''));
+}
+
 function canDistract(
   { fact: sibling, importance }: TermEntry,
   fact: Fact,
@@ -104,6 +117,11 @@ function canDistract(
 ): boolean {
   // Whatever a part does, the subject of the notes can be said to do too.
   if (importance === 'pervasive') return fact.specificity !== 'descriptive';
+
+  // A description may well fit a close relative about which the notes say nothing.
+  const isRelative =
+    sibling.termStems.at(-1) === fact.termStems.at(-1) && fact.term.kind === 'concept';
+  if (fact.specificity === 'descriptive' && sibling.clue === '' && isRelative) return false;
   if (importance === 'key' || isFactList || sibling.score > 0 || sibling.term.kind !== 'concept') {
     return true;
   }

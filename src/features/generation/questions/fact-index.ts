@@ -13,7 +13,8 @@ type Pool = { entriesByKey: Map<string, TermEntry>; facts: Fact[]; entries: Term
 
 export type FactIndex = NotesProfile & { poolsByName: Map<string, Pool> };
 
-/** How many facts before and after a fact supply its distractors. It spans several pages. */
+const MAX_FULLY_SEARCHED_TERM_COUNT = 160;
+/** In a larger pool, only this many facts before and after a fact supply its distractors. */
 const NEIGHBOR_COUNT = 40;
 
 /** Adds `fact` to its pool. Facts must be added in reading order. */
@@ -39,12 +40,10 @@ export function findEntry(index: FactIndex, fact: Fact, key: string): TermEntry 
 
 /** Returns the other terms of the fact's pool that the notes treat around it. */
 export function listNearbyEntries(index: FactIndex, fact: Fact): TermEntry[] {
-  const { facts, entries } = getPool(index, fact);
+  const { facts, entries, entriesByKey } = getPool(index, fact);
   const position = facts.indexOf(fact);
-  const neighbors = entries.slice(
-    Math.max(0, position - NEIGHBOR_COUNT),
-    position + NEIGHBOR_COUNT,
-  );
+  const reach = entriesByKey.size <= MAX_FULLY_SEARCHED_TERM_COUNT ? Infinity : NEIGHBOR_COUNT;
+  const neighbors = entries.slice(Math.max(0, position - reach), position + reach);
   return [...new Set(neighbors)].filter((entry) => entry !== entries[position]);
 }
 

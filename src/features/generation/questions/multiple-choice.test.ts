@@ -39,6 +39,16 @@ describe('buildMultipleChoice', () => {
     expect((await findQuestion(text, 'Cations')).options).toContain('Anions');
   });
 
+  it('does not offer the name of a family that the answer may belong to', async () => {
+    const text = `Tide: the rise and fall of the sea
+Spring tide: the widest range of the month
+Bore: a wave that runs up a river
+Gyre: a ring of ocean currents
+Swell: a train of long smooth crests`;
+
+    expect((await findQuestion(text, 'Bore')).options).not.toContain('Tide');
+  });
+
   it('supplies nearby years when the notes hold no others', async () => {
     const { options } = await findQuestion('The Titanic sank in 1912.', '1912');
 

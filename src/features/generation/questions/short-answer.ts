@@ -11,7 +11,7 @@ import type { Term } from '@/features/generation/terms/term';
 import { MAX_SHORT_ANSWER_WORD_COUNT } from '@/features/generation/validate-question';
 
 /** With no options to choose from, a mere description may have several natural answers. */
-const DESCRIPTIVE_PENALTY = 1;
+const DESCRIPTIVE_PENALTY = 1.3;
 const MIN_DESCRIPTIVE_SCORE = 6;
 const MAX_REVEALED_SHARE = 0.5;
 const WORD_CUE_PENALTY = 2;

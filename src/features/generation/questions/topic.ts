@@ -1,12 +1,14 @@
 import { isCleanText } from '@/features/generation/facts/clean-text';
 import type { Fact } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
+import { containsExpansion } from '@/features/generation/language/acronyms';
 import {
   areStemsRelated,
   capitalizeText,
   listContentStems,
   toTitleCase,
 } from '@/features/generation/language/text';
+import { INSTRUCTION_VERBS } from '@/features/generation/language/word-lists';
 import { listAncestors, type OutlineNode } from '@/features/generation/outline/build-outline';
 import { isAttributeLabel, isOrganizingLabel } from '@/features/generation/outline/labels';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
@@ -34,6 +36,7 @@ function namesSubject({ kind, label }: OutlineNode, vocabulary: Vocabulary): boo
   if (!label || label.length > MAX_TOPIC_LENGTH || !isCleanText(label, vocabulary.language)) {
     return false;
   }
+  if (INSTRUCTION_VERBS.has(label.toLowerCase().split(' ', 1)[0] ?? '')) return false;
   if (kind !== 'heading') return readLabelTerm(label, vocabulary) !== null;
   return (
     !isOrganizingLabel(label) &&
@@ -46,7 +49,7 @@ function namesSubject({ kind, label }: OutlineNode, vocabulary: Vocabulary): boo
 function hintsAtTerm(label: string, term: Term, { clueStems }: Fact): boolean {
   const names = [term.text, ...term.aliases];
   if (
-    names.some((name) => containsPhrase(label, name)) ||
+    names.some((name) => containsPhrase(label, name) || containsExpansion(label, name)) ||
     (isNumericTerm(term) && /\d{3}/.test(label))
   ) {
     return true;

@@ -1,4 +1,9 @@
-import { isAcronym, isCapitalized, isTitleCase } from '@/features/generation/language/text';
+import {
+  isAcronym,
+  isCapitalized,
+  isTitleCase,
+  splitWords,
+} from '@/features/generation/language/text';
 import { isPluralNoun } from '@/features/generation/language/word';
 import { NUMBER_WORDS } from '@/features/generation/language/word-lists';
 import { findCategory } from '@/features/generation/terms/categories';
@@ -31,7 +36,7 @@ export type TermUsage = {
 
 const QUANTITY = /^([$£€]?)~?\d[\d,]{0,12}(?:\.\d{1,4})?(?:[-–]\d+)? ?([^\d\s.]{0,12})$/;
 const COUNTRY_NAMES = new Set(COUNTRY_NAME_GROUPS.flat());
-const INSTITUTION_NAME = /^(?:Congress|Parliament)$|^\d+\w\w [A-Z]/;
+const INSTITUTION_NAME = /^(?:Congress|Parliament)$|^\d+\w\w [A-Z]| v\.? [A-Z]/;
 const LOWERCASE_NAME = /^(?:(?:battle|treaty) of|mount|lake|world war) | (?:empire|revolution)$/;
 const PROCESS_ENDING = /...(?:tion|sion|sis|ing)$/;
 
@@ -111,7 +116,9 @@ function isName(text: string, usage: TermUsage, vocabulary: Vocabulary): boolean
   if (PLACE_NOUNS.has(genus) || hasNameForm(text, vocabulary)) return true;
   if (isLabel || !isCapitalized(text)) return false;
   if (words.length === 1) return isAlwaysCapitalized(vocabulary, text);
-  return isTitleCase(text) && !words.every((word) => occursInLowercase(vocabulary, word));
+  return (
+    isTitleCase(text) && !splitWords(text).every((word) => occursInLowercase(vocabulary, word))
+  );
 }
 
 /** True for "Treaty of Rome" and, in notes typed without capitals, for "lake victoria". */

@@ -1,7 +1,7 @@
 import { hasInitials } from '@/features/generation/language/acronyms';
 import { getPhraseKey, isAcronym, toTitleCase } from '@/features/generation/language/text';
 import { isOneOf, isPluralNoun, joinWords, type Word } from '@/features/generation/language/word';
-import { ARTICLES } from '@/features/generation/language/word-lists';
+import { ARTICLES, MONTHS } from '@/features/generation/language/word-lists';
 import { classifyTerm, type TermUsage } from '@/features/generation/terms/classify-term';
 import { isProperName, type Term } from '@/features/generation/terms/term';
 import {
@@ -11,6 +11,7 @@ import {
 } from '@/features/generation/terms/vocabulary';
 
 const BRACKETED_ASIDE = / ?[(（]((?:[^()）]|\([^()]*\))*)[)）]/g;
+const PLAUSIBLE_ALIAS = /^[^,.\d]{2,40}$/;
 const ORDINARY_CAPITALIZED_WORD = /(?<![^ -])[A-ZÀ-ÞА-Я][a-zß-ÿа-я]+(?![^ -])/g;
 
 export function createTerm(text: string, vocabulary: Vocabulary, usage: TermUsage = {}): Term {
@@ -64,7 +65,9 @@ export function createTermFromLabel(label: string, vocabulary: Vocabulary, genus
 
   // An aside in the middle stays in the answer, so that the answer occurs in the notes as it is.
   if (!label.includes(text)) return { ...term, text: label, aliases: [text] };
-  const aliases = [...otherNames, ...asides].filter((alias) => /^[^,.\d]{2,40}$/.test(alias));
+  const aliases = [...otherNames, ...asides].filter(
+    (alias) => PLAUSIBLE_ALIAS.test(alias) && !MONTHS.has(alias.toLowerCase()),
+  );
   return { ...term, aliases: [...term.aliases, ...aliases] };
 }
 

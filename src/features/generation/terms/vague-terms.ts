@@ -34,7 +34,7 @@ const VAGUE_MODIFIERS = createWordSet(`
 export function isVagueTerm(term: Term): boolean {
   const words = term.text.toLowerCase().split(' ');
   const [firstWord = ''] = words;
-  if (/^(?:example|step|chapter|section|page) \d/i.test(term.text)) return true;
+  if (/^(?:.$|(?:example|step|chapter|section|page) \d)/i.test(term.text)) return true;
   if (isProperName(term)) {
     return (
       MONTHS.has(firstWord) ||

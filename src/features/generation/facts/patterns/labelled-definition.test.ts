@@ -36,6 +36,7 @@ describe('matchLabelledDefinition', () => {
     ['a clause before a colon', 'There are two rules: keep watch and give way'],
     ['a formula', 'Drag = friction + wave resistance'],
     ['a description that points at the page', 'Knots: the three shown in the figure'],
+    ['a range of values', 'Greater than 7: the water is alkaline'],
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchLabelledDefinition, text)).toEqual([]);
   });

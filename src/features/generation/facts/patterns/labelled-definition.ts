@@ -8,7 +8,7 @@ import { splitLabel } from '@/features/generation/outline/labels';
 
 const SCORE = 9;
 const SYNONYM_PENALTY = 2;
-const FORMULA = /^(?:\S+ ){1,2}[=+] |^\d+ (?:means|and|if|is|when|[-x×/]) /;
+const FORMULA = /^(?:\S+ ){1,2}[=+] |^\d+\.[\d.]+ \(|^\d+ (?:means|and|if|is|when|[-x×/]) /;
 
 /** "Delta: the land that a river builds at its mouth", also with "-" or "=". */
 export const matchLabelledDefinition: FactPattern = (sentence, vocabulary) => {

@@ -26,6 +26,7 @@ const NAMING_PHRASES = [
   'said to have',
   'said to be',
 ];
+const ADJECTIVE = /^[a-z]{5,}(?:ic|ous)$/;
 const MIN_INFORMATIVE_LENGTH = 9;
 const MAX_QUESTION_SUBJECT_LENGTH = 16;
 
@@ -62,8 +63,9 @@ function matchAt(
   const description = words.slice(0, cueIndex);
   const keptWords = canEndAtName(description, words[name.end]) ? words.slice(0, name.end) : words;
   const isPlainNaming = keptWords.length === name.end && words[cueIndex]?.text !== 'said';
+  const isAdjective = term.article === '' && ADJECTIVE.test(term.text);
   return {
-    term,
+    term: isAdjective ? { ...term, kind: 'modifier' } : term,
     ...cutWords(keptWords, name),
     question: isPlainNaming ? askForName(description, vocabulary) : null,
     specificity: 'defining',

@@ -31,6 +31,8 @@ describe('matchSubjectStatement', () => {
     ['a reference to a figure', 'Gills absorb oxygen as shown in the diagram.'],
     ['a vague subject', 'Many people enjoy sailing.'],
     ['a fragment with a participle', 'the force needed to lift an anchor'],
+    ['an exercise', 'Suppose gills absorb oxygen from air.'],
+    ['a denial that fits many subjects', 'Penguins cannot fly.'],
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchSubjectStatement, text)).toEqual([]);
   });
