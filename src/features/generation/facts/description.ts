@@ -8,6 +8,7 @@ import {
   capitalizeText,
   countWords,
   getPhraseKey,
+  isAcronym,
   quoteText,
   trimFinalPunctuation,
 } from '@/features/generation/language/text';
@@ -37,6 +38,8 @@ const PAGE_REFERENCES = [
 ];
 const CORRELATIVE = /^the (?:more|less|\w+er) the /i;
 const SEVERAL_POINTS = /[;:—]|, but |,.*,/;
+const QUALIFIER = /^(?:of|that|which)$/;
+const BARE_DEFINITION = /^(?:[\w-]+ )?[\w-]+(?<![^s]s) (?:of|that|which) /;
 const RATIO = /^\w+ (?:per|divided by) /;
 const GENUS_PREFIX = /^(?:type|kind|form|sort)s?$/;
 
@@ -107,9 +110,13 @@ function describeByRemark(term: Term, clue: string, score: number): FactMatch {
 function isDefinition(description: string, term: Term): boolean {
   if (term.kind !== 'concept') return false;
   if (RATIO.test(description)) return true;
-  if (!/^(?:the|an?) \w/i.test(description)) return false;
+  const hasArticle = /^(?:the|an?) \w/i.test(description);
+  if (!hasArticle && (isAcronym(term.text) || !BARE_DEFINITION.test(description))) return false;
 
   const words = tagWords(description);
+  if (!hasArticle && !QUALIFIER.test(words[readNounPhrase(words, 0)?.end ?? -1]?.text ?? ''))
+    return false;
+
   const verb = words[findMainVerbIndex(words) ?? -1];
   return !CORRELATIVE.test(description) && (!verb || verb.text.endsWith('ed'));
 }

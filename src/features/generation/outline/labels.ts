@@ -4,9 +4,16 @@ import { createWordSet, FUNCTION_WORDS } from '@/features/generation/language/wo
 /** The two sides of "Term: description", "Term - description" or "Term = description". */
 export type LabelledText = { label: string; description: string };
 
-const SEPARATOR =
-  / ?(?<!\d|https?|:)(?:::?|：)(?!\/) ?|(?<=\d) ?: | (?:--?|[–—=]) |(?<=[a-z)])- (?!and|or)/;
-const SEPARATOR_CHARACTER = /[:：=–—]|- /;
+const SEPARATORS = [
+  / ?(?<!\d|https?|:)(?:::?|：)(?!\/) ?/, // not in a time or an address
+  /(?<=\d) ?: /,
+  / (?:--?|[–—=]) /,
+  /(?<=[a-z)])- (?!and|or)| -(?=[a-z]{4})/, // a dash with one space missing
+];
+const SEPARATOR = new RegExp(SEPARATORS.map(({ source }) => source).join('|'));
+/** A tight dash or an arrow has other uses, so it counts only alone and after one or two words. */
+const WEAK_SEPARATOR = /(?:—| ?(?:→|->) ?)(?<=^[\w-]+(?: [\w-]+)? ?(?:—|→|->) ?)(?!.*(?:—|→|->))/;
+const SEPARATOR_CHARACTER = /[:：=–—→]|-[ >]| -/;
 const MAX_LABEL_WORD_COUNT = 8;
 
 /** Words that organise notes and name nothing in the subject. */
@@ -33,7 +40,9 @@ const ATTRIBUTE_WORDS = createWordSet(`
 `);
 
 export function splitLabel(text: string): LabelledText | null {
-  const separator = SEPARATOR_CHARACTER.test(text) ? SEPARATOR.exec(text) : null;
+  const separator = SEPARATOR_CHARACTER.test(text)
+    ? (SEPARATOR.exec(text) ?? WEAK_SEPARATOR.exec(text))
+    : null;
   const label = text.slice(0, separator?.index ?? 0);
   if (!separator || !isLabelShaped(label) || isEquation(label, separator[0])) return null;
   return { label, description: text.slice(separator.index + separator[0].length) };

@@ -53,7 +53,9 @@ export function areOverlappingTerms(first: Term, second: Term): boolean {
   if (nameGroup?.includes(second.text.toLowerCase())) return true;
   if (first.kind === 'phrase') {
     const stems = listContentStems(second.text);
-    return listContentStems(first.text).some((stem) => stem.length > 2 && stems.includes(stem));
+    return (
+      listContentStems(first.text).filter((stem) => stems.includes(stem)).length >= stems.length / 2
+    );
   }
   const secondKeys = listKeys(second);
   return listKeys(first).some((key) =>

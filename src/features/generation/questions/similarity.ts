@@ -75,7 +75,8 @@ function rateKinds(answer: Term, candidate: Term): number {
       ? WEIGHTS.unclassifiedNames
       : WEIGHTS.otherNameCategory;
   }
-  if (answer.category === null || candidate.category === null) return 0;
+  if (answer.category === null) return 0;
+  if (candidate.category === null) return findCategory(answer) ? WEIGHTS.otherGenus : 0;
   return answer.kind === 'place' || findCategory(answer)
     ? WEIGHTS.otherCategory
     : WEIGHTS.otherGenus;

@@ -1,4 +1,4 @@
-import { countWords } from '@/features/generation/language/text';
+import { countWords, isTitleCase } from '@/features/generation/language/text';
 import { createWordSet, MONTHS, NUMBER_WORDS } from '@/features/generation/language/word-lists';
 import { isProperName, type Term } from '@/features/generation/terms/term';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
@@ -46,7 +46,7 @@ export function isVagueTerm(term: Term): boolean {
   if (
     /^(?:.$|[a-z] )| [k-z]$/.test(term.text) ||
     / (?:example|information|way|thing|kind|reason)s?$/.test(term.text) ||
-    RANKED_PHRASE.test(term.text)
+    (RANKED_PHRASE.test(term.text) && !isTitleCase(term.text))
   ) {
     return true;
   }

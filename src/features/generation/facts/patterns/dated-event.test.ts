@@ -16,6 +16,12 @@ describe('matchDatedEvent', () => {
       '1869',
     ],
     ['a full date', '- 15 April 1912: Titanic sinks', '“Titanic sinks” – in which year?', '1912'],
+    [
+      'a timeline without separators',
+      '1805 battle of trafalgar\n1869 suez canal opens',
+      '“Suez canal opens” – in which year?',
+      '1869',
+    ],
   ])('asks about %s', async (_, text, prompt, answer) => {
     expect(await applyPattern(matchDatedEvent, text)).toContainEqual([prompt, answer]);
   });

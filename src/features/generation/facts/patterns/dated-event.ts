@@ -22,6 +22,9 @@ const MIN_EVENT_WORD_COUNT = 2;
 const LEADING_YEAR =
   /^(\d{4}(?= [A-Z])|\d{3,4}(?= ?(?:год|г\.|年|년)))(?: ?\p{Ll}+\.?|年|년)?[ ,，:–—-]+(.+)/u;
 
+/** Alone, "1500 men sailed" is a count; among other such lines it starts with a year. */
+const BARE_YEAR = /^(\d{4}) (.+)/;
+
 type Entry = { date: string; event: string };
 
 /** A line of a timeline: "1066 - Battle of Hastings", "Magna Carta: 1215" or a dated table row. */
@@ -56,7 +59,11 @@ function readEntry({ node, index, text }: NoteSentence): Entry | null {
   }
 
   const parts = splitLabel(text.replace(/^(\d{3,4}) ([-–]) (\d{3,4})/, '$1$2$3'));
-  const [, date, event] = LEADING_YEAR.exec(text) ?? [];
+  const isInTimeline = [node.previous, node.next].some((entry) =>
+    BARE_YEAR.test(entry?.text ?? ''),
+  );
+  const [, date, event] =
+    LEADING_YEAR.exec(text) ?? (isInTimeline ? BARE_YEAR.exec(text) : null) ?? [];
   const labelledEntry = parts && orderEntry(parts.label, trimFinalPunctuation(parts.description));
   return labelledEntry ?? (date && event ? { date, event } : null);
 }

@@ -27,6 +27,12 @@ describe('matchLabelledDefinition', () => {
       'Which term matches “Reduces the area of a sail”?',
       'Reefing',
     ],
+    [
+      'an arrow',
+      'bilge -> part of a hull that collects water',
+      'Which term means “part of a hull that collects water”?',
+      'bilge',
+    ],
   ])('asks about %s', async (_, text, prompt, answer) => {
     expect(await applyPattern(matchLabelledDefinition, text)).toContainEqual([prompt, answer]);
   });

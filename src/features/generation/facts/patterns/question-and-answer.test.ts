@@ -21,6 +21,12 @@ describe('matchQuestionAndAnswer', () => {
       'Which term means “a rope that raises a sail”?',
       'halyard',
     ],
+    [
+      'an answer without its preposition',
+      'Q: Where is ballast kept?\nA: In the keel.',
+      'Where is ballast kept?',
+      'keel',
+    ],
   ])('asks about %s', async (_, text, prompt, answer) => {
     expect(await applyPattern(matchQuestionAndAnswer, text)).toContainEqual([prompt, answer]);
   });

@@ -9,6 +9,7 @@ import {
   trimFinalPunctuation,
 } from '@/features/generation/language/text';
 import { isBodyNode, type OutlineNode } from '@/features/generation/outline/build-outline';
+import type { Term } from '@/features/generation/terms/term';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 import type { Sentence } from '@/features/notes/note-structure';
 
@@ -24,6 +25,7 @@ const ASKS_ABOUT_RELATION = / (?:of|for|between|in) /;
 const ASKS_ABOUT_ACRONYM = /stand for|abbreviation|short for/i;
 const ASKS_FOR_REASON = /^(?:why|how (?!m))|argument|reason/i;
 const LIST = /^(?:[^,]{1,25}, ){2}/;
+const LEADING_PREPOSITION = /^(?:in|at|on|from) /i;
 const OPEN_QUESTION = /\b(?:what|which|who|whom|when|where|why|how)\b/i;
 const DEPENDS_ON_PAGE = /\b(?:it|they|them|this|these|you|following|above)\b/i;
 
@@ -96,7 +98,7 @@ function askForAnswer(
   { front, back, frontSentence }: Card,
   vocabulary: Vocabulary,
 ): FactMatch | null {
-  const term = countWords(back) <= MAX_ANSWER_WORD_COUNT ? readValueTerm(back, vocabulary) : null;
+  const term = readAnswer(back, vocabulary);
   const isOpen = OPEN_QUESTION.test(front) || FRONT_MARKER.test(frontSentence.text);
   if (!term || !isOpen || DEPENDS_ON_PAGE.test(front) || back.endsWith(':')) return null;
 
@@ -113,4 +115,15 @@ function askForAnswer(
     score: isLongAnswer ? LONG_ANSWER_SCORE : SCORE,
     pool: isLongAnswer ? longAnswerPool : undefined,
   };
+}
+
+/** To "Where …?", both "In the liver" and "liver" are right. */
+function readAnswer(back: string, vocabulary: Vocabulary): Term | null {
+  if (countWords(back) > MAX_ANSWER_WORD_COUNT) return null;
+
+  const bareTerm = LEADING_PREPOSITION.test(back)
+    ? readValueTerm(back.replace(LEADING_PREPOSITION, ''), vocabulary)
+    : null;
+  if (!bareTerm || bareTerm.kind === 'phrase') return readValueTerm(back, vocabulary);
+  return { ...bareTerm, aliases: [...bareTerm.aliases, trimFinalPunctuation(back)] };
 }
