@@ -3,6 +3,7 @@ import type { FactMatch } from '@/features/generation/facts/fact';
 import { DISQUALIFYING_PENALTY } from '@/features/generation/facts/self-contained';
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
+import { simplifyWords } from '@/features/generation/language/simplify-words';
 import { tagWords } from '@/features/generation/language/tag-words';
 import {
   capitalizeText,
@@ -40,6 +41,7 @@ const CORRELATIVE = /^the (?:more|less|\w+er) the /i;
 const SEVERAL_POINTS = /[;:—]|, but |,.*,/;
 const QUALIFIER = /^(?:of|that|which)$/;
 const BARE_DEFINITION = /^(?:[\w-]+ )?[\w-]+(?<![^s]s) (?:of|that|which) /;
+const COMMON_OPENING = /^(?:The|An?) |^[A-Z][a-z]+ (?=(?:of|that|which|per) [a-z])/;
 const RATIO = /^\w+ (?:per|divided by) /;
 const GENUS_PREFIX = /^(?:type|kind|form|sort)s?$/;
 
@@ -57,8 +59,8 @@ export function describeTerm(term: Term, text: string, score: number): FactMatch
 export function wordDefinition(
   description: string,
 ): Pick<FactMatch, 'clue' | 'question' | 'frame'> {
-  const clue = trimFinalPunctuation(description).replace(/^(?:The|An?) /, (article) =>
-    article.toLowerCase(),
+  const clue = trimFinalPunctuation(description).replace(COMMON_OPENING, (opening) =>
+    opening.toLowerCase(),
   );
   return {
     clue,
@@ -79,6 +81,7 @@ export function findGenus(words: readonly Word[]): string | undefined {
 
 export function shortenDescription(text: string): string {
   const description = removeCrossReferences(text)
+    .replace(/^[-•] /, '')
     .replace(EXAMPLE_ASIDE, '')
     .replace(AFTERTHOUGHT, '');
   const elaborationIndex = description.slice(MIN_TRIMMED_LENGTH).search(ELABORATION);
@@ -113,7 +116,7 @@ function isDefinition(description: string, term: Term): boolean {
   const hasArticle = /^(?:the|an?) \w/i.test(description);
   if (!hasArticle && (isAcronym(term.text) || !BARE_DEFINITION.test(description))) return false;
 
-  const words = tagWords(description);
+  const words = simplifyWords(tagWords(description));
   if (!hasArticle && !QUALIFIER.test(words[readNounPhrase(words, 0)?.end ?? -1]?.text ?? ''))
     return false;
 

@@ -7,7 +7,7 @@ import {
   type NotesProfile,
 } from '@/features/generation/facts/notes-profile';
 import { getSubjectWords } from '@/features/generation/language/clause';
-import { countWords } from '@/features/generation/language/text';
+import { countWords, isAcronym } from '@/features/generation/language/text';
 import { joinWords } from '@/features/generation/language/word';
 import { listYears } from '@/features/generation/terms/dates';
 import { isNumericTerm, isProperName } from '@/features/generation/terms/term';
@@ -48,8 +48,15 @@ function rateDescription({ term, clue, clueStems, sentence }: Fact, profile: Not
   const scores = IMPORTANCE_SCORES[profile.isFactList ? 'factList' : 'prose'];
   // Where or to whom a dated event happened is worth knowing, however rarely the name recurs.
   const isInDatedEvent = isProperName(term) && listYears(clue).length > 0;
+  const importance = isInDatedEvent ? 'key' : getImportance(term, profile);
+  // "The market price" recurs because a worked example follows it, not because it is a term.
+  const isRunningExample =
+    importance === 'recurring' &&
+    term.article === 'the' &&
+    setting === 'prose' &&
+    !isAcronym(term.text);
   return (
-    scores[isInDatedEvent ? 'key' : getImportance(term, profile)] -
+    scores[isRunningExample ? 'incidental' : importance] -
     missingStemCount * PENALTY_PER_MISSING_STEM
   );
 }

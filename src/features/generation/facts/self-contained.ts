@@ -24,6 +24,10 @@ const REFERENCES = createWordSet(`
   aforementioned chapter diagram discussed etc etc. exam figure former here i latter lecture let's
   me mentioned my respectively shown slide these this
 `);
+const ORDINALS = createWordSet('final first last next other second third');
+const LIST_NOUNS = createWordSet(
+  'approach kind method one part reason stage step technique type way',
+);
 const POSITION_WORDS = createWordSet('above below earlier following previous');
 const DEMONSTRATIVES = createWordSet('that those such');
 const READER_PRONOUNS = createWordSet("we we'll we're you you'll you're you've");
@@ -33,7 +37,7 @@ const NARRATIVE_WORDS = createWordSet(`
   same some still subsequently then today too will would
 `);
 const WORD_PENALTIES = [
-  { wordSet: READER_PRONOUNS, penalty: 1.5 },
+  { wordSet: READER_PRONOUNS, penalty: 2 },
   { wordSet: NARRATIVE_WORDS, penalty: 1.2 },
   { wordSet: THIRD_PERSON_PRONOUNS, penalty: 0.5 },
 ];
@@ -47,11 +51,7 @@ const NEGATIONS = createWordSet(`
 
 /** Returns how much `words` lose when they are read without the page around them. */
 export function getContextPenalty(words: readonly Word[]): number {
-  if (
-    isOneOf(words[0], DEPENDENT_OPENERS) ||
-    isOneOf(words[0], INSTRUCTION_VERBS) ||
-    words.some(refersOutside)
-  ) {
+  if (hasDependentOpening(words) || words.some(refersOutside)) {
     return DISQUALIFYING_PENALTY;
   }
 
@@ -73,6 +73,12 @@ export function isQualified(words: readonly Word[]): boolean {
 
 export function isNegated(words: readonly Word[]): boolean {
   return words.some((word) => NEGATIONS.has(word.lowercase));
+}
+
+function hasDependentOpening([first, second, third, fourth]: readonly Word[]): boolean {
+  const continuesList =
+    isOneOf(second, ORDINALS) && isOneOf(third, LIST_NOUNS) && !hasTag(fourth, 'ADP');
+  return continuesList || isOneOf(first, DEPENDENT_OPENERS) || isOneOf(first, INSTRUCTION_VERBS);
 }
 
 function refersOutside(word: Word, index: number, words: readonly Word[]): boolean {

@@ -15,6 +15,7 @@ type TableLayout =
   | 'listColumns';
 
 const MAX_ROW_LABEL_WORD_COUNT = 5;
+const FIELD_NAME = /(?:date|name|number|size|time|type|unit|value)$/i;
 const COMPARISON = /\b(?:vs|versus|compar\w+|differences?)\b/i;
 
 export function findCellHeaders(row: OutlineNode, column: number): CellHeaders | null {
@@ -59,7 +60,7 @@ function arePeers(first: string, second: string, title: string): boolean {
   const isInTitle = (label: string): boolean => title.toLowerCase().includes(label.toLowerCase());
   return (
     [first, second].every(isAcronym) ||
-    first.split(' ').at(-1) === second.split(' ').at(-1) ||
+    (first.split(' ').at(-1) === second.split(' ').at(-1) && !FIELD_NAME.test(first)) ||
     (COMPARISON.test(title) && [first, second].every(isInTitle))
   );
 }

@@ -24,6 +24,8 @@ const CONFLICTING_SHARE = { unique: 1, defining: 0.6, descriptive: 0.5 };
 /** Fewer shared words than this show only that two sentences have the same subject matter. */
 const MIN_TELLING_STEM_COUNT = 3;
 
+const KIND_NOUNS = ['type', 'kind', 'form', 'class'];
+
 /** Tells whether anything in the notes suggests that `candidate` also answers `fact`. */
 export function couldBeRight(fact: Fact, candidate: TermEntry, index: FactIndex): boolean {
   const { term } = candidate.fact;
@@ -38,7 +40,8 @@ export function couldBeRight(fact: Fact, candidate: TermEntry, index: FactIndex)
     listMentions(index.vocabulary, term.key).some(
       (mention) =>
         mention.position !== fact.sentence.position &&
-        coversClue(mention.stems, fact, MIN_TELLING_STEM_COUNT),
+        (coversClue(mention.stems, fact, MIN_TELLING_STEM_COUNT) ||
+          listsAsKind(mention.stemText, term, fact)),
     )
   );
 }
@@ -69,13 +72,17 @@ function listKeys({ key, aliases }: Term): string[] {
 
 /** "nerve cell" narrows "cell", "honeybee" narrows "bee" and "magnetic field" narrows "magnet". */
 function isNarrowerKey(key: string, broaderKey: string): boolean {
-  if (containsKey(key, broaderKey) || (broaderKey.length > 2 && key.endsWith(broaderKey))) {
+  const stems = key.split(' ');
+  if (
+    broaderKey.split(' ').every((stem) => stems.includes(stem)) ||
+    (broaderKey.length > 2 && key.endsWith(broaderKey))
+  ) {
     return true;
   }
   return (
     !broaderKey.includes(' ') &&
-    key.includes(' ') &&
-    key.split(' ').some((stem) => areStemsRelated(stem, broaderKey))
+    stems.length > 1 &&
+    stems.some((stem) => areStemsRelated(stem, broaderKey))
   );
 }
 
@@ -132,5 +139,17 @@ export function hasRivalAnswer(fact: Fact, index: FactIndex): boolean {
     sentence !== fact.sentence && fact.clueStems.every((stem) => clueStems.includes(stem));
   return listNearbyEntries(index, fact).some(
     (entry) => entry.facts.some(repeatsClue) && !areOverlappingTerms(fact.term, entry.fact.term),
+  );
+}
+
+/** "Two types of blood vessel: veins and …" makes a vein a kind of blood vessel. */
+function listsAsKind(
+  stemText: string,
+  broaderTerm: Term,
+  { termStems: [firstStem] }: Fact,
+): boolean {
+  return (
+    KIND_NOUNS.some((noun) => stemText.includes(` ${getStem(noun)} of ${broaderTerm.key} `)) &&
+    stemText.includes(` ${firstStem} `)
   );
 }

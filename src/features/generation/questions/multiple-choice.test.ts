@@ -20,6 +20,11 @@ describe('buildMultipleChoice', () => {
 
   it.each([
     ['a term of which the notes say the same', 'The tiller steers a small boat.', 'Tiller'],
+    [
+      'a term that the notes list the answer under',
+      'A foil creates lift. Two types of foil are the rudder and the fin.',
+      'Foil',
+    ],
     ['a narrower term', 'The spade rudder hangs from one shaft.', 'Spade rudder'],
     [
       'a term defined as a kind of the answer',

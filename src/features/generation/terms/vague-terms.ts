@@ -15,7 +15,7 @@ const GENERIC_NOUNS = createWordSet(`
   example fact factor feature figure focus form goal group human idea individual information
   instance issue item job key kind lecture level life list location lot majority material method
   model name need number object one option order organism other outcome page part people period
-  person piece place plant point presence problem process purchase purpose question reason rest
+  person piece place plant point possibility presence problem process purchase purpose question reason rest
   result right role rule section set side situation size solution sort source stage step structure
   student study stuff system task term text thing time today top topic trick type unit use
   usefulness user value variety version way word world year
@@ -34,7 +34,7 @@ const VAGUE_MODIFIERS = createWordSet(`
 export function isVagueTerm(term: Term): boolean {
   const words = term.text.toLowerCase().split(' ');
   const [firstWord = ''] = words;
-  if (/^(?:.$|(?:example|step|chapter|section|page) \d)/i.test(term.text)) return true;
+  if (/^(?:.$|['’]|(?:example|step|chapter|section|page) \d)/i.test(term.text)) return true;
   if (isProperName(term)) {
     return (
       MONTHS.has(firstWord) ||

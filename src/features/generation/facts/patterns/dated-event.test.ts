@@ -29,6 +29,7 @@ describe('matchDatedEvent', () => {
   it.each([
     ['the date of the notes', 'Lecture date: 3 May 2024'],
     ['a vague section title', '## 1930 - Hard Times Return\n- Prices fall'],
+    ['a number that looks like a year', 'Binary number: 1011'],
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchDatedEvent, text)).toEqual([]);
   });

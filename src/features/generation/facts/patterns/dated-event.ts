@@ -25,6 +25,8 @@ const LEADING_YEAR =
 /** Alone, "1500 men sailed" is a count; among other such lines it starts with a year. */
 const BARE_YEAR = /^(\d{4}) (.+)/;
 
+const NUMBER_LABEL = /\b(?:binary|code|count|default|id|mtu|number|port|size|total|value)\b/i;
+
 type Entry = { date: string; event: string };
 
 /** A line of a timeline: "1066 - Battle of Hastings", "Magna Carta: 1215" or a dated table row. */
@@ -70,7 +72,8 @@ function readEntry({ node, index, text }: NoteSentence): Entry | null {
 
 function orderEntry(first: string, second: string): Entry | null {
   if (isDate(first)) return { date: first, event: second };
-  return isDate(second) && !isOrganizingLabel(first) ? { date: second, event: first } : null;
+  const namesEvent = !isOrganizingLabel(first) && !NUMBER_LABEL.test(first);
+  return isDate(second) && namesEvent ? { date: second, event: first } : null;
 }
 
 function askForDate(term: Term, event: string): Omit<FactMatch, 'score'> {

@@ -3,13 +3,16 @@ import { applyPattern } from '@test/generation';
 
 describe('matchListMember', () => {
   it('asks about a short item', async () => {
-    const matches = await applyPattern(matchListMember, '## Sails\n- Jib\n- Spinnaker');
+    const matches = await applyPattern(matchListMember, '## Sails\n- Jib\n- Genoa\n- Spinnaker');
 
     expect(matches).toContainEqual(['Which of these do your notes list under “Sails”?', 'Jib']);
   });
 
   it('ignores a list with a generic title', async () => {
-    const matches = await applyPattern(matchListMember, '## Key points\n- Jib\n- Spinnaker');
+    const matches = await applyPattern(
+      matchListMember,
+      '## Key points\n- Jib\n- Genoa\n- Spinnaker',
+    );
 
     expect(matches).toEqual([]);
   });

@@ -5,9 +5,9 @@ import { isOrganizingLabel } from '@/features/generation/outline/labels';
 import { createPhraseTerm } from '@/features/generation/terms/create-term';
 
 const SCORE = 4.5;
-const MAX_ITEM_WORD_COUNT = 4;
+const MAX_ITEM_WORD_COUNT = 3;
 const MIN_SHORT_ITEM_SHARE = 0.75;
-const MIN_ITEM_COUNT = 2;
+const MIN_ITEM_COUNT = 3;
 const MAX_ITEM_COUNT = 12;
 
 /** A short item of a titled list, asked against the items of the lists beside it. */
@@ -49,6 +49,6 @@ function isListOfShortItems({ children }: OutlineNode): boolean {
 
 function isShortItem({ kind, text }: OutlineNode): boolean {
   return (
-    kind === 'listItem' && countWords(text) <= MAX_ITEM_WORD_COUNT && !/[:：?=]| - /.test(text)
+    kind === 'listItem' && countWords(text) <= MAX_ITEM_WORD_COUNT && !/[:：?=(]| - /.test(text)
   );
 }

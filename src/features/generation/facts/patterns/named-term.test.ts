@@ -17,6 +17,8 @@ describe('matchNamedTerm', () => {
   it.each([
     ['a description that is elsewhere', 'This stage is called the smolt.'],
     ['two names at once', 'Mars has two moons called Phobos and Deimos.'],
+    ['"called" as an adjective', 'The value is passed to the called function.'],
+    ['an item of a list given elsewhere', 'The second technique is called tacking.'],
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchNamedTerm, text)).toEqual([]);
   });

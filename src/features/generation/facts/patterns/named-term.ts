@@ -49,7 +49,7 @@ function matchAt(
   vocabulary: Vocabulary,
 ): FactMatch | null {
   const nameStart = matchPhrase(statement, cueIndex, NAMING_PHRASES);
-  if (nameStart === null || cueIndex < 2) return null;
+  if (nameStart === null || cueIndex < 2 || hasTag(statement[cueIndex - 1], 'DET')) return null;
 
   const words = retagName(statement, nameStart);
   const name = readExtendedNounPhrase(words, nameStart);

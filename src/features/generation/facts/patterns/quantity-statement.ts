@@ -13,7 +13,7 @@ const WEAK_NUMBER_SCORE = 4;
 const MAX_CLAUSE_LENGTH = 22;
 const MAX_NUMBER_COUNT = 2;
 const APPROXIMATIONS = createWordSet('about almost approximately around nearly roughly to');
-const BOUNDS = createWordSet('above below from least most over than under');
+const BOUNDS = createWordSet('above below between from least most over than under');
 const PRECISE_PERCENTAGE = /\.\d+%/;
 const PRONOUN_OR_CODE = /^(?:one|0\d*)$/i;
 

@@ -42,7 +42,12 @@ export const matchTrendStatement: FactPattern = (sentence, vocabulary): FactMatc
 function readTrend({ text, words }: NoteSentence): Word[] {
   const [cause = '', effect = ''] = text.split(ARROW);
   const [firstEffectWord = ''] = effect.split(' ', 1);
-  if (cause !== '' && !cause.includes(':') && OPPOSITE_DIRECTIONS.has(firstEffectWord)) {
+  if (
+    cause !== '' &&
+    !cause.includes(':') &&
+    OPPOSITE_DIRECTIONS.has(firstEffectWord) &&
+    !effect.includes(' than ')
+  ) {
     return simplifyWords(tagWords(`${quoteText(capitalizeText(cause))} leads to ${effect}`));
   }
   const isGeneralRule = COVARIATION.test(text) && !words.some(isPastTense);
