@@ -70,8 +70,6 @@ export async function loadSyntheticLibrary(
   );
 
   await database.runTransaction(async (transaction) => {
-    // Keeps every changed page in memory until the commit, so that each is written only once.
-    await transaction.getAll(sql`PRAGMA cache_spill = 100000`);
     await insertRows(transaction, 'Subject', subjects);
     await insertRows(
       transaction,
