@@ -2,7 +2,7 @@ import { once } from 'es-toolkit';
 
 import { ExtractionError, type ImageStore } from '@/types/extraction';
 
-import { fetchBlob } from './fetch-blob';
+import { writeFile } from './file-worker';
 
 const objectUrlsByPath = new Map<string, string>();
 
@@ -15,11 +15,7 @@ const getStoreDirectory = once(async (): Promise<FileSystemDirectoryHandle> => {
 export const browserImageStore: ImageStore = {
   saveFile: async (fileUri, path) => {
     try {
-      const directory = await getStoreDirectory();
-      const fileHandle = await directory.getFileHandle(path, { create: true });
-      const [writable, blob] = await Promise.all([fileHandle.createWritable(), fetchBlob(fileUri)]);
-      await writable.write(blob);
-      await writable.close();
+      await writeFile(await getStoreDirectory(), path, fileUri);
     } catch (error) {
       if (!isDomException(error, 'QuotaExceededError')) throw error;
       throw new ExtractionError('DISK_FULL', { cause: error });

@@ -8,8 +8,8 @@ import {
   type TextLayer,
 } from '@/types/extraction';
 
-import { encodeJpeg } from './encode-jpeg';
 import { fetchBlob } from './fetch-blob';
+import { encodeJpeg } from './file-worker';
 import { getVendorUrl, loadVendorScript } from './vendor-scripts';
 
 /** The share of a font's height that lies above the baseline. */

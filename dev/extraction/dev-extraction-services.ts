@@ -1,9 +1,9 @@
 import { Platform } from 'react-native';
 
-import { createFilePicker } from '@/features/extraction/create-file-picker';
 import { deviceExtractionServices } from '@/features/extraction/device-extraction-services';
 import type { ExtractionServices } from '@/types/extraction';
 
+import { browserFilePicker } from './browser-file-picker';
 import { browserImageStore } from './browser-image-store';
 import { browserPdfReader } from './browser-pdf-reader';
 import { browserTextRecognizer } from './browser-text-recognizer';
@@ -12,7 +12,7 @@ const browserExtractionServices: ExtractionServices = {
   imageStore: browserImageStore,
   textRecognizer: browserTextRecognizer,
   pdfReader: browserPdfReader,
-  filePicker: createFilePicker((fileUri) => URL.revokeObjectURL(fileUri)),
+  filePicker: browserFilePicker,
 };
 
 export const devExtractionServices =

@@ -6,6 +6,8 @@ import { fetchBlob } from './fetch-blob';
 const MAX_PIXEL_SIZE = 2400;
 const MAX_UPSCALE_FACTOR = 1.5;
 const THUMBNAIL_PIXEL_SIZE = 128;
+/** Enough for a page number, and too few for a sentence. */
+const MAX_BLANK_INK_PIXEL_COUNT = 36;
 const BACKGROUND_BLUR = 'blur(30px)';
 
 /** Applies the image's EXIF rotation. */
@@ -19,7 +21,8 @@ export function isBlankImage(bitmap: ImageBitmap): boolean {
   const thumbnail = createContext(THUMBNAIL_PIXEL_SIZE, THUMBNAIL_PIXEL_SIZE);
   thumbnail.filter = 'grayscale(1)';
   thumbnail.drawImage(bitmap, 0, 0, THUMBNAIL_PIXEL_SIZE, THUMBNAIL_PIXEL_SIZE);
-  return new Set(readBrightness(thumbnail)).size === 1;
+  const pixels = readBrightness(thumbnail);
+  return pixels.filter((value) => value !== pixels[0]).length <= MAX_BLANK_INK_PIXEL_COUNT;
 }
 
 /** Returns the image as dark text on even white, which Tesseract depends on. */

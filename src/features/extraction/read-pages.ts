@@ -50,10 +50,12 @@ export async function readPdfPages(
     imageUri: null,
   }));
   const document = await pdfReader.openDocument(await imageStore.resolveUri(path));
+  let followsTextPage = false;
   try {
     return await readEachPage(pages, options, async (page) => {
       page.content = segmentTextLayer(await document.readTextLayer(page.pageIndex));
-      const isScanned = !hasUsableText(page.content);
+      const isScanned = !hasUsableText(page.content, { followsTextPage });
+      followsTextPage = hasUsableText(page.content);
       const pixelSize = isScanned ? RECOGNITION_PIXEL_SIZE : DISPLAY_PIXEL_SIZE;
       const imagePath = `${sourceId}-${page.pageIndex}.jpg`;
       await imageStore.saveFile(await document.renderPage(page.pageIndex, pixelSize), imagePath);

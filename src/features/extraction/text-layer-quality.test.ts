@@ -13,3 +13,9 @@ it.each([
 ])('rejects a page with %s', (_name, page) => {
   expect(hasUsableText(page)).toBe(false);
 });
+
+it('accepts a blank page with a running header after a text page', () => {
+  const page = drawPage([], { header: 'Chapter 2: Acids and bases' });
+
+  expect(hasUsableText(page, { followsTextPage: true })).toBe(true);
+});

@@ -7,10 +7,14 @@ const MIN_ALPHANUMERIC_SHARE = 0.4;
 
 /**
  * A scan can carry a scanner app's stamp at its edge, and a font without a Unicode table yields
- * only symbols. Neither counts as a text layer.
+ * only symbols. Neither counts as a text layer. After a page with body text, text at the edge is the
+ * header of a blank page.
  */
-export function hasUsableText({ fragments, height }: TextLayer): boolean {
-  const margin = height * STAMP_MARGIN_SHARE;
+export function hasUsableText(
+  { fragments, height }: TextLayer,
+  { followsTextPage = false } = {},
+): boolean {
+  const margin = followsTextPage ? 0 : height * STAMP_MARGIN_SHARE;
   const text = fragments
     .filter((fragment) => getCenterY(fragment) > margin && getCenterY(fragment) < height - margin)
     .map((fragment) => fragment.text)
