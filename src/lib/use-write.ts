@@ -34,6 +34,13 @@ export function useWrite<Input = void, Result = void>(
   });
 }
 
+/** For a write that the learner did not start, where "That" would blame their latest action. */
+export function showBackgroundWriteError(): void {
+  showToast('Dogear can’t save changes right now. Check your phone’s free space.', {
+    isError: true,
+  });
+}
+
 export function showWriteError(error: Error): void {
   if (error instanceof CancelledError) return;
   showToast('That couldn’t be saved. Check your phone’s free space and try again.', {

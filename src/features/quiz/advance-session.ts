@@ -1,10 +1,8 @@
+import { endSessionIfExpired } from '@/features/exam/expire-exam';
 import { extendExam } from '@/features/exam/extend-exam';
-import { recordAttempt } from '@/features/quiz/answer-actions';
-import { getDeadline } from '@/features/quiz/session-deadline';
 import { getSessionProgress } from '@/features/quiz/session-progress';
-import { getSession, markSessionEnded } from '@/features/quiz/session-repository';
+import { getSession, markResultsSeen, markSessionEnded } from '@/features/quiz/session-repository';
 import { createRandomSource, deriveSeed, shuffleItems } from '@/lib/random';
-import type { Transaction } from '@/types/database';
 import type { Question } from '@/types/question';
 import type { QuizSession } from '@/types/quiz';
 import type { StorageServices } from '@/types/services';
@@ -25,7 +23,10 @@ export function advanceSession(
   return services.database.runTransaction(async (transaction) => {
     await endSessionIfExpired(transaction, services, sessionId);
     let session = await getSession(transaction, sessionId);
-    if (session.endedAt !== null) return null;
+    if (session.endedAt !== null) {
+      await markResultsSeen(transaction, sessionId);
+      return null;
+    }
 
     let progress = await getSessionProgress(transaction, session);
     if (progress.pendingQuestions.length === 0 && progress.undrawnCount > 0) {
@@ -48,38 +49,9 @@ export function endSession(services: StorageServices, sessionId: string): Promis
   return services.database.runTransaction(async (transaction) => {
     await endSessionIfExpired(transaction, services, sessionId);
     await markSessionEnded(transaction, sessionId, services.clock.getNow());
+    await markResultsSeen(transaction, sessionId);
     return getSession(transaction, sessionId);
   });
-}
-
-/**
- * Past the deadline, stores every unanswered and undrawn question as a miss and ends the session.
- * All is dated at the deadline, so the outcome does not depend on when the app was next opened.
- */
-async function endSessionIfExpired(
-  transaction: Transaction,
-  { clock, crypto }: StorageServices,
-  sessionId: string,
-): Promise<void> {
-  const session = await getSession(transaction, sessionId);
-  const deadline = getDeadline(session);
-  if (session.endedAt !== null || deadline === null || clock.getNow() < deadline) return;
-
-  const fullSession = await extendExam(transaction, session, session.questionCount);
-  const { pendingQuestions } = await getSessionProgress(transaction, fullSession);
-  for (const question of pendingQuestions) {
-    await recordAttempt(transaction, crypto, {
-      id: crypto.createId(),
-      sessionId,
-      questionId: question.id,
-      response: '',
-      correct: false,
-      answeredAt: deadline,
-      durationMs: 0,
-      revision: 0,
-    });
-  }
-  await markSessionEnded(transaction, sessionId, deadline);
 }
 
 function shuffleOptions(question: Question, sessionId: string): Question {

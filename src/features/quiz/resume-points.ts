@@ -1,7 +1,11 @@
 import { uniqBy } from 'es-toolkit';
 
 import { getSessionProgress, type SessionProgress } from '@/features/quiz/session-progress';
-import { findLatestQuickSession, listUnfinishedSessions } from '@/features/quiz/session-repository';
+import {
+  findLatestQuickSession,
+  listSessionsWithUnseenResults,
+  listUnfinishedSessions,
+} from '@/features/quiz/session-repository';
 import { listSources, listUnsavedSources } from '@/features/sources/source-repository';
 import type { SqlReader } from '@/types/database';
 import type { QuizSession } from '@/types/quiz';
@@ -9,6 +13,7 @@ import type { QuizSession } from '@/types/quiz';
 /** Work that a restart cut off. `id` is the id of the session or source to reopen. */
 export type ResumePoint = { id: string; sourceTitle: string } & (
   | { kind: 'unfinishedQuiz'; session: QuizSession; progress: SessionProgress }
+  | { kind: 'unseenResults'; session: QuizSession }
   | { kind: 'unsavedResults' }
   | { kind: 'unsavedSource' }
 );
@@ -26,6 +31,17 @@ export async function listResumePoints(reader: SqlReader): Promise<ResumePoint[]
       sourceTitle: source.title,
       session,
       progress,
+    });
+  }
+
+  for (const session of await listSessionsWithUnseenResults(reader)) {
+    const [source] = await listSources(reader, session.sourceIds);
+    if (source === undefined) continue;
+    resumePoints.push({
+      kind: 'unseenResults',
+      id: session.id,
+      sourceTitle: source.title,
+      session,
     });
   }
 

@@ -24,6 +24,14 @@ export async function listUnfinishedSessions(reader: SqlReader): Promise<QuizSes
   return rows.map(mapSessionRow);
 }
 
+/** Returns the newest first. */
+export async function listSessionsWithUnseenResults(reader: SqlReader): Promise<QuizSession[]> {
+  const rows = await reader.getAll<SqlRow<QuizSession>>(sql`
+    SELECT * FROM QuizSession WHERE id IN (SELECT sessionId FROM UnseenExamResult)
+    ORDER BY startedAt DESC`);
+  return rows.map(mapSessionRow);
+}
+
 export async function findLatestQuickSession(
   reader: SqlReader,
   sourceId: string,
@@ -79,4 +87,15 @@ export async function markSessionEnded(
     SET endedAt = ${endedAt}, (questionCount, score) =
       (SELECT COUNT(*), COUNT(*) FILTER (WHERE correct) FROM Attempt WHERE sessionId = ${sessionId})
     WHERE id = ${sessionId} AND endedAt IS NULL`);
+}
+
+export async function markResultsUnseen(
+  transaction: Transaction,
+  sessionId: string,
+): Promise<void> {
+  await transaction.run(sql`INSERT INTO UnseenExamResult (sessionId) VALUES (${sessionId})`);
+}
+
+export async function markResultsSeen(transaction: Transaction, sessionId: string): Promise<void> {
+  await transaction.run(sql`DELETE FROM UnseenExamResult WHERE sessionId = ${sessionId}`);
 }

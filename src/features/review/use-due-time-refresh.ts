@@ -3,11 +3,12 @@ import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useEffect } from 'react';
 
+import { listUpcomingDeadlines } from '@/features/exam/expire-exam';
 import { findNextDueAt } from '@/features/review/review-queue-repository';
 import { refreshQueries } from '@/lib/query-client';
 import { useServices } from '@/lib/use-services';
 
-/** Reloads the visible screen when an item falls due, at midnight, and when the clock jumps. */
+/** Reloads the queries at each due time and exam deadline, at midnight, and when the clock jumps. */
 export function useDueTimeRefresh(): void {
   const { database, clock } = useServices();
   const queryClient = useQueryClient();
@@ -17,7 +18,8 @@ export function useDueTimeRefresh(): void {
     queryFn: async () => {
       const now = clock.getNow();
       const midnight = startOfDay(addDays(now, 1)).getTime();
-      return Math.min(midnight, (await findNextDueAt(database, now)) ?? midnight);
+      const nextDueAt = (await findNextDueAt(database, now)) ?? midnight;
+      return Math.min(midnight, nextDueAt, ...(await listUpcomingDeadlines(database, now)));
     },
   });
 

@@ -100,6 +100,11 @@ export const INITIAL_SCHEMA = `
     planJson TEXT NOT NULL
   );
 
+  -- An exam that expired away from the quiz screen, until the learner opens its results.
+  CREATE TABLE UnseenExamResult (
+    sessionId TEXT PRIMARY KEY REFERENCES QuizSession (id) ON DELETE CASCADE
+  );
+
   CREATE TABLE Attempt (
     id TEXT PRIMARY KEY,
     sessionId TEXT REFERENCES QuizSession (id) ON DELETE SET NULL,

@@ -133,6 +133,25 @@ describe('An exam with a 5-minute timer', () => {
     await pressButton(/See your exam results/);
     await expectExpiredResults();
   });
+
+  it('puts its unanswered questions in Review if the deadline passed while the app was closed', async () => {
+    await startTimedExam();
+    screen.unmount();
+    services.clock.advanceMinutes(60);
+    renderApp(services);
+    expect(await screen.findByText('Review due (9)')).toBeOnTheScreen();
+  });
+
+  it('leaves Home once its results have been opened', async () => {
+    await startTimedExam();
+    restartApp(services);
+    await advanceClock(services, 60);
+    await pressButton(/See your exam results/);
+    await pressButton('Done');
+    restartApp(services);
+    await screen.findByText('Review due (9)');
+    expect(screen.queryByText('See your exam results')).not.toBeOnTheScreen();
+  });
 });
 
 describe('Results of an exam', () => {

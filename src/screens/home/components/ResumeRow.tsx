@@ -14,6 +14,19 @@ export function ResumeRow({ resumePoint }: { resumePoint: ResumePoint }): ReactN
     return <UnfinishedQuizRow session={resumePoint.session} progress={resumePoint.progress} />;
   }
 
+  if (resumePoint.kind === 'unseenResults') {
+    const { score, questionCount } = resumePoint.session;
+    return (
+      <ListRow
+        leading={<IconTile icon="clock" tone="primary" />}
+        title="See your exam results"
+        subtitle={`Time ran out · ${score} of ${questionCount} correct`}
+        // Quiz marks the results as seen and goes on to Results.
+        onPress={() => navigation.navigate('Quiz', { sessionId: id })}
+      />
+    );
+  }
+
   return (
     <ListRow
       leading={<IconTile icon="bookmark" tone="primary" />}

@@ -24,7 +24,6 @@ export function UnfinishedQuizRow({ session, progress }: UnfinishedQuizRowProps)
   const rowProps = {
     title: QUIZ_TITLES[session.mode],
     subtitle: `${progress.answeredCount} of ${progress.totalCount} answered`,
-    // Past the deadline, Quiz ends the exam and goes on to Results.
     onPress: () => navigation.navigate('Quiz', { sessionId: session.id }),
   };
 
@@ -36,12 +35,11 @@ type TimedRowProps = { deadline: number; title: string; subtitle: string; onPres
 
 function TimedRow({ deadline, title, subtitle, onPress }: TimedRowProps): ReactNode {
   const remainingMs = useRemainingTime(deadline);
-  const isExpired = remainingMs === 0;
   return (
     <ListRow
       leading={<IconTile icon="clock" tone="primary" />}
-      title={isExpired ? 'See your exam results' : title}
-      subtitle={`${subtitle} · ${isExpired ? 'Time is up' : `${formatDuration(remainingMs)} left`}`}
+      title={title}
+      subtitle={`${subtitle} · ${formatDuration(remainingMs)} left`}
       onPress={onPress}
     />
   );
