@@ -1,6 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { debounce } from 'es-toolkit';
-import { useEffect, useState } from 'react';
+import { attemptAsync, debounce } from 'es-toolkit';
+import { useCallback, useEffect, useState } from 'react';
 
 import { refreshQueries } from '@/lib/query-client';
 import { useServices } from '@/lib/use-services';
@@ -8,14 +9,41 @@ import { showWriteError, type WriteAction } from '@/lib/use-write';
 
 const RELOAD_DELAY_MS = 400;
 
-/** Like `useWrite`, for a write on every keystroke: queries reload only once the typing pauses. */
-export function useAutosave<Input>(action: WriteAction<Input, void>): (input: Input) => void {
+/** `key` names what `input` overwrites, where one hook saves several things. */
+type Autosave<Input> = (input: Input, key?: string) => void;
+
+/**
+ * Like `useWrite`, for a write on every keystroke: queries reload only once the typing pauses. A
+ * failed write runs again when the app returns to the foreground and when the screen loses focus.
+ */
+export function useAutosave<Input>(action: WriteAction<Input, void>): Autosave<Input> {
   const services = useServices();
   const queryClient = useQueryClient();
+  const [failedInputs] = useState(() => new Map<string, Input>());
   const [reloadQueries] = useState(() =>
     debounce(() => refreshQueries(queryClient), RELOAD_DELAY_MS),
   );
   useEffect(() => reloadQueries.cancel, [reloadQueries]);
 
-  return (input) => void action(services, input).then(reloadQueries, showWriteError);
+  const saveInput = useCallback(
+    async (input: Input, key = '') => {
+      const [error] = await attemptAsync<void, Error>(() => action(services, input));
+      if (error) {
+        failedInputs.set(key, input);
+        showWriteError(error);
+      } else {
+        failedInputs.delete(key);
+        reloadQueries();
+      }
+    },
+    [action, failedInputs, reloadQueries, services],
+  );
+
+  const retryFailedInputs = useCallback(() => {
+    for (const [key, input] of failedInputs) void saveInput(input, key);
+  }, [failedInputs, saveInput]);
+  useEffect(() => services.clock.subscribe(retryFailedInputs), [retryFailedInputs, services]);
+  useFocusEffect(useCallback(() => retryFailedInputs, [retryFailedInputs]));
+
+  return saveInput;
 }

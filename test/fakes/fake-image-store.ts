@@ -1,8 +1,6 @@
 import { encodeFakeUri } from '@test/fakes/fake-files';
 
-export function createFakeImageStore() {
-  const urisByPath = new Map<string, string>();
-
+export function createFakeImageStore(urisByPath = new Map<string, string>()) {
   return {
     saveFile: async (fileUri: string, path: string) => void urisByPath.set(path, fileUri),
     resolveUri: async (path: string) => urisByPath.get(path) ?? encodeFakeUri({}),

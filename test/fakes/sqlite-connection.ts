@@ -1,13 +1,15 @@
 import { zipObject } from 'es-toolkit';
-import initSqlJs from 'sql.js';
+import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
 
 import type { SqliteConnection, SqlValue } from '@/types/database';
 
 /** Real SQLite in memory, behind expo-sqlite's async API. */
 export async function openSqliteConnection(): Promise<SqliteConnection> {
   const { Database } = await initSqlJs();
-  const database = new Database();
+  return wrapSqlJsDatabase(new Database());
+}
 
+export function wrapSqlJsDatabase(database: SqlJsDatabase): SqliteConnection {
   function convertBooleans(parameters: SqlValue[]) {
     return parameters.map((value) => (typeof value === 'boolean' ? Number(value) : value));
   }

@@ -8,7 +8,7 @@ import { getVerificationDelayMs, verifyEntitlement } from '@/features/billing/ve
 import { subscribeToReconnect } from '@/lib/connectivity';
 import { refreshQueries } from '@/lib/query-client';
 import { useServices } from '@/lib/use-services';
-import { showWriteError } from '@/lib/use-write';
+import { showBackgroundWriteError } from '@/lib/use-write';
 
 const EXPIRY_QUERY_KEY = ['entitlementExpiry'];
 
@@ -19,7 +19,7 @@ export function useEntitlementVerification(): void {
   const queryClient = useQueryClient();
 
   const runVerification = useCallback(async () => {
-    const change = await verifyEntitlement(services).catch(showWriteError);
+    const change = await verifyEntitlement(services).catch(showBackgroundWriteError);
     if (change === 'upgraded') showBillingOutcome('purchased');
     if (change === 'downgraded')
       showToast('Dogear Pro has ended. Your notes and progress are kept.');

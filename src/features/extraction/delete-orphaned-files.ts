@@ -1,6 +1,7 @@
 import { difference } from 'es-toolkit';
 
 import { listReferencedPaths } from '@/features/extraction/extraction-repository';
+import { ignoreCleanupError } from '@/lib/ignore-cleanup-error';
 import type { Services } from '@/types/services';
 
 /** Deletes stored files that no row refers to. Each path starts with the id of its source. */
@@ -9,5 +10,6 @@ export async function deleteOrphanedFiles(
   pathPrefix = '',
 ): Promise<void> {
   const paths = (await imageStore.listPaths()).filter((path) => path.startsWith(pathPrefix));
-  await imageStore.deleteImages(difference(paths, await listReferencedPaths(database)));
+  const orphanedPaths = difference(paths, await listReferencedPaths(database));
+  await imageStore.deleteImages(orphanedPaths).catch(ignoreCleanupError);
 }

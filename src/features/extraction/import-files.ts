@@ -7,6 +7,7 @@ import { type PlanInput, planSources, type SourcePlan } from '@/features/extract
 import { stageSource } from '@/features/extraction/stage-source';
 import { deleteSourceRows } from '@/features/sources/source-repository';
 import { assertNotCancelled } from '@/lib/cancellation';
+import { ignoreCleanupError } from '@/lib/ignore-cleanup-error';
 import type { ExtractionServices } from '@/types/extraction';
 import type { StorageServices } from '@/types/services';
 
@@ -36,7 +37,7 @@ export async function importFiles(services: ImportServices, input: ImportInput):
     await discardSources(services, plans);
     throw error;
   } finally {
-    await services.filePicker.discardFiles(input.files);
+    await services.filePicker.discardFiles(input.files).catch(ignoreCleanupError);
   }
 }
 

@@ -5,7 +5,10 @@ import { resetSync } from '@/features/sync/sync-state-repository';
 import type { Services } from '@/types/services';
 
 /** Clears this device. The entitlement, the onboarding flag and progress in the cloud remain. */
-export async function deleteAllData({ database, imageStore }: Services): Promise<void> {
+export async function deleteAllData({
+  database,
+  imageStore,
+}: Pick<Services, 'database' | 'imageStore'>): Promise<void> {
   await database.runTransaction(async (transaction) => {
     // Sync is reset first, so that the deletions queue no tombstones for other devices.
     await resetSync(transaction);

@@ -1,6 +1,7 @@
 import { applyTierLimits } from '@/features/billing/apply-tier-limits';
 import { listImagePaths } from '@/features/sources/page-repository';
 import { deleteSourceRows } from '@/features/sources/source-repository';
+import { ignoreCleanupError } from '@/lib/ignore-cleanup-error';
 import type { Services } from '@/types/services';
 
 export async function deleteSources(
@@ -13,5 +14,5 @@ export async function deleteSources(
     await applyTierLimits(transaction);
     return paths;
   });
-  await imageStore.deleteImages(imagePaths);
+  await imageStore.deleteImages(imagePaths).catch(ignoreCleanupError);
 }

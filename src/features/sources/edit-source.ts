@@ -84,6 +84,7 @@ export function ensureEditablePage(
       imageUri: null,
       ocrConfidence: 1,
     });
+    await refreshSource(transaction, sourceId);
   });
 }
 

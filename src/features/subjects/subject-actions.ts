@@ -13,6 +13,7 @@ import {
   listSubjects,
   upsertSubject,
 } from '@/features/subjects/subject-repository';
+import { ignoreCleanupError } from '@/lib/ignore-cleanup-error';
 import type { Transaction } from '@/types/database';
 import type { Services } from '@/types/services';
 
@@ -50,5 +51,5 @@ export async function deleteSubject(
     await applyTierLimits(transaction);
     return paths;
   });
-  await imageStore.deleteImages(imagePaths);
+  await imageStore.deleteImages(imagePaths).catch(ignoreCleanupError);
 }

@@ -1,3 +1,4 @@
+import { CloudError } from '@/features/sync/cloud/cloud-error';
 import { SignedOutError } from '@/features/sync/cloud/signed-out-error';
 import { matchProgress } from '@/features/sync/merge/match-progress';
 import { mergeChanges } from '@/features/sync/merge/merge-changes';
@@ -55,16 +56,22 @@ async function exchangeChanges(context: SyncContext): Promise<SyncErrorCode | nu
     await pushChanges(context);
     return await pullChanges(context);
   } catch (error) {
-    if (error instanceof CancelledError) throw error;
-    return error instanceof SignedOutError ? 'SIGNED_OUT' : 'UNREACHABLE';
+    if (!(error instanceof CloudError)) throw error;
+    return error.cause instanceof SignedOutError ? 'SIGNED_OUT' : 'UNREACHABLE';
   }
+}
+
+function throwCloudError(cause: unknown): never {
+  throw new CloudError(cause);
 }
 
 async function pushChanges(context: SyncContext): Promise<void> {
   while (true) {
     const batch = await context.database.runTransaction(findUnpushedBatch);
     if (batch === null) return;
-    await context.progressSync.push({ id: batch.id, changes: batch.changes });
+    await context.progressSync
+      .push({ id: batch.id, changes: batch.changes })
+      .catch(throwCloudError);
 
     const answeredHashes = batch.unpushedChanges
       .filter((change) => change.type === 'attempt')
@@ -79,7 +86,8 @@ async function pushChanges(context: SyncContext): Promise<void> {
 
 async function pullChanges(context: SyncContext): Promise<SyncFileErrorCode | null> {
   while (true) {
-    const page = await context.progressSync.pull(await getCursor(context.database));
+    const cursor = await getCursor(context.database);
+    const page = await context.progressSync.pull(cursor).catch(throwCloudError);
     await runMergeTransaction(context, async (transaction) => {
       await mergeChanges(transaction, context.crypto, page.changes);
       await advanceCursor(transaction, page.cursor);

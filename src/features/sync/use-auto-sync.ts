@@ -7,7 +7,7 @@ import { isSyncActive } from '@/features/sync/sync-state-repository';
 import { isOnline, subscribeToReconnect } from '@/lib/connectivity';
 import { refreshQueries } from '@/lib/query-client';
 import { useServices } from '@/lib/use-services';
-import { showWriteError } from '@/lib/use-write';
+import { showBackgroundWriteError } from '@/lib/use-write';
 
 const MUTATION_KEY = ['syncRun'];
 
@@ -36,7 +36,7 @@ export function useAutoSync({ isPaused }: { isPaused: boolean }): void {
     gcTime: 500,
     mutationFn: async (signal: AbortSignal) =>
       runSync(services, { isConnected: await isOnline(), signal }),
-    onError: showWriteError,
+    onError: showBackgroundWriteError,
     onSettled: () => refreshQueries(queryClient),
   });
 

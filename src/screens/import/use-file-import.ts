@@ -11,6 +11,7 @@ import {
   type PageRange,
 } from '@/features/extraction/import-limits';
 import type { ImportProgress } from '@/features/extraction/import-progress';
+import { ignoreCleanupError } from '@/lib/ignore-cleanup-error';
 import { useCancellation } from '@/lib/use-cancellation';
 import { useServices } from '@/lib/use-services';
 import { showWriteError } from '@/lib/use-write';
@@ -101,7 +102,7 @@ export function useFileImport(
 
   function removeShot(shotIndex: number): void {
     const remainingShots = shots.filter((_shot, index) => index !== shotIndex);
-    filePicker.discardFiles(shots.slice(shotIndex, shotIndex + 1)).catch(showWriteError);
+    filePicker.discardFiles(shots.slice(shotIndex, shotIndex + 1)).catch(ignoreCleanupError);
     setState(
       remainingShots.length > 0
         ? { phase: 'scanning', shots: remainingShots }
@@ -111,7 +112,7 @@ export function useFileImport(
 
   function cancelImport(): void {
     abortTask();
-    filePicker.discardFiles(shots).catch(showWriteError);
+    filePicker.discardFiles(shots).catch(ignoreCleanupError);
     // A running import returns to the choices once it has removed its rows and files.
     if (!extraction.isPending) setState({ phase: 'choosing' });
   }

@@ -5,8 +5,9 @@ import { useCallback, useState } from 'react';
 import { hideToast, showToast } from '@/components/ui/show-toast';
 import { deletePage, restorePage } from '@/features/sources/edit-source';
 import type { EditablePage } from '@/features/sources/page-draft-repository';
+import { ignoreCleanupError } from '@/lib/ignore-cleanup-error';
 import { useServices } from '@/lib/use-services';
-import { showWriteError, useWrite } from '@/lib/use-write';
+import { useWrite } from '@/lib/use-write';
 
 /**
  * Returns a function that deletes a page, with Undo if it has no questions. Undo needs the page's
@@ -34,7 +35,7 @@ export function usePageDeletion(): (page: EditablePage) => void {
     hideToast();
     const imagePaths = compact([...deletedPages].map((page) => page.imageUri));
     deletedPages.clear();
-    imageStore.deleteImages(imagePaths).catch(showWriteError);
+    imageStore.deleteImages(imagePaths).catch(ignoreCleanupError);
   }, [deletedPages, imageStore]);
   useFocusEffect(useCallback(() => deleteImages, [deleteImages]));
 

@@ -13,6 +13,7 @@ export type QuizState =
 type QuizStore = {
   state: QuizState;
   showQuestion: (step: QuizStep, now: number) => void;
+  clearQuestion: () => void;
   setResponse: (response: string) => void;
   /** Returns null unless the question is still open, so that repeated taps submit once. */
   beginSubmission: () => ActiveQuestion | null;
@@ -28,6 +29,8 @@ export function createQuizStore(): StoreApi<QuizStore> {
     showQuestion: (step, now) => {
       set({ state: { phase: 'answering', step, shownAt: now, response: '' } });
     },
+
+    clearQuestion: () => set({ state: { phase: 'loading' } }),
 
     setResponse: (response) => {
       const { state } = get();

@@ -8,7 +8,7 @@ import { advanceSession } from '@/features/quiz/advance-session';
 import { type GradeOverride, overrideGrade, submitAnswer } from '@/features/quiz/answer-actions';
 import { SessionEndedError } from '@/features/quiz/session-deadline';
 import { useServices } from '@/lib/use-services';
-import { showWriteError, useWrite } from '@/lib/use-write';
+import { showBackgroundWriteError, showWriteError, useWrite } from '@/lib/use-write';
 import { createQuizStore, type QuizState } from '@/screens/quiz/quiz-store';
 
 /** A question that stayed open for longer was interrupted. */
@@ -27,15 +27,26 @@ export type Quiz = {
 export function useQuiz(sessionId: string, onFinished: () => void): Quiz {
   const { clock } = useServices();
   const [store] = useState(createQuizStore);
-  const { state, showQuestion, setResponse, beginSubmission, cancelSubmission, showVerdict } =
-    useStore(store);
+  const {
+    state,
+    showQuestion,
+    clearQuestion,
+    setResponse,
+    beginSubmission,
+    cancelSubmission,
+    showVerdict,
+  } = useStore(store);
   const isExam = state.phase !== 'loading' && state.step.session.mode === 'exam';
 
   const { mutate: showNextQuestion, isError: hasLoadError } = useWrite(
     (services) => advanceSession(services, sessionId),
     {
       onSuccess: (step) => (step === null ? onFinished() : showQuestion(step, clock.getNow())),
-      onError: reopenQuestion,
+      // The previous answer is already stored, so its question must not open again.
+      onError: () => {
+        clearQuestion();
+        showBackgroundWriteError();
+      },
     },
   );
   const submission = useWrite(submitAnswer, {
