@@ -4,6 +4,7 @@ import type { MatchFinder } from '@/components/ui/HighlightedText';
 import { findFoldedMatches, foldText } from '@/features/library/fold-text';
 import type { Library } from '@/features/library/library-repository';
 import { findSimilarWords, listDistinctWords } from '@/features/library/similar-words';
+import { replaceUnstorableCharacters } from '@/lib/storable-text';
 
 export const MAX_QUERY_LENGTH = 100;
 
@@ -54,7 +55,7 @@ export function createLibrarySearch(library: Library): (query: string) => Search
 }
 
 function splitQuery(query: string): string[] {
-  const terms = foldText(query).split(TERM_SEPARATOR);
+  const terms = foldText(replaceUnstorableCharacters(query)).split(TERM_SEPARATOR);
   return uniq(compact(terms.map((term) => term.replace(EDGE_PUNCTUATION, ''))));
 }
 

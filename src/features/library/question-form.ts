@@ -7,6 +7,7 @@ import {
   TRUE_FALSE_OPTIONS,
 } from '@/features/questions/question-format';
 import { getAnswerKey } from '@/features/quiz/grade-short-answer';
+import { replaceUnstorableCharacters } from '@/lib/storable-text';
 import type { Question, QuestionType } from '@/types/question';
 
 const MAX_PROMPT_LENGTH = 500;
@@ -18,6 +19,7 @@ const TYPED_GAP = /(?<!\w)_{3,}(?!\w)/g;
 function createTextSchema(emptyMessage: string, maxLength: number): z.ZodString {
   return z
     .string()
+    .overwrite(replaceUnstorableCharacters)
     .overwrite((text) => text.replace(/\s+/g, ' ').replace(TYPED_GAP, CLOZE_GAP))
     .trim()
     .min(1, emptyMessage)

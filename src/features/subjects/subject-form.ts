@@ -1,10 +1,13 @@
 import { z } from 'zod';
 
+import { replaceUnstorableCharacters } from '@/lib/storable-text';
+
 export const MAX_SUBJECT_NAME_LENGTH = 60;
 
 export const subjectFormSchema = z.object({
   name: z
     .string()
+    .overwrite(replaceUnstorableCharacters)
     .overwrite((name) => name.replace(/\s+/g, ' '))
     .trim()
     .min(1, 'Give your subject a name.')

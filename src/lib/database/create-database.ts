@@ -3,6 +3,7 @@ import type { Sql } from 'sql-template-tag';
 
 import { DatabaseVersionError, RowNotFoundError } from '@/lib/database/errors';
 import { MIGRATIONS } from '@/lib/database/migrations';
+import { replaceUnstorableCharacters } from '@/lib/storable-text';
 import type { Database, SqliteConnection, SqlValue, Transaction } from '@/types/database';
 
 /** The default of 2 MB does not hold the indexes of a large library. */
@@ -106,5 +107,8 @@ function bindQueries(connection: SqliteConnection): Transaction {
 
 function getParameters(query: Sql): SqlValue[] {
   // sql-template-tag types every interpolated value as `unknown`.
-  return query.values as SqlValue[];
+  const values = query.values as SqlValue[];
+  return values.map((value) =>
+    typeof value === 'string' ? replaceUnstorableCharacters(value) : value,
+  );
 }

@@ -44,6 +44,12 @@ describe('Paste text', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/nothing to paste/);
   });
 
+  it('refuses a paste of only invisible characters', async () => {
+    await fillField('Your notes', '\0'.repeat(30));
+    await pressButton('Continue');
+    expect(screen.getByRole('alert')).toHaveTextContent(/too short/);
+  });
+
   it('accepts exactly 100,000 characters', async () => {
     await fillField('Your notes', 'x'.repeat(100_000));
     expect(screen.getByText('100,000 / 100,000 characters')).toBeOnTheScreen();

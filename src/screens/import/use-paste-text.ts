@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { hideToast, showToast } from '@/components/ui/show-toast';
 import { isEmptyPageText } from '@/features/extraction/page-quality';
 import { MIN_PAGE_TEXT_LENGTH } from '@/features/notes/note-limits';
+import { splitPastedText } from '@/features/notes/split-pasted-text';
 import { createPastedSource } from '@/features/sources/create-pasted-source';
 import { savePasteDraft } from '@/features/sources/paste-draft';
 import { useAutosave } from '@/lib/use-autosave';
@@ -60,7 +61,7 @@ export function usePasteText(subjectId: string | null, draftText: string): Paste
   }
 
   function submitText(): void {
-    if (isEmptyPageText(text)) {
+    if (splitPastedText(text).every(isEmptyPageText)) {
       setError(`That’s too short for a quiz. Add at least ${MIN_PAGE_TEXT_LENGTH} characters.`);
     } else {
       creation.mutate({ text, subjectId });
