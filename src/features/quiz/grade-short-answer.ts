@@ -58,10 +58,11 @@ function hasLabelA(answer: string, sourceText: string): boolean {
 /** Returns the lowercase tokens of `text` without articles. An article must precede a word. */
 function getGradedTokens(text: string, keepsLetterA: boolean): string[] {
   const tokens = tokenizeAnswer(text.toLowerCase());
+  const hasArticleA = !keepsLetterA && /(^|\s)a\s/i.test(text);
   return tokens.filter((token, index) => {
     const nextToken = tokens[index + 1];
     if (!ARTICLES.has(token) || nextToken === undefined) return true;
-    return token === 'a' && (keepsLetterA || !/(^|\s)a\s/i.test(text));
+    return token === 'a' && !hasArticleA;
   });
 }
 
