@@ -3,11 +3,16 @@ import { compact, uniq } from 'es-toolkit';
 import { assertUnlocked } from '@/features/billing/tier-checks';
 import { listQuestions } from '@/features/questions/question-repository';
 import { listPracticeQuestionIds, type PracticeScope } from '@/features/quiz/practice-repository';
-import { insertSession } from '@/features/quiz/session-repository';
+import {
+  insertSession,
+  listUnfinishedSessions,
+  markSessionEnded,
+} from '@/features/quiz/session-repository';
 import { listDueReviewItems } from '@/features/review/review-queue-repository';
 import { getSource, listSources } from '@/features/sources/source-repository';
 import { getSubject } from '@/features/subjects/subject-repository';
 import type { Transaction } from '@/types/database';
+import type { QuizSession } from '@/types/quiz';
 import type { StorageServices } from '@/types/services';
 
 /** A longer queue is reviewed in several rounds. */
@@ -33,11 +38,14 @@ export async function createSession(
   );
   sources.forEach(assertUnlocked);
   const savedMode = isReview ? 'review' : 'practice';
+  const mode = sources.every((source) => source.isSaved) ? savedMode : 'quick';
+  await endSupersededSessions(transaction, { mode, questionIds }, clock.getNow());
+
   const id = crypto.createId();
 
   await insertSession(transaction, {
     id,
-    mode: sources.every((source) => source.isSaved) ? savedMode : 'quick',
+    mode,
     subjectIds: uniq(compact(sources.map((source) => source.subjectId))),
     sourceIds: sources.map((source) => source.id),
     questionIds,
@@ -48,6 +56,19 @@ export async function createSession(
     timeLimitSec: null,
   });
   return id;
+}
+
+/** Ends the rounds that a restart cut off and that a new one repeats, or Home would list them all. */
+async function endSupersededSessions(
+  transaction: Transaction,
+  { mode, questionIds }: Pick<QuizSession, 'mode' | 'questionIds'>,
+  now: number,
+): Promise<void> {
+  for (const session of await listUnfinishedSessions(transaction)) {
+    const isSuperseded =
+      session.mode === mode && session.questionIds.some((id) => questionIds.includes(id));
+    if (isSuperseded) await markSessionEnded(transaction, session.id, now);
+  }
 }
 
 export function startRound(services: StorageServices, round: Round): Promise<string> {
