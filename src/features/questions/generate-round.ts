@@ -1,4 +1,4 @@
-import { compact, zip } from 'es-toolkit';
+import { compact, differenceBy, zip } from 'es-toolkit';
 
 import { assertUnlocked } from '@/features/billing/tier-checks';
 import { createQuestion } from '@/features/questions/create-question';
@@ -60,11 +60,14 @@ async function generateSourceQuestions(
 ): Promise<Question[]> {
   assertUnlocked(await getSource(database, sourceId));
   const pages = await listPages(database, sourceId);
+  const existingQuestions = await listSourceQuestions(database, sourceId);
   const drafts = await questionGenerator.generateQuestions({
     ...request,
     pages,
-    existingQuestions: await listSourceQuestions(database, sourceId),
+    existingQuestions,
     seed: deriveSeed(sourceId),
   });
-  return Promise.all(drafts.map((draft) => createQuestion(crypto, draft, pages)));
+  const questions = await Promise.all(drafts.map((draft) => createQuestion(crypto, draft, pages)));
+  // A question keeps its hash when an edit moves its span, so a new draft can repeat that hash.
+  return differenceBy(questions, existingQuestions, (question) => question.hash);
 }
