@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { addQuestions, addSource, addSubject } from '@test/builders';
+import { addQuestions, addSavedQuestion, addSource, addSubject } from '@test/builders';
 import { createTestServices } from '@test/create-test-services';
 import { missAndContinue, submitOption } from '@test/quiz-steps';
 import { fillField, pressButton, renderApp, restartApp } from '@test/render-app';
 import { setTier } from '@test/set-tier';
 
+import { submitAnswer } from '@/features/quiz/answer-actions';
 import { startRound } from '@/features/quiz/start-session';
+import { removeFromReview } from '@/features/review/review-actions';
 import { getSource, listUnsavedSources } from '@/features/sources/source-repository';
 
 /** Answers "Prompt 1" correctly and misses "Prompt 2". */
@@ -77,4 +79,15 @@ describe('Results of a quick quiz', () => {
     await pressButton(/Continue with Organelles/);
     expect(await screen.findByRole('button', { name: 'Save to study loop' })).toBeOnTheScreen();
   });
+});
+
+it('does not blame the Free limit for a miss that was removed from review', async () => {
+  const services = createTestServices();
+  const { question } = await addSavedQuestion(services);
+  const sessionId = await startRound(services, { questionIds: [question.id] });
+  await submitAnswer(services, { sessionId, question, response: '', durationMs: 1000 });
+  await removeFromReview(services, question.id);
+  renderApp(services);
+  await pressButton(/Continue your quiz/);
+  expect(await screen.findByText('You can add 1 missed question to Review.')).toBeOnTheScreen();
 });

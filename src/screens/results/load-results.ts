@@ -11,6 +11,7 @@ export type ResultsData = SessionResults & {
   unlockedSubjects: Subject[];
   canAddSubject: boolean;
   hasLockedSource: boolean;
+  canAddMisses: boolean;
 };
 
 export async function loadResults(
@@ -25,6 +26,7 @@ export async function loadResults(
     examReport: results.session.mode === 'exam' ? await getExamReport(database, results) : null,
     unlockedSubjects: subjects.filter((subject) => !subject.isLocked),
     canAddSubject: await hasQuota(database, 'subjects', 1),
+    canAddMisses: await hasQuota(database, 'reviewItems', results.unscheduledMissCount),
     hasLockedSource: sources.some((source) => source.isLocked),
   };
 }

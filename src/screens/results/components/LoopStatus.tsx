@@ -20,6 +20,8 @@ export function LoopStatus({ results }: { results: ResultsData }): ReactNode {
   }
   if (unscheduledMissCount > 0) {
     const misses = formatCount(unscheduledMissCount, 'missed question');
+    // The learner has upgraded since, or has removed these questions from review.
+    if (results.canAddMisses) return <Callout message={`You can add ${misses} to Review.`} />;
     return (
       <Callout
         tone="primary"
