@@ -51,6 +51,7 @@ export type AnalyzedNotes = {
 };
 
 const LANGUAGE_SAMPLE_SENTENCE_COUNT = 80;
+const MAX_RUN_ON_PAGE_SENTENCE_COUNT = 8;
 
 export function parsePage(page: PageText): ParsedPage {
   const blocks = parseBlocks(page.text);
@@ -93,13 +94,13 @@ export async function analyzeNotes(
   return { pages, sentences, vocabulary };
 }
 
-function readBlock(
-  block: Block,
-  { pageIndex, text }: PageText,
-  { isEnglish }: Language,
-): PageBlock {
+function readBlock(block: Block, page: ParsedPage, { isEnglish }: Language): PageBlock {
+  const { pageIndex, text } = page;
   const [sentence, ...otherSentences] = block.sentences;
-  if (!isEnglish || !sentence || otherSentences.length > 0 || !isRunOn(sentence)) {
+  // Among many punctuated sentences, a long one is just long.
+  const isUnpunctuated =
+    otherSentences.length === 0 && page.sentences.length <= MAX_RUN_ON_PAGE_SENTENCE_COUNT;
+  if (!isEnglish || !sentence || !isUnpunctuated || !isRunOn(sentence)) {
     return { ...block, pageIndex };
   }
 

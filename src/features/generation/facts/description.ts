@@ -22,7 +22,10 @@ const MIN_TRIMMED_LENGTH = 40;
 const MIN_FULL_REMARK_WORD_COUNT = 6;
 const REMARK_PENALTY = 0.5;
 const BRIEF_REMARK_PENALTY = 1.5;
-const INTERROGATIVES: Partial<Record<TermKind, string>> = { person: 'Who', place: 'Which place' };
+const QUESTION_OPENINGS: Partial<Record<TermKind, string>> = {
+  person: 'Which person matches',
+  place: 'Which place matches',
+};
 const EXAMPLE_ASIDE = / ?\((?:e\.?g|i\.e|ex\b|for example)[^)]*\)/gi;
 const AFTERTHOUGHT = /(?: ?(?:→|⇒|[-=]+>)|, i\.e\.).*/;
 const ELABORATION =
@@ -101,7 +104,7 @@ function describeByRemark(term: Term, clue: string, score: number): FactMatch {
   return {
     term,
     clue,
-    question: `${INTERROGATIVES[term.kind] ?? 'Which term'} matches ${quotedClue}?`,
+    question: `${QUESTION_OPENINGS[term.kind] ?? 'Which term matches'} ${quotedClue}?`,
     frame: { before: `${quotedClue} describes `, after: '.', takesArticle: false },
     specificity: 'defining',
     score: score - (isBrief ? BRIEF_REMARK_PENALTY : REMARK_PENALTY),
@@ -117,8 +120,9 @@ function isDefinition(description: string, term: Term): boolean {
   if (!hasArticle && (isAcronym(term.text) || !BARE_DEFINITION.test(description))) return false;
 
   const words = simplifyWords(tagWords(description));
-  if (!hasArticle && !QUALIFIER.test(words[readNounPhrase(words, 0)?.end ?? -1]?.text ?? ''))
+  if (!hasArticle && !QUALIFIER.test(words[readNounPhrase(words, 0)?.end ?? -1]?.text ?? '')) {
     return false;
+  }
 
   const verb = words[findMainVerbIndex(words) ?? -1];
   return !CORRELATIVE.test(description) && (!verb || verb.text.endsWith('ed'));

@@ -8,6 +8,7 @@ import {
   type Word,
 } from '@/features/generation/language/word';
 import {
+  COPULAS,
   createWordSet,
   INSTRUCTION_VERBS,
   RELATIVE_WORDS,
@@ -51,7 +52,9 @@ const NEGATIONS = createWordSet(`
 
 /** Returns how much `words` lose when they are read without the page around them. */
 export function getContextPenalty(words: readonly Word[]): number {
-  if (hasDependentOpening(words) || words.some(refersOutside)) {
+  // "… so the formula is" goes on in something that a question cannot show.
+  const isUnfinished = isOneOf(words.at(-1), COPULAS) && !words.some((word) => word.text === 'how');
+  if (isUnfinished || hasDependentOpening(words) || words.some(refersOutside)) {
     return DISQUALIFYING_PENALTY;
   }
 

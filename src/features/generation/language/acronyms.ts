@@ -4,6 +4,7 @@ type Abbreviation = { acronym: string; expansion: string };
 
 const ACRONYM_IN_BRACKETS = /\(([A-Z][A-Za-z]{0,5}[A-Z])s?\)/g;
 const ACRONYM_BEFORE_EXPANSION = /\b([A-Z]{2,7})(?: ?\(| [-–—=] |: | stands for |, )(?:the )?/g;
+const LINKING_WORD = /^(?:an?|and|of|or|the)$/i;
 const MAX_EXPANSION_WORD_COUNT = 8;
 /** Two initials follow each other by chance in many sentences. */
 const MIN_TELLING_ACRONYM_LENGTH = 3;
@@ -23,6 +24,7 @@ export function listAbbreviations(text: string): Abbreviation[] {
   });
   return [...trailing, ...leading].flatMap(({ acronym, phrases }) => {
     const expansion = phrases
+      .filter(([firstWord = '']) => !LINKING_WORD.test(firstWord))
       .map((words) => words.join(' '))
       .find((entry) => hasInitials(entry, acronym));
     return expansion ? [{ acronym, expansion }] : [];

@@ -22,6 +22,7 @@ export type Clause = { words: Word[]; subject: WordRange; verb: Word; verbIndex:
 const CLAUSE_JOINERS = createWordSet('and but while whereas');
 const OPENING_WORDS = createWordSet('according although because if once since when whereas while');
 const GERUND_COMPOUND_HEADS = createWordSet('agent capital class memory point rate system systems');
+const SUBORDINATORS = createWordSet('as both how so what whether');
 const MIN_CLAUSE_LENGTH = 3;
 
 /** Splits a simplified sentence into its independent clauses. A fragment has none. */
@@ -59,9 +60,7 @@ function findSecondClauseStart(words: readonly Word[], index: number): number | 
     .slice(0, index)
     .some(
       (entry) =>
-        entry.tag === 'SCONJ' ||
-        /^(?:as|so|how|what|whether)$/.test(entry.text) ||
-        isOneOf(entry, RELATIVE_WORDS),
+        entry.tag === 'SCONJ' || isOneOf(entry, SUBORDINATORS) || isOneOf(entry, RELATIVE_WORDS),
     );
   return !isSubordinate && startsWithSimpleClause(words.slice(index + 1)) ? index + 1 : null;
 }

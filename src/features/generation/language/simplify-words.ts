@@ -20,6 +20,7 @@ const DISCOURSE_MARKERS =
 const REMINDERS = ['note that', 'recall that', 'remember that', 'note :', 'remember :'];
 const ALIAS_MARKERS = ['also called', 'also known as', 'also termed', 'aka', 'or'];
 const CONNECTIVES = createWordSet('also nonetheless therefore thus');
+const MAX_MARKER_WORD_COUNT = 4;
 const MAX_ALIAS_WORD_COUNT = 4;
 
 /** Drops what a question does not need: asides, discourse markers and the full stop. */
@@ -46,9 +47,16 @@ export function simplifyWords(words: readonly Word[]): Word[] {
 type Aside = { end: number; alias?: string };
 
 function findContentStart(words: readonly Word[]): number {
-  const markerEnd = matchPhrase(words, 0, DISCOURSE_MARKERS);
-  if (markerEnd !== null && isComma(words[markerEnd])) return markerEnd + 1;
+  const commaIndex = words.findIndex(isComma);
+  if (commaIndex > 0 && isDiscourseMarker(words.slice(0, commaIndex))) return commaIndex + 1;
   return matchPhrase(words, 0, REMINDERS) ?? 0;
+}
+
+function isDiscourseMarker(words: readonly Word[]): boolean {
+  return (
+    words.length <= MAX_MARKER_WORD_COUNT &&
+    DISCOURSE_MARKERS.includes(joinWords(words).toLowerCase())
+  );
 }
 
 function isAliasPhrase(words: readonly Word[], index: number): boolean {
@@ -74,7 +82,7 @@ function readCommaAside(words: readonly Word[], start: number): Aside | null {
 
   const closeIndex = findWordIndex(words, start + 1, (word) => word.tag === 'PUNCT');
   const end = isComma(words[closeIndex]) ? closeIndex + 1 : closeIndex;
-  if (matchPhrase(words, start + 1, DISCOURSE_MARKERS) === closeIndex) return { end };
+  if (isDiscourseMarker(words.slice(start + 1, closeIndex))) return { end };
 
   const aliasStart = matchPhrase(words, start + 1, ALIAS_MARKERS);
   const endsList = words.slice(Math.max(0, start - MAX_ALIAS_WORD_COUNT), start).some(isComma);

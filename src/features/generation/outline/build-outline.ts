@@ -23,6 +23,8 @@ const TITLE_RANK = 1;
 const PLAIN_HEADING_RANK = 7;
 const BODY_RANK = 10;
 const MAX_HEADING_WORD_COUNT = 14;
+/** The first heading of longer notes usually covers only their first chapter. */
+const MAX_TITLED_BLOCK_COUNT = 150;
 
 /** Nests the blocks of all pages. `isStatement` tells an unpunctuated sentence from a heading. */
 export async function buildOutline(
@@ -38,8 +40,9 @@ export async function buildOutline(
       (!hasMarkedHeadings || isEmphasizedLine(block)) && index < blocks.length - 1;
     const isAnswer = previousNode?.text.endsWith('?') && previousNode.sentences.length === 1;
     const isHeading = canBeHeading && !isAnswer && isPlainHeading(block) && !isStatement(block);
+    const canBeTitle = index === 0 && blocks.length <= MAX_TITLED_BLOCK_COUNT;
     const node = createNode(
-      isHeading ? toHeading(block, index) : toTableHeader(block, previousNode),
+      isHeading ? toHeading(block, canBeTitle) : toTableHeader(block, previousNode),
     );
 
     let parent = previousNode ?? null;
@@ -105,9 +108,9 @@ function isPlainHeading({ kind, sentences }: Block): boolean {
   return isLabelShaped(text) || (isTitleCase(text) && countWords(text) <= MAX_HEADING_WORD_COUNT);
 }
 
-function toHeading(block: PageBlock, index: number): PageBlock {
+function toHeading(block: PageBlock, canBeTitle: boolean): PageBlock {
   const isTitle =
-    index === 0 && !/^(?:\d|I\b|(?:chapter|part|unit) )/i.test(block.sentences[0]?.text ?? '');
+    canBeTitle && !/^(?:\d|I\b|(?:chapter|part|unit) )/i.test(block.sentences[0]?.text ?? '');
   return { ...block, kind: 'heading', level: isTitle ? TITLE_RANK : PLAIN_HEADING_RANK };
 }
 

@@ -149,7 +149,7 @@ function listsAsKind(
   { termStems: [firstStem] }: Fact,
 ): boolean {
   return (
-    KIND_NOUNS.some((noun) => stemText.includes(` ${getStem(noun)} of ${broaderTerm.key} `)) &&
-    stemText.includes(` ${firstStem} `)
+    stemText.includes(` ${firstStem} `) &&
+    KIND_NOUNS.some((noun) => stemText.includes(` ${getStem(noun)} of ${broaderTerm.key} `))
   );
 }

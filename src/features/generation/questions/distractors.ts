@@ -77,15 +77,11 @@ function rankCandidates(fact: Fact, index: FactIndex): Distractor[] {
   const broadKeys = listBroadKeys(entries);
   const siblings = entries
     .filter((entry) => canDistract(entry, fact, index) && !broadKeys.has(entry.fact.term.key))
-    .map((entry) => ({
-      ...entry.fact,
-      term: matchNumber(entry.fact.term, fact.term, index.vocabulary),
-    }))
-    .map((sibling) => ({
-      term: sibling.term,
-      fact: sibling,
-      similarity: rateSimilarity(fact, sibling) + random() * SIMILARITY_JITTER,
-    }));
+    .map(({ fact: sibling }) => {
+      const term = matchNumber(sibling.term, fact.term, index.vocabulary);
+      const similarity = rateSimilarity(fact, sibling, term) + random() * SIMILARITY_JITTER;
+      return { term, fact: sibling, similarity };
+    });
   const supplements = listSupplementaryTerms(fact, index.vocabulary, random)
     .filter(
       (term) => !containsPhrase(fact.sentence.text, term.text) || fact.term.kind === 'direction',

@@ -39,14 +39,10 @@ const NEARBY_SENTENCE_COUNT = 15;
 const YEARS_PER_POINT = 15;
 const MAX_QUANTITY_RATIO = 20;
 
-/** Rates how plausible the term of `candidate` is as a wrong answer to `fact`. */
-export function rateSimilarity(fact: Fact, candidate: Fact): number {
+/** Rates how plausible `term`, a form of the term of `candidate`, is as a wrong answer to `fact`. */
+export function rateSimilarity(fact: Fact, candidate: Fact, term: Term): number {
   const rateKind = fact.pool ? ratePooledKinds : rateKinds;
-  return (
-    rateKind(fact.term, candidate.term) +
-    rateForms(fact.term, candidate.term) +
-    ratePositions(fact, candidate)
-  );
+  return rateKind(fact.term, term) + rateForms(fact.term, term) + ratePositions(fact, candidate);
 }
 
 /** Tells whether two facts are entries of one list, table or section. */

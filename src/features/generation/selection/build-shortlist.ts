@@ -11,7 +11,7 @@ import type { GenerationRequest } from '@/types/generation';
 import type { QuestionDraft, QuestionType } from '@/types/question';
 
 /** Questions are built for this many passages more than requested, to leave a choice. */
-const SPARE_PASSAGE_COUNT = 10;
+const SPARE_PASSAGE_COUNT = 8;
 const ASKED_PASSAGE_PENALTY = 4;
 
 type ShortlistRequest = Pick<GenerationRequest, 'count' | 'types' | 'existingQuestions'> & {

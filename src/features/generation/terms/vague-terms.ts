@@ -44,7 +44,7 @@ export function isVagueTerm(term: Term): boolean {
   }
   if (VAGUE_MODIFIERS.has(firstWord) || NUMBER_WORDS.includes(firstWord)) return true;
   if (
-    /^(?:.$|[a-z] )| [k-z]$/.test(term.text) ||
+    /^(?:.$|[a-z] )| [k-z]$|^[a-z]+ [XYZ]$/.test(term.text) ||
     / (?:example|information|way|thing|kind|reason)s?$/.test(term.text) ||
     (RANKED_PHRASE.test(term.text) && !isTitleCase(term.text))
   ) {

@@ -15,6 +15,12 @@ describe('matchAbbreviation', () => {
       'What does VHF stand for?',
       'very high frequency',
     ],
+    [
+      'an expansion that contains "and"',
+      'Check the anchor and line gauge (ALG).',
+      'What does ALG stand for?',
+      'anchor and line gauge',
+    ],
   ])('asks about %s', async (_, text, prompt, answer) => {
     expect(await applyPattern(matchAbbreviation, text)).toContainEqual([prompt, answer]);
   });

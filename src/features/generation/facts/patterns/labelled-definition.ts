@@ -36,8 +36,9 @@ export const matchLabelledDefinition: FactPattern = (sentence, vocabulary) => {
 function isEntry(sentence: NoteSentence, { label, description }: LabelledText): boolean {
   const { node, index, emphases } = sentence;
   // "Heat -> faster decay" gives an effect, not a meaning.
-  if (OPPOSITE_DIRECTIONS.has(description.split(' ', 1)[0] ?? '') && /→|->/.test(sentence.text))
+  if (OPPOSITE_DIRECTIONS.has(description.split(' ', 1)[0] ?? '') && /→|->/.test(sentence.text)) {
     return false;
+  }
 
   const startsLine =
     index === 0 && (node.kind === 'listItem' || countWords(label) <= MAX_BARE_LABEL_WORD_COUNT);

@@ -33,6 +33,7 @@ describe('matchSubjectStatement', () => {
     ['a fragment with a participle', 'the force needed to lift an anchor'],
     ['an exercise', 'Suppose gills absorb oxygen from air.'],
     ['a denial that fits many subjects', 'Penguins cannot fly.'],
+    ['a sentence that a formula completes', 'Hull speed depends on length, so the limit is'],
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchSubjectStatement, text)).toEqual([]);
   });
