@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './preview.css';
 
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';

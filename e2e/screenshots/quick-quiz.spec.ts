@@ -35,7 +35,7 @@ test('a quick quiz and its retry', async ({ page }) => {
   await pasteNotes(page, NOTES);
   await generateQuiz(page, { types: ['short'], count: 5 });
 
-  while (!(await page.getByTestId('question-prompt').innerText()).includes('_')) {
+  while (!(await page.getByRole('heading', { name: 'blank' }).isVisible())) {
     await submitText(page, 'the nucleus');
     await pressButton(page, 'Next');
     await getButton(page, 'Submit').waitFor();

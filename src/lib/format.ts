@@ -13,6 +13,11 @@ export function formatCount(count: number, noun: string): string {
   return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** Joins short details with " · ". A line then breaks between two details, never inside one. */
+export function formatDetails(details: readonly string[]): string {
+  return details.map((detail) => detail.replaceAll(' ', '\u00A0')).join('\u00A0· ');
+}
+
 export function formatPercent(fraction: number): string {
   return `${Math.round(fraction * 100)}%`;
 }

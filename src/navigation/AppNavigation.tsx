@@ -1,9 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer, type Theme } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { SheetProvider } from '@/components/ui/SheetProvider';
 import { useBillingRetry } from '@/features/billing/use-billing-retry';
 import { useEntitlementVerification } from '@/features/billing/use-entitlement-verification';
+import { useExamExpiry } from '@/features/exam/use-exam-expiry';
 import { useReminderSchedule } from '@/features/reminders/use-reminder-schedule';
 import { useDueTimeRefresh } from '@/features/review/use-due-time-refresh';
 import { useAutoSync } from '@/features/sync/use-auto-sync';
@@ -37,9 +38,9 @@ export function AppNavigation(): ReactNode {
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <AppStack />
-      </BottomSheetModalProvider>
+      </SheetProvider>
       <AppEffects />
     </NavigationContainer>
   );
@@ -48,6 +49,7 @@ export function AppNavigation(): ReactNode {
 /** Hosts the hooks that run whichever screen is open, so that their updates rerender no screen. */
 function AppEffects(): null {
   useDueTimeRefresh();
+  useExamExpiry();
   useReminderSchedule();
   useReminderTaps();
   useEntitlementVerification();

@@ -3,6 +3,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useSettingsStore } from '@/features/settings/settings-store';
 import { AppTabs } from '@/navigation/AppTabs';
@@ -31,6 +32,8 @@ const Stack = createNativeStackNavigator<StackParamList>();
 
 const DEFAULT_OPTIONS: NativeStackNavigationOptions = {
   headerShadowVisible: false,
+  headerLeftBackgroundVisible: false,
+  headerRightBackgroundVisible: false,
   headerTitleStyle: { fontFamily: fontFamilies.heavy, fontSize: typeScale.heading.fontSize },
   headerLeft: () => <HeaderBackButton label="Back" />,
 };
@@ -43,11 +46,14 @@ const MODAL_OPTIONS: NativeStackNavigationOptions = {
 
 export function AppStack(): ReactNode {
   const hasCompletedOnboarding = useSettingsStore((settings) => settings.hasCompletedOnboarding);
+  const motionOptions: NativeStackNavigationOptions = useReducedMotion()
+    ? { animation: 'none' }
+    : {};
 
   return (
     <Stack.Navigator
       initialRouteName={hasCompletedOnboarding ? 'Tabs' : 'Onboarding'}
-      screenOptions={DEFAULT_OPTIONS}
+      screenOptions={{ ...DEFAULT_OPTIONS, ...motionOptions }}
     >
       <Stack.Group screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
@@ -78,7 +84,7 @@ export function AppStack(): ReactNode {
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} options={{ title: 'Licences' }} />
-      <Stack.Group screenOptions={MODAL_OPTIONS}>
+      <Stack.Group screenOptions={{ ...MODAL_OPTIONS, ...motionOptions }}>
         <Stack.Screen
           name="QuestionEditor"
           component={QuestionEditorScreen}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { useWindowLayout } from '@/components/ui/use-window-layout';
 import { QuotaChip } from '@/features/billing/QuotaChip';
 import type { TabParamList } from '@/navigation/types';
 import { AnalyticsScreen } from '@/screens/analytics/AnalyticsScreen';
@@ -33,6 +34,7 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
 export function AppTabs(): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { columnMargin } = useWindowLayout();
 
   return (
     <Tab.Navigator
@@ -40,9 +42,10 @@ export function AppTabs(): ReactNode {
         headerShadowVisible: false,
         headerStyle: { height: insets.top + HEADER_HEIGHT },
         headerTitleAlign: 'left',
+        headerTitleAllowFontScaling: false,
         headerTitleStyle: { fontFamily: fontFamilies.heavy, ...typeScale.display },
-        headerTitleContainerStyle: { marginHorizontal: spacing.screen },
-        headerRightContainerStyle: { paddingEnd: spacing.screen },
+        headerTitleContainerStyle: { marginStart: columnMargin + spacing.screen, marginEnd: 0 },
+        headerRightContainerStyle: { paddingEnd: columnMargin + spacing.screen },
         tabBarAccessibilityLabel: route.name,
         tabBarActiveTintColor: colors['primary-text'],
         tabBarInactiveTintColor: colors['muted-foreground'],
@@ -52,6 +55,7 @@ export function AppTabs(): ReactNode {
         tabBarStyle: {
           height: insets.bottom + TAB_BAR_HEIGHT,
           paddingTop: 4,
+          paddingHorizontal: columnMargin,
           backgroundColor: colors.card,
         },
         tabBarIcon: ({ focused }) => <TabIcon name={TAB_ICONS[route.name]} isFocused={focused} />,

@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,6 +38,11 @@ export function ConfirmDialog({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
+
   if (!isVisible) return null;
 
   function handleConfirm(): void {
@@ -62,7 +67,10 @@ export function ConfirmDialog({
             style={{ marginTop: insets.top, marginBottom: insets.bottom }}
             contentContainerClassName="grow items-center justify-center p-section"
           >
-            <View className="mt-14 w-full max-w-sm gap-element rounded-card bg-card p-screen">
+            <View
+              className="mt-14 w-full max-w-sm gap-element rounded-card bg-card p-screen"
+              onAccessibilityEscape={onClose}
+            >
               <View className="-mt-20 items-center">
                 <Mascot pose="confused" size={140} />
               </View>

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Pressable as NativePressable,
   type PressableProps as NativePressableProps,
@@ -32,7 +32,11 @@ const SURFACES = {
 
 export type RaisedSurface = keyof typeof SURFACES;
 
-type RaisedPressableProps = PressableProps & { surface: RaisedSurface; faceClassName?: string };
+type RaisedPressableProps = PressableProps & {
+  surface: RaisedSurface;
+  faceClassName?: string;
+  ref?: Ref<View>;
+};
 
 /** A touch target with a lower edge that flattens while pressed. */
 export function RaisedPressable({

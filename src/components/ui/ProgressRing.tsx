@@ -11,7 +11,8 @@ import { useTheme } from '@/theme/use-theme';
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 const SIZES = {
-  md: { diameter: 100, strokeWidth: 9, textVariant: 'title' },
+  sm: { diameter: 80, strokeWidth: 7, textVariant: 'heading' },
+  md: { diameter: 100, strokeWidth: 8, textVariant: 'title' },
   lg: { diameter: 126, strokeWidth: 12, textVariant: 'display' },
 } as const;
 

@@ -1,11 +1,21 @@
 import { HeaderHeightContext, HeaderShownContext } from '@react-navigation/elements';
-import { type PropsWithChildren, type ReactNode, use, useState } from 'react';
+import { clamp } from 'es-toolkit';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  type RefObject,
+  use,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset } from '@/components/ui/use-bottom-inset';
@@ -14,6 +24,8 @@ import { spacing } from '@/theme/tokens';
 type BodyProps = PropsWithChildren<{
   /** A `ScreenFooter`, pinned below the content and above the keyboard. */
   footer?: ReactNode;
+  /** A view of scrollable content that is scrolled into view when the footer changes height. */
+  anchorRef?: RefObject<View | null>;
 }>;
 
 type ScreenProps = BodyProps & {
@@ -50,17 +62,35 @@ export function Screen({
   );
 }
 
-function ScrollingBody({ footer, children }: BodyProps): ReactNode {
+function ScrollingBody({ footer, anchorRef, children }: BodyProps): ReactNode {
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+  const isMotionReduced = useReducedMotion();
+
+  function scrollToAnchor(viewportHeight: number): void {
+    if (contentRef.current === null) return;
+    anchorRef?.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const overflow = top + height + spacing.element - viewportHeight;
+      scrollRef.current?.scrollTo({ y: clamp(overflow, 0, top), animated: !isMotionReduced });
+    });
+  }
+
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + spacing.section}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : bottomInset }}
+        onLayout={(event) => scrollToAnchor(event.nativeEvent.layout.height)}
       >
-        <View className="w-full max-w-column grow gap-element self-center px-screen pb-card pt-2">
+        <View
+          ref={contentRef}
+          className="w-full max-w-column grow gap-element self-center px-screen pb-card pt-2"
+        >
           {children}
         </View>
       </KeyboardAwareScrollView>

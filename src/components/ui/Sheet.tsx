@@ -1,30 +1,37 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
 import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
-import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Pressable } from '@/components/ui/Pressable';
-import { durationsMs, radii, sizes, spacing } from '@/theme/tokens';
+import { registerOpenSheet } from '@/components/ui/SheetProvider';
+import { Text } from '@/components/ui/Text';
+import { useWindowLayout } from '@/components/ui/use-window-layout';
+import { durationsMs, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
 const ANIMATION_CONFIG = { duration: durationsMs.base };
 
-type SheetProps = PropsWithChildren<{ onClose: () => void }>;
+type SheetProps = PropsWithChildren<{ title?: string; onClose: () => void }>;
 
 /** A bottom sheet that opens when it mounts. The parent unmounts it in `onClose`. */
-export function Sheet({ onClose, children }: SheetProps): ReactNode {
-  const { colors } = useTheme();
+export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { columnMargin } = useWindowLayout();
   const sheetRef = useRef<BottomSheetModal>(null);
 
-  useEffect(() => sheetRef.current?.present(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheetRef.current?.present();
+    return registerOpenSheet();
+  }, []);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
@@ -38,28 +45,38 @@ export function Sheet({ onClose, children }: SheetProps): ReactNode {
   return (
     <BottomSheetModal
       ref={sheetRef}
-      // By default the sheet is one accessibility element, which hides its content on iOS.
+      // By default a screen reader sees the sheet as one slider, which hides its content on iOS.
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       topInset={insets.top + spacing.section}
       animationConfigs={ANIMATION_CONFIG}
-      style={{ marginHorizontal: Math.max(0, (width - sizes.column) / 2) }}
-      backgroundStyle={{ backgroundColor: colors.card, borderRadius: radii.card }}
+      style={{ marginHorizontal: columnMargin }}
+      backgroundComponent={SheetBackground}
       backdropComponent={SheetBackdrop}
       handleComponent={SheetHandle}
       onDismiss={onClose}
     >
       <BottomSheetScrollView>
         <View
-          accessibilityViewIsModal
           className="gap-1 px-screen"
           style={{ paddingBottom: insets.bottom + spacing.card }}
           onAccessibilityEscape={() => sheetRef.current?.dismiss()}
         >
+          {title !== undefined && (
+            <Text role="heading" variant="title" className="mt-1">
+              {title}
+            </Text>
+          )}
           {children}
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View className="pointer-events-none rounded-t-card bg-card" style={style} />;
 }
 
 function SheetBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps): ReactNode {
@@ -68,6 +85,7 @@ function SheetBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps): R
     <BottomSheetBackdrop
       {...backdropProps}
       accessibilityLabel="Dismiss"
+      accessibilityHint="Closes the sheet"
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}

@@ -1,5 +1,6 @@
+import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -15,6 +16,12 @@ type StepperProps = {
 };
 
 export function Stepper({ value, unit, min, max, step = 1, onChange }: StepperProps): ReactNode {
+  function changeValue(delta: number): void {
+    const nextValue = clamp(value + delta, min, max);
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(`${nextValue} ${unit}`);
+  }
+
   return (
     <View className="flex-row items-center gap-element">
       <IconButton
@@ -22,9 +29,9 @@ export function Stepper({ value, unit, min, max, step = 1, onChange }: StepperPr
         variant="tile"
         accessibilityLabel={`Fewer ${unit}`}
         isDisabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => changeValue(-step)}
       />
-      <Text aria-live="polite" variant="display" className="flex-1 text-center">
+      <Text variant="display" className="flex-1 text-center">
         {value}
         <Text color="muted-foreground"> {unit}</Text>
       </Text>
@@ -33,7 +40,7 @@ export function Stepper({ value, unit, min, max, step = 1, onChange }: StepperPr
         variant="tile"
         accessibilityLabel={`More ${unit}`}
         isDisabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        onPress={() => changeValue(step)}
       />
     </View>
   );

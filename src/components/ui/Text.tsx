@@ -38,7 +38,6 @@ const EMPHASIS_CLASSES = {
   strong: 'font-heavy',
   highlight: 'bg-highlight text-foreground',
   underline: 'underline',
-  gap: 'bg-primary-soft font-heavy tracking-[-1px] text-primary-border',
 };
 
 export type TextColor = keyof typeof COLOR_CLASSES;

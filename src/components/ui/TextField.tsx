@@ -2,9 +2,10 @@ import { clsx } from 'clsx';
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { FieldError } from '@/components/ui/FieldError';
 import { Text } from '@/components/ui/Text';
+import { useInputColors } from '@/components/ui/use-input-colors';
 import { typeScale } from '@/theme/tokens';
-import { useTheme } from '@/theme/use-theme';
 
 type TextFieldProps = Omit<TextInputProps, 'className' | 'style' | 'onFocus'> & {
   label: string;
@@ -28,7 +29,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
-  const { colors } = useTheme();
+  const inputColors = useInputColors();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderClassName = isFocused ? 'border-primary' : 'border-border';
 
@@ -55,8 +56,7 @@ export function TextField({
           // A class name would also set lineHeight, which misaligns a single-line input on iOS.
           style={{ fontSize: typeScale.control.fontSize }}
           maxFontSizeMultiplier={2}
-          placeholderTextColor={colors['muted-foreground']}
-          cursorColor={colors['primary-border']}
+          {...inputColors}
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {
             setIsFocused(false);
@@ -66,11 +66,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {error !== undefined && (
-        <Text role="alert" variant="caption" color="danger">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <FieldError message={error} />}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -8,14 +9,21 @@ import { Icon } from '@/components/ui/Icon';
 import type { ToastOptions } from '@/components/ui/show-toast';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
-import { sizes } from '@/theme/tokens';
+import { durationsMs, sizes } from '@/theme/tokens';
 
 const TOAST_CONFIG: ToastConfig = { notice: renderNotice };
 
 /** Displays what `showToast` sends, below the header so that Back stays reachable. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + sizes.control} />;
+  const duration = useReducedMotion() ? 0 : durationsMs.base;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + sizes.control}
+      animationConfig={{ type: 'timing', duration }}
+    />
+  );
 }
 
 function renderNotice({

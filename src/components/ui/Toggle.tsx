@@ -17,12 +17,17 @@ export function Toggle({ isChecked }: { isChecked: boolean }): ReactNode {
   return (
     <View
       className={clsx(
-        'w-[52px] items-start rounded-full p-0.5',
-        isChecked ? 'bg-primary' : 'bg-muted-foreground',
+        'w-[52px] items-start rounded-full border-2',
+        isChecked ? 'border-primary bg-primary' : 'border-muted-foreground bg-muted',
       )}
     >
       <Animated.View style={thumbStyle}>
-        <View className="h-7 w-7 rounded-full bg-white" />
+        <View
+          className={clsx(
+            'rounded-full',
+            isChecked ? 'h-7 w-7 bg-white' : 'm-1 h-5 w-5 bg-muted-foreground',
+          )}
+        />
       </Animated.View>
     </View>
   );

@@ -17,6 +17,8 @@ export function QuotaChip({ quota }: { quota: Quota }): ReactNode {
     <Chip
       tone={usedCount < limit ? 'neutral' : 'primary'}
       label={`${usedCount} of ${limit} on Free`}
+      // It shares a header of fixed height with the title.
+      maxFontSizeMultiplier={1.4}
     />
   );
 }

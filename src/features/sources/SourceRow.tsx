@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SOURCE_ERROR_TITLES, SOURCE_KIND_LABELS } from '@/features/sources/source-labels';
 import type { SourceSummary } from '@/features/sources/source-repository';
 import { SourceKindTile } from '@/features/sources/SourceKindTile';
-import { formatCount, formatDate } from '@/lib/format';
+import { formatCount, formatDate, formatDetails } from '@/lib/format';
 
 type SourceRowProps = {
   source: SourceSummary;
@@ -26,7 +26,7 @@ export function SourceRow({ source, now, findMatches, onPress }: SourceRowProps)
     <ListRow
       leading={<SourceKindTile kind={source.kind} />}
       title={<HighlightedText text={source.title} findMatches={findMatches} />}
-      subtitle={source.errorCode ? SOURCE_ERROR_TITLES[source.errorCode] : details.join(' · ')}
+      subtitle={source.errorCode ? SOURCE_ERROR_TITLES[source.errorCode] : formatDetails(details)}
       subtitleColor={source.errorCode ? 'danger' : 'muted-foreground'}
       trailing={
         source.isLocked ? (

@@ -8,8 +8,7 @@ import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { Section } from '@/components/ui/Section';
-import { UnlockCard } from '@/features/billing/UnlockCard';
-import { formatCount } from '@/lib/format';
+import { PausedReviewsCard } from '@/features/review/PausedReviewsCard';
 import { useScreenQuery } from '@/lib/use-screen-query';
 import { ResumeRow } from '@/screens/home/components/ResumeRow';
 import { ReviewBanner } from '@/screens/home/components/ReviewBanner';
@@ -68,9 +67,7 @@ export function HomeScreen(): ReactNode {
           <SubjectCard key={subject.id} subject={subject} />
         ))}
       </Section>
-      {suspendedCount > 0 && (
-        <UnlockCard title={`${formatCount(suspendedCount, 'review')} paused on Free`} />
-      )}
+      <PausedReviewsCard suspendedCount={suspendedCount} />
     </Screen>
   );
 }

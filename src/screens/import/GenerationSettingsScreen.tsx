@@ -60,9 +60,10 @@ export function GenerationSettingsScreen({
     <Screen
       footer={
         <ScreenFooter>
-          {!hasTypes && <Callout message="Choose at least one question type." />}
+          {!hasTypes && <Callout isAnnounced message="Choose at least one question type." />}
           {hasTypes && generation.isResultEmpty && (
             <Callout
+              isAnnounced
               tone="primary"
               icon="alert-triangle"
               message={getEmptyResultAdvice(sources, types)}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
 import { PillButton } from '@/components/ui/PillButton';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
@@ -50,11 +51,7 @@ function PasteTextForm({ subjectId, draftText }: PasteTextFormProps): ReactNode 
         value={text}
         onChangeText={changeText}
       />
-      {error !== null && (
-        <Text role="alert" variant="caption" color="danger">
-          {error}
-        </Text>
-      )}
+      {error !== null && <FieldError message={error} />}
       {text === '' ? (
         <View className="-my-1 flex-row flex-wrap justify-center gap-x-2">
           <PillButton

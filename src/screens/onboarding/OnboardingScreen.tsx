@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { updateSettings } from '@/features/settings/settings-store';
 import type { StackScreenProps } from '@/navigation/types';
 import {
@@ -22,18 +23,17 @@ const CARDS = [
   {
     Illustration: ImportIllustration,
     title: 'Turn your notes\ninto quizzes',
-    message:
-      'Scan a page, pick a photo or PDF, or paste text. It all stays on your phone, with no account.',
+    message: 'Use a scan, a photo, a PDF or pasted text. It all stays on your device.',
   },
   {
     Illustration: SourceIllustration,
     title: 'Every answer\nshows its source',
-    message: 'Questions come from your own notes. One tap shows the exact line behind each answer.',
+    message: 'Questions come from your own notes. One tap shows the exact line.',
   },
   {
     Illustration: ReviewIllustration,
     title: 'Misses come back\nuntil they stick',
-    message: 'Dogear brings each missed question back, a little later every time you get it right.',
+    message: 'A missed question returns, a little later each time you get it right.',
   },
 ] as const;
 
@@ -41,6 +41,8 @@ export function OnboardingScreen({ navigation }: StackScreenProps<'Onboarding'>)
   const [cardIndex, setCardIndex] = useState(0);
   const { Illustration, title, message } = CARDS[cardIndex] ?? CARDS[0];
   const isLastCard = cardIndex === CARDS.length - 1;
+
+  useAnnouncement(`${title}. ${message}`);
 
   function showCard(index: number): void {
     if (index >= 0 && index < CARDS.length) setCardIndex(index);

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Mascot } from '@/components/ui/Mascot';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useWindowLayout } from '@/components/ui/use-window-layout';
 import type { StackScreenProps } from '@/navigation/types';
 import { BenefitList } from '@/screens/paywall/components/BenefitList';
 import { PaywallFooter } from '@/screens/paywall/components/PaywallFooter';
@@ -21,6 +22,7 @@ const MIN_FULL_LAYOUT_HEIGHT = 720;
 export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>): ReactNode {
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
+  const { columnMargin } = useWindowLayout();
   const { plansQuery, request } = usePaywall();
   const [selectedKind, setSelectedKind] = useState<ProductKind>();
 
@@ -32,7 +34,7 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
     <View className="flex-1">
       <View
         className="absolute z-10 m-2 rounded-full bg-background"
-        style={{ top: insets.top, left: insets.left }}
+        style={{ top: insets.top, left: columnMargin }}
       >
         <IconButton icon="x" accessibilityLabel="Close" onPress={navigation.goBack} />
       </View>

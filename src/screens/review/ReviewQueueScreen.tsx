@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { keepPreviousData } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ListCardSegment } from '@/components/ui/Card';
@@ -12,13 +13,13 @@ import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { StatCard } from '@/components/ui/StatCard';
 import { Text } from '@/components/ui/Text';
 import { MAX_REVIEW_QUESTION_COUNT, startReview } from '@/features/quiz/start-session';
+import { PausedReviewsCard } from '@/features/review/PausedReviewsCard';
 import { formatNextReviewTime } from '@/features/review/review-labels';
 import { useScreenQuery } from '@/lib/use-screen-query';
 import { useWrite } from '@/lib/use-write';
 import { DueItemRow } from '@/screens/review/components/DueItemRow';
 import { DueItemSheet } from '@/screens/review/components/DueItemSheet';
 import { loadReviewQueue, QUEUE_PAGE_SIZE } from '@/screens/review/load-review-queue';
-import { spacing } from '@/theme/tokens';
 
 export function ReviewQueueScreen(): ReactNode {
   const navigation = useNavigation();
@@ -35,6 +36,7 @@ export function ReviewQueueScreen(): ReactNode {
   if (!query.data) return <QueryFallback query={query} />;
 
   const { dueCount, dueItems, nextDueAt, tomorrowCount, weekCount, now } = query.data;
+  const pausedCard = <PausedReviewsCard suspendedCount={query.data.suspendedCount} />;
   if (dueItems.length === 0) {
     const nextReview =
       nextDueAt === null ? '' : `\nNext review at ${formatNextReviewTime(nextDueAt, now)}.`;
@@ -45,6 +47,7 @@ export function ReviewQueueScreen(): ReactNode {
           title={`Nothing due.${nextReview}`}
           message="Questions you miss come back here for another pass."
         />
+        {pausedCard}
       </Screen>
     );
   }
@@ -72,8 +75,12 @@ export function ReviewQueueScreen(): ReactNode {
         data={dueItems}
         keyExtractor={(item) => item.questionId}
         showsVerticalScrollIndicator={false}
-        ListHeaderComponent={<StatCard variant="info" stats={stats} />}
-        ListHeaderComponentStyle={{ paddingBottom: spacing.element }}
+        ListHeaderComponent={
+          <View className="gap-element pb-element">
+            <StatCard variant="info" stats={stats} />
+            {pausedCard}
+          </View>
+        }
         onEndReached={() => {
           if (dueItems.length < dueCount) setMaxItemCount(dueItems.length + QUEUE_PAGE_SIZE);
         }}

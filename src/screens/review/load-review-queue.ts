@@ -3,6 +3,7 @@ import { endOfDay } from 'date-fns/endOfDay';
 
 import {
   countReviewItemsDueBy,
+  countSuspendedReviewItems,
   type DueReviewItem,
   findNextDueAt,
   listDueReviewItems,
@@ -16,6 +17,7 @@ type ReviewQueue = {
   now: number;
   dueCount: number;
   dueItems: DueReviewItem[];
+  suspendedCount: number;
   nextDueAt: number | null;
   /** Items that fall due tomorrow. */
   tomorrowCount: number;
@@ -37,6 +39,7 @@ export async function loadReviewQueue(
     now,
     dueCount: await countReviewItemsDueBy(database, now),
     dueItems: await listDueReviewItems(database, now, maxItemCount),
+    suspendedCount: await countSuspendedReviewItems(database),
     nextDueAt: await findNextDueAt(database, now),
     tomorrowCount: (await countDueByDay(1)) - (await countDueByDay(0)),
     weekCount: await countDueByDay(6),

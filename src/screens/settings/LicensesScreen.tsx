@@ -42,10 +42,7 @@ export function LicensesScreen(): ReactNode {
         )}
       />
       {openNotice && (
-        <Sheet onClose={() => setOpenNotice(null)}>
-          <Text role="heading" variant="heading">
-            {openNotice.name}
-          </Text>
+        <Sheet title={openNotice.name} onClose={() => setOpenNotice(null)}>
           <Text variant="caption" color="muted-foreground">
             {openNotice.text}
           </Text>

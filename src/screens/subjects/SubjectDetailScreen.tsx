@@ -1,14 +1,11 @@
 import { type ReactNode, useLayoutEffect } from 'react';
-import { View } from 'react-native';
 
 import { ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
-import { ProgressRing } from '@/components/ui/ProgressRing';
+import { HeaderButton } from '@/components/ui/HeaderButton';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import { QuotaChip } from '@/features/billing/QuotaChip';
 import { UnlockCard } from '@/features/billing/UnlockCard';
 import { SourceRow } from '@/features/sources/SourceRow';
@@ -16,6 +13,7 @@ import { formatCount } from '@/lib/format';
 import { useScreenQuery } from '@/lib/use-screen-query';
 import type { StackScreenProps } from '@/navigation/types';
 import { SubjectActions } from '@/screens/subjects/components/SubjectActions';
+import { SubjectHeading } from '@/screens/subjects/components/SubjectHeading';
 import { loadSubjectDetail } from '@/screens/subjects/load-subject-detail';
 
 export function SubjectDetailScreen({
@@ -30,10 +28,10 @@ export function SubjectDetailScreen({
   useLayoutEffect(() => {
     navigation.setOptions({
       headerRight: () => (
-        <IconButton
+        <HeaderButton
+          side="right"
           icon="edit-2"
           accessibilityLabel="Edit subject"
-          className="mx-1"
           onPress={() => navigation.navigate('SubjectEditor', { subjectId })}
         />
       ),
@@ -46,17 +44,7 @@ export function SubjectDetailScreen({
   const lockedSourceCount = sources.filter((source) => source.isLocked).length;
   return (
     <Screen>
-      <View className="mb-2 flex-row items-center gap-element">
-        <View className="flex-1">
-          <Text role="heading" variant="display">
-            {subject.name}
-          </Text>
-          <Text color="muted-foreground">
-            {formatCount(subject.questionCount, 'question')} · {subject.dueTodayCount} due today
-          </Text>
-        </View>
-        <ProgressRing fraction={subject.mastery} caption="mastery" color={subject.color} />
-      </View>
+      <SubjectHeading subject={subject} />
       <SubjectActions subject={subject} isPro={isPro} />
       {sources.length === 0 ? (
         <EmptyState

@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { useWindowLayout } from '@/components/ui/use-window-layout';
 import { MAX_SUBJECT_NAME_LENGTH } from '@/features/subjects/subject-form';
 import { listSubjects } from '@/features/subjects/subject-repository';
 import { SubjectBadge } from '@/features/subjects/SubjectBadge';
@@ -41,6 +42,7 @@ function SubjectEditor({ subjects, navigation, route }: SubjectEditorProps): Rea
   });
   const name = useController({ control: form.control, name: 'name' });
   const color = useController({ control: form.control, name: 'color' });
+  const { isShort } = useWindowLayout();
   const guard = useLeaveGuard(form.formState.isDirty);
 
   function closeEditor(subjectId: string): void {
@@ -64,9 +66,11 @@ function SubjectEditor({ subjects, navigation, route }: SubjectEditorProps): Rea
         </ScreenFooter>
       }
     >
-      <View className="items-center py-element">
-        <SubjectBadge subject={{ name: name.field.value, color: color.field.value }} width={96} />
-      </View>
+      {!isShort && (
+        <View className="items-center py-element">
+          <SubjectBadge subject={{ name: name.field.value, color: color.field.value }} width={96} />
+        </View>
+      )}
       <TextField
         label="Name"
         placeholder="A course or an exam"

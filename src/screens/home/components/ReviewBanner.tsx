@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Mascot } from '@/components/ui/Mascot';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
+import { useWindowLayout } from '@/components/ui/use-window-layout';
 import { formatNextReviewTime, formatReviewEstimate } from '@/features/review/review-labels';
 
 const MIN_LARGE_MASCOT_WIDTH = 385;
@@ -16,6 +17,7 @@ type ReviewBannerProps = { dueCount: number; nextDueAt: number | null; now: numb
 export function ReviewBanner({ dueCount, nextDueAt, now }: ReviewBannerProps): ReactNode {
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
+  const { isNarrow } = useWindowLayout();
   const hasDueItems = dueCount > 0;
   const mascotSize = hasDueItems && width / fontScale >= MIN_LARGE_MASCOT_WIDTH ? 124 : 76;
   const idleMessage =
@@ -27,7 +29,9 @@ export function ReviewBanner({ dueCount, nextDueAt, now }: ReviewBannerProps): R
     <Pressable onPress={() => navigation.navigate('Tabs', { screen: 'Review' })}>
       <Card variant="info" className="flex-row items-center">
         <View className="flex-1 items-start pl-1">
-          <Text variant={hasDueItems ? 'title' : 'heading'}>Review due ({dueCount})</Text>
+          <Text variant={hasDueItems && !isNarrow ? 'title' : 'heading'}>
+            Review due ({dueCount})
+          </Text>
           <Text variant="caption" color="info">
             {hasDueItems ? formatReviewEstimate(dueCount) : idleMessage}
           </Text>

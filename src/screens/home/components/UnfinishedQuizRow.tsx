@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { getDeadline } from '@/features/quiz/session-deadline';
 import type { SessionProgress } from '@/features/quiz/session-progress';
 import { useRemainingTime } from '@/features/quiz/use-remaining-time';
-import { formatDuration } from '@/lib/format';
+import { formatDetails, formatDuration } from '@/lib/format';
 import type { QuizMode, QuizSession } from '@/types/quiz';
 
 const QUIZ_TITLES: Record<QuizMode, string> = {
@@ -39,7 +39,7 @@ function TimedRow({ deadline, title, subtitle, onPress }: TimedRowProps): ReactN
     <ListRow
       leading={<IconTile icon="clock" tone="primary" />}
       title={title}
-      subtitle={`${subtitle} · ${formatDuration(remainingMs)} left`}
+      subtitle={formatDetails([subtitle, `${formatDuration(remainingMs)} left`])}
       onPress={onPress}
     />
   );

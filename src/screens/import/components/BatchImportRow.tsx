@@ -5,7 +5,6 @@ import { Chip } from '@/components/ui/Chip';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { useUpgradePrompt } from '@/features/billing/use-upgrade-prompt';
 import { MAX_BATCH_FILE_COUNT } from '@/features/extraction/import-limits';
 import { SourceKindTile } from '@/features/sources/SourceKindTile';
@@ -34,10 +33,7 @@ export function BatchImportRow({ isPro, onPick }: BatchImportRowProps): ReactNod
         />
       </ListCard>
       {isSheetOpen && (
-        <Sheet onClose={() => setIsSheetOpen(false)}>
-          <Text role="heading" variant="heading" className="mt-2">
-            What are you importing?
-          </Text>
+        <Sheet title="What are you importing?" onClose={() => setIsSheetOpen(false)}>
           {BATCH_CHOICES.map(({ kind, ...rowProps }) => (
             <ListRow
               key={kind}

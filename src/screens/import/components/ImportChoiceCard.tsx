@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
+import { useWindowLayout } from '@/components/ui/use-window-layout';
 import { SourceKindTile } from '@/features/sources/SourceKindTile';
 import type { SourceKind } from '@/types/source';
-
-const MIN_TWO_COLUMN_WIDTH = 340;
 
 type ImportChoiceCardProps = {
   kind: SourceKind;
@@ -23,8 +22,7 @@ export function ImportChoiceCard({
   subtitle,
   onPress,
 }: ImportChoiceCardProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+  const hasTwoColumns = !useWindowLayout().isNarrow;
   return (
     <Pressable
       aria-label={title}

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { TextInput } from 'react-native';
 
 import { NotePaper } from '@/components/ui/NotePaper';
+import { useInputColors } from '@/components/ui/use-input-colors';
 import { getDirectionStyle } from '@/lib/text-direction';
-import { useTheme } from '@/theme/use-theme';
 
 type NoteEditorProps = {
   label: string;
@@ -22,7 +22,7 @@ export function NoteEditor({
   isReadOnly = false,
   ...inputProps
 }: NoteEditorProps): ReactNode {
-  const { colors } = useTheme();
+  const inputColors = useInputColors();
   return (
     <NotePaper isRuled={!isScrollable} className={isScrollable ? 'flex-1' : 'min-h-48 grow'}>
       <TextInput
@@ -34,8 +34,7 @@ export function NoteEditor({
         autoCorrect={false}
         textAlignVertical="top"
         maxFontSizeMultiplier={2}
-        placeholderTextColor={colors['muted-foreground']}
-        cursorColor={colors['primary-border']}
+        {...inputColors}
         className={clsx(
           'p-0 font-notes text-passage text-foreground outline-none',
           isScrollable ? 'flex-1' : 'grow [field-sizing:content]',

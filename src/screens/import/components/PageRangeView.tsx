@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ListCard } from '@/components/ui/Card';
+import { FieldError } from '@/components/ui/FieldError';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
@@ -62,9 +63,9 @@ export function PageRangeView({ request, onSubmit, onCancel }: PageRangeViewProp
         <PageNumberField label="Last page" value={lastPage} onChange={setLastPage} />
       </View>
       {!isValid && (
-        <Text role="alert" variant="caption" color="danger">
-          Choose up to {MAX_PAGE_COUNT} pages in a row, between 1 and {pageCount}.
-        </Text>
+        <FieldError
+          message={`Choose up to ${MAX_PAGE_COUNT} pages in a row, between 1 and ${pageCount}.`}
+        />
       )}
     </Screen>
   );

@@ -52,6 +52,7 @@ export function SourceTextEditor({
   const page = pages.find(({ pageIndex }) => pageIndex >= selectedPageIndex) ?? lastPage;
   const warning = WARNING_MESSAGES[getPageQuality(page)];
   const hasNumberingGaps = lastPage.pageIndex >= pages.length;
+  const hasThumbnails = pages.length > 1 || page.imageUri !== null;
 
   function changeText(text: string): void {
     const lengthError = findLengthError(text);
@@ -60,13 +61,19 @@ export function SourceTextEditor({
       return;
     }
     setTypedTexts({ ...typedTexts, [page.id]: text });
-    saveText({ pageId: page.id, text });
+    saveText({ pageId: page.id, text }, page.id);
   }
 
   return (
     <>
       <SourceTitleField source={source} />
-      <PageStrip pages={pages} selectedPageIndex={page.pageIndex} onSelect={setSelectedPageIndex} />
+      {hasThumbnails && (
+        <PageStrip
+          pages={pages}
+          selectedPageIndex={page.pageIndex}
+          onSelect={setSelectedPageIndex}
+        />
+      )}
       <View className="-my-2 -mr-element flex-row items-center">
         <Text variant="label" className="flex-1">
           Page {page.pageIndex + 1}

@@ -6,10 +6,9 @@ import { Chip } from '@/components/ui/Chip';
 import { Mascot, type MascotPose } from '@/components/ui/Mascot';
 import { NotePaper } from '@/components/ui/NotePaper';
 import { Text, TextSpan } from '@/components/ui/Text';
+import { useWindowLayout } from '@/components/ui/use-window-layout';
 import { SOURCE_KIND_LABELS } from '@/features/sources/source-labels';
 import { SourceKindTile } from '@/features/sources/SourceKindTile';
-
-const MIN_FULL_ILLUSTRATION_HEIGHT = 700;
 
 const SOURCE_KINDS = ['scan', 'photo', 'pdf', 'paste'] as const;
 
@@ -27,7 +26,7 @@ export function ImportIllustration(): ReactNode {
           <View key={kind} className="items-center gap-1.5 pb-7 pt-2">
             <SourceKindTile kind={kind} size="lg" />
             <Text variant="captionStrong" color="muted-foreground">
-              {SOURCE_KIND_LABELS[kind]}
+              {kind === 'paste' ? 'Text' : SOURCE_KIND_LABELS[kind]}
             </Text>
           </View>
         ))}
@@ -44,7 +43,7 @@ export function SourceIllustration(): ReactNode {
         <Text variant="passage">
           Cells need energy to work.{' '}
           <TextSpan emphasis="highlight">Mitochondria make most of the cell’s ATP.</TextSpan> They
-          have two membranes and their own DNA.
+          have two membranes.
         </Text>
       </NotePaper>
     </Illustration>
@@ -68,9 +67,9 @@ export function ReviewIllustration(): ReactNode {
 
 /** On a short screen or with large text, only the mascot shows, to leave room for the message. */
 function Illustration({ pose, children }: PropsWithChildren<{ pose: MascotPose }>): ReactNode {
-  const { height, fontScale } = useWindowDimensions();
-  if (height / fontScale < MIN_FULL_ILLUSTRATION_HEIGHT)
-    return <Mascot pose={pose} size={height / 4} />;
+  const { height } = useWindowDimensions();
+  const { isShort } = useWindowLayout();
+  if (isShort) return <Mascot pose={pose} size={height / 4} />;
 
   return (
     <View aria-hidden className="h-80 w-full max-w-80 justify-end">

@@ -1,12 +1,11 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-
-const MIN_TWO_COLUMN_WIDTH = 360;
+import { useWindowLayout } from '@/components/ui/use-window-layout';
 
 const BENEFITS: { icon: IconName; label: string }[] = [
   { icon: 'book-open', label: 'Unlimited library' },
@@ -18,8 +17,7 @@ const BENEFITS: { icon: IconName; label: string }[] = [
 ];
 
 export function BenefitList(): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const widthClassName = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 'w-1/2' : 'w-full';
+  const widthClassName = useWindowLayout().isNarrow ? 'w-full' : 'w-1/2';
   return (
     <Card className="flex-row flex-wrap gap-y-element">
       {BENEFITS.map(({ icon, label }) => (

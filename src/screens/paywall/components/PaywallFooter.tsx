@@ -39,9 +39,15 @@ export function PaywallFooter({ plan, plansQuery, request }: PaywallFooterProps)
 
   return (
     <ScreenFooter>
-      {outcome === 'queued' && <Callout icon="cloud-off" message={OUTCOME_MESSAGES.queued} />}
-      {outcome === 'pending' && <Callout icon="clock" message={OUTCOME_MESSAGES.pending} />}
-      {outcome === 'nothingToRestore' && <Callout message={OUTCOME_MESSAGES.nothingToRestore} />}
+      {outcome === 'queued' && (
+        <Callout isAnnounced icon="cloud-off" message={OUTCOME_MESSAGES.queued} />
+      )}
+      {outcome === 'pending' && (
+        <Callout isAnnounced icon="clock" message={OUTCOME_MESSAGES.pending} />
+      )}
+      {outcome === 'nothingToRestore' && (
+        <Callout isAnnounced message={OUTCOME_MESSAGES.nothingToRestore} />
+      )}
       <Button
         label={isBusy ? 'Waiting for the store…' : idleLabel}
         isBusy={isBusy}

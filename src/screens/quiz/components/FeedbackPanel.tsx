@@ -1,6 +1,6 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { AccessibilityInfo, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { Button } from '@/components/ui/Button';
@@ -8,6 +8,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Icon } from '@/components/ui/Icon';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { ExcerptSheet } from '@/features/questions/ExcerptSheet';
 import type { GradeOverride, Verdict } from '@/features/quiz/answer-actions';
 import { Explanation } from '@/features/quiz/Explanation';
@@ -39,20 +40,20 @@ export function FeedbackPanel({
   const { attempt } = verdict;
   const { correct } = attempt;
   const { title, tone, icon } = getVerdictStyle(attempt);
-  const announcement = correct ? title : `${title}. The answer is ${question.answer}`;
+
+  useAnnouncement(correct ? title : `${title}. The answer is ${question.answer}`);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
     void notificationAsync(
       correct ? NotificationFeedbackType.Success : NotificationFeedbackType.Warning,
     );
-  }, [announcement, correct]);
+  }, [correct]);
 
   return (
     <Animated.View entering={FadeInDown.duration(durationsMs.fast)}>
       <ScreenFooter tone={tone}>
         <View>
-          <View className="min-h-target flex-row flex-wrap items-center gap-x-2">
+          <View className="min-h-target flex-row flex-wrap content-center items-center gap-x-2">
             <Icon name={icon} size="lg" color={tone} />
             <Text role="heading" variant="heading" color={tone} className="grow">
               {title}

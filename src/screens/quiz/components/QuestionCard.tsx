@@ -1,9 +1,11 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { FoldedCornerCard } from '@/components/ui/FoldedCornerCard';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
+import { useWindowLayout } from '@/components/ui/use-window-layout';
 import { formatSpokenPrompt, QUESTION_TYPE_LABELS } from '@/features/questions/question-format';
 import { PromptText } from '@/features/quiz/PromptText';
 import type { Question } from '@/types/question';
@@ -12,12 +14,12 @@ const MAX_LARGE_PROMPT_LENGTH = 150;
 
 export function QuestionCard({ question }: { question: Question }): ReactNode {
   const { type, topic, prompt } = question;
-  const announcement = `${QUESTION_TYPE_LABELS[type]}. ${formatSpokenPrompt(prompt)}`;
+  const { isShort } = useWindowLayout();
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+  useAnnouncement(`${QUESTION_TYPE_LABELS[type]}. ${formatSpokenPrompt(prompt)}`);
 
   return (
-    <FoldedCornerCard className="mb-2 gap-2 p-screen">
+    <FoldedCornerCard className={isShort ? 'gap-2 p-card' : 'mb-2 gap-2 p-screen'}>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pr-card">
         <Chip tone="primary" label={QUESTION_TYPE_LABELS[type]} />
         <Text variant="caption" color="muted-foreground" className="shrink">
@@ -27,7 +29,7 @@ export function QuestionCard({ question }: { question: Question }): ReactNode {
       <PromptText
         role="heading"
         testID="question-prompt"
-        variant={prompt.length > MAX_LARGE_PROMPT_LENGTH ? 'option' : 'question'}
+        variant={isShort || prompt.length > MAX_LARGE_PROMPT_LENGTH ? 'option' : 'question'}
         prompt={prompt}
       />
     </FoldedCornerCard>

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
+import type { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
@@ -18,6 +19,7 @@ type QuestionViewProps = { quiz: Quiz; requestedCount: number };
 
 export function QuestionView({ quiz, requestedCount }: QuestionViewProps): ReactNode {
   const { state } = quiz;
+  const correctOptionRef = useRef<View>(null);
   const header = <QuizHeader state={state} onExpire={quiz.showNextQuestion} />;
   if (state.phase === 'loading') {
     return (
@@ -44,7 +46,7 @@ export function QuestionView({ quiz, requestedCount }: QuestionViewProps): React
   );
 
   return (
-    <Screen header={header} footer={footer} contentKey={question.id}>
+    <Screen header={header} footer={footer} contentKey={question.id} anchorRef={correctOptionRef}>
       {answeredCount === 0 && totalCount < requestedCount && (
         <Callout
           message={`Generated ${totalCount} of ${requestedCount}. Dogear only asks what your notes clearly answer.`}
@@ -63,6 +65,7 @@ export function QuestionView({ quiz, requestedCount }: QuestionViewProps): React
           question={question}
           response={response}
           isGraded={verdict !== undefined}
+          correctOptionRef={correctOptionRef}
           onSelect={quiz.setResponse}
         />
       )}

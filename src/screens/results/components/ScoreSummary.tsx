@@ -5,6 +5,7 @@ import { Mascot } from '@/components/ui/Mascot';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { StatCard } from '@/components/ui/StatCard';
 import { Text } from '@/components/ui/Text';
+import { useWindowLayout } from '@/components/ui/use-window-layout';
 import type { SessionResults } from '@/features/quiz/session-results';
 import { formatDuration } from '@/lib/format';
 import { getHeadline, MIN_GOOD_ACCURACY } from '@/screens/results/score-bands';
@@ -12,6 +13,7 @@ import { useTheme } from '@/theme/use-theme';
 
 export function ScoreSummary({ results }: { results: SessionResults }): ReactNode {
   const { colors } = useTheme();
+  const { isShort } = useWindowLayout();
   const { score, questionCount } = results.session;
   const accuracy = score / questionCount;
   const isGoodScore = accuracy >= MIN_GOOD_ACCURACY;
@@ -19,9 +21,9 @@ export function ScoreSummary({ results }: { results: SessionResults }): ReactNod
   return (
     <>
       <View className="flex-row items-center justify-center gap-1 pt-2">
-        <Mascot pose={isGoodScore ? 'celebrating' : 'reading'} size={150} />
+        <Mascot pose={isGoodScore ? 'celebrating' : 'reading'} size={isShort ? 108 : 150} />
         <ProgressRing
-          size="lg"
+          size={isShort ? 'md' : 'lg'}
           fraction={accuracy}
           caption="correct"
           color={isGoodScore ? colors.success : colors.primary}

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { SubjectBadge } from '@/features/subjects/SubjectBadge';
 import type { Subject } from '@/types/subject';
 
@@ -20,10 +19,7 @@ export function SubjectPickerSheet({
   onClose,
 }: SubjectPickerSheetProps): ReactNode {
   return (
-    <Sheet onClose={onClose}>
-      <Text role="heading" variant="title">
-        Save to which subject?
-      </Text>
+    <Sheet title="Save to which subject?" onClose={onClose}>
       {subjects.map((subject) => (
         <ListRow
           key={subject.id}

@@ -5,7 +5,6 @@ import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow, ToggleRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { updateSettings, useSettingsStore } from '@/features/settings/settings-store';
 import type { Appearance } from '@/theme/ThemeProvider';
 
@@ -27,10 +26,7 @@ export function AppearanceRow(): ReactNode {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <Sheet onClose={() => setIsSheetOpen(false)}>
-          <Text role="heading" variant="title">
-            Appearance
-          </Text>
+        <Sheet title="Appearance" onClose={() => setIsSheetOpen(false)}>
           <View role="radiogroup" aria-label="Appearance">
             {OPTIONS.map(({ value, label, icon }) => (
               <ToggleRow

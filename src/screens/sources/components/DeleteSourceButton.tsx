@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useLayoutEffect, useState } from 'react';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { HeaderButton } from '@/components/ui/HeaderButton';
 import { DeleteSourceDialog } from '@/features/sources/DeleteSourceDialog';
 import type { Source } from '@/types/source';
 
@@ -13,10 +13,10 @@ export function DeleteSourceButton({ source }: { source: Source }): ReactNode {
   useLayoutEffect(() => {
     navigation.setOptions({
       headerRight: () => (
-        <IconButton
+        <HeaderButton
+          side="right"
           icon="trash-2"
           accessibilityLabel="Delete source"
-          className="mx-1"
           onPress={() => setIsConfirming(true)}
         />
       ),

@@ -9,7 +9,7 @@ import { PageStrip } from '@/features/sources/PageStrip';
 import { SOURCE_KIND_LABELS } from '@/features/sources/source-labels';
 import { SourceKindTile } from '@/features/sources/SourceKindTile';
 import { SubjectLabel } from '@/features/subjects/SubjectLabel';
-import { formatCount, formatDate, formatNumber } from '@/lib/format';
+import { formatCount, formatDate, formatDetails, formatNumber } from '@/lib/format';
 import { DraftNotice } from '@/screens/sources/components/DraftNotice';
 import { SourceActions } from '@/screens/sources/components/SourceActions';
 import type { SourceDetail } from '@/screens/sources/load-source-detail';
@@ -37,7 +37,7 @@ export function SourceOverview({ detail }: { detail: SourceDetail }): ReactNode 
           <Text role="heading" variant="title">
             {source.title}
           </Text>
-          <Text color="muted-foreground">{details.join(' · ')}</Text>
+          <Text color="muted-foreground">{formatDetails(details)}</Text>
           {subject && <SubjectLabel color={subject.color} label={subject.name} />}
         </View>
       </View>
