@@ -1,5 +1,6 @@
 import { applyTierLimits } from '@/features/billing/apply-tier-limits';
 import { getEntitlement, updateEntitlement } from '@/features/billing/entitlement-repository';
+import { recordExamExpiries } from '@/features/exam/expire-exam';
 import type { StoreEntitlement, Tier } from '@/types/billing';
 import type { StorageServices } from '@/types/services';
 
@@ -10,15 +11,20 @@ export type EntitlementChange = 'none' | 'upgraded' | 'downgraded' | 'planChange
  * is discarded unless the cache still holds that tier.
  */
 export function saveEntitlement(
-  { database, clock }: StorageServices,
+  services: StorageServices,
   entitlement: StoreEntitlement,
   expectedTier?: Tier,
 ): Promise<EntitlementChange> {
-  return database.runTransaction(async (transaction) => {
+  return services.database.runTransaction(async (transaction) => {
     const cached = await getEntitlement(transaction);
     if (expectedTier !== undefined && cached.tier !== expectedTier) return 'none';
 
-    await updateEntitlement(transaction, { ...entitlement, lastVerifiedAt: clock.getNow() });
+    // An exam that expired while the app was closed schedules its misses under the earlier tier.
+    if (entitlement.tier !== cached.tier) await recordExamExpiries(transaction, services);
+    await updateEntitlement(transaction, {
+      ...entitlement,
+      lastVerifiedAt: services.clock.getNow(),
+    });
     if (entitlement.tier !== cached.tier) await applyTierLimits(transaction);
     return classifyChange(cached, entitlement);
   });

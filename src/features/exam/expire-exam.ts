@@ -25,13 +25,20 @@ export async function listUpcomingDeadlines(reader: SqlReader, now: number): Pro
 }
 
 /** Ends every expired exam. Home offers their results until the learner opens them. */
+export async function recordExamExpiries(
+  transaction: Transaction,
+  services: StorageServices,
+): Promise<void> {
+  for (const sessionId of await listExpiredExamIds(transaction, services.clock.getNow())) {
+    await endSessionIfExpired(transaction, services, sessionId);
+    await markResultsUnseen(transaction, sessionId);
+  }
+}
+
 export function endExpiredExams(services: StorageServices): Promise<void> {
-  return services.database.runTransaction(async (transaction) => {
-    for (const sessionId of await listExpiredExamIds(transaction, services.clock.getNow())) {
-      await endSessionIfExpired(transaction, services, sessionId);
-      await markResultsUnseen(transaction, sessionId);
-    }
-  });
+  return services.database.runTransaction((transaction) =>
+    recordExamExpiries(transaction, services),
+  );
 }
 
 /**
