@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { addQuestions, addSavedQuestion, addSource, addSubject, PAGE_TEXT } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/create-test-services';
@@ -109,4 +110,12 @@ describe('An exam', () => {
     await pressButton(/your exam/);
     expect(await screen.findByLabelText('Missed: 2')).toBeOnTheScreen();
   });
+});
+
+it('reports a setting that could not be stored', async () => {
+  renderApp(services, { hasCompletedOnboarding: false });
+  await screen.findByRole('button', { name: 'Skip' });
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('No space left on device'));
+  await pressButton('Skip');
+  expect(await screen.findByText(/can’t save changes/)).toBeOnTheScreen();
 });

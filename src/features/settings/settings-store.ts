@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import { showBackgroundWriteError } from '@/lib/use-write';
 import type { Appearance } from '@/theme/ThemeProvider';
 import type { TimeOfDay } from '@/types/reminders';
 import type { BillingRequest } from '@/types/billing';
@@ -25,7 +26,10 @@ const DEFAULT_SETTINGS: Settings = {
 export const useSettingsStore = create<Settings>()(
   persist(() => DEFAULT_SETTINGS, {
     name: 'settings',
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createJSONStorage(() => ({
+      ...AsyncStorage,
+      setItem: (name, value) => AsyncStorage.setItem(name, value).catch(showBackgroundWriteError),
+    })),
     skipHydration: true,
   }),
 );
