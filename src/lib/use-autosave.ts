@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { attemptAsync, debounce } from 'es-toolkit';
+import { debounce } from 'es-toolkit';
 import { useCallback, useEffect, useState } from 'react';
 
 import { refreshQueries } from '@/lib/query-client';
@@ -19,31 +19,28 @@ type Autosave<Input> = (input: Input, key?: string) => void;
 export function useAutosave<Input>(action: WriteAction<Input, void>): Autosave<Input> {
   const services = useServices();
   const queryClient = useQueryClient();
-  const [failedInputs] = useState(() => new Map<string, Input>());
+  const [unsavedInputs] = useState(() => new Map<string, Input>());
   const [reloadQueries] = useState(() =>
     debounce(() => refreshQueries(queryClient), RELOAD_DELAY_MS),
   );
   useEffect(() => reloadQueries.cancel, [reloadQueries]);
 
   const saveInput = useCallback(
-    async (input: Input, key = '') => {
-      const [error] = await attemptAsync<void, Error>(() => action(services, input));
-      if (error) {
-        failedInputs.set(key, input);
-        showWriteError(error);
-      } else {
-        failedInputs.delete(key);
+    (input: Input, key = '') => {
+      unsavedInputs.set(key, input);
+      action(services, input).then(() => {
+        if (unsavedInputs.get(key) === input) unsavedInputs.delete(key);
         reloadQueries();
-      }
+      }, showWriteError);
     },
-    [action, failedInputs, reloadQueries, services],
+    [action, unsavedInputs, reloadQueries, services],
   );
 
-  const retryFailedInputs = useCallback(() => {
-    for (const [key, input] of failedInputs) void saveInput(input, key);
-  }, [failedInputs, saveInput]);
-  useEffect(() => services.clock.subscribe(retryFailedInputs), [retryFailedInputs, services]);
-  useFocusEffect(useCallback(() => retryFailedInputs, [retryFailedInputs]));
+  const retryUnsavedInputs = useCallback(() => {
+    for (const [key, input] of unsavedInputs) void saveInput(input, key);
+  }, [unsavedInputs, saveInput]);
+  useEffect(() => services.clock.subscribe(retryUnsavedInputs), [retryUnsavedInputs, services]);
+  useFocusEffect(useCallback(() => retryUnsavedInputs, [retryUnsavedInputs]));
 
   return saveInput;
 }
