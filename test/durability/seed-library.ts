@@ -49,14 +49,15 @@ export async function seedLibrary() {
 
   const subject = await addSubject(services);
   const photoRows = await addStudiedPhotos(services, subject.id);
+  const notesSourceId = await createPastedSource(services, {
+    text: SAMPLE_NOTES,
+    subjectId: subject.id,
+  });
   await syncProgress(services);
   const rows = {
     subject,
     ...photoRows,
-    notesSourceId: await createPastedSource(services, {
-      text: SAMPLE_NOTES,
-      subjectId: subject.id,
-    }),
+    notesSourceId,
     interruptedSourceId: await addInterruptedImport(services, subject.id),
     quickQuizSourceId: await addQuickQuiz(services),
     examId: await addExams(services),

@@ -17,6 +17,7 @@ import { listSavedSources } from '@/features/sources/source-repository';
 type Recovery = (services: ProcessServices) => Promise<void>;
 
 const getSeed = once(seedLibrary);
+const getUnchangedRun = once(() => runAndRestart(asyncNoop, asyncNoop));
 
 /** Runs `action` on the seeded library, kills the app, restarts it and then runs `recover`. */
 async function runAndRestart(action: SeededAction, recover: Recovery, shouldFail?: FailureRule) {
@@ -44,7 +45,7 @@ async function runAndRestart(action: SeededAction, recover: Recovery, shouldFail
 
 /** Runs `action` twice for each of its writes: with that write failing, and with all from it on. */
 async function failEachWrite(action: SeededAction, recover: Recovery = asyncNoop) {
-  const unchanged = await runAndRestart(asyncNoop, asyncNoop);
+  const unchanged = await getUnchangedRun();
   const completed = await runAndRestart(action, recover);
   expect(completed).toMatchObject({ isRejected: false, faults: [] });
   expect(completed.tables).not.toEqual(unchanged.tables);

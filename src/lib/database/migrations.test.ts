@@ -16,6 +16,7 @@ import { getQuestion } from '@/features/questions/question-repository';
 import { getSourcePassage } from '@/features/questions/source-passage';
 import { listQuestionAttempts } from '@/features/quiz/attempt-repository';
 import { listResumePoints } from '@/features/quiz/resume-points';
+import { listUnfinishedSessions } from '@/features/quiz/session-repository';
 import { findReviewItem } from '@/features/review/review-repository';
 import { listEditablePages } from '@/features/sources/page-draft-repository';
 import { getPasteDraft } from '@/features/sources/paste-draft';
@@ -57,8 +58,6 @@ describe.each(range(1, MIGRATIONS.length + 1))('Version %i', (version) => {
 describe('A database of version 1', () => {
   const PHOTO_SOURCE_ID = 'id-0003';
   const QUESTION_ID = 'id-0008';
-  const INTERRUPTED_SOURCE_ID = 'id-0030';
-  const RUNNING_EXAM_ID = 'id-0049';
   const database = openFixture(1);
 
   it('keeps its subjects', async () => {
@@ -89,7 +88,8 @@ describe('A database of version 1', () => {
   });
 
   it('keeps the PDF of its interrupted import', async () => {
-    expect(await findPendingPdf(database, INTERRUPTED_SOURCE_ID)).toMatchObject({
+    const { id } = (await listSavedSources(database)).find(({ kind }) => kind === 'pdf');
+    expect(await findPendingPdf(database, id)).toMatchObject({
       lastPageIndex: 1,
     });
   });
@@ -122,7 +122,8 @@ describe('A database of version 1', () => {
   });
 
   it('keeps the plan of its running exam', async () => {
-    expect((await getExamPlan(database, RUNNING_EXAM_ID)).poolSequence).toHaveLength(2);
+    const { id } = (await listUnfinishedSessions(database)).find(({ mode }) => mode === 'exam');
+    expect((await getExamPlan(database, id)).poolSequence).toHaveLength(2);
   });
 
   it('keeps its purchase', async () => {
