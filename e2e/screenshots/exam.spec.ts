@@ -37,6 +37,7 @@ test('a timed exam', async ({ page }) => {
   await page.reload();
   await getText(page, 'Continue your exam').waitFor();
   await runDevCommand(page, 'advanceClock', 1);
+  await getText(page, 'See your exam results').waitFor();
   await captureScreen(page, 'exam-resume-expired');
   await pressButton(page, /See your exam results/);
   await getText(page, 'Score by source').waitFor();
