@@ -30,7 +30,7 @@ export function PillButton({
       className="min-h-target justify-center"
       onPress={() => onPress()}
     >
-      <View className={clsx('flex-row items-center gap-1.5 rounded-full px-3.5 py-2', className)}>
+      <View className={clsx('flex-row items-center gap-1 rounded-full px-3 py-2', className)}>
         {icon && <Icon name={icon} size="sm" color={color} />}
         <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.4}>
           {label}

@@ -15,6 +15,7 @@ export function ImportProgressView({ progress, onCancel }: ImportProgressViewPro
       title="Reading your pages"
       message={progress ? formatProgress(progress) : 'Getting ready…'}
       fraction={progress ? getCompletedFraction(progress) : 0}
+      isIndeterminate={progress?.fileCount === 1 && progress.pageCount === 1}
       onCancel={onCancel}
     />
   );
@@ -38,7 +39,7 @@ function getCompletedFraction({
   completedPageCount,
   pageCount,
 }: ImportProgress): number {
-  // The current page counts as half done, so that the bar is not empty throughout a single photo.
+  // The current page counts as half done, so that the bar is never empty while a page is read.
   const fileFraction = Math.min(1, (completedPageCount + 0.5) / pageCount);
   return (fileIndex + fileFraction) / fileCount;
 }

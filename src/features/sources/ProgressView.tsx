@@ -17,11 +17,19 @@ type ProgressViewProps = {
   message: string;
   /** From 0 to 1. */
   fraction: number;
+  /** Pass true for a task of one step, whose `fraction` would stand still. */
+  isIndeterminate?: boolean;
   onCancel: () => void;
 };
 
 /** The whole screen while a cancellable task runs. */
-export function ProgressView({ title, message, fraction, onCancel }: ProgressViewProps): ReactNode {
+export function ProgressView({
+  title,
+  message,
+  fraction,
+  isIndeterminate = false,
+  onCancel,
+}: ProgressViewProps): ReactNode {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const isInert = useDoubleTapGuard();
@@ -44,6 +52,7 @@ export function ProgressView({ title, message, fraction, onCancel }: ProgressVie
         >
           <Bar
             progress={fraction}
+            indeterminate={isIndeterminate && !isMotionReduced}
             animated={!isMotionReduced}
             width={null}
             height={BAR_HEIGHT}

@@ -15,6 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { MAX_REVIEW_QUESTION_COUNT, startReview } from '@/features/quiz/start-session';
 import { PausedReviewsCard } from '@/features/review/PausedReviewsCard';
 import { formatNextReviewTime } from '@/features/review/review-labels';
+import { formatNumber } from '@/lib/format';
 import { useScreenQuery } from '@/lib/use-screen-query';
 import { useWrite } from '@/lib/use-write';
 import { DueItemRow } from '@/screens/review/components/DueItemRow';
@@ -53,9 +54,9 @@ export function ReviewQueueScreen(): ReactNode {
   }
 
   const stats = [
-    { label: 'Due now', value: dueCount },
-    { label: 'Tomorrow', value: tomorrowCount },
-    { label: 'This week', value: weekCount },
+    { label: 'Due now', value: formatNumber(dueCount) },
+    { label: 'Tomorrow', value: formatNumber(tomorrowCount) },
+    { label: 'This week', value: formatNumber(weekCount) },
   ];
   return (
     <Screen

@@ -9,7 +9,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { SubjectSummary } from '@/features/subjects/subject-summary';
 import { SubjectBadge } from '@/features/subjects/SubjectBadge';
-import { formatCount, formatPercent } from '@/lib/format';
+import { formatCount, formatDetails, formatPercent } from '@/lib/format';
 
 export function SubjectCard({ subject }: { subject: SubjectSummary }): ReactNode {
   const navigation = useNavigation();
@@ -28,7 +28,10 @@ export function SubjectCard({ subject }: { subject: SubjectSummary }): ReactNode
             )}
           </View>
           <Text variant="caption" color="muted-foreground">
-            {formatCount(subject.sourceCount, 'source')} · {formatPercent(subject.mastery)} mastered
+            {formatDetails([
+              formatCount(subject.sourceCount, 'source'),
+              `${formatPercent(subject.mastery)} mastered`,
+            ])}
           </Text>
           <ProgressBar fraction={subject.mastery} color={subject.color} className="mt-1.5" />
         </View>

@@ -27,7 +27,7 @@ export function CameraDeniedView({ onClose }: { onClose: () => void }): ReactNod
       <EmptyState
         pose="confused"
         title="Camera access is off."
-        message="Dogear uses the camera only to scan your pages, and the pictures stay on this device. Photos, PDFs and pasted text work without it."
+        message="Dogear uses the camera only to scan your pages. Photos, PDFs and pasted text work without it."
       />
     </Screen>
   );

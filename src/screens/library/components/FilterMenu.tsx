@@ -1,9 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ToggleRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { FilterChip } from '@/screens/library/components/FilterChip';
 
 type FilterOption<Value> = { value: Value | null; label: string; leading?: ReactNode };
@@ -29,11 +28,6 @@ export function FilterMenu<Value extends string>({
   const selectedLabel = options.find((option) => option.value === value)?.label;
   const allOption: FilterOption<Value> = { value: null, label: allLabel };
 
-  function openMenu(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   function selectOption(option: FilterOption<Value>): void {
     setIsOpen(false);
     onChange(option.value);
@@ -46,13 +40,10 @@ export function FilterMenu<Value extends string>({
         label={selectedLabel ?? title}
         accessibilityLabel={`${title}: ${selectedLabel ?? allLabel}`}
         isActive={value !== null}
-        onPress={openMenu}
+        onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet onClose={() => setIsOpen(false)}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
+        <Sheet title={title} onClose={() => setIsOpen(false)}>
           <View role="radiogroup" aria-label={title}>
             {[allOption, ...options].map((option) => (
               <ToggleRow
