@@ -1,9 +1,11 @@
 import { addQuestions, addSavedQuestion } from '@test/builders';
 import { createTestServices } from '@test/create-test-services';
 
+import { deleteQuestion } from '@/features/library/question-actions';
 import { setQuestionFlag } from '@/features/questions/set-question-flag';
 import { advanceSession, endSession } from '@/features/quiz/advance-session';
-import { submitAnswer } from '@/features/quiz/answer-actions';
+import { overrideGrade, submitAnswer } from '@/features/quiz/answer-actions';
+import { getSession } from '@/features/quiz/session-repository';
 import { startRound } from '@/features/quiz/start-session';
 
 async function setUpRound() {
@@ -47,4 +49,17 @@ describe('endSession', () => {
     });
     expect(await endSession(services, sessionId)).toMatchObject({ score: 1, questionCount: 1 });
   });
+});
+
+it('keeps the point of a deleted question when another grade is overridden', async () => {
+  const { services, questions, sessionId } = await setUpRound();
+  const submitResponse = (question, response) =>
+    submitAnswer(services, { sessionId, question, response, durationMs: 1000 });
+  await submitResponse(questions[0], questions[0].answer);
+  const { attempt } = await submitResponse(questions[1], '');
+  await endSession(services, sessionId);
+
+  await deleteQuestion(services, questions[0].id);
+  await overrideGrade(services, { attemptId: attempt.id, correct: true });
+  expect(await getSession(services.database, sessionId)).toMatchObject({ score: 2 });
 });

@@ -6,7 +6,7 @@ import {
 } from '@/features/quiz/attempt-repository';
 import { type Grade, gradeShortAnswer } from '@/features/quiz/grade-short-answer';
 import { isPastDeadline, SessionEndedError } from '@/features/quiz/session-deadline';
-import { getSession, updateSessionScore } from '@/features/quiz/session-repository';
+import { adjustSessionScore, getSession } from '@/features/quiz/session-repository';
 import { scheduleReview } from '@/features/review/review-actions';
 import { listPages } from '@/features/sources/page-repository';
 import type { SqlReader, Transaction } from '@/types/database';
@@ -68,7 +68,8 @@ export async function recordAttempt(
   attempt: Attempt,
 ): Promise<void> {
   await insertAttempt(transaction, attempt);
-  await applyGrade(transaction, crypto, attempt);
+  await adjustSessionScore(transaction, attempt.sessionId, Number(attempt.correct));
+  await scheduleReview(transaction, crypto, attempt);
 }
 
 export function overrideGrade(
@@ -79,7 +80,9 @@ export function overrideGrade(
     const storedAttempt = await getAttempt(transaction, attemptId);
     const attempt = { ...storedAttempt, correct, revision: storedAttempt.revision + 1 };
     await updateAttemptGrade(transaction, attempt);
-    await applyGrade(transaction, crypto, attempt);
+    const scoreChange = Number(correct) - Number(storedAttempt.correct);
+    await adjustSessionScore(transaction, attempt.sessionId, scoreChange);
+    await scheduleReview(transaction, crypto, attempt);
     return attempt;
   });
 }
@@ -94,13 +97,4 @@ async function gradeResponse(
   const pages = await listPages(reader, question.sourceId);
   const sourceText = pages.map((page) => page.text).join('\n');
   return gradeShortAnswer({ response, acceptedAnswers: question.acceptedAnswers, sourceText });
-}
-
-async function applyGrade(
-  transaction: Transaction,
-  crypto: Crypto,
-  attempt: Attempt,
-): Promise<void> {
-  if (attempt.sessionId !== null) await updateSessionScore(transaction, attempt.sessionId);
-  await scheduleReview(transaction, crypto, attempt);
 }

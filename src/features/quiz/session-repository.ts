@@ -66,14 +66,15 @@ export async function updateSessionQuestions(
     WHERE id = ${id}`);
 }
 
-export async function updateSessionScore(
+/** A recount would lose the points of questions that have been deleted since. */
+export async function adjustSessionScore(
   transaction: Transaction,
-  sessionId: string,
+  sessionId: string | null,
+  scoreChange: number,
 ): Promise<void> {
-  await transaction.run(sql`
-    UPDATE QuizSession
-    SET score = (SELECT COUNT(*) FROM Attempt WHERE sessionId = ${sessionId} AND correct)
-    WHERE id = ${sessionId}`);
+  await transaction.run(
+    sql`UPDATE QuizSession SET score = score + ${scoreChange} WHERE id = ${sessionId}`,
+  );
 }
 
 /** Ends the session once. Its totals then cover only the questions that have an attempt. */
