@@ -52,7 +52,7 @@ export function SourceTextEditor({
   const page = pages.find(({ pageIndex }) => pageIndex >= selectedPageIndex) ?? lastPage;
   const warning = WARNING_MESSAGES[getPageQuality(page)];
   const hasNumberingGaps = lastPage.pageIndex >= pages.length;
-  const hasThumbnails = pages.length > 1 || page.imageUri !== null;
+  const hasThumbnails = lastPage.pageIndex > 0 || page.imageUri !== null;
 
   function changeText(text: string): void {
     const lengthError = findLengthError(text);
