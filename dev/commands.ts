@@ -10,6 +10,7 @@ import { devBilling } from './billing/dev-billing';
 import { BILLING_MODES } from './billing/fake-billing';
 import { setOwnedProduct } from './billing/set-owned-product';
 import { advanceClock } from './dev-clock';
+import { denyCamera } from './extraction/browser-file-picker';
 import { loadSampleLibrary } from './sample-library/load-sample-library';
 import { devCloudFileStore } from './sync/dev-cloud-file-store';
 import { SYNC_MODES } from './sync/fake-cloud-file-store';
@@ -23,6 +24,7 @@ export function registerCommands(services: Services): void {
     refundPro: () => setOwnedProduct(services, null),
     setBillingMode: devBilling.setMode,
     setSyncMode: devCloudFileStore.setMode,
+    denyCamera,
     loadSampleLibrary: async () => {
       await loadSampleLibrary(services);
       // A clock event makes the visible screen reload its data.

@@ -1,6 +1,9 @@
-import { getButton, getText, openApp, pressButton } from '../support/app';
+import { truncate, writeFile } from 'node:fs/promises';
+
+import { getButton, getText, openApp, pressButton, runDevCommand } from '../support/app';
 import { grantPro } from '../support/billing';
 import { captureScreen } from '../support/capture';
+import { injectDatabaseFault } from '../support/database-faults';
 import { test } from '../support/fixtures';
 import { generateQuiz, getPageTextField, pasteNotes, pickFixtures } from '../support/import';
 
@@ -25,6 +28,17 @@ test('pasted notes', async ({ page }) => {
   await pressButton(page, 'Generate questions');
   await getButton(page, 'Start quiz').waitFor();
   await captureScreen(page, 'generation-settings', { includesTablet: true });
+  await page.evaluate(injectDatabaseFault, { mode: 'stall', sqlFragment: 'INSERT' } as const);
+  await pressButton(page, 'Start quiz');
+  await getText(page, '10 of 10 questions ready').waitFor();
+  await captureScreen(page, 'generation-progress');
+});
+
+test('notes that give fewer questions than requested', async ({ page }) => {
+  await pasteNotes(page, 'Ribosomes assemble proteins. Lysosomes digest worn-out organelles.');
+  await generateQuiz(page);
+  await getText(page, /Generated \d of 10/).waitFor();
+  await captureScreen(page, 'generation-shortfall');
 });
 
 test('notes that give no question', async ({ page }) => {
@@ -101,4 +115,42 @@ test('too many files', async ({ page }) => {
   await pickFixtures(page, 'PDF file', Array(21).fill('lecture-1.pdf'));
   await getButton(page, 'Choose again').waitFor();
   await captureScreen(page, 'import-too-many');
+});
+
+test('a file that is too large', async ({ page }, testInfo) => {
+  const filePath = testInfo.outputPath('Atlas of anatomy.pdf');
+  await writeFile(filePath, '');
+  await truncate(filePath, 201_000_000);
+  await pickFixtures(page, 'PDF file', [filePath]);
+  await getButton(page, 'Choose again').waitFor();
+  await captureScreen(page, 'import-too-large');
+});
+
+test('a denied camera permission', async ({ page }) => {
+  await runDevCommand(page, 'denyCamera');
+  await pressButton(page, 'Camera scan');
+  await getButton(page, 'Open settings').waitFor();
+  await captureScreen(page, 'import-camera-denied');
+});
+
+test('a device without text recognition', async ({ page }) => {
+  await page.route('**/tesseract.min.js', (route) =>
+    route.fulfill({ contentType: 'text/javascript', body: '' }),
+  );
+  await pickFixtures(page, 'Photo or screenshot', ['printed-page.jpg']);
+  await getButton(page, 'Import something else').waitFor();
+  await captureScreen(page, 'extraction-unsupported');
+});
+
+test('a full disk', async ({ page }) => {
+  await page.context().route('**/file.worker.js', (route) =>
+    route.fulfill({
+      contentType: 'text/javascript',
+      body: `onmessage = ({ ports: [replyPort] }) =>
+        replyPort.postMessage({ error: new DOMException('', 'QuotaExceededError') });`,
+    }),
+  );
+  await pickFixtures(page, 'Photo or screenshot', ['printed-page.jpg']);
+  await getButton(page, 'Type the text instead').waitFor();
+  await captureScreen(page, 'extraction-disk-full');
 });

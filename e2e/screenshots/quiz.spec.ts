@@ -1,9 +1,10 @@
-import { getButton, openApp, openTab, pressButton, runDevCommand } from '../support/app';
+import { getButton, getText, openApp, openTab, pressButton, runDevCommand } from '../support/app';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
-import { enterAnyResponse } from '../support/quiz';
+import { enterAnyResponse, finishQuiz } from '../support/quiz';
 
 test('a practice round', async ({ page }) => {
+  test.slow();
   await openApp(page);
   await runDevCommand(page, 'loadSampleLibrary');
   await pressButton(page, /Cell Biology/);
@@ -48,4 +49,12 @@ test('the review queue', async ({ page }) => {
     .first()
     .click();
   await captureScreen(page, 'review-item');
+  await pressButton(page, 'Report bad question');
+  await getButton(page, 'Undo').waitFor();
+  await captureScreen(page, 'toast');
+  await pressButton(page, 'Start review');
+  await finishQuiz(page);
+  await pressButton(page, 'Done');
+  await page.getByRole('heading', { name: 'Next review at' }).waitFor();
+  await captureScreen(page, 'review-next');
 });

@@ -65,6 +65,10 @@ test('locked material after an expiry', async ({ page }) => {
   await getText(page, /paused on Free/).waitFor();
   await getText(page, /Dogear Pro has ended/).waitFor({ state: 'hidden' });
   await captureScreen(page, 'locked-home');
+  await openTab(page, 'Review');
+  await getButton(page, 'Start review').waitFor();
+  await captureScreen(page, 'locked-review');
+  await openTab(page, 'Home');
   await getButton(page, /Locked/)
     .first()
     .click();
