@@ -13,7 +13,7 @@ import {
 } from '@/features/extraction/read-pages';
 import { UNNAMED_FILE_TITLE } from '@/features/extraction/source-title';
 import { deriveTitle } from '@/features/notes/derive-title';
-import { insertPage, listPages } from '@/features/sources/page-repository';
+import { insertPages, listPages } from '@/features/sources/page-repository';
 import { getSource } from '@/features/sources/source-repository';
 import { updateSourceStatus } from '@/features/sources/update-source-status';
 import { assertNotCancelled } from '@/lib/cancellation';
@@ -21,7 +21,7 @@ import type { StorageServices } from '@/types/services';
 import type { SourceErrorCode, SourcePage } from '@/types/source';
 
 /** Redrawing the screen for every page would slow a PDF whose pages take milliseconds. */
-const PROGRESS_INTERVAL_MS = 300;
+const PROGRESS_INTERVAL_MS = 500;
 
 type Extraction = { pages: SourcePage[]; errorCode: SourceErrorCode | null };
 
@@ -84,7 +84,7 @@ function storeExtraction(
       source.title === UNNAMED_FILE_TITLE && firstText ? deriveTitle(firstText) : source.title;
 
     await deleteStagedRows(transaction, sourceId);
-    for (const page of pages) await insertPage(transaction, page);
+    await insertPages(transaction, pages);
     await updateSourceStatus(transaction, { ...source, title, pageCount: pages.length }, errorCode);
   });
 }

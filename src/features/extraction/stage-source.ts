@@ -2,7 +2,7 @@ import { deleteOrphanedFiles } from '@/features/extraction/delete-orphaned-files
 import { insertPendingPdf, type PendingPdf } from '@/features/extraction/extraction-repository';
 import { getErrorCode } from '@/features/extraction/get-error-code';
 import type { SourcePlan } from '@/features/extraction/plan-sources';
-import { insertPage } from '@/features/sources/page-repository';
+import { insertPages } from '@/features/sources/page-repository';
 import { resolveImportSubjectId } from '@/features/sources/resolve-import-subject';
 import { insertSource } from '@/features/sources/source-repository';
 import type { Services, StorageServices } from '@/types/services';
@@ -38,7 +38,7 @@ export async function stageSource(
       errorCode: errorCode ?? null,
       createdAt: services.clock.getNow(),
     });
-    for (const page of pages) await insertPage(transaction, page);
+    await insertPages(transaction, pages);
     if (pendingPdf) await insertPendingPdf(transaction, pendingPdf);
   });
   return status;

@@ -1,6 +1,6 @@
 import { deriveTitle } from '@/features/notes/derive-title';
 import { splitPastedText } from '@/features/notes/split-pasted-text';
-import { insertPage } from '@/features/sources/page-repository';
+import { insertPages } from '@/features/sources/page-repository';
 import { deletePasteDraft } from '@/features/sources/paste-draft';
 import { resolveImportSubjectId } from '@/features/sources/resolve-import-subject';
 import { insertSource } from '@/features/sources/source-repository';
@@ -13,28 +13,26 @@ export function createPastedSource(
 ): Promise<string> {
   return database.runTransaction(async (transaction) => {
     const sourceId = crypto.createId();
-    const pageTexts = splitPastedText(text);
+    const pages = splitPastedText(text).map((pageText, pageIndex) => ({
+      id: crypto.createId(),
+      sourceId,
+      pageIndex,
+      text: pageText,
+      imageUri: null,
+      ocrConfidence: 1,
+    }));
 
     await insertSource(transaction, {
       id: sourceId,
       subjectId: await resolveImportSubjectId(transaction, subjectId),
       title: deriveTitle(text),
       kind: 'paste',
-      pageCount: pageTexts.length,
+      pageCount: pages.length,
       status: 'ready',
       errorCode: null,
       createdAt: clock.getNow(),
     });
-    for (const [pageIndex, pageText] of pageTexts.entries()) {
-      await insertPage(transaction, {
-        id: crypto.createId(),
-        sourceId,
-        pageIndex,
-        text: pageText,
-        imageUri: null,
-        ocrConfidence: 1,
-      });
-    }
+    await insertPages(transaction, pages);
     await deletePasteDraft(transaction);
     return sourceId;
   });

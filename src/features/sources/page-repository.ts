@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { bulk } from 'sql-template-tag';
 
 import { selectValues } from '@/lib/database/select-values';
 import type { SqlReader, Transaction } from '@/types/database';
@@ -29,13 +29,27 @@ export async function listImagePaths(
   return rows.map((row) => row.path);
 }
 
-export async function insertPage(
+export function insertPage(transaction: Transaction, page: SourcePage): Promise<void> {
+  return insertPages(transaction, [page]);
+}
+
+/** Uses one statement, because each costs several calls into the native module. */
+export async function insertPages(
   transaction: Transaction,
-  { id, sourceId, pageIndex, text, imageUri, ocrConfidence }: SourcePage,
+  pages: readonly SourcePage[],
 ): Promise<void> {
+  if (pages.length === 0) return;
+  const rows = pages.map((page) => [
+    page.id,
+    page.sourceId,
+    page.pageIndex,
+    page.text,
+    page.imageUri,
+    page.ocrConfidence,
+  ]);
   await transaction.run(sql`
     INSERT INTO SourcePage (id, sourceId, pageIndex, text, imageUri, ocrConfidence)
-    VALUES (${id}, ${sourceId}, ${pageIndex}, ${text}, ${imageUri}, ${ocrConfidence})`);
+    VALUES ${bulk(rows)}`);
 }
 
 export async function countCharacters(
