@@ -40,10 +40,12 @@ async function applyFreeLimits(transaction: Transaction): Promise<void> {
       ORDER BY Source.isLocked, Source.createdAt DESC, Source.rowid DESC
       LIMIT ${FREE_LIMITS.sources})`);
 
+  const exceedsLimit = sql`id NOT IN (
+    SELECT ReviewItem.id FROM ReviewItem JOIN Question ON Question.id = questionId
+    WHERE sourceId IN (SELECT id FROM Source WHERE NOT isLocked) AND NOT flagged
+    ORDER BY isSuspended, dueAt, questionId
+    LIMIT ${FREE_LIMITS.reviewItems})`;
+  // Without WHERE, each run would rewrite the thousands of items of a downgraded library.
   await transaction.run(sql`
-    UPDATE ReviewItem SET isSuspended = id NOT IN (
-      SELECT ReviewItem.id FROM ReviewItem JOIN QuestionProgress USING (questionId)
-      WHERE NOT QuestionProgress.isLocked
-      ORDER BY ReviewItem.isSuspended, ReviewItem.dueAt
-      LIMIT ${FREE_LIMITS.reviewItems})`);
+    UPDATE ReviewItem SET isSuspended = NOT isSuspended WHERE isSuspended != (${exceedsLimit})`);
 }
