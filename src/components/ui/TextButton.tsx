@@ -1,9 +1,11 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text, type TextColor } from '@/components/ui/Text';
+import { useTheme } from '@/theme/use-theme';
 
 const LABEL_VARIANTS = { sm: 'captionStrong', md: 'button' } as const;
 
@@ -13,6 +15,8 @@ type TextButtonProps = {
   color?: TextColor;
   size?: keyof typeof LABEL_VARIANTS;
   icon?: IconName;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
   /** Ignores presses without a change in appearance. */
   isInert?: boolean;
   className?: string;
@@ -24,20 +28,24 @@ export function TextButton({
   color = 'muted-foreground',
   size = 'md',
   icon,
+  isBusy = false,
   isInert = false,
   className,
 }: TextButtonProps): ReactNode {
+  const { colors } = useTheme();
   return (
     <Pressable
       aria-label={label}
-      disabled={isInert}
+      aria-busy={isBusy}
+      disabled={isBusy || isInert}
       className={clsx(
         'min-h-target min-w-target flex-row items-center justify-center gap-2',
         className,
       )}
       onPress={() => onPress()}
     >
-      {icon && <Icon name={icon} size={size} color={color} />}
+      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {!isBusy && icon && <Icon name={icon} size={size} color={color} />}
       <Text variant={LABEL_VARIANTS[size]} color={color} className="shrink text-center">
         {label}
       </Text>

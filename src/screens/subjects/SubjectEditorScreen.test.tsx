@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { addSavedQuestion, addSubject } from '@test/builders';
 import { createTestServices } from '@test/create-test-services';
 import { fillField, pressButton, renderApp } from '@test/render-app';
+import { Mutex } from 'es-toolkit';
+import { AccessibilityInfo } from 'react-native';
 
 async function openExistingSubject() {
   const services = createTestServices();
@@ -9,6 +11,7 @@ async function openExistingSubject() {
   renderApp(services);
   await pressButton(/Cell Biology/);
   await pressButton('Edit subject');
+  return services;
 }
 
 describe('Subject Editor', () => {
@@ -42,6 +45,16 @@ describe('Subject Editor', () => {
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
+  it('announces a refused name to screen readers', async () => {
+    await openExistingSubject();
+    await fillField('Name', '');
+    await pressButton('Save');
+    await screen.findByRole('alert');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Give your subject a name.',
+    );
+  });
+
   it('keeps typed text when the learner decides not to leave', async () => {
     await openExistingSubject();
     await fillField('Name', 'Genetics');
@@ -63,5 +76,19 @@ describe('Subject Editor', () => {
     await pressButton('Delete subject');
     await pressButton('Delete');
     expect(await screen.findByText('Add a subject to start.')).toBeOnTheScreen();
+  });
+
+  it('shows that it is busy during a deletion', async () => {
+    const { imageStore } = await openExistingSubject();
+    const mutex = new Mutex();
+    await mutex.acquire();
+    jest.spyOn(imageStore, 'deleteImages').mockImplementation(() => mutex.acquire());
+    await pressButton('Delete subject');
+
+    await pressButton('Delete');
+
+    expect(await screen.findByRole('button', { name: 'Deleting…' })).toBeBusy();
+    mutex.release();
+    await screen.findByText('Add a subject to start.');
   });
 });

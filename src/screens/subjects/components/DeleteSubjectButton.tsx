@@ -14,7 +14,12 @@ export function DeleteSubjectButton({ subject, onDeleted }: DeleteSubjectButtonP
 
   return (
     <>
-      <TextButton label="Delete subject" color="danger" onPress={() => setIsConfirming(true)} />
+      <TextButton
+        label={deletion.isPending ? 'Deleting…' : 'Delete subject'}
+        color="danger"
+        isBusy={deletion.isPending}
+        onPress={() => setIsConfirming(true)}
+      />
       <DeleteProgressDialog
         isVisible={isConfirming}
         title={`Delete ${subject.name}?`}
