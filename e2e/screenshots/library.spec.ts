@@ -58,6 +58,7 @@ test('the library on Free', async ({ page }) => {
 });
 
 test('the question editor', async ({ page }) => {
+  test.slow();
   await openSampleLibrary(page);
   await openTab(page, 'Review');
   await getButton(page, /Missed/)

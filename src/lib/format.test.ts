@@ -1,6 +1,12 @@
 import { START_TIME } from '@test/fakes/fake-clock';
 
-import { formatTimeAgo } from '@/lib/format';
+import { formatDetails, formatTimeAgo } from '@/lib/format';
+
+describe('formatDetails', () => {
+  it('leaves a breaking space only between two details', () => {
+    expect(formatDetails(['6 Jan', '24 questions'])).toBe('6\u00A0Jan\u00A0· 24\u00A0questions');
+  });
+});
 
 describe('formatTimeAgo', () => {
   it.each([

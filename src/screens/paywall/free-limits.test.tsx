@@ -96,6 +96,13 @@ describe('after an expiry', () => {
     expect(screen.getByRole('button', { name: /Cell Biology/ })).toHaveTextContent(/Locked/);
   });
 
+  it('Review accounts for the paused reviews', async () => {
+    await expireOnHome();
+    await pressButton('Review');
+    await screen.findByRole('button', { name: 'Start review' });
+    expect(screen.getByText('1 review paused on Free')).toBeOnTheScreen();
+  });
+
   it('an upgrade from Home brings the paused reviews back', async () => {
     await expireOnHome();
     await pressButton(/1 review paused on Free/);

@@ -3,6 +3,7 @@ import { addQuestions, addSavedQuestion, SPAN_TEXT } from '@test/builders';
 import { createTestServices } from '@test/create-test-services';
 import { missAndContinue, startPracticeFromHome, submitOption, submitText } from '@test/quiz-steps';
 import { advanceClock, fillField, pressButton, renderApp, restartApp } from '@test/render-app';
+import { Keyboard } from 'react-native';
 
 import { getQuestion } from '@/features/questions/question-repository';
 
@@ -27,6 +28,13 @@ describe('Quiz', () => {
   it('reads the gap of a cloze prompt as "blank"', async () => {
     await openQuiz();
     expect(screen.getByLabelText('blank make most of the cell’s ATP.')).toBeOnTheScreen();
+  });
+
+  it('dismisses the keyboard before it asks about closing', async () => {
+    await openQuiz(SHORT_ANSWER);
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await pressButton('Close quiz');
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   it('does not count a long interruption as answering time', async () => {
@@ -131,6 +139,18 @@ describe('Excerpt Sheet', () => {
   it('highlights the span of the question', async () => {
     await openExcerpt();
     expect(await screen.findByTestId('excerpt-highlight')).toHaveTextContent(SPAN_TEXT);
+  });
+
+  it('hides the quiz from screen readers', async () => {
+    await openExcerpt();
+    await screen.findByTestId('excerpt-highlight');
+    expect(screen.queryByRole('button', { name: 'Next' })).toBeNull();
+  });
+
+  it('returns the quiz to screen readers when it closes', async () => {
+    await openExcerpt();
+    await pressButton('Close sheet');
+    expect(await screen.findByRole('button', { name: 'Next' })).toBeOnTheScreen();
   });
 
   it('flags a reported question', async () => {
