@@ -2,11 +2,11 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { commonServices } from '@/common-services';
-import { deviceExtractionServices } from '@/features/extraction/device-extraction-services';
 import { createStoreBilling } from '@/features/billing/store/store-billing';
+import { deviceExtractionServices } from '@/features/extraction/device/device-extraction-services';
 import { deviceReminderServices } from '@/features/reminders/device-reminder-services';
-import { deviceProgressSync } from '@/features/sync/cloud/device-progress-sync';
 import { ZoomablePageViewer } from '@/features/sources/ZoomablePageViewer';
+import { deviceProgressSync } from '@/features/sync/cloud/device-progress-sync';
 import { systemClock } from '@/lib/system-clock';
 import type { Services } from '@/types/services';
 

@@ -1,4 +1,4 @@
-import { createFilePicker } from '@/features/extraction/create-file-picker';
+import { createFilePicker } from '@/features/extraction/device/create-file-picker';
 import type { FilePicker } from '@/types/extraction';
 
 const filePicker = createFilePicker((fileUri) => URL.revokeObjectURL(fileUri));

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { deviceExtractionServices } from '@/features/extraction/device-extraction-services';
+import { deviceExtractionServices } from '@/features/extraction/device/device-extraction-services';
 import type { ExtractionServices } from '@/types/extraction';
 
 import { browserFilePicker } from './browser-file-picker';

@@ -15,7 +15,7 @@ import { saveEntitlement } from '@/features/billing/save-entitlement';
 import { endExpiredExams } from '@/features/exam/expire-exam';
 import { startExam } from '@/features/exam/start-exam';
 import { markInterruptedSources } from '@/features/extraction/extraction-repository';
-import { stageSource } from '@/features/extraction/stage-source';
+import { stageSource } from '@/features/extraction/pipeline/stage-source';
 import { startRound } from '@/features/quiz/start-session';
 import { removeFromReview } from '@/features/review/review-actions';
 import { createPastedSource } from '@/features/sources/create-pasted-source';

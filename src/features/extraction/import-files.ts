@@ -1,17 +1,21 @@
 import { assertProAccess } from '@/features/billing/tier-checks';
 import { deleteOrphanedFiles } from '@/features/extraction/delete-orphaned-files';
-import { extractSource } from '@/features/extraction/extract-source';
 import { findLimitViolation, ImportLimitError } from '@/features/extraction/import-limits';
 import type { ImportProgress, ProgressOptions } from '@/features/extraction/import-progress';
-import { type PlanInput, planSources, type SourcePlan } from '@/features/extraction/plan-sources';
-import { stageSource } from '@/features/extraction/stage-source';
+import { extractSource } from '@/features/extraction/pipeline/extract-source';
+import {
+  type PlanInput,
+  planSources,
+  type SourcePlan,
+} from '@/features/extraction/pipeline/plan-sources';
+import { stageSource } from '@/features/extraction/pipeline/stage-source';
 import { deleteSourceRows } from '@/features/sources/source-repository';
 import { assertNotCancelled } from '@/lib/cancellation';
 import { ignoreCleanupError } from '@/lib/ignore-cleanup-error';
 import type { ExtractionServices } from '@/types/extraction';
 import type { StorageServices } from '@/types/services';
 
-export type { PageRangeRequest } from '@/features/extraction/plan-sources';
+export type { PageRangeRequest } from '@/features/extraction/pipeline/plan-sources';
 
 type ImportServices = StorageServices & ExtractionServices;
 

@@ -1,6 +1,6 @@
-import { extractSource } from '@/features/extraction/extract-source';
 import type { ImportProgress, ProgressOptions } from '@/features/extraction/import-progress';
-import type { ReaderServices } from '@/features/extraction/read-pages';
+import { extractSource } from '@/features/extraction/pipeline/extract-source';
+import type { ReaderServices } from '@/features/extraction/pipeline/read-pages';
 import { getSource } from '@/features/sources/source-repository';
 import type { StorageServices } from '@/types/services';
 

@@ -1,6 +1,6 @@
 import { drawPage } from '@test/draw-page';
 
-import { hasUsableText } from '@/features/extraction/text-layer-quality';
+import { hasUsableText } from '@/features/extraction/pipeline/text-layer-quality';
 
 it('accepts a page with a sentence', () => {
   expect(hasUsableText(drawPage(['Acids release hydrogen ions.']))).toBe(true);

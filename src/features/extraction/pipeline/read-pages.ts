@@ -8,7 +8,7 @@ import {
   segmentRecognizedPage,
   segmentTextLayer,
 } from '@/features/extraction/layout/segment-page';
-import { hasUsableText } from '@/features/extraction/text-layer-quality';
+import { hasUsableText } from '@/features/extraction/pipeline/text-layer-quality';
 import { assertNotCancelled, rejectOnCancel } from '@/lib/cancellation';
 import type { ExtractionErrorCode, ExtractionServices } from '@/types/extraction';
 import type { SourcePage } from '@/types/source';

@@ -10,8 +10,8 @@ import {
   type ReaderServices,
   readImagePages,
   readPdfPages,
-} from '@/features/extraction/read-pages';
-import { UNNAMED_FILE_TITLE } from '@/features/extraction/source-title';
+} from '@/features/extraction/pipeline/read-pages';
+import { UNNAMED_FILE_TITLE } from '@/features/extraction/pipeline/source-title';
 import { deriveTitle } from '@/features/notes/derive-title';
 import { insertPages, listPages } from '@/features/sources/page-repository';
 import { getSource } from '@/features/sources/source-repository';

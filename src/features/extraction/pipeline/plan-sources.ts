@@ -2,7 +2,7 @@ import { partition } from 'es-toolkit';
 
 import { getErrorCode } from '@/features/extraction/get-error-code';
 import { isValidPageRange, type PageRange } from '@/features/extraction/import-limits';
-import { getFileTitle } from '@/features/extraction/source-title';
+import { getFileTitle } from '@/features/extraction/pipeline/source-title';
 import { MAX_PAGE_COUNT } from '@/features/notes/note-limits';
 import { assertNotCancelled, CancelledError, rejectOnCancel } from '@/lib/cancellation';
 import type { ExtractionErrorCode, PdfReader, PickedFile } from '@/types/extraction';

@@ -3,7 +3,7 @@ import { requireOptionalNativeModule } from 'expo';
 import {
   devicePdfReader,
   deviceTextRecognizer,
-} from '@/features/extraction/device-document-reader';
+} from '@/features/extraction/device/device-document-reader';
 import { EXTRACTION_ERROR_CODES } from '@/types/extraction';
 
 jest.mock('expo', () => ({ requireOptionalNativeModule: jest.fn() }));

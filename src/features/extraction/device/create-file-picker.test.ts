@@ -4,7 +4,7 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
-import { createFilePicker } from '@/features/extraction/create-file-picker';
+import { createFilePicker } from '@/features/extraction/device/create-file-picker';
 
 jest.mock('expo-image-picker');
 

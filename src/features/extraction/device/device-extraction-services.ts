@@ -1,9 +1,12 @@
-import { createFilePicker } from '@/features/extraction/create-file-picker';
+import { createFilePicker } from '@/features/extraction/device/create-file-picker';
 import {
   devicePdfReader,
   deviceTextRecognizer,
-} from '@/features/extraction/device-document-reader';
-import { deleteDeviceFile, deviceImageStore } from '@/features/extraction/device-image-store';
+} from '@/features/extraction/device/device-document-reader';
+import {
+  deleteDeviceFile,
+  deviceImageStore,
+} from '@/features/extraction/device/device-image-store';
 import type { ExtractionServices } from '@/types/extraction';
 
 export const deviceExtractionServices: ExtractionServices = {
