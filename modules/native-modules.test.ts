@@ -17,7 +17,10 @@ const SOURCE_PATHS = readdirSync(__dirname, { recursive: true, encoding: 'utf8' 
   /\.(?:swift|kt)$/.test(file),
 );
 
-const DOCUMENT_READER = { name: 'DocumentReader', adapter: 'extraction/device-document-reader.ts' };
+const DOCUMENT_READER = {
+  name: 'DocumentReader',
+  adapter: 'extraction/device/device-document-reader.ts',
+};
 const STORE_BILLING = { name: 'StoreBilling', adapter: 'billing/store/store-billing.ts' };
 const LANGUAGE_MODEL = {
   name: 'LanguageModel',
@@ -165,6 +168,8 @@ describe('constants shared with TypeScript', () => {
     ['DocumentReaderModule.kt', 'rendered-pages'],
   ])('%s and the image store both use the directory %s', (fileName, directoryName) => {
     expect(readNativeSource(fileName)).toContain(`"${directoryName}"`);
-    expect(readFeatureSource('extraction/device-image-store.ts')).toContain(`'${directoryName}'`);
+    expect(readFeatureSource('extraction/device/device-image-store.ts')).toContain(
+      `'${directoryName}'`,
+    );
   });
 });
