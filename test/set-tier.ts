@@ -1,6 +1,6 @@
 import type { TestServices } from '@test/create-test-services';
 
-import { saveEntitlement } from '@/features/billing/save-entitlement';
+import { saveEntitlement } from '@/features/billing/entitlement/save-entitlement';
 import type { ProductKind, Tier } from '@/types/billing';
 
 /** Sets the tier in both the fake store and the app's cache. */

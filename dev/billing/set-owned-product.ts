@@ -1,4 +1,4 @@
-import { saveEntitlement } from '@/features/billing/save-entitlement';
+import { saveEntitlement } from '@/features/billing/entitlement/save-entitlement';
 import type { ProductKind } from '@/types/billing';
 import type { StorageServices } from '@/types/services';
 

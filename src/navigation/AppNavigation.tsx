@@ -2,8 +2,8 @@ import { NavigationContainer, type Theme } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { SheetProvider } from '@/components/ui/SheetProvider';
-import { useBillingRetry } from '@/features/billing/use-billing-retry';
-import { useEntitlementVerification } from '@/features/billing/use-entitlement-verification';
+import { useEntitlementVerification } from '@/features/billing/entitlement/use-entitlement-verification';
+import { useBillingRetry } from '@/features/billing/purchase/use-billing-retry';
 import { useExamExpiry } from '@/features/exam/use-exam-expiry';
 import { useReminderSchedule } from '@/features/reminders/use-reminder-schedule';
 import { useDueTimeRefresh } from '@/features/review/use-due-time-refresh';

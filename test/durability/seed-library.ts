@@ -11,7 +11,7 @@ import { EMPTY_STATE, type ProcessServices, startProcess } from '@test/durabilit
 import { buildImageFile, buildPdfFile } from '@test/fakes/fake-files';
 import { runImport } from '@test/run-import';
 
-import { saveEntitlement } from '@/features/billing/save-entitlement';
+import { saveEntitlement } from '@/features/billing/entitlement/save-entitlement';
 import { endExpiredExams } from '@/features/exam/expire-exam';
 import { startExam } from '@/features/exam/start-exam';
 import { markInterruptedSources } from '@/features/extraction/extraction-repository';

@@ -3,7 +3,7 @@ import { EXAM_MINUTES, type SeededRows } from '@test/durability/seed-library';
 import { buildImageFile, buildPdfFile } from '@test/fakes/fake-files';
 import { runImport } from '@test/run-import';
 
-import { saveEntitlement } from '@/features/billing/save-entitlement';
+import { saveEntitlement } from '@/features/billing/entitlement/save-entitlement';
 import { endExpiredExams } from '@/features/exam/expire-exam';
 import { startExam } from '@/features/exam/start-exam';
 import { retryImport } from '@/features/extraction/retry-import';

@@ -1,6 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
 
-import { getEntitlement } from '@/features/billing/entitlement-repository';
+import { getEntitlement } from '@/features/billing/entitlement/entitlement-repository';
 import {
   fitsFreeLimit,
   isUnrestricted,

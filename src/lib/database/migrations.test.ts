@@ -8,7 +8,7 @@ import { openSqliteConnection } from '@test/fakes/sqlite-connection';
 import { range } from 'es-toolkit';
 import sql from 'sql-template-tag';
 
-import { getEntitlement } from '@/features/billing/entitlement-repository';
+import { getEntitlement } from '@/features/billing/entitlement/entitlement-repository';
 import { getExamPlan } from '@/features/exam/exam-repository';
 import { findPendingPdf } from '@/features/extraction/extraction-repository';
 import { getLibrary } from '@/features/library/library-repository';

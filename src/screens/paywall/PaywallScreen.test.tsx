@@ -3,7 +3,7 @@ import { createTestServices } from '@test/create-test-services';
 import { setConnected } from '@test/fakes/net-info';
 import { pressButton, pressControl, reconnectNetwork, renderApp } from '@test/render-app';
 
-import { getEntitlement } from '@/features/billing/entitlement-repository';
+import { getEntitlement } from '@/features/billing/entitlement/entitlement-repository';
 import { hasProAccess } from '@/features/billing/tier-checks';
 
 async function openPaywall(services = createTestServices()) {

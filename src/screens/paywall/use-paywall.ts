@@ -3,9 +3,12 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { OUTCOME_MESSAGES, showBillingOutcome } from '@/features/billing/billing-messages';
-import { buildPlans, type Plan } from '@/features/billing/build-plans';
-import { type BillingOutcome, sendBillingRequest } from '@/features/billing/send-billing-request';
+import { OUTCOME_MESSAGES, showBillingOutcome } from '@/features/billing/purchase/billing-messages';
+import { buildPlans, type Plan } from '@/features/billing/purchase/build-plans';
+import {
+  type BillingOutcome,
+  sendBillingRequest,
+} from '@/features/billing/purchase/send-billing-request';
 import { hasProAccess } from '@/features/billing/tier-checks';
 import { useSettingsStore } from '@/features/settings/settings-store';
 import { subscribeToReconnect } from '@/lib/connectivity';

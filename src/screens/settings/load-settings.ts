@@ -1,4 +1,4 @@
-import { getEntitlement } from '@/features/billing/entitlement-repository';
+import { getEntitlement } from '@/features/billing/entitlement/entitlement-repository';
 import { countQuotaUsage } from '@/features/billing/tier-checks';
 import type { Quota } from '@/features/billing/tier-rules';
 import { countStudyData, type StudyDataCounts } from '@/features/settings/study-data-repository';

@@ -7,8 +7,8 @@ import { Callout } from '@/components/ui/Callout';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
-import { OUTCOME_MESSAGES } from '@/features/billing/billing-messages';
-import type { Plan } from '@/features/billing/build-plans';
+import { OUTCOME_MESSAGES } from '@/features/billing/purchase/billing-messages';
+import type { Plan } from '@/features/billing/purchase/build-plans';
 import type { PaywallController } from '@/screens/paywall/use-paywall';
 
 type PaywallFooterProps = PaywallController & {

@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/Chip';
 import { RaisedPressable } from '@/components/ui/Pressable';
 import { Radio } from '@/components/ui/Radio';
 import { Text } from '@/components/ui/Text';
-import type { Plan } from '@/features/billing/build-plans';
+import type { Plan } from '@/features/billing/purchase/build-plans';
 import type { ProductKind } from '@/types/billing';
 
 type PlanListProps = {

@@ -7,7 +7,7 @@ import { Mascot } from '@/components/ui/Mascot';
 import { Pressable } from '@/components/ui/Pressable';
 import { showToast } from '@/components/ui/show-toast';
 import { Text } from '@/components/ui/Text';
-import { describeEntitlement } from '@/features/billing/describe-entitlement';
+import { describeEntitlement } from '@/features/billing/entitlement/describe-entitlement';
 import { useServices } from '@/lib/use-services';
 import type { Entitlement } from '@/types/billing';
 

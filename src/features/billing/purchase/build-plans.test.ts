@@ -1,4 +1,4 @@
-import { buildPlans } from '@/features/billing/build-plans';
+import { buildPlans } from '@/features/billing/purchase/build-plans';
 import type { ProductKind } from '@/types/billing';
 
 function buildProduct(kind: ProductKind, price: number) {

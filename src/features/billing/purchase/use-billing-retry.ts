@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { showToast } from '@/components/ui/show-toast';
-import { PRODUCT_NAMES, showBillingOutcome } from '@/features/billing/billing-messages';
-import { sendBillingRequest } from '@/features/billing/send-billing-request';
+import { PRODUCT_NAMES, showBillingOutcome } from '@/features/billing/purchase/billing-messages';
+import { sendBillingRequest } from '@/features/billing/purchase/send-billing-request';
 import { hasProAccess } from '@/features/billing/tier-checks';
 import { updateSettings, useSettingsStore } from '@/features/settings/settings-store';
 import { isOnline, subscribeToReconnect } from '@/lib/connectivity';

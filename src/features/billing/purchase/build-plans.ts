@@ -1,7 +1,7 @@
 import { monthsInYear } from 'date-fns/constants';
 import { sortBy } from 'es-toolkit';
 
-import { PRODUCT_NAMES } from '@/features/billing/billing-messages';
+import { PRODUCT_NAMES } from '@/features/billing/purchase/billing-messages';
 import type { Product, ProductKind } from '@/types/billing';
 
 /** A product as the Paywall presents it. */

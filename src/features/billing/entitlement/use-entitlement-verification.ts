@@ -2,9 +2,12 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 
 import { showToast } from '@/components/ui/show-toast';
-import { showBillingOutcome } from '@/features/billing/billing-messages';
-import { getEntitlement } from '@/features/billing/entitlement-repository';
-import { getVerificationDelayMs, verifyEntitlement } from '@/features/billing/verify-entitlement';
+import { getEntitlement } from '@/features/billing/entitlement/entitlement-repository';
+import {
+  getVerificationDelayMs,
+  verifyEntitlement,
+} from '@/features/billing/entitlement/verify-entitlement';
+import { showBillingOutcome } from '@/features/billing/purchase/billing-messages';
 import { subscribeToReconnect } from '@/lib/connectivity';
 import { refreshQueries } from '@/lib/query-client';
 import { useServices } from '@/lib/use-services';

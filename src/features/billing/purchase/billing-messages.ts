@@ -1,5 +1,5 @@
 import { showToast } from '@/components/ui/show-toast';
-import type { BillingOutcome } from '@/features/billing/send-billing-request';
+import type { BillingOutcome } from '@/features/billing/purchase/send-billing-request';
 import type { ProductKind } from '@/types/billing';
 
 export const PRODUCT_NAMES: Record<ProductKind, string> = {

@@ -1,4 +1,4 @@
-import { saveEntitlement } from '@/features/billing/save-entitlement';
+import { saveEntitlement } from '@/features/billing/entitlement/save-entitlement';
 import { updateSettings } from '@/features/settings/settings-store';
 import { CancelledError } from '@/lib/cancellation';
 import { isOnline } from '@/lib/connectivity';

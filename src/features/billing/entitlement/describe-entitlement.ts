@@ -1,4 +1,4 @@
-import { PRODUCT_NAMES } from '@/features/billing/billing-messages';
+import { PRODUCT_NAMES } from '@/features/billing/purchase/billing-messages';
 import { formatDate } from '@/lib/format';
 import type { StoreEntitlement } from '@/types/billing';
 

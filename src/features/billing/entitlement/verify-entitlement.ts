@@ -1,7 +1,10 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { getEntitlement } from '@/features/billing/entitlement-repository';
-import { type EntitlementChange, saveEntitlement } from '@/features/billing/save-entitlement';
+import { getEntitlement } from '@/features/billing/entitlement/entitlement-repository';
+import {
+  type EntitlementChange,
+  saveEntitlement,
+} from '@/features/billing/entitlement/save-entitlement';
 import { isOnline } from '@/lib/connectivity';
 import type { Services } from '@/types/services';
 

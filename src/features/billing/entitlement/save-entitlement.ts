@@ -1,5 +1,8 @@
 import { applyTierLimits } from '@/features/billing/apply-tier-limits';
-import { getEntitlement, updateEntitlement } from '@/features/billing/entitlement-repository';
+import {
+  getEntitlement,
+  updateEntitlement,
+} from '@/features/billing/entitlement/entitlement-repository';
 import { recordExamExpiries } from '@/features/exam/expire-exam';
 import type { StoreEntitlement, Tier } from '@/types/billing';
 import type { StorageServices } from '@/types/services';

@@ -1,6 +1,6 @@
 import { START_TIME } from '@test/fakes/fake-clock';
 
-import { describeEntitlement } from '@/features/billing/describe-entitlement';
+import { describeEntitlement } from '@/features/billing/entitlement/describe-entitlement';
 
 it.each([
   ['Yearly · until 8 Jan 2028', 'yearly', new Date(2028, 0, 8).getTime()],

@@ -3,10 +3,13 @@ import { setConnected } from '@test/fakes/net-info';
 import { setTier } from '@test/set-tier';
 import { millisecondsInHour, minutesInDay } from 'date-fns/constants';
 
-import { getEntitlement } from '@/features/billing/entitlement-repository';
-import { saveEntitlement } from '@/features/billing/save-entitlement';
+import { getEntitlement } from '@/features/billing/entitlement/entitlement-repository';
+import { saveEntitlement } from '@/features/billing/entitlement/save-entitlement';
+import {
+  getVerificationDelayMs,
+  verifyEntitlement,
+} from '@/features/billing/entitlement/verify-entitlement';
 import { hasProAccess } from '@/features/billing/tier-checks';
-import { getVerificationDelayMs, verifyEntitlement } from '@/features/billing/verify-entitlement';
 
 async function createExpiredSubscriber() {
   const services = createTestServices();
