@@ -6,9 +6,9 @@ import {
   listCandidateQuestions,
   ruleBasedGenerator,
 } from '@/features/generation/rule-based-generator';
-import { createTimeSlicer } from '@/features/generation/time-slicer';
 import { splitPastedText } from '@/features/notes/split-pasted-text';
 import { QUESTION_TYPES } from '@/features/questions/question-format';
+import { createTimeSlicer } from '@/lib/time-slicer';
 import type { GenerationRequest } from '@/types/generation';
 import type { QuestionType } from '@/types/question';
 

@@ -19,11 +19,11 @@ import {
   createVocabulary,
   type Vocabulary,
 } from '@/features/generation/terms/vocabulary';
-import type { TimeSlicer } from '@/features/generation/time-slicer';
 import { findPassage } from '@/features/notes/find-passage';
 import type { Block, Sentence } from '@/features/notes/note-structure';
 import { parseBlocks } from '@/features/notes/parse-blocks';
 import { isRunOn } from '@/features/notes/split-sentences';
+import type { TimeSlicer } from '@/lib/time-slicer';
 import type { PageText } from '@/types/source';
 
 export type ParsedPage = PageText & { blocks: Block[]; sentences: Sentence[] };

@@ -5,7 +5,7 @@ import { createNotesProfile } from '@/features/generation/facts/notes-profile';
 import { MIN_FACT_SCORE, scoreFact } from '@/features/generation/facts/score-fact';
 import { getPassageKey } from '@/features/generation/question-identity';
 import { addFact, type FactIndex } from '@/features/generation/questions/fact-index';
-import type { TimeSlicer } from '@/features/generation/time-slicer';
+import type { TimeSlicer } from '@/lib/time-slicer';
 import type { PageText } from '@/types/source';
 
 /** The facts that share a span, best first. A passage gives at most one question of each type. */

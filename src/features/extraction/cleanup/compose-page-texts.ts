@@ -8,7 +8,7 @@ import { normalizeBullet } from '@/features/extraction/cleanup/list-markers';
 import { removeFigureText } from '@/features/extraction/cleanup/remove-figure-text';
 import { removeRunningText } from '@/features/extraction/cleanup/remove-running-text';
 import { readBlocks, type TextBlock } from '@/features/extraction/layout/read-blocks';
-import { createTimeSlicer } from '@/features/generation/time-slicer';
+import { createTimeSlicer } from '@/lib/time-slicer';
 import type { TextLayer } from '@/types/extraction';
 
 const LIST_INDENT = '  ';

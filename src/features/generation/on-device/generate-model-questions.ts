@@ -7,7 +7,7 @@ import { splitIntoPassages } from '@/features/generation/on-device/model-passage
 import { planRequests } from '@/features/generation/on-device/plan-requests';
 import { requestQuestions } from '@/features/generation/on-device/request-questions';
 import { formatIdentity, getPassageKey } from '@/features/generation/question-identity';
-import { createTimeSlicer } from '@/features/generation/time-slicer';
+import { createTimeSlicer } from '@/lib/time-slicer';
 import type { GenerationRequest } from '@/types/generation';
 import type { QuestionDraft } from '@/types/question';
 

@@ -1,8 +1,8 @@
 import { countWords, getPhraseKey, isTitleCase } from '@/features/generation/language/text';
 import { cleanLabel, isLabelShaped, splitLabel } from '@/features/generation/outline/labels';
-import type { TimeSlicer } from '@/features/generation/time-slicer';
 import { hasFinalPunctuation } from '@/features/notes/join-wrapped-lines';
 import { isTableBlock, type Block } from '@/features/notes/note-structure';
+import type { TimeSlicer } from '@/lib/time-slicer';
 
 export type PageBlock = Block & { pageIndex: number };
 

@@ -5,8 +5,8 @@ import { formatIdentity, getPassageKey } from '@/features/generation/question-id
 import { buildCandidate } from '@/features/generation/questions/build-candidates';
 import type { Candidate } from '@/features/generation/questions/candidate';
 import { rankPassages, type RegionLayout } from '@/features/generation/selection/rank-passages';
-import type { TimeSlicer } from '@/features/generation/time-slicer';
 import { QUESTION_TYPES } from '@/features/questions/question-format';
+import type { TimeSlicer } from '@/lib/time-slicer';
 import type { GenerationRequest } from '@/types/generation';
 import type { QuestionDraft, QuestionType } from '@/types/question';
 

@@ -3,7 +3,7 @@ import { maxBy, range } from 'es-toolkit';
 import type { Fact } from '@/features/generation/facts/fact';
 import type { Candidate } from '@/features/generation/questions/candidate';
 import { getRegion, type RegionLayout } from '@/features/generation/selection/rank-passages';
-import type { TimeSlicer } from '@/features/generation/time-slicer';
+import type { TimeSlicer } from '@/lib/time-slicer';
 
 const SAME_TYPE_PENALTY = { mcq: 0.45, tf: 0.8, short: 0.7 };
 const SAME_TRUTH_VALUE_PENALTY = 1;

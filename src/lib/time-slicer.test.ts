@@ -1,4 +1,4 @@
-import { createTimeSlicer } from '@/features/generation/time-slicer';
+import { createTimeSlicer } from '@/lib/time-slicer';
 
 describe('createTimeSlicer', () => {
   afterEach(() => jest.restoreAllMocks());
