@@ -9,5 +9,5 @@ module.exports = {
   orientation: expo.orientation,
   userInterfaceStyle: expo.userInterfaceStyle,
   platforms: [...expo.platforms, 'web'],
-  web: { favicon: '../assets/icon.png' },
+  web: { favicon: require.resolve('../assets/icon.png') },
 };
