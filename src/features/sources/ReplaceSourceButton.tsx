@@ -30,7 +30,8 @@ export function ReplaceSourceButton({ source, isInBatch }: ReplaceSourceButtonPr
     },
   });
 
-  const importLabel = initialPicker ? PICKER_LABELS[initialPicker] : 'Import something else';
+  const pickerLabel = initialPicker ? PICKER_LABELS[initialPicker] : 'Import something else';
+  const importLabel = errorCode === 'DISK_FULL' ? 'Import again' : pickerLabel;
   return (
     <Button
       label={isInBatch ? 'Skip this file' : importLabel}
