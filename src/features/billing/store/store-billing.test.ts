@@ -168,17 +168,6 @@ describe('purchase', () => {
     await expect(billing.purchase('yearly')).rejects.toThrow(CancelledError);
   });
 
-  it.each<[ProductKind, ProductKind]>([
-    ['yearly', 'monthly'],
-    ['monthly', 'lifetime'],
-    ['lifetime', 'lifetime'],
-  ])('does not charge for %s when %s is already active', async (kind, ownedKind) => {
-    const { store, billing } = setUpBilling([buildPurchase(ownedKind)]);
-
-    expect(await billing.purchase(kind)).toMatchObject({ entitlement: { product: ownedKind } });
-    expect(store.purchaseProduct).not.toHaveBeenCalled();
-  });
-
   it('sells lifetime to a subscriber', async () => {
     const { store, billing } = setUpBilling([buildPurchase('monthly')]);
     store.purchaseProduct.mockResolvedValue([buildPurchase('lifetime')]);
@@ -195,7 +184,6 @@ describe('purchase', () => {
     'finds the %s purchase that the store says is already owned',
     async (_state, purchase, expected) => {
       const { store, billing } = setUpBilling([purchase]);
-      store.listPurchases.mockResolvedValueOnce([]);
       store.purchaseProduct.mockRejectedValue(createNativeError('ALREADY_OWNED'));
 
       expect(await billing.purchase('yearly')).toEqual(expected);

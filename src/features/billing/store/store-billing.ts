@@ -3,7 +3,6 @@ import { Linking, Platform } from 'react-native';
 
 import {
   deriveEntitlement,
-  isRedundantPurchase,
   needsAcknowledgement,
   parseProducts,
   parsePurchases,
@@ -83,13 +82,8 @@ async function purchaseProduct(
   store: StoreBillingModule,
   kind: ProductKind,
 ): Promise<PurchaseResult> {
-  const owned = await getEntitlement(store);
-  if (isRedundantPurchase(kind, owned)) return { status: 'purchased', entitlement: owned };
-
-  const entitlement = await processPurchases(
-    store,
-    await requestPurchase(store, PRODUCT_IDS[kind]),
-  );
+  const purchases = await requestPurchase(store, PRODUCT_IDS[kind]);
+  const entitlement = await processPurchases(store, purchases);
   return entitlement.tier === 'pro' ? { status: 'purchased', entitlement } : { status: 'pending' };
 }
 

@@ -60,12 +60,7 @@ export function deriveEntitlement(purchases: readonly StorePurchase[]): StoreEnt
   return entitlements.at(-1) ?? { tier: 'free', product: null, expiresAt: null };
 }
 
-/** Google Play refunds a purchase after three days without one, and refuses one while pending. */
+/** Google Play refunds a purchase that stays unacknowledged for three days, unless it is pending. */
 export function needsAcknowledgement({ state, isAcknowledged }: StorePurchase): boolean {
   return state !== 'pending' && !isAcknowledged;
-}
-
-/** Google Play would bill a second subscription on top of the first. Only lifetime adds anything. */
-export function isRedundantPurchase(kind: ProductKind, { product }: StoreEntitlement): boolean {
-  return kind === 'lifetime' ? product === 'lifetime' : product !== null;
 }
