@@ -1,10 +1,10 @@
-import { quoteText } from '@/features/generation/language/text';
 import { createQuestionFormSchema, type QuestionForm } from '@/features/library/question-form';
+import { quoteNotes } from '@/features/questions/quote-notes';
 import type { Question } from '@/types/question';
 
 /**
- * Validates `form` and returns the edited question. An explanation argues for one prompt and one
- * answer, so if either changes it becomes a quotation of `passageText`, which is always true.
+ * Validates `form` and returns the edited question. An explanation applies to one prompt and one
+ * answer, so if either changes it becomes a quotation of `passageText`.
  */
 export function applyQuestionEdit(
   question: Question,
@@ -23,9 +23,7 @@ export function applyQuestionEdit(
     answer,
     options: isShortAnswer ? [] : texts,
     acceptedAnswers: isShortAnswer ? texts : [answer],
-    explanation: keepsExplanations
-      ? question.explanation
-      : `Your notes say: ${quoteText(passageText)}`,
+    explanation: keepsExplanations ? question.explanation : quoteNotes(passageText),
     optionExplanations: question.optionExplanations.filter(
       ({ option }) => keepsExplanations && texts.includes(option),
     ),

@@ -1,8 +1,8 @@
-const COMBINING_ACCENT = /[\u0300-\u036f]/g;
+import { removeAccents } from '@/lib/remove-accents';
 
 /** Returns `text` without the differences that a search ignores: case, accents and curly quotes. */
 export function foldText(text: string): string {
-  return text.normalize('NFKD').replace(COMBINING_ACCENT, '').replaceAll('’', "'").toLowerCase();
+  return removeAccents(text).replaceAll('’', "'").toLowerCase();
 }
 
 /** Returns the ranges of `text` whose folded form matches the global `pattern`. */

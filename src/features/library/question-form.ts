@@ -7,21 +7,18 @@ import {
   TRUE_FALSE_OPTIONS,
 } from '@/features/questions/question-format';
 import { getAnswerKey } from '@/features/quiz/grade-short-answer';
-import { replaceUnstorableCharacters } from '@/lib/storable-text';
+import { singleLineSchema } from '@/lib/single-line-schema';
 import type { Question, QuestionType } from '@/types/question';
 
-const MAX_PROMPT_LENGTH = 500;
 export const MAX_ACCEPTED_ANSWER_COUNT = 10;
 
+const MAX_PROMPT_LENGTH = 500;
 const MAX_ANSWER_LENGTH = 300;
 const TYPED_GAP = /(?<!\w)_{3,}(?!\w)/g;
 
 function createTextSchema(emptyMessage: string, maxLength: number): z.ZodString {
-  return z
-    .string()
-    .overwrite(replaceUnstorableCharacters)
-    .overwrite((text) => text.replace(/\s+/g, ' ').replace(TYPED_GAP, CLOZE_GAP))
-    .trim()
+  return singleLineSchema
+    .overwrite((text) => text.replace(TYPED_GAP, CLOZE_GAP))
     .min(1, emptyMessage)
     .max(maxLength, `Use ${maxLength} characters or fewer.`);
 }

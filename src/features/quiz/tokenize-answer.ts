@@ -1,4 +1,5 @@
-const ACCENT = /[\u0300-\u036f]/g;
+import { removeAccents } from '@/lib/remove-accents';
+
 const APOSTROPHE = /['’‘`ʼ]/g;
 const DASH = /[‐‑‒–—−]/g;
 const EXPONENT_START = /(?<=\d)(?=[⁻⁰¹²³⁴⁵⁶⁷⁸⁹])/g;
@@ -20,10 +21,8 @@ const TOKEN = new RegExp(
  * punctuation are dropped.
  */
 export function tokenizeAnswer(text: string): string[] {
-  const normalizedText = text
-    .replace(EXPONENT_START, '^')
-    .normalize('NFKD')
-    .replace(ACCENT, '')
+  // Exponents are marked first, because `removeAccents` turns 10⁹ into 109.
+  const normalizedText = removeAccents(text.replace(EXPONENT_START, '^'))
     .normalize('NFC')
     .replace(APOSTROPHE, '')
     .replace(DASH, '-')

@@ -1,15 +1,11 @@
 import { z } from 'zod';
 
-import { replaceUnstorableCharacters } from '@/lib/storable-text';
+import { singleLineSchema } from '@/lib/single-line-schema';
 
 export const MAX_SUBJECT_NAME_LENGTH = 60;
 
 export const subjectFormSchema = z.object({
-  name: z
-    .string()
-    .overwrite(replaceUnstorableCharacters)
-    .overwrite((name) => name.replace(/\s+/g, ' '))
-    .trim()
+  name: singleLineSchema
     .min(1, 'Give your subject a name.')
     .max(MAX_SUBJECT_NAME_LENGTH, `Use ${MAX_SUBJECT_NAME_LENGTH} characters or fewer.`),
   color: z.string(),

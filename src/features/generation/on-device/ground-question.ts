@@ -15,6 +15,7 @@ import { findQuestionFault } from '@/features/generation/validate-question';
 import { containsPhrase } from '@/features/notes/find-passage';
 import { FORMULA_PLACEHOLDER } from '@/features/notes/strip-markup';
 import { TRUE_FALSE_OPTIONS } from '@/features/questions/question-format';
+import { quoteNotes } from '@/features/questions/quote-notes';
 import { createRandomSource, deriveSeed, shuffleItems } from '@/lib/random';
 import type { QuestionDraft, QuestionType } from '@/types/question';
 
@@ -56,7 +57,7 @@ export function groundQuestion(
     options: [],
     answer,
     acceptedAnswers: [answer],
-    explanation: `Your notes say: ${quoteText(quote.replace(/\s+/g, ' '))}`,
+    explanation: quoteNotes(quote.replace(/\s+/g, ' ')),
     optionExplanations: [],
     pageIndex: passage.page.pageIndex,
     spanStart: first.spanStart,
