@@ -16,7 +16,10 @@ import type { Services } from '@/types/services';
 export function useScreenQuery<Data>(
   queryKey: QueryKey,
   loadData: (services: Services) => Promise<Data>,
-  options?: Pick<UseQueryOptions<Data>, 'placeholderData' | 'structuralSharing'>,
+  options?: Pick<
+    UseQueryOptions<Data>,
+    'placeholderData' | 'refetchInterval' | 'structuralSharing'
+  >,
 ): UseQueryResult<Data> {
   const services = useServices();
   return useQuery({

@@ -32,8 +32,6 @@ export function useAutoSync({ isPaused }: { isPaused: boolean }): void {
     mutationKey: MUTATION_KEY,
     // Mutations that share a scope run one at a time.
     scope: { id: 'sync' },
-    // A pending run that a newer one replaced is polled at this interval; the default of 0 spins.
-    gcTime: 500,
     mutationFn: async (signal: AbortSignal) =>
       runSync(services, { isConnected: await isOnline(), signal }),
     onError: showBackgroundWriteError,
