@@ -1,4 +1,3 @@
-import { notifyManager } from '@tanstack/react-query';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import type { TestServices } from '@test/create-test-services';
 import { setConnected } from '@test/fakes/net-info';
@@ -10,9 +9,6 @@ import type { Services } from '@/types/services';
 import { App } from '../App';
 
 configure({ asyncUtilTimeout: 15_000 });
-
-// Queries also settle between the steps of a test, outside any act() scope.
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 // The page viewer measures its image with this call, which jest-expo does not mock.
 jest.spyOn(Image, 'getSizeWithHeaders').mockImplementation();

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanupAsync } from '@testing-library/react-native/pure';
 import { setConnected } from '@test/fakes/net-info';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -24,3 +25,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 beforeEach(() => AsyncStorage.clear());
 beforeEach(() => setConnected(true));
+
+// Testing Library's own clean-up lets timers fire first, which would update the tree outside act().
+afterEach(cleanupAsync);
