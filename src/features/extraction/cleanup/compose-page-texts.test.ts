@@ -56,7 +56,7 @@ describe('page breaks', () => {
     expect(texts).toEqual(['A base turns red litmus paper blue.', BODY]);
   });
 
-  it('looks past a caption at the top of the next page', async () => {
+  it('skips a caption at the top of the next page', async () => {
     const texts = await readPageTexts([
       FIRST_PAGE,
       drawPage(['Figure 2: Dyes', '', 'mus paper blue.']),

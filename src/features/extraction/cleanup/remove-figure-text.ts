@@ -11,8 +11,8 @@ export function removeFigureText(blocks: readonly TextBlock[]): TextBlock[] {
   let runIndexes: number[] = [];
   texts.forEach((text, index) => {
     runIndexes = text !== null && SHORT_NUMBERS.test(text) ? [...runIndexes, index] : [];
-    if (runIndexes.length >= MIN_AXIS_LABEL_COUNT)
-      runIndexes.forEach((item) => axisIndexes.add(item));
+    if (runIndexes.length < MIN_AXIS_LABEL_COUNT) return;
+    for (const runIndex of runIndexes) axisIndexes.add(runIndex);
   });
   return blocks.filter(
     (block, index) =>

@@ -1,5 +1,3 @@
-import { sortBy, windowed } from 'es-toolkit';
-
 import { startsListItem } from '@/features/extraction/cleanup/list-markers';
 import { getCenterY, getRight } from '@/features/extraction/layout/geometry';
 import type { Row } from '@/features/extraction/layout/group-rows';
@@ -21,20 +19,20 @@ const LOWERCASE_START = /^[(“"‘]?\p{Ll}(?!\p{Lu})/u;
 const UNFINISHED_ENDING = /(?:\S[,-]| (?:the|an?|of|and|or|to|in|by|with|for|is|are|as))$/;
 const LABEL_START = /^[^\s:.,]+(?: [^\s:.,]+){0,3}(?::| [-–—=]) /;
 
-export type ColumnMetrics = { right: number; linePitchEm: number };
+type ColumnMetrics = { right: number; linePitchEm: number };
 
 export function measureColumn(rows: readonly Row[]): ColumnMetrics {
-  const wraps = windowed(rows, 2)
-    .flatMap(([row, nextRow]) =>
-      row && nextRow && continuesSentence(row.text, nextRow.text)
-        ? [{ pitchEm: getPitchEm(row, nextRow) }]
-        : [],
-    )
-    .filter(({ pitchEm }) => pitchEm >= MIN_LINE_PITCH_EM && pitchEm <= MAX_LINE_PITCH_EM);
-  const medianWrap = sortBy(wraps, ['pitchEm'])[Math.floor((wraps.length - 1) / 2)];
+  const pitchesEm = rows
+    .flatMap((row, index) => {
+      const nextRow = rows[index + 1];
+      return nextRow && continuesSentence(row.text, nextRow.text) ? [getPitchEm(row, nextRow)] : [];
+    })
+    .filter((pitchEm) => pitchEm >= MIN_LINE_PITCH_EM && pitchEm <= MAX_LINE_PITCH_EM)
+    .sort((first, second) => first - second);
+  const medianPitchEm = pitchesEm[Math.floor((pitchesEm.length - 1) / 2)];
   return {
     right: Math.max(...rows.map(getRight)),
-    linePitchEm: medianWrap?.pitchEm ?? DEFAULT_LINE_PITCH_EM,
+    linePitchEm: medianPitchEm ?? DEFAULT_LINE_PITCH_EM,
   };
 }
 
@@ -63,7 +61,7 @@ export function isWrappedRow(row: Row, nextRows: readonly Row[], column: ColumnM
   if (!nextRow || startsListItem(nextRow.text)) return false;
 
   const isInsideSentence = continuesSentence(row.text, nextRow.text);
-  if (!isInsideSentence && !isRunningText(row, nextRows)) return false;
+  if (!isInsideSentence && !isFlowingProse(row, nextRows)) return false;
 
   const tolerance = isInsideSentence ? TOLERANCES.insideSentence : TOLERANCES.beforeCapital;
   const heightRatio = Math.max(row.height, nextRow.height) / Math.min(row.height, nextRow.height);
@@ -77,7 +75,7 @@ export function isWrappedRow(row: Row, nextRows: readonly Row[], column: ColumnM
 }
 
 /** Notes written one to a line have labels or no full stops, and stay apart even when full. */
-function isRunningText(row: Row, [nextRow, thirdRow]: readonly Row[]): boolean {
+function isFlowingProse(row: Row, [nextRow, thirdRow]: readonly Row[]): boolean {
   if (!nextRow) return false;
   if (startsListItem(row.text)) return true;
   if (LABEL_START.test(nextRow.text)) {

@@ -1,5 +1,5 @@
-import { getBounds, getCenterY, getRight } from '@/features/extraction/layout/geometry';
-import type { Box, TextFragment } from '@/types/extraction';
+import { getBounds, getCenterX, getCenterY, getRight } from '@/features/extraction/layout/geometry';
+import type { TextFragment } from '@/types/extraction';
 
 const FINAL_OPERATOR = /[=+−×≈]$/;
 const MAX_OPERATOR_GAP_EM = 1;
@@ -46,8 +46,4 @@ function findFractionParts(
     .find(
       (parts) => Math.abs(getBounds(parts).left - getRight(operator)) < MAX_OPERATOR_GAP_EM * em,
     );
-}
-
-function getCenterX({ left, width }: Box): number {
-  return left + width / 2;
 }

@@ -12,6 +12,10 @@ export function getBottom({ top, height }: Box): number {
   return top + height;
 }
 
+export function getCenterX({ left, width }: Box): number {
+  return left + width / 2;
+}
+
 export function getCenterY({ top, height }: Box): number {
   return top + height / 2;
 }

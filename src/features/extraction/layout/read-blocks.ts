@@ -21,6 +21,12 @@ export type TextBlock =
 /** Returns the paragraphs, list items and table rows of a page in reading order. */
 export function readBlocks(segments: readonly TextFragment[]): TextBlock[] {
   const columns = splitColumns(segments).map((column) => readColumn(groupRows(column)));
+  joinColumnBreaks(columns);
+  return columns.flat();
+}
+
+/** Moves the rest of a split paragraph to the column where it starts. Changes `columns` in place. */
+function joinColumnBreaks(columns: TextBlock[][]): void {
   columns.forEach((blocks, index) => {
     const [firstBlock] = blocks;
     if (firstBlock?.kind !== 'paragraph') return;
@@ -36,7 +42,6 @@ export function readBlocks(segments: readonly TextFragment[]): TextBlock[] {
     openLines.push(...firstBlock.lines);
     blocks.shift();
   });
-  return columns.flat();
 }
 
 function readColumn(rows: readonly Row[]): TextBlock[] {

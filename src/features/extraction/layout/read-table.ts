@@ -22,7 +22,7 @@ const SECTION_NUMBER = /^(?:\d{1,2}(?:\.\d+)*|[IVX]+)$/;
 type Cell = Box & { lines: string[] };
 
 /** `lineCount` exceeds the number of `rows` where cells wrap. */
-export type Table = { rows: Cell[][]; lineCount: number };
+type Table = { rows: Cell[][]; lineCount: number };
 
 /** Reads the table that starts at the first of `lines`, if there is one. */
 export function readTable(lines: readonly Row[], fontHeight: number): Table | null {
@@ -73,12 +73,10 @@ function takeRowLines(lines: readonly Row[], fontHeight: number): Row[] {
 }
 
 function splitCells(lines: readonly Row[], minGap: number): Cell[] {
+  const segments = lines.flatMap((line) => line.segments);
   const groups: TextFragment[][] = [];
   let right = -Infinity;
-  for (const segment of sortBy(
-    lines.flatMap((line) => line.segments),
-    ['left'],
-  )) {
+  for (const segment of sortBy(segments, ['left'])) {
     if (segment.left - right >= minGap) groups.push([]);
     groups.at(-1)?.push(segment);
     right = Math.max(right, getRight(segment));
