@@ -2,9 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { createTestServices } from '@test/create-test-services';
 import { setConnected } from '@test/fakes/net-info';
 import { pressButton, pressControl, reconnectNetwork, renderApp } from '@test/render-app';
+import { AccessibilityInfo } from 'react-native';
 
 import { getEntitlement } from '@/features/billing/entitlement/entitlement-repository';
 import { hasProAccess } from '@/features/billing/tier-checks';
+
+import type { BillingMode } from '../../../dev/billing/fake-billing';
 
 async function openPaywall(services = createTestServices()) {
   renderApp(services);
@@ -14,7 +17,7 @@ async function openPaywall(services = createTestServices()) {
   return services;
 }
 
-async function purchaseInMode(mode) {
+async function purchaseInMode(mode: BillingMode) {
   const services = await openPaywall();
   await screen.findByText('$29.99');
   services.billing.setMode(mode);
@@ -22,7 +25,7 @@ async function purchaseInMode(mode) {
   return services;
 }
 
-/** Opens the Paywall for a store account whose purchase the app has not heard of. */
+/** Opens the Paywall for a store account whose purchase the app has not recorded. */
 async function openPaywallAsUnknownSubscriber() {
   const services = createTestServices();
   services.billing.subscribe = () => () => {};
@@ -103,6 +106,13 @@ describe('a purchase', () => {
     const { database } = await purchaseInMode('pending');
     await screen.findByText(/awaiting approval/);
     expect(await hasProAccess(database)).toBe(false);
+  });
+
+  it('tells screen readers once that it awaits approval', async () => {
+    const announceMessage = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    await purchaseInMode('pending');
+    await screen.findByText(/awaiting approval/);
+    expect(announceMessage.mock.calls).toEqual([[expect.stringContaining('awaiting approval')]]);
   });
 
   it('closes the Paywall when it is approved', async () => {

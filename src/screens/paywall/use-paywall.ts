@@ -1,9 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
-import { OUTCOME_MESSAGES, showBillingOutcome } from '@/features/billing/purchase/billing-messages';
+import { showBillingOutcome } from '@/features/billing/purchase/billing-messages';
 import { buildPlans, type Plan } from '@/features/billing/purchase/build-plans';
 import {
   type BillingOutcome,
@@ -37,15 +36,12 @@ export function usePaywall(): PaywallController {
 
   const request = useWrite(sendBillingRequest, {
     onSuccess: (outcome) => {
-      if (outcome === 'cancelled') return;
+      // While the Paywall stays open, its footer shows the outcome.
       const isClosing = outcome === 'purchased' || outcome === 'restored';
       if (isClosing || !navigation.isFocused()) showBillingOutcome(outcome);
-      // The footer shows this message, but iOS has no live regions.
-      else AccessibilityInfo.announceForAccessibility(OUTCOME_MESSAGES[outcome]);
     },
   });
 
-  // Not `useProAccess`: a covered screen can hold an outdated result under that query's key.
   const { data: isPro } = useScreenQuery(['paywallProAccess'], ({ database }) =>
     hasProAccess(database),
   );
