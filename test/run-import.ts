@@ -2,15 +2,15 @@ import { importFiles, type ImportInput } from '@/features/extraction/import-file
 import { listPages } from '@/features/sources/page-repository';
 import { getSource } from '@/features/sources/source-repository';
 import type { PickedFile } from '@/types/extraction';
-import type { Services } from '@/types/services';
+import type { StorageServices } from '@/types/services';
 
-export async function readStoredSource({ database }: Services, sourceId: string) {
+export async function readStoredSource({ database }: StorageServices, sourceId: string) {
   return { ...(await getSource(database, sourceId)), pages: await listPages(database, sourceId) };
 }
 
 /** Imports `files`, by default for a quick quiz, and returns each source with its pages. */
 export async function runImport(
-  services: Services,
+  services: Parameters<typeof importFiles>[0],
   files: PickedFile[],
   overrides: Partial<ImportInput> = {},
 ) {

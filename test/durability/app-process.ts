@@ -7,11 +7,11 @@ import { nodeCrypto } from '@test/fakes/node-crypto';
 import { wrapSqlJsDatabase } from '@test/fakes/sqlite-connection';
 import initSqlJs from 'sql.js';
 
+import { ExtractionError } from '@/features/extraction/extraction-error';
 import { ruleBasedGenerator } from '@/features/generation/rule-based-generator';
 import { createProgressSync } from '@/features/sync/cloud/create-progress-sync';
 import { createDatabase } from '@/lib/database/create-database';
 import type { SqliteConnection } from '@/types/database';
-import { ExtractionError } from '@/types/extraction';
 
 import {
   createFakeCloudFileStore,
@@ -31,9 +31,7 @@ export type StoredState = {
 /** Tells whether the write with this zero-based index fails. */
 export type FailureRule = (writeIndex: number) => boolean;
 
-export type AppProcess = Awaited<ReturnType<typeof startProcess>>;
-
-export type ProcessServices = AppProcess['services'];
+export type ProcessServices = Awaited<ReturnType<typeof startProcess>>['services'];
 
 export const EMPTY_STATE: StoredState = {
   databaseFile: new Uint8Array(),

@@ -130,7 +130,7 @@ describe('A failed write while syncing', () => {
     for (const { faults } of (await getRuns()).failures) expect(faults).toEqual([]);
   });
 
-  it('rejects instead of blaming the cloud', async () => {
+  it('rejects without recording a cloud error', async () => {
     for (const failure of (await getRuns()).failures) {
       expect(failure).toMatchObject({
         isRejected: true,

@@ -1,6 +1,12 @@
 import {
+  type ComponentType,
   createContext,
+  type Dispatch,
   Fragment,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+  type SetStateAction,
   use,
   useId,
   useImperativeHandle,
@@ -10,12 +16,20 @@ import {
 
 export { View as BottomSheetBackdrop, ScrollView as BottomSheetScrollView } from 'react-native';
 
+type SheetsById = Record<string, ReactNode>;
+
+type ModalProps = PropsWithChildren<{
+  ref: Ref<{ present: () => void; dismiss: () => void }>;
+  handleComponent: ComponentType;
+  onDismiss: () => void;
+}>;
+
 const SheetContext = createContext({ close: () => {} });
-const HostContext = createContext(null);
+const HostContext = createContext<Dispatch<SetStateAction<SheetsById>>>(() => {});
 
 /** Renders open sheets after its children, as the library's portal does. */
-export function BottomSheetModalProvider({ children }) {
-  const [sheetsById, setSheetsById] = useState({});
+export function BottomSheetModalProvider({ children }: PropsWithChildren) {
+  const [sheetsById, setSheetsById] = useState<SheetsById>({});
   return (
     <HostContext value={setSheetsById}>
       {children}
@@ -27,7 +41,12 @@ export function BottomSheetModalProvider({ children }) {
 }
 
 /** The library's own mock always renders its children. This one opens and closes. */
-export function BottomSheetModal({ ref, handleComponent: Handle, onDismiss, children }) {
+export function BottomSheetModal({
+  ref,
+  handleComponent: Handle,
+  onDismiss,
+  children,
+}: ModalProps) {
   const id = useId();
   const setSheetsById = use(HostContext);
   const [isOpen, setIsOpen] = useState(false);

@@ -2,22 +2,24 @@ import { buildImageFile, buildPdfFile } from '@test/fakes/fake-files';
 
 import type { CameraResult, PickedFile } from '@/types/extraction';
 
+const CAMERA_SHOT = buildImageFile({ name: null, kind: 'scan' });
+
 /** Like a real picker, it can return several files although `allowsMultiple` is false. */
 export function createFakeFilePicker({
   images = [buildImageFile()],
   pdfs = [buildPdfFile()],
-  cameraShot = buildImageFile({ name: null, kind: 'scan' }),
   isCameraDenied = false,
 } = {}) {
+  const discardedFiles: PickedFile[] = [];
   const picker = {
-    discardedFiles: [] as PickedFile[],
+    discardedFiles,
     hasOpenedSettings: false,
     takePhoto: async (): Promise<CameraResult> =>
-      isCameraDenied ? { status: 'denied' } : { status: 'captured', file: cameraShot },
+      isCameraDenied ? { status: 'denied' } : { status: 'captured', file: CAMERA_SHOT },
     pickImages: async () => images,
     pickPdfs: async () => pdfs,
     discardFiles: async (files: readonly PickedFile[]) => {
-      picker.discardedFiles.push(...files);
+      discardedFiles.push(...files);
     },
     openSystemSettings: async () => {
       picker.hasOpenedSettings = true;

@@ -142,7 +142,7 @@ describe('An exam with a 5-minute timer', () => {
     expect(await screen.findByText('Review due (9)')).toBeOnTheScreen();
   });
 
-  it('leaves Home once its results have been opened', async () => {
+  it('is no longer offered on Home once its results have been opened', async () => {
     await startTimedExam();
     restartApp(services);
     await advanceClock(services, 60);

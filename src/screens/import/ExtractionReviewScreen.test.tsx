@@ -153,7 +153,7 @@ describe('a failed source', () => {
     expect(await listUnsavedSources(services.database)).toMatchObject([{ title: 'Lecture 4' }]);
   });
 
-  it('is deleted without a question when its quick quiz is left', async () => {
+  it('is deleted without confirmation when its quick quiz is left', async () => {
     const services = await openUnsavedSource(FAILED_SOURCE);
     await screen.findByText('This file couldn’t be opened.');
     await pressButton('Back');

@@ -9,10 +9,10 @@ import {
   unsupportedTextRecognizer,
 } from '@test/fakes/fake-text-recognizer';
 import { fillField, pressButton, renderApp } from '@test/render-app';
+import { runImport } from '@test/run-import';
 import { setTier } from '@test/set-tier';
 import { range } from 'es-toolkit';
 
-import { importFiles } from '@/features/extraction/import-files';
 import { listUnsavedSources } from '@/features/sources/source-repository';
 import type { Tier } from '@/types/billing';
 import type { Services } from '@/types/services';
@@ -183,16 +183,10 @@ describe('extraction in progress', () => {
 
   it('can be retried after a restart', async () => {
     const services = createTestServices();
-    await new Promise((onProgress) => {
-      void importFiles(
-        { ...services, textRecognizer: slowTextRecognizer },
-        {
-          files: [buildImageFile()],
-          subjectId: null,
-          signal: new AbortController().signal,
-          onProgress,
-        },
-      );
+    const stalledServices = { ...services, textRecognizer: slowTextRecognizer };
+    // The first progress report follows the storing of the file. The import then never finishes.
+    await new Promise((resolve) => {
+      void runImport(stalledServices, [buildImageFile()], { onProgress: resolve });
     });
     renderApp(services);
     await pressButton(/Continue with Whiteboard/);

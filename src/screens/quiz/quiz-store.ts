@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { QuizStep } from '@/features/quiz/advance-session';
 import type { Verdict } from '@/features/quiz/answer-actions';
 
-export type ActiveQuestion = { step: QuizStep; shownAt: number; response: string };
+type ActiveQuestion = { step: QuizStep; shownAt: number; response: string };
 
 export type QuizState =
   | { phase: 'loading' }

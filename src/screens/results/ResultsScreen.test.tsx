@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { addQuestions, addSavedQuestion, addSource, addSubject } from '@test/builders';
-import { createTestServices } from '@test/create-test-services';
+import { createTestServices, type TestServices } from '@test/create-test-services';
 import { missAndContinue, submitOption } from '@test/quiz-steps';
 import { fillField, pressButton, renderApp, restartApp } from '@test/render-app';
 import { setTier } from '@test/set-tier';
@@ -11,7 +11,7 @@ import { removeFromReview } from '@/features/review/review-actions';
 import { getSource, listUnsavedSources } from '@/features/sources/source-repository';
 
 /** Answers "Prompt 1" correctly and misses "Prompt 2". */
-async function finishQuickQuiz(services) {
+async function finishQuickQuiz(services: TestServices) {
   const source = await addSource(services);
   const questions = await addQuestions(services, source.id, 2);
   await startRound(services, { questionIds: questions.map(({ id }) => id) });
@@ -81,7 +81,7 @@ describe('Results of a quick quiz', () => {
   });
 });
 
-it('does not blame the Free limit for a miss that was removed from review', async () => {
+it('offers to add a miss that was removed from review', async () => {
   const services = createTestServices();
   const { question } = await addSavedQuestion(services);
   const sessionId = await startRound(services, { questionIds: [question.id] });

@@ -4,6 +4,7 @@ import { createTestServices } from '@test/create-test-services';
 import { setConnected } from '@test/fakes/net-info';
 import { missAndContinue, startPracticeFromHome, submitOption } from '@test/quiz-steps';
 import { advanceClock, pressButton, renderApp } from '@test/render-app';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 async function createServicesWithMiss() {
   const services = createTestServices();
@@ -12,7 +13,7 @@ async function createServicesWithMiss() {
   return services;
 }
 
-async function openQueueAfterMiss({ elapsedMinutes }) {
+async function openQueueAfterMiss({ elapsedMinutes }: { elapsedMinutes: number }) {
   const services = await createServicesWithMiss();
   renderApp(services);
   await pressButton('Review');
@@ -37,9 +38,9 @@ describe('Review Queue', () => {
     expect(await screen.findByText('Missed once')).toBeOnTheScreen();
   });
 
-  it('shows an item when its due time passes without any event', async () => {
+  it('shows an item when its due time passes without a clock event', async () => {
     const services = await createServicesWithMiss();
-    const dueAt = services.clock.getNow() + 600_000;
+    const dueAt = services.clock.getNow() + 10 * millisecondsInMinute;
     const getNow = jest.spyOn(services.clock, 'getNow').mockReturnValue(dueAt - 200);
     renderApp(services);
     await pressButton('Review');
