@@ -9,7 +9,7 @@ import type { Services } from '@/types/services';
 import { devBilling } from './billing/dev-billing';
 import { BILLING_MODES } from './billing/fake-billing';
 import { setOwnedProduct } from './billing/set-owned-product';
-import { advanceClock } from './dev-clock';
+import { advanceClock, notifyClockListeners } from './dev-clock';
 import { denyCamera } from './extraction/browser-file-picker';
 import { loadSampleLibrary } from './sample-library/load-sample-library';
 import { devCloudFileStore } from './sync/dev-cloud-file-store';
@@ -27,8 +27,7 @@ export function registerCommands(services: Services): void {
     denyCamera,
     loadSampleLibrary: async () => {
       await loadSampleLibrary(services);
-      // A clock event makes the visible screen reload its data.
-      advanceClock(0);
+      notifyClockListeners();
     },
     loadSyntheticLibrary: async (size: LibrarySize = 'usual') => {
       await loadSyntheticLibrary(services, size);

@@ -23,6 +23,11 @@ export const devClock: Clock = {
   },
 };
 
+/** Sends a clock event, on which the app reloads its queries, without changing the time. */
+export function notifyClockListeners(): void {
+  advanceClock(0);
+}
+
 export function advanceClock(minutes: number): void {
   offsetStore.setState(({ offsetMs }) => ({ offsetMs: offsetMs + minutes * millisecondsInMinute }));
 }

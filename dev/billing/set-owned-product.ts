@@ -2,7 +2,7 @@ import { saveEntitlement } from '@/features/billing/entitlement/save-entitlement
 import type { ProductKind } from '@/types/billing';
 import type { StorageServices } from '@/types/services';
 
-import { advanceClock } from '../dev-clock';
+import { notifyClockListeners } from '../dev-clock';
 import { devBilling } from './dev-billing';
 
 /** Buys `product` in the fake store, or refunds it (null), and waits until the app has the tier. */
@@ -13,6 +13,5 @@ export async function setOwnedProduct(
   devBilling.setMode('grant');
   devBilling.setOwnedProduct(product);
   await saveEntitlement(services, await devBilling.currentEntitlement());
-  // A clock event makes the visible screen reload its data.
-  advanceClock(0);
+  notifyClockListeners();
 }

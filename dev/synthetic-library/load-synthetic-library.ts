@@ -130,7 +130,7 @@ function buildSourceRows(
   };
 }
 
-/** Inserts in batches, because the repositories' one statement a row would take minutes. */
+/** Inserts in batches, because one statement for each row would take minutes. */
 async function insertRows(
   transaction: Transaction,
   table: string,
