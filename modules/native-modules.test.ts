@@ -7,7 +7,7 @@ import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
 import { memoize } from 'es-toolkit';
 
-import { EXTRACTION_ERROR_CODES } from '@/types/extraction';
+import { EXTRACTION_ERROR_CODES } from '@/features/extraction/extraction-error';
 
 // These checks need neither Xcode nor the Android SDK. They do not check types.
 

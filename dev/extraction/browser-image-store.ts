@@ -1,6 +1,7 @@
 import { once } from 'es-toolkit';
 
-import { ExtractionError, type ImageStore } from '@/types/extraction';
+import { ExtractionError } from '@/features/extraction/extraction-error';
+import type { ImageStore } from '@/types/extraction';
 
 import { writeFile } from './file-worker';
 

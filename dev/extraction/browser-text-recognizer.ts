@@ -1,13 +1,9 @@
 import { meanBy, sumBy } from 'es-toolkit';
 import type { Line, Word, Worker } from 'tesseract.js';
 
+import { ExtractionError } from '@/features/extraction/extraction-error';
 import { assertNotCancelled } from '@/lib/cancellation';
-import {
-  ExtractionError,
-  type RecognizedLine,
-  type RecognizedPage,
-  type TextRecognizer,
-} from '@/types/extraction';
+import type { RecognizedLine, RecognizedPage, TextRecognizer } from '@/types/extraction';
 
 import { dewarpImage } from './dewarp-image';
 import { decodeImage, isBlankImage, prepareImage } from './prepare-image';

@@ -1,4 +1,4 @@
-import { ExtractionError } from '@/types/extraction';
+import { ExtractionError } from '@/features/extraction/extraction-error';
 
 /** Returns the context of a new white canvas. */
 export function createContext(width: number, height: number): CanvasRenderingContext2D {

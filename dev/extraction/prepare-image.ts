@@ -1,4 +1,4 @@
-import { ExtractionError } from '@/types/extraction';
+import { ExtractionError } from '@/features/extraction/extraction-error';
 
 import { createContext, readBrightness } from './canvas';
 import { fetchBlob } from './fetch-blob';

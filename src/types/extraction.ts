@@ -1,24 +1,6 @@
-import type { SourceErrorCode, SourceKind } from '@/types/source';
+import type { SourceKind } from '@/types/source';
 
-export const EXTRACTION_ERROR_CODES = [
-  'PASSWORD_PROTECTED',
-  'DAMAGED_FILE',
-  'RECOGNITION_UNSUPPORTED',
-  'DISK_FULL',
-] as const satisfies readonly SourceErrorCode[];
-
-export type ExtractionErrorCode = (typeof EXTRACTION_ERROR_CODES)[number];
-
-/** What `TextRecognizer`, `PdfReader` and `ImageStore` reject with. */
-export class ExtractionError extends Error {
-  override name = 'ExtractionError';
-  readonly code: ExtractionErrorCode;
-
-  constructor(code: ExtractionErrorCode, options?: ErrorOptions) {
-    super(`Extraction failed with code ${code}`, options);
-    this.code = code;
-  }
-}
+// `TextRecognizer`, `PdfReader` and `ImageStore` reject with an `ExtractionError`.
 
 // Coordinates start at the top left of the upright page. A page and its boxes share one unit,
 // pixels or points, on both axes.

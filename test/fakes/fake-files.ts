@@ -1,4 +1,5 @@
-import type { ExtractionErrorCode, PickedFile, TextLayer } from '@/types/extraction';
+import type { ExtractionErrorCode } from '@/features/extraction/extraction-error';
+import type { PickedFile, TextLayer } from '@/types/extraction';
 
 // A fake file's URI holds its content as JSON, so the fakes need no shared file system.
 

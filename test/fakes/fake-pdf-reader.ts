@@ -1,6 +1,7 @@
 import { decodeFakeUri, encodeFakeUri, layOutText } from '@test/fakes/fake-files';
 
-import { ExtractionError, type PdfReader } from '@/types/extraction';
+import { ExtractionError } from '@/features/extraction/extraction-error';
+import type { PdfReader } from '@/types/extraction';
 
 export const PDF_PAGE_TEXTS = [
   'Ribosomes assemble proteins from amino acids.',

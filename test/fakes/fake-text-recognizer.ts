@@ -1,7 +1,8 @@
 import { decodeFakeUri, layOutText } from '@test/fakes/fake-files';
 
+import { ExtractionError } from '@/features/extraction/extraction-error';
 import { CancelledError } from '@/lib/cancellation';
-import { ExtractionError, type RecognizedPage, type TextRecognizer } from '@/types/extraction';
+import type { RecognizedPage, TextRecognizer } from '@/types/extraction';
 
 export const RECOGNIZED_TEXT = 'Mitochondria make most of the ATP in a cell.';
 

@@ -12,9 +12,9 @@ import { setTier } from '@test/set-tier';
 import { range } from 'es-toolkit';
 
 import { TierLimitError } from '@/features/billing/tier-rules';
+import { ExtractionError } from '@/features/extraction/extraction-error';
 import { listUnsavedSources } from '@/features/sources/source-repository';
 import { CancelledError } from '@/lib/cancellation';
-import { ExtractionError } from '@/types/extraction';
 import type { Services } from '@/types/services';
 
 async function createProServices(overrides: Partial<Services> = {}) {

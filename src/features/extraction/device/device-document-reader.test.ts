@@ -4,7 +4,7 @@ import {
   devicePdfReader,
   deviceTextRecognizer,
 } from '@/features/extraction/device/device-document-reader';
-import { EXTRACTION_ERROR_CODES } from '@/types/extraction';
+import { EXTRACTION_ERROR_CODES } from '@/features/extraction/extraction-error';
 
 jest.mock('expo', () => ({ requireOptionalNativeModule: jest.fn() }));
 
@@ -76,7 +76,7 @@ it('closes its own document after a later one was opened', async () => {
   expect(nativeModule.closeDocument.mock.calls).toEqual([[firstId]]);
 });
 
-it.each(EXTRACTION_ERROR_CODES)('passes on the native error code %s', async (code) => {
+it.each(EXTRACTION_ERROR_CODES)('propagates the native error code %s', async (code) => {
   installNativeModule().openDocument.mockRejectedValue(
     Object.assign(new Error('Failed'), { code }),
   );

@@ -1,13 +1,9 @@
 import { requireOptionalNativeModule } from 'expo';
 import { z } from 'zod';
 
+import { EXTRACTION_ERROR_CODES, ExtractionError } from '@/features/extraction/extraction-error';
 import { getNativeErrorCode } from '@/lib/native-error';
-import {
-  EXTRACTION_ERROR_CODES,
-  ExtractionError,
-  type PdfReader,
-  type TextRecognizer,
-} from '@/types/extraction';
+import type { PdfReader, TextRecognizer } from '@/types/extraction';
 
 type DocumentReaderModule = {
   recognizeText: (imageUri: string) => Promise<unknown>;

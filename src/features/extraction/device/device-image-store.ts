@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { ExtractionError, type ImageStore } from '@/types/extraction';
+import { ExtractionError } from '@/features/extraction/extraction-error';
+import type { ImageStore } from '@/types/extraction';
 
 const STORE_DIRECTORY_NAME = 'page-images';
 

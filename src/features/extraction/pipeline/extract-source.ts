@@ -2,8 +2,8 @@ import { throttle } from 'es-toolkit';
 
 import { composePageTexts } from '@/features/extraction/cleanup/compose-page-texts';
 import { deleteOrphanedFiles } from '@/features/extraction/delete-orphaned-files';
+import { getErrorCode } from '@/features/extraction/extraction-error';
 import { deleteStagedRows, findPendingPdf } from '@/features/extraction/extraction-repository';
-import { getErrorCode } from '@/features/extraction/get-error-code';
 import type { PageProgress, ProgressOptions } from '@/features/extraction/import-progress';
 import { isEmptyPageText } from '@/features/extraction/page-quality';
 import {

@@ -1,11 +1,11 @@
 import { partition } from 'es-toolkit';
 
-import { getErrorCode } from '@/features/extraction/get-error-code';
+import { type ExtractionErrorCode, getErrorCode } from '@/features/extraction/extraction-error';
 import { isValidPageRange, type PageRange } from '@/features/extraction/import-limits';
 import { getFileTitle } from '@/features/extraction/pipeline/source-title';
 import { MAX_PAGE_COUNT } from '@/features/notes/note-limits';
 import { assertNotCancelled, CancelledError, rejectOnCancel } from '@/lib/cancellation';
-import type { ExtractionErrorCode, PdfReader, PickedFile } from '@/types/extraction';
+import type { PdfReader, PickedFile } from '@/types/extraction';
 import type { Services } from '@/types/services';
 import type { Source } from '@/types/source';
 

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
+import { type ExtractionErrorCode, getErrorCode } from '@/features/extraction/extraction-error';
 import type { PendingPdf } from '@/features/extraction/extraction-repository';
-import { getErrorCode } from '@/features/extraction/get-error-code';
 import type { PageProgress, ProgressOptions } from '@/features/extraction/import-progress';
 import {
   type SegmentedPage,
@@ -10,7 +10,7 @@ import {
 } from '@/features/extraction/layout/segment-page';
 import { hasUsableText } from '@/features/extraction/pipeline/text-layer-quality';
 import { assertNotCancelled, rejectOnCancel } from '@/lib/cancellation';
-import type { ExtractionErrorCode, ExtractionServices } from '@/types/extraction';
+import type { ExtractionServices } from '@/types/extraction';
 import type { SourcePage } from '@/types/source';
 
 /** About 200 dpi on A4, which recognition needs for small print. */
@@ -22,7 +22,7 @@ const UNREAD_CONTENT: SegmentedPage = { width: 0, height: 0, fragments: [], conf
 export type ReaderServices = Omit<ExtractionServices, 'filePicker'>;
 
 /** Only a page's text and boxes stay in memory; its image is on disk before the next page starts. */
-export type ExtractedPage = Pick<SourcePage, 'pageIndex' | 'imageUri'> & {
+type ExtractedPage = Pick<SourcePage, 'pageIndex' | 'imageUri'> & {
   content: SegmentedPage;
   errorCode: ExtractionErrorCode | null;
 };

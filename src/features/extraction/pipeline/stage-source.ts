@@ -1,6 +1,6 @@
 import { deleteOrphanedFiles } from '@/features/extraction/delete-orphaned-files';
+import { getErrorCode } from '@/features/extraction/extraction-error';
 import { insertPendingPdf, type PendingPdf } from '@/features/extraction/extraction-repository';
-import { getErrorCode } from '@/features/extraction/get-error-code';
 import type { SourcePlan } from '@/features/extraction/pipeline/plan-sources';
 import { insertPages } from '@/features/sources/page-repository';
 import { resolveImportSubjectId } from '@/features/sources/resolve-import-subject';

@@ -1,7 +1,7 @@
-import { getErrorCode } from '@/features/extraction/get-error-code';
+import { getErrorCode } from '@/features/extraction/extraction-error';
 
 it.each(['database or disk is full', 'disk I/O error'])(
-  'does not blame the file for "%s"',
+  'returns DISK_FULL for the SQLite message "%s"',
   (message) => {
     expect(getErrorCode(new Error(message))).toBe('DISK_FULL');
   },
