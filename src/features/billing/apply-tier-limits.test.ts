@@ -75,7 +75,7 @@ describe('a downgrade', () => {
   it('keeps the most recently studied subject active', async () => {
     const { questions } = await addStudiedSubject('Biology');
     await addStudiedSubject('History');
-    await answerQuestion(services, questions[0]!, { correct: true });
+    await answerQuestion(services, questions[0], { correct: true });
     await setTier(services, 'free');
     expect(await listLockedSubjectNames()).toEqual(['History']);
   });
@@ -121,7 +121,7 @@ describe('a downgrade', () => {
     const { subject, questions } = await addStudiedSubject('Biology');
     await addSources(subject.id, ['A', 'B', 'C']);
     await setTier(services, 'free');
-    expect(await listSuspendedQuestionIds()).toEqual([questions[0]!.id]);
+    expect(await listSuspendedQuestionIds()).toEqual([questions[0].id]);
   });
 
   it('keeps the 30 soonest items active', async () => {
@@ -159,9 +159,9 @@ describe('after a downgrade', () => {
   it('keeps an item suspended when its question is answered', async () => {
     const { questions } = await addStudiedSubject('Biology');
     await addStudiedSubject('History');
-    await missAcrossDowngrade(questions[0]!);
+    await missAcrossDowngrade(questions[0]);
     await services.database.runTransaction(applyTierLimits);
-    expect(await listSuspendedQuestionIds()).toEqual([questions[0]!.id]);
+    expect(await listSuspendedQuestionIds()).toEqual([questions[0].id]);
   });
 
   it('unlocks the next subject when the active one is deleted', async () => {
@@ -176,22 +176,22 @@ describe('after a downgrade', () => {
   it('unlocks the next newest source when an active one is deleted', async () => {
     const sources = await addSources((await addSubject(services)).id, ['A', 'B', 'C', 'D', 'E']);
     await setTier(services, 'free');
-    await deleteSources(services, [sources[4]!.id]);
+    await deleteSources(services, [sources[4].id]);
     expect(await listLockedSourceTitles()).toEqual(['A']);
   });
 
   it('resumes the next item when an active one is removed from review', async () => {
     const { questions } = await addStudiedSubject('Biology', 32);
     await setTier(services, 'free');
-    await removeFromReview(services, questions[0]!.id);
-    expect(await listSuspendedQuestionIds()).toEqual([questions[31]!.id]);
+    await removeFromReview(services, questions[0].id);
+    expect(await listSuspendedQuestionIds()).toEqual([questions[31].id]);
   });
 
   it('stays within the item limit when a reported question is restored', async () => {
     const { questions } = await addStudiedSubject('Biology', 31);
     await setTier(services, 'free');
-    await setQuestionFlag(services, { questionId: questions[0]!.id, flagged: true });
-    await setQuestionFlag(services, { questionId: questions[0]!.id, flagged: false });
+    await setQuestionFlag(services, { questionId: questions[0].id, flagged: true });
+    await setQuestionFlag(services, { questionId: questions[0].id, flagged: false });
     expect(await countQuotaUsage(services.database, 'reviewItems')).toBe(30);
   });
 
@@ -199,7 +199,7 @@ describe('after a downgrade', () => {
     const { source } = await addStudiedSubject('Biology', 0);
     const [question] = await addQuestions(services, source.id, 1);
     await addStudiedSubject('History');
-    const sessionId = await missAcrossDowngrade(question!);
+    const sessionId = await missAcrossDowngrade(question);
 
     const save = services.database.runTransaction((transaction) =>
       saveRemainingMisses(transaction, services.crypto, sessionId),

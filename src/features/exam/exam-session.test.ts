@@ -28,9 +28,9 @@ async function addSourceQuestions(questionCount: number) {
   return addQuestions(services, (await addSource(services, { subjectId })).id, questionCount);
 }
 
-async function startTimedExam(overrides: Partial<ExamSettings> = {}) {
+function startTimedExam(overrides: Partial<ExamSettings> = {}) {
   const settings = { subjectIds: [subjectId], questionCount: 10, timeLimitMinutes: 5 };
-  return (await startExam(services, { ...settings, ...overrides }))!;
+  return startExam(services, { ...settings, ...overrides });
 }
 
 function submitCorrectAnswer(sessionId: string, question: Question) {
@@ -49,7 +49,7 @@ async function completeExam(sessionId: string) {
   return questions;
 }
 
-function countShared(first: Question[], second: Question[]) {
+function countSharedQuestions(first: Question[], second: Question[]) {
   return intersectionBy(first, second, ({ id }) => id).length;
 }
 
@@ -93,7 +93,7 @@ describe('an exam', () => {
     const weakQuestions = await addSourceQuestions(8);
     await missQuestions(services, weakQuestions);
     const askedQuestions = await completeExam(await startTimedExam());
-    expect(countShared(askedQuestions, weakQuestions)).toBeGreaterThanOrEqual(5);
+    expect(countSharedQuestions(askedQuestions, weakQuestions)).toBeGreaterThanOrEqual(5);
   });
 
   it('includes the due questions of a strong source', async () => {
@@ -105,14 +105,15 @@ describe('an exam', () => {
       await answerQuestion(services, question, { correct: true });
     }
     services.clock.advanceMinutes(10);
-    expect(countShared(await completeExam(await startTimedExam()), dueQuestions)).toBe(3);
+    expect(countSharedQuestions(await completeExam(await startTimedExam()), dueQuestions)).toBe(3);
   });
 
   it('does not ask questions that were flagged after the start', async () => {
     const [keptQuestion, ...otherQuestions] = await addSourceQuestions(4);
     const sessionId = await startTimedExam();
-    for (const { id } of otherQuestions)
+    for (const { id } of otherQuestions) {
       await setQuestionFlag(services, { questionId: id, flagged: true });
+    }
     expect(await completeExam(sessionId)).toMatchObject([{ id: keptQuestion.id }]);
   });
 
@@ -132,8 +133,8 @@ describe('an exam past its deadline', () => {
   beforeEach(async () => {
     await addSourceQuestions(12);
     sessionId = await startTimedExam();
-    await submitCorrectAnswer(sessionId, (await advanceSession(services, sessionId))!.question);
-    openQuestion = (await advanceSession(services, sessionId))!.question;
+    await submitCorrectAnswer(sessionId, (await advanceSession(services, sessionId)).question);
+    openQuestion = (await advanceSession(services, sessionId)).question;
     services.clock.advanceMinutes(5);
   });
 

@@ -25,7 +25,7 @@ async function restartDuringImport(file: PickedFile) {
   return { services, source };
 }
 
-it('marks an extraction that a restart cut off as interrupted', async () => {
+it('marks an unfinished extraction as interrupted after a restart', async () => {
   const { source } = await restartDuringImport(buildImageFile());
 
   expect(source).toMatchObject({ status: 'failed', errorCode: 'INTERRUPTED' });

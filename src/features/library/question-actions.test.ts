@@ -30,10 +30,15 @@ async function saveEdit(changes: Partial<QuestionForm>, overrides: Partial<Quest
 }
 
 describe('editQuestion', () => {
-  it('marks the question as edited and keeps its hash', async () => {
-    expect(await saveEdit({ prompt: 'What makes ATP?' }, { hash: 'original' })).toMatchObject({
+  it('stores the new prompt as edited by the user', async () => {
+    expect(await saveEdit({ prompt: 'What makes ATP?' })).toMatchObject({
       prompt: 'What makes ATP?',
       editedByUser: true,
+    });
+  });
+
+  it('keeps the hash', async () => {
+    expect(await saveEdit({ prompt: 'What makes ATP?' }, { hash: 'original' })).toMatchObject({
       hash: 'original',
     });
   });
@@ -68,7 +73,7 @@ describe('editQuestion', () => {
     });
   });
 
-  it('tells apart options that consist of punctuation', async () => {
+  it('distinguishes options that consist of punctuation', async () => {
     expect((await saveEdit(buildChoices(';', ':', ',', '.'))).options).toEqual([
       ';',
       ':',

@@ -26,10 +26,10 @@ describe('advanceSession', () => {
     });
   });
 
-  it('moves the answer between rounds', async () => {
+  it('shuffles the options for each round', async () => {
     const { services, questions } = await setUpRound();
     const answerIndexes = new Set();
-    for (let round = 0; round < 30; round += 1) {
+    for (let roundIndex = 0; roundIndex < 30; roundIndex += 1) {
       const sessionId = await startRound(services, { questionIds: [questions[0].id] });
       const step = await advanceSession(services, sessionId);
       answerIndexes.add(step?.question.options.indexOf('Mitochondria'));

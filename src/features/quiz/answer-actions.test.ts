@@ -97,6 +97,6 @@ describe('overrideGrade', () => {
     const { question } = await addSavedQuestion(services);
     const attempt = await answerQuestion(services, question, { correct: false });
     await overrideGrade(services, { attemptId: attempt.id, correct: true });
-    expect(await getSession(services.database, attempt.sessionId!)).toMatchObject({ score: 1 });
+    expect(await getSession(services.database, attempt.sessionId)).toMatchObject({ score: 1 });
   });
 });

@@ -3,7 +3,7 @@ import { createTestServices } from '@test/create-test-services';
 
 import { listPracticeQuestionIds } from '@/features/quiz/practice-repository';
 
-function drawPractice({ database, clock }, subjectId: string) {
+function listPracticeIds({ database, clock }, subjectId: string) {
   return listPracticeQuestionIds(database, { subjectId }, clock.getNow());
 }
 
@@ -18,7 +18,7 @@ describe('listPracticeQuestionIds', () => {
     await answerQuestion(services, missed, { correct: false });
     await answerQuestion(services, recent, { correct: true });
 
-    expect(await drawPractice(services, subject.id)).toEqual(
+    expect(await listPracticeIds(services, subject.id)).toEqual(
       [due, missed, unseen, leastRecent, recent].map(({ id }) => id),
     );
   });
@@ -27,12 +27,12 @@ describe('listPracticeQuestionIds', () => {
     const services = createTestServices();
     const { subject, source } = await addSavedQuestion(services);
     await addQuestions(services, source.id, 12);
-    expect(await drawPractice(services, subject.id)).toHaveLength(10);
+    expect(await listPracticeIds(services, subject.id)).toHaveLength(10);
   });
 
   it('excludes a flagged question', async () => {
     const services = createTestServices();
     const { subject } = await addSavedQuestion(services, { flagged: true });
-    expect(await drawPractice(services, subject.id)).toEqual([]);
+    expect(await listPracticeIds(services, subject.id)).toEqual([]);
   });
 });

@@ -5,7 +5,7 @@ import { listResumePoints } from '@/features/quiz/resume-points';
 import { startReview, startRound } from '@/features/quiz/start-session';
 import { RELEARN_DELAY_MINUTES } from '@/features/review/scheduler';
 
-describe('A review that a restart cut off', () => {
+describe('an unfinished review', () => {
   async function setUpUnfinishedReview() {
     const services = createTestServices();
     const { source } = await addSavedQuestion(services);

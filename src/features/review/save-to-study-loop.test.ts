@@ -57,8 +57,9 @@ describe('saveQuickQuiz', () => {
 
   it('refuses a fourth source on Free', async () => {
     const { services, subject, saveQuiz } = await setUpQuickQuizWithMiss();
-    for (const title of ['One', 'Two', 'Three'])
+    for (const title of ['One', 'Two', 'Three']) {
       await addSource(services, { subjectId: subject.id, title });
+    }
     await expect(saveQuiz()).rejects.toMatchObject({ reason: 'sources' });
   });
 
@@ -79,7 +80,7 @@ describe('saveRemainingMisses', () => {
     await setTier(services, 'pro');
 
     await services.database.runTransaction((transaction) =>
-      saveRemainingMisses(transaction, services.crypto, sessionId!),
+      saveRemainingMisses(transaction, services.crypto, sessionId),
     );
 
     expect(await findReviewItem(services.database, question.id)).toMatchObject({ lapses: 1 });

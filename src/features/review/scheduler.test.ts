@@ -1,9 +1,8 @@
 import { START_TIME } from '@test/fakes/fake-clock';
+import { millisecondsInMinute } from 'date-fns/constants';
 import fc from 'fast-check';
 
 import { computeSchedule, type GradedAttempt } from '@/features/review/scheduler';
-
-const MINUTE_MS = 60_000;
 
 /** Gives each answer at the moment that the question falls due. */
 function scheduleAnswersWhenDue(grades: boolean[]) {
@@ -21,7 +20,7 @@ describe('computeSchedule', () => {
 
   it('schedules a first miss 10 minutes later', () => {
     expect(scheduleAnswersWhenDue([false])).toMatchObject({
-      dueAt: START_TIME + 10 * MINUTE_MS,
+      dueAt: START_TIME + 10 * millisecondsInMinute,
       lapses: 1,
       repetitions: 0,
       ease: 2.3,
@@ -47,7 +46,7 @@ describe('computeSchedule', () => {
 
   it('ignores a correct answer before the due time', () => {
     const miss = { correct: false, answeredAt: START_TIME };
-    const retry = { correct: true, answeredAt: START_TIME + MINUTE_MS };
+    const retry = { correct: true, answeredAt: START_TIME + millisecondsInMinute };
     expect(computeSchedule([miss, retry])).toEqual(computeSchedule([miss]));
   });
 

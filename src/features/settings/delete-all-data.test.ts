@@ -1,7 +1,8 @@
 import { addSavedQuestion, addSource, missQuestions } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/create-test-services';
+import { readTables } from '@test/durability/inspect-storage';
 import { setTier } from '@test/set-tier';
-import sql, { raw } from 'sql-template-tag';
+import { omit } from 'es-toolkit';
 
 import { hasProAccess } from '@/features/billing/tier-checks';
 import { deleteAllData } from '@/features/settings/delete-all-data';
@@ -10,12 +11,7 @@ import { savePasteDraft } from '@/features/sources/paste-draft';
 import { enableSync } from '@/features/sync/sync-actions';
 
 async function readTablesExceptEntitlement({ database }: TestServices) {
-  const tables = await database.getAll<{ name: string }>(
-    sql`SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT IN ('Entitlement', 'sqlite_sequence')`,
-  );
-  return Promise.all(
-    tables.map(async ({ name }) => [name, await database.getAll(sql`SELECT * FROM ${raw(name)}`)]),
-  );
+  return omit(await readTables(database), ['Entitlement', 'sqlite_sequence']);
 }
 
 describe('deleteAllData', () => {

@@ -61,7 +61,7 @@ describe('deleteSubject', () => {
     const { subject, question } = await addSavedQuestion(services);
     const { sessionId } = await answerQuestion(services, question, { correct: true });
     await deleteSubject(services, subject.id);
-    expect(await getSession(services.database, sessionId!)).toMatchObject({
+    expect(await getSession(services.database, sessionId)).toMatchObject({
       score: 1,
       questionCount: 1,
     });

@@ -115,7 +115,7 @@ describe('the queue', () => {
     expect(await listSubjects(tablet.database)).toHaveLength(1);
   });
 
-  it('does not take in pulled changes', async () => {
+  it('does not record pulled changes', async () => {
     const { phone, tablet } = await createDevicePair();
     await answerQuestion(phone, await addSharedQuestion(phone), { correct: false });
     await addSharedQuestion(tablet);
@@ -187,7 +187,7 @@ describe('Delete all data', () => {
     expect((await getSyncState(device.database)).installationId).not.toBe(installationId);
   });
 
-  it('discards a pull that was under way', async () => {
+  it('discards a pull that was in progress', async () => {
     const { phone, tablet } = await createDevicePair();
     await addSubject(phone);
     await syncDevices(phone);

@@ -33,7 +33,7 @@ const STEP_WEIGHTS: Record<StepName, number> = {
 const stepArbitrary = fc.record({
   name: fc.oneof(
     ...Object.entries(STEP_WEIGHTS).map(([name, weight]) => ({
-      arbitrary: fc.constant(name as StepName),
+      arbitrary: fc.constant(name),
       weight,
     })),
   ),
@@ -87,8 +87,8 @@ async function runSteps(devices: Device[], steps: Step[]) {
   const droppedIdsByDevice = devices.map((): string[] => []);
 
   for (const { name, deviceIndex, index, flag } of steps) {
-    const device = devices[deviceIndex]!;
-    const droppedIds = droppedIdsByDevice[deviceIndex]!;
+    const device = devices[deviceIndex];
+    const droppedIds = droppedIdsByDevice[deviceIndex];
     const previousNotes = await readNotes(device);
     const previousIds = await listAttemptIds(device);
 
@@ -124,9 +124,7 @@ it('converges on exactly the undeleted attempts, whatever three devices do and w
       ([id]) => !model.deletedAttemptIds.has(id),
     );
     expect(otherProgress).toEqual([progress, progress]);
-    expect(progress!.attempts.map(({ id, correct }) => [id, correct === 1])).toEqual(
-      expectedGrades,
-    );
+    expect(progress.attempts.map(({ id, correct }) => [id, correct === 1])).toEqual(expectedGrades);
     expect(await Promise.all(devices.map(readNotes))).toEqual(notes);
   });
 

@@ -11,7 +11,7 @@ jest.mock('expo-image-picker');
 const filePicker = createFilePicker(() => {});
 
 it('reports a denied camera without opening it', async () => {
-  (requestCameraPermissionsAsync as jest.Mock).mockResolvedValue({ granted: false });
+  jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted: false });
 
   expect(await filePicker.takePhoto()).toEqual({ status: 'denied' });
   expect(launchCameraAsync).not.toHaveBeenCalled();

@@ -30,6 +30,6 @@ it('cancels the native request and rejects without waiting for it', async () => 
   controller.abort();
 
   await expect(result).rejects.toThrow(CancelledError);
-  const [requestId] = nativeModule.generateJson.mock.lastCall!;
+  const [requestId] = nativeModule.generateJson.mock.lastCall;
   expect(nativeModule.cancelRequest).toHaveBeenCalledWith(requestId);
 });

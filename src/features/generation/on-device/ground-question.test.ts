@@ -27,7 +27,7 @@ function groundProposal(overrides: Partial<ModelQuestion>, type: QuestionType = 
     distractors: ['thermometer', 'rain gauge', 'windsock'],
     ...overrides,
   };
-  return groundQuestion(question, type, passage!);
+  return groundQuestion(question, type, passage);
 }
 
 it.each([
@@ -35,7 +35,7 @@ it.each([
   ['a quote with other casing and punctuation', 'the Barometer measures air-pressure'],
   ['part of the sentence', 'barometer measures air'],
 ])('locates the whole sentence in the page from %s', (_description, quote) => {
-  const { spanStart, spanEnd } = groundProposal({ quote })!;
+  const { spanStart, spanEnd } = groundProposal({ quote });
 
   expect(NOTES.slice(spanStart, spanEnd)).toBe(
     'The **barometer** measures [air pressure](https://example.com/pressure).',
@@ -99,7 +99,7 @@ it.each([
   ['hygrometer', 'The hygrometer measures relative humidity.'],
   ['ceilometer', 'The ceilometer measures cloud height.'],
 ])('keys a statement on the %s as True only if it is the notes’ sentence', (answer, quote) => {
-  const question = groundProposal({ answer, quote }, 'tf')!;
+  const question = groundProposal({ answer, quote }, 'tf');
 
   expect(question.answer).toBe(question.prompt === quote ? 'True' : 'False');
 });

@@ -1,4 +1,5 @@
 import { addSubject, answerQuestion } from '@test/builders';
+import { readTables } from '@test/durability/inspect-storage';
 import versionOneFile from '@test/fixtures/sync-file-version-1.json';
 import {
   addSharedQuestion,
@@ -7,43 +8,56 @@ import {
   type Device,
   syncDevices,
 } from '@test/sync-devices';
-import sql, { raw } from 'sql-template-tag';
+import { omit } from 'es-toolkit';
 
 import { listQuestionAttempts } from '@/features/quiz/attempt-repository';
 import { findReviewItem } from '@/features/review/review-repository';
 import { listSubjects } from '@/features/subjects/subject-repository';
 import { countUnmatchedQuestions } from '@/features/sync/merge/unmatched-repository';
 import { getSyncState } from '@/features/sync/sync-state-repository';
+import type { Question } from '@/types/question';
 
 const FILE_NAME = `progress.other_1.${versionOneFile.changes.length}.json`;
 const VALID_CONTENT = JSON.stringify(versionOneFile);
 
-async function dumpTables({ database }: Device) {
-  const tables = await database.getAll<{ name: string }>(
-    sql`SELECT name FROM sqlite_schema WHERE type = 'table' AND name != 'SyncState'`,
-  );
-  return Promise.all(tables.map(({ name }) => database.getAll(sql`SELECT * FROM ${raw(name)}`)));
+async function readTablesExceptSyncState({ database }: Device) {
+  return omit(await readTables(database), ['SyncState']);
 }
 
-describe('pull', () => {
-  it('opens a version 1 file', async () => {
-    const device = await createSyncingDevice();
-    const question = await addSharedQuestion(device);
+describe('a version 1 file', () => {
+  let device: Device;
+  let question: Question;
+
+  beforeEach(async () => {
+    device = await createSyncingDevice();
+    question = await addSharedQuestion(device);
     await device.fileStore.writeFile(FILE_NAME, VALID_CONTENT);
-
     await syncDevices(device);
+  });
 
+  it('adds its subjects', async () => {
     expect(await listSubjects(device.database)).toMatchObject([
       { name: 'Biologie générale' },
       { name: 'Cell Biology' },
     ]);
+  });
+
+  it('adds its attempts to the question with their hash', async () => {
     expect(await listQuestionAttempts(device.database, question.id)).toMatchObject([
       { correct: false, answeredAt: 1799000060000, durationMs: 8200, revision: 0 },
     ]);
-    expect(await findReviewItem(device.database, question.id)).toBeNull();
-    expect(await countUnmatchedQuestions(device.database)).toBe(1);
   });
 
+  it('creates no review item for a miss that has a tombstone', async () => {
+    expect(await findReviewItem(device.database, question.id)).toBeNull();
+  });
+
+  it('keeps an attempt with an unknown hash as unmatched', async () => {
+    expect(await countUnmatchedQuestions(device.database)).toBe(1);
+  });
+});
+
+describe('pull', () => {
   it.each([
     ['an empty file', '', 'UNREADABLE_FILE'],
     ['a truncated file', VALID_CONTENT.slice(0, -20), 'UNREADABLE_FILE'],
@@ -55,16 +69,16 @@ describe('pull', () => {
       'UNREADABLE_FILE',
     ],
     ['a newer version', JSON.stringify({ ...versionOneFile, version: 2 }), 'NEWER_VERSION'],
-  ])('changes nothing locally for %s', async (_, content, errorCode) => {
+  ])('only records an error for %s', async (_description, content, errorCode) => {
     const device = await createSyncingDevice();
     await answerQuestion(device, await addSharedQuestion(device), { correct: false });
     await syncDevices(device);
-    const tables = await dumpTables(device);
+    const expectedTables = await readTablesExceptSyncState(device);
     await device.fileStore.writeFile(FILE_NAME, content);
 
     await syncDevices(device);
 
-    expect(await dumpTables(device)).toEqual(tables);
+    expect(await readTablesExceptSyncState(device)).toEqual(expectedTables);
     expect(await getSyncState(device.database)).toMatchObject({ status: 'error', errorCode });
   });
 
@@ -109,7 +123,7 @@ describe('push', () => {
     expect(await device.fileStore.listFiles()).toEqual([expect.stringMatching(/\.2\.json$/)]);
   });
 
-  it('carries any subject name in ASCII', async () => {
+  it('encodes any subject name in ASCII', async () => {
     const { phone, tablet } = await createDevicePair();
     const { name } = await addSubject(phone, { name: '生物 "é" \\ 🧬' });
 

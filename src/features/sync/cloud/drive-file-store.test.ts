@@ -38,7 +38,7 @@ beforeEach(() => {
     .mockResolvedValue({ accessToken: 'second', idToken: '' });
 });
 
-it('creates a file in the hidden app data folder', async () => {
+it('creates a file in appDataFolder', async () => {
   queueResponse(200, { files: [] });
   queueResponse(200, { id: 'file-id' });
 

@@ -35,7 +35,7 @@ it('throws SignedOutError without an iCloud account', async () => {
   await expect(createICloudFileStore().listFiles()).rejects.toThrow(SignedOutError);
 });
 
-it('serves sync on iOS without loading Google sign-in', async () => {
+it('pulls on iOS without loading Google sign-in', async () => {
   storage.readdir.mockResolvedValue([]);
   const { deviceProgressSync } = require('@/features/sync/cloud/device-progress-sync');
 

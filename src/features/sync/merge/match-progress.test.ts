@@ -98,7 +98,7 @@ describe('progress for a hash that the device lacks', () => {
     await syncDevices(tablet);
     const [page] = await listPages(tablet.database, sourceId);
 
-    await savePageText(tablet, { pageId: page!.id, text: NOTES });
+    await savePageText(tablet, { pageId: page.id, text: NOTES });
     await syncDevices(tablet);
 
     expect(await countReviewItems(tablet)).toBe(QUESTION_COUNT);

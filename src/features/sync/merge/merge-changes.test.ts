@@ -58,7 +58,7 @@ describe('Remove from review', () => {
     expect(await findReviewItem(phone.database, phoneQuestion.id)).toBeNull();
   });
 
-  it('yields to a miss that the removing device had not seen', async () => {
+  it('is overridden by a miss that the removing device had not seen', async () => {
     const { phone, tablet, phoneQuestion, tabletQuestion } = await setUpSyncedMiss();
 
     await answerQuestion(phone, phoneQuestion, { correct: false });
@@ -68,7 +68,7 @@ describe('Remove from review', () => {
     expect(await findReviewItem(tablet.database, tabletQuestion.id)).toMatchObject({ lapses: 2 });
   });
 
-  it('still holds when sync is switched on afterwards', async () => {
+  it('still applies when sync is switched on afterwards', async () => {
     const device = createDevice();
     const question = await addSharedQuestion(device);
     await answerQuestion(device, question, { correct: false });
@@ -83,7 +83,7 @@ describe('Remove from review', () => {
 });
 
 describe('a deleted source', () => {
-  it('takes its progress from the other device, but not the notes or questions', async () => {
+  it('loses its progress on the other device, but not the notes or questions', async () => {
     const { phone, tablet, phoneQuestion, tabletQuestion } = await setUpSyncedMiss();
 
     await deleteSources(tablet, [tabletQuestion.sourceId]);

@@ -6,7 +6,7 @@ import { listSubjectSources } from '@/features/sources/source-repository';
 import { deleteSubject } from '@/features/subjects/subject-actions';
 import { listSubjects } from '@/features/subjects/subject-repository';
 
-async function listNames({ database }: Device) {
+async function listSubjectNames({ database }: Device) {
   return (await listSubjects(database)).map(({ name }) => name);
 }
 
@@ -34,10 +34,10 @@ describe('subjects with the same name', () => {
     await renameSubject(phone, id, 'Cells');
     await syncDevices(phone, tablet);
 
-    expect(await listNames(tablet)).toEqual(['Cells']);
+    expect(await listSubjectNames(tablet)).toEqual(['Cells']);
   });
 
-  it('pool their sources when a rename makes them collide', async () => {
+  it('combine their sources when a rename makes them collide', async () => {
     const { phone, tablet } = await createDevicePair();
     const latin = await addSubject(phone, { name: 'Latin' });
     await syncDevices(phone, tablet);
@@ -48,7 +48,7 @@ describe('subjects with the same name', () => {
     await renameSubject(phone, latin.id, 'Classics');
     await syncDevices(phone, tablet);
 
-    expect(await listNames(tablet)).toEqual(['Classics']);
+    expect(await listSubjectNames(tablet)).toEqual(['Classics']);
     expect(await listSubjectSources(tablet.database, latin.id)).toHaveLength(2);
   });
 });
@@ -63,12 +63,12 @@ describe('a rename', () => {
     await renameSubject(tablet, id, 'Cells');
     await syncDevices(tablet, phone);
 
-    expect(await listNames(phone)).toEqual(['Cells']);
+    expect(await listSubjectNames(phone)).toEqual(['Cells']);
   });
 });
 
 describe('a deleted subject', () => {
-  it('goes from a device on which it has no sources', async () => {
+  it('is removed from a device on which it has no sources', async () => {
     const { phone, tablet } = await createDevicePair();
     const { id } = await addSubject(phone);
     await addSubject(tablet);
@@ -77,7 +77,7 @@ describe('a deleted subject', () => {
     await deleteSubject(phone, id);
     await syncDevices(phone, tablet);
 
-    expect(await listNames(tablet)).toEqual([]);
+    expect(await listSubjectNames(tablet)).toEqual([]);
   });
 
   it('stays on a device on which it has sources, and only there', async () => {
@@ -85,10 +85,13 @@ describe('a deleted subject', () => {
     const { subjectId } = await addSharedQuestion(phone);
     await syncDevices(phone, tablet);
 
-    await deleteSubject(tablet, subjectId!);
+    await deleteSubject(tablet, subjectId);
     await syncDevices(tablet, phone, tablet);
 
-    expect([await listNames(phone), await listNames(tablet)]).toEqual([['Cell Biology'], []]);
+    expect([await listSubjectNames(phone), await listSubjectNames(tablet)]).toEqual([
+      ['Cell Biology'],
+      [],
+    ]);
   });
 
   it('loses its progress even if the deleting device lacked the notes', async () => {
