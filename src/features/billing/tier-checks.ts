@@ -3,7 +3,6 @@ import sql, { type Sql } from 'sql-template-tag';
 import { getEntitlement } from '@/features/billing/entitlement/entitlement-repository';
 import {
   fitsFreeLimit,
-  isUnrestricted,
   type ProFeature,
   type Quota,
   TierLimitError,
@@ -25,7 +24,7 @@ export async function countQuotaUsage(reader: SqlReader, quota: Quota): Promise<
 
 export async function hasProAccess(reader: SqlReader): Promise<boolean> {
   const { tier } = await getEntitlement(reader);
-  return isUnrestricted(tier);
+  return tier === 'pro';
 }
 
 export async function hasQuota(

@@ -1,5 +1,3 @@
-import type { Tier } from '@/types/billing';
-
 export type Quota = 'subjects' | 'sources' | 'reviewItems';
 
 export type ProFeature = 'batchImport' | 'exam' | 'analytics' | 'sync';
@@ -8,11 +6,6 @@ export type ProFeature = 'batchImport' | 'exam' | 'analytics' | 'sync';
 export type PaywallReason = Quota | ProFeature | 'locked' | 'upgrade';
 
 export const FREE_LIMITS: Record<Quota, number> = { subjects: 1, sources: 3, reviewItems: 30 };
-
-/** Pro has every feature and no limit. */
-export function isUnrestricted(tier: Tier): boolean {
-  return tier === 'pro';
-}
 
 export function fitsFreeLimit(quota: Quota, usedCount: number, addedCount: number): boolean {
   return addedCount === 0 || usedCount + addedCount <= FREE_LIMITS[quota];

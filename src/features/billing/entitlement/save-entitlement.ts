@@ -22,13 +22,14 @@ export function saveEntitlement(
     const cached = await getEntitlement(transaction);
     if (expectedTier !== undefined && cached.tier !== expectedTier) return 'none';
 
+    const changesTier = entitlement.tier !== cached.tier;
     // An exam that expired while the app was closed schedules its misses under the earlier tier.
-    if (entitlement.tier !== cached.tier) await recordExamExpiries(transaction, services);
+    if (changesTier) await recordExamExpiries(transaction, services);
     await updateEntitlement(transaction, {
       ...entitlement,
       lastVerifiedAt: services.clock.getNow(),
     });
-    if (entitlement.tier !== cached.tier) await applyTierLimits(transaction);
+    if (changesTier) await applyTierLimits(transaction);
     return classifyChange(cached, entitlement);
   });
 }

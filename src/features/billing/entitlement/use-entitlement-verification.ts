@@ -14,6 +14,7 @@ import { useServices } from '@/lib/use-services';
 import { showBackgroundWriteError } from '@/lib/use-write';
 
 const EXPIRY_QUERY_KEY = ['entitlementExpiry'];
+const DOWNGRADE_MESSAGE = 'Dogear Pro has ended. Your notes and progress are kept.';
 
 /** Verifies the entitlement at launch, on foreground, on reconnect, on a store update and at expiry. */
 export function useEntitlementVerification(): void {
@@ -24,8 +25,8 @@ export function useEntitlementVerification(): void {
   const runVerification = useCallback(async () => {
     const change = await verifyEntitlement(services).catch(showBackgroundWriteError);
     if (change === 'upgraded') showBillingOutcome('purchased');
-    if (change === 'downgraded')
-      showToast('Dogear Pro has ended. Your notes and progress are kept.');
+    if (change === 'downgraded') showToast(DOWNGRADE_MESSAGE);
+
     if (change === 'none') await queryClient.invalidateQueries({ queryKey: EXPIRY_QUERY_KEY });
     else await refreshQueries(queryClient);
   }, [queryClient, services]);

@@ -11,7 +11,7 @@ import type { Services } from '@/types/services';
 // A timer can fire slightly early, when the store would still report the old period.
 const EXPIRY_MARGIN_MS = 1000;
 
-/** Asks the store what the learner owns. Without an answer, the cached entitlement stands. */
+/** Asks the store what the learner owns. Without an answer, the cached entitlement is kept. */
 export async function verifyEntitlement(services: Services): Promise<EntitlementChange> {
   // Offline, Google Play answers from a cache that can omit purchases.
   if (!(await isOnline())) return 'none';
