@@ -12,7 +12,7 @@ import { stageSource } from '@/features/extraction/pipeline/stage-source';
 import { deleteSourceRows } from '@/features/sources/source-repository';
 import { assertNotCancelled } from '@/lib/cancellation';
 import { ignoreCleanupError } from '@/lib/ignore-cleanup-error';
-import type { ExtractionServices } from '@/types/extraction';
+import type { ExtractionServices, PickedFile } from '@/types/extraction';
 import type { StorageServices } from '@/types/services';
 
 export type { PageRangeRequest } from '@/features/extraction/pipeline/plan-sources';
@@ -29,11 +29,14 @@ export type ImportInput = PlanInput &
  */
 export async function importFiles(services: ImportServices, input: ImportInput): Promise<string[]> {
   const violation = findLimitViolation(input.files);
-  if (!violation && input.files.length > 1) await assertProAccess(services.database, 'batchImport');
+  if (violation) {
+    await discardPickedFiles(services, input.files);
+    throw new ImportLimitError(violation);
+  }
+  if (input.files.length > 1) await assertProAccess(services.database, 'batchImport');
 
   let plans: SourcePlan[] = [];
   try {
-    if (violation) throw new ImportLimitError(violation);
     plans = await planSources(services, input);
     await importSources(services, plans, input);
     return plans.map((plan) => plan.id);
@@ -41,7 +44,7 @@ export async function importFiles(services: ImportServices, input: ImportInput):
     await discardSources(services, plans);
     throw error;
   } finally {
-    await services.filePicker.discardFiles(input.files).catch(ignoreCleanupError);
+    await discardPickedFiles(services, input.files);
   }
 }
 
@@ -65,6 +68,13 @@ async function importSources(
     });
     assertNotCancelled(signal);
   }
+}
+
+function discardPickedFiles(
+  { filePicker }: ImportServices,
+  files: readonly PickedFile[],
+): Promise<void> {
+  return filePicker.discardFiles(files).catch(ignoreCleanupError);
 }
 
 async function discardSources(

@@ -20,7 +20,9 @@ const ROMAN_NUMERAL = /^m{0,3}(cm|cd|d?c{0,3})(xc|xl|l?x{0,3})(ix|iv|v?i{0,3})$/
 const SPACE_OUTSIDE_NUMBERS = /(?<!\d) | (?!\d)/g;
 
 export function gradeShortAnswer({ response, acceptedAnswers, sourceText }: ShortAnswer): Grade {
-  const grades = acceptedAnswers.map((answer) => gradeResponse(response, answer, sourceText));
+  if (response.trim() === '') return 'incorrect';
+
+  const grades = acceptedAnswers.map((answer) => gradeAgainstAnswer(response, answer, sourceText));
   if (grades.includes('correct')) return 'correct';
   return grades.includes('typo') ? 'typo' : 'incorrect';
 }
@@ -30,11 +32,10 @@ export function getAnswerKey(answer: string): string {
   return joinTokens(getGradedTokens(answer, hasLabelA(answer, '')));
 }
 
-function gradeResponse(response: string, answer: string, sourceText: string): Grade {
+function gradeAgainstAnswer(response: string, answer: string, sourceText: string): Grade {
   const keepsLetterA = hasLabelA(answer, sourceText);
   const answerTokens = getGradedTokens(answer, keepsLetterA);
   const responseTokens = getGradedTokens(response, keepsLetterA);
-  if (response.trim() === '') return 'incorrect';
   if (responseTokens.length === 0) return response.trim() === answer ? 'correct' : 'incorrect';
 
   const editDistance = distance(joinTokens(responseTokens), joinTokens(answerTokens));
@@ -51,7 +52,8 @@ function gradeResponse(response: string, answer: string, sourceText: string): Gr
 /** A capital "A" is a label, not an article, in mid-sentence: "Vitamin A", "the A band". */
 function hasLabelA(answer: string, sourceText: string): boolean {
   const labelIndex = tokenizeAnswer(answer).lastIndexOf('A');
-  if (labelIndex !== 0) return labelIndex > 0;
+  if (labelIndex === -1) return false;
+  if (labelIndex > 0) return true;
   return sourceText.includes(`the ${answer}`) || sourceText.includes(`The ${answer}`);
 }
 

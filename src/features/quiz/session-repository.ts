@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 
 import type { SqlReader, SqlRow, Transaction } from '@/types/database';
 import type { QuizSession } from '@/types/quiz';
@@ -12,24 +12,26 @@ function mapSessionRow(row: SqlRow<QuizSession>): QuizSession {
   };
 }
 
+async function querySessions(reader: SqlReader, clauses: Sql): Promise<QuizSession[]> {
+  const rows = await reader.getAll<SqlRow<QuizSession>>(sql`SELECT * FROM QuizSession ${clauses}`);
+  return rows.map(mapSessionRow);
+}
+
 export async function getSession(reader: SqlReader, sessionId: string): Promise<QuizSession> {
   return mapSessionRow(await reader.getOne(sql`SELECT * FROM QuizSession WHERE id = ${sessionId}`));
 }
 
 /** Returns the newest first. */
-export async function listUnfinishedSessions(reader: SqlReader): Promise<QuizSession[]> {
-  const rows = await reader.getAll<SqlRow<QuizSession>>(
-    sql`SELECT * FROM QuizSession WHERE endedAt IS NULL ORDER BY startedAt DESC`,
-  );
-  return rows.map(mapSessionRow);
+export function listUnfinishedSessions(reader: SqlReader): Promise<QuizSession[]> {
+  return querySessions(reader, sql`WHERE endedAt IS NULL ORDER BY startedAt DESC`);
 }
 
 /** Returns the newest first. */
-export async function listSessionsWithUnseenResults(reader: SqlReader): Promise<QuizSession[]> {
-  const rows = await reader.getAll<SqlRow<QuizSession>>(sql`
-    SELECT * FROM QuizSession WHERE id IN (SELECT sessionId FROM UnseenExamResult)
-    ORDER BY startedAt DESC`);
-  return rows.map(mapSessionRow);
+export function listSessionsWithUnseenResults(reader: SqlReader): Promise<QuizSession[]> {
+  return querySessions(
+    reader,
+    sql`WHERE id IN (SELECT sessionId FROM UnseenExamResult) ORDER BY startedAt DESC`,
+  );
 }
 
 export async function findLatestQuickSession(
