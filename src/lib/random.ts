@@ -26,7 +26,7 @@ export function shuffleItems<Item>(items: readonly Item[], random: RandomSource)
   return sortBy(entries, ['sortKey']).map((entry) => entry.item);
 }
 
-/** Returns `count` of `items`, or all if there are fewer, with one random value for each. */
+/** Returns `count` of `items` at random, or all if there are fewer, without shuffling the rest. */
 export function sampleItems<Item>(
   items: readonly Item[],
   count: number,

@@ -37,7 +37,7 @@ export function useAutosave<Input>(action: WriteAction<Input, void>): Autosave<I
   );
 
   const retryUnsavedInputs = useCallback(() => {
-    for (const [key, input] of unsavedInputs) void saveInput(input, key);
+    for (const [key, input] of unsavedInputs) saveInput(input, key);
   }, [unsavedInputs, saveInput]);
   useEffect(() => services.clock.subscribe(retryUnsavedInputs), [retryUnsavedInputs, services]);
   useFocusEffect(useCallback(() => retryUnsavedInputs, [retryUnsavedInputs]));

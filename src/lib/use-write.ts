@@ -34,7 +34,7 @@ export function useWrite<Input = void, Result = void>(
   });
 }
 
-/** For a write that the learner did not start, where "That" would blame their latest action. */
+/** For a write that the learner did not start, so the message refers to no action of theirs. */
 export function showBackgroundWriteError(): void {
   showToast('Dogear can’t save changes right now. Check your phone’s free space.', {
     isError: true,

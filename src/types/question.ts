@@ -1,7 +1,7 @@
 export type QuestionType = 'mcq' | 'tf' | 'short';
 
 /** What the notes say about a wrong option, shown when the learner picks it. */
-export type OptionExplanation = { option: string; explanation: string };
+type OptionExplanation = { option: string; explanation: string };
 
 /** The passage that grounds a question: `page.text.slice(spanStart, spanEnd)`. */
 export type QuestionSpan = { pageIndex: number; spanStart: number; spanEnd: number };

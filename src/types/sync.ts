@@ -60,7 +60,7 @@ export type CloudFileStore = Pick<ProgressSync, 'requestAccess'> & {
 export type SyncState = {
   enabled: boolean;
   lastSyncAt: number | null;
-  /** `syncing` is never stored, so that it cannot outlive a run that was cut off. */
+  /** `syncing` is never stored, so that it cannot outlive an interrupted run. */
   status: 'idle' | 'syncing' | 'error' | 'unavailable';
   errorCode: SyncErrorCode | null;
 };

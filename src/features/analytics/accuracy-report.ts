@@ -11,7 +11,7 @@ type AccuracySeries = {
   points: AccuracyPoint[];
   /** The share of correct attempts on the whole timeline, from 0 to 1. */
   accuracy: number;
-  /** Percentage points gained on the preceding stretch, or null if that has no attempts. */
+  /** Percentage points gained on the preceding range, or null if that has no attempts. */
   change: number | null;
 };
 

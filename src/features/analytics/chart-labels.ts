@@ -28,8 +28,8 @@ export function formatForecastDay(dayOffset: number, now: number): string {
 export function describeAccuracyChart({ subjects }: AccuracyReport): string {
   const sentences = subjects.map(({ subject, accuracy, points }) => {
     const [first, ...later] = points.map((point) => formatPercent(point.accuracy));
-    const course = later.length === 0 ? '' : `, from ${first} to ${later.at(-1)}`;
-    return `${subject.name}: ${formatPercent(accuracy)} overall${course}.`;
+    const trend = later.length === 0 ? '' : `, from ${first} to ${later.at(-1)}`;
+    return `${subject.name}: ${formatPercent(accuracy)} overall${trend}.`;
   });
   return `Accuracy over time. ${sentences.join(' ')}`;
 }

@@ -10,7 +10,7 @@ export type TimeRange = '7d' | '30d' | 'all';
 export type Timeline = {
   periodStarts: number[];
   daysPerPeriod: number;
-  /** The start of the equally long stretch that precedes the first period. */
+  /** The start of the equally long range that precedes the first period. */
   previousStart: number;
 };
 

@@ -52,7 +52,7 @@ export function listExamCandidates(
     ORDER BY id`);
 }
 
-/** Returns the answers in the order given. */
+/** Returns the oldest answer first. */
 export async function listExamAnswers(reader: SqlReader, sessionId: string): Promise<ExamAnswer[]> {
   const rows = await reader.getAll<SqlRow<ExamAnswer>>(sql`
     SELECT sourceId, correct FROM Attempt JOIN Question ON Question.id = questionId

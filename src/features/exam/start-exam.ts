@@ -62,6 +62,7 @@ function assertInRange(
   value: number,
   { min, max }: { min: number; max: number },
 ): void {
-  if (value < min || value > max)
+  if (value < min || value > max) {
     throw new RangeError(`${name} ${value} is outside [${min}, ${max}]`);
+  }
 }

@@ -19,7 +19,7 @@ export async function insertPendingPdf(
     VALUES (${sourceId}, ${path}, ${firstPageIndex}, ${lastPageIndex})`);
 }
 
-/** Deletes the rows that stood for the source's files until they were read. */
+/** Deletes the rows that `stageSource` inserted for the source's unread files. */
 export async function deleteStagedRows(transaction: Transaction, sourceId: string): Promise<void> {
   await transaction.run(sql`DELETE FROM PendingPdf WHERE sourceId = ${sourceId}`);
   await transaction.run(sql`DELETE FROM SourcePage WHERE sourceId = ${sourceId}`);

@@ -2,7 +2,7 @@ import { deleteOrphanedFiles } from '@/features/extraction/delete-orphaned-files
 import { markInterruptedSources } from '@/features/extraction/extraction-repository';
 import type { Services } from '@/types/services';
 
-/** Fails the extractions that a restart cut off, and starts deleting the files they left behind. */
+/** Fails the extractions that a restart interrupted, and starts deleting orphaned files. */
 export async function recoverImports(
   services: Pick<Services, 'database' | 'imageStore'>,
 ): Promise<void> {

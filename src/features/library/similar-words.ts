@@ -18,7 +18,7 @@ export function listDistinctWords(texts: readonly string[]): string[] {
 export function findSimilarWords(term: string, vocabulary: readonly string[]): string[] {
   if (!CORRECTABLE_TERM.test(term)) return [];
 
-  // Fuse counts two swapped letters as two edits, although they are one slip, and a common one.
+  // Fuse counts two swapped letters as two edits, although they are one common typo.
   const transposedWords = filterByFragments(vocabulary, listTranspositions(term));
   if (transposedWords.length > 0) return transposedWords;
 

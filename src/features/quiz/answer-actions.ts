@@ -14,7 +14,7 @@ import type { Question } from '@/types/question';
 import type { Attempt } from '@/types/quiz';
 import type { Crypto, StorageServices } from '@/types/services';
 
-export type Submission = {
+type Submission = {
   sessionId: string;
   question: Question;
   /** Empty for "I don't know". */

@@ -10,7 +10,7 @@ import { listSources, listUnsavedSources } from '@/features/sources/source-repos
 import type { SqlReader } from '@/types/database';
 import type { QuizSession } from '@/types/quiz';
 
-/** Work that a restart cut off. `id` is the id of the session or source to reopen. */
+/** Work that a restart interrupted. `id` is the id of the session or source to reopen. */
 export type ResumePoint = { id: string; sourceTitle: string } & (
   | { kind: 'unfinishedQuiz'; session: QuizSession; progress: SessionProgress }
   | { kind: 'unseenResults'; session: QuizSession }

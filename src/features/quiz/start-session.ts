@@ -18,7 +18,7 @@ import type { StorageServices } from '@/types/services';
 /** A longer queue is reviewed in several rounds. */
 export const MAX_REVIEW_QUESTION_COUNT = 30;
 
-export type Round = {
+type Round = {
   questionIds: string[];
   /** Defaults to the sources of the questions. */
   sourceIds?: string[];
@@ -42,7 +42,6 @@ export async function createSession(
   await endSupersededSessions(transaction, { mode, questionIds }, clock.getNow());
 
   const id = crypto.createId();
-
   await insertSession(transaction, {
     id,
     mode,
@@ -58,7 +57,7 @@ export async function createSession(
   return id;
 }
 
-/** Ends the rounds that a restart cut off and that a new one repeats, or Home would list them all. */
+/** Ends the unfinished rounds that a new one repeats, so that Home does not list them all. */
 async function endSupersededSessions(
   transaction: Transaction,
   { mode, questionIds }: Pick<QuizSession, 'mode' | 'questionIds'>,

@@ -10,9 +10,11 @@ export function useStartPractice(): Write<PracticeScope, string | null> {
   const navigation = useNavigation();
   return useLimitedWrite(startPractice, {
     onSuccess: (sessionId) => {
-      if (sessionId === null)
+      if (sessionId === null) {
         showToast('No questions to practise yet. Generate some from a source.');
-      else navigation.navigate('Quiz', { sessionId });
+      } else {
+        navigation.navigate('Quiz', { sessionId });
+      }
     },
   });
 }

@@ -8,7 +8,7 @@ import { useSettingsStore } from '@/features/settings/settings-store';
 import { useServices } from '@/lib/use-services';
 
 /**
- * Keeps the device's notifications in step with the review schedule. The query reruns after each
+ * Keeps the device's notifications consistent with the review schedule. The query reruns after each
  * write and keeps the identity of an equal result, so the device is called only when the times
  * change, and no write waits for it.
  */

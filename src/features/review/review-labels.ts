@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
@@ -14,7 +15,7 @@ export function formatNextReviewTime(dueAt: number, now: number): string {
   const dayCount = differenceInCalendarDays(time, now);
   if (dayCount === 0) return timeOfDay;
   if (dayCount === 1) return `${timeOfDay} tomorrow`;
-  return `${timeOfDay} on ${dayCount < 7 ? format(time, 'EEEE') : formatDate(time, now)}`;
+  return `${timeOfDay} on ${dayCount < daysInWeek ? format(time, 'EEEE') : formatDate(time, now)}`;
 }
 
 export function formatLapses(lapses: number): string {

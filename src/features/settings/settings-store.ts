@@ -4,8 +4,8 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { showBackgroundWriteError } from '@/lib/use-write';
 import type { Appearance } from '@/theme/ThemeProvider';
-import type { TimeOfDay } from '@/types/reminders';
 import type { BillingRequest } from '@/types/billing';
+import type { TimeOfDay } from '@/types/reminders';
 
 type Settings = {
   hasCompletedOnboarding: boolean;

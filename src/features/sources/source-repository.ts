@@ -65,7 +65,7 @@ export async function insertSource(
 export async function assignSourcesToSubject(
   transaction: Transaction,
   sourceIds: readonly string[],
-  subjectId: string | null,
+  subjectId: string,
 ): Promise<void> {
   await transaction.run(
     sql`UPDATE Source SET subjectId = ${subjectId} WHERE id IN ${selectValues(sourceIds)}`,

@@ -20,7 +20,7 @@ import { CancelledError } from '@/lib/cancellation';
 import type { SyncErrorCode, SyncFileErrorCode } from '@/types/sync';
 
 type SyncOptions = {
-  /** iCloud accepts writes while offline, so its answers alone cannot tell. */
+  /** iCloud accepts writes while offline, so its responses do not show the connection's state. */
   isConnected: boolean;
   /** Stops the search of sources for missing questions. The next run continues it. */
   signal: AbortSignal;
@@ -28,7 +28,7 @@ type SyncOptions = {
 
 /**
  * Pushes, pulls and matches once, and stores the outcome in `SyncState`. It does nothing unless
- * sync is active. Each step can be repeated, so a run may fail or be cut off anywhere. Runs on one
+ * sync is active. Each step can be repeated, so a run may fail or be interrupted anywhere. Runs on one
  * database must not overlap.
  */
 export async function runSync(

@@ -1,7 +1,7 @@
 import { MAX_TITLE_LENGTH } from '@/features/notes/derive-title';
 import { truncateText } from '@/features/notes/truncate-text';
 
-/** Stands in until the text of a file without a name has been read. */
+/** The title of a file without a name, until its text has been read. */
 export const UNNAMED_FILE_TITLE = 'New scan';
 
 export function getFileTitle(fileName: string | null): string {

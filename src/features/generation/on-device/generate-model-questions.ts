@@ -11,7 +11,7 @@ import { createTimeSlicer } from '@/lib/time-slicer';
 import type { GenerationRequest } from '@/types/generation';
 import type { QuestionDraft } from '@/types/question';
 
-/** After this many passages in a row without a question, the model is not worth the wait. */
+/** After this many passages in a row without a question, the rules make the rest of the round. */
 const MAX_CONSECUTIVE_FAILURE_COUNT = 2;
 
 /** Returns the model's questions that are new and grounded, which may be fewer than requested. */

@@ -11,7 +11,7 @@ import {
 export const MAX_PASSAGE_LENGTH = 1500;
 
 /** The sentence's own span points into the page, and `passageSpan` into the passage's text. */
-export type PassageSentence = Sentence & { passageSpan: Span; heading: string | null };
+type PassageSentence = Sentence & { passageSpan: Span; heading: string | null };
 
 /** A part of one page as the model reads it: whole sentences without markup, a block to a line. */
 export type ModelPassage = { page: ParsedPage; text: string; sentences: PassageSentence[] };

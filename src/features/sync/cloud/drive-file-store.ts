@@ -14,7 +14,7 @@ type GoogleSignInModule = typeof import('@react-native-google-signin/google-sign
 const APP_DATA_SCOPE = 'https://www.googleapis.com/auth/drive.appdata';
 const REQUEST_TIMEOUT_MS = 60_000;
 
-// The library wraps the 401 of a file look-up, and passes on that of any other request.
+// The library wraps the 401 of a file look-up, and rethrows that of any other request.
 const rejectedTokenErrorSchema = z.union([
   z.object({ code: z.literal(CloudStorageErrorCode.AUTHENTICATION_FAILED) }),
   z.object({ status: z.literal(401) }),
@@ -44,8 +44,9 @@ export function createDriveFileStore(): CloudFileStore {
   }
 
   async function runSignedIn<Result>(request: () => Promise<Result>): Promise<Result> {
-    if (!GoogleSignin.hasPreviousSignIn())
+    if (!GoogleSignin.hasPreviousSignIn()) {
       throw new SignedOutError(CloudStorageProvider.GoogleDrive);
+    }
     const accessToken = await authorizeStorage();
     try {
       return await request();

@@ -8,7 +8,7 @@ import type { Crypto } from '@/types/services';
 import type { AttemptChange, SubjectChange, SyncChange, Tombstone } from '@/types/sync';
 
 /**
- * Merges pulled changes. A tombstone beats any record and a higher revision beats a lower one, so
+ * Merges pulled changes. A tombstone overrides any record, and a higher revision a lower one, so
  * neither order nor repetition matters. Attempts are stored as unmatched; `matchProgress` follows.
  */
 export async function mergeChanges(
@@ -75,7 +75,7 @@ async function mergeAttempts(
     WHERE excluded.revision > revision`);
 }
 
-/** Two concurrent edits have the same revision. The other columns then decide, on every device alike. */
+/** Concurrent edits have the same revision, so the other columns break the tie on every device. */
 async function mergeSubjects(
   transaction: Transaction,
   subjects: readonly SubjectChange[],
