@@ -5,12 +5,8 @@ import { SAMPLE_SUBJECTS } from '../../dev/sample-library/sample-subjects';
 import { getButton, getText, openApp, openTab, pressButton, runDevCommand } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { generateQuiz, getPageTextField, pasteNotes, pickFixtures } from '../support/import';
-
-async function saveNewSubject(page: Page, name: string) {
-  await pressButton(page, 'New subject');
-  await page.getByLabel('Name').fill(name);
-  await pressButton(page, 'Save');
-}
+import { missAndContinue } from '../support/quiz';
+import { saveNewSubject } from '../support/subjects';
 
 async function saveSecondSubject(page: Page) {
   await saveNewSubject(page, 'Biology');
@@ -18,14 +14,19 @@ async function saveSecondSubject(page: Page) {
   await saveNewSubject(page, 'Chemistry');
 }
 
+async function subscribeAndReload(page: Page) {
+  await saveSecondSubject(page);
+  await pressButton(page, 'Continue with Yearly');
+  await page.getByRole('heading', { name: 'Chemistry' }).waitFor();
+  await page.reload();
+  await getButton(page, /Chemistry/).waitFor();
+}
+
 /** Goes from Import to Results. */
 async function missWholeQuiz(page: Page, questionCount: 5 | 10 | 20, notes?: string) {
   await pasteNotes(page, notes);
   await generateQuiz(page, { count: questionCount });
-  for (let index = 0; index < questionCount; index += 1) {
-    await pressButton(page, 'I don’t know');
-    await pressButton(page, 'Next');
-  }
+  for (let index = 0; index < questionCount; index += 1) await missAndContinue(page);
 }
 
 function countImageFiles(page: Page) {
@@ -109,13 +110,14 @@ test('an offline purchase completes the blocked action when the connection retur
   await expect(page.getByRole('heading', { name: 'Chemistry' })).toBeVisible();
 });
 
-test('a subscription survives a reload and locks a subject when it expires', async ({ page }) => {
-  await saveSecondSubject(page);
-  await pressButton(page, 'Continue with Yearly');
-  await page.getByRole('heading', { name: 'Chemistry' }).waitFor();
-  await page.reload();
-  await getButton(page, /Chemistry/).waitFor();
+test('a subscription survives a reload', async ({ page }) => {
+  await subscribeAndReload(page);
+
   await expect(getButton(page, /Locked/)).toHaveCount(0);
+});
+
+test('an expired subscription locks a subject', async ({ page }) => {
+  await subscribeAndReload(page);
 
   await runDevCommand(page, 'advanceClock', 367 * minutesInDay);
 

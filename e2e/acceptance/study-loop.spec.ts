@@ -3,18 +3,12 @@ import type { Page } from '@playwright/test';
 import { getButton, getText, openApp, openTab, pressButton, runDevCommand } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { generateQuiz, pasteNotes } from '../support/import';
-import { finishQuiz } from '../support/quiz';
+import { finishQuiz, missAndContinue } from '../support/quiz';
+import { saveNewSubject } from '../support/subjects';
 
 async function openImportInNewSubject(page: Page) {
-  await pressButton(page, 'Add a subject');
-  await page.getByLabel('Name').fill('Astronomy');
-  await pressButton(page, 'Save');
+  await saveNewSubject(page, 'Astronomy');
   await pressButton(page, 'Import');
-}
-
-async function missQuestion(page: Page) {
-  await pressButton(page, 'I don’t know');
-  await pressButton(page, 'Next');
 }
 
 async function enableAirplaneMode(page: Page) {
@@ -30,9 +24,9 @@ test('acceptance 1: a fresh install shows an empty Home', async ({ page }) => {
   await expect(getText(page, 'Your subjects')).toHaveCount(0);
 });
 
-for (const [response, verdict] of [
-  ['the mitochondrion', 'Incorrect'],
-  ['mitochondra', 'Correct'],
+for (const { response, verdict } of [
+  { response: 'the mitochondrion', verdict: 'Incorrect' },
+  { response: 'mitochondra', verdict: 'Correct' },
 ]) {
   test(`acceptance 6: "${response}" for Mitochondria is graded ${verdict}`, async ({ page }) => {
     await openApp(page);
@@ -52,7 +46,7 @@ test('acceptance 7: a miss is in the Review Queue 10 minutes later', async ({ pa
   await openImportInNewSubject(page);
   await pasteNotes(page);
   await generateQuiz(page);
-  await missQuestion(page);
+  await missAndContinue(page);
 
   await page.reload();
   await openTab(page, 'Review');
@@ -69,7 +63,7 @@ test('acceptance 11: a quiz and a review complete in airplane mode', async ({ pa
   await openImportInNewSubject(page);
   await pasteNotes(page);
   await generateQuiz(page, { count: 5 });
-  await missQuestion(page);
+  await missAndContinue(page);
   await finishQuiz(page);
   await pressButton(page, 'Done');
   await pressButton(page, 'Back');
@@ -87,7 +81,7 @@ test('a quiz resumes at its next question after a reload', async ({ page }) => {
   await pressButton(page, 'Quick quiz');
   await pasteNotes(page);
   await generateQuiz(page);
-  await missQuestion(page);
+  await missAndContinue(page);
 
   await page.reload();
   await pressButton(page, /Continue your quiz/);

@@ -10,8 +10,9 @@ export const test = baseTest.extend({
     });
     page.context().on('request', (request) => {
       const { protocol, origin } = new URL(request.url());
-      if (protocol !== 'data:' && origin !== baseURL)
+      if (protocol !== 'data:' && origin !== baseURL) {
         problems.push(`Outside request: ${request.url()}`);
+      }
     });
     // Against a dev server, this keeps Fast Refresh from reloading the page during a test.
     await page.routeWebSocket(/\/(hot|message)/, () => {});

@@ -10,14 +10,17 @@ export async function enterAnyResponse(page: Page) {
   else await page.getByRole('radio').first().click();
 }
 
-/** Answers until Results appears, and calls `onFeedback` while each verdict is shown. */
-export async function finishQuiz(page: Page, onFeedback = async () => {}) {
+export async function missAndContinue(page: Page) {
+  await pressButton(page, 'I don’t know');
+  await pressButton(page, 'Next');
+}
+
+/** Answers until Results appears. */
+export async function finishQuiz(page: Page) {
   const doneButton = getButton(page, 'Done');
   do {
     await enterAnyResponse(page);
     await pressButton(page, 'Submit');
-    await getButton(page, 'Next').waitFor();
-    await onFeedback();
     await pressButton(page, 'Next');
     await getButton(page, 'Submit').or(doneButton).waitFor();
   } while (!(await doneButton.isVisible()));
