@@ -1,4 +1,4 @@
-import { getButton, getText, openApp, openTab, pressButton, runDevCommand } from '../support/app';
+import { getButton, openApp, openTab, pressButton, runDevCommand } from '../support/app';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 import { enterAnyResponse, finishQuiz } from '../support/quiz';
