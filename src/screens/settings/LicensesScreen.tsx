@@ -1,6 +1,6 @@
 import licenseNotices from '@assets/licenses.json';
 import { FlashList } from '@shopify/flash-list';
-import { sortBy } from 'es-toolkit';
+import { once, sortBy } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 
 import { ListCardSegment } from '@/components/ui/Card';
@@ -12,17 +12,21 @@ import { spacing } from '@/theme/tokens';
 
 type PackageNotice = { name: string; license: string; text: string };
 
-const PACKAGE_NOTICES: PackageNotice[] = sortBy(
-  licenseNotices.flatMap(({ packages, text }) => packages.map((entry) => ({ ...entry, text }))),
-  [({ name }) => name.toLowerCase()],
+// Sorting at module level would run at start-up.
+const listNotices = once((): PackageNotice[] =>
+  sortBy(
+    licenseNotices.flatMap(({ packages, text }) => packages.map((entry) => ({ ...entry, text }))),
+    [({ name }) => name.toLowerCase()],
+  ),
 );
 
 export function LicensesScreen(): ReactNode {
   const [openNotice, setOpenNotice] = useState<PackageNotice | null>(null);
+  const notices = listNotices();
   return (
     <Screen isScrollable={false}>
       <FlashList
-        data={PACKAGE_NOTICES}
+        data={notices}
         keyExtractor={({ name }) => name}
         contentContainerStyle={{ paddingBottom: spacing.card }}
         ListHeaderComponent={
@@ -32,7 +36,7 @@ export function LicensesScreen(): ReactNode {
         }
         ListHeaderComponentStyle={{ paddingBottom: spacing.element }}
         renderItem={({ item, index }) => (
-          <ListCardSegment index={index} rowCount={PACKAGE_NOTICES.length}>
+          <ListCardSegment index={index} rowCount={notices.length}>
             <ListRow
               title={item.name}
               subtitle={item.license}
