@@ -1,6 +1,8 @@
+import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useLayoutEffect } from 'react';
+import { View } from 'react-native';
 
-import { ListCard } from '@/components/ui/Card';
+import { ListCardSegment } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HeaderButton } from '@/components/ui/HeaderButton';
 import { QueryFallback } from '@/components/ui/QueryFallback';
@@ -15,6 +17,7 @@ import type { StackScreenProps } from '@/navigation/types';
 import { SubjectActions } from '@/screens/subjects/components/SubjectActions';
 import { SubjectHeading } from '@/screens/subjects/components/SubjectHeading';
 import { loadSubjectDetail } from '@/screens/subjects/load-subject-detail';
+import { spacing } from '@/theme/tokens';
 
 export function SubjectDetailScreen({
   navigation,
@@ -42,33 +45,60 @@ export function SubjectDetailScreen({
 
   const { subject, sources, isPro, now } = query.data;
   const lockedSourceCount = sources.filter((source) => source.isLocked).length;
-  return (
-    <Screen>
+  const overview = (
+    <>
       <SubjectHeading subject={subject} />
       <SubjectActions subject={subject} isPro={isPro} />
-      {sources.length === 0 ? (
+    </>
+  );
+
+  if (sources.length === 0) {
+    return (
+      <Screen>
+        {overview}
         <EmptyState
           pose="greeting"
           title="Add your first notes."
           message="Import a photo, a PDF or some text, and Dogear will write the questions."
         />
-      ) : (
-        <Section title="Sources" trailing={!subject.isLocked && <QuotaChip quota="sources" />}>
-          <ListCard>
-            {sources.map((source) => (
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen isScrollable={false}>
+      <View className="-mx-screen flex-1">
+        <FlashList
+          data={sources}
+          keyExtractor={(source) => source.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom: spacing.card }}
+          ListHeaderComponent={
+            <View className="gap-element pb-element">
+              {overview}
+              <Section
+                title="Sources"
+                trailing={!subject.isLocked && <QuotaChip quota="sources" />}
+              />
+            </View>
+          }
+          renderItem={({ item: source, index }) => (
+            <ListCardSegment index={index} rowCount={sources.length}>
               <SourceRow
-                key={source.id}
                 source={source}
                 now={now}
                 onPress={() => navigation.navigate('SourceDetail', { sourceId: source.id })}
               />
-            ))}
-          </ListCard>
-          {!subject.isLocked && lockedSourceCount > 0 && (
-            <UnlockCard title={`${formatCount(lockedSourceCount, 'source')} locked on Free`} />
+            </ListCardSegment>
           )}
-        </Section>
-      )}
+          ListFooterComponent={
+            !subject.isLocked && lockedSourceCount > 0 ? (
+              <UnlockCard title={`${formatCount(lockedSourceCount, 'source')} locked on Free`} />
+            ) : null
+          }
+          ListFooterComponentStyle={{ paddingTop: spacing.element }}
+        />
+      </View>
     </Screen>
   );
 }
