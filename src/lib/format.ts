@@ -4,8 +4,11 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 
+// `toLocaleString` would build a formatter on each call.
+const NUMBER_FORMAT = new Intl.NumberFormat('en');
+
 export function formatNumber(value: number): string {
-  return value.toLocaleString('en');
+  return NUMBER_FORMAT.format(value);
 }
 
 /** Returns "1 page" or "2 pages". `noun` must form its plural with "s". */
