@@ -7,3 +7,9 @@
 #root :placeholder-shown {
   color: var(--color-foreground);
 }
+
+/* A covered screen keeps its layout, as on a phone. At zero height, FlashList mounts extra rows. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
