@@ -1,12 +1,8 @@
-import { once } from 'es-toolkit';
+import { Mutex, once } from 'es-toolkit';
 import type { PDFDocumentProxy, PDFPageProxy, PDFWorker } from 'pdfjs-dist';
 
-import {
-  ExtractionError,
-  type PdfDocument,
-  type PdfReader,
-  type TextLayer,
-} from '@/types/extraction';
+import { ExtractionError } from '@/features/extraction/extraction-error';
+import type { PdfDocument, PdfReader, TextLayer } from '@/types/extraction';
 
 import { fetchBlob } from './fetch-blob';
 import { encodeJpeg } from './file-worker';
@@ -65,15 +61,29 @@ async function readTextLayer(page: PDFPageProxy): Promise<TextLayer> {
 
 /** Each call also starts on the next page, which is drawn while this one is encoded and saved. */
 function createPageRenderer(pdf: PDFDocumentProxy): PdfDocument['renderPage'] {
+  // A canvas for each page would leave megabytes to the garbage collector every time.
+  const canvas = document.createElement('canvas');
+  const canvasMutex = new Mutex();
   let nextPage: { pageIndex: number; maxPixelSize: number; jpeg: Promise<Blob | null> } | undefined;
+
+  async function renderJpeg(pageIndex: number, maxPixelSize: number): Promise<Blob> {
+    await canvasMutex.acquire();
+    try {
+      await drawPage(await pdf.getPage(pageIndex + 1), canvas, maxPixelSize);
+      // The encoding is not awaited, so that the next page is drawn meanwhile.
+      return encodeJpeg(await createImageBitmap(canvas));
+    } finally {
+      canvasMutex.release();
+    }
+  }
 
   return async (pageIndex, maxPixelSize) => {
     const startedPage = nextPage;
     const isStarted =
       startedPage?.pageIndex === pageIndex && startedPage.maxPixelSize === maxPixelSize;
-    const pendingJpeg = isStarted ? startedPage.jpeg : renderJpeg(pdf, pageIndex, maxPixelSize);
+    const pendingJpeg = isStarted ? startedPage.jpeg : renderJpeg(pageIndex, maxPixelSize);
     // This fails past the last page, and when the document is closed first.
-    const nextJpeg = renderJpeg(pdf, pageIndex + 1, maxPixelSize).catch(() => null);
+    const nextJpeg = renderJpeg(pageIndex + 1, maxPixelSize).catch(() => null);
     nextPage = { pageIndex: pageIndex + 1, maxPixelSize, jpeg: nextJpeg };
 
     const jpeg = await pendingJpeg;
@@ -82,19 +92,16 @@ function createPageRenderer(pdf: PDFDocumentProxy): PdfDocument['renderPage'] {
   };
 }
 
-async function renderJpeg(
-  pdf: PDFDocumentProxy,
-  pageIndex: number,
+async function drawPage(
+  page: PDFPageProxy,
+  canvas: HTMLCanvasElement,
   maxPixelSize: number,
-): Promise<Blob> {
-  const page = await pdf.getPage(pageIndex + 1);
+): Promise<void> {
   const { width, height } = page.getViewport({ scale: 1 });
   const viewport = page.getViewport({ scale: maxPixelSize / Math.max(width, height) });
-  const canvas = document.createElement('canvas');
   canvas.width = viewport.width;
   canvas.height = viewport.height;
   // The display intent waits for animation frames, which a background tab does not get.
   await page.render({ canvas, viewport, intent: 'print' }).promise;
   page.cleanup();
-  return encodeJpeg(canvas);
 }

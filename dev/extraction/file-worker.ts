@@ -1,11 +1,13 @@
 import { once } from 'es-toolkit';
 
-// Encoding and writing a page take longer than rendering it, so both run off the main thread.
-const getWorker = once(() => new window.Worker('/file.worker.js'));
+const WORKER_URL = '/file.worker.js';
 
-export async function encodeJpeg(canvas: HTMLCanvasElement): Promise<Blob> {
-  const bitmap = await createImageBitmap(canvas);
-  return runCommand({ command: 'encodeJpeg', bitmap }, [bitmap]);
+// Encoding and writing a page take longer than rendering it, so each has its own thread.
+const getEncoder = once(() => new window.Worker(WORKER_URL));
+const getWriter = once(() => new window.Worker(WORKER_URL));
+
+export function encodeJpeg(bitmap: ImageBitmap): Promise<Blob> {
+  return runCommand(getEncoder(), { command: 'encodeJpeg', bitmap }, [bitmap]);
 }
 
 export function writeFile(
@@ -13,10 +15,14 @@ export function writeFile(
   path: string,
   fileUri: string,
 ): Promise<void> {
-  return runCommand({ command: 'writeFile', directory, path, fileUri });
+  return runCommand(getWriter(), { command: 'writeFile', directory, path, fileUri });
 }
 
-function runCommand<Result>(message: object, transfer: Transferable[] = []): Promise<Result> {
+function runCommand<Result>(
+  worker: Worker,
+  message: object,
+  transfer: Transferable[] = [],
+): Promise<Result> {
   const { port1: replyPort, port2: workerPort } = new MessageChannel();
   return new Promise((resolve, reject) => {
     replyPort.addEventListener('message', ({ data: { result, error } }) => {
@@ -25,6 +31,6 @@ function runCommand<Result>(message: object, transfer: Transferable[] = []): Pro
       else resolve(result);
     });
     replyPort.start();
-    getWorker().postMessage(message, [...transfer, workerPort]);
+    worker.postMessage(message, [...transfer, workerPort]);
   });
 }
