@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { useDoubleTapGuard } from '@/lib/use-double-tap-guard';
+import { durationsMs } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
 const BAR_HEIGHT = 12;
@@ -54,6 +55,10 @@ export function ProgressView({
             progress={fraction}
             indeterminate={isIndeterminate && !isMotionReduced}
             animated={!isMotionReduced}
+            // The task keeps the JavaScript thread busy, so the animation must not run there.
+            useNativeDriver
+            animationType="timing"
+            animationConfig={{ duration: durationsMs.fast }}
             width={null}
             height={BAR_HEIGHT}
             borderRadius={BAR_HEIGHT / 2}
