@@ -14,6 +14,7 @@ import {
   type PageBlock,
 } from '@/features/generation/outline/build-outline';
 import { splitLabel } from '@/features/generation/outline/labels';
+import { removePageFooters } from '@/features/generation/outline/remove-page-footers';
 import {
   addSentence,
   createVocabulary,
@@ -72,7 +73,7 @@ export async function analyzeNotes(
     page.blocks.map((block) => readBlock(block, page, language)),
   );
   const nodes = await buildOutline(
-    blocksByPage.flat(),
+    removePageFooters(blocksByPage.flat()),
     slicer,
     (block) => language.isEnglish && isStatement(block),
   );

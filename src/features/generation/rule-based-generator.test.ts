@@ -89,6 +89,25 @@ describe('ruleBasedGenerator', () => {
     expect(await generateRound('See you on Monday! Bring this with you, please.')).toEqual([]);
   });
 
+  it('asks nothing about the footers of slides', async () => {
+    const slides = [2, 3, 4, 5].map((page) => `Tides\n\nSailing 101 | ${page}`);
+
+    expect(await generateRound(slides.join('\n\n'))).toEqual([]);
+  });
+
+  it('asks the learner to type an answer only once in a round', async () => {
+    const text =
+      'An estuary is the tidal mouth of a river. An estuary is the zone where fresh and salt water mix.';
+
+    expect(await generateRound(text, { types: ['short'] })).toHaveLength(1);
+  });
+
+  it('leaves out a question that another one answers', async () => {
+    const text = 'The Titanic sank in 1912.\nEdward Smith died when the Titanic sank in 1912.';
+
+    expect(await generateRound(text)).toHaveLength(1);
+  });
+
   it('balances true and false statements', async () => {
     const timeline = Array.from(
       { length: 40 },

@@ -34,6 +34,7 @@ describe('parseBlocks', () => {
     ['images and link targets', '![chart](chart.png)\n\n[Tides](https://example.com) turn.'],
     ['HTML and highlights', '<span>==Tides==</span>&nbsp;turn.'],
     ['footnotes', 'Tides turn.[^1]\n\n[^1]: Twice a day.'],
+    ['a wiki’s marks', 'Tides turn.[2][3][citation needed]'],
     ['misread citation marks', 'Tides turn.["?I]'],
   ])('drops %s', (_, text) => {
     expect(listSentences(text)).toEqual(['Tides turn.']);
@@ -43,6 +44,12 @@ describe('parseBlocks', () => {
     'Dr. Moss sails, e.g. on Sundays.',
     'John F. Kennedy sailed 2.5 miles.',
     'It costs $5 or $6.',
+    '2**3 is 8.',
+    'Volume is a*b*c.',
+    'Swap a[0] and a[1].',
+    'A List<String> holds names.',
+    'If a<b and c>d, stop.',
+    'Check x==y and y==z.',
   ])('keeps %j whole', (text) => {
     expect(listSentences(text)).toEqual([text]);
   });

@@ -29,7 +29,12 @@ const inlineParser = parser.configure([
 ]);
 
 const MARKDOWN_CHARACTER = /[*_`[<\\~]/;
-const HIDDEN_NODES = new Set(['CodeMark', 'EmphasisMark', 'HTMLTag', 'Image', 'Strikethrough']);
+/** The parser's time grows quadratically with the number of unclosed marks. */
+const MAX_PARSED_LENGTH = 5000;
+/** Other text in angle brackets is content: "List<String>", "a<b and c>d". */
+const FORMATTING_TAG =
+  /^<(?:\/\w+|(?:a|center|code|div|em|font|i|img|ins|kbd|li|ol|p|small|span|su[bp]|summary|details|t[dhr]|u|ul)|\w+\s[^>]*=[^>]*)>$/;
+const HIDDEN_NODES = new Set(['CodeMark', 'EmphasisMark', 'Image', 'Strikethrough']);
 const EMPHASIS_NODES = new Set(['Emphasis', 'StrongEmphasis']);
 const TEX_SYNTAX = /[\\_^{}]/;
 const ENTITIES = new Map(
@@ -38,10 +43,12 @@ const ENTITIES = new Map(
 
 /** Syntax of note apps that Markdown lacks. Each rewrite is at most as long as its match. */
 const REWRITES: [RegExp, (content: string) => string][] = [
-  [/(!\[\[[^\]\n]{1,200}\]\]|\[\^\w{1,20}\]|(?<=[\w.,])\[\d{1,3}\](?!\())/g, () => ''],
+  [/(!\[\[[^\]\n]{1,200}\]\]|\[\^\w{1,20}\])/g, () => ''], // embedded files and footnotes
+  [/(\[(?:edit|\w+ needed|note \d+|\w+\?)\])(?!\()/g, () => ''], // a wiki's editorial marks
+  [/(?=\[)(?<=[.,;:)"”]|\w{4})((?:\[[1-9]\d{0,2}\])+)(?!\()/g, () => ''], // citation marks
   [/\[\[(?:[^\]|\n]{1,200}\|)?([^\]\n]{1,200})\]\]/g, (label) => label],
   [/\{\{c\d+::([^}:]{1,200})(?:::[^}]{0,200})?\}\}/g, (gap) => `[${gap}]`],
-  [/==(?=\S)([^=]{1,200})==/g, (highlight) => `**${highlight}**`],
+  [/==(?<!\w==)(?=\S)([^=]{1,200})==/g, (highlight) => `**${highlight}**`],
   [/(<\/?(?:b|strong|mark)>)/g, () => '**'],
   [/(<br ?\/?>)/g, () => ' '],
   [/(\.)(?<=\w\w\.)(?=\S{0,9}["?®])[^\sa-km-z*]{2,14}[\])!](?= [A-Z]|$)/g, (stop) => stop], // misread citation marks
@@ -62,7 +69,8 @@ export function maskMarkup(source: string): MaskedMarkup {
     source,
   );
   const emphases: TextRange[] = [];
-  if (!MARKDOWN_CHARACTER.test(maskedText)) return { maskedText, emphases };
+  if (source.length > MAX_PARSED_LENGTH || !MARKDOWN_CHARACTER.test(maskedText))
+    return { maskedText, emphases };
 
   const hideRange = (start: number, end: number): void => {
     maskedText = maskedText.slice(0, start).padEnd(end, MARKUP_FILLER) + maskedText.slice(end);
@@ -70,7 +78,9 @@ export function maskMarkup(source: string): MaskedMarkup {
   inlineParser.parse(maskedText).iterate({
     enter: ({ name, from, to, node }) => {
       if (EMPHASIS_NODES.has(name)) emphases.push({ start: from, end: to });
-      if (HIDDEN_NODES.has(name)) hideRange(from, to);
+      if (HIDDEN_NODES.has(name) && !isOperator(source, { start: from, end: to }))
+        hideRange(from, to);
+      if (name === 'HTMLTag' && FORMATTING_TAG.test(source.slice(from, to))) hideRange(from, to);
       if (name === 'Escape' || name === 'HardBreak') hideRange(from, from + 1);
       if (name !== 'Link') return;
 
@@ -86,7 +96,11 @@ export function maskMarkup(source: string): MaskedMarkup {
   for (const match of maskedText.matchAll(/\*\*[^*]{1,80}\*\*/g)) {
     emphases.push({ start: match.index, end: match.index + match[0].length });
   }
-  maskedText = maskedText.replace(/\*{2,}|`/g, (mark) => MARKUP_FILLER.repeat(mark.length));
+  maskedText = maskedText.replace(/\*{2,}|`/g, (mark, start: number) =>
+    isOperator(source, { start, end: start + mark.length })
+      ? mark
+      : MARKUP_FILLER.repeat(mark.length),
+  );
   return { maskedText, emphases };
 }
 
@@ -100,6 +114,11 @@ export function collapseMaskedText(maskedText: string): string {
 
 export function stripMarkup(source: string): string {
   return collapseMaskedText(maskMarkup(source).maskedText).trim();
+}
+
+/** True for the asterisks of "2**3" and "a*b*c", which have a digit or a lone letter on each side. */
+function isOperator(source: string, { start, end }: TextRange): boolean {
+  return /(?:\d|\b[a-z])\*{1,2}(?:\d|[a-z]\b)/i.test(source.slice(Math.max(0, start - 2), end + 2));
 }
 
 function renderFormula(formula: string): string {

@@ -1,23 +1,29 @@
 import type { Language } from '@/features/generation/language/detect-language';
+import { countWords, trimFinalPunctuation } from '@/features/generation/language/text';
 import { FORMULA_PLACEHOLDER } from '@/features/notes/strip-markup';
 
-const CODE_OR_MARKUP = /[{}<>|\\^*#@~[\]]|_|==|\w\(\)|https?:|www\.|\.\.\.|…/;
-const QUOTED_SYMBOL = /['‘][<>#@*]['’]/g;
-const MATHEMATICS_OR_NOISE = /[\u0300-\u036F\u2190-\u22FF\uE000-\uF8FF\uFFFD©]|\uD835/;
+const NOISE_PATTERNS = [
+  /[{}<>|\\^*#@~[\]_]|==|\w\(\)|https?:|www\.|\.\.\.|…/, // code or markup
+  /[\u0300-\u036F\u2190-\u22FF\uE000-\uF8FF\uFFFD©]|\uD835/, // mathematics or misread symbols
+  /= -?\d[\d.]|\)\/\(|×(?! ?\w)/, // a calculation
+  /[a-z]- (?!and|or|to)[a-z]|[a-z]{2}\d\.\d|[a-z]{4}\.,/, // a broken word
+];
 const NON_LATIN_SCRIPT = /[\u0400-\u1DFF\u3040-\uD7AF]/;
-const CALCULATION = /= -?\d[\d.]|\)\/\(|\bxx\b/;
-const BROKEN_WORD = /[a-z]- (?!and|or|to)[a-z]|[a-z]{2}\d\.\d/;
 const STRAY_LETTER = /(?:^| )[b-hj-z](?= |$)/g;
 const MAX_STRAY_LETTER_COUNT = 2;
 const CROSS_REFERENCE = / ?\((?:see |Fig|Table|[A-Z][^()]{2,40}, \d{4})[^()]{0,40}\)/g;
+const EXAMPLE_ASIDE = / ?\((?:e\.?g|i\.e|ex\b|for example)[^)]*\)/gi;
+const CONSEQUENCE = /(?: ?(?:→|⇒|[-=]+>)|, i\.e\.).*/;
+const ELABORATION =
+  /[;:] | [-–—] |, (?:which|including|also|either|such as|so|but|where|while|because|usually|e\.g|\w+ed (?:in|by))\b| \(/;
+const MAX_UNTRIMMED_WORD_COUNT = 16;
+const MIN_TRIMMED_LENGTH = 50;
 
 /** Tells whether `text` is free of code, formulas, OCR noise and unclosed brackets or quotes. */
 export function isCleanText(text: string, { isEnglish }: Language): boolean {
-  if ((isEnglish && NON_LATIN_SCRIPT.test(text)) || CALCULATION.test(text)) return false;
-  if (text.includes(FORMULA_PLACEHOLDER) || CODE_OR_MARKUP.test(text.replace(QUOTED_SYMBOL, ''))) {
+  if (text.includes(FORMULA_PLACEHOLDER) || (isEnglish && NON_LATIN_SCRIPT.test(text)))
     return false;
-  }
-  if (MATHEMATICS_OR_NOISE.test(text) || BROKEN_WORD.test(text)) return false;
+  if (NOISE_PATTERNS.some((pattern) => pattern.test(text))) return false;
   return (
     countMatches(text, STRAY_LETTER) <= MAX_STRAY_LETTER_COUNT &&
     countMatches(text, /[(“]/g) === countMatches(text, /[)”]/g) &&
@@ -28,6 +34,18 @@ export function isCleanText(text: string, { isEnglish }: Language): boolean {
 /** Drops "(Figure 2)", "(see below)" and "(Smith, 1999)". */
 export function removeCrossReferences(text: string): string {
   return text.replace(CROSS_REFERENCE, '');
+}
+
+/** Drops examples and consequences, and the elaboration that ends a long description. */
+export function shortenDescription(text: string): string {
+  const description = removeCrossReferences(text)
+    .replace(/^[-•] /, '')
+    .replace(EXAMPLE_ASIDE, '')
+    .replace(CONSEQUENCE, '');
+  const elaborationIndex = description.slice(MIN_TRIMMED_LENGTH).search(ELABORATION);
+  const isTooLong = countWords(description) > MAX_UNTRIMMED_WORD_COUNT && elaborationIndex >= 0;
+  const end = isTooLong ? MIN_TRIMMED_LENGTH + elaborationIndex : description.length;
+  return trimFinalPunctuation(description.slice(0, end)).trim();
 }
 
 function countMatches(text: string, pattern: RegExp): number {

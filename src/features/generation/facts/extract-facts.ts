@@ -78,11 +78,11 @@ function applyPatterns(
   return facts;
 }
 
-/** A quote that opens with a pronoun gets its subject back, in brackets. */
+/** A quote whose subject is a pronoun gets the antecedent back, in brackets. */
 function getQuote({ text, antecedent, clauses: [clause] }: NoteSentence): string {
   if (!antecedent || !clause) return text;
   return text.replace(
-    /^(?:it|they|he|she)\b/i,
+    /\b(?:it|they|he|she)\b/i,
     () => `[${capitalizeText(joinWords(getSubjectWords(clause)))}]`,
   );
 }

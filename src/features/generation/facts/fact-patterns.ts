@@ -2,6 +2,7 @@ import type { FactPattern } from '@/features/generation/facts/fact';
 import { matchAbbreviation } from '@/features/generation/facts/patterns/abbreviation';
 import { matchAppositiveDefinition } from '@/features/generation/facts/patterns/appositive-definition';
 import { matchBracketedDefinition } from '@/features/generation/facts/patterns/bracketed-definition';
+import { matchCauseAndEffect } from '@/features/generation/facts/patterns/cause-and-effect';
 import { matchClozeCard } from '@/features/generation/facts/patterns/cloze-card';
 import { matchCopularDefinition } from '@/features/generation/facts/patterns/copular-definition';
 import { matchCountedList } from '@/features/generation/facts/patterns/counted-list';
@@ -12,7 +13,6 @@ import { matchIdentifiedTerm } from '@/features/generation/facts/patterns/identi
 import { matchLabelledDefinition } from '@/features/generation/facts/patterns/labelled-definition';
 import { matchLabelledValue } from '@/features/generation/facts/patterns/labelled-value';
 import { matchListMember } from '@/features/generation/facts/patterns/list-member';
-import { matchNameInFragment } from '@/features/generation/facts/patterns/name-in-fragment';
 import { matchNamedAfterwards } from '@/features/generation/facts/patterns/named-afterwards';
 import { matchNamedTerm } from '@/features/generation/facts/patterns/named-term';
 import { matchNestedDefinition } from '@/features/generation/facts/patterns/nested-definition';
@@ -21,6 +21,7 @@ import { matchPassiveAuthor } from '@/features/generation/facts/patterns/passive
 import { matchPredicateTerm } from '@/features/generation/facts/patterns/predicate-term';
 import { matchQuantityStatement } from '@/features/generation/facts/patterns/quantity-statement';
 import { matchQuestionAndAnswer } from '@/features/generation/facts/patterns/question-and-answer';
+import { matchRecordField } from '@/features/generation/facts/patterns/record-field';
 import { matchRecurringSubject } from '@/features/generation/facts/patterns/recurring-subject';
 import { matchSecondName } from '@/features/generation/facts/patterns/second-name';
 import { matchSubjectStatement } from '@/features/generation/facts/patterns/subject-statement';
@@ -33,12 +34,14 @@ export const STRUCTURE_PATTERNS: readonly FactPattern[] = [
   matchLabelledDefinition,
   matchLabelledValue,
   matchNestedDefinition,
+  matchRecordField,
   matchTableCell,
   matchDatedEvent,
   matchQuestionAndAnswer,
   matchClozeCard,
   matchAbbreviation,
   matchListMember,
+  matchCauseAndEffect,
 ];
 
 /** Patterns for sentences that define or identify something, or give a number. */
@@ -64,6 +67,5 @@ export const FALLBACK_PATTERNS: readonly FactPattern[] = [
   matchOpeningTerm,
   matchPredicateTerm,
   matchEmphasizedTerm,
-  matchNameInFragment,
   matchRecurringSubject,
 ];

@@ -8,7 +8,7 @@ import type { QuestionSpan, QuestionType } from '@/types/question';
 export type FactPattern = (sentence: NoteSentence, vocabulary: Vocabulary) => FactMatch[];
 
 /** How surely a clue rules out every other term. */
-type Specificity =
+export type Specificity =
   /** Only one thing can fit, even among near twins: a superlative, a capital, a date. */
   | 'unique'
   /** The notes give the clue as what the term means. */
@@ -33,8 +33,8 @@ export type FactMatch = {
   score: number;
   /** The types that suit the fact. The default is all. */
   types?: readonly QuestionType[];
-  /** The types whose wrong terms must come from the fact's own list or table. */
-  siblingOnlyTypes?: readonly QuestionType[];
+  /** The clue tells its term from the others of its own list or table, and from nothing else. */
+  isRemark?: boolean;
   /** Facts of a pool take their distractors only from each other. */
   pool?: string;
   /** Another sentence of the same page that the span must cover. */

@@ -1,4 +1,5 @@
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
+import { isActivePredicate } from '@/features/generation/language/phrase-form';
 import { tagWords } from '@/features/generation/language/tag-words';
 import { countWords, getPhraseKey, isAcronym } from '@/features/generation/language/text';
 import { hasTag } from '@/features/generation/language/word';
@@ -42,7 +43,7 @@ export function isPropertyLabel(label: string, vocabulary: Vocabulary): boolean 
     labelCount >= MIN_FIELD_COUNT &&
     !isAcronym(label) &&
     listMentions(vocabulary, getPhraseKey(label)).length < 2 * labelCount;
-  return isRepeatedField || isAttributeLabel(label);
+  return isRepeatedField || isAttributeLabel(label.replace(/(?<=s) of .*/, ''));
 }
 
 /** True for "There are two kinds", "For each group" and "Choose the size". */
@@ -56,6 +57,7 @@ function isSentenceOpening(text: string): boolean {
   return (
     hasTag(firstWord, 'ADP', 'PRON', 'SCONJ', 'CCONJ', 'AUX', 'PART') ||
     hasTag(secondWord, 'DET', 'PRON', 'PART') ||
+    (words.length > 2 && hasTag(firstWord, 'VERB') && isActivePredicate(words)) ||
     hasTag(words.at(-1), 'ADP', 'AUX', 'PART', 'PRON', 'SCONJ') ||
     / [a-z]{3,}[^e]ed$/.test(text) ||
     (words.length > 3 && hasTag(firstWord, 'VERB') && !text.includes('ing ')) ||

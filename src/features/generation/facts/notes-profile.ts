@@ -5,6 +5,7 @@ import {
   getContextPenalty,
 } from '@/features/generation/facts/self-contained';
 import { listTermPhrases } from '@/features/generation/facts/term-phrases';
+import { isKnownVerb } from '@/features/generation/language/tag-words';
 import { getStem, isAcronym } from '@/features/generation/language/text';
 import type { Word } from '@/features/generation/language/word';
 import { splitLabel } from '@/features/generation/outline/labels';
@@ -33,7 +34,10 @@ const MIN_FACT_LIST_SHARE = 0.6;
 const MAX_SHORT_NOTES_SENTENCE_COUNT = 30;
 const MAX_PLAIN_SENTENCE_LENGTH = { shortNotes: 28, longNotes: 16 };
 const MIN_RECURRENCE_COUNT = 3;
+const MIN_PHRASE_RECURRENCE_COUNT = 2;
 const MIN_PERVASIVE_SHARE = 0.3;
+const TECHNICAL_ENDING = /....(?:ane|ein|gen|[ao]se|sis|yte|ism|some|ide|tor|ron|ia)s?$/;
+const DEGREE_ADJECTIVE = /^(?:large|small|high|low|great|long|strong|old|young)(?:er)?\b/i;
 
 export function createNotesProfile(
   { sentences, vocabulary }: AnalyzedNotes,
@@ -91,5 +95,7 @@ function isPlainFact({ text, clauses: [clause] }: NoteSentence): boolean {
 /** A repeated phrase is rarely chance, while a single word recurs in any text. */
 function getMinMentionCount({ text }: Term, { language }: Vocabulary): number {
   if (!language.isEnglish || text.includes(' of ')) return MIN_RECURRENCE_COUNT;
-  return text.includes(' ') || isAcronym(text) ? 2 : Infinity;
+  const isCompound = text.includes(' ') && !DEGREE_ADJECTIVE.test(text);
+  const isTechnicalWord = TECHNICAL_ENDING.test(text) && !isKnownVerb(text);
+  return isCompound || isTechnicalWord || isAcronym(text) ? MIN_PHRASE_RECURRENCE_COUNT : Infinity;
 }

@@ -11,16 +11,20 @@ import { countWords, isAcronym } from '@/features/generation/language/text';
 import { joinWords } from '@/features/generation/language/word';
 import { listYears } from '@/features/generation/terms/dates';
 import { isNumericTerm, isProperName } from '@/features/generation/terms/term';
+import { listMentions } from '@/features/generation/terms/vocabulary';
 
 /** A fact that scores less is never asked. */
 export const MIN_FACT_SCORE = 3;
 
 const GLANCE_WORD_COUNT = 18;
-const MAX_CLUE_WORD_COUNT = 36;
-const PENALTY_PER_EXTRA_WORD = 0.12;
+const MAX_CLUE_WORD_COUNT = 27;
+const PENALTY_PER_EXTRA_WORD = 0.15;
 const MIN_CLUE_STEM_COUNTS = { factList: 2, bullet: 3, prose: 4 };
 const PENALTY_PER_MISSING_STEM = 2;
 const INCIDENTAL_NUMBER_PENALTY = 4;
+const AD_HOC_LABEL_PENALTY = 5.5;
+const MIN_LIST_ENTRY_COUNT = 3;
+const MIN_LIST_ENTRY_SHARE = 0.6;
 
 const IMPORTANCE_SCORES: Record<'prose' | 'factList', Record<Importance, number>> = {
   prose: { key: 1, recurring: -0.3, pervasive: -2.2, incidental: -4 },
@@ -36,7 +40,8 @@ export function scoreFact(fact: Fact, profile: NotesProfile): number {
     fact.score -
     Math.max(0, wordCount - GLANCE_WORD_COUNT) * PENALTY_PER_EXTRA_WORD +
     (fact.specificity === 'descriptive' ? rateDescription(fact, profile) : 0) -
-    (isIncidentalNumber(fact, profile) ? INCIDENTAL_NUMBER_PENALTY : 0);
+    (isIncidentalNumber(fact, profile) ? INCIDENTAL_NUMBER_PENALTY : 0) -
+    (hasAdHocLabel(fact, profile) ? AD_HOC_LABEL_PENALTY : 0);
   return score >= MIN_FACT_SCORE && isCleanText(fact.clue, profile.vocabulary.language) ? score : 0;
 }
 
@@ -72,7 +77,33 @@ function isIncidentalNumber({ term, sentence, frame }: Fact, profile: NotesProfi
   const subject = getSubjectWords(clause);
   if (mentionsKeyTerm(subject, profile)) return false;
   // "The company" leaves the reader asking which, whatever else the sentence names.
-  const needsNoSubject =
-    subject[0]?.lowercase === 'there' || (term.kind === 'year' && subject[0]?.lowercase !== 'the');
-  return !(needsNoSubject && mentionsKeyTerm(clause.words, profile));
+  const subjectText = joinWords(subject);
+  const hasClearSubject =
+    /^there$/i.test(subjectText) ||
+    (term.kind === 'year' && !/^(?:[Tt]he|[Aa]n?) [^A-Z]*$/.test(subjectText));
+  return !(hasClearSubject && mentionsKeyTerm(clause.words, profile));
+}
+
+/** "Bad luck: storms hit twice" labels a thought. A term recurs, or stands in a list of terms. */
+function hasAdHocLabel(
+  { isRemark, relatedSpan, term, sentence }: Fact,
+  { vocabulary }: NotesProfile,
+): boolean {
+  const { node } = sentence;
+  if (
+    !isRemark ||
+    relatedSpan ||
+    node.labelKey !== term.key ||
+    term.kind !== 'concept' ||
+    !term.text.includes(' ')
+  )
+    return false;
+
+  const siblings = node.parent?.children ?? [node.previous, node, node.next];
+  const entryCount = siblings.filter(
+    (sibling) => sibling?.label && sibling.label !== sibling.text,
+  ).length;
+  const isInTermList =
+    entryCount >= Math.max(MIN_LIST_ENTRY_COUNT, siblings.length * MIN_LIST_ENTRY_SHARE);
+  return !isInTermList && listMentions(vocabulary, term.key).length === 1;
 }

@@ -11,6 +11,8 @@ import {
   COPULAS,
   createWordSet,
   INSTRUCTION_VERBS,
+  MONTHS,
+  NUMBER_WORDS,
   RELATIVE_WORDS,
 } from '@/features/generation/language/word-lists';
 
@@ -32,18 +34,24 @@ const LIST_NOUNS = createWordSet(
 const POSITION_WORDS = createWordSet('above below earlier following previous');
 const DEMONSTRATIVES = createWordSet('that those such');
 const READER_PRONOUNS = createWordSet("we we'll we're you you'll you're you've");
-const THIRD_PERSON_PRONOUNS = createWordSet('he him his it she they them');
-const NARRATIVE_WORDS = createWordSet(`
-  again amazingly another certainly else even extremely may might now other popular quite really
-  same some still subsequently then today too will would
+const SINGULAR_PRONOUNS = createWordSet('he her him his it she');
+const THIRD_PERSON_PRONOUNS = createWordSet('it they them');
+/** Words that place a sentence in a story or an argument that a question does not show. */
+const SEQUENCE_WORDS = createWordSet(`
+  afterwards again already another currently later now popular soon still subsequently then today
+`);
+const COMMENT_WORDS = createWordSet(`
+  barely certainly crucial else even extremely important may might other quite really same some
+  too will would
 `);
 const WORD_PENALTIES = [
+  { wordSet: SEQUENCE_WORDS, penalty: 2.5 },
   { wordSet: READER_PRONOUNS, penalty: 2 },
-  { wordSet: NARRATIVE_WORDS, penalty: 1.2 },
+  { wordSet: COMMENT_WORDS, penalty: 1.2 },
   { wordSet: THIRD_PERSON_PRONOUNS, penalty: 0.5 },
 ];
 const HEDGES = createWordSet(`
-  can could generally if likely many may might most often perhaps probably should some sometimes
+  can could generally if likely many may might most must often perhaps probably should some sometimes
   such typically unless usually when
 `);
 const NEGATIONS = createWordSet(`
@@ -54,7 +62,10 @@ const NEGATIONS = createWordSet(`
 export function getContextPenalty(words: readonly Word[]): number {
   // "… so the formula is" goes on in something that a question cannot show.
   const isUnfinished = isOneOf(words.at(-1), COPULAS) && !words.some((word) => word.text === 'how');
-  if (isUnfinished || hasDependentOpening(words) || words.some(refersOutside)) {
+  // "… joins the two halves" does not say which.
+  const endsInKnownSet =
+    words.at(-3)?.text === 'the' && NUMBER_WORDS.includes(words.at(-2)?.text ?? '');
+  if (isUnfinished || endsInKnownSet || hasDependentOpening(words) || words.some(refersOutside)) {
     return DISQUALIFYING_PENALTY;
   }
 
@@ -94,6 +105,8 @@ function refersOutside(word: Word, index: number, words: readonly Word[]): boole
   if (word.lowercase === 'their' || word.lowercase === 'they') {
     return !words.slice(0, index).some(canBePluralAntecedent);
   }
+  if (SINGULAR_PRONOUNS.has(word.lowercase))
+    return !words.slice(0, index).some(canBeSingularAntecedent);
   if (word.lowercase === 'example' || word.lowercase === 'instance') {
     return previousWord?.lowercase === 'for';
   }
@@ -116,4 +129,9 @@ function canBePluralAntecedent(word: Word): boolean {
     hasTag(word, 'CCONJ', 'PROPN') ||
     /^(?:person|individual|someone)/.test(word.text)
   );
+}
+
+function canBeSingularAntecedent(word: Word): boolean {
+  const isPlural = word.tag === 'NOUN' && !isCapitalized(word.text) && isPluralNoun(word.text);
+  return isNoun(word) && !isPlural && !isOneOf(word, MONTHS);
 }

@@ -26,9 +26,8 @@ export function readValueTerm(text: string, vocabulary: Vocabulary): Term | null
     : createPhraseTerm(value, vocabulary);
 }
 
-/** Asks for the value that the notes put beside `label`. */
+/** Asks for the value beside `label`. Only the options show what kind of value is meant. */
 export function askForPairedValue(value: Term, label: string): FactMatch {
-  const isRecallable = value.kind !== 'concept' || countWords(value.text) === 1;
   return {
     term: value,
     clue: label,
@@ -36,6 +35,7 @@ export function askForPairedValue(value: Term, label: string): FactMatch {
     frame: { before: `${quoteText(label)} goes with “`, after: '”.', takesArticle: false },
     specificity: 'unique',
     score: PAIR_SCORE,
-    types: isRecallable ? undefined : ['mcq', 'tf'],
+    types: ['mcq', 'tf'],
+    isRemark: true,
   };
 }

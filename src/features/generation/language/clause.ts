@@ -2,7 +2,6 @@ import { findMainVerbIndex } from '@/features/generation/language/main-verb';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
   removeInterruption,
-  removeOccupation,
   trimTrailingClause,
 } from '@/features/generation/language/shorten-clause';
 import { isPastTense } from '@/features/generation/language/verb-forms';
@@ -10,6 +9,7 @@ import {
   findWordIndex,
   hasTag,
   isComma,
+  isNoun,
   isOneOf,
   type Word,
   type WordRange,
@@ -81,7 +81,7 @@ function startsWithSimpleClause(words: readonly Word[]): boolean {
 
 function parseClause(sentenceWords: readonly Word[]): Clause | null {
   const subjectStart = findSubjectStart(sentenceWords);
-  const words = removeInterruption(removeOccupation(sentenceWords, subjectStart), subjectStart);
+  const words = removeInterruption(sentenceWords, subjectStart);
   const verbOffset = findMainVerbIndex(words.slice(subjectStart));
   const taggedVerb = verbOffset === null ? undefined : words[subjectStart + verbOffset];
   if (!taggedVerb) return null;
@@ -97,15 +97,24 @@ function parseClause(sentenceWords: readonly Word[]): Clause | null {
   return { words: [...opening, verb, ...predicate], subject, verb, verbIndex };
 }
 
+/** Passes over opening phrases: "Eventually,", "In 1066", "To stay warm,", "Fearing a raid,". */
 function findSubjectStart(words: readonly Word[]): number {
-  const hasOpening = hasTag(words[0], 'ADP', 'SCONJ') || isOneOf(words[0], OPENING_WORDS);
-  if (!hasOpening) return 0;
+  const openingLength = getOpeningLength(words);
+  const isComplete = openingLength > 0 && openingLength < words.length;
+  return openingLength + (isComplete ? findSubjectStart(words.slice(openingLength)) : 0);
+}
 
-  const yearIndex = words.slice(0, 6).findIndex((word) => /^\d{4}$/.test(word.text));
-  if (yearIndex > 0 && !hasTag(words[yearIndex + 1], 'PUNCT', 'ADP', 'CCONJ', 'PART')) {
-    return yearIndex + 1;
+function getOpeningLength(words: readonly Word[]): number {
+  if (hasTag(words[0], 'ADP', 'SCONJ') || isOneOf(words[0], OPENING_WORDS)) {
+    const yearIndex = words.slice(0, 6).findIndex((word) => /^\d{4}$/.test(word.text));
+    const endsAtYear =
+      yearIndex > 0 && !hasTag(words[yearIndex + 1], 'PUNCT', 'ADP', 'CCONJ', 'PART');
+    return (endsAtYear ? yearIndex : findWordIndex(words, Math.max(yearIndex, 0), isComma)) + 1;
   }
-  return findWordIndex(words, Math.max(yearIndex, 0), isComma) + 1;
+
+  const commaIndex = words.findIndex(isComma);
+  const canOpen = /(?:ly|ing|^to)$/.test(words[0]?.lowercase ?? '') && !isNoun(words[0]);
+  return canOpen && commaIndex > 0 && findMainVerbIndex(words) === null ? commaIndex + 1 : 0;
 }
 
 /** A subject ends in a noun whatever its tag, and two words are both nouns: "boiling point". */

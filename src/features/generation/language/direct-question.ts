@@ -1,6 +1,6 @@
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
 import { getVerbLemma } from '@/features/generation/language/tag-words';
-import { capitalizeText } from '@/features/generation/language/text';
+import { capitalizeText, trimFinalPunctuation } from '@/features/generation/language/text';
 import {
   canBeVerb,
   isPassiveParticiple,
@@ -39,14 +39,16 @@ export function askForSubject(
     isPlural ? toSingularVerb(verb) : verb.text,
   ];
   const question = joinWords([{ ...verb, text: parts.filter(Boolean).join(' ') }, ...predicate]);
-  return `${capitalizeText(question)}?`;
+  return `${capitalizeText(trimFinalPunctuation(question))}?`;
 }
 
 /** "The war ended in 1945", cut at "in", gives "did the war end". Only the past tense is handled. */
 export function invertClause(clause: Clause, end: number): string | null {
   const { words, subject, verb, verbIndex } = clause;
   const predicate = words.slice(verbIndex + 1, end);
-  if (subject.end !== verbIndex || hasCoordinatedVerb(predicate)) return null;
+  // With a second verb, what follows `end` may belong to either.
+  const hasSecondVerb = predicate.some((word, index) => index > 1 && isPastTense(word));
+  if (subject.end !== verbIndex || hasSecondVerb || hasCoordinatedVerb(predicate)) return null;
 
   const subjectText = joinWords(
     getSubjectWords(clause).map((word, index) =>

@@ -125,7 +125,7 @@ function reachesAuxiliary(words: readonly Word[]): boolean {
     isClauseBoundary(word) || hasTag(word, 'CCONJ', 'SCONJ', 'PRON') || isOneOf(word, LINK_WORDS);
   return words
     .slice(0, findWordIndex(words, 0, startsOtherClause))
-    .some((word) => isOneOf(word, FINITE_AUXILIARIES));
+    .some((word) => FINITE_AUXILIARIES.has(word.text));
 }
 
 function isLikelierVerb(word: Word, previousWord: Word, nextWord: Word | undefined): boolean {

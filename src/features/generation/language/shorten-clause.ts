@@ -1,6 +1,5 @@
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
-import { isCapitalized } from '@/features/generation/language/text';
 import { isPastTense } from '@/features/generation/language/verb-forms';
 import {
   findWordIndex,
@@ -10,29 +9,13 @@ import {
   type Word,
 } from '@/features/generation/language/word';
 import { createWordSet } from '@/features/generation/language/word-lists';
-import { isPersonNoun } from '@/features/generation/terms/name-lists';
 
-const MAX_UNTRIMMED_LENGTH = 22;
+const MAX_UNTRIMMED_LENGTH = 20;
 const MIN_TRIMMED_PREDICATE_LENGTH = 6;
 const AFTERTHOUGHT_OPENERS = createWordSet(`
-  after although because but especially including often particularly so such thereby though where
+  after although because but especially including often particularly so such thereby though usually where
   which while who with
 `);
-
-/** Drops "the Polish chemist" before "Marie Curie", so that the subject is the name alone. */
-export function removeOccupation(words: readonly Word[], subjectStart: number): readonly Word[] {
-  const phraseEnd = findWordIndex(
-    words,
-    subjectStart,
-    (word) => !hasTag(word, 'DET', 'ADJ', 'NOUN', 'PROPN', 'CCONJ'),
-  );
-  const occupationIndex = words
-    .slice(0, phraseEnd)
-    .findLastIndex((word) => !isCapitalized(word.text));
-  const isFullName = occupationIndex >= subjectStart && phraseEnd - occupationIndex > 2;
-  if (!isFullName || !isPersonNoun(words[occupationIndex]?.text ?? '')) return words;
-  return [...words.slice(0, subjectStart), ...words.slice(occupationIndex + 1)];
-}
 
 /** Drops the aside between subject and verb in "Bile, which the liver makes, digests fat". */
 export function removeInterruption(words: readonly Word[], subjectStart: number): readonly Word[] {
@@ -73,14 +56,23 @@ export function trimTrailingClause(predicate: readonly Word[], precedingWordCoun
 
 function startsAfterthought(words: readonly Word[], index: number): boolean {
   const [word, nextWord, wordAfterNext] = words.slice(index, index + 3);
-  if (word?.text === 'but') return nextWord?.text === 'then';
+  if (/^[-–—]$/.test(word?.text ?? ''))
+    return words.filter(({ text }) => text === word?.text).length === 1;
+  if (startsSecondAction(words, index)) return true;
   if (!isComma(word) || !nextWord || words.some((entry) => entry.text === 'only')) return false;
   if (isOneOf(nextWord, AFTERTHOUGHT_OPENERS)) return true;
 
-  const isFirstComma = words.findIndex(isComma) === index;
-  const startsSecondAction =
-    nextWord.text === 'and' && wordAfterNext !== undefined && isPastTense(wordAfterNext);
   const startsParticiple =
     nextWord.text.endsWith('ing') && hasTag(wordAfterNext, 'DET', 'PRON', 'ADP');
-  return isFirstComma && (startsSecondAction || startsParticiple);
+  return startsParticiple && words.findIndex(isComma) === index;
+}
+
+/** True at the "and" of "… and then sailed home", or at the comma before it. */
+function startsSecondAction(words: readonly Word[], index: number): boolean {
+  const conjunctionIndex = isComma(words[index]) ? index + 1 : index;
+  if (!hasTag(words[conjunctionIndex], 'CCONJ') || hasTag(words[index - 1], 'VERB', 'ADJ'))
+    return false;
+
+  const verb = words.slice(conjunctionIndex + 1).find((word) => word.tag !== 'ADV');
+  return verb?.tag === 'VERB' && isPastTense(verb);
 }

@@ -1,7 +1,8 @@
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
-import { isAcronym } from '@/features/generation/language/text';
+import { isAcronym, isCapitalized } from '@/features/generation/language/text';
 import {
   findWordIndex,
+  hasTag,
   isComma,
   isOneOf,
   joinWords,
@@ -9,15 +10,17 @@ import {
   type Word,
 } from '@/features/generation/language/word';
 import { ARTICLES, createWordSet } from '@/features/generation/language/word-lists';
+import { isPersonNoun } from '@/features/generation/terms/name-lists';
 
 const DISCOURSE_MARKERS =
-  `above all, additionally, also, and, as a result, as stated earlier, as mentioned, as the name implies, basically, but,
-  by contrast, consequently, conversely, essentially, finally, first, fourth, furthermore, hence,
-  however, importantly, in addition, in conclusion, in contrast, in fact, in general, in other words, in short,
-  in summary, in turn, indeed, interestingly, lastly, likewise, meanwhile, moreover, nevertheless,
-  next, notably, of course, on the other hand, overall, second, similarly, simply put, so,
-  specifically, therefore, third, thus, ultimately`.split(/,\s+/);
-const REMINDERS = ['note that', 'recall that', 'remember that', 'note :', 'remember :'];
+  `above all, also, and, as a result, as mentioned, as the name implies, as the name suggests, but, by contrast, first,
+  fourth, further, furthermore, hence, however, in addition, in conclusion, in contrast, in fact,
+  in general, in other words, in short, in summary, in turn, indeed, likewise, meanwhile, moreover,
+  nevertheless, next, of course, on the other hand, overall, second, simply put, so, therefore,
+  third, thus`.split(/,\s+/);
+/** "Eventually" and "most notably" add nothing to a fact, while a hedge such as "usually" does. */
+const SENTENCE_ADVERB = /^(?:more |most )?(?!usually|generally|typically|possibly)[a-z]{5,}ly$/;
+const LEAD_INS = ['note that', 'recall that', 'remember that', 'note :', 'remember :', 'the term'];
 const ALIAS_MARKERS = ['also called', 'also known as', 'also termed', 'aka', 'or'];
 const CONNECTIVES = createWordSet('also nonetheless therefore thus');
 const MAX_MARKER_WORD_COUNT = 4;
@@ -28,7 +31,10 @@ export function simplifyWords(words: readonly Word[]): Word[] {
   const simplifiedWords: Word[] = [];
   let index = findContentStart(words);
   for (let word = words[index]; word; word = words[index]) {
-    const aside = readBracketedAside(words, index) ?? readCommaAside(words, index);
+    const aside =
+      readBracketedAside(words, index) ??
+      readCommaAside(words, index) ??
+      readOccupation(words, index);
     const previousWord = simplifiedWords[simplifiedWords.length - 1];
     if (aside?.alias && previousWord) {
       simplifiedWords[simplifiedWords.length - 1] = { ...previousWord, alias: aside.alias };
@@ -39,9 +45,7 @@ export function simplifyWords(words: readonly Word[]): Word[] {
     index = aside?.end ?? index + 1;
   }
   while (/^[.!,;]$/.test(simplifiedWords.at(-1)?.text ?? '')) simplifiedWords.pop();
-  // "There are three laws:" is complete without the list that it announces.
-  const announcesCount = words[0]?.lowercase === 'there' && simplifiedWords.at(-1)?.text === ':';
-  return announcesCount ? simplifiedWords.slice(0, -1) : simplifiedWords;
+  return simplifiedWords;
 }
 
 type Aside = { end: number; alias?: string };
@@ -49,13 +53,14 @@ type Aside = { end: number; alias?: string };
 function findContentStart(words: readonly Word[]): number {
   const commaIndex = words.findIndex(isComma);
   if (commaIndex > 0 && isDiscourseMarker(words.slice(0, commaIndex))) return commaIndex + 1;
-  return matchPhrase(words, 0, REMINDERS) ?? 0;
+  return matchPhrase(words, 0, LEAD_INS) ?? 0;
 }
 
 function isDiscourseMarker(words: readonly Word[]): boolean {
+  if (words.length > MAX_MARKER_WORD_COUNT) return false;
+  const text = joinWords(words).toLowerCase();
   return (
-    words.length <= MAX_MARKER_WORD_COUNT &&
-    DISCOURSE_MARKERS.includes(joinWords(words).toLowerCase())
+    DISCOURSE_MARKERS.includes(text) || (hasTag(words.at(-1), 'ADV') && SENTENCE_ADVERB.test(text))
   );
 }
 
@@ -92,6 +97,23 @@ function readCommaAside(words: readonly Word[], start: number): Aside | null {
   const closesOpeningPhrase = words[0]?.tag === 'ADP' && words.findIndex(isComma) === start;
   const keepsComma = closesOpeningPhrase || words[end]?.lowercase === 'which';
   return alias ? { end: keepsComma ? closeIndex : end, alias } : null;
+}
+
+/** Reads "the Polish chemist" before "Marie Curie", so that the name stands alone. */
+function readOccupation(words: readonly Word[], start: number): Aside | null {
+  const isPhraseWord = (word?: Word): boolean => hasTag(word, 'DET', 'ADJ', 'NOUN', 'PROPN');
+  if (isPhraseWord(words[start - 1]) || !isPhraseWord(words[start])) return null;
+
+  const phrase = words.slice(
+    start,
+    findWordIndex(words, start + 1, (word) => !isPhraseWord(word)),
+  );
+  const nameStart = phrase.findLastIndex((word) => !isCapitalized(word.text)) + 1;
+  const isFullName = phrase.length - nameStart > 1;
+  const isOccupation = isFullName && isPersonNoun(phrase[nameStart - 1]?.text ?? '');
+  return isOccupation && !hasTag(words[start - 1], 'PRON', 'CCONJ')
+    ? { end: start + nameStart }
+    : null;
 }
 
 function readAlias(words: readonly Word[]): string | undefined {

@@ -78,7 +78,9 @@ export function isTitleCase(text: string): boolean {
 
 /** Uppercases the first letter, except in a word with its own casing, such as "pH" or "mRNA". */
 export function capitalizeText(text: string): string {
-  return /^“?[a-z]+[A-Z]/.test(text) ? text : text.replace(/^“?./, (start) => start.toUpperCase());
+  return /^“?(?:[a-z]+[A-Z]|[α-ω]-)/.test(text)
+    ? text
+    : text.replace(/^“?./, (start) => start.toUpperCase());
 }
 
 export function toTitleCase(text: string): string {

@@ -2,6 +2,11 @@ export function createWordSet(words: string): ReadonlySet<string> {
   return new Set(words.trim().split(/\s+/));
 }
 
+/** Tells whether `wordSet` holds `word` or its singular. */
+export function hasSingularIn(wordSet: ReadonlySet<string>, word: string): boolean {
+  return wordSet.has(word) || wordSet.has(word.replace(/ies$/, 'y').replace(/(?<=ss)es$|s$/, ''));
+}
+
 export const ARTICLES = createWordSet('a an the');
 
 export const COPULAS = createWordSet('is are was were');

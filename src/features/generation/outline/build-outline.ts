@@ -38,7 +38,7 @@ export async function buildOutline(
     const previousNode = nodes[index - 1];
     const canBeHeading =
       (!hasMarkedHeadings || isEmphasizedLine(block)) && index < blocks.length - 1;
-    const isAnswer = previousNode?.text.endsWith('?') && previousNode.sentences.length === 1;
+    const isAnswer = isQuestionNode(previousNode);
     const isHeading = canBeHeading && !isAnswer && isPlainHeading(block) && !isStatement(block);
     const canBeTitle = index === 0 && blocks.length <= MAX_TITLED_BLOCK_COUNT;
     const node = createNode(
@@ -63,6 +63,10 @@ export function listAncestors(node: OutlineNode): OutlineNode[] {
 
 export function isBodyNode({ kind }: OutlineNode): boolean {
   return kind === 'paragraph' || kind === 'listItem';
+}
+
+function isQuestionNode(node: OutlineNode | null | undefined): boolean {
+  return node?.sentences.length === 1 && node.text.endsWith('?');
 }
 
 function createNode(block: PageBlock): OutlineNode {
@@ -122,7 +126,8 @@ function toTableHeader(block: PageBlock, previousNode: OutlineNode | undefined):
 
 function canContain(parent: OutlineNode, child: OutlineNode): boolean {
   if (isTableBlock(parent)) return parent.kind === 'tableHeader' && child.kind === 'tableRow';
-  const isFinishedParagraph = parent.kind === 'paragraph' && parent.text.endsWith('.');
+  const isFinishedParagraph =
+    parent.kind === 'paragraph' && (parent.text.endsWith('.') || isQuestionNode(parent.previous));
   if (isFinishedParagraph && child.level <= parent.level) return false;
   return getRank(parent) < getRank(child);
 }

@@ -1,5 +1,9 @@
 import { countWords, splitWords } from '@/features/generation/language/text';
-import { createWordSet, FUNCTION_WORDS } from '@/features/generation/language/word-lists';
+import {
+  createWordSet,
+  FUNCTION_WORDS,
+  hasSingularIn,
+} from '@/features/generation/language/word-lists';
 
 /** The two sides of "Term: description", "Term - description" or "Term = description". */
 export type LabelledText = { label: string; description: string };
@@ -18,12 +22,12 @@ const MAX_LABEL_WORD_COUNT = 8;
 
 /** Words that organise notes and name nothing in the subject. */
 const ORGANIZING_WORDS = createWordSet(`
-  additional agenda aim also analogy answer appendix article aside assignment author background
+  additional admin agenda aim also analogy answer appendix article aside assignment author background
   basic bibliography bonus case caution chapter cheat comment common concept conclusion content
-  copyright course date day def definition demo description detail diagram eg email etc ex exam
+  copyright course date day deadline def definition demo description detail diagram due eg email essay etc ex exam
   example exercise explanation extra fact fig figure final friday further general glossary goal hint
   homework idea ie image important info instance instructor intro introduction key lab learning
-  lecture lesson link list main meaning misc miscellaneous module monday nb next note objective
+  lecture lesson link list main meaning midterm misc miscellaneous module monday nb next note objective
   observation option outline overview page para paragraph part platform point practice preface
   problem ps question quick quiz quote reading reason recap reference related remark remember
   reminder resource result review revision rule section see sheet short slide solution source step
@@ -33,10 +37,10 @@ const ORGANIZING_WORDS = createWordSet(`
 
 /** Labels of the properties that notes list under a term. */
 const ATTRIBUTE_WORDS = createWordSet(`
-  advantage application aspect attribute basis benefit case cause characteristic component con
-  criteria criterion diagnosis difference disadvantage drawback effect evidence failure feature
-  focus function impact issue limitation location method outcome parameter pro property provision
-  purpose role significance strength structure success symptom treatment type use weakness
+  action advantage antidote application aspect attribute basis benefit case cause characteristic class component con
+  criteria criterion diagnosis difference disadvantage dose drawback effect evidence failure feature
+  focus function habitat impact indication issue limitation location mechanism method origin outcome parameter pro property provision
+  purpose role side significance strength structure success symptom toxicity treatment type use weakness
 `);
 
 export function splitLabel(text: string): LabelledText | null {
@@ -80,10 +84,6 @@ function listLabelWords(label: string): string[] {
   return splitWords(label.toLowerCase()).filter(
     (word) => !/^(?:[a-z]?\d+|[a-z])$/.test(word) && !FUNCTION_WORDS.has(word),
   );
-}
-
-function hasSingularIn(wordSet: ReadonlySet<string>, word: string): boolean {
-  return wordSet.has(word) || wordSet.has(word.replace(/ies$/, 'y').replace(/(?<=ss)es$|s$/, ''));
 }
 
 function isEquation(leftSide: string, separator: string): boolean {

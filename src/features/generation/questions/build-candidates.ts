@@ -1,3 +1,5 @@
+import type { Fact } from '@/features/generation/facts/fact';
+import type { NotesProfile } from '@/features/generation/facts/notes-profile';
 import type { IndexedNotes, Passage } from '@/features/generation/passages';
 import { revealsOwnAnswer } from '@/features/generation/questions/answer-cues';
 import {
@@ -17,7 +19,8 @@ const BUILDERS: Record<QuestionType, QuestionBuilder> = {
   short: buildShortAnswer,
 };
 
-const MIN_QUESTION_SCORE = 3.5;
+const MIN_QUESTION_SCORES = { unique: 3.5, defining: 3.5, descriptive: 4 };
+const MAX_SHORT_LIST_SENTENCE_COUNT = 15;
 const MAX_FACTS_PER_PASSAGE = 6;
 
 /** Returns the passage's best question of `type`. It depends on nothing but the notes' text. */
@@ -26,16 +29,25 @@ export function buildCandidate(
   type: QuestionType,
   { pages, index }: IndexedNotes,
 ): Candidate | null {
-  const minScore = index.isFactList ? -Infinity : MIN_QUESTION_SCORE;
   let best: Candidate | null = null;
   for (const fact of passage.facts.slice(0, MAX_FACTS_PER_PASSAGE)) {
     if (best && best.score >= fact.score + MAX_BUILDER_BONUS) break;
     if (fact.types?.includes(type) === false || revealsOwnAnswer(fact)) continue;
 
     const candidate = BUILDERS[type](fact, index);
-    if (!candidate || candidate.score <= (best?.score ?? minScore)) continue;
+    if (
+      !candidate ||
+      candidate.score <= Math.max(best?.score ?? -Infinity, getMinScore(fact, type, index))
+    )
+      continue;
     const pageText = pages.get(fact.span.pageIndex)?.text ?? '';
     if (findQuestionFault(candidate.question, pageText) === null) best = candidate;
   }
   return best;
+}
+
+function getMinScore(fact: Fact, type: QuestionType, profile: NotesProfile): number {
+  // In a dozen typed sentences, an easy question is better than a sentence left unasked.
+  const isShortList = profile.isFactList && profile.sentenceCount <= MAX_SHORT_LIST_SENTENCE_COUNT;
+  return isShortList && type === 'mcq' ? -Infinity : MIN_QUESTION_SCORES[fact.specificity];
 }

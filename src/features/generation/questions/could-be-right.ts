@@ -1,3 +1,4 @@
+import { intersection } from 'es-toolkit';
 import type { Fact } from '@/features/generation/facts/fact';
 import { hasInitials } from '@/features/generation/language/acronyms';
 import { hasOppositeStem } from '@/features/generation/language/opposites';
@@ -14,9 +15,11 @@ import {
   type FactIndex,
   type TermEntry,
 } from '@/features/generation/questions/fact-index';
+import { areSiblings } from '@/features/generation/questions/similarity';
 import { OVERLAPPING_NAME_GROUPS } from '@/features/generation/terms/name-lists';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
 import { listMentions } from '@/features/generation/terms/vocabulary';
+import { containsPhrase } from '@/features/notes/find-passage';
 
 /** The share of a clue that the notes must also say of another term for that term to fit it. */
 const CONFLICTING_SHARE = { unique: 1, defining: 0.6, descriptive: 0.5 };
@@ -24,10 +27,14 @@ const CONFLICTING_SHARE = { unique: 1, defining: 0.6, descriptive: 0.5 };
 /** Fewer shared words than this show only that two sentences have the same subject matter. */
 const MIN_TELLING_STEM_COUNT = 3;
 
+const MAX_BRIEF_ENTRY_STEM_COUNT = 4;
+const MIN_PHRASE_OVERLAP_SHARE = 0.25;
 const KIND_NOUNS = ['type', 'kind', 'form', 'class'];
 
 /** Tells whether anything in the notes suggests that `candidate` also answers `fact`. */
 export function couldBeRight(fact: Fact, candidate: TermEntry, index: FactIndex): boolean {
+  if (isContrastedEntry(fact, candidate)) return false;
+
   const { term } = candidate.fact;
   const minSharedCount = fact.specificity === 'descriptive' ? 1 : MIN_TELLING_STEM_COUNT;
   const answerFacts = findEntry(index, fact, fact.term.key)?.facts ?? [];
@@ -36,7 +43,8 @@ export function couldBeRight(fact: Fact, candidate: TermEntry, index: FactIndex)
     candidate.facts.some(
       (other) => coversClue(other.clueStems, fact, minSharedCount) || isKindOf(other, fact.term),
     ) ||
-    answerFacts.some((other) => isKindOf(other, term)) ||
+    answerFacts.some((other) => isKindOf(other, term) || hasAlias(other, term)) ||
+    candidate.facts.some((other) => hasAlias(other, fact.term)) ||
     listMentions(index.vocabulary, term.key).some(
       (mention) =>
         mention.position !== fact.sentence.position &&
@@ -55,15 +63,35 @@ export function areOverlappingTerms(first: Term, second: Term): boolean {
   );
   if (nameGroup?.includes(second.text.toLowerCase())) return true;
   if (first.kind === 'phrase') {
-    const stems = listContentStems(second.text);
-    return (
-      listContentStems(first.text).filter((stem) => stems.includes(stem)).length >= stems.length / 2
-    );
+    const [firstStems, secondStems] = [listContentStems(first.text), listContentStems(second.text)];
+    const shorterCount = Math.min(firstStems.length, secondStems.length);
+    return intersection(firstStems, secondStems).length >= shorterCount * MIN_PHRASE_OVERLAP_SHARE;
   }
   const secondKeys = listKeys(second);
   return listKeys(first).some((key) =>
     secondKeys.some((other) => isNarrowerKey(key, other) || isNarrowerKey(other, key)),
   );
+}
+
+/** "Warm and dry" and "warm and wet" share most words, yet their list sets them apart. */
+function isContrastedEntry(fact: Fact, { facts }: TermEntry): boolean {
+  const isBriefEntry = ({ specificity, clueStems }: Fact): boolean =>
+    specificity === 'defining' && clueStems.length <= MAX_BRIEF_ENTRY_STEM_COUNT;
+  return (
+    fact.isRemark === true &&
+    isBriefEntry(fact) &&
+    facts.every(
+      (other) =>
+        isBriefEntry(other) &&
+        areSiblings(fact, other) &&
+        !containsPhrase(other.clue, fact.clue) &&
+        !containsPhrase(fact.clue, other.term.text),
+    )
+  );
+}
+
+function hasAlias({ term }: Fact, alias: Term): boolean {
+  return listKeys(term).includes(alias.key);
 }
 
 function listKeys({ key, aliases }: Term): string[] {

@@ -1,5 +1,4 @@
 import type { Fact } from '@/features/generation/facts/fact';
-import { isAcronym } from '@/features/generation/language/text';
 import { areOverlappingTerms, couldBeRight } from '@/features/generation/questions/could-be-right';
 import {
   findEntry,
@@ -7,18 +6,13 @@ import {
   type FactIndex,
   type TermEntry,
 } from '@/features/generation/questions/fact-index';
-import {
-  areSiblings,
-  MIN_SIBLING_SIMILARITY,
-  rateSimilarity,
-} from '@/features/generation/questions/similarity';
+import { MIN_SIBLING_SIMILARITY, rateSimilarity } from '@/features/generation/questions/similarity';
 import { listSupplementaryTerms } from '@/features/generation/questions/supplementary-terms';
 import { matchNumber } from '@/features/generation/terms/inflect-term';
 import type { Term } from '@/features/generation/terms/term';
 import { listMentions } from '@/features/generation/terms/vocabulary';
 import { containsPhrase } from '@/features/notes/find-passage';
 import { createRandomSource, deriveSeed } from '@/lib/random';
-import type { QuestionType } from '@/types/question';
 
 export type Distractor = {
   term: Term;
@@ -28,7 +22,6 @@ export type Distractor = {
 };
 
 type DistractorRequest = {
-  type: QuestionType;
   count: number;
   /** True when the term goes into the fact's sentence, whose verb must agree with it. */
   mustAgreeInNumber: boolean;
@@ -39,8 +32,7 @@ const SUPPLEMENTARY_SIMILARITY = 3;
 /** Varies the choice among equals, so that a round does not repeat the same few options. */
 const SIMILARITY_JITTER = 0.5;
 
-/** A term that the notes never single out must recur, and look technical, to pass for one. */
-const TECHNICAL_ENDING = /...(?:ane|ein|gen|[ao]se|sis|yte|ule|ism|some|ide|tor|ron|um|ia)s?$/;
+/** A term with no fact of its own must recur this often to pass for one. */
 const MIN_PLAIN_TERM_MENTION_COUNT = 3;
 
 /** Multiple choice and true/false share one ranking. */
@@ -50,15 +42,13 @@ const rankingsByFact = new WeakMap<Fact, Distractor[]>();
 export function findDistractors(
   fact: Fact,
   index: FactIndex,
-  { type, count, mustAgreeInNumber }: DistractorRequest,
+  { count, mustAgreeInNumber }: DistractorRequest,
 ): Distractor[] {
   const candidates = rankingsByFact.get(fact) ?? rankCandidates(fact, index);
   rankingsByFact.set(fact, candidates);
 
   const distractors: Distractor[] = [];
   for (const candidate of candidates) {
-    const isSibling = candidate.fact !== null && areSiblings(fact, candidate.fact);
-    if (fact.siblingOnlyTypes?.includes(type) && !isSibling) continue;
     if (mustAgreeInNumber && candidate.term.isPlural !== fact.term.isPlural) continue;
     if ([fact, ...distractors].some(({ term }) => areOverlappingTerms(term, candidate.term))) {
       continue;
@@ -98,10 +88,12 @@ function rankCandidates(fact: Fact, index: FactIndex): Distractor[] {
 /** Notes that define "spring tide" use "tide" for a family, to which the answer may belong. */
 function listBroadKeys(entries: readonly TermEntry[]): Set<string> {
   const compounds = entries.filter(
-    ({ fact }) =>
-      fact.specificity === 'defining' &&
+    ({ fact, importance }) =>
+      importance === 'key' &&
       fact.term.text.includes(' ') &&
-      !fact.term.text.includes(' of '),
+      !fact.term.text.includes(' of ') &&
+      fact.term.kind !== 'person' &&
+      fact.term.kind !== 'place',
   );
   return new Set(compounds.map(({ fact }) => fact.termStems.at(-1) ?? ''));
 }
@@ -121,12 +113,8 @@ function canDistract(
   if (importance === 'key' || isFactList || sibling.score > 0 || sibling.term.kind !== 'concept') {
     return true;
   }
-
-  const { text, key } = sibling.term;
-  const looksTechnical =
-    text.includes(' ') ||
-    isAcronym(text) ||
-    TECHNICAL_ENDING.test(text) ||
-    !vocabulary.language.isEnglish;
-  return looksTechnical && listMentions(vocabulary, key).length >= MIN_PLAIN_TERM_MENTION_COUNT;
+  return (
+    importance === 'recurring' &&
+    listMentions(vocabulary, sibling.term.key).length >= MIN_PLAIN_TERM_MENTION_COUNT
+  );
 }

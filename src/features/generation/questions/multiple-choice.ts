@@ -12,6 +12,7 @@ import {
   matchCase,
   neutralizeArticle,
 } from '@/features/generation/questions/wording';
+import { findSurname } from '@/features/generation/terms/name-lists';
 import type { Term } from '@/features/generation/terms/term';
 import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
 import { createRandomSource, deriveSeed, shuffleItems } from '@/lib/random';
@@ -19,28 +20,24 @@ import { createRandomSource, deriveSeed, shuffleItems } from '@/lib/random';
 const DISTRACTOR_COUNT = MCQ_OPTION_COUNT - 1;
 const GOOD_SIMILARITY = 4;
 const SCORE_PER_SIMILARITY = 0.5;
-const WORD_CUE_PENALTY = 5;
+const WORD_CUE_PENALTY = 7;
+const OTHER_CATEGORY_PENALTY = 2;
 
 export const buildMultipleChoice: QuestionBuilder = (fact, index) => {
   const distractors = findDistractors(fact, index, {
-    type: 'mcq',
     count: DISTRACTOR_COUNT,
     mustAgreeInNumber: showsNumber(fact),
   });
-  if (distractors.length < DISTRACTOR_COUNT) return null;
-  if (
-    revealsDistinction(
-      fact,
-      distractors.map(({ term }) => term),
-    )
-  ) {
-    return null;
-  }
+  const wrongTerms = distractors.map(({ term }) => term);
+  if (wrongTerms.length < DISTRACTOR_COUNT || revealsDistinction(fact, wrongTerms)) return null;
 
   // Where the options need different articles, each brings its own into the gap.
-  const hasOwnArticles =
-    !fact.question && distractors.some(({ term }) => !fitsArticle(term, fact.term));
+  const hasOwnArticles = !fact.question && wrongTerms.some((term) => !fitsArticle(term, fact.term));
+  const isSurnameAnswer =
+    fact.term.kind === 'person' && index.vocabulary.surnames.has(fact.term.text.toLowerCase());
   const formatOption = (term: Term): string => {
+    if (isSurnameAnswer && term.kind === 'person')
+      return capitalizeText(findSurname(term.text) ?? term.midSentenceText);
     const text = hasOwnArticles ? term.midSentenceText : matchCase(term, fact.term);
     return capitalizeText(addArticle(hasOwnArticles ? term.article : '', text));
   };
@@ -48,7 +45,7 @@ export const buildMultipleChoice: QuestionBuilder = (fact, index) => {
   if (!prompt) return null;
 
   const answer = formatOption(fact.term);
-  const options = [answer, ...distractors.map(({ term }) => formatOption(term))];
+  const options = [answer, ...wrongTerms.map(formatOption)];
   return {
     fact,
     score: fact.score + rateDistractors(fact, distractors),
@@ -99,5 +96,13 @@ function rateDistractors(fact: Fact, distractors: readonly Distractor[]): number
     (lowestSimilarity - GOOD_SIMILARITY) * SCORE_PER_SIMILARITY,
     MAX_BUILDER_BONUS,
   );
-  return similarityScore - cueStrength * WORD_CUE_PENALTY;
+  // A unique clue names its answer's category ("the first satellite"), which rules others out.
+  const showsCategory =
+    fact.specificity === 'unique' && !fact.pool && ['concept', 'name'].includes(fact.term.kind);
+  const isOnlyMember =
+    showsCategory &&
+    !distractors.some(({ term }) => term.category && term.category === fact.term.category);
+  return (
+    similarityScore - cueStrength * WORD_CUE_PENALTY - (isOnlyMember ? OTHER_CATEGORY_PENALTY : 0)
+  );
 }

@@ -7,11 +7,12 @@ import type { QuestionBuilder } from '@/features/generation/questions/candidate'
 import { hasRivalAnswer } from '@/features/generation/questions/could-be-right';
 import { findTopic } from '@/features/generation/questions/topic';
 import { explainFact, formatPrompt } from '@/features/generation/questions/wording';
+import { findSurname } from '@/features/generation/terms/name-lists';
 import type { Term } from '@/features/generation/terms/term';
 import { MAX_SHORT_ANSWER_WORD_COUNT } from '@/features/generation/validate-question';
 
 /** With no options to choose from, a mere description may have several natural answers. */
-const DESCRIPTIVE_PENALTY = 1.3;
+const OPEN_CLUE_PENALTY = 1.5;
 const MIN_DESCRIPTIVE_SCORE = 6;
 const MAX_REVEALED_SHARE = 0.5;
 const WORD_CUE_PENALTY = 2;
@@ -31,12 +32,17 @@ export const buildShortAnswer: QuestionBuilder = (fact, index) => {
     return null;
   }
 
-  const isWeakClue =
-    fact.specificity === 'descriptive' && !index.isFactList && fact.score < MIN_DESCRIPTIVE_SCORE;
-  if (isWeakClue || getRevealedShare(term, fact) > MAX_REVEALED_SHARE) return null;
+  // In prose, a description fits more things than the one that the sentence is about.
+  const isDescriptive = fact.specificity === 'descriptive';
+  if (isDescriptive && !index.isFactList && term.kind !== 'person') return null;
+  if (
+    (isDescriptive && fact.score < MIN_DESCRIPTIVE_SCORE) ||
+    getRevealedShare(term, fact) > MAX_REVEALED_SHARE
+  )
+    return null;
 
   const penalty =
-    (fact.specificity === 'descriptive' ? DESCRIPTIVE_PENALTY : 0) +
+    (isDescriptive || fact.isRemark ? OPEN_CLUE_PENALTY : 0) +
     Math.max(0, wordCount - 2) * PENALTY_PER_EXTRA_WORD +
     WORD_CUE_PENALTY * getRevealedShare(term, fact);
   return {
@@ -61,7 +67,7 @@ function listOtherSpellings({ kind, text }: Term): string[] {
   switch (kind) {
     case 'person':
       if (text.includes(' and ')) return [text.split(' and ').reverse().join(' and ')];
-      return /(?<= )(?![IVX]+$|the )[^\s\d]{3,}$/i.exec(text.replace(/ (?:the|of) .*/, '')) ?? [];
+      return [findSurname(text) ?? text];
     case 'place':
       return [text.replace(/^(?:mount|lake|river) | (?:ocean|river|desert)$/i, '')];
     case 'quantity': {

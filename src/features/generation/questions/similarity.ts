@@ -18,6 +18,7 @@ const WEIGHTS = {
   placeAndName: -6,
   otherKind: -8,
 
+  bothCued: 2,
   sameEnding: 1.5,
   otherArticleUse: -0.5,
   otherNumber: -1,
@@ -25,6 +26,7 @@ const WEIGHTS = {
   unlikeLength: -2,
 
   siblings: 1,
+  otherList: -2,
   samePattern: 0.5,
   sameSection: 0.5,
   nearby: 0.5,
@@ -42,7 +44,16 @@ const MAX_QUANTITY_RATIO = 20;
 /** Rates how plausible `term`, a form of the term of `candidate`, is as a wrong answer to `fact`. */
 export function rateSimilarity(fact: Fact, candidate: Fact, term: Term): number {
   const rateKind = fact.pool ? ratePooledKinds : rateKinds;
-  return rateKind(fact.term, term) + rateForms(fact.term, term) + ratePositions(fact, candidate);
+  // A word of the answer in the clue is no hint when the clue has a word of this term too.
+  const areBothCued = [fact, candidate].every(({ termStems }) =>
+    termStems.some((stem) => fact.clueStems.includes(stem)),
+  );
+  return (
+    rateKind(fact.term, term) +
+    rateForms(fact.term, term) +
+    ratePositions(fact, candidate) +
+    (areBothCued ? WEIGHTS.bothCued : 0)
+  );
 }
 
 /** Tells whether two facts are entries of one list, table or section. */
@@ -112,8 +123,9 @@ function rateForms(answer: Term, candidate: Term): number {
 /** Terms that the notes treat alike, and close together, are usually of one kind. */
 function ratePositions(fact: Fact, candidate: Fact): number {
   const distance = Math.abs(fact.sentence.position - candidate.sentence.position);
+  const nonSiblingWeight = candidate.isRemark ? WEIGHTS.otherList : 0;
   return (
-    (areSiblings(fact, candidate) ? WEIGHTS.siblings : 0) +
+    (areSiblings(fact, candidate) ? WEIGHTS.siblings : nonSiblingWeight) +
     (fact.pattern === candidate.pattern ? WEIGHTS.samePattern : 0) +
     (fact.sentence.node.parent === candidate.sentence.node.parent ? WEIGHTS.sameSection : 0) +
     (distance <= NEARBY_SENTENCE_COUNT ? WEIGHTS.nearby : 0) +

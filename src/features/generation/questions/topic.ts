@@ -8,7 +8,7 @@ import {
   listContentStems,
   toTitleCase,
 } from '@/features/generation/language/text';
-import { INSTRUCTION_VERBS } from '@/features/generation/language/word-lists';
+import { INSTRUCTION_VERBS, MONTHS } from '@/features/generation/language/word-lists';
 import { listAncestors, type OutlineNode } from '@/features/generation/outline/build-outline';
 import { isAttributeLabel, isOrganizingLabel } from '@/features/generation/outline/labels';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
@@ -36,7 +36,10 @@ function namesSubject({ kind, label }: OutlineNode, vocabulary: Vocabulary): boo
   if (!label || label.length > MAX_TOPIC_LENGTH || !isCleanText(label, vocabulary.language)) {
     return false;
   }
-  if (INSTRUCTION_VERBS.has(label.toLowerCase().split(' ', 1)[0] ?? '')) return false;
+  const [firstWord = '', secondWord = ''] = label.toLowerCase().split(' ', 2);
+  const isLessonDate =
+    [firstWord, secondWord].some((word) => MONTHS.has(word)) && /\b\d\d?\b/.test(label);
+  if (INSTRUCTION_VERBS.has(firstWord) || isLessonDate) return false;
   if (kind !== 'heading') return readLabelTerm(label, vocabulary) !== null;
   return (
     !isOrganizingLabel(label) &&

@@ -1,5 +1,5 @@
 import type { Fact, Frame } from '@/features/generation/facts/fact';
-import { quoteText } from '@/features/generation/language/text';
+import { countWords, quoteText } from '@/features/generation/language/text';
 import { getRevealedShare } from '@/features/generation/questions/answer-cues';
 import type { QuestionBuilder } from '@/features/generation/questions/candidate';
 import { findDistractors } from '@/features/generation/questions/distractors';
@@ -16,7 +16,10 @@ type Falsehood = { statement: string; change: string; insertedTerms: Term[]; pen
 const MIN_SWAP_SIMILARITY = 3;
 /** Learners soon find that "not" means False, so a negation is the last resort. */
 const NEGATION_PENALTY = 3;
-const DESCRIPTIVE_PENALTY = 1;
+const DESCRIPTIVE_PENALTY = 2;
+const REMARK_PENALTY = 2.5;
+/** One changed word is hard to find in a longer statement. */
+const MAX_STATEMENT_WORD_COUNT = 22;
 const WORD_CUE_PENALTY = 4;
 const PLAIN_AUXILIARY = /^ (?:is|are|was|were)(?= (?!not|\w+ly ))/;
 
@@ -24,14 +27,19 @@ export const buildTrueFalse: QuestionBuilder = (fact, index) => {
   const { frame, term } = fact;
   // A fact is stated as true only where it could also be stated as false, so both look alike.
   const falsehood = frame && (swapTerm(fact, frame, index) ?? negateVerb(fact, frame));
-  if (!frame || !falsehood) return null;
+  if (!frame || !falsehood || countWords(falsehood.statement) > MAX_STATEMENT_WORD_COUNT)
+    return null;
 
   const isTrue = createRandomSource(deriveSeed(fact.quote))() < 0.5;
   const [trueOption, falseOption] = TRUE_FALSE_OPTIONS;
   const answer = isTrue ? trueOption : falseOption;
+  const penalty =
+    falsehood.penalty +
+    (fact.isRemark ? REMARK_PENALTY : 0) +
+    WORD_CUE_PENALTY * getRevealedShare(term, fact);
   return {
     fact,
-    score: fact.score - falsehood.penalty - WORD_CUE_PENALTY * getRevealedShare(term, fact),
+    score: fact.score - penalty,
     question: {
       ...fact.span,
       type: 'tf',
@@ -52,11 +60,7 @@ function swapTerm(fact: Fact, frame: Frame, index: FactIndex): Falsehood | null 
   const isContrast = index.isFactList || fact.term.kind === 'modifier';
   if (fact.specificity === 'descriptive' && !isContrast) return null;
 
-  const [distractor] = findDistractors(fact, index, {
-    type: 'tf',
-    count: 1,
-    mustAgreeInNumber: true,
-  });
+  const [distractor] = findDistractors(fact, index, { count: 1, mustAgreeInNumber: true });
   if (!distractor || distractor.similarity < MIN_SWAP_SIMILARITY) return null;
 
   const { term } = distractor;

@@ -3,41 +3,59 @@ import { maxBy, range } from 'es-toolkit';
 import type { Fact } from '@/features/generation/facts/fact';
 import type { Candidate } from '@/features/generation/questions/candidate';
 import { getRegion, type RegionLayout } from '@/features/generation/selection/rank-passages';
+import { isNumericTerm } from '@/features/generation/terms/term';
 import type { TimeSlicer } from '@/lib/time-slicer';
 
 const SAME_TYPE_PENALTY = { mcq: 0.45, tf: 0.8, short: 0.7 };
 const SAME_TRUTH_VALUE_PENALTY = 1;
-const SAME_ANSWER_PENALTY = 2.5;
+const SAME_ANSWER_PENALTY = 3.5;
 const SAME_PATTERN_PENALTY = 0.1;
 const SAME_POOL_PENALTY = 0.6;
 const SAME_REGION_PENALTY = 0.5;
+const MAX_ANSWER_USE_COUNT = 2;
 const GIVEAWAY_PENALTY = 3;
 const GIVEAWAY_SHARE = 0.5;
-const DUPLICATE_SHARE = 0.8;
+const DUPLICATE_SHARE = 0.75;
 
 /** Picks the best candidate `count` times, each time marking down those that resemble the pick. */
 export async function selectRound(
   candidates: readonly Candidate[],
   { count, layout, slicer }: { count: number; layout: RegionLayout; slicer: TimeSlicer },
 ): Promise<Candidate[]> {
+  const picks: Candidate[] = [];
   let remaining = candidates;
-  const picks = await slicer.mapItems(range(count), () => {
+  await slicer.mapItems(range(count), () => {
     const pick = maxBy(remaining, ({ score }) => score);
-    if (!pick) return [];
+    if (!pick) return;
+    picks.push(pick);
     remaining = remaining
-      .filter(({ fact }) => !isSameFact(fact, pick.fact))
+      .filter((candidate) => !isRedundant(candidate, pick) && !isOverused(candidate.fact, picks))
       .map((candidate) => ({
         ...candidate,
         score: candidate.score - getPenalty(candidate, pick, layout),
       }));
-    return [pick];
   });
-  return picks.flat();
+  return picks;
 }
 
-function isSameFact(first: Fact, second: Fact): boolean {
-  if (first.sentence === second.sentence || first.quote === second.quote) return true;
-  return givesAway(first, second, DUPLICATE_SHARE) && givesAway(second, first, DUPLICATE_SHARE);
+/** Once a term has been the answer twice, a mere description of it is guessed. */
+function isOverused({ term, specificity }: Fact, picks: readonly Candidate[]): boolean {
+  return (
+    specificity === 'descriptive' &&
+    picks.filter(({ fact }) => fact.term.key === term.key).length >= MAX_ANSWER_USE_COUNT
+  );
+}
+
+/** Tells whether the two ask one fact or one typed answer, or one all but states the other. */
+function isRedundant({ fact, question }: Candidate, pick: Candidate): boolean {
+  if (fact.sentence === pick.fact.sentence || fact.quote === pick.fact.quote) return true;
+
+  const areBothShort = question.type === 'short' && pick.question.type === 'short';
+  return (
+    (areBothShort && fact.term.key === pick.fact.term.key && !isNumericTerm(fact.term)) ||
+    givesAway(fact, pick.fact, DUPLICATE_SHARE) ||
+    givesAway(pick.fact, fact, DUPLICATE_SHARE)
+  );
 }
 
 function getPenalty({ fact, question }: Candidate, pick: Candidate, layout: RegionLayout): number {

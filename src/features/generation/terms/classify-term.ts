@@ -13,6 +13,7 @@ import {
   COUNTRY_NAME_GROUPS,
   FIRST_NAMES,
   isPersonNoun,
+  isRegnalName,
   PERSONAL_TITLES,
   PLACE_NOUNS,
   WELL_KNOWN_SURNAMES,
@@ -49,7 +50,7 @@ export function classifyTerm(
   return (
     classifyNumber(text) ??
     classifyListedTerm(text, key, usage) ??
-    classifyPerson(words, usage, vocabulary) ??
+    classifyPerson(text, usage, vocabulary) ??
     classifyLetteredTerm(words) ??
     (isName(text, usage, vocabulary) ? classifyName(words, usage) : classifyConcept(text, usage))
   );
@@ -66,16 +67,18 @@ function classifyNumber(text: string): Classification | null {
 }
 
 function classifyPerson(
-  words: string[],
+  text: string,
   { article, genus = '' }: TermUsage,
   vocabulary: Vocabulary,
 ): Classification | null {
+  const words = text.toLowerCase().split(' ');
   const [firstWord = ''] = words;
   const lastWord = words.at(-1) ?? '';
   const isFullName =
     words.length > 1 && (FIRST_NAMES.has(firstWord) || PERSONAL_TITLES.has(firstWord));
   const isPerson =
     isFullName ||
+    isRegnalName(text) ||
     WELL_KNOWN_SURNAMES.has(lastWord) ||
     (vocabulary.surnames.has(lastWord) && !occursInLowercase(vocabulary, lastWord)) ||
     (isPersonNoun(genus) && !(words.length === 1 && isPluralNoun(firstWord)));
@@ -113,7 +116,10 @@ function isName(text: string, usage: TermUsage, vocabulary: Vocabulary): boolean
   const { article, genus = '', isLabel } = usage;
   const words = text.split(' ');
   if (isAcronym(text) || isOffice(words) || article === 'a' || article === 'an') return false;
-  if (PLACE_NOUNS.has(genus) || hasNameForm(text, vocabulary)) return true;
+  // "Fjords are bays" defines a kind of place and names none.
+  const isBarePlural = !article && isPluralNoun(text) && !isAlwaysCapitalized(vocabulary, text);
+  const namesPlace = PLACE_NOUNS.has(genus) && (genus === 'capital' || !isBarePlural);
+  if (namesPlace || hasNameForm(text, vocabulary)) return true;
   if (isLabel || !isCapitalized(text)) return false;
   if (words.length === 1) return isAlwaysCapitalized(vocabulary, text);
   return (

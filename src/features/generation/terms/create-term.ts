@@ -78,11 +78,9 @@ export function createYearTerm(text: string, vocabulary: Vocabulary): Term {
 
 /** Creates a term for free text, whose words keep their case. */
 export function createPhraseTerm(text: string, vocabulary: Vocabulary): Term {
-  const [firstWord = '', ...otherWords] = text.split(' ');
-  const opening = firstWord === 'A' ? 'a' : lowercaseCommonWords(firstWord, vocabulary);
   return {
     text,
-    midSentenceText: [opening, ...otherWords].join(' '),
+    midSentenceText: toMidSentenceCase(text, vocabulary),
     key: getPhraseKey(text),
     kind: 'phrase',
     category: null,
@@ -92,10 +90,19 @@ export function createPhraseTerm(text: string, vocabulary: Vocabulary): Term {
   };
 }
 
+/** Lowercases the first word of `text`, unless the notes use it as a name. */
+export function toMidSentenceCase(text: string, vocabulary: Vocabulary): string {
+  return text.replace(/^\S+/, (word) =>
+    ARTICLES.has(word.toLowerCase()) ? word.toLowerCase() : lowercaseCommonWords(word, vocabulary),
+  );
+}
+
 function splitAlternatives(label: string): string[] {
   const [first = '', second = ''] = label.split(/ [-–] /);
   if (isAcronym(first) && hasInitials(second, first)) return [first, second];
-  return label.trim().split(/ \/ |(?<=[a-z]{4})\/(?=[A-Za-z]{4})/);
+  return label
+    .trim()
+    .split(/ \/ |,? (?:also called|also known as|aka) |(?<=[a-z]{4})\/(?=[A-Za-z]{4})/);
 }
 
 function lowercaseCommonWords(text: string, vocabulary: Vocabulary): string {

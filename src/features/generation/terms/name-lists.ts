@@ -50,7 +50,20 @@ const PERSON_NOUNS = createWordSet(`
 `);
 
 export function isPersonNoun(noun: string): boolean {
-  return PERSON_NOUNS.has(noun) || /(?:[gmnrt]ist|ician|holder)$/.test(noun);
+  return PERSON_NOUNS.has(noun) || /...(?:[cglmnrtv]ist|ician)$/.test(noun);
+}
+
+const NUMBERED_SERIES =
+  /^(?:Act|Article|Class|Complex|Factor|Group|Level|Part|Stage|Title|Type) |(?:ase|sis|stem|sin) /;
+
+/** True for "Rameses II", but not for "Stage II" or "Meiosis II". */
+export function isRegnalName(text: string): boolean {
+  return /^[A-Z][a-z]+ [IVX]{1,5}$/.test(text) && !NUMBERED_SERIES.test(text);
+}
+
+/** "Ellen MacArthur" gives "MacArthur". "Rameses II" and "Erik the Red" have none. */
+export function findSurname(name: string): string | undefined {
+  return /(?<= )(?![IVX]+$)[^\s\d]{3,}$/i.exec(name.replace(/ (?:the|of|and) .*/, ''))?.[0];
 }
 
 export const PLACE_NOUNS = createWordSet(`

@@ -1,5 +1,10 @@
 import { countWords, isTitleCase } from '@/features/generation/language/text';
-import { createWordSet, MONTHS, NUMBER_WORDS } from '@/features/generation/language/word-lists';
+import {
+  createWordSet,
+  hasSingularIn,
+  MONTHS,
+  NUMBER_WORDS,
+} from '@/features/generation/language/word-lists';
 import { isProperName, type Term } from '@/features/generation/terms/term';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
@@ -12,48 +17,47 @@ const GENERIC_NOUNS = createWordSet(`
   ability action activity adult advantage aim amount animal answer approach area aspect author basis
   benefit body bottom case category cause center centre change chapter choice component concept
   condition content country course day detail difference direction disadvantage effect end event
-  example fact factor feature figure focus form goal group human idea individual information
-  instance issue item job key kind lecture level life list location lot majority material method
+  example fact factor feature figure focus form goal group high human idea individual information
+  instance issue item job key kind lecture level life list location lot low majority material method
   model name need number object one option order organism other outcome page part people period
-  person piece place plant point possibility presence problem process purchase purpose question reason rest
+  person piece place plant point possibility presence problem process purpose question reason rest
   result right role rule section set side situation size solution sort source stage step structure
-  student study stuff system task term text thing time today top topic trick type unit use
-  usefulness user value variety version way word world year
+  student study stuff system task term text thing time today top topic type use
+  user value variety version way word world year
 `);
 
 /** Words that make a phrase depend on its context, or a matter of opinion. */
 const VAGUE_MODIFIERS = createWordSet(`
   actual additional all another any bad best better big both certain corresponding different each
-  either entire every few fewer following former further given good her higher his important its
+  either entire every few fewer following former further given good greater her higher his important its
   larger latter less main major many more most much my neither new next no other others our overall
   own particular possible previous remaining resulting same several similar single some such that
   their these this those typical usual various what whole wide your
 `);
 
+const VAGUE_NAME_OPENERS = createWordSet('different figure many most other some table');
+
+const VAGUE_PHRASES = [
+  /^[a-z] | [k-z]$|^[a-z]+ [XYZ]$/, // with a variable
+  / (?:example|information|way|thing|kind|reason)s?$/,
+  /(?:logist|scientist|economist|physicist|chemist|researcher|historian|scholar)s$/i,
+];
+const NUMBERED_PART = /^(?:example|step|chapter|section|page|study|image|slide|case) \d/i;
+
 /** Tells whether a term is too general or too dependent on its context to be an answer. */
 export function isVagueTerm(term: Term): boolean {
-  const words = term.text.toLowerCase().split(' ');
-  const [firstWord = ''] = words;
-  if (/^(?:.$|['’]|(?:example|step|chapter|section|page) \d)/i.test(term.text)) return true;
-  if (isProperName(term)) {
-    return (
-      MONTHS.has(firstWord) ||
-      /^(?:different|many|most|other|some)$/.test(firstWord) ||
-      /^(?:figure|table)$/.test(firstWord)
-    );
-  }
+  const { text } = term;
+  const [firstWord = '', secondWord] = text.toLowerCase().split(' ');
+  if (/^(?:.$|['’])/.test(text) || NUMBERED_PART.test(text)) return true;
+  if (isProperName(term)) return MONTHS.has(firstWord) || VAGUE_NAME_OPENERS.has(firstWord);
   if (VAGUE_MODIFIERS.has(firstWord) || NUMBER_WORDS.includes(firstWord)) return true;
-  if (
-    /^(?:.$|[a-z] )| [k-z]$|^[a-z]+ [XYZ]$/.test(term.text) ||
-    / (?:example|information|way|thing|kind|reason)s?$/.test(term.text) ||
-    (RANKED_PHRASE.test(term.text) && !isTitleCase(term.text))
-  ) {
-    return true;
-  }
+  if (VAGUE_PHRASES.some((pattern) => pattern.test(text))) return true;
+  if (RANKED_PHRASE.test(text) && !isTitleCase(text)) return true;
+  return isGenericNoun(firstWord) && (!secondWord || secondWord === 'of');
+}
 
-  const isGeneric =
-    GENERIC_NOUNS.has(firstWord) || GENERIC_NOUNS.has(firstWord.replace(/(?<=ss)es$|s$/, ''));
-  return isGeneric && (words.length === 1 || (words[1] === 'of' && firstWord !== 'unit'));
+export function isGenericNoun(noun: string): boolean {
+  return hasSingularIn(GENERIC_NOUNS, noun);
 }
 
 /** "Medium of exchange" is a term where the notes repeat it; "wall of the heart" is a description. */

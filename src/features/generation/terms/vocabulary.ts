@@ -8,7 +8,12 @@ import {
 } from '@/features/generation/language/text';
 import type { OutlineNode } from '@/features/generation/outline/build-outline';
 import { splitLabel } from '@/features/generation/outline/labels';
-import { FIRST_NAMES, isPersonNoun, PERSONAL_TITLES } from '@/features/generation/terms/name-lists';
+import {
+  FIRST_NAMES,
+  isPersonNoun,
+  isRegnalName,
+  PERSONAL_TITLES,
+} from '@/features/generation/terms/name-lists';
 import type { Sentence } from '@/features/notes/note-structure';
 
 /** A sentence as a sequence of stems. */
@@ -115,10 +120,12 @@ function addCapitalizedWords({ capitalizedWords, surnames }: Vocabulary, text: s
     const words = splitWords(phrase).filter(isCapitalized);
     for (const word of words) capitalizedWords.add(word);
 
-    const [firstWord = '', ...otherWords] = words.map((word) => word.toLowerCase());
+    const names = words.map((word) => word.toLowerCase());
     const isPerson =
-      isPersonNoun(previousWord) || FIRST_NAMES.has(firstWord) || PERSONAL_TITLES.has(firstWord);
-    const surname = otherWords.at(-1);
+      isPersonNoun(previousWord) ||
+      isRegnalName(words.join(' ')) ||
+      names.slice(0, -1).some((name) => FIRST_NAMES.has(name) || PERSONAL_TITLES.has(name));
+    const surname = names.findLast((name) => !/^[ivx]+$/.test(name));
     if (isPerson && surname) surnames.add(surname);
   }
 }

@@ -19,12 +19,17 @@ describe('matchAppositiveDefinition', () => {
     expect(await applyPattern(matchAppositiveDefinition, text)).toContainEqual([prompt, answer]);
   });
 
-  it('ignores an item of a list', async () => {
-    const matches = await applyPattern(
-      matchAppositiveDefinition,
-      'The kit holds a compass, a chart of the coast, and spare flares.',
-    );
-
-    expect(matches).toEqual([]);
+  it.each([
+    ['an item of a list', 'The kit holds a compass, a chart of the coast, and spare flares.'],
+    [
+      'an item of an open list',
+      'The kit holds a compass, a chart of the coast, a torch or a radio.',
+    ],
+    [
+      'a class that many names belong to',
+      'The ferry calls at Lerwick, a town in the Northern Isles.',
+    ],
+  ])('ignores %s', async (_, text) => {
+    expect(await applyPattern(matchAppositiveDefinition, text)).toEqual([]);
   });
 });

@@ -1,9 +1,11 @@
-import { describeTerm, findGenus, wordDefinition } from '@/features/generation/facts/description';
+import { describeTerm } from '@/features/generation/facts/description';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import { findGenus, opensWithOpinion } from '@/features/generation/facts/genus';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import { listTermPhrases, type TermPhrase } from '@/features/generation/facts/term-phrases';
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
+import { hasRelativeClause } from '@/features/generation/language/phrase-form';
 import {
   findWordIndex,
   hasTag,
@@ -14,14 +16,16 @@ import {
   matchPhrase,
   type Word,
 } from '@/features/generation/language/word';
-import { ARTICLES, RELATIVE_WORDS } from '@/features/generation/language/word-lists';
+import { ARTICLES, createWordSet, RELATIVE_WORDS } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
+import { isProperName } from '@/features/generation/terms/term';
 
 const SCORE = 7.5;
 const MIN_DEFINITION_LENGTH = 5;
 const MAX_EXAMPLE_LIST_LENGTH = 10;
-const MEANING_LINKS = ['which means that it is', 'which means that'];
-const IDENTITY_LINKS = ['which is simply', 'which is', 'which are', 'that is ,', 'or', 'literally'];
+const MEANING_LINKS = ['which means that it is', 'which means that', 'meaning that', 'meaning'];
+const IDENTITY_LINKS = ['which is', 'which are', 'that is ,', 'or', 'literally'];
+const COMMENT_NOUNS = createWordSet('change decision fact move part phrase result sign step');
 
 type Apposition = { words: Word[]; isPlural: boolean };
 
@@ -38,14 +42,19 @@ export const matchAppositiveDefinition: FactPattern = (
 
     const termWords = words.slice(phrase.range.start, phrase.range.end);
     const term = createTermFromWords(termWords, vocabulary, findGenus(apposition.words));
-    const match = describeTerm(
-      term,
-      joinWords(apposition.words),
-      SCORE - getContextPenalty(apposition.words),
-    );
-    return [apposition.isPlural ? { ...match, ...wordDefinition(match.clue) } : match];
+    if (isComment(apposition.words, term)) return [];
+
+    const score = SCORE - getContextPenalty(apposition.words);
+    return [describeTerm({ term, text: joinWords(apposition.words), score }, vocabulary)];
   });
 };
+
+/** "An island off Wales" fits many names, and "a part of the plan" sums up the whole clause. */
+function isComment(words: readonly Word[], term: Term): boolean {
+  if (opensWithOpinion(words)) return true;
+  if (!/^an?$/.test(words[0]?.text ?? '') || hasRelativeClause(words)) return false;
+  return isProperName(term) || COMMENT_NOUNS.has(findGenus(words) ?? '');
+}
 
 function readApposition(sentenceWords: readonly Word[], markIndex: number): Apposition | null {
   const mark = sentenceWords[markIndex]?.text;
@@ -79,9 +88,12 @@ function continuesAsList(
   [mark, nextWord, wordAfterNext]: readonly Word[],
   words: readonly Word[],
 ): boolean {
-  const hasRelativeClause = words.some((word) => isOneOf(word, RELATIVE_WORDS));
-  const nextItemStart = nextWord?.tag === 'CCONJ' && !hasRelativeClause ? wordAfterNext : nextWord;
-  return isComma(mark) && hasTag(nextItemStart, 'NOUN', 'PROPN', 'ADJ');
+  const nextItemStart =
+    nextWord?.tag === 'CCONJ' && !hasRelativeClause(words) ? wordAfterNext : nextWord;
+  return (
+    isComma(mark) &&
+    (hasTag(nextItemStart, 'NOUN', 'PROPN', 'ADJ') || /^an?$/.test(nextItemStart?.text ?? ''))
+  );
 }
 
 /** Accepts "a layer of rock" and "cells that …", which say more than a bare noun phrase. */

@@ -3,8 +3,7 @@ import { describeTerm } from '@/features/generation/facts/description';
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
 import { listTermPhrases } from '@/features/generation/facts/term-phrases';
-import { findMainVerbIndex } from '@/features/generation/language/main-verb';
-import { readNounPhrase } from '@/features/generation/language/noun-phrase';
+import { isQualifiedNounPhrase } from '@/features/generation/language/phrase-form';
 import { tagWords } from '@/features/generation/language/tag-words';
 import type { Term } from '@/features/generation/terms/term';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
@@ -13,7 +12,6 @@ const SCORE = 7;
 /** Four words or more, with no digit or comma, which would make it a citation or a list. */
 const BRACKETED_PHRASE = / ?\(((?:[^\s()\d,=]+ ){3,}[^\s()\d,=]+)\)/g;
 const ASIDE_OPENING = /^(?:such|like|including|which|as|in|from|see|e\.g\.|\w+ed) /;
-const QUALIFIER = /^(?:of|that|which|who|to|where|for)$/;
 
 /** A term with its meaning in brackets: "loess (silt that the wind has laid down)". */
 export const matchBracketedDefinition: FactPattern = (sentence, vocabulary) => {
@@ -23,7 +21,7 @@ export const matchBracketedDefinition: FactPattern = (sentence, vocabulary) => {
     const term = ASIDE_OPENING.test(definition)
       ? null
       : findDefinedTerm(sentence, { definition, index }, vocabulary);
-    return term ? [describeTerm(term, definition, SCORE)] : [];
+    return term ? [describeTerm({ term, text: definition, score: SCORE }, vocabulary)] : [];
   });
 };
 
@@ -34,17 +32,11 @@ function findDefinedTerm(
 ): Term | null {
   const emphasis = emphases.find(({ end }) => end === index);
   if (emphasis) return readLabelTerm(text.slice(emphasis.start, emphasis.end), vocabulary);
-  if (words.length === 0 || !isQualifiedNounPhrase(definition)) return null;
+  if (words.length === 0 || !isQualifiedNounPhrase(tagWords(definition))) return null;
 
   const precedingText = text.slice(0, index);
   const phrase = listTermPhrases(words, 0, vocabulary).find(({ term }) =>
     precedingText.endsWith(term.text),
   );
   return phrase && words[phrase.range.start - 1]?.text !== 'of' ? phrase.term : null;
-}
-
-function isQualifiedNounPhrase(text: string): boolean {
-  const words = tagWords(text);
-  const qualifier = words[readNounPhrase(words, 0)?.end ?? -1];
-  return QUALIFIER.test(qualifier?.text ?? '') && findMainVerbIndex(words) === null;
 }

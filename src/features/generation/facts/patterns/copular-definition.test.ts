@@ -27,6 +27,7 @@ describe('matchCopularDefinition', () => {
 
   it.each([
     ['an opinion', 'Sailing is a great way of seeing the coast.'],
+    ['a description that fits many things', 'Salting is a method of preserving fresh fish.'],
     ['a mere classification', 'A tern is a bird.'],
     ['an unresolved pronoun', 'It is the tidal mouth of a river.'],
   ])('ignores %s', async (_, text) => {

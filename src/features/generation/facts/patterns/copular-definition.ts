@@ -1,6 +1,7 @@
 import { cutWords } from '@/features/generation/facts/cloze';
-import { findGenus, wordDefinition } from '@/features/generation/facts/description';
+import { askForMeaning } from '@/features/generation/facts/description';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import { findGenus, opensWithOpinion } from '@/features/generation/facts/genus';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import { singlesOutOneThing } from '@/features/generation/facts/uniqueness';
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
@@ -8,6 +9,7 @@ import { isNounPhrase, readNounPhrase } from '@/features/generation/language/nou
 import {
   findWordIndex,
   hasTag,
+  isComma,
   isOneOf,
   joinWords,
   matchPhrase,
@@ -24,13 +26,14 @@ const DEFINING_VERBS = [
   'can be defined as',
   'refers to',
   'refer to',
+  'is used to describe',
+  'denotes',
   'means',
 ];
 const CLAUSE_OPENERS = createWordSet('how what when where');
-const OPINION_WORDS = createWordSet(`
-  another bad best better common crucial easier easy essential example excellent good great
-  important major perfect popular powerful special useful very vital
-`);
+const BROAD_GENUS_NOUNS = createWordSet(
+  'approach cause factor feature means method part source technique way',
+);
 /** "A gland" says what kind of thing it is; only "a gland that makes tears" says which. */
 const MIN_INDEFINITE_LENGTH = 6;
 const MIN_DEFINITE_LENGTH = 4;
@@ -45,26 +48,36 @@ export const matchCopularDefinition: FactPattern = ({ clauses }, vocabulary) =>
       return [];
     }
 
-    const term = createTermFromWords(subject, vocabulary, findGenus(definition));
-    if (!isEstablishedTerm(term, vocabulary)) return [];
+    const genus = findGenus(definition);
+    const term = createTermFromWords(subject, vocabulary, genus);
+    const isIndefinite = /^an?$/.test(definition[0]?.text ?? '');
+    const isBrief = isIndefinite && definition.length < MIN_RECALLABLE_LENGTH;
+    // Many things are "a method of storing food".
+    if (!isEstablishedTerm(term, vocabulary) || (isBrief && BROAD_GENUS_NOUNS.has(genus ?? '')))
+      return [];
 
-    const words = clause.words.slice(
-      0,
-      clause.words.findLastIndex((word) => word === definition.at(-1)) + 1,
-    );
-    const isMeaning =
-      term.kind === 'concept' && clause.subject.start === 0 && !/^w/.test(clause.verb.text);
+    // "The cargo was a load of tea" is about one cargo in a story.
+    const isPresentTense = !/^(?:was|were)$/.test(clause.verb.text);
+    if (
+      !isPresentTense &&
+      term.article === 'the' &&
+      /^[a-z]+$/.test(term.text) &&
+      vocabulary.capitalizedWords.size > 0
+    )
+      return [];
+
+    const end = clause.words.findLastIndex((word) => word === definition.at(-1)) + 1;
+    const words = clause.words.slice(0, end);
+
+    const isMeaning = term.kind === 'concept' && clause.subject.start === 0 && isPresentTense;
     return [
       {
         term,
         ...cutWords(words, clause.subject),
-        question: isMeaning ? wordDefinition(joinWords(definition)).question : null,
+        question: isMeaning ? askForMeaning(joinWords(definition)) : null,
         specificity: 'defining',
         score: SCORE - getContextPenalty(words),
-        types:
-          /^an?$/.test(definition[0]?.text ?? '') && definition.length < MIN_RECALLABLE_LENGTH
-            ? ['mcq', 'tf']
-            : undefined,
+        types: isBrief ? ['mcq', 'tf'] : undefined,
       },
     ];
   });
@@ -88,15 +101,15 @@ function isDefining(definition: readonly Word[]): boolean {
   if (definition.length < minLength) return false;
   if (isOneOf(firstWord, CLAUSE_OPENERS)) return true;
 
-  const genus = readNounPhrase(definition, 0);
-  if (!genus || definition.slice(0, genus.end).some((word) => isOneOf(word, OPINION_WORDS))) {
-    return false;
-  }
-  return (
-    genus.end < definition.length &&
-    !hasTag(definition[genus.end], 'PUNCT') &&
-    definition[genus.end]?.text !== 'because'
+  // The comma of "a long, narrow inlet" does not end the phrase.
+  const commaIndex = definition.slice(0, 3).findIndex(isComma);
+  const genus = readNounPhrase(
+    definition,
+    hasTag(definition[commaIndex - 1], 'ADJ') ? commaIndex + 1 : 0,
   );
+  const qualifier = genus && definition[genus.end];
+  if (!qualifier || opensWithOpinion(definition)) return false;
+  return qualifier.tag !== 'PUNCT' && qualifier.text !== 'because';
 }
 
 /** The "and is found …" of "X is a cell that … and is found …" is no part of the definition. */

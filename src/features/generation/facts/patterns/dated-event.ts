@@ -1,5 +1,5 @@
 import type { NoteSentence } from '@/features/generation/analyze-notes';
-import { shortenDescription } from '@/features/generation/facts/description';
+import { shortenDescription } from '@/features/generation/facts/clean-text';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import {
   capitalizeText,
@@ -23,9 +23,9 @@ const LEADING_YEAR =
   /^(\d{4}(?= [A-Z])|\d{3,4}(?= ?(?:год|г\.|年|년)))(?: ?\p{Ll}+\.?|年|년)?[ ,，:–—-]+(.+)/u;
 
 /** Alone, "1500 men sailed" is a count; among other such lines it starts with a year. */
-const BARE_YEAR = /^(\d{4}) (.+)/;
+const BARE_YEAR = /^(\d{4}) (?!and |to |or )(\p{L}.*)/u;
 
-const NUMBER_LABEL = /\b(?:binary|code|count|default|id|mtu|number|port|size|total|value)\b/i;
+const NUMBER_LABEL = /\b(?:code|count|default|id|number|port|size|total|value)\b/i;
 
 type Entry = { date: string; event: string };
 

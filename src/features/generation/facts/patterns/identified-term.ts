@@ -1,10 +1,11 @@
+import { lowerFirst } from 'es-toolkit';
 import { cutWords } from '@/features/generation/facts/cloze';
-import { findGenus } from '@/features/generation/facts/description';
 import type { FactPattern } from '@/features/generation/facts/fact';
+import { findGenus } from '@/features/generation/facts/genus';
 import { getContextPenalty, isQualified } from '@/features/generation/facts/self-contained';
 import { singlesOutOneThing } from '@/features/generation/facts/uniqueness';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
-import { hasTag, isOneOf, joinWords } from '@/features/generation/language/word';
+import { hasTag, isOneOf, joinWords, type Word } from '@/features/generation/language/word';
 import { COPULAS } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
 import { isVagueTerm } from '@/features/generation/terms/vague-terms';
@@ -14,8 +15,6 @@ const MIN_DESCRIPTION_LENGTH = 4;
 
 /** A description that the sentence's last words identify: "The capital of Peru is Lima". */
 export const matchIdentifiedTerm: FactPattern = ({ words, clauses }, vocabulary) => {
-  if (words[0]?.lowercase !== 'the') return [];
-
   const copulaIndex = words.findLastIndex((word) => isOneOf(word, COPULAS));
   const name = copulaIndex > 0 ? readNounPhrase(words, copulaIndex + 1) : null;
   const hasOtherVerb = clauses.some((clause) => clause.verbIndex !== copulaIndex);
@@ -23,21 +22,31 @@ export const matchIdentifiedTerm: FactPattern = ({ words, clauses }, vocabulary)
 
   const description = words.slice(0, copulaIndex);
   const isUnique = singlesOutOneThing(description);
-  const isSpecific =
-    description.length >= MIN_DESCRIPTION_LENGTH && readNounPhrase(words, 0)?.end !== copulaIndex;
   const term = createTermFromWords(words.slice(name.start), vocabulary, findGenus(description));
   const isPlain =
     !description.some((word) => word.tag === 'PUNCT') &&
     !hasTag(description.at(-1), 'PRON', 'CCONJ');
-  if (!(isUnique || isSpecific) || !isPlain || isVagueTerm(term)) return [];
+  if (!(isUnique || isSpecific(description)) || !isPlain || isVagueTerm(term)) return [];
 
+  const interrogative = term.kind === 'person' ? 'Who' : 'What';
+  const subject = lowerFirst(joinWords(description));
   return [
     {
       term,
       ...cutWords(words, name),
-      question: `${term.kind === 'person' ? 'Who' : 'What'} ${words[copulaIndex]?.text} the ${joinWords(description.slice(1))}?`,
+      question: subject.startsWith('the ')
+        ? `${interrogative} ${words[copulaIndex]?.text} ${subject}?`
+        : null,
       specificity: isUnique ? 'unique' : 'defining',
       score: SCORE - getContextPenalty(words),
     },
   ];
 };
+
+/** True for "the gland behind the stomach" and "birds that hunt at night". */
+function isSpecific(description: readonly Word[]): boolean {
+  const genus = readNounPhrase(description, 0);
+  if (!genus || genus.end === description.length || description.length < MIN_DESCRIPTION_LENGTH)
+    return false;
+  return description[0]?.lowercase === 'the' || description[genus.end]?.text === 'that';
+}

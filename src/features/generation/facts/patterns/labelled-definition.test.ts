@@ -22,10 +22,28 @@ describe('matchLabelledDefinition', () => {
       'Cleat',
     ],
     [
-      'a description that is no noun phrase',
+      'an active predicate',
       'Reefing = reduces the area of a sail',
-      'Which term matches “Reduces the area of a sail”?',
+      'What reduces the area of a sail?',
       'Reefing',
+    ],
+    [
+      'a passive predicate',
+      'Winch: used to tighten a rope',
+      'What is used to tighten a rope?',
+      'Winch',
+    ],
+    [
+      'a gerund',
+      'Tacking: turning the bow through the wind',
+      'Which term means “turning the bow through the wind”?',
+      'Tacking',
+    ],
+    [
+      'a whole sentence',
+      'Heeling: the boat leans to one side',
+      'Which term matches “The boat leans to one side”?',
+      'Heeling',
     ],
     [
       'an arrow',
@@ -40,6 +58,7 @@ describe('matchLabelledDefinition', () => {
   it.each([
     ['a label that only organises the notes', 'Example 2: a boat with two masts'],
     ['a clause before a colon', 'There are two rules: keep watch and give way'],
+    ['a description that continues another', 'Pilots: though they left later'],
     ['a formula', 'Drag = friction + wave resistance'],
     ['a description that points at the page', 'Knots: the three shown in the figure'],
     ['a range of values', 'Greater than 7: the water is alkaline'],

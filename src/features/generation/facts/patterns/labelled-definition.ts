@@ -21,7 +21,7 @@ export const matchLabelledDefinition: FactPattern = (sentence, vocabulary) => {
     return [];
   }
 
-  const match = describeTerm(term, parts.description, SCORE);
+  const match = describeTerm({ term, text: parts.description, score: SCORE }, vocabulary);
   if (!isShortValue(match.clue)) return [match];
 
   const isAmongDefinitions = listNeighborEntries(sentence).some(

@@ -2,7 +2,7 @@ import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
-import { readExtendedNounPhrase } from '@/features/generation/language/noun-phrase';
+import { readExtendedNounPhrase, readNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
   hasTag,
   isComma,
@@ -11,9 +11,10 @@ import {
   joinWords,
   matchPhrase,
   type Word,
+  type WordRange,
 } from '@/features/generation/language/word';
-import { COPULAS } from '@/features/generation/language/word-lists';
-import { createPhraseTerm, createTermFromWords } from '@/features/generation/terms/create-term';
+import { ARTICLES, COPULAS } from '@/features/generation/language/word-lists';
+import { createTermFromWords, toMidSentenceCase } from '@/features/generation/terms/create-term';
 import { isVagueTerm } from '@/features/generation/terms/vague-terms';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
@@ -52,7 +53,7 @@ function matchAt(
   if (nameStart === null || cueIndex < 2 || hasTag(statement[cueIndex - 1], 'DET')) return null;
 
   const words = retagName(statement, nameStart);
-  const name = readExtendedNounPhrase(words, nameStart);
+  const name = readName(words, nameStart);
   if (!name || (hasTag(words[name.end], 'CCONJ') && !hasTag(words[name.end + 1], 'AUX', 'VERB'))) {
     return null;
   }
@@ -71,6 +72,14 @@ function matchAt(
     specificity: 'defining',
     score: SCORE - getContextPenalty(keptWords),
   };
+}
+
+/** "Angle of attack" is one name, but in "the stem of the boat" only "stem" is. */
+function readName(words: readonly Word[], start: number): WordRange | null {
+  const name = readNounPhrase(words, start);
+  return name && isOneOf(words[name.end + 1], ARTICLES)
+    ? name
+    : readExtendedNounPhrase(words, start);
 }
 
 /** What follows the name is dropped, unless the description is incomplete or too thin without it. */
@@ -109,7 +118,7 @@ function askForName(description: readonly Word[], vocabulary: Vocabulary): strin
     !hasTag(subject.at(-1), 'PRON', 'CCONJ', 'DET');
   if (!copula || !isOneOf(copula, COPULAS) || !isPlainSubject) return null;
 
-  const { midSentenceText } = createPhraseTerm(joinWords(subject), vocabulary);
+  const midSentenceText = toMidSentenceCase(joinWords(subject), vocabulary);
   const isSecondName = description.at(-1)?.text === 'also';
   return isSecondName
     ? `What is another name for ${midSentenceText}?`

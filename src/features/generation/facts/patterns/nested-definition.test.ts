@@ -18,7 +18,7 @@ describe('matchNestedDefinition', () => {
     [
       'a property under a heading',
       '## Ballast\n- Keeps the boat upright\n- Adds weight low down',
-      'Which term matches “Keeps the boat upright”?',
+      'What keeps the boat upright?',
       'Ballast',
     ],
   ])('asks about %s', async (_, text, prompt, answer) => {

@@ -5,9 +5,11 @@ import { listTermPhrases, type TermPhrase } from '@/features/generation/facts/te
 import type { Clause } from '@/features/generation/language/clause';
 import { hasTag, isComma, isOneOf, type Word } from '@/features/generation/language/word';
 import { createWordSet } from '@/features/generation/language/word-lists';
+import { isProperName } from '@/features/generation/terms/term';
 
-const SCORE = 4.5;
-const QUALIFIED_PENALTY = 1.5;
+const NAME_SCORE = 4.8;
+const CONCEPT_SCORE = 4;
+const QUALIFIED_PENALTY = 1;
 const MID_SENTENCE_PENALTY = 0.3;
 const MAX_CLAUSE_LENGTH = 28;
 const EXAMPLE_MARKERS = createWordSet('include includes including like such e.g. example examples');
@@ -17,7 +19,7 @@ export const matchPredicateTerm: FactPattern = ({ clauses }, vocabulary) =>
   clauses.flatMap((clause) => {
     const { words, verbIndex } = clause;
     const penalty = getContextPenalty(words) + (isQualified(words) ? QUALIFIED_PENALTY : 0);
-    if (words.length > MAX_CLAUSE_LENGTH || penalty > SCORE) return [];
+    if (words.length > MAX_CLAUSE_LENGTH || penalty > NAME_SCORE) return [];
 
     return listTermPhrases(words, verbIndex + 1, vocabulary)
       .filter((phrase) => isWholePhrase(phrase, words) && !isExample(phrase, clause))
@@ -25,7 +27,10 @@ export const matchPredicateTerm: FactPattern = ({ clauses }, vocabulary) =>
         term,
         ...cutWords(words, range),
         specificity: 'descriptive',
-        score: SCORE - penalty - (range.end < words.length ? MID_SENTENCE_PENALTY : 0),
+        score:
+          (isProperName(term) ? NAME_SCORE : CONCEPT_SCORE) -
+          penalty -
+          (range.end < words.length ? MID_SENTENCE_PENALTY : 0),
         // "Bees collect nectar" does not make "Bees collect pollen" false.
         types: ['mcq', 'short'],
       }));

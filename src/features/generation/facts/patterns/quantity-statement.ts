@@ -2,26 +2,36 @@ import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { getContextPenalty, isQualified } from '@/features/generation/facts/self-contained';
 import { getStem } from '@/features/generation/language/text';
-import { hasTag, isOneOf, isPluralNoun, type Word } from '@/features/generation/language/word';
-import { createWordSet, MONTHS } from '@/features/generation/language/word-lists';
+import {
+  hasTag,
+  isComma,
+  isOneOf,
+  isPluralNoun,
+  type Word,
+} from '@/features/generation/language/word';
+import { createWordSet, MONTHS, NUMBER_WORDS } from '@/features/generation/language/word-lists';
 import { createTerm } from '@/features/generation/terms/create-term';
 import type { Term } from '@/features/generation/terms/term';
+import { isGenericNoun } from '@/features/generation/terms/vague-terms';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 6;
-const WEAK_NUMBER_SCORE = 4;
+const WEAK_NUMBER_SCORE = 4.2;
 const MAX_CLAUSE_LENGTH = 22;
 const MAX_NUMBER_COUNT = 2;
 const APPROXIMATIONS = createWordSet('about almost approximately around nearly roughly to');
 const BOUNDS = createWordSet('above below between from least most over than under');
 const PRECISE_PERCENTAGE = /\.\d+%/;
-const PRONOUN_OR_CODE = /^(?:one|0\d*)$/i;
+const PRONOUN_OR_CODE = /^(?:one|1|0\d*)$/i;
 
 /** A sentence that gives a number: "A spider has eight legs", "There are 88 keys on a piano". */
 export const matchQuantityStatement: FactPattern = ({ clauses }, vocabulary) =>
   clauses.flatMap(({ words }) => {
     const numbers = words.filter((word) => word.tag === 'NUM' && !word.text.endsWith('illion'));
-    const listsItsItems = words.some((word) => word.text === ':');
+    // What follows the count would give it away.
+    const listsItsItems = words.some(
+      (word) => word.text === ':' || (isComma(word) && words[0]?.lowercase === 'there'),
+    );
     if (words.length > MAX_CLAUSE_LENGTH || numbers.length > MAX_NUMBER_COUNT || listsItsItems) {
       return [];
     }
@@ -31,15 +41,23 @@ export const matchQuantityStatement: FactPattern = ({ clauses }, vocabulary) =>
       const term = isExactAmount(number, words) ? readQuantity(number, words, vocabulary) : null;
       if (!term) return [];
 
-      const isWeak = isQualified(words) || PRECISE_PERCENTAGE.test(number.text);
-      const isApproximate = isWeak || isOneOf(words[index - 1], APPROXIMATIONS);
+      // "Three types of …" counts the author's own list and teaches none of its items.
+      const countsListItems =
+        words
+          .slice(index + 1, index + 4)
+          .some(({ text }) => text.endsWith('s') && isGenericNoun(text)) &&
+        NUMBER_WORDS.includes(number.text);
+      const isWeak = countsListItems || isQualified(words) || PRECISE_PERCENTAGE.test(number.text);
+      const isApproximate = isOneOf(words[index - 1], APPROXIMATIONS);
+      if (countsListItems && isApproximate) return [];
+
       return [
         {
           term,
           ...cutWords(words, { start: index, end: index + 1 }),
           specificity: 'unique',
           score: (isWeak ? WEAK_NUMBER_SCORE : SCORE) - getContextPenalty(words),
-          types: isApproximate ? ['mcq'] : undefined,
+          types: isWeak || isApproximate ? ['mcq'] : undefined,
         },
       ];
     });

@@ -47,7 +47,7 @@ function readCard({ node, index, text }: NoteSentence): Card | null {
   if (!frontSentence || text.endsWith('?') || FRONT_MARKER.test(text)) return null;
 
   const isMarked = FRONT_MARKER.test(frontSentence.text) && BACK_MARKER.test(text);
-  if (!isMarked && !(frontSentence.text.endsWith('?') && isInQuestionList(node, index))) {
+  if (!isMarked && !(isQuestion(frontSentence) && isInQuestionList(node, index))) {
     return null;
   }
 
@@ -76,7 +76,11 @@ function isInQuestionList(answerNode: OutlineNode, answerIndex: number): boolean
     answerNode.next?.sentences[0],
     previousQuestionNode?.sentences[0],
   ];
-  return neighbors.some((sentence) => sentence?.text.endsWith('?'));
+  return neighbors.some(isQuestion);
+}
+
+function isQuestion(sentence: Sentence | undefined): boolean {
+  return /\?$|^define /i.test(sentence?.text ?? '');
 }
 
 function isVocabularyWord(front: string): boolean {
@@ -91,7 +95,7 @@ function askForTerm({ front, back, isTermCard }: Card, vocabulary: Vocabulary): 
     !LIST.test(back);
   const label = isTermCard ? front : ASKS_FOR_DEFINITION.exec(front)?.[1];
   const term = isTermCard || isDefinition ? readLabelTerm(label, vocabulary) : null;
-  return term && describeTerm(term, back, SCORE);
+  return term && describeTerm({ term, text: back, score: SCORE }, vocabulary);
 }
 
 function askForAnswer(
@@ -105,7 +109,10 @@ function askForAnswer(
   const isLongAnswer = term.kind === 'phrase' || ASKS_FOR_REASON.test(front);
   const longAnswerPool = LIST.test(back) ? 'listed answers' : 'worded answers';
   return {
-    term: /^who /i.test(front) && !isLongAnswer ? { ...term, kind: 'person' } : term,
+    term:
+      /^who /i.test(front) && !isLongAnswer
+        ? { ...term, kind: 'person', midSentenceText: term.text }
+        : term,
     clue: front,
     question: capitalizeText(front.endsWith('?') ? front : `${trimFinalPunctuation(front)}?`),
     frame: null,

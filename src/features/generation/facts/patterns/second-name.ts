@@ -6,7 +6,7 @@ import { isVagueTerm } from '@/features/generation/terms/vague-terms';
 const SCORE = 6.5;
 
 /** A synonym in an aside: "The trachea, also called the windpipe, …". */
-export const matchSecondName: FactPattern = ({ words }, vocabulary) => {
+export const matchSecondName: FactPattern = ({ text, words }, vocabulary) => {
   if (!words.some((word) => word.alias)) return [];
 
   return listTermPhrases(words, 0, vocabulary).flatMap(({ term, range }): FactMatch[] => {
@@ -21,8 +21,9 @@ export const matchSecondName: FactPattern = ({ words }, vocabulary) => {
       return [];
     }
 
-    // In "a meeting, or summit," the writer only chooses between everyday words.
-    if (/^an?$/.test(term.article) && !`${term.text}${alias}`.includes(' ')) return [];
+    // In "a meeting, or summit," the "or" may offer a choice and no synonym.
+    const isExplicit = /also (?:called|known|termed)|\baka\b/.test(text);
+    if (!isExplicit && !`${term.text}${alias}`.includes(' ')) return [];
 
     const firstName = `${term.article} ${term.midSentenceText}`.trim();
     const question = `What is another name for ${firstName}?`;

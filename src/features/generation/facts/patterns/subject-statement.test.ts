@@ -31,6 +31,7 @@ describe('matchSubjectStatement', () => {
     ['a reference to a figure', 'Gills absorb oxygen as shown in the diagram.'],
     ['a vague subject', 'Many people enjoy sailing.'],
     ['a fragment with a participle', 'the force needed to lift an anchor'],
+    ['a sentence that only sets a scene', 'Lisbon was crowded and restless.'],
     ['an exercise', 'Suppose gills absorb oxygen from air.'],
     ['a denial that fits many subjects', 'Penguins cannot fly.'],
     ['a sentence that a formula completes', 'Hull speed depends on length, so the limit is'],

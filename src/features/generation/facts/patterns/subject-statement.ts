@@ -1,6 +1,6 @@
 import { cutWords } from '@/features/generation/facts/cloze';
-import { findGenus } from '@/features/generation/facts/description';
-import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import type { FactMatch, FactPattern, Specificity } from '@/features/generation/facts/fact';
+import { findGenus } from '@/features/generation/facts/genus';
 import {
   getContextPenalty,
   isNegated,
@@ -10,50 +10,95 @@ import { singlesOutOneThing } from '@/features/generation/facts/uniqueness';
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
 import { askForSubject } from '@/features/generation/language/direct-question';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
+import { hasRelativeClause } from '@/features/generation/language/phrase-form';
 import { isPassiveParticiple, isPastTense } from '@/features/generation/language/verb-forms';
-import { hasTag, isOneOf, joinWords } from '@/features/generation/language/word';
-import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
+import {
+  findWordIndex,
+  hasTag,
+  isNoun,
+  isOneOf,
+  joinWords,
+} from '@/features/generation/language/word';
+import { ARTICLES, COPULAS, createWordSet } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
 import { OCCUPATIONS_BY_VERB, PERSONAL_VERBS } from '@/features/generation/terms/name-lists';
 import type { Term } from '@/features/generation/terms/term';
 import { isEstablishedTerm } from '@/features/generation/terms/vague-terms';
 
-const UNIQUE_SCORE = 8;
-const SCORE = 6;
-const QUALIFIED_PENALTY = 1.5;
+const SCORES: Record<Specificity, number> = { unique: 8, defining: 7.5, descriptive: 6 };
+const QUALIFIED_PENALTY = 2.5;
 const NARRATIVE_PENALTY = 1.5;
 const PREDICATE_START_LENGTH = 6;
+const STATE_VERBS = createWordSet('is are was were has have had became');
+const DEFINING_PREDICATE =
+  /^(?:(?:occurs?|happens?|arises?|forms?|(?:is|are) formed) when|states that) /;
 const INDEFINITE_OBJECT = /^(?:that|an?|many|[a-z]+s)$/;
 const PERSONAL_PARTICIPLES = createWordSet('assassinated born crowned elected');
 
 /** A plain sentence, asked for its subject: "Bees pollinate flowers". */
 export const matchSubjectStatement: FactPattern = ({ clauses }, vocabulary) =>
   clauses.flatMap((clause): FactMatch[] => {
-    const { words, verbIndex } = clause;
+    const { words } = clause;
     const subject = getSubjectWords(clause);
     if (!isNounPhrase(subject) && !isPairOfAuthors(clause)) return [];
 
     const term = createTermFromWords(subject, vocabulary, inferGenus(clause));
-    if (!isEstablishedTerm(term, vocabulary) || isBareDenial(clause)) return [];
+    if (!isEstablishedTerm(term, vocabulary)) return [];
+    if (isBareDenial(clause) || isPastState(clause) || hasSecondSubject(clause)) return [];
 
-    const isCertain = !isQualified(words);
-    const predicateStart = words.slice(verbIndex, verbIndex + PREDICATE_START_LENGTH);
-    const isUnique = isCertain && (namesAuthor(clause, term) || singlesOutOneThing(predicateStart));
+    const specificity = getSpecificity(clause, term);
+    const isHedged =
+      specificity === 'descriptive' && isQualified(words.filter((word) => word.text !== 'no'));
+    const isClassification = specificity === 'descriptive' && hasComplement(clause);
     const penalty =
       getContextPenalty(words) +
-      (isCertain ? 0 : QUALIFIED_PENALTY) +
+      (isHedged ? QUALIFIED_PENALTY : 0) +
       (isNarrative(clause, term) ? NARRATIVE_PENALTY : 0);
     return [
       {
         term,
         ...cutWords(words, clause.subject),
-        question: askDirectly(clause, term, isUnique),
-        specificity: isUnique ? 'unique' : 'descriptive',
-        score: (isUnique ? UNIQUE_SCORE : SCORE) - penalty,
-        types: isCertain ? undefined : ['mcq'],
+        question: askDirectly(clause, term, specificity),
+        specificity,
+        score: SCORES[specificity] - penalty,
+        types: isHedged || isClassification || isNegated(words) ? ['mcq'] : undefined,
       },
     ];
   });
+
+function getSpecificity(clause: Clause, term: Term): Specificity {
+  const { words, verb, verbIndex } = clause;
+  const predicateStart = words.slice(verbIndex, verbIndex + PREDICATE_START_LENGTH);
+  if (DEFINING_PREDICATE.test(joinWords(predicateStart))) return 'defining';
+
+  const isRanked = isOneOf(verb, STATE_VERBS) && singlesOutOneThing(predicateStart);
+  return (isRanked || namesAuthor(clause, term)) && !isQualified(words) ? 'unique' : 'descriptive';
+}
+
+/** "Rome was restless" and "the king had no choice" set a scene and name nothing to learn. */
+function isPastState({ words, verb, verbIndex }: Clause): boolean {
+  const predicate = words.slice(verbIndex + 1);
+  const isPlain = predicate.every(
+    (word) => word.text === word.lowercase && !hasTag(word, 'NUM', 'VERB'),
+  );
+  return (
+    /^(?:was|were|had)$/.test(verb.text) &&
+    isPlain &&
+    !isOneOf(predicate[0], ARTICLES) &&
+    !isNoun(predicate[0])
+  );
+}
+
+/** True where two clauses could not be told apart: "… and the other end is tied". */
+function hasSecondSubject({ words, verbIndex }: Clause): boolean {
+  const conjunctionIndex = findWordIndex(
+    words,
+    verbIndex,
+    (word, index) => word.text === 'and' && hasTag(words[index + 1], 'DET', 'CCONJ'),
+  );
+  const rest = words.slice(conjunctionIndex);
+  return rest.some((word) => word.tag === 'AUX') && !hasRelativeClause(rest);
+}
 
 /** Many things besides penguins cannot fly, while "has no charge" is as telling as a claim. */
 function isBareDenial({ words, verbIndex }: Clause): boolean {
@@ -82,11 +127,18 @@ function inferGenus({ words, verb, verbIndex }: Clause): string | undefined {
   return isAboutPerson ? 'person' : findGenus(words.slice(verbIndex + 1));
 }
 
-function askDirectly(clause: Clause, { kind, isPlural }: Term, isUnique: boolean): string | null {
+function hasComplement({ words, verb, verbIndex }: Clause): boolean {
+  return isOneOf(verb, COPULAS) && !isPassiveParticiple(words[verbIndex + 1]);
+}
+
+function askDirectly(
+  clause: Clause,
+  { kind, isPlural }: Term,
+  specificity: Specificity,
+): string | null {
   // "What is a reptile?" would ask for a definition, and not for the thing that is one.
-  const hasComplement =
-    isOneOf(clause.verb, COPULAS) && !isPassiveParticiple(clause.words[clause.verbIndex + 1]);
-  if (!isUnique && (hasComplement || kind === 'place' || kind === 'name')) return null;
+  if (specificity !== 'unique' && (hasComplement(clause) || kind === 'place' || kind === 'name'))
+    return null;
   // What acted in the past may be a people or an organisation, which "What" does not fit.
   if (kind !== 'person' && isPastTense(clause.verb)) return null;
   return askForSubject(clause, { interrogative: kind === 'person' ? 'Who' : 'What', isPlural });

@@ -18,7 +18,7 @@ describe('matchTableCell', () => {
     [
       'a column of a comparison',
       '| | Sloop | Ketch |\n|---|---|---|\n| Rig | One tall mast | Two shorter masts |',
-      'Which term matches “Rig: Two shorter masts”?',
+      'Which of these has the rig “Two shorter masts”?',
       'Ketch',
     ],
     [

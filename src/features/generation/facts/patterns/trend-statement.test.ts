@@ -9,7 +9,12 @@ describe('matchTrendStatement', () => {
       'As depth increases, the temperature _____.',
       'falls',
     ],
-    ['an arrow', 'warm water -> less oxygen', '“Warm water” leads to _____ oxygen.', 'less'],
+    [
+      'two comparatives',
+      'The longer the hull, the faster the boat.',
+      'The longer the hull, the _____ the boat.',
+      'faster',
+    ],
   ])('asks about %s', async (_, text, prompt, answer) => {
     expect(await applyPattern(matchTrendStatement, text)).toContainEqual([prompt, answer]);
   });

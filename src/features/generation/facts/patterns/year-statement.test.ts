@@ -10,6 +10,24 @@ describe('matchYearStatement', () => {
       'In which year was the Panama Canal opened?',
       '1914',
     ],
+    [
+      'a year that belongs to a second verb',
+      'The Hansa ruled the Baltic until Denmark defeated it in 1534.',
+      'The Hansa ruled the Baltic until Denmark defeated it in _____.',
+      '1534',
+    ],
+    [
+      'a year after a sentence adverb',
+      'Most famously, in 1805, Nelson won at Trafalgar.',
+      'In which year did Nelson win at Trafalgar?',
+      '1805',
+    ],
+    [
+      'a pronoun after the year',
+      'James Cook joined the navy. In 1770 he charted Botany Bay.',
+      'In which year did James Cook chart Botany Bay?',
+      '1770',
+    ],
   ])('asks about %s', async (_, text, prompt, answer) => {
     expect(await applyPattern(matchYearStatement, text)).toContainEqual([prompt, answer]);
   });

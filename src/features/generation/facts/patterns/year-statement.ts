@@ -1,16 +1,18 @@
 import { cutText } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
-import type { Clause } from '@/features/generation/language/clause';
+import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
 import { invertClause } from '@/features/generation/language/direct-question';
 import { joinWords } from '@/features/generation/language/word';
 import { createWordSet, MONTHS } from '@/features/generation/language/word-lists';
 import { createYearTerm } from '@/features/generation/terms/create-term';
-import { listYears } from '@/features/generation/terms/dates';
+import { isYear, listYears } from '@/features/generation/terms/dates';
 
 const DIRECT_SCORE = 7;
 const CLOZE_SCORE = 6;
 const MAX_QUESTION_LENGTH = 18;
+const STATISTIC =
+  /^as of | (?:was|were) [$£€]?\d|\d(?:,\d{3}|%| percent).* \d+(?:,\d{3}|%| percent)/i;
 const TIME_PREPOSITIONS = createWordSet('in of since until from to year');
 
 /** A sentence that dates an event: "The Berlin Wall fell in 1989". */
@@ -19,6 +21,13 @@ export const matchYearStatement: FactPattern = (sentence, vocabulary) => {
 
   return sentence.clauses.flatMap((clause) => {
     const text = joinWords(clause.words);
+    // In "4 million cars were sold in 2012", the year only labels a statistic.
+    if (
+      getSubjectWords(clause).some((word) => word.tag === 'NUM' && !isYear(word.text)) ||
+      STATISTIC.test(text)
+    )
+      return [];
+
     return listYears(text)
       .filter((year) => followsTimeWord(text.slice(0, year.index)))
       .map((year): FactMatch => {

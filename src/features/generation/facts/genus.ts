@@ -1,0 +1,24 @@
+import { readNounPhrase } from '@/features/generation/language/noun-phrase';
+import { isNoun, isOneOf, type Word } from '@/features/generation/language/word';
+import { createWordSet } from '@/features/generation/language/word-lists';
+
+const GENUS_PREFIX = /^(?:type|kind|form|sort)s?$/;
+const OPINION_WORDS = createWordSet(`
+  another bad best better common crucial easier easy essential example examples excellent good great
+  important major one perfect popular powerful special useful very vital
+`);
+
+/** Returns the noun that says what kind of thing is described: "gland" in "a small gland that …". */
+export function findGenus(words: readonly Word[]): string | undefined {
+  const phraseWords = words.filter((word) => word.tag !== 'ADV');
+  const phrase = readNounPhrase(phraseWords, 0);
+  const head = phrase && phraseWords[phrase.end - 1];
+  if (!head) return undefined;
+  if (GENUS_PREFIX.test(head.lowercase)) return findGenus(words.slice(words.indexOf(head) + 2));
+  return head.lowercase.replace(/(?<![sua])s$/, '');
+}
+
+/** True for "a great way of …" and "an example of …", which comment on a term and define nothing. */
+export function opensWithOpinion(words: readonly Word[]): boolean {
+  return words.slice(0, words.findIndex(isNoun) + 1).some((word) => isOneOf(word, OPINION_WORDS));
+}

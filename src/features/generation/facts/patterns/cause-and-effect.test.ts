@@ -1,0 +1,14 @@
+import { matchCauseAndEffect } from '@/features/generation/facts/patterns/cause-and-effect';
+import { applyPattern } from '@test/generation';
+
+describe('matchCauseAndEffect', () => {
+  it('asks for the effect after an arrow', async () => {
+    expect(await applyPattern(matchCauseAndEffect, '- Warm water -> less oxygen')).toEqual([
+      ['Which result do your notes give for “warm water”?', 'less oxygen'],
+    ]);
+  });
+
+  it('ignores the stops of a route', async () => {
+    expect(await applyPattern(matchCauseAndEffect, 'Cape Town -> Port Louis')).toEqual([]);
+  });
+});

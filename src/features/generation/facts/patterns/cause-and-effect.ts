@@ -1,0 +1,44 @@
+import type { FactPattern } from '@/features/generation/facts/fact';
+import { OPPOSITE_DIRECTIONS } from '@/features/generation/language/opposites';
+import { isKnownVerb } from '@/features/generation/language/tag-words';
+import { countWords, quoteText, trimFinalPunctuation } from '@/features/generation/language/text';
+import { isBodyNode } from '@/features/generation/outline/build-outline';
+import { createPhraseTerm, toMidSentenceCase } from '@/features/generation/terms/create-term';
+
+const SCORE = 5.5;
+const MIN_WORD_COUNT = 2;
+const MAX_WORD_COUNT = 9;
+const ARROW = / ?(?:→|⇒|[-=]+>) ?/;
+
+/** Shorthand for a consequence: "warm water -> less oxygen", "ban trawling → protect the seabed". */
+export const matchCauseAndEffect: FactPattern = ({ node, text }, vocabulary) => {
+  const [cause = '', effect = ''] = text.split(ARROW, 2).map(trimFinalPunctuation);
+  if (!isBodyNode(node) || ![effect, cause].every(isShortPhrase) || !describesChange(effect))
+    return [];
+
+  return [
+    {
+      term: createPhraseTerm(effect, vocabulary),
+      clue: cause,
+      question: `Which result do your notes give for ${quoteText(toMidSentenceCase(cause, vocabulary))}?`,
+      frame: null,
+      specificity: 'unique',
+      score: SCORE,
+      pool: 'effects',
+    },
+  ];
+};
+
+function isShortPhrase(text: string): boolean {
+  const wordCount = countWords(text);
+  return wordCount >= MIN_WORD_COUNT && wordCount <= MAX_WORD_COUNT && !/[:=+]/.test(text);
+}
+
+/** Arrows also join the steps of a route or a menu, which are nouns. */
+function describesChange(effect: string): boolean {
+  const [firstWord = ''] = effect.split(' ', 1);
+  return (
+    OPPOSITE_DIRECTIONS.has(firstWord.toLowerCase()) ||
+    (/^[a-z]+$/.test(firstWord) && isKnownVerb(firstWord))
+  );
+}

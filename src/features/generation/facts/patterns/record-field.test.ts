@@ -1,0 +1,23 @@
+import { matchRecordField } from '@/features/generation/facts/patterns/record-field';
+import { applyPattern } from '@test/generation';
+
+describe('matchRecordField', () => {
+  it.each([
+    ['a short value', 'Location: stern', 'What is the location of Rudder?', 'stern'],
+    ['a predicate', 'Function: turns the boat', 'What turns the boat?', 'Rudder'],
+    [
+      'a longer value',
+      'Weakness: little grip at low speed',
+      'Which of these has the weakness “little grip at low speed”?',
+      'Rudder',
+    ],
+  ])('asks about %s', async (_, field, prompt, answer) => {
+    expect(await applyPattern(matchRecordField, `## Rudder\n- ${field}`)).toEqual([
+      [prompt, answer],
+    ]);
+  });
+
+  it('ignores a label that is a term of its own', async () => {
+    expect(await applyPattern(matchRecordField, '## Rudder\n- Tiller: its handle')).toEqual([]);
+  });
+});

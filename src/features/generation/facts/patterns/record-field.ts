@@ -1,0 +1,35 @@
+import type { FactPattern } from '@/features/generation/facts/fact';
+import { isPropertyLabel, readLabelTerm } from '@/features/generation/facts/label-term';
+import { askForPropertyValue, describeByProperty } from '@/features/generation/facts/property';
+import { isShortValue, readValueTerm } from '@/features/generation/facts/value-term';
+import { isBodyNode } from '@/features/generation/outline/build-outline';
+import { isOrganizingLabel, splitLabel } from '@/features/generation/outline/labels';
+
+const SCORE = 7;
+
+/** A field under the term that it belongs to: "Habitat: rivers" below "Otter". */
+export const matchRecordField: FactPattern = ({ node, index, text }, vocabulary) => {
+  const { parent } = node;
+  const field = isBodyNode(node) && index === 0 ? splitLabel(text) : null;
+  if (!field || parent?.pageIndex !== node.pageIndex) return [];
+
+  const { label: attribute, description } = field;
+  if (isOrganizingLabel(attribute) || !isPropertyLabel(attribute, vocabulary)) return [];
+
+  const subject = readLabelTerm(parent.label, vocabulary);
+  const value = readValueTerm(description, vocabulary);
+  if (!subject || !value) return [];
+
+  const source = { relatedSpan: parent.sentences[0], quote: `${parent.label} – ${text}` };
+  if (isShortValue(description)) {
+    const match = askForPropertyValue({ subject, attribute, value }, vocabulary);
+    return [{ ...match, ...source, pool: `field ${attribute}` }];
+  }
+
+  const match = describeByProperty(
+    { term: subject, text: description, score: SCORE },
+    attribute,
+    vocabulary,
+  );
+  return [{ ...match, ...source }];
+};

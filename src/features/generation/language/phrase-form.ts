@@ -1,0 +1,64 @@
+import { findMainVerbIndex } from '@/features/generation/language/main-verb';
+import { readNounPhrase } from '@/features/generation/language/noun-phrase';
+import {
+  canBeVerb,
+  isAmbiguousVerb,
+  isGerund,
+  isPassiveParticiple,
+  isPastTense,
+  isThirdPersonSingular,
+} from '@/features/generation/language/verb-forms';
+import { hasTag, isNoun, isOneOf, type Word } from '@/features/generation/language/word';
+import { ARTICLES, createWordSet, RELATIVE_WORDS } from '@/features/generation/language/word-lists';
+
+const QUALIFIERS = createWordSet('between of per that where which who');
+
+/** True for "a layer of rock" and "cells that divide", which say more than a bare noun phrase. */
+export function isQualifiedNounPhrase(words: readonly Word[]): boolean {
+  const end = readNounPhrase(words, 0)?.end ?? -1;
+  const qualifier = words[end];
+  if (qualifier?.text === 'or') return isQualifiedNounPhrase(words.slice(end + 1));
+  return (
+    (isOneOf(qualifier, QUALIFIERS) || isPassiveParticiple(qualifier)) &&
+    !hasPresentTenseVerb(words)
+  );
+}
+
+/** True for "trading one thing for another". */
+export function isGerundPhrase(words: readonly Word[]): boolean {
+  const [firstWord] = words;
+  return firstWord?.tag === 'VERB' && isGerund(firstWord) && !hasPresentTenseVerb(words);
+}
+
+/** True for "stores bile", but not for "stores of bile" or "links between cells". */
+export function isActivePredicate(words: readonly Word[]): boolean {
+  const [verb, nextWord] = words;
+  if (!verb || !nextWord || !isThirdPersonSingular(verb)) return false;
+  if (!canBeVerb(verb))
+    return isNoun(verb) && isOneOf(nextWord, ARTICLES) && !hasPresentTenseVerb(words);
+
+  const canBePluralNoun = isAmbiguousVerb(verb) && hasTag(nextWord, 'ADP', 'CCONJ', 'VERB');
+  const precedesQualifier = /^(?:of|that|which)$/.test(nextWord.text);
+  return (
+    verb.tag !== 'AUX' &&
+    !canBePluralNoun &&
+    !precedesQualifier &&
+    !hasTag(words[findMainVerbIndex(words) ?? -1], 'AUX')
+  );
+}
+
+/** True for "found in the liver" and "used to steer". */
+export function isPassivePredicate(words: readonly Word[]): boolean {
+  const [verb, nextWord] = words;
+  return verb !== undefined && isPastTense(verb) && hasTag(nextWord, 'ADP', 'PART');
+}
+
+/** A past form does not count, because it may be a participle: "a rock formed under heat". */
+export function hasPresentTenseVerb(words: readonly Word[]): boolean {
+  const verb = words[findMainVerbIndex(words) ?? -1];
+  return verb !== undefined && !isPastTense(verb);
+}
+
+export function hasRelativeClause(words: readonly Word[]): boolean {
+  return words.some((word) => isOneOf(word, RELATIVE_WORDS));
+}
