@@ -18,15 +18,11 @@ const DAILY_ACCURACY_GAIN = 0.03;
 
 /** Adds as many sample subjects as the tier allows, each with a week of study history. */
 export async function loadSampleLibrary(services: Services): Promise<void> {
-  const { database, crypto, clock } = services;
   const random = createRandomSource(1);
 
   for (const { name, color, accuracy, notes } of SAMPLE_SUBJECTS) {
-    if (!(await hasQuota(database, 'subjects', 1))) return;
-    const subjectId = crypto.createId();
-    await database.runTransaction((transaction) =>
-      saveSubject(transaction, { id: subjectId, name, color }, clock.getNow()),
-    );
+    if (!(await hasQuota(services.database, 'subjects', 1))) return;
+    const subjectId = await saveSubject(services, { name, color });
 
     for (const text of notes) {
       const pastServices = shiftClock(services, HISTORY_DAY_COUNT);

@@ -120,9 +120,7 @@ describe.each(SPECIAL_TEXTS)(
 
     it('reaches another device as a subject name', async () => {
       const { phone, tablet } = await createDevicePair();
-      await phone.database.runTransaction((transaction) =>
-        saveSubject(transaction, { id: 'subject', name: text, color: subjectColors.Green }, 0),
-      );
+      await saveSubject(phone, { name: text, color: subjectColors.Green });
       await syncDevices(phone, tablet);
       const [subject] = await listSubjects(tablet.database);
       expect(subject.name).toMatch(storedText);

@@ -57,14 +57,10 @@ export const ATOMIC_ACTIONS: Record<string, SeededAction> = {
   'overriding a grade': (services, { missedAttempt }) =>
     overrideGrade(services, { attemptId: missedAttempt.id, correct: true }),
   'ending a round': (services, { roundId }) => endSession(services, roundId),
-  'saving a quick quiz': ({ database, crypto }, { quickQuizSourceId, subject }) =>
-    database.runTransaction((transaction) =>
-      saveQuickQuiz(transaction, crypto, { sourceIds: [quickQuizSourceId], subjectId: subject.id }),
-    ),
-  'saving the remaining misses': ({ database, crypto }, { unscheduledAttempt }) =>
-    database.runTransaction((transaction) =>
-      saveRemainingMisses(transaction, crypto, unscheduledAttempt.sessionId),
-    ),
+  'saving a quick quiz': (services, { quickQuizSourceId, subject }) =>
+    saveQuickQuiz(services, { sourceIds: [quickQuizSourceId], subjectId: subject.id }),
+  'saving the remaining misses': (services, { unscheduledAttempt }) =>
+    saveRemainingMisses(services, unscheduledAttempt.sessionId),
   'starting an exam': (services, { subject }) =>
     startExam(services, { subjectIds: [subject.id], questionCount: 10, timeLimitMinutes: null }),
   'expiring the open exam': (services, { examId }) => {

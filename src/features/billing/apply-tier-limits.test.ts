@@ -201,9 +201,7 @@ describe('after a downgrade', () => {
     await addStudiedSubject('History');
     const sessionId = await missAcrossDowngrade(question);
 
-    const save = services.database.runTransaction((transaction) =>
-      saveRemainingMisses(transaction, services.crypto, sessionId),
-    );
+    const save = saveRemainingMisses(services, sessionId);
 
     await expect(save).rejects.toMatchObject({ reason: 'locked' });
   });

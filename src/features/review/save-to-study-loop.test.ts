@@ -11,8 +11,13 @@ import { START_TIME } from '@test/fakes/fake-clock';
 import { setTier } from '@test/set-tier';
 
 import { findReviewItem } from '@/features/review/review-repository';
-import { saveQuickQuiz, saveRemainingMisses } from '@/features/review/save-to-study-loop';
+import {
+  saveQuickQuiz,
+  saveQuickQuizToNewSubject,
+  saveRemainingMisses,
+} from '@/features/review/save-to-study-loop';
 import { getSource } from '@/features/sources/source-repository';
+import { listSubjects } from '@/features/subjects/subject-repository';
 
 async function setUpQuickQuizWithMiss() {
   const services = createTestServices();
@@ -22,12 +27,7 @@ async function setUpQuickQuizWithMiss() {
   await answerQuestion(services, question, { correct: false });
 
   function saveQuiz() {
-    return services.database.runTransaction((transaction) =>
-      saveQuickQuiz(transaction, services.crypto, {
-        sourceIds: [source.id],
-        subjectId: subject.id,
-      }),
-    );
+    return saveQuickQuiz(services, { sourceIds: [source.id], subjectId: subject.id });
   }
   return { services, subject, source, question, saveQuiz };
 }
@@ -71,6 +71,23 @@ describe('saveQuickQuiz', () => {
   });
 });
 
+describe('saveQuickQuizToNewSubject', () => {
+  it('creates no subject when the misses exceed the Free limit', async () => {
+    const services = createTestServices();
+    const source = await addSource(services);
+    await missQuestions(services, await addQuestions(services, source.id, 31));
+
+    const save = saveQuickQuizToNewSubject(services, {
+      sourceIds: [source.id],
+      name: 'History',
+      color: '#000000',
+    });
+
+    await expect(save).rejects.toMatchObject({ reason: 'reviewItems' });
+    expect(await listSubjects(services.database)).toEqual([]);
+  });
+});
+
 describe('saveRemainingMisses', () => {
   it('schedules a miss that did not fit before an upgrade', async () => {
     const services = createTestServices();
@@ -79,9 +96,7 @@ describe('saveRemainingMisses', () => {
     const { sessionId } = await answerQuestion(services, question, { correct: false });
     await setTier(services, 'pro');
 
-    await services.database.runTransaction((transaction) =>
-      saveRemainingMisses(transaction, services.crypto, sessionId),
-    );
+    await saveRemainingMisses(services, sessionId);
 
     expect(await findReviewItem(services.database, question.id)).toMatchObject({ lapses: 1 });
   });

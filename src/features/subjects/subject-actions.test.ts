@@ -13,10 +13,8 @@ beforeEach(() => {
   services = createTestServices();
 });
 
-function saveName(name: string, id = 'new-id') {
-  return services.database.runTransaction((transaction) =>
-    saveSubject(transaction, { id, name, color: '#000000' }, 1),
-  );
+function saveName(name: string, id?: string) {
+  return saveSubject(services, { id, name, color: '#000000' });
 }
 
 describe('saveSubject', () => {

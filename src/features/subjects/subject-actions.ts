@@ -15,10 +15,21 @@ import {
 } from '@/features/subjects/subject-repository';
 import { ignoreCleanupError } from '@/lib/ignore-cleanup-error';
 import type { Transaction } from '@/types/database';
-import type { Services } from '@/types/services';
+import type { Services, StorageServices } from '@/types/services';
+
+/** Updates the subject `id`, or creates a subject if `id` is omitted. Returns its id. */
+export async function saveSubject(
+  { database, clock, crypto }: StorageServices,
+  { id = crypto.createId(), ...form }: SubjectForm & { id?: string },
+): Promise<string> {
+  await database.runTransaction((transaction) =>
+    writeSubject(transaction, { id, ...form }, clock.getNow()),
+  );
+  return id;
+}
 
 /** Creates the subject `id` or updates it, after checking its name and the tier's limit. */
-export async function saveSubject(
+export async function writeSubject(
   transaction: Transaction,
   { id, ...form }: SubjectForm & { id: string },
   now: number,

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useLimitedWrite } from '@/features/billing/use-limited-write';
-import { saveQuickQuiz } from '@/features/review/save-to-study-loop';
+import { saveQuickQuizToNewSubject } from '@/features/review/save-to-study-loop';
 import { saveSubject } from '@/features/subjects/subject-actions';
 import {
   DuplicateSubjectNameError,
@@ -32,13 +32,10 @@ export function useSubjectForm({
   const form = useForm({ defaultValues, resolver: zodResolver(subjectFormSchema) });
 
   const save = useLimitedWrite(
-    ({ database, clock, crypto }, values: SubjectForm) =>
-      database.runTransaction(async (transaction) => {
-        const id = subjectId ?? crypto.createId();
-        await saveSubject(transaction, { id, ...values }, clock.getNow());
-        if (sourceIds) await saveQuickQuiz(transaction, crypto, { sourceIds, subjectId: id });
-        return id;
-      }),
+    (services, values: SubjectForm) =>
+      sourceIds
+        ? saveQuickQuizToNewSubject(services, { sourceIds, ...values })
+        : saveSubject(services, { id: subjectId, ...values }),
     {
       onSuccess: onSaved,
       onError: (error) => {

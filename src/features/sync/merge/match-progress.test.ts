@@ -179,9 +179,7 @@ describe('a quick quiz', () => {
     await syncDevices(phone, tablet);
     expect(await countUnmatchedQuestions(tablet.database)).toBe(0);
 
-    await phone.database.runTransaction((transaction) =>
-      saveQuickQuiz(transaction, phone.crypto, { sourceIds: [question.sourceId], subjectId }),
-    );
+    await saveQuickQuiz(phone, { sourceIds: [question.sourceId], subjectId });
     await syncDevices(phone, tablet);
     expect(await countUnmatchedQuestions(tablet.database)).toBe(1);
   });

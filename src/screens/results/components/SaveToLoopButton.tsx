@@ -13,24 +13,18 @@ export function SaveToLoopButton({ results }: { results: ResultsData }): ReactNo
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { session, unsavedSourceIds: sourceIds, unlockedSubjects, canAddSubject } = results;
 
-  const quizSave = useLimitedWrite(({ database, crypto }, subjectId: string) =>
-    database.runTransaction((transaction) =>
-      saveQuickQuiz(transaction, crypto, { sourceIds, subjectId }),
-    ),
-  );
-  const missesSave = useLimitedWrite(({ database, crypto }) =>
-    database.runTransaction((transaction) => saveRemainingMisses(transaction, crypto, session.id)),
-  );
+  const quizSave = useLimitedWrite(saveQuickQuiz);
+  const missesSave = useLimitedWrite(saveRemainingMisses);
 
   function saveToSubject(subject: Subject | undefined): void {
     setIsPickerOpen(false);
-    if (subject) quizSave.mutate(subject.id);
+    if (subject) quizSave.mutate({ sourceIds, subjectId: subject.id });
     else navigation.navigate('SubjectEditor', { sourceIds });
   }
 
   function handlePress(): void {
     const choiceCount = unlockedSubjects.length + (canAddSubject ? 1 : 0);
-    if (sourceIds.length === 0) missesSave.mutate();
+    if (sourceIds.length === 0) missesSave.mutate(session.id);
     else if (choiceCount > 1) setIsPickerOpen(true);
     else saveToSubject(unlockedSubjects[0]);
   }
