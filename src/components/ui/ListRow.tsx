@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Checkbox } from '@/components/ui/Checkbox';
+import { CheckIndicator } from '@/components/ui/CheckIndicator';
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
-import { Radio } from '@/components/ui/Radio';
 import { Text, type TextColor } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 
@@ -32,10 +31,8 @@ export function ListRow({ onPress, ...contentProps }: ListRowProps): ReactNode {
   );
 }
 
-const INDICATORS = { checkbox: Checkbox, radio: Radio, switch: Toggle };
-
 type ToggleRowProps = Omit<RowContentProps, 'trailing'> & {
-  role: keyof typeof INDICATORS;
+  role: 'checkbox' | 'radio' | 'switch';
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
 };
@@ -47,10 +44,15 @@ export function ToggleRow({
   onChange,
   ...contentProps
 }: ToggleRowProps): ReactNode {
-  const Indicator = INDICATORS[role];
+  const indicator =
+    role === 'switch' ? (
+      <Toggle isChecked={isChecked} />
+    ) : (
+      <CheckIndicator variant={role} isChecked={isChecked} />
+    );
   return (
     <Pressable role={role} aria-checked={isChecked} onPress={() => onChange(!isChecked)}>
-      <RowContent trailing={<Indicator isChecked={isChecked} />} {...contentProps} />
+      <RowContent trailing={indicator} {...contentProps} />
     </Pressable>
   );
 }

@@ -12,8 +12,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { showToast, type ToastOptions } from '@/components/ui/show-toast';
 import { Text } from '@/components/ui/Text';
+import { UnlockButton } from '@/features/billing/UnlockButton';
 import { useLimitedWrite } from '@/features/billing/use-limited-write';
-import { useUpgradePrompt } from '@/features/billing/use-upgrade-prompt';
 import { editQuestion } from '@/features/library/question-actions';
 import {
   createQuestionForm,
@@ -50,7 +50,6 @@ function QuestionEditor({ passage, reviewItem, now }: QuestionEditorData): React
   const { question, source } = passage;
   const questionId = question.id;
   const navigation = useNavigation();
-  const promptUpgrade = useUpgradePrompt();
   const { control, handleSubmit, formState } = useForm({
     defaultValues: createQuestionForm(question),
     resolver: zodResolver(createQuestionFormSchema(question.type)),
@@ -60,9 +59,7 @@ function QuestionEditor({ passage, reviewItem, now }: QuestionEditorData): React
 
   const restore = useWrite(
     (services) => setQuestionFlag(services, { questionId, flagged: false }),
-    {
-      onSuccess: () => showToast('Question restored.'),
-    },
+    { onSuccess: () => showToast('Question restored.') },
   );
   const save = useLimitedWrite(editQuestion, {
     onSuccess: () =>
@@ -88,11 +85,7 @@ function QuestionEditor({ passage, reviewItem, now }: QuestionEditorData): React
       footer={
         <ScreenFooter>
           {source.isLocked ? (
-            <Button
-              label="Unlock with Pro"
-              icon="unlock"
-              onPress={() => void promptUpgrade('locked')}
-            />
+            <UnlockButton reason="locked" />
           ) : (
             <Button label="Save" isBusy={save.isPending} onPress={handleSubmit(saveForm)} />
           )}

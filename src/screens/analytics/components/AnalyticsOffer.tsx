@@ -1,26 +1,20 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
-import { useUpgradePrompt } from '@/features/billing/use-upgrade-prompt';
+import { UnlockButton } from '@/features/billing/UnlockButton';
 
 /** The whole Analytics screen for a Free learner. */
 export function AnalyticsOffer(): ReactNode {
-  const promptUpgrade = useUpgradePrompt();
   return (
     <Screen
       footer={
         <ScreenFooter>
-          <Button
-            label="Unlock with Pro"
-            icon="unlock"
-            onPress={() => void promptUpgrade('analytics')}
-          />
+          <UnlockButton reason="analytics" />
         </ScreenFooter>
       }
     >

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { CheckIndicator } from '@/components/ui/CheckIndicator';
 import { Chip } from '@/components/ui/Chip';
 import { RaisedPressable } from '@/components/ui/Pressable';
-import { Radio } from '@/components/ui/Radio';
 import { Text } from '@/components/ui/Text';
 import type { Plan } from '@/features/billing/purchase/build-plans';
 import type { ProductKind } from '@/types/billing';
@@ -28,7 +28,7 @@ export function PlanList({ plans, selectedKind, isDisabled, onSelect }: PlanList
           faceClassName="flex-row items-center gap-element px-3.5 py-2"
           onPress={() => onSelect(kind)}
         >
-          <Radio isChecked={kind === selectedKind} />
+          <CheckIndicator variant="radio" isChecked={kind === selectedKind} />
           <View className="flex-1">
             <View className="flex-row flex-wrap items-center gap-x-2">
               <Text variant="button">{name}</Text>

@@ -4,13 +4,12 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Callout } from '@/components/ui/Callout';
-import { useUpgradePrompt } from '@/features/billing/use-upgrade-prompt';
+import { UnlockButton } from '@/features/billing/UnlockButton';
 import { useStartPractice } from '@/features/quiz/use-start-practice';
 import type { SourceSummary } from '@/features/sources/source-repository';
 
 export function SourceActions({ source }: { source: SourceSummary }): ReactNode {
   const navigation = useNavigation();
-  const promptUpgrade = useUpgradePrompt();
   const practice = useStartPractice();
   const sourceId = source.id;
   const hasQuestions = source.questionCount > 0;
@@ -26,11 +25,7 @@ export function SourceActions({ source }: { source: SourceSummary }): ReactNode 
           icon="lock"
           message="This source is locked on Free. You can still read it, and your progress is kept."
         />
-        <Button
-          label="Unlock with Pro"
-          icon="unlock"
-          onPress={() => void promptUpgrade('locked')}
-        />
+        <UnlockButton reason="locked" />
       </>
     );
   }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Callout } from '@/components/ui/Callout';
+import { UnlockButton } from '@/features/billing/UnlockButton';
 import { useUpgradePrompt } from '@/features/billing/use-upgrade-prompt';
 import { useStartPractice } from '@/features/quiz/use-start-practice';
 import type { SubjectSummary } from '@/features/subjects/subject-summary';
@@ -28,11 +29,7 @@ export function SubjectActions({ subject, isPro }: SubjectActionsProps): ReactNo
           icon="lock"
           message="This subject is locked on Free. You can still read your notes, and your progress is kept."
         />
-        <Button
-          label="Unlock with Pro"
-          icon="unlock"
-          onPress={() => void promptUpgrade('locked')}
-        />
+        <UnlockButton reason="locked" />
       </>
     );
   }
