@@ -13,7 +13,7 @@ import { AccuracyChart } from '@/screens/analytics/components/AccuracyChart';
 import { ChartLegend } from '@/screens/analytics/components/ChartLegend';
 import { useTheme } from '@/theme/use-theme';
 
-/** More lines than this are unreadable at equal weight, so one leads and the rest are dimmed. */
+/** More lines than this are unreadable at equal weight, so all but one are dimmed. */
 const MAX_EQUAL_LINE_COUNT = 4;
 
 type AccuracyCardProps = { report: AccuracyReport; timeline: Timeline };
@@ -22,7 +22,7 @@ export function AccuracyCard({ report, timeline }: AccuracyCardProps): ReactNode
   const { colors } = useTheme();
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
 
-  const isCrowded = report.subjects.length > MAX_EQUAL_LINE_COUNT;
+  const hasManySubjects = report.subjects.length > MAX_EQUAL_LINE_COUNT;
   const overallLine = {
     ...report.overall,
     key: 'all',
@@ -35,9 +35,9 @@ export function AccuracyCard({ report, timeline }: AccuracyCardProps): ReactNode
     name: subject.name,
     color: subject.color,
   }));
-  const lines = isCrowded ? [overallLine, ...subjectLines] : subjectLines;
+  const lines = hasManySubjects ? [overallLine, ...subjectLines] : subjectLines;
   const selectedLine =
-    lines.find(({ key }) => key === selectedKey) ?? (isCrowded ? overallLine : null);
+    lines.find(({ key }) => key === selectedKey) ?? (hasManySubjects ? overallLine : null);
   const chartLines = lines.map((line) => ({
     ...line,
     isDimmed: selectedLine !== null && line !== selectedLine,

@@ -10,7 +10,7 @@ import { useStartPractice } from '@/features/quiz/use-start-practice';
 import { formatPercent } from '@/lib/format';
 import { useTheme } from '@/theme/use-theme';
 
-const MIN_FAIR_ACCURACY = 0.7;
+const LOW_ACCURACY_THRESHOLD = 0.7;
 
 export function WeakestSourcesCard({ sources }: { sources: readonly WeakSource[] }): ReactNode {
   const { colors } = useTheme();
@@ -42,7 +42,7 @@ export function WeakestSourcesCard({ sources }: { sources: readonly WeakSource[]
             <View className="flex-row items-center gap-1">
               <ProgressBar
                 fraction={accuracy}
-                color={accuracy < MIN_FAIR_ACCURACY ? colors.danger : colors.primary}
+                color={accuracy < LOW_ACCURACY_THRESHOLD ? colors.danger : colors.primary}
                 className="flex-1"
               />
               <Text variant="micro" color="muted-foreground" className="min-w-8 text-right">

@@ -28,7 +28,6 @@ export function QuestionCard({ question }: { question: Question }): ReactNode {
       </View>
       <PromptText
         role="heading"
-        testID="question-prompt"
         variant={isShort || prompt.length > MAX_LARGE_PROMPT_LENGTH ? 'option' : 'question'}
         prompt={prompt}
       />

@@ -2,11 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TONES } from '@/components/ui/tones';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useRemainingTime } from '@/features/quiz/use-remaining-time';
 import { formatCount, formatDuration } from '@/lib/format';
 
@@ -23,10 +24,8 @@ export function TimerChip({ deadline, onExpire }: TimerChipProps): ReactNode {
   // Whole minutes, since a screen reader repeats the focused label each time that it changes.
   const spokenTime = `${formatCount(Math.ceil(remainingMs / millisecondsInMinute), 'minute')} left`;
 
-  useEffect(() => {
-    if (!isLastMinute) return;
-    AccessibilityInfo.announceForAccessibility(isExpired ? 'Time is up' : LAST_MINUTE_WARNING);
-  }, [isLastMinute, isExpired]);
+  const warning = isExpired ? 'Time is up' : LAST_MINUTE_WARNING;
+  useAnnouncement(isLastMinute ? warning : null);
 
   useEffect(() => {
     if (isExpired && isFocused) onExpire();

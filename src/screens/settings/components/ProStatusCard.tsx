@@ -11,6 +11,9 @@ import { describeEntitlement } from '@/features/billing/entitlement/describe-ent
 import { useServices } from '@/lib/use-services';
 import type { Entitlement } from '@/types/billing';
 
+const STORE_ERROR_MESSAGE =
+  'The store didn’t open. Look under Subscriptions in the App Store or Google Play.';
+
 type ProStatusCardProps = { entitlement: Entitlement; now: number };
 
 /** For a subscription, the whole card is the link to the store's page. */
@@ -20,12 +23,7 @@ export function ProStatusCard({ entitlement, now }: ProStatusCardProps): ReactNo
 
   function openSubscriptionSettings(): void {
     billing.openSubscriptionSettings().catch(() => {
-      showToast(
-        'The store didn’t open. Look under Subscriptions in the App Store or Google Play.',
-        {
-          isError: true,
-        },
-      );
+      showToast(STORE_ERROR_MESSAGE, { isError: true });
     });
   }
 
