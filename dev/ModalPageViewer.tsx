@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Image, Modal, View } from 'react-native';
 
-import { PageViewerHeader } from '@/features/sources/PageViewerHeader';
+import { PageViewerHeader } from '@/features/sources/components/PageViewerHeader';
 import { useTheme } from '@/theme/use-theme';
 import type { PageViewerProps } from '@/types/page-viewer';
 

@@ -9,8 +9,8 @@ import { openSqliteConnection } from '@test/fakes/sqlite-connection';
 
 import { ruleBasedGenerator } from '@/features/generation/rule-based-generator';
 import { DeviceTimePicker } from '@/features/reminders/DeviceTimePicker';
+import { ZoomablePageViewer } from '@/features/sources/components/ZoomablePageViewer';
 import { createProgressSync } from '@/features/sync/cloud/create-progress-sync';
-import { ZoomablePageViewer } from '@/features/sources/ZoomablePageViewer';
 import { createDatabase } from '@/lib/database/create-database';
 import type { Services } from '@/types/services';
 

@@ -1,7 +1,7 @@
 import { type ReactNode, useLayoutEffect, useState } from 'react';
 
 import { QueryFallback } from '@/components/ui/QueryFallback';
-import { DiscardSourcesDialog } from '@/features/sources/DiscardSourcesDialog';
+import { DiscardSourcesDialog } from '@/features/sources/components/DiscardSourcesDialog';
 import { useScreenQuery } from '@/lib/use-screen-query';
 import type { StackScreenProps } from '@/navigation/types';
 import { GenerateFooter } from '@/screens/import/components/GenerateFooter';

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { ImportProgressView } from '@/features/sources/ImportProgressView';
+import { ImportProgressView } from '@/features/sources/components/ImportProgressView';
 import { useLeaveGuard } from '@/lib/use-leave-guard';
 import type { StackScreenProps } from '@/navigation/types';
 import { CameraDeniedView } from '@/screens/import/components/CameraDeniedView';

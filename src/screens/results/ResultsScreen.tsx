@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
-import { DiscardSourcesDialog } from '@/features/sources/DiscardSourcesDialog';
+import { DiscardSourcesDialog } from '@/features/sources/components/DiscardSourcesDialog';
 import { useLeaveGuard } from '@/lib/use-leave-guard';
 import { useScreenQuery } from '@/lib/use-screen-query';
 import type { StackScreenProps } from '@/navigation/types';

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useUpgradePrompt } from '@/features/billing/use-upgrade-prompt';
 import { MAX_BATCH_FILE_COUNT } from '@/features/extraction/import-limits';
-import { SourceKindTile } from '@/features/sources/SourceKindTile';
+import { SourceKindTile } from '@/features/sources/components/SourceKindTile';
 import type { PickedFile } from '@/types/extraction';
 
 const BATCH_CHOICES = [

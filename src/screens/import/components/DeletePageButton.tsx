@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { DeleteSourceDialog } from '@/features/sources/DeleteSourceDialog';
+import { DeleteSourceDialog } from '@/features/sources/components/DeleteSourceDialog';
 import type { EditablePage } from '@/features/sources/page-draft-repository';
 import { DeleteProgressDialog } from '@/features/sync/DeleteProgressDialog';
 import { formatCount } from '@/lib/format';

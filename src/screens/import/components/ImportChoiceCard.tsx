@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { useWindowLayout } from '@/components/ui/use-window-layout';
-import { SourceKindTile } from '@/features/sources/SourceKindTile';
+import { SourceKindTile } from '@/features/sources/components/SourceKindTile';
 import type { SourceKind } from '@/types/source';
 
 type ImportChoiceCardProps = {

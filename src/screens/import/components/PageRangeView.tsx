@@ -13,7 +13,7 @@ import { TextField } from '@/components/ui/TextField';
 import type { PageRangeRequest } from '@/features/extraction/import-files';
 import { isValidPageRange, type PageRange } from '@/features/extraction/import-limits';
 import { MAX_PAGE_COUNT } from '@/features/notes/note-limits';
-import { SourceKindTile } from '@/features/sources/SourceKindTile';
+import { SourceKindTile } from '@/features/sources/components/SourceKindTile';
 import { formatCount } from '@/lib/format';
 
 type PageRangeViewProps = {

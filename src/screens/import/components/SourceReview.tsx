@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
-import { FailedSourceView } from '@/features/sources/FailedSourceView';
+import { FailedSourceView } from '@/features/sources/components/FailedSourceView';
 import { listEditablePages } from '@/features/sources/page-draft-repository';
 import { useScreenQuery } from '@/lib/use-screen-query';
 import { SourceLimitNotice } from '@/screens/import/components/SourceLimitNotice';

@@ -7,8 +7,8 @@ import { Mascot, type MascotPose } from '@/components/ui/Mascot';
 import { NotePaper } from '@/components/ui/NotePaper';
 import { Text, TextSpan } from '@/components/ui/Text';
 import { useWindowLayout } from '@/components/ui/use-window-layout';
+import { SourceKindTile } from '@/features/sources/components/SourceKindTile';
 import { SOURCE_KIND_LABELS } from '@/features/sources/source-labels';
-import { SourceKindTile } from '@/features/sources/SourceKindTile';
 
 const SOURCE_KINDS = ['scan', 'photo', 'pdf', 'paste'] as const;
 

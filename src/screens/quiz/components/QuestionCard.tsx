@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useWindowLayout } from '@/components/ui/use-window-layout';
 import { formatSpokenPrompt, QUESTION_TYPE_LABELS } from '@/features/questions/question-format';
-import { PromptText } from '@/features/quiz/PromptText';
+import { PromptText } from '@/features/quiz/components/PromptText';
 import type { Question } from '@/types/question';
 
 const MAX_LARGE_PROMPT_LENGTH = 150;

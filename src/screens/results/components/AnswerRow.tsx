@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
-import { PromptText } from '@/features/quiz/PromptText';
+import { PromptText } from '@/features/quiz/components/PromptText';
 import type { AnsweredQuestion } from '@/features/quiz/session-results';
 import { AnswerChips } from '@/screens/results/components/AnswerChips';
 

@@ -9,9 +9,9 @@ import type { ExamReportEntry } from '@/features/exam/exam-report';
 import { buildExcerpt } from '@/features/notes/build-excerpt';
 import { ExcerptCard } from '@/features/questions/ExcerptCard';
 import type { GradeOverride } from '@/features/quiz/answer-actions';
-import { Explanation } from '@/features/quiz/Explanation';
-import { OverrideButton } from '@/features/quiz/OverrideButton';
-import { PromptText } from '@/features/quiz/PromptText';
+import { Explanation } from '@/features/quiz/components/Explanation';
+import { OverrideButton } from '@/features/quiz/components/OverrideButton';
+import { PromptText } from '@/features/quiz/components/PromptText';
 import { getVerdictStyle } from '@/features/quiz/verdict-style';
 import { AnswerChips } from '@/screens/results/components/AnswerChips';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useLayoutEffect, useState } from 'react';
 
 import { HeaderButton } from '@/components/ui/HeaderButton';
-import { DeleteSourceDialog } from '@/features/sources/DeleteSourceDialog';
+import { DeleteSourceDialog } from '@/features/sources/components/DeleteSourceDialog';
 import type { Source } from '@/types/source';
 
 /** Puts its button in the navigator's header, and renders the confirmation in place. */

@@ -4,9 +4,9 @@ import { Chip } from '@/components/ui/Chip';
 import { HighlightedText, type MatchFinder } from '@/components/ui/HighlightedText';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { SourceKindTile } from '@/features/sources/components/SourceKindTile';
 import { SOURCE_ERROR_TITLES, SOURCE_KIND_LABELS } from '@/features/sources/source-labels';
 import type { SourceSummary } from '@/features/sources/source-repository';
-import { SourceKindTile } from '@/features/sources/SourceKindTile';
 import { formatCount, formatDate, formatDetails } from '@/lib/format';
 
 type SourceRowProps = {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { ProgressView } from '@/components/ui/ProgressView';
 import type { ImportProgress } from '@/features/extraction/import-progress';
-import { ProgressView } from '@/features/sources/ProgressView';
 
 type ImportProgressViewProps = {
   /** Null until the first file has been opened. */

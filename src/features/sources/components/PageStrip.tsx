@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { PageThumbnail } from '@/features/sources/PageThumbnail';
+import { PageThumbnail } from '@/features/sources/components/PageThumbnail';
 import { spacing } from '@/theme/tokens';
 import type { SourcePage } from '@/types/source';
 

@@ -2,7 +2,7 @@ import { type ReactNode, useCallback } from 'react';
 import ImageViewing from 'react-native-image-viewing';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { PageViewerHeader } from '@/features/sources/PageViewerHeader';
+import { PageViewerHeader } from '@/features/sources/components/PageViewerHeader';
 import { useTheme } from '@/theme/use-theme';
 import type { PageViewerProps } from '@/types/page-viewer';
 
