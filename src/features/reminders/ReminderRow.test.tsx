@@ -59,7 +59,7 @@ describe('The reminder switch', () => {
     await waitFor(() => expect(services.reminderScheduler.scheduledTimes).toEqual([]));
   });
 
-  it('stays off after a refusal', async () => {
+  it('stays off when permission is denied', async () => {
     services.reminderScheduler.isGranted = false;
     await switchReminderOn();
     await pressButton('Not now');
@@ -84,7 +84,7 @@ describe('The reminder schedule', () => {
     await expectFirstReminder('2027-01-09T18:00');
   });
 
-  it('is left alone by an answer that changes no reminder day', async () => {
+  it('is not replaced after an answer that changes no reminder day', async () => {
     await renderWithReminder();
     const replaceSchedule = jest.spyOn(services.reminderScheduler, 'replaceSchedule');
     await startPracticeFromHome();

@@ -15,10 +15,10 @@ import { useWrite } from '@/lib/use-write';
 export function ReminderRow(): ReactNode {
   const { clock, reminderScheduler, TimePicker } = useServices();
   const reminder = useSettingsStore((settings) => settings.reminder);
-  const [isRefusalVisible, setIsRefusalVisible] = useState(false);
+  const [isDeniedDialogVisible, setIsDeniedDialogVisible] = useState(false);
   const permission = useScreenQuery(['reminderPermission'], reminderScheduler.hasPermission);
   const permissionRequest = useWrite(reminderScheduler.requestPermission, {
-    onSuccess: (isGranted) => (isGranted ? setEnabled(true) : setIsRefusalVisible(true)),
+    onSuccess: (isGranted) => (isGranted ? setEnabled(true) : setIsDeniedDialogVisible(true)),
   });
   const isActive = reminder.isEnabled && permission.data !== false;
   const time = setTimeOfDay(clock.getNow(), reminder.timeOfDay);
@@ -64,14 +64,14 @@ export function ReminderRow(): ReactNode {
         </View>
       )}
       <ConfirmDialog
-        isVisible={isRefusalVisible}
+        isVisible={isDeniedDialogVisible}
         title="Notifications are off"
         message="To get a reminder, allow notifications for Dogear in your phone’s settings. Reminders never show your notes."
         confirmLabel="Open settings"
         confirmVariant="primary"
         cancelLabel="Not now"
         onConfirm={openSystemSettings}
-        onClose={() => setIsRefusalVisible(false)}
+        onClose={() => setIsDeniedDialogVisible(false)}
       />
     </>
   );

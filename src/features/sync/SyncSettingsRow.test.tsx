@@ -102,8 +102,8 @@ describe('the status', () => {
   });
 });
 
-describe('sync runs', () => {
-  it('when the connection returns', async () => {
+describe('a sync run', () => {
+  it('starts when the connection returns', async () => {
     const device = await createSyncingDevice();
     setConnected(false);
     await openSettings(device);
@@ -114,7 +114,7 @@ describe('sync runs', () => {
     expect(await screen.findByText('Last synced just now')).toBeOnTheScreen();
   });
 
-  it('on a return to the foreground, and updates the open screen', async () => {
+  it('starts on a return to the foreground, and updates the open screen', async () => {
     const { phone, tablet } = await createDevicePair();
     renderApp(tablet);
     await screen.findByText('Add a subject to start.');
@@ -126,7 +126,7 @@ describe('sync runs', () => {
     expect(await screen.findByText('Cell Biology')).toBeOnTheScreen();
   });
 
-  it('after a round, and not during it', async () => {
+  it('starts after a round, and not during it', async () => {
     const device = await createSyncingDevice();
     const { hash } = await addSharedQuestion(device);
     renderApp(device);

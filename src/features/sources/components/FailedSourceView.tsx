@@ -22,7 +22,7 @@ type FailedSourceViewProps = {
   onManualEntry: () => void;
 };
 
-/** The whole screen for a failed source: what happened, and the ways forward. */
+/** The whole screen for a failed source: its error and the recovery actions. */
 export function FailedSourceView({
   source,
   errorCode,

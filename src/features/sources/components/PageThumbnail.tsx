@@ -67,7 +67,7 @@ export function PageThumbnail({ page, isSelected, onPress }: PageThumbnailProps)
   );
 }
 
-/** Stands for a page that has text and no image. */
+/** The placeholder for a page that has text and no image. */
 function TextLines(): ReactNode {
   return (
     <View className="flex-1 justify-center gap-[5px] px-2">

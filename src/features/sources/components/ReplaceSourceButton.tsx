@@ -25,8 +25,8 @@ export function ReplaceSourceButton({ source, isInBatch }: ReplaceSourceButtonPr
     kind === 'paste' || errorCode === 'RECOGNITION_UNSUPPORTED' ? undefined : kind;
   const deletion = useWrite(deleteSources, {
     onSuccess: () => {
-      if (!isInBatch)
-        navigation.dispatch(StackActions.replace('Import', { subjectId, initialPicker }));
+      if (isInBatch) return;
+      navigation.dispatch(StackActions.replace('Import', { subjectId, initialPicker }));
     },
   });
 
