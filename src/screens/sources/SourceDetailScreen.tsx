@@ -1,18 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { QuestionRow } from '@/features/questions/QuestionRow';
-import { FailedSourceView } from '@/features/sources/FailedSourceView';
+import { FailedSourceView } from '@/features/sources/components/FailedSourceView';
 import { useScreenQuery } from '@/lib/use-screen-query';
 import type { StackScreenProps } from '@/navigation/types';
 import { DeleteSourceButton } from '@/screens/sources/components/DeleteSourceButton';
 import { SourceOverview } from '@/screens/sources/components/SourceOverview';
 import { loadSourceDetail, type SourceDetail } from '@/screens/sources/load-source-detail';
-import { spacing } from '@/theme/tokens';
 
 export function SourceDetailScreen({
   navigation,
@@ -46,27 +45,23 @@ export function SourceDetailScreen({
 function ReadySourceView({ detail }: { detail: SourceDetail }): ReactNode {
   return (
     <Screen isScrollable={false}>
-      <View className="-mx-screen flex-1">
-        <FlashList
-          data={detail.questions}
-          keyExtractor={(question) => question.id}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingHorizontal: spacing.screen }}
-          ListHeaderComponent={<SourceOverview detail={detail} />}
-          ListEmptyComponent={
-            <EmptyState
-              pose="searching"
-              title="No questions yet."
-              message="The questions you generate from these pages appear here."
-            />
-          }
-          renderItem={({ item: question }) => (
-            <View className="pb-element">
-              <QuestionRow question={question} isLocked={detail.source.isLocked} />
-            </View>
-          )}
-        />
-      </View>
+      <ScreenList
+        data={detail.questions}
+        keyExtractor={(question) => question.id}
+        ListHeaderComponent={<SourceOverview detail={detail} />}
+        ListEmptyComponent={
+          <EmptyState
+            pose="searching"
+            title="No questions yet."
+            message="The questions you generate from these pages appear here."
+          />
+        }
+        renderItem={({ item: question }) => (
+          <View className="pb-element">
+            <QuestionRow question={question} isLocked={detail.source.isLocked} />
+          </View>
+        )}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
@@ -7,10 +6,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { HeaderButton } from '@/components/ui/HeaderButton';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { Section } from '@/components/ui/Section';
 import { QuotaChip } from '@/features/billing/QuotaChip';
 import { UnlockCard } from '@/features/billing/UnlockCard';
-import { SourceRow } from '@/features/sources/SourceRow';
+import { SourceRow } from '@/features/sources/components/SourceRow';
 import { formatCount } from '@/lib/format';
 import { useScreenQuery } from '@/lib/use-screen-query';
 import type { StackScreenProps } from '@/navigation/types';
@@ -67,38 +67,34 @@ export function SubjectDetailScreen({
 
   return (
     <Screen isScrollable={false}>
-      <View className="-mx-screen flex-1">
-        <FlashList
-          data={sources}
-          keyExtractor={(source) => source.id}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom: spacing.card }}
-          ListHeaderComponent={
-            <View className="gap-element pb-element">
-              {overview}
-              <Section
-                title="Sources"
-                trailing={!subject.isLocked && <QuotaChip quota="sources" />}
-              />
-            </View>
-          }
-          renderItem={({ item: source, index }) => (
-            <ListCardSegment index={index} rowCount={sources.length}>
-              <SourceRow
-                source={source}
-                now={now}
-                onPress={() => navigation.navigate('SourceDetail', { sourceId: source.id })}
-              />
-            </ListCardSegment>
-          )}
-          ListFooterComponent={
-            !subject.isLocked && lockedSourceCount > 0 ? (
-              <UnlockCard title={`${formatCount(lockedSourceCount, 'source')} locked on Free`} />
-            ) : null
-          }
-          ListFooterComponentStyle={{ paddingTop: spacing.element }}
-        />
-      </View>
+      <ScreenList
+        data={sources}
+        keyExtractor={(source) => source.id}
+        ListHeaderComponent={
+          <View className="gap-element pb-element">
+            {overview}
+            <Section
+              title="Sources"
+              trailing={!subject.isLocked && <QuotaChip quota="sources" />}
+            />
+          </View>
+        }
+        renderItem={({ item: source, index }) => (
+          <ListCardSegment index={index} rowCount={sources.length}>
+            <SourceRow
+              source={source}
+              now={now}
+              onPress={() => navigation.navigate('SourceDetail', { sourceId: source.id })}
+            />
+          </ListCardSegment>
+        )}
+        ListFooterComponent={
+          !subject.isLocked && lockedSourceCount > 0 ? (
+            <UnlockCard title={`${formatCount(lockedSourceCount, 'source')} locked on Free`} />
+          ) : null
+        }
+        ListFooterComponentStyle={{ paddingTop: spacing.element }}
+      />
     </Screen>
   );
 }

@@ -1,21 +1,21 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { ListCardSegment } from '@/components/ui/Card';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { LibraryQuestion } from '@/features/library/library-repository';
 import { QuestionRow } from '@/features/questions/QuestionRow';
+import { SourceRow } from '@/features/sources/components/SourceRow';
 import type { SourceSummary } from '@/features/sources/source-repository';
-import { SourceRow } from '@/features/sources/SourceRow';
 import { formatNumber } from '@/lib/format';
 import { FilterBar } from '@/screens/library/components/FilterBar';
 import { FreeLibraryCard } from '@/screens/library/components/FreeLibraryCard';
 import { NoMatches } from '@/screens/library/components/NoMatches';
 import type { LibraryData } from '@/screens/library/load-library';
 import type { LibraryView } from '@/screens/library/use-library-view';
-import { spacing } from '@/theme/tokens';
 
 type LibraryItem = SourceSummary | LibraryQuestion;
 
@@ -56,43 +56,38 @@ export function LibraryList({ data, view }: { data: LibraryData; view: LibraryVi
   }
 
   return (
-    <View className="-mx-screen flex-1">
-      <FlashList<LibraryItem>
-        ref={listRef}
-        data={result[section]}
-        keyExtractor={(item) => item.id}
-        getItemType={() => section}
-        renderItem={renderItem}
-        // A new search must show its first result, not keep the previous top row in place.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom: spacing.card }}
-        ListHeaderComponent={
-          <View className="gap-1.5 pb-1.5">
-            <SegmentedControl
-              accessibilityLabel="Show"
-              segments={[
-                { value: 'sources', label: `Sources · ${formatNumber(sources.length)}` },
-                { value: 'questions', label: `Questions · ${formatNumber(questions.length)}` },
-              ]}
-              value={section}
-              onChange={view.setSection}
-            />
-            <FilterBar data={data} view={view} />
-          </View>
-        }
-        ListEmptyComponent={
-          <View className="py-element">
-            <NoMatches view={view} />
-          </View>
-        }
-        ListFooterComponent={
-          data.isPro || result[section].length === 0 ? null : (
-            <FreeLibraryCard lockedSourceCount={lockedSourceCount} />
-          )
-        }
-      />
-    </View>
+    <ScreenList<LibraryItem>
+      ref={listRef}
+      data={result[section]}
+      keyExtractor={(item) => item.id}
+      getItemType={() => section}
+      renderItem={renderItem}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={
+        <View className="gap-1.5 pb-1.5">
+          <SegmentedControl
+            accessibilityLabel="Show"
+            segments={[
+              { value: 'sources', label: `Sources · ${formatNumber(sources.length)}` },
+              { value: 'questions', label: `Questions · ${formatNumber(questions.length)}` },
+            ]}
+            value={section}
+            onChange={view.setSection}
+          />
+          <FilterBar data={data} view={view} />
+        </View>
+      }
+      ListEmptyComponent={
+        <View className="py-element">
+          <NoMatches view={view} />
+        </View>
+      }
+      ListFooterComponent={
+        data.isPro || result[section].length === 0 ? null : (
+          <FreeLibraryCard lockedSourceCount={lockedSourceCount} />
+        )
+      }
+    />
   );
 }
