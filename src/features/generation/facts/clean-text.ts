@@ -4,10 +4,12 @@ import { FORMULA_PLACEHOLDER } from '@/features/notes/strip-markup';
 
 const NOISE_PATTERNS = [
   /[{}<>|\\^*#@~[\]_]|==|\w\(\)|https?:|www\.|\.\.\.|…/, // code or markup
-  /[\u0300-\u036F\u2190-\u22FF\uE000-\uF8FF\uFFFD©]|\uD835/, // mathematics or misread symbols
+  /[\u0300-\u036F\u2190-\u22FF\uE000-\uF8FF\uFFFD©±]|\uD835/, // mathematics or misread symbols
   /= -?\d[\d.]|\)\/\(|×(?! ?\w)/, // a calculation
   /[a-z]- (?!and|or|to)[a-z]|[a-z]{2}\d\.\d|[a-z]{4}\.,/, // a broken word
 ];
+/** In "the '#' key" the symbol is what the sentence is about. */
+const QUOTED_SYMBOL = /['‘][<>#@*]['’]/g;
 const NON_LATIN_SCRIPT = /[\u0400-\u1DFF\u3040-\uD7AF]/;
 const STRAY_LETTER = /(?:^| )[b-hj-z](?= |$)/g;
 const MAX_STRAY_LETTER_COUNT = 2;
@@ -23,7 +25,8 @@ const MIN_TRIMMED_LENGTH = 50;
 export function isCleanText(text: string, { isEnglish }: Language): boolean {
   if (text.includes(FORMULA_PLACEHOLDER) || (isEnglish && NON_LATIN_SCRIPT.test(text)))
     return false;
-  if (NOISE_PATTERNS.some((pattern) => pattern.test(text))) return false;
+  const unquotedText = text.replace(QUOTED_SYMBOL, '');
+  if (NOISE_PATTERNS.some((pattern) => pattern.test(unquotedText))) return false;
   return (
     countMatches(text, STRAY_LETTER) <= MAX_STRAY_LETTER_COUNT &&
     countMatches(text, /[(“]/g) === countMatches(text, /[)”]/g) &&

@@ -9,6 +9,7 @@ import {
   isActivePredicate,
   isGerundPhrase,
   isPassivePredicate,
+  isPastPredicate,
   isQualifiedNounPhrase,
 } from '@/features/generation/language/phrase-form';
 import { simplifyWords } from '@/features/generation/language/simplify-words';
@@ -44,10 +45,11 @@ const PAGE_REFERENCES = [
   /\b(?:as follows|the following|figure|see \w+|same as|another (?:word|name)|link to|these)\b/i,
   /\b(?:on|of|to|in|for|with) (?:this|that)\b/i,
   /^(?:e\.?g|i\.e|ex|for example|this|also|and|or|but|yes|(?:al)?though|try|he|she)\b/i,
-  /(?:above|below|\?)$/,
+  /^\(|(?:above|below|\?)$/,
   /: .*: .*: /,
   / (?:the|an?|and|or|your|its|their|that|which|than)$/,
 ];
+const INNER_PUNCTUATION = /[;:—,]/;
 const SEVERAL_POINTS = /[;:—]|, but |,.*,/;
 
 /** Phrases a description as a definition where its grammar allows, and otherwise as a remark. */
@@ -93,43 +95,47 @@ function parseDescription(
 
 function createRemark({ term, text, words, score }: ParsedDescription): FactMatch {
   const quotedText = quoteText(capitalizeText(text));
-  const predicate = term.kind === 'concept' ? readPredicate(words) : null;
+  const directQuestion = askByPredicate(words, term);
   const isBrief = countWords(text) < MIN_FULL_REMARK_WORD_COUNT;
   // Nobody recalls the exact words of a label such as "Growing demand".
   const hasFixedWording = !term.text.includes(' ') || isProperName(term) || term.aliases.length > 0;
   const isPhrase =
     words.length === 0 ||
-    predicate !== null ||
+    directQuestion !== null ||
     (readNounPhrase(words, 0) !== null && !hasPresentTenseVerb(words));
   const isRecallable = hasFixedWording && isPhrase && !isBrief && !SEVERAL_POINTS.test(text);
   const opening = QUESTION_OPENINGS[term.kind] ?? 'Which term matches';
   return {
     term,
     clue: text,
-    question: predicate ? `What ${predicate}?` : `${opening} ${quotedText}?`,
+    question: directQuestion ?? `${opening} ${quotedText}?`,
     frame: isBrief
       ? null
       : { before: 'Your notes describe ', after: ` as ${quotedText}.`, takesArticle: true },
     specificity: 'defining',
-    score: score - (isBrief && !predicate ? BRIEF_REMARK_PENALTY : REMARK_PENALTY),
+    score: score - (isBrief && !directQuestion ? BRIEF_REMARK_PENALTY : REMARK_PENALTY),
     types: isRecallable ? undefined : ['mcq', 'tf'],
     isRemark: true,
   };
 }
 
-/** "Stores bile" gives "stores bile", and "Used to steer" gives "is used to steer". */
-function readPredicate(words: readonly Word[]): string | null {
-  const text = lowerFirst(joinWords(words));
-  if (/[;:—,]/.test(text)) return null;
-  if (isActivePredicate(words)) return text;
-  return isPassivePredicate(words) && listYears(text).length === 0 ? `is ${text}` : null;
+/** "Stores bile" gives "What stores bile?", and "Led the fleet" gives "Who led the fleet?". */
+function askByPredicate(words: readonly Word[], { kind }: Term): string | null {
+  const predicate = lowerFirst(joinWords(words));
+  if (INNER_PUNCTUATION.test(predicate)) return null;
+  if (kind === 'person') return isPastPredicate(words) ? `Who ${predicate}?` : null;
+  if (kind !== 'concept') return null;
+  if (isActivePredicate(words)) return `What ${predicate}?`;
+  return isPassivePredicate(words) && listYears(predicate).length === 0
+    ? `What is ${predicate}?`
+    : null;
 }
 
 function isDefinition(words: readonly Word[]): boolean {
   const text = joinWords(words);
   if (!/^(?:the|an?) \w/i.test(text)) {
     const isPhrase = /^how /i.test(text) || isQualifiedNounPhrase(words) || isGerundPhrase(words);
-    return isPhrase && !/[;:—,]/.test(text);
+    return isPhrase && !INNER_PUNCTUATION.test(text);
   }
 
   // "The newer version" continues the entry before it, and "the more the merrier" is a sentence.

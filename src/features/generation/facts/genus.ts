@@ -4,7 +4,7 @@ import { createWordSet } from '@/features/generation/language/word-lists';
 
 const GENUS_PREFIX = /^(?:type|kind|form|sort)s?$/;
 const OPINION_WORDS = createWordSet(`
-  another bad best better common crucial easier easy essential example examples excellent good great
+  another bad best better common crucial diverse easier easy essential example examples excellent good great
   important major one perfect popular powerful special useful very vital
 `);
 

@@ -3,6 +3,7 @@ import { isActivePredicate } from '@/features/generation/language/phrase-form';
 import { tagWords } from '@/features/generation/language/tag-words';
 import { countWords, getPhraseKey, isAcronym } from '@/features/generation/language/text';
 import { hasTag } from '@/features/generation/language/word';
+import { DISCOURSE_MARKERS } from '@/features/generation/language/word-lists';
 import {
   cleanLabel,
   isAttributeLabel,
@@ -48,7 +49,7 @@ export function isPropertyLabel(label: string, vocabulary: Vocabulary): boolean 
 
 /** True for "There are two kinds", "For each group" and "Choose the size". */
 function isSentenceOpening(text: string): boolean {
-  if (!text.includes(' ')) return false;
+  if (!text.includes(' ')) return DISCOURSE_MARKERS.includes(text.toLowerCase());
   if (/^(?:how|why|when|where|here|there) /i.test(text)) return true;
 
   const words = tagWords(text);

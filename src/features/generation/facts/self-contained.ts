@@ -117,7 +117,7 @@ function refersOutside(word: Word, index: number, words: readonly Word[]): boole
     const isSpecified =
       hasTag(nextWord, 'ADP', 'SCONJ', 'VERB') || isOneOf(nextWord, RELATIVE_WORDS);
     return word.lowercase === 'that'
-      ? hasTag(previousWord, 'ADP') && !hasTag(nextWord, 'PRON', 'DET')
+      ? (hasTag(previousWord, 'ADP') || word.tag === 'DET') && !hasTag(nextWord, 'PRON', 'DET')
       : !isSpecified;
   }
   return REFERENCES.has(word.lowercase);

@@ -4,10 +4,16 @@ import {
   hasTag,
   isNoun,
   isOneOf,
+  isPluralNoun,
   type Word,
   type WordRange,
 } from '@/features/generation/language/word';
-import { ARTICLES, createWordSet, FUNCTION_WORDS } from '@/features/generation/language/word-lists';
+import {
+  AMBIGUOUS_VERBS,
+  ARTICLES,
+  createWordSet,
+  FUNCTION_WORDS,
+} from '@/features/generation/language/word-lists';
 
 const NAME_PARTICLES = createWordSet('al bin da de del der di du la le van von');
 
@@ -60,6 +66,14 @@ function isPhraseWord(words: readonly Word[], index: number, coreStart: number):
   const followsNoun = index > coreStart && isNoun(previousWord);
   if (isLabel(word)) return followsNoun && (word.tag !== 'NUM' || isNameWord(previousWord));
   if (word.text === word.lowercase && isOneOf(word, FUNCTION_WORDS)) return false;
+  // The tagger takes the verb of "boats float" for a noun.
+  if (
+    followsNoun &&
+    AMBIGUOUS_VERBS.has(word.text) &&
+    previousWord?.tag === 'NOUN' &&
+    isPluralNoun(previousWord.text)
+  )
+    return false;
   if (isNoun(word) || (index > 0 && isNameWord(word))) return true;
   if (isOneOf(word, NAME_PARTICLES)) return true;
   if (word.tag === 'ADJ') return !followsNoun || isNoun(words[index + 1]);

@@ -18,10 +18,10 @@ export function isQualifiedNounPhrase(words: readonly Word[]): boolean {
   const end = readNounPhrase(words, 0)?.end ?? -1;
   const qualifier = words[end];
   if (qualifier?.text === 'or') return isQualifiedNounPhrase(words.slice(end + 1));
-  return (
-    (isOneOf(qualifier, QUALIFIERS) || isPassiveParticiple(qualifier)) &&
-    !hasPresentTenseVerb(words)
-  );
+
+  const isParticiple =
+    isPassiveParticiple(qualifier) && hasTag(words[end + 1], 'ADP', 'PART', 'SCONJ');
+  return (isOneOf(qualifier, QUALIFIERS) || isParticiple) && !hasPresentTenseVerb(words);
 }
 
 /** True for "trading one thing for another". */
@@ -51,6 +51,11 @@ export function isActivePredicate(words: readonly Word[]): boolean {
 export function isPassivePredicate(words: readonly Word[]): boolean {
   const [verb, nextWord] = words;
   return verb !== undefined && isPastTense(verb) && hasTag(nextWord, 'ADP', 'PART');
+}
+
+/** True for "led the fleet" and "mapped Tahiti", but not for "salted fish". */
+export function isPastPredicate([verb, nextWord]: readonly Word[]): boolean {
+  return verb !== undefined && isPastTense(verb) && hasTag(nextWord, 'DET', 'PROPN');
 }
 
 /** A past form does not count, because it may be a participle: "a rock formed under heat". */

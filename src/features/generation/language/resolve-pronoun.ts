@@ -1,7 +1,13 @@
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
 import { isCapitalized } from '@/features/generation/language/text';
-import { isNoun, isOneOf, isPluralNoun, joinWords } from '@/features/generation/language/word';
+import {
+  isNoun,
+  isOneOf,
+  isPluralNoun,
+  joinWords,
+  type Word,
+} from '@/features/generation/language/word';
 import {
   ARTICLES,
   COPULAS,

@@ -9,15 +9,13 @@ import {
   matchPhrase,
   type Word,
 } from '@/features/generation/language/word';
-import { ARTICLES, createWordSet } from '@/features/generation/language/word-lists';
+import {
+  ARTICLES,
+  createWordSet,
+  DISCOURSE_MARKERS,
+} from '@/features/generation/language/word-lists';
 import { isPersonNoun } from '@/features/generation/terms/name-lists';
 
-const DISCOURSE_MARKERS =
-  `above all, also, and, as a result, as mentioned, as the name implies, as the name suggests, but, by contrast, first,
-  fourth, further, furthermore, hence, however, in addition, in conclusion, in contrast, in fact,
-  in general, in other words, in short, in summary, in turn, indeed, likewise, meanwhile, moreover,
-  nevertheless, next, of course, on the other hand, overall, second, simply put, so, therefore,
-  third, thus`.split(/,\s+/);
 /** "Eventually" and "most notably" add nothing to a fact, while a hedge such as "usually" does. */
 const SENTENCE_ADVERB = /^(?:more |most )?(?!usually|generally|typically|possibly)[a-z]{5,}ly$/;
 const LEAD_INS = ['note that', 'recall that', 'remember that', 'note :', 'remember :', 'the term'];
@@ -101,17 +99,18 @@ function readCommaAside(words: readonly Word[], start: number): Aside | null {
 
 /** Reads "the Polish chemist" before "Marie Curie", so that the name stands alone. */
 function readOccupation(words: readonly Word[], start: number): Aside | null {
-  const isPhraseWord = (word?: Word): boolean => hasTag(word, 'DET', 'ADJ', 'NOUN', 'PROPN');
-  if (isPhraseWord(words[start - 1]) || !isPhraseWord(words[start])) return null;
+  const isPhraseWord = (word: Word | undefined, index: number): boolean =>
+    hasTag(word, 'DET', 'ADJ', 'NOUN', 'PROPN') ||
+    (word?.text === 'and' && isPersonNoun(words[index - 1]?.text ?? ''));
+  if (!isPhraseWord(words[start], start) || isPhraseWord(words[start - 1], start - 1)) return null;
 
   const phrase = words.slice(
     start,
-    findWordIndex(words, start + 1, (word) => !isPhraseWord(word)),
+    findWordIndex(words, start, (word, index) => !isPhraseWord(word, index)),
   );
   const nameStart = phrase.findLastIndex((word) => !isCapitalized(word.text)) + 1;
   const isFullName = phrase.length - nameStart > 1;
-  const isOccupation = isFullName && isPersonNoun(phrase[nameStart - 1]?.text ?? '');
-  return isOccupation && !hasTag(words[start - 1], 'PRON', 'CCONJ')
+  return isFullName && isPersonNoun(phrase[nameStart - 1]?.text ?? '')
     ? { end: start + nameStart }
     : null;
 }

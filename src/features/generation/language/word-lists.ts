@@ -27,6 +27,13 @@ export const FUNCTION_WORDS = createWordSet(`
   will with within would you your
 `);
 
+export const DISCOURSE_MARKERS =
+  `above all, also, and, as a result, as mentioned, as the name implies, as the name suggests, but, by contrast, first,
+  fourth, further, furthermore, hence, however, in addition, in conclusion, in contrast, in fact,
+  in general, in other words, in short, in summary, in turn, indeed, likewise, meanwhile, moreover,
+  nevertheless, next, of course, on the other hand, overall, second, simply put, so, therefore,
+  third, thus`.split(/,\s+/);
+
 export const NUMBER_WORDS = `zero one two three four five six seven eight nine ten eleven twelve
   thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty`.split(/\s+/);
 

@@ -15,7 +15,7 @@ type TableLayout =
   | 'listColumns';
 
 const MAX_ROW_LABEL_WORD_COUNT = 5;
-const FIELD_NAME = /(?:date|name|number|size|time|type|unit|value)$/i;
+const FIELD_NAME = /\b(?:address|date|name|number|size|time|type|unit|value)$/i;
 const COMPARISON = /\b(?:vs|versus|compar\w+|differences?)\b/i;
 
 export function findCellHeaders(row: OutlineNode, column: number): CellHeaders | null {
@@ -49,9 +49,11 @@ function getTableLayout(header: OutlineNode): TableLayout {
   if (hasLongRowLabel || arePeers(corner, columnLabels[0] ?? '', header.parent?.text ?? '')) {
     return 'listColumns';
   }
-  return columnLabels.length > 1 && (corner === '' || isAttributeLabel(corner))
-    ? 'termColumns'
-    : 'termRows';
+  const listsAttributes =
+    corner === '' ||
+    [corner, firstRowLabel].some(isAttributeLabel) ||
+    FIELD_NAME.test(firstRowLabel);
+  return columnLabels.length > 1 && listsAttributes ? 'termColumns' : 'termRows';
 }
 
 /** "RAM" and "ROM", "Plant cell" and "Animal cell", or any two that the title compares. */

@@ -6,15 +6,17 @@ export const PERSONAL_TITLES = createWordSet(`
 `);
 
 export const FIRST_NAMES = createWordSet(`
-  abraham ada adam adolf alan albert alexander alfred amelia andrew anne antoine arthur barack
-  benito benjamin bill carl catherine charles charlotte christopher claude daniel david dmitri
-  edward edwin elizabeth emily ernest ferdinand fidel francis franklin franz frederick galileo
-  genghis george gregor guido harold harriet harry henry isaac ivan jack james jane jean joan johann
-  johannes john joseph julius karl leo leon leonardo louis ludwig mahatma mao marco margaret maria
-  marie mark martin mary max maximilien michael mikhail napoleon neil nelson neville nicholas
-  nicolaus niels nikita nikola oliver otto pablo paul peter philip pierre richard robert ronald rosa
-  rosalind samuel sigmund stephen steve theodore thomas tim victor vincent vladimir walter wilhelm
-  william winston wolfgang woodrow yuri
+  abraham ada adam adolf alan albert alexander alfred alice amelia andrew anna anne anthony antoine
+  arthur barack barbara benito benjamin bill brian carl catherine charles charlotte christopher
+  claude daniel david dmitri donald douglas dwight edmund edward edwin eleanor elizabeth emile emily
+  emma eric erik ernest ferdinand fidel francis frank franklin franz frederick friedrich galileo
+  genghis george gerald gregor guido hans harold harriet harry helen henry herbert herman hugh isaac
+  ivan jack jacob jacques james jane jean joan johann johannes john jonathan jose joseph juan julius
+  karl kenneth leo leon leonardo louis ludwig lyndon mahatma mao marco margaret maria marie mark
+  martin mary matthew max maximilien michael mikhail muhammad napoleon neil nelson neville nicholas
+  nicolaus niels nikita nikola oliver otto pablo patrick paul peter philip pierre ralph richard
+  robert roger ronald rosa rosalind samuel sarah sigmund simon stephen steve susan theodore thomas
+  tim victor vincent vladimir walter wilhelm william winston wolfgang woodrow yuri
 `);
 
 export const WELL_KNOWN_SURNAMES = createWordSet(`

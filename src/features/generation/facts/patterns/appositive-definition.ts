@@ -18,7 +18,7 @@ import {
 } from '@/features/generation/language/word';
 import { ARTICLES, createWordSet, RELATIVE_WORDS } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
-import { isProperName } from '@/features/generation/terms/term';
+import { isProperName, type Term } from '@/features/generation/terms/term';
 
 const SCORE = 7.5;
 const MIN_DEFINITION_LENGTH = 5;

@@ -1,7 +1,8 @@
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { OPPOSITE_DIRECTIONS } from '@/features/generation/language/opposites';
-import { isKnownVerb } from '@/features/generation/language/tag-words';
+import { isKnownVerb, tagWords } from '@/features/generation/language/tag-words';
 import { countWords, quoteText, trimFinalPunctuation } from '@/features/generation/language/text';
+import { hasTag } from '@/features/generation/language/word';
 import { isBodyNode } from '@/features/generation/outline/build-outline';
 import { createPhraseTerm, toMidSentenceCase } from '@/features/generation/terms/create-term';
 
@@ -13,7 +14,11 @@ const ARROW = / ?(?:→|⇒|[-=]+>) ?/;
 /** Shorthand for a consequence: "warm water -> less oxygen", "ban trawling → protect the seabed". */
 export const matchCauseAndEffect: FactPattern = ({ node, text }, vocabulary) => {
   const [cause = '', effect = ''] = text.split(ARROW, 2).map(trimFinalPunctuation);
-  if (!isBodyNode(node) || ![effect, cause].every(isShortPhrase) || !describesChange(effect))
+  if (
+    !isBodyNode(node) ||
+    ![effect, cause].every(isShortPhrase) ||
+    ![effect, cause].some(describesChange)
+  )
     return [];
 
   return [
@@ -31,14 +36,15 @@ export const matchCauseAndEffect: FactPattern = ({ node, text }, vocabulary) => 
 
 function isShortPhrase(text: string): boolean {
   const wordCount = countWords(text);
-  return wordCount >= MIN_WORD_COUNT && wordCount <= MAX_WORD_COUNT && !/[:=+]/.test(text);
+  return wordCount >= MIN_WORD_COUNT && wordCount <= MAX_WORD_COUNT && !/[:=+(]/.test(text);
 }
 
 /** Arrows also join the steps of a route or a menu, which are nouns. */
-function describesChange(effect: string): boolean {
-  const [firstWord = ''] = effect.split(' ', 1);
+function describesChange(phrase: string): boolean {
+  const [firstWord = ''] = phrase.split(' ', 1);
   return (
     OPPOSITE_DIRECTIONS.has(firstWord.toLowerCase()) ||
+    hasTag(tagWords(phrase)[0], 'VERB') ||
     (/^[a-z]+$/.test(firstWord) && isKnownVerb(firstWord))
   );
 }

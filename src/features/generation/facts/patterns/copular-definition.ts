@@ -15,7 +15,11 @@ import {
   matchPhrase,
   type Word,
 } from '@/features/generation/language/word';
-import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
+import {
+  COPULAS,
+  createWordSet,
+  FINITE_AUXILIARIES,
+} from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
 import { isEstablishedTerm } from '@/features/generation/terms/vague-terms';
 
@@ -109,11 +113,15 @@ function isDefining(definition: readonly Word[]): boolean {
   );
   const qualifier = genus && definition[genus.end];
   if (!qualifier || opensWithOpinion(definition)) return false;
-  return qualifier.tag !== 'PUNCT' && qualifier.text !== 'because';
+  const startsAction = qualifier.tag === 'CCONJ' && hasTag(definition[genus.end + 1], 'VERB');
+  return !startsAction && qualifier.tag !== 'PUNCT' && qualifier.text !== 'because';
 }
 
 /** The "and is found …" of "X is a cell that … and is found …" is no part of the definition. */
 function startsSecondPredicate(words: readonly Word[], index: number): boolean {
   const conjunctionIndex = words[index]?.text === ',' ? index + 1 : index;
-  return hasTag(words[conjunctionIndex], 'CCONJ') && isOneOf(words[conjunctionIndex + 1], COPULAS);
+  return (
+    hasTag(words[conjunctionIndex], 'CCONJ') &&
+    isOneOf(words[conjunctionIndex + 1], FINITE_AUXILIARIES)
+  );
 }

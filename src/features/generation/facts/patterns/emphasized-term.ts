@@ -10,6 +10,7 @@ import { splitLabel } from '@/features/generation/outline/labels';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 5.5;
+const MAX_TERM_WORD_COUNT = 4;
 const MIN_CONTEXT_WORD_COUNT = 4;
 
 /** A sentence with a term in bold, italics or highlighter. Works in every language. */
@@ -21,7 +22,13 @@ export const matchEmphasizedTerm: FactPattern = (sentence, vocabulary) => {
     const phrase = text.slice(range.start, range.end);
     const term = readLabelTerm(phrase, vocabulary);
     const hasContext = countWords(text) - countWords(phrase) >= MIN_CONTEXT_WORD_COUNT;
-    if (!term || !hasContext || isStress(phrase, sentence, vocabulary)) return [];
+    if (
+      !term ||
+      !hasContext ||
+      countWords(phrase) > MAX_TERM_WORD_COUNT ||
+      isStress(phrase, sentence, vocabulary)
+    )
+      return [];
 
     const cloze = cutTerm(term, range, sentence);
     // English has better patterns for a noun, so here it only earns a multiple-choice question.

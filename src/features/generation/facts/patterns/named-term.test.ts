@@ -5,6 +5,12 @@ describe('matchNamedTerm', () => {
   it.each([
     ['"is called"', 'A young eel is called an elver.', 'What is a young eel called?', 'elver'],
     [
+      'a name between commas',
+      'A rope, called a sheet, sets the sail.',
+      'A rope, called a(n) _____, sets the sail.',
+      'sheet',
+    ],
+    [
       'a name inside the sentence',
       'Fish breathe through organs called gills.',
       'Fish breathe through organs called _____.',

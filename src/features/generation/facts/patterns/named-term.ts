@@ -32,19 +32,24 @@ const MIN_INFORMATIVE_LENGTH = 9;
 const MAX_QUESTION_SUBJECT_LENGTH = 16;
 
 /** "A baby kangaroo is called a joey", "Leaves have pores called stomata". */
-export const matchNamedTerm: FactPattern = (sentence, vocabulary) => {
-  if (!NAMING_PHRASES.some((phrase) => sentence.text.includes(phrase))) return [];
+export const matchNamedTerm: FactPattern = ({ text, words, clauses }, vocabulary) => {
+  if (!hasNamingPhrase(text)) return [];
+  if (clauses.length === 0 && !words.some((word) => word.tag === 'AUX')) return [];
 
-  const { clauses } = sentence;
-  if (clauses.length === 0 && !sentence.words.some((word) => word.tag === 'AUX')) return [];
-
-  const statements = clauses.length > 0 ? clauses.map((clause) => clause.words) : [sentence.words];
-  return statements.flatMap((words) =>
-    words.flatMap((_, index) => matchAt(words, index, vocabulary) ?? []),
+  // A clause has lost its asides, and with them the name in "The rope, called a sheet, sets the sail".
+  const namingClauses = clauses
+    .map((clause) => clause.words)
+    .filter((clauseWords) => hasNamingPhrase(joinWords(clauseWords)));
+  return (namingClauses.length > 0 ? namingClauses : [words]).flatMap((statement) =>
+    statement.flatMap((_, index) => matchNameAt(statement, index, vocabulary) ?? []),
   );
 };
 
-function matchAt(
+function hasNamingPhrase(text: string): boolean {
+  return NAMING_PHRASES.some((phrase) => text.includes(phrase));
+}
+
+function matchNameAt(
   statement: readonly Word[],
   cueIndex: number,
   vocabulary: Vocabulary,

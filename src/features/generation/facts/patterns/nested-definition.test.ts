@@ -16,6 +16,12 @@ describe('matchNestedDefinition', () => {
       'draught',
     ],
     [
+      'a deed under a name',
+      '## James Cook\n- Mapped New Zealand\n- Led three voyages',
+      'Who mapped New Zealand?',
+      'James Cook',
+    ],
+    [
       'a property under a heading',
       '## Ballast\n- Keeps the boat upright\n- Adds weight low down',
       'What keeps the boat upright?',

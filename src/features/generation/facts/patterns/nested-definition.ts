@@ -6,6 +6,7 @@ import {
   hasRelativeClause,
   isActivePredicate,
   isPassivePredicate,
+  isPastPredicate,
 } from '@/features/generation/language/phrase-form';
 import { countWords, splitWords } from '@/features/generation/language/text';
 import { hasTag, isOneOf, isPluralNoun } from '@/features/generation/language/word';
@@ -64,7 +65,7 @@ function isProperty(sentence: NoteSentence): boolean {
   const { text, node, words, clauses } = sentence;
   if (node.children.length > 0 || splitLabel(text)) return false;
   if (SIMPLE_EQUATION.test(text)) return node.kind === 'listItem';
-  if (isActivePredicate(words) || isPassivePredicate(words)) {
+  if (isActivePredicate(words) || isPassivePredicate(words) || isPastPredicate(words)) {
     return node.kind === 'listItem' ? clauses[0]?.verbIndex !== 1 : isFragment(sentence);
   }
 

@@ -22,7 +22,7 @@ export const matchTableCell: FactPattern = ({ node, index, text }, vocabulary) =
   const description = isDefinition || attribute === '' ? text : `${attribute}: ${text}`;
   const source = { relatedSpan: headers.subject, quote: `${subject.text} – ${description}` };
 
-  if (isAboutRow && isShortValue(text)) {
+  if ((isAboutRow || attribute !== '') && isShortValue(text)) {
     const match = askForPropertyValue({ subject, attribute, value }, vocabulary);
     return [{ ...match, ...source, pool: `column ${attribute} of ${node.parent?.text}` }];
   }
