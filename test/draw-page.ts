@@ -31,5 +31,5 @@ export function readPageTexts(pages: TextLayer[]) {
 /** Returns the non-empty lines that are stored for a single page. */
 export async function readPageLines(page: TextLayer) {
   const [text] = await readPageTexts([page]);
-  return text.split(/\n+/);
+  return text!.split(/\n+/);
 }

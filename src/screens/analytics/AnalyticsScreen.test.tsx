@@ -26,7 +26,7 @@ async function openAnalytics({
 async function layOutChart(summary: RegExp) {
   const chart = await screen.findByLabelText(summary);
   const [canvas] = chart.findAll((node) => node.props.onLayout !== undefined);
-  fireEvent(canvas, 'layout', { nativeEvent: { layout: { width: 318, height: 148 } } });
+  fireEvent(canvas!, 'layout', { nativeEvent: { layout: { width: 318, height: 148 } } });
   return chart;
 }
 
