@@ -157,7 +157,15 @@ describe('a delete confirmation', () => {
     expect(await screen.findByText(OTHER_DEVICES_WARNING)).toBeOnTheScreen();
   });
 
-  it('does not mention them with sync off', async () => {
+  it('mentions them while a downgrade pauses sync', async () => {
+    const device = await createSyncingDevice();
+    await setTier(device, 'free');
+    await openDeleteDialog(device);
+
+    expect(await screen.findByText(OTHER_DEVICES_WARNING)).toBeOnTheScreen();
+  });
+
+  it('does not mention them if sync was never on', async () => {
     await openDeleteDialog(createDevice());
 
     expect(screen.queryByText(OTHER_DEVICES_WARNING)).toBeNull();

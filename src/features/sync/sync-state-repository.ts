@@ -19,6 +19,12 @@ export async function isSyncActive(reader: SqlReader): Promise<boolean> {
   return enabled && hasProAccess(reader);
 }
 
+/** True once sync has been on. Changes made while it is off or paused are sent when it resumes. */
+export async function isRecordingChanges(reader: SqlReader): Promise<boolean> {
+  const { installationId } = await getSyncState(reader);
+  return installationId !== null;
+}
+
 export async function updateSyncEnabled(transaction: Transaction, enabled: boolean): Promise<void> {
   await transaction.run(sql`UPDATE SyncState SET enabled = ${enabled}, errorCode = NULL`);
 }
