@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 
+import { hasQuota } from '@/features/billing/tier-checks';
 import { generateRound } from '@/features/questions/generate-round';
 import { QUESTION_TYPES } from '@/features/questions/question-format';
 import { advanceSession } from '@/features/quiz/advance-session';
@@ -7,7 +8,6 @@ import { submitAnswer } from '@/features/quiz/answer-actions';
 import { startPractice } from '@/features/quiz/start-session';
 import { createPastedSource } from '@/features/sources/create-pasted-source';
 import { saveSubject } from '@/features/subjects/subject-actions';
-import { hasQuota } from '@/features/billing/tier-checks';
 import { createRandomSource } from '@/lib/random';
 import type { Services } from '@/types/services';
 

@@ -1,8 +1,8 @@
+import { waitFor } from '@testing-library/react-native';
 import { createTestServices } from '@test/create-test-services';
 import { buildImageFile, buildPdfFile } from '@test/fakes/fake-files';
 import { RECOGNIZED_TEXT } from '@test/fakes/fake-text-recognizer';
 import { readStoredSource, runImport } from '@test/run-import';
-import { waitFor } from '@testing-library/react-native';
 
 import { recoverImports } from '@/features/extraction/recover-imports';
 import { retryImport } from '@/features/extraction/retry-import';

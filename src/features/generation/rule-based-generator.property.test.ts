@@ -1,3 +1,4 @@
+import { generateRound } from '@test/generation';
 import { uniq } from 'es-toolkit';
 import fc from 'fast-check';
 
@@ -6,7 +7,6 @@ import { listCandidateQuestions } from '@/features/generation/rule-based-generat
 import { buildExcerpt } from '@/features/notes/build-excerpt';
 import { containsPhrase } from '@/features/notes/find-passage';
 import { MAX_PASTE_LENGTH } from '@/features/notes/note-limits';
-import { generateRound } from '@test/generation';
 
 const PROPERTY_SETTINGS = { seed: 1, numRuns: 150 };
 

@@ -1,4 +1,5 @@
 import { clamp } from 'es-toolkit';
+
 import type { FactMatch } from '@/features/generation/facts/fact';
 import { capitalizeText, trimFinalPunctuation } from '@/features/generation/language/text';
 import { isNoun, joinWords, type Word, type WordRange } from '@/features/generation/language/word';

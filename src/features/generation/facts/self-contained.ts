@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit';
+
 import { isCapitalized } from '@/features/generation/language/text';
 import {
   hasTag,

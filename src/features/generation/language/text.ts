@@ -1,4 +1,5 @@
 import { memoize } from 'es-toolkit';
+
 import { FUNCTION_WORDS } from '@/features/generation/language/word-lists';
 
 // Explicit ranges, because Unicode property classes are several times slower without a JIT.

@@ -1,4 +1,5 @@
 import { intersection } from 'es-toolkit';
+
 import type { Fact } from '@/features/generation/facts/fact';
 import { hasInitials } from '@/features/generation/language/acronyms';
 import { hasOppositeStem } from '@/features/generation/language/opposites';

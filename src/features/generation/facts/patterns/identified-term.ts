@@ -1,4 +1,5 @@
 import { lowerFirst } from 'es-toolkit';
+
 import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { findGenus } from '@/features/generation/facts/genus';

@@ -1,5 +1,6 @@
-import { matchTrendStatement } from '@/features/generation/facts/patterns/trend-statement';
 import { applyPattern } from '@test/generation';
+
+import { matchTrendStatement } from '@/features/generation/facts/patterns/trend-statement';
 
 describe('matchTrendStatement', () => {
   it.each([
