@@ -45,7 +45,7 @@ const ENTITIES = new Map(
 const REWRITES: [RegExp, (content: string) => string][] = [
   [/(!\[\[[^\]\n]{1,200}\]\]|\[\^\w{1,20}\])/g, () => ''], // embedded files and footnotes
   [/(\[(?:edit|\w+ needed|note \d+|\w+\?)\])(?!\()/g, () => ''], // a wiki's editorial marks
-  [/(?=\[)(?<=[.,;:)"”]|\w{4})((?:\[[1-9]\d{0,2}\])+)(?!\()/g, () => ''], // citation marks
+  [/(\[(?<=[.,;:)"”]\[|\w{4}\[)[1-9]\d{0,2}\](?:\[\d{1,3}\])*)(?!\()/g, () => ''], // citation marks
   [/\[\[(?:[^\]|\n]{1,200}\|)?([^\]\n]{1,200})\]\]/g, (label) => label],
   [/\{\{c\d+::([^}:]{1,200})(?:::[^}]{0,200})?\}\}/g, (gap) => `[${gap}]`],
   [/==(?<!\w==)(?=\S)([^=]{1,200})==/g, (highlight) => `**${highlight}**`],

@@ -26,7 +26,6 @@ import { matchRecurringSubject } from '@/features/generation/facts/patterns/recu
 import { matchSecondName } from '@/features/generation/facts/patterns/second-name';
 import { matchSubjectStatement } from '@/features/generation/facts/patterns/subject-statement';
 import { matchTableCell } from '@/features/generation/facts/patterns/table-cell';
-import { matchTrendStatement } from '@/features/generation/facts/patterns/trend-statement';
 import { matchYearStatement } from '@/features/generation/facts/patterns/year-statement';
 
 /** Patterns for the layout of the notes. They work in every language. */
@@ -57,7 +56,6 @@ export const SENTENCE_PATTERNS: readonly FactPattern[] = [
   matchPassiveAuthor,
   matchYearStatement,
   matchQuantityStatement,
-  matchTrendStatement,
   matchForeignYear,
 ];
 

@@ -17,7 +17,8 @@ import { listMentions } from '@/features/generation/terms/vocabulary';
 export const MIN_FACT_SCORE = 3;
 
 const GLANCE_WORD_COUNT = 18;
-const MAX_CLUE_WORD_COUNT = 27;
+/** Only English sentences can be shortened, so other languages get more room. */
+const MAX_CLUE_WORD_COUNTS = { english: 27, other: 36 };
 const PENALTY_PER_EXTRA_WORD = 0.15;
 const MIN_CLUE_STEM_COUNTS = { factList: 2, bullet: 3, prose: 4 };
 const PENALTY_PER_MISSING_STEM = 2;
@@ -34,7 +35,9 @@ const IMPORTANCE_SCORES: Record<'prose' | 'factList', Record<Importance, number>
 /** Adjusts a pattern's score by what only the notes as a whole can show. */
 export function scoreFact(fact: Fact, profile: NotesProfile): number {
   const wordCount = countWords(fact.clue);
-  if (fact.score <= 0 || fact.clueStems.length === 0 || wordCount > MAX_CLUE_WORD_COUNT) return 0;
+  const { language } = profile.vocabulary;
+  const maxWordCount = MAX_CLUE_WORD_COUNTS[language.isEnglish ? 'english' : 'other'];
+  if (fact.score <= 0 || fact.clueStems.length === 0 || wordCount > maxWordCount) return 0;
 
   const score =
     fact.score -
@@ -42,7 +45,7 @@ export function scoreFact(fact: Fact, profile: NotesProfile): number {
     (fact.specificity === 'descriptive' ? rateDescription(fact, profile) : 0) -
     (isIncidentalNumber(fact, profile) ? INCIDENTAL_NUMBER_PENALTY : 0) -
     (hasAdHocLabel(fact, profile) ? AD_HOC_LABEL_PENALTY : 0);
-  return score >= MIN_FACT_SCORE && isCleanText(fact.clue, profile.vocabulary.language) ? score : 0;
+  return score >= MIN_FACT_SCORE && isCleanText(fact.clue, language) ? score : 0;
 }
 
 /** A description is worth asking when its term matters and its clue says enough to identify it. */

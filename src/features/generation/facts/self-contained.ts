@@ -39,10 +39,10 @@ const SINGULAR_PRONOUNS = createWordSet('he her him his it she');
 const THIRD_PERSON_PRONOUNS = createWordSet('it they them');
 /** Words that place a sentence in a story or an argument that a question does not show. */
 const SEQUENCE_WORDS = createWordSet(`
-  afterwards again already another currently later now popular soon still subsequently then today
+  afterwards again already currently later now popular soon still subsequently then today
 `);
 const COMMENT_WORDS = createWordSet(`
-  barely certainly crucial else even extremely important may might other quite really same some
+  another barely certainly crucial else even extremely important may might other quite really same some
   too will would
 `);
 const WORD_PENALTIES = [
@@ -118,7 +118,7 @@ function refersOutside(word: Word, index: number, words: readonly Word[]): boole
     const isSpecified =
       hasTag(nextWord, 'ADP', 'SCONJ', 'VERB') || isOneOf(nextWord, RELATIVE_WORDS);
     return word.lowercase === 'that'
-      ? (hasTag(previousWord, 'ADP') || word.tag === 'DET') && !hasTag(nextWord, 'PRON', 'DET')
+      ? hasTag(previousWord, 'ADP') && !hasTag(nextWord, 'PRON', 'DET')
       : !isSpecified;
   }
   return REFERENCES.has(word.lowercase);

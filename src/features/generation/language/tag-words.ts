@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 import type { ItsFunction, PartOfSpeech, WinkMethods } from 'wink-nlp';
 
 import { repairTags } from '@/features/generation/language/repair-tags';
@@ -54,9 +54,9 @@ export function getVerbLemma(verb: string): string {
 }
 
 /** Tells whether the tagger's lexicon allows `baseForm` as a verb: "shelter", but not "vessel". */
-export function isKnownVerb(baseForm: string): boolean {
-  return tagWords(`they ${baseForm} it`)[1]?.tag === 'VERB';
-}
+export const isKnownVerb = memoize(
+  (baseForm: string): boolean => tagWords(`they ${baseForm} it`)[1]?.tag === 'VERB',
+);
 
 function createWord(text: string, tag: PartOfSpeech | undefined, hasLeadingSpace: boolean): Word {
   return {

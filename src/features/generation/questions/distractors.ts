@@ -73,9 +73,7 @@ function rankCandidates(fact: Fact, index: FactIndex): Distractor[] {
       return { term, fact: sibling, similarity };
     });
   const supplements = listSupplementaryTerms(fact, index.vocabulary, random)
-    .filter(
-      (term) => !containsPhrase(fact.sentence.text, term.text) || fact.term.kind === 'direction',
-    )
+    .filter((term) => !containsPhrase(fact.sentence.text, term.text))
     .map((term) => ({ term, fact: null, similarity: SUPPLEMENTARY_SIMILARITY }));
 
   // A few unrelated sentences have no true siblings, and an easy question beats none.

@@ -60,8 +60,6 @@ function getPoolName({ pool, term }: Fact): string {
       return `date ${term.text.replace(/\d+/g, '0').replace(/[a-z]{3,}/gi, 'month')}`;
     case 'quantity':
       return `quantity ${/\d/.test(term.text) ? 'in digits' : 'in words'} ${term.category}`;
-    case 'direction':
-      return `direction ${term.key}`;
     case 'modifier':
     case 'phrase':
       return term.kind;

@@ -1,14 +1,9 @@
 import { range } from 'es-toolkit';
 
 import type { Fact } from '@/features/generation/facts/fact';
-import { OPPOSITE_DIRECTIONS } from '@/features/generation/language/opposites';
 import { NUMBER_WORDS } from '@/features/generation/language/word-lists';
 import { listCategoryMembers } from '@/features/generation/terms/categories';
-import {
-  createPhraseTerm,
-  createTerm,
-  createTermFromLabel,
-} from '@/features/generation/terms/create-term';
+import { createTerm, createTermFromLabel } from '@/features/generation/terms/create-term';
 import type { Term } from '@/features/generation/terms/term';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
@@ -32,9 +27,6 @@ export function listSupplementaryTerms(
   const identifiesPerson =
     term.kind === 'person' && fact.specificity === 'defining' && / (?:is|was) the /.test(fact.clue);
   if (fact.specificity !== 'unique' && !identifiesPerson) return [];
-  if (term.kind === 'direction') {
-    return [createPhraseTerm(OPPOSITE_DIRECTIONS.get(term.text) ?? '', vocabulary)];
-  }
   if (term.kind === 'year' || term.kind === 'quantity') {
     return listNearbyNumbers(term, random).map((text) => createTerm(text, vocabulary));
   }

@@ -9,8 +9,6 @@ export type TermKind =
   | 'quantity'
   /** An adjective cut from its noun: "an _____ reaction". */
   | 'modifier'
-  /** A word such as "increases" or "less", whose only alternative is its opposite. */
-  | 'direction'
   /** Free text, such as a table cell or the answer to the learner's own question. */
   | 'phrase';
 

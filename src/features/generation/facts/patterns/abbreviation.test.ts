@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchAbbreviation } from '@/features/generation/facts/patterns/abbreviation';
+import { applyPattern } from '@test/generation';
 
 describe('matchAbbreviation', () => {
   it.each([

@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchAppositiveDefinition } from '@/features/generation/facts/patterns/appositive-definition';
+import { applyPattern } from '@test/generation';
 
 describe('matchAppositiveDefinition', () => {
   it.each([

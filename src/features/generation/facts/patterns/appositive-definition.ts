@@ -72,7 +72,7 @@ function readApposition(sentenceWords: readonly Word[], markIndex: number): Appo
   const isGloss = mark === '—' && words[0]?.text.endsWith('ing');
   return meaningStart !== null || isGloss
     ? { words, isPlural: false }
-    : readQualifiedNounPhrase(words);
+    : readQualifiedNounPhrase(words, end === sentenceWords.length);
 }
 
 /** The commas after "such as" belong to the apposition's own list of examples. */
@@ -97,7 +97,7 @@ function continuesAsList(
 }
 
 /** Accepts "a layer of rock" and "cells that …", which say more than a bare noun phrase. */
-function readQualifiedNounPhrase(words: Word[]): Apposition | null {
+function readQualifiedNounPhrase(words: Word[], endsSentence: boolean): Apposition | null {
   const genus = readNounPhrase(words, 0);
   const qualifier = genus && words[genus.end];
   if (!genus || !qualifier || qualifier.tag === 'CCONJ' || findMainVerbIndex(words) !== null) {
@@ -105,7 +105,10 @@ function readQualifiedNounPhrase(words: Word[]): Apposition | null {
   }
 
   const isPlural = isPluralNoun(words[genus.end - 1]?.text ?? '');
-  const isMarked = isOneOf(words[0], ARTICLES) || (isPlural && isOneOf(qualifier, RELATIVE_WORDS));
+  // A bare plural could be the next item of a list, but no list ends without "and".
+  const isMarked =
+    isOneOf(words[0], ARTICLES) ||
+    (isPlural && (endsSentence || isOneOf(qualifier, RELATIVE_WORDS)));
   return isMarked ? { words, isPlural } : null;
 }
 

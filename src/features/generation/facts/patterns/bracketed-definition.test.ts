@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchBracketedDefinition } from '@/features/generation/facts/patterns/bracketed-definition';
+import { applyPattern } from '@test/generation';
 
 describe('matchBracketedDefinition', () => {
   it('asks about a definition in brackets', async () => {

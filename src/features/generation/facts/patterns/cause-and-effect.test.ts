@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchCauseAndEffect } from '@/features/generation/facts/patterns/cause-and-effect';
+import { applyPattern } from '@test/generation';
 
 describe('matchCauseAndEffect', () => {
   it('asks for the effect after an arrow', async () => {

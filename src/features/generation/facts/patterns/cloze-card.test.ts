@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchClozeCard } from '@/features/generation/facts/patterns/cloze-card';
+import { applyPattern } from '@test/generation';
 
 describe('matchClozeCard', () => {
   it.each([

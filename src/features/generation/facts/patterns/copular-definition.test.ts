@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchCopularDefinition } from '@/features/generation/facts/patterns/copular-definition';
+import { applyPattern } from '@test/generation';
 
 describe('matchCopularDefinition', () => {
   it.each([

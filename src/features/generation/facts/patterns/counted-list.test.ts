@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchCountedList } from '@/features/generation/facts/patterns/counted-list';
+import { applyPattern } from '@test/generation';
 
 describe('matchCountedList', () => {
   it('asks about a complete list', async () => {

@@ -2,6 +2,7 @@ import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import {
+  findWordIndex,
   hasTag,
   isComma,
   isNoun,
@@ -20,18 +21,18 @@ const MAX_ITEM_LENGTH = 4;
 /** A list that its count shows to be complete: "The three primary colours are red, yellow and blue". */
 export const matchCountedList: FactPattern = (sentence, vocabulary) => {
   const words = sentence.clauses.length > 1 ? [] : sentence.words;
-  const listStart = words.findLastIndex((word) => word.text === ':' || isOneOf(word, COPULAS)) + 1;
-  const items = listStart > 0 ? splitItems(words, listStart) : [];
+  const list = findList(words);
+  const items = list ? splitItems(words, list) : [];
   const lastItem = items.at(-1);
   const counts = [NUMBER_WORDS[items.length], String(items.length)];
   const isCounted =
-    items.length > 1 && words.slice(0, listStart).some((word) => counts.includes(word.lowercase));
+    items.length > 1 && words.slice(0, list?.start).some((word) => counts.includes(word.lowercase));
   if (!lastItem || !isCounted || items.some(({ start, end }) => end - start > MAX_ITEM_LENGTH)) {
     return [];
   }
 
   const item = createTermFromWords(words.slice(lastItem.start, lastItem.end), vocabulary);
-  const term: Term = isNoun(words.at(-1)) ? item : { ...item, kind: 'modifier' };
+  const term: Term = isNoun(words[lastItem.end - 1]) ? item : { ...item, kind: 'modifier' };
   if (isVagueTerm(term)) return [];
   return [
     {
@@ -43,14 +44,19 @@ export const matchCountedList: FactPattern = (sentence, vocabulary) => {
   ];
 };
 
-function splitItems(words: readonly Word[], listStart: number): WordRange[] {
-  const items: WordRange[] = [];
-  let start = listStart;
-  for (let end = listStart; end <= words.length; end += 1) {
-    const word = words[end];
-    if (word && !isComma(word) && !hasTag(word, 'CCONJ') && word.text !== 'finally') continue;
-    if (end > start) items.push({ start, end });
-    start = end + 1;
-  }
-  return items;
+/** The list ends the sentence, or stands between commas: "Two sails, the jib and the main, …". */
+function findList(words: readonly Word[]): WordRange | null {
+  if (hasTag(words[0], 'NUM') && isComma(words[2]))
+    return { start: 3, end: words.findLastIndex(isComma) };
+
+  const start = words.findLastIndex((word) => word.text === ':' || isOneOf(word, COPULAS)) + 1;
+  return start > 0 ? { start, end: words.length } : null;
+}
+
+function splitItems(words: readonly Word[], { start, end }: WordRange): WordRange[] {
+  if (start >= end) return [];
+
+  const itemEnd = findWordIndex(words, start, (word) => isComma(word) || word.tag === 'CCONJ');
+  const otherItems = splitItems(words, { start: itemEnd + 1, end });
+  return itemEnd > start ? [{ start, end: itemEnd }, ...otherItems] : otherItems;
 }

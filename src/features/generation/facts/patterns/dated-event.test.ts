@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchDatedEvent } from '@/features/generation/facts/patterns/dated-event';
+import { applyPattern } from '@test/generation';
 
 describe('matchDatedEvent', () => {
   it.each([

@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchEmphasizedTerm } from '@/features/generation/facts/patterns/emphasized-term';
+import { applyPattern } from '@test/generation';
 
 describe('matchEmphasizedTerm', () => {
   it('asks about a bold modifier', async () => {

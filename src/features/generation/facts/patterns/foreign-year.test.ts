@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchForeignYear } from '@/features/generation/facts/patterns/foreign-year';
+import { applyPattern } from '@test/generation';
 
 describe('matchForeignYear', () => {
   it('asks about a Spanish sentence', async () => {

@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchIdentifiedTerm } from '@/features/generation/facts/patterns/identified-term';
+import { applyPattern } from '@test/generation';
 
 describe('matchIdentifiedTerm', () => {
   it.each([

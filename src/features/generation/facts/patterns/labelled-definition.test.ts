@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchLabelledDefinition } from '@/features/generation/facts/patterns/labelled-definition';
+import { applyPattern } from '@test/generation';
 
 describe('matchLabelledDefinition', () => {
   it.each([

@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchLabelledValue } from '@/features/generation/facts/patterns/labelled-value';
+import { applyPattern } from '@test/generation';
 
 describe('matchLabelledValue', () => {
   it('asks about a run of pairs', async () => {

@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchListMember } from '@/features/generation/facts/patterns/list-member';
+import { applyPattern } from '@test/generation';
 
 describe('matchListMember', () => {
   it('asks about a short item', async () => {

@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchNamedAfterwards } from '@/features/generation/facts/patterns/named-afterwards';
+import { applyPattern } from '@test/generation';
 
 describe('matchNamedAfterwards', () => {
   it('asks about a name for the previous sentence', async () => {

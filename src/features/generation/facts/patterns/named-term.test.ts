@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchNamedTerm } from '@/features/generation/facts/patterns/named-term';
+import { applyPattern } from '@test/generation';
 
 describe('matchNamedTerm', () => {
   it.each([

@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchNestedDefinition } from '@/features/generation/facts/patterns/nested-definition';
+import { applyPattern } from '@test/generation';
 
 describe('matchNestedDefinition', () => {
   it.each([

@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchOpeningTerm } from '@/features/generation/facts/patterns/opening-term';
+import { applyPattern } from '@test/generation';
 
 describe('matchOpeningTerm', () => {
   it('asks about a term after "In"', async () => {

@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchPassiveAuthor } from '@/features/generation/facts/patterns/passive-author';
+import { applyPattern } from '@test/generation';
 
 describe('matchPassiveAuthor', () => {
   it('asks about a named author', async () => {

@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchPredicateTerm } from '@/features/generation/facts/patterns/predicate-term';
+import { applyPattern } from '@test/generation';
 
 describe('matchPredicateTerm', () => {
   it('asks about the last noun phrase', async () => {

@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchQuantityStatement } from '@/features/generation/facts/patterns/quantity-statement';
+import { applyPattern } from '@test/generation';
 
 describe('matchQuantityStatement', () => {
   it('asks about a count', async () => {

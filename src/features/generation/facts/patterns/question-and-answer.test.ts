@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchQuestionAndAnswer } from '@/features/generation/facts/patterns/question-and-answer';
+import { applyPattern } from '@test/generation';
 
 describe('matchQuestionAndAnswer', () => {
   it.each([

@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchRecordField } from '@/features/generation/facts/patterns/record-field';
+import { applyPattern } from '@test/generation';
 
 describe('matchRecordField', () => {
   it.each([

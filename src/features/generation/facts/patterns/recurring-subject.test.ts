@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchRecurringSubject } from '@/features/generation/facts/patterns/recurring-subject';
+import { applyPattern } from '@test/generation';
 
 describe('matchRecurringSubject', () => {
   it('asks about a Spanish definition', async () => {

@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchSecondName } from '@/features/generation/facts/patterns/second-name';
+import { applyPattern } from '@test/generation';
 
 describe('matchSecondName', () => {
   it('asks about "also called"', async () => {

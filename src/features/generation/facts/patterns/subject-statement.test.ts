@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchSubjectStatement } from '@/features/generation/facts/patterns/subject-statement';
+import { applyPattern } from '@test/generation';
 
 describe('matchSubjectStatement', () => {
   it.each([

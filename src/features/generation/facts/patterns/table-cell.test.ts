@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchTableCell } from '@/features/generation/facts/patterns/table-cell';
+import { applyPattern } from '@test/generation';
 
 describe('matchTableCell', () => {
   it.each([

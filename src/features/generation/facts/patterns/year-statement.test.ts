@@ -1,6 +1,5 @@
-import { applyPattern } from '@test/generation';
-
 import { matchYearStatement } from '@/features/generation/facts/patterns/year-statement';
+import { applyPattern } from '@test/generation';
 
 describe('matchYearStatement', () => {
   it.each([
