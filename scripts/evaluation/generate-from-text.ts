@@ -4,7 +4,7 @@ import { splitPastedText } from '@/features/notes/split-pasted-text';
 import type { GenerationRequest } from '@/types/generation';
 import type { QuestionDraft } from '@/types/question';
 
-export type GenerationResult = { pages: string[]; questions: QuestionDraft[] };
+type GenerationResult = { pages: string[]; questions: QuestionDraft[] };
 
 const SEED = 1;
 

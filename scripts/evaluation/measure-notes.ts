@@ -26,9 +26,11 @@ export async function measureNotes(text: string, keyTerms: readonly string[]): P
   const faults = questions.map((question) =>
     findQuestionFault(question, pages[question.pageIndex] ?? ''),
   );
-  const askedTerms = keyTerms.filter((term) =>
-    questions.some((question) => asksAbout(question, term)),
-  );
+  const measureRecall = (name: string, isAsked: typeof mentionsTerm): Measure => ({
+    name,
+    count: keyTerms.filter((term) => questions.some((question) => isAsked(question, term))).length,
+    total: keyTerms.length,
+  });
   return [
     { name: 'mixed', count: mixedRound.questions.length, total: DEFAULT_COUNT },
     { name: 'mcq only', count: mcqRound.questions.length, total: DEFAULT_COUNT },
@@ -42,7 +44,8 @@ export async function measureNotes(text: string, keyTerms: readonly string[]): P
       count: faults.filter((fault) => fault === 'answerLeak').length,
       total: faults.length,
     },
-    { name: 'term recall', count: askedTerms.length, total: keyTerms.length },
+    measureRecall('terms mentioned', mentionsTerm),
+    measureRecall('terms asked', hasTermAsAnswerOrSubject),
     ...BASELINES.map(({ name, type, getCredit }) => {
       const questionsOfType = questions.filter((question) => question.type === type);
       return { name, count: sumBy(questionsOfType, getCredit), total: questionsOfType.length };
@@ -51,8 +54,20 @@ export async function measureNotes(text: string, keyTerms: readonly string[]): P
 }
 
 /** A term counts in any inflection, in the answer or the prompt, but not as a distractor. */
-function asksAbout({ prompt, acceptedAnswers }: QuestionDraft, term: string): boolean {
+function mentionsTerm({ prompt, acceptedAnswers }: QuestionDraft, term: string): boolean {
   return [prompt, ...acceptedAnswers].some((text) =>
     ` ${getPhraseKey(text)} `.includes(` ${getPhraseKey(term)} `),
+  );
+}
+
+/** The subject is what a statement or a cloze opens with, after any article. */
+function hasTermAsAnswerOrSubject(
+  { prompt, acceptedAnswers }: QuestionDraft,
+  term: string,
+): boolean {
+  const getKey = (text: string): string => getPhraseKey(text.replace(/^(?:the|an?) /i, ''));
+  return (
+    acceptedAnswers.map(getKey).includes(getKey(term)) ||
+    getKey(prompt).startsWith(`${getKey(term)} `)
   );
 }

@@ -1,5 +1,5 @@
-import { indexNotes } from '@/features/generation/passages';
-import { buildCandidate } from '@/features/generation/questions/build-candidates';
+import { indexNotes } from '@/features/generation/index-notes';
+import { buildCandidate } from '@/features/generation/questions/build-candidate';
 import { buildShortlist } from '@/features/generation/selection/build-shortlist';
 import { selectRound } from '@/features/generation/selection/select-round';
 import { QUESTION_TYPES } from '@/features/questions/question-format';

@@ -2,7 +2,7 @@ const FENCED_CODE = /^[ \t]*(```|~~~)[^`\n]*\n[^]*?^[ \t]*\1/gm;
 
 const NON_PROSE_PATTERNS = [
   /[\uFEFF\u00A0\u202F\r]/g,
-  /^ ?(?:---|\+\+\+|«««) *\n[\w-]+ ?[:=][^]{0,1000}?\n(?:---|\+\+\+|»»»)/g, // front matter
+  /^ ?(?:---|\+\+\+) *\n[\w-]+ ?[:=][^]{0,1000}?\n(?:---|\+\+\+)/g, // front matter
   FENCED_CODE,
   /<(pre|figure|script|style)\b[^]{0,5000}?<\/\1>/g,
   /<!--[^]{0,5000}?-->|%%[^]{0,5000}?%%/g,

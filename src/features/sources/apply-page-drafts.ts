@@ -1,5 +1,5 @@
 import { applyTierLimits } from '@/features/billing/apply-tier-limits';
-import { relocateSpan } from '@/features/notes/locate-span';
+import { relocateSpan } from '@/features/notes/relocate-span';
 import type { Span } from '@/features/notes/note-structure';
 import {
   deleteQuestionRows,

@@ -23,9 +23,9 @@ import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 import type { QuestionSpan } from '@/types/question';
 
 const MAX_SENTENCE_LENGTH = 500;
-const STRONG_SCORE = 7.5;
+const HIGH_SCORE = 7.5;
 /** Longer notes have enough siblings for a definition, so they skip the extra search. */
-const MAX_SHORT_NOTES_SENTENCE_COUNT = 150;
+const MAX_FULLY_SEARCHED_SENTENCE_COUNT = 150;
 
 /** Runs the patterns on one of the `sentenceCount` sentences of the notes. */
 export function extractFacts(
@@ -37,22 +37,22 @@ export function extractFacts(
 
   const facts = applyPatterns(STRUCTURE_PATTERNS, sentence, vocabulary);
   // The wording of an entry's definition is not a fact of its own.
-  if (facts.some(isStrong)) return facts;
+  if (facts.some(isHighScoring)) return facts;
   const isProse =
     sentence.words.length > 0 && !(isTitleCase(sentence.text) && sentence.clauses.length === 0);
   if (vocabulary.language.isEnglish && !isProse) return facts;
 
   facts.push(...applyPatterns(SENTENCE_PATTERNS, sentence, vocabulary));
-  const hasFewSiblings = sentenceCount <= MAX_SHORT_NOTES_SENTENCE_COUNT;
-  if (hasFewSiblings || !facts.some(isStrong)) {
+  const hasFewSiblings = sentenceCount <= MAX_FULLY_SEARCHED_SENTENCE_COUNT;
+  if (hasFewSiblings || !facts.some(isHighScoring)) {
     facts.push(...applyPatterns(FALLBACK_PATTERNS, sentence, vocabulary));
   }
   if (hasFewSiblings) facts.push(...applyPatterns([matchPassingMention], sentence, vocabulary));
   return facts;
 }
 
-function isStrong({ score, termStems, clueStems }: Fact): boolean {
-  return score >= STRONG_SCORE && !termStems.every((stem) => clueStems.includes(stem));
+function isHighScoring({ score, termStems, clueStems }: Fact): boolean {
+  return score >= HIGH_SCORE && !termStems.every((stem) => clueStems.includes(stem));
 }
 
 function applyPatterns(

@@ -1,5 +1,5 @@
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
-import { isNoun, isOneOf, type Word } from '@/features/generation/language/word';
+import { hasTag, isOneOf, type Word } from '@/features/generation/language/word';
 import { createWordSet } from '@/features/generation/language/word-lists';
 
 const GENUS_PREFIX = /^(?:type|kind|form|sort)s?$/;
@@ -20,5 +20,6 @@ export function findGenus(words: readonly Word[]): string | undefined {
 
 /** True for "a great way of …" and "an example of …", which comment on a term and define nothing. */
 export function opensWithOpinion(words: readonly Word[]): boolean {
-  return words.slice(0, words.findIndex(isNoun) + 1).some((word) => isOneOf(word, OPINION_WORDS));
+  const headIndex = words.findIndex((word) => hasTag(word, 'NOUN', 'PROPN', 'VERB'));
+  return words.slice(0, headIndex + 1).some((word) => isOneOf(word, OPINION_WORDS));
 }

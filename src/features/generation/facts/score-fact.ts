@@ -16,7 +16,7 @@ import { listMentions } from '@/features/generation/terms/vocabulary';
 /** A fact that scores less is never asked. */
 export const MIN_FACT_SCORE = 3;
 
-const GLANCE_WORD_COUNT = 18;
+const MAX_UNPENALIZED_WORD_COUNT = 18;
 /** Only English sentences can be shortened, so other languages get more room. */
 const MAX_CLUE_WORD_COUNTS = { english: 27, other: 36 };
 const PENALTY_PER_EXTRA_WORD = 0.15;
@@ -41,7 +41,7 @@ export function scoreFact(fact: Fact, profile: NotesProfile): number {
 
   const score =
     fact.score -
-    Math.max(0, wordCount - GLANCE_WORD_COUNT) * PENALTY_PER_EXTRA_WORD +
+    Math.max(0, wordCount - MAX_UNPENALIZED_WORD_COUNT) * PENALTY_PER_EXTRA_WORD +
     (fact.specificity === 'descriptive' ? rateDescription(fact, profile) : 0) -
     (isIncidentalNumber(fact, profile) ? INCIDENTAL_NUMBER_PENALTY : 0) -
     (hasAdHocLabel(fact, profile) ? AD_HOC_LABEL_PENALTY : 0);

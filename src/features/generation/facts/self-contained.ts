@@ -39,10 +39,10 @@ const SINGULAR_PRONOUNS = createWordSet('he her him his it she');
 const THIRD_PERSON_PRONOUNS = createWordSet('it they them');
 /** Words that place a sentence in a story or an argument that a question does not show. */
 const SEQUENCE_WORDS = createWordSet(`
-  afterwards again already currently later now popular soon still subsequently then today
+  afterwards again already currently later now soon still subsequently then today
 `);
 const COMMENT_WORDS = createWordSet(`
-  another barely certainly crucial else even extremely important may might other quite really same some
+  another barely certainly crucial else even extremely important may might other popular quite really same some
   too will would
 `);
 const WORD_PENALTIES = [
@@ -76,7 +76,7 @@ export function getContextPenalty(words: readonly Word[]): number {
 }
 
 /** A statement under a hedge, a condition or a negation can stay true when its term changes. */
-export function isQualified(words: readonly Word[]): boolean {
+export function isHedgedOrNegated(words: readonly Word[]): boolean {
   return (
     isNegated(words) ||
     words.some((word, index) => {

@@ -8,7 +8,7 @@ const NOT_SUPERLATIVES = createWordSet(
 );
 
 /** Tells whether `words` single out one thing: "the largest moon", "the capital of Peru". */
-export function singlesOutOneThing(words: readonly Word[]): boolean {
+export function isUniqueDescription(words: readonly Word[]): boolean {
   if (words.some((word, index) => word.lowercase === 'one' && words[index + 1]?.text === 'of')) {
     return false;
   }

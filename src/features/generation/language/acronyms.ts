@@ -7,7 +7,7 @@ const ACRONYM_BEFORE_EXPANSION = /\b([A-Z]{2,7})(?: ?\(| [-–—=] |: | stands 
 const LINKING_WORD = /^(?:an?|and|of|or|the)$/i;
 const MAX_EXPANSION_WORD_COUNT = 8;
 /** Two initials follow each other by chance in many sentences. */
-const MIN_TELLING_ACRONYM_LENGTH = 3;
+const MIN_DISTINCTIVE_ACRONYM_LENGTH = 3;
 
 /** Finds "central processing unit (CPU)", "CPU (central processing unit)" and "CPU = central …". */
 export function listAbbreviations(text: string): Abbreviation[] {
@@ -40,7 +40,7 @@ export function hasInitials(phrase: string, acronym: string): boolean {
 
 /** Tells whether `text` spells `acronym` out, as "estimated time of arrival" does "ETA". */
 export function containsExpansion(text: string, acronym: string): boolean {
-  if (!isAcronym(acronym) || acronym.length < MIN_TELLING_ACRONYM_LENGTH) return false;
+  if (!isAcronym(acronym) || acronym.length < MIN_DISTINCTIVE_ACRONYM_LENGTH) return false;
 
   const words = splitWords(text);
   return words.some(

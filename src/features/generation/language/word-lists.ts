@@ -64,12 +64,12 @@ export const AMBIGUOUS_VERBS = createWordSet(`
 `);
 
 export const IRREGULAR_PLURALS = createWordSet(`
-  algae alveoli atria bacteria bronchi canaliculi cattle children cilia criteria feet flagella fungi
+  algae alveoli atria bacteria bronchi cattle children cilia criteria feet flagella fungi
   ganglia geese men mice mitochondria nuclei people phenomena stimuli stomata teeth villi women
 `);
 
 export const SINGULARS_ENDING_IN_S = createWordSet(`
-  atlas bias canvas chaos cosmos diabetes gas herpes kubernetes lens mars measles news pancreas
+  atlas bias canvas chaos cosmos diabetes gas herpes lens mars measles news pancreas
   rabies series species
 `);
 

@@ -1,4 +1,4 @@
-import { getContextPenalty, isQualified } from '@/features/generation/facts/self-contained';
+import { getContextPenalty, isHedgedOrNegated } from '@/features/generation/facts/self-contained';
 import { parseClauses } from '@/features/generation/language/clause';
 import { detectLanguage } from '@/features/generation/language/detect-language';
 import { tagWords } from '@/features/generation/language/tag-words';
@@ -29,5 +29,7 @@ function isPlainClaim(sentence: string): boolean {
   if (!detectLanguage(sentence).isEnglish) return false;
 
   const words = tagWords(sentence);
-  return parseClauses(words).length === 1 && !isQualified(words) && getContextPenalty(words) === 0;
+  return (
+    parseClauses(words).length === 1 && !isHedgedOrNegated(words) && getContextPenalty(words) === 0
+  );
 }

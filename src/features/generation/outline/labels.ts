@@ -28,7 +28,7 @@ const ORGANIZING_WORDS = createWordSet(`
   example exercise explanation extra fact fig figure final friday further general glossary goal hint
   homework idea ie image important info instance instructor intro introduction key lab learning
   lecture lesson link list main meaning midterm misc miscellaneous module monday nb next note objective
-  observation option outline overview page para paragraph part platform point practice preface
+  observation option outline overview page paragraph part point practice preface
   problem ps question quick quiz quote reading reason recap reference related remark remember
   reminder resource result review revision rule section see sheet short slide solution source step
   study summary syntax table tag takeaway term terminology thing thursday tip title tldr todo tool

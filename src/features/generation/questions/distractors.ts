@@ -1,5 +1,8 @@
 import type { Fact } from '@/features/generation/facts/fact';
-import { areOverlappingTerms, couldBeRight } from '@/features/generation/questions/could-be-right';
+import {
+  areOverlappingTerms,
+  couldBeCorrect,
+} from '@/features/generation/questions/could-be-correct';
 import {
   findEntry,
   listNearbyEntries,
@@ -55,7 +58,7 @@ export function findDistractors(
     }
 
     const entry = findEntry(index, fact, candidate.term.key);
-    if (!entry || !couldBeRight(fact, entry, index)) distractors.push(candidate);
+    if (!entry || !couldBeCorrect(fact, entry, index)) distractors.push(candidate);
     if (distractors.length === count) break;
   }
   return distractors;

@@ -42,8 +42,8 @@ export function findEntry(index: FactIndex, fact: Fact, key: string): TermEntry 
 export function listNearbyEntries(index: FactIndex, fact: Fact): TermEntry[] {
   const { facts, entries, entriesByKey } = getPool(index, fact);
   const position = facts.indexOf(fact);
-  const reach = entriesByKey.size <= MAX_FULLY_SEARCHED_TERM_COUNT ? Infinity : NEIGHBOR_COUNT;
-  const neighbors = entries.slice(Math.max(0, position - reach), position + reach);
+  const radius = entriesByKey.size <= MAX_FULLY_SEARCHED_TERM_COUNT ? Infinity : NEIGHBOR_COUNT;
+  const neighbors = entries.slice(Math.max(0, position - radius), position + radius);
   return [...new Set(neighbors)].filter((entry) => entry !== entries[position]);
 }
 

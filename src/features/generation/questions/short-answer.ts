@@ -4,7 +4,7 @@ import { countWords } from '@/features/generation/language/text';
 import { NUMBER_WORDS } from '@/features/generation/language/word-lists';
 import { getRevealedShare } from '@/features/generation/questions/answer-cues';
 import type { QuestionBuilder } from '@/features/generation/questions/candidate';
-import { hasRivalAnswer } from '@/features/generation/questions/could-be-right';
+import { hasAlternativeAnswer } from '@/features/generation/questions/could-be-correct';
 import { findTopic } from '@/features/generation/questions/topic';
 import { explainFact, formatPrompt } from '@/features/generation/questions/wording';
 import { findSurname } from '@/features/generation/terms/name-lists';
@@ -27,7 +27,7 @@ export const buildShortAnswer: QuestionBuilder = (fact, index) => {
     !prompt ||
     !hasOneSpelling ||
     wordCount > MAX_SHORT_ANSWER_WORD_COUNT ||
-    hasRivalAnswer(fact, index)
+    hasAlternativeAnswer(fact, index)
   ) {
     return null;
   }

@@ -59,9 +59,9 @@ export function rateSimilarity(fact: Fact, candidate: Fact, term: Term): number 
 /** Tells whether two facts are entries of one list, table or section. */
 export function areSiblings(first: Fact, second: Fact): boolean {
   const [firstParent, secondParent] = [first.sentence.node.parent, second.sentence.node.parent];
-  const areCousins =
+  const haveSameGrandparent =
     first.relatedSpan !== undefined && firstParent?.parent === secondParent?.parent;
-  return first.pattern === second.pattern && (firstParent === secondParent || areCousins);
+  return first.pattern === second.pattern && (firstParent === secondParent || haveSameGrandparent);
 }
 
 function ratePooledKinds(answer: Term, candidate: Term): number {

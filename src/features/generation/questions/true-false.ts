@@ -11,7 +11,7 @@ import { TRUE_FALSE_OPTIONS } from '@/features/questions/question-format';
 import { createRandomSource, deriveSeed } from '@/lib/random';
 
 /** A statement that the notes contradict, and what was changed to make it. */
-type Falsehood = { statement: string; change: string; insertedTerms: Term[]; penalty: number };
+type FalseStatement = { text: string; change: string; insertedTerms: Term[]; penalty: number };
 
 const MIN_SWAP_SIMILARITY = 3;
 /** Learners soon find that "not" means False, so a negation is the last resort. */
@@ -26,15 +26,15 @@ const PLAIN_AUXILIARY = /^ (?:is|are|was|were)(?= (?!not|\w+ly ))/;
 export const buildTrueFalse: QuestionBuilder = (fact, index) => {
   const { frame, term } = fact;
   // A fact is stated as true only where it could also be stated as false, so both look alike.
-  const falsehood = frame && (swapTerm(fact, frame, index) ?? negateVerb(fact, frame));
-  if (!frame || !falsehood || countWords(falsehood.statement) > MAX_STATEMENT_WORD_COUNT)
+  const falseStatement = frame && (swapTerm(fact, frame, index) ?? negateVerb(fact, frame));
+  if (!frame || !falseStatement || countWords(falseStatement.text) > MAX_STATEMENT_WORD_COUNT)
     return null;
 
   const isTrue = createRandomSource(deriveSeed(fact.quote))() < 0.5;
   const [trueOption, falseOption] = TRUE_FALSE_OPTIONS;
   const answer = isTrue ? trueOption : falseOption;
   const penalty =
-    falsehood.penalty +
+    falseStatement.penalty +
     (fact.isRemark ? REMARK_PENALTY : 0) +
     WORD_CUE_PENALTY * getRevealedShare(term, fact);
   return {
@@ -43,19 +43,19 @@ export const buildTrueFalse: QuestionBuilder = (fact, index) => {
     question: {
       ...fact.span,
       type: 'tf',
-      topic: findTopic(fact, [term, ...falsehood.insertedTerms], index.vocabulary),
-      prompt: isTrue ? fillFrame(frame, term.article, matchCase(term, term)) : falsehood.statement,
+      topic: findTopic(fact, [term, ...falseStatement.insertedTerms], index.vocabulary),
+      prompt: isTrue ? fillFrame(frame, term.article, matchCase(term, term)) : falseStatement.text,
       options: [...TRUE_FALSE_OPTIONS],
       answer,
       acceptedAnswers: [answer],
-      explanation: isTrue ? explainFact(fact) : `${falsehood.change} ${explainFact(fact)}`,
+      explanation: isTrue ? explainFact(fact) : `${falseStatement.change} ${explainFact(fact)}`,
       optionExplanations: [],
       generator: 'ruleBased',
     },
   };
 };
 
-function swapTerm(fact: Fact, frame: Frame, index: FactIndex): Falsehood | null {
+function swapTerm(fact: Fact, frame: Frame, index: FactIndex): FalseStatement | null {
   // A list of facts, or a pair of modifiers, sets terms apart; in prose a description may fit several.
   const isContrast = index.isFactList || fact.term.kind === 'modifier';
   if (fact.specificity === 'descriptive' && !isContrast) return null;
@@ -70,20 +70,20 @@ function swapTerm(fact: Fact, frame: Frame, index: FactIndex): Falsehood | null 
       : matchCase(term, fact.term);
   const originalText = frame.takesArticle ? fact.term.midSentenceText : fact.term.text;
   return {
-    statement: fillFrame(frame, term.article, text),
+    text: fillFrame(frame, term.article, text),
     change: `It’s ${quoteText(originalText)}, not ${quoteText(text)}.`,
     insertedTerms: [term],
     penalty: fact.specificity === 'descriptive' ? DESCRIPTIVE_PENALTY : 0,
   };
 }
 
-function negateVerb({ term }: Fact, frame: Frame): Falsehood | null {
+function negateVerb({ term }: Fact, frame: Frame): FalseStatement | null {
   const isSingleClaim = !/,| (?:and|or|but|not|no) /.test(frame.after);
   if (frame.before !== '' || !isSingleClaim || !PLAIN_AUXILIARY.test(frame.after)) return null;
 
   const after = frame.after.replace(PLAIN_AUXILIARY, '$& not');
   return {
-    statement: fillFrame({ ...frame, after }, term.article, term.text),
+    text: fillFrame({ ...frame, after }, term.article, term.text),
     change: 'The “not” was added.',
     insertedTerms: [],
     penalty: NEGATION_PENALTY,

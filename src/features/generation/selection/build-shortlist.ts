@@ -1,8 +1,8 @@
 import { partition } from 'es-toolkit';
 
-import type { IndexedNotes, Passage } from '@/features/generation/passages';
+import type { IndexedNotes, Passage } from '@/features/generation/index-notes';
 import { formatIdentity, getPassageKey } from '@/features/generation/question-identity';
-import { buildCandidate } from '@/features/generation/questions/build-candidates';
+import { buildCandidate } from '@/features/generation/questions/build-candidate';
 import type { Candidate } from '@/features/generation/questions/candidate';
 import { rankPassages, type RegionLayout } from '@/features/generation/selection/rank-passages';
 import { QUESTION_TYPES } from '@/features/questions/question-format';

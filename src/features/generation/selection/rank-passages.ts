@@ -1,4 +1,4 @@
-import type { Passage } from '@/features/generation/passages';
+import type { Passage } from '@/features/generation/index-notes';
 
 const PENALTY_PER_REGION_USE = 0.6;
 const PENALTY_PER_ANSWER_USE = 1.5;

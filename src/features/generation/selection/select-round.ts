@@ -13,8 +13,8 @@ const SAME_PATTERN_PENALTY = 0.1;
 const SAME_POOL_PENALTY = 0.6;
 const SAME_REGION_PENALTY = 0.5;
 const MAX_ANSWER_USE_COUNT = 2;
-const GIVEAWAY_PENALTY = 3;
-const GIVEAWAY_SHARE = 0.5;
+const ANSWER_LEAK_PENALTY = 3;
+const ANSWER_LEAK_SHARE = 0.5;
 const DUPLICATE_SHARE = 0.75;
 
 /** Picks the best candidate `count` times, each time marking down those that resemble the pick. */
@@ -53,23 +53,24 @@ function isRedundant({ fact, question }: Candidate, pick: Candidate): boolean {
   const areBothShort = question.type === 'short' && pick.question.type === 'short';
   return (
     (areBothShort && fact.term.key === pick.fact.term.key && !isNumericTerm(fact.term)) ||
-    givesAway(fact, pick.fact, DUPLICATE_SHARE) ||
-    givesAway(pick.fact, fact, DUPLICATE_SHARE)
+    revealsAnswer(fact, pick.fact, DUPLICATE_SHARE) ||
+    revealsAnswer(pick.fact, fact, DUPLICATE_SHARE)
   );
 }
 
 function getPenalty({ fact, question }: Candidate, pick: Candidate, layout: RegionLayout): number {
   const isSameRegion =
     getRegion(fact.sentence.position, layout) === getRegion(pick.fact.sentence.position, layout);
-  const isGiveaway =
-    givesAway(fact, pick.fact, GIVEAWAY_SHARE) || givesAway(pick.fact, fact, GIVEAWAY_SHARE);
+  const leaksAnswer =
+    revealsAnswer(fact, pick.fact, ANSWER_LEAK_SHARE) ||
+    revealsAnswer(pick.fact, fact, ANSWER_LEAK_SHARE);
   return (
     getTypePenalty(question, pick.question) +
     (fact.term.key === pick.fact.term.key ? SAME_ANSWER_PENALTY : 0) +
     (fact.pattern === pick.fact.pattern ? SAME_PATTERN_PENALTY : 0) +
     (fact.pool && fact.pool === pick.fact.pool ? SAME_POOL_PENALTY : 0) +
     (isSameRegion ? SAME_REGION_PENALTY : 0) +
-    (isGiveaway ? GIVEAWAY_PENALTY : 0)
+    (leaksAnswer ? ANSWER_LEAK_PENALTY : 0)
   );
 }
 
@@ -82,7 +83,7 @@ function getTypePenalty(question: Candidate['question'], picked: Candidate['ques
 }
 
 /** Tells whether `source` shows the answer of `target` together with `minShare` of its clue. */
-function givesAway(source: Fact, target: Fact, minShare: number): boolean {
+function revealsAnswer(source: Fact, target: Fact, minShare: number): boolean {
   const isShown = (stem: string): boolean =>
     source.clueStems.includes(stem) || source.termStems.includes(stem);
   return (

@@ -93,7 +93,7 @@ export const OVERLAPPING_NAME_GROUPS = [
 
 const NAME_CATEGORIES = {
   event:
-    'battle blitz crash crisis d-day depression massacre putsch rebellion renaissance revolt revolution siege uprising war',
+    'battle coup crash crisis d-day depression massacre rebellion renaissance revolt revolution siege uprising war',
   document:
     'act agreement amendment bill carta charter code constitution declaration doctrine pact plan proclamation treaty',
   organization:

@@ -1,14 +1,13 @@
 import type { FactPattern } from '@/features/generation/facts/fact';
-import { OPPOSITE_DIRECTIONS } from '@/features/generation/language/opposites';
 import { isKnownVerb, tagWords } from '@/features/generation/language/tag-words';
 import { countWords, quoteText, trimFinalPunctuation } from '@/features/generation/language/text';
-import { hasTag } from '@/features/generation/language/word';
 import { isBodyNode } from '@/features/generation/outline/build-outline';
 import { createPhraseTerm, toMidSentenceCase } from '@/features/generation/terms/create-term';
 
 const SCORE = 5.5;
 const MIN_WORD_COUNT = 2;
 const MAX_WORD_COUNT = 9;
+const COMPARATIVE = /^(?:more|less|fewer|higher|lower|faster|slower|bigger|larger|smaller) /i;
 const ARROW = / ?(?:→|⇒|[-=]+>) ?/;
 
 /** Shorthand for a consequence: "warm water -> less oxygen", "ban trawling → protect the seabed". */
@@ -41,10 +40,11 @@ function isShortPhrase(text: string): boolean {
 
 /** Arrows also join the steps of a route or a menu, which are nouns. */
 function describesChange(phrase: string): boolean {
-  const [firstWord = ''] = phrase.split(' ', 1);
+  const [word] = tagWords(phrase);
+  if (!word) return false;
   return (
-    OPPOSITE_DIRECTIONS.has(firstWord.toLowerCase()) ||
-    hasTag(tagWords(phrase)[0], 'VERB') ||
-    (/^[a-z]+$/.test(firstWord) && isKnownVerb(firstWord))
+    COMPARATIVE.test(phrase) ||
+    word.tag === 'VERB' ||
+    (word.text === word.lowercase && isKnownVerb(word.text))
   );
 }

@@ -3,7 +3,7 @@ import { askForMeaning } from '@/features/generation/facts/description';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { findGenus, opensWithOpinion } from '@/features/generation/facts/genus';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
-import { singlesOutOneThing } from '@/features/generation/facts/uniqueness';
+import { isUniqueDescription } from '@/features/generation/facts/uniqueness';
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
 import { isNounPhrase, readNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
@@ -48,7 +48,7 @@ export const matchCopularDefinition: FactPattern = ({ clauses }, vocabulary) =>
   clauses.flatMap((clause): FactMatch[] => {
     const subject = getSubjectWords(clause);
     const definition = readDefinition(clause);
-    if (!definition || !isNounPhrase(subject) || singlesOutOneThing(definition.slice(0, 5))) {
+    if (!definition || !isNounPhrase(subject) || isUniqueDescription(definition.slice(0, 5))) {
       return [];
     }
 

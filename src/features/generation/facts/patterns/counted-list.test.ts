@@ -14,6 +14,15 @@ describe('matchCountedList', () => {
     ]);
   });
 
+  it('asks about a list between commas', async () => {
+    const matches = await applyPattern(
+      matchCountedList,
+      'Two sails, the jib and the spinnaker, pull the bow.',
+    );
+
+    expect(matches).toEqual([['Two sails, the jib and the _____, pull the bow.', 'spinnaker']]);
+  });
+
   it('ignores a list that may have other members', async () => {
     const matches = await applyPattern(
       matchCountedList,

@@ -3,8 +3,8 @@ import { lowerFirst } from 'es-toolkit';
 import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { findGenus } from '@/features/generation/facts/genus';
-import { getContextPenalty, isQualified } from '@/features/generation/facts/self-contained';
-import { singlesOutOneThing } from '@/features/generation/facts/uniqueness';
+import { getContextPenalty, isHedgedOrNegated } from '@/features/generation/facts/self-contained';
+import { isUniqueDescription } from '@/features/generation/facts/uniqueness';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
 import { hasTag, isOneOf, joinWords, type Word } from '@/features/generation/language/word';
 import { COPULAS } from '@/features/generation/language/word-lists';
@@ -19,10 +19,10 @@ export const matchIdentifiedTerm: FactPattern = ({ words, clauses }, vocabulary)
   const copulaIndex = words.findLastIndex((word) => isOneOf(word, COPULAS));
   const name = copulaIndex > 0 ? readNounPhrase(words, copulaIndex + 1) : null;
   const hasOtherVerb = clauses.some((clause) => clause.verbIndex !== copulaIndex);
-  if (name?.end !== words.length || hasOtherVerb || isQualified(words)) return [];
+  if (name?.end !== words.length || hasOtherVerb || isHedgedOrNegated(words)) return [];
 
   const description = words.slice(0, copulaIndex);
-  const isUnique = singlesOutOneThing(description);
+  const isUnique = isUniqueDescription(description);
   const term = createTermFromWords(words.slice(name.start), vocabulary, findGenus(description));
   const isPlain =
     !description.some((word) => word.tag === 'PUNCT') &&

@@ -3,7 +3,6 @@ import { describeTerm } from '@/features/generation/facts/description';
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
 import { isShortValue } from '@/features/generation/facts/value-term';
-import { OPPOSITE_DIRECTIONS } from '@/features/generation/language/opposites';
 import { countWords } from '@/features/generation/language/text';
 import { isBodyNode } from '@/features/generation/outline/build-outline';
 import { splitLabel, type LabelledText } from '@/features/generation/outline/labels';
@@ -11,13 +10,15 @@ import { splitLabel, type LabelledText } from '@/features/generation/outline/lab
 const SCORE = 9;
 const SYNONYM_PENALTY = 2;
 const MAX_BARE_LABEL_WORD_COUNT = 3;
+/** "Heat -> faster decay" gives an effect, not a meaning. */
+const ARROW_BEFORE_EFFECT = /(?:→|->) ?(?:more|less|fewer|higher|lower|faster|slower|\w+creases?) /;
 const FORMULA = /^(?:\S+ ){1,2}[=+] |^\d+\.[\d.]+ \(|^\d+ (?:means|and|if|is|when|[-x×/]) /;
 
 /** "Delta: the land that a river builds at its mouth", also with "-" or "=". */
 export const matchLabelledDefinition: FactPattern = (sentence, vocabulary) => {
   const parts = isBodyNode(sentence.node) ? splitLabel(sentence.text) : null;
   const term = readLabelTerm(parts?.label, vocabulary);
-  if (!parts || !term || !isEntry(sentence, parts) || FORMULA.test(parts.description)) {
+  if (!parts || !term || !isEntry(sentence, parts.label) || FORMULA.test(parts.description)) {
     return [];
   }
 
@@ -33,12 +34,9 @@ export const matchLabelledDefinition: FactPattern = (sentence, vocabulary) => {
 };
 
 /** Prose has colons and dashes too. An entry is marked, starts a line or stands among others. */
-function isEntry(sentence: NoteSentence, { label, description }: LabelledText): boolean {
+function isEntry(sentence: NoteSentence, label: string): boolean {
   const { node, index, emphases } = sentence;
-  // "Heat -> faster decay" gives an effect, not a meaning.
-  if (OPPOSITE_DIRECTIONS.has(description.split(' ', 1)[0] ?? '') && /→|->/.test(sentence.text)) {
-    return false;
-  }
+  if (ARROW_BEFORE_EFFECT.test(sentence.text)) return false;
 
   const startsLine =
     index === 0 && (node.kind === 'listItem' || countWords(label) <= MAX_BARE_LABEL_WORD_COUNT);

@@ -1,6 +1,6 @@
 import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
-import { getContextPenalty, isQualified } from '@/features/generation/facts/self-contained';
+import { getContextPenalty, isHedgedOrNegated } from '@/features/generation/facts/self-contained';
 import { listTermPhrases } from '@/features/generation/facts/term-phrases';
 
 const SCORE = 6;
@@ -8,7 +8,7 @@ const SCORE = 6;
 /** A sentence that opens with the term it describes: "In meiosis, one cell divides twice". */
 export const matchOpeningTerm: FactPattern = ({ clauses }, vocabulary) =>
   clauses.flatMap(({ words, subject }): FactMatch[] => {
-    if (!/^(?:in|during)$/.test(words[0]?.lowercase ?? '') || isQualified(words)) return [];
+    if (!/^(?:in|during)$/.test(words[0]?.lowercase ?? '') || isHedgedOrNegated(words)) return [];
 
     const commaIndex = subject.start - 1;
     const [phrase] = listTermPhrases(words.slice(0, commaIndex), 1, vocabulary);

@@ -1,6 +1,6 @@
 import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
-import { getContextPenalty, isQualified } from '@/features/generation/facts/self-contained';
+import { getContextPenalty, isHedgedOrNegated } from '@/features/generation/facts/self-contained';
 import { listTermPhrases, type TermPhrase } from '@/features/generation/facts/term-phrases';
 import type { Clause } from '@/features/generation/language/clause';
 import { hasTag, isComma, isOneOf, type Word } from '@/features/generation/language/word';
@@ -9,7 +9,7 @@ import { isProperName } from '@/features/generation/terms/term';
 
 const NAME_SCORE = 4.8;
 const CONCEPT_SCORE = 4;
-const QUALIFIED_PENALTY = 1;
+const HEDGE_PENALTY = 1;
 const MID_SENTENCE_PENALTY = 0.3;
 const MAX_CLAUSE_LENGTH = 28;
 const EXAMPLE_MARKERS = createWordSet('include includes including like such e.g. example examples');
@@ -18,7 +18,7 @@ const EXAMPLE_MARKERS = createWordSet('include includes including like such e.g.
 export const matchPredicateTerm: FactPattern = ({ clauses }, vocabulary) =>
   clauses.flatMap((clause) => {
     const { words, verbIndex } = clause;
-    const penalty = getContextPenalty(words) + (isQualified(words) ? QUALIFIED_PENALTY : 0);
+    const penalty = getContextPenalty(words) + (isHedgedOrNegated(words) ? HEDGE_PENALTY : 0);
     if (words.length > MAX_CLAUSE_LENGTH || penalty > NAME_SCORE) return [];
 
     return listTermPhrases(words, verbIndex + 1, vocabulary)

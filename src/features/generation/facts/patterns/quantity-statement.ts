@@ -1,18 +1,18 @@
 import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
-import { getContextPenalty, isQualified } from '@/features/generation/facts/self-contained';
+import { getContextPenalty, isHedgedOrNegated } from '@/features/generation/facts/self-contained';
 import { getStem } from '@/features/generation/language/text';
 import {
   hasTag,
   isComma,
   isOneOf,
   isPluralNoun,
+  joinWords,
   type Word,
 } from '@/features/generation/language/word';
-import { createWordSet, MONTHS, NUMBER_WORDS } from '@/features/generation/language/word-lists';
+import { createWordSet, MONTHS } from '@/features/generation/language/word-lists';
 import { createTerm } from '@/features/generation/terms/create-term';
 import type { Term } from '@/features/generation/terms/term';
-import { isGenericNoun } from '@/features/generation/terms/vague-terms';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 6;
@@ -22,6 +22,8 @@ const MAX_NUMBER_COUNT = 2;
 const APPROXIMATIONS = createWordSet('about almost approximately around nearly roughly to');
 const BOUNDS = createWordSet('above below between from least most over than under');
 const PRECISE_PERCENTAGE = /\.\d+%/;
+/** "Three types of …" counts the author's own list and teaches none of its items. */
+const COUNT_OF_KINDS = /^\w+ (?:\S+ ){0,2}(?:types|kinds|categories|ways|reasons|factors|rules)\b/;
 const PRONOUN_OR_CODE = /^(?:one|1|0\d*)$/i;
 
 /** A sentence that gives a number: "A spider has eight legs", "There are 88 keys on a piano". */
@@ -36,31 +38,27 @@ export const matchQuantityStatement: FactPattern = ({ clauses }, vocabulary) =>
       return [];
     }
 
-    return numbers.flatMap((number): FactMatch[] => {
-      const index = words.indexOf(number);
-      const term = isExactAmount(number, words) ? readQuantity(number, words, vocabulary) : null;
-      if (!term) return [];
+    return numbers
+      .filter((number) => isExactAmount(number, words))
+      .flatMap((number): FactMatch[] => {
+        const term = readQuantity(number, words, vocabulary);
+        if (!term) return [];
 
-      // "Three types of …" counts the author's own list and teaches none of its items.
-      const countsListItems =
-        words
-          .slice(index + 1, index + 4)
-          .some(({ text }) => text.endsWith('s') && isGenericNoun(text)) &&
-        NUMBER_WORDS.includes(number.text);
-      const isWeak = countsListItems || isQualified(words) || PRECISE_PERCENTAGE.test(number.text);
-      const isApproximate = isOneOf(words[index - 1], APPROXIMATIONS);
-      if (countsListItems && isApproximate) return [];
-
-      return [
-        {
-          term,
-          ...cutWords(words, { start: index, end: index + 1 }),
-          specificity: 'unique',
-          score: (isWeak ? WEAK_NUMBER_SCORE : SCORE) - getContextPenalty(words),
-          types: isWeak || isApproximate ? ['mcq'] : undefined,
-        },
-      ];
-    });
+        const start = words.indexOf(number);
+        const isWeak =
+          isHedgedOrNegated(words) ||
+          PRECISE_PERCENTAGE.test(number.text) ||
+          COUNT_OF_KINDS.test(joinWords(words.slice(start)));
+        return [
+          {
+            term,
+            ...cutWords(words, { start, end: start + 1 }),
+            specificity: 'unique',
+            score: (isWeak ? WEAK_NUMBER_SCORE : SCORE) - getContextPenalty(words),
+            types: isWeak || isOneOf(words[start - 1], APPROXIMATIONS) ? ['mcq'] : undefined,
+          },
+        ];
+      });
   });
 
 function readQuantity(number: Word, words: readonly Word[], vocabulary: Vocabulary): Term | null {

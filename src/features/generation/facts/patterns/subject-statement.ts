@@ -3,35 +3,30 @@ import type { FactMatch, FactPattern, Specificity } from '@/features/generation/
 import { findGenus } from '@/features/generation/facts/genus';
 import {
   getContextPenalty,
+  isHedgedOrNegated,
   isNegated,
-  isQualified,
 } from '@/features/generation/facts/self-contained';
-import { singlesOutOneThing } from '@/features/generation/facts/uniqueness';
+import { isUniqueDescription } from '@/features/generation/facts/uniqueness';
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
 import { askForSubject } from '@/features/generation/language/direct-question';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
-import { hasRelativeClause } from '@/features/generation/language/phrase-form';
 import { isPassiveParticiple, isPastTense } from '@/features/generation/language/verb-forms';
-import {
-  findWordIndex,
-  hasTag,
-  isNoun,
-  isOneOf,
-  joinWords,
-} from '@/features/generation/language/word';
-import { ARTICLES, COPULAS, createWordSet } from '@/features/generation/language/word-lists';
+import { hasTag, isNoun, isOneOf, joinWords } from '@/features/generation/language/word';
+import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
 import { OCCUPATIONS_BY_VERB, PERSONAL_VERBS } from '@/features/generation/terms/name-lists';
 import type { Term } from '@/features/generation/terms/term';
 import { isEstablishedTerm } from '@/features/generation/terms/vague-terms';
 
 const SCORES: Record<Specificity, number> = { unique: 8, defining: 7.5, descriptive: 6 };
-const QUALIFIED_PENALTY = 2.5;
+const HEDGE_PENALTY = 2.5;
 const NARRATIVE_PENALTY = 1.5;
 const PREDICATE_START_LENGTH = 6;
 const STATE_VERBS = createWordSet('is are was were has have had became');
 const DEFINING_PREDICATE =
   /^(?:(?:occurs?|happens?|arises?|forms?|(?:is|are) formed) when|states that) /;
+/** Two clauses that could not be told apart: "… and the other end is tied". */
+const SECOND_SUBJECT = / and (?:the|an?|both) (?:(?!that|which|who)\w+ )+(?:is|are|was|were|must) /;
 const INDEFINITE_OBJECT = /^(?:that|an?|many|[a-z]+s)$/;
 const PERSONAL_PARTICIPLES = createWordSet('assassinated born crowned elected');
 
@@ -44,21 +39,23 @@ export const matchSubjectStatement: FactPattern = ({ clauses }, vocabulary) =>
 
     const term = createTermFromWords(subject, vocabulary, inferGenus(clause));
     if (!isEstablishedTerm(term, vocabulary)) return [];
-    if (isBareDenial(clause) || isPastState(clause) || hasSecondSubject(clause)) return [];
+    if (isBareDenial(clause) || isPastState(clause) || SECOND_SUBJECT.test(joinWords(words)))
+      return [];
 
     const specificity = getSpecificity(clause, term);
     const isHedged =
-      specificity === 'descriptive' && isQualified(words.filter((word) => word.text !== 'no'));
+      specificity === 'descriptive' &&
+      isHedgedOrNegated(words.filter((word) => word.text !== 'no'));
     const isClassification = specificity === 'descriptive' && hasComplement(clause);
     const penalty =
       getContextPenalty(words) +
-      (isHedged ? QUALIFIED_PENALTY : 0) +
+      (isHedged ? HEDGE_PENALTY : 0) +
       (isNarrative(clause, term) ? NARRATIVE_PENALTY : 0);
     return [
       {
         term,
         ...cutWords(words, clause.subject),
-        question: askDirectly(clause, term, specificity),
+        question: buildDirectQuestion(clause, term, specificity),
         specificity,
         score: SCORES[specificity] - penalty,
         types: isHedged || isClassification || isNegated(words) ? ['mcq'] : undefined,
@@ -71,33 +68,20 @@ function getSpecificity(clause: Clause, term: Term): Specificity {
   const predicateStart = words.slice(verbIndex, verbIndex + PREDICATE_START_LENGTH);
   if (DEFINING_PREDICATE.test(joinWords(predicateStart))) return 'defining';
 
-  const isRanked = isOneOf(verb, STATE_VERBS) && singlesOutOneThing(predicateStart);
-  return (isRanked || namesAuthor(clause, term)) && !isQualified(words) ? 'unique' : 'descriptive';
+  const isRanked = isOneOf(verb, STATE_VERBS) && isUniqueDescription(predicateStart);
+  return (isRanked || namesAuthor(clause, term)) && !isHedgedOrNegated(words)
+    ? 'unique'
+    : 'descriptive';
 }
 
 /** "Rome was restless" and "the king had no choice" set a scene and name nothing to learn. */
-function isPastState({ words, verb, verbIndex }: Clause): boolean {
-  const predicate = words.slice(verbIndex + 1);
-  const isPlain = predicate.every(
-    (word) => word.text === word.lowercase && !hasTag(word, 'NUM', 'VERB'),
-  );
+function isPastState({ words, verbIndex }: Clause): boolean {
+  const predicate = words.slice(verbIndex);
   return (
-    /^(?:was|were|had)$/.test(verb.text) &&
-    isPlain &&
-    !isOneOf(predicate[0], ARTICLES) &&
-    !isNoun(predicate[0])
+    /^(?:was|were|had) (?!an? |the )[a-z ]+$/.test(joinWords(predicate)) &&
+    !isNoun(predicate[1]) &&
+    !predicate.slice(1).some((word) => word.tag === 'VERB')
   );
-}
-
-/** True where two clauses could not be told apart: "… and the other end is tied". */
-function hasSecondSubject({ words, verbIndex }: Clause): boolean {
-  const conjunctionIndex = findWordIndex(
-    words,
-    verbIndex,
-    (word, index) => word.text === 'and' && hasTag(words[index + 1], 'DET', 'CCONJ'),
-  );
-  const rest = words.slice(conjunctionIndex);
-  return rest.some((word) => word.tag === 'AUX') && !hasRelativeClause(rest);
 }
 
 /** Many things besides penguins cannot fly, while "has no charge" is as telling as a claim. */
@@ -131,7 +115,7 @@ function hasComplement({ words, verb, verbIndex }: Clause): boolean {
   return isOneOf(verb, COPULAS) && !isPassiveParticiple(words[verbIndex + 1]);
 }
 
-function askDirectly(
+function buildDirectQuestion(
   clause: Clause,
   { kind, isPlural }: Term,
   specificity: Specificity,

@@ -26,18 +26,18 @@ import { containsPhrase } from '@/features/notes/find-passage';
 const CONFLICTING_SHARE = { unique: 1, defining: 0.6, descriptive: 0.5 };
 
 /** Fewer shared words than this show only that two sentences have the same subject matter. */
-const MIN_TELLING_STEM_COUNT = 3;
+const MIN_SIGNIFICANT_STEM_COUNT = 3;
 
 const MAX_BRIEF_ENTRY_STEM_COUNT = 4;
 const MIN_PHRASE_OVERLAP_SHARE = 0.25;
 const KIND_NOUNS = ['type', 'kind', 'form', 'class'];
 
 /** Tells whether anything in the notes suggests that `candidate` also answers `fact`. */
-export function couldBeRight(fact: Fact, candidate: TermEntry, index: FactIndex): boolean {
+export function couldBeCorrect(fact: Fact, candidate: TermEntry, index: FactIndex): boolean {
   if (isContrastedEntry(fact, candidate)) return false;
 
   const { term } = candidate.fact;
-  const minSharedCount = fact.specificity === 'descriptive' ? 1 : MIN_TELLING_STEM_COUNT;
+  const minSharedCount = fact.specificity === 'descriptive' ? 1 : MIN_SIGNIFICANT_STEM_COUNT;
   const answerFacts = findEntry(index, fact, fact.term.key)?.facts ?? [];
   return (
     isNamedBeside(fact, candidate) ||
@@ -49,7 +49,7 @@ export function couldBeRight(fact: Fact, candidate: TermEntry, index: FactIndex)
     listMentions(index.vocabulary, term.key).some(
       (mention) =>
         mention.position !== fact.sentence.position &&
-        (coversClue(mention.stems, fact, MIN_TELLING_STEM_COUNT) ||
+        (coversClue(mention.stems, fact, MIN_SIGNIFICANT_STEM_COUNT) ||
           listsAsKind(mention.stemText, term, fact)),
     )
   );
@@ -163,7 +163,7 @@ function isKindOf(fact: Fact, broaderTerm: Term): boolean {
 }
 
 /** Tells whether the notes say all of the clue about another term too. */
-export function hasRivalAnswer(fact: Fact, index: FactIndex): boolean {
+export function hasAlternativeAnswer(fact: Fact, index: FactIndex): boolean {
   const repeatsClue = ({ clueStems, sentence }: Fact): boolean =>
     sentence !== fact.sentence && fact.clueStems.every((stem) => clueStems.includes(stem));
   return listNearbyEntries(index, fact).some(

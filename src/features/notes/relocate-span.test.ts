@@ -1,4 +1,4 @@
-import { relocateSpan } from '@/features/notes/locate-span';
+import { relocateSpan } from '@/features/notes/relocate-span';
 
 const PREVIOUS_TEXT = 'Tides turn. The Moon pulls the sea.';
 const SPAN = { spanStart: 12, spanEnd: 35 };

@@ -1,6 +1,6 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import type { NotesProfile } from '@/features/generation/facts/notes-profile';
-import type { IndexedNotes, Passage } from '@/features/generation/passages';
+import type { IndexedNotes, Passage } from '@/features/generation/index-notes';
 import { revealsOwnAnswer } from '@/features/generation/questions/answer-cues';
 import {
   MAX_BUILDER_BONUS,
