@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
 import { TextButton } from '@/components/ui/TextButton';
@@ -10,7 +11,14 @@ type DeleteSubjectButtonProps = { subject: Subject; onDeleted: () => void };
 
 export function DeleteSubjectButton({ subject, onDeleted }: DeleteSubjectButtonProps): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useWrite(deleteSubject, { onSuccess: onDeleted });
+  const queryClient = useQueryClient();
+  const deletion = useWrite(deleteSubject, {
+    onSuccess: () => {
+      // While it reloads, Home would still offer the deleted subject.
+      void queryClient.resetQueries({ queryKey: ['home'] });
+      onDeleted();
+    },
+  });
 
   return (
     <>
