@@ -4,8 +4,8 @@ import { createWordSet } from '@/features/generation/language/word-lists';
 
 const GENUS_PREFIX = /^(?:type|kind|form|sort)s?$/;
 const OPINION_WORDS = createWordSet(`
-  another bad best better common crucial diverse easier easy essential example examples excellent good great
-  important major one perfect popular powerful special useful very vital
+  another bad best better common crucial diverse easier easy essential excellent good great
+  important key major one perfect popular powerful special useful very vital
 `);
 
 /** Returns the noun that says what kind of thing is described: "gland" in "a small gland that …". */
@@ -21,5 +21,9 @@ export function findGenus(words: readonly Word[]): string | undefined {
 /** True for "a great way of …" and "an example of …", which comment on a term and define nothing. */
 export function opensWithOpinion(words: readonly Word[]): boolean {
   const headIndex = words.findIndex((word) => hasTag(word, 'NOUN', 'PROPN', 'VERB'));
-  return words.slice(0, headIndex + 1).some((word) => isOneOf(word, OPINION_WORDS));
+  const modifiers = words.slice(0, Math.max(headIndex, 0));
+  return (
+    modifiers.some((word) => isOneOf(word, OPINION_WORDS)) ||
+    /^(?:examples?|bit|one)$/.test(words[headIndex]?.text ?? '')
+  );
 }

@@ -3,13 +3,13 @@ import type { FactMatch } from '@/features/generation/facts/fact';
 import { askForPairedValue } from '@/features/generation/facts/value-term';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import { isActivePredicate } from '@/features/generation/language/phrase-form';
-import { isKnownVerb, tagWords } from '@/features/generation/language/tag-words';
+import { tagWords } from '@/features/generation/language/tag-words';
 import { isAcronym, quoteText } from '@/features/generation/language/text';
-import { isThirdPersonSingular, toBaseForm } from '@/features/generation/language/verb-forms';
 import { isPluralNoun } from '@/features/generation/language/word';
-import { isAttributeLabel } from '@/features/generation/outline/labels';
 import type { Term } from '@/features/generation/terms/term';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
+
+const VERB_HEADER = /^(?:answer|contain|include|involve|measure|need|produce|provide|require)s$/i;
 
 /** Asks for the short value of a column or field: "What is the currency of Peru?". */
 export function askForPropertyValue(
@@ -58,11 +58,7 @@ export function describeByProperty(
 
 /** Returns the words between a term and its value: "requires", "has the boiling point". */
 function formatLink(attribute: string, vocabulary: Vocabulary): string | null {
-  const [word, ...otherWords] = tagWords(attribute);
-  const isVerb =
-    word && otherWords.length === 0 && isThirdPersonSingular(word) && isKnownVerb(toBaseForm(word));
-  if (isVerb && !isAttributeLabel(attribute) && !/^notes$/i.test(attribute)) return word.lowercase;
-
+  if (VERB_HEADER.test(attribute)) return attribute.toLowerCase();
   const property = formatAttribute(attribute, vocabulary);
   return property && `has ${property}`;
 }
@@ -70,5 +66,6 @@ function formatLink(attribute: string, vocabulary: Vocabulary): string | null {
 /** "Boiling point" gives "the boiling point". Returns null for an attribute such as "Best when". */
 function formatAttribute(attribute: string, { language }: Vocabulary): string | null {
   const property = `the ${isAcronym(attribute) ? attribute : attribute.toLowerCase()}`;
-  return language.isEnglish && isNounPhrase(tagWords(property)) ? property : null;
+  const isAdjective = /(?:[ai]ble|ous)$/.test(attribute);
+  return language.isEnglish && !isAdjective && isNounPhrase(tagWords(property)) ? property : null;
 }

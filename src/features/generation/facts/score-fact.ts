@@ -8,7 +8,8 @@ import {
 } from '@/features/generation/facts/notes-profile';
 import { getSubjectWords } from '@/features/generation/language/clause';
 import { countWords, isAcronym } from '@/features/generation/language/text';
-import { joinWords } from '@/features/generation/language/word';
+import { isOneOf, joinWords } from '@/features/generation/language/word';
+import { createWordSet } from '@/features/generation/language/word-lists';
 import { listYears } from '@/features/generation/terms/dates';
 import { isNumericTerm, isProperName } from '@/features/generation/terms/term';
 import { listMentions } from '@/features/generation/terms/vocabulary';
@@ -24,8 +25,8 @@ const MIN_CLUE_STEM_COUNTS = { factList: 2, bullet: 3, prose: 4 };
 const PENALTY_PER_MISSING_STEM = 2;
 const INCIDENTAL_NUMBER_PENALTY = 4;
 const AD_HOC_LABEL_PENALTY = 5.5;
-const MIN_LIST_ENTRY_COUNT = 3;
-const MIN_LIST_ENTRY_SHARE = 0.6;
+const MIN_LIST_ENTRY_COUNT = 2;
+const PROPERTY_VERBS = createWordSet('is are has have contain contains consist consists equals');
 
 const IMPORTANCE_SCORES: Record<'prose' | 'factList', Record<Importance, number>> = {
   prose: { key: 1, recurring: -0.3, pervasive: -2.2, incidental: -4 },
@@ -44,7 +45,7 @@ export function scoreFact(fact: Fact, profile: NotesProfile): number {
     Math.max(0, wordCount - MAX_UNPENALIZED_WORD_COUNT) * PENALTY_PER_EXTRA_WORD +
     (fact.specificity === 'descriptive' ? rateDescription(fact, profile) : 0) -
     (isIncidentalNumber(fact, profile) ? INCIDENTAL_NUMBER_PENALTY : 0) -
-    (hasAdHocLabel(fact, profile) ? AD_HOC_LABEL_PENALTY : 0);
+    (hasAdHocLabel(fact, profile.vocabulary) ? AD_HOC_LABEL_PENALTY : 0);
   return score >= MIN_FACT_SCORE && isCleanText(fact.clue, language) ? score : 0;
 }
 
@@ -78,35 +79,25 @@ function isIncidentalNumber({ term, sentence, frame }: Fact, profile: NotesProfi
   if (!clause) return true;
 
   const subject = getSubjectWords(clause);
-  if (mentionsKeyTerm(subject, profile)) return false;
+  if (term.kind === 'quantity')
+    return !isOneOf(clause.verb, PROPERTY_VERBS) || !mentionsKeyTerm(subject, profile);
+
   // "The company" leaves the reader asking which, whatever else the sentence names.
-  const subjectText = joinWords(subject);
-  const hasClearSubject =
-    /^there$/i.test(subjectText) ||
-    (term.kind === 'year' && !/^(?:[Tt]he|[Aa]n?) [^A-Z]*$/.test(subjectText));
-  return !(hasClearSubject && mentionsKeyTerm(clause.words, profile));
+  const hasUnnamedSubject = /^(?:[Tt]he|[Aa]n?) [^A-Z]*$/.test(joinWords(subject));
+  return !mentionsKeyTerm(hasUnnamedSubject ? subject : clause.words, profile);
 }
 
-/** "Bad luck: storms hit twice" labels a thought. A term recurs, or stands in a list of terms. */
+/** "Bad luck: storms hit twice" labels a thought. A term recurs, or stands beside other entries. */
 function hasAdHocLabel(
-  { isRemark, relatedSpan, term, sentence }: Fact,
-  { vocabulary }: NotesProfile,
+  { isRemark, term, sentence: { node } }: Fact,
+  vocabulary: Vocabulary,
 ): boolean {
-  const { node } = sentence;
-  if (
-    !isRemark ||
-    relatedSpan ||
-    node.labelKey !== term.key ||
-    term.kind !== 'concept' ||
-    !term.text.includes(' ')
-  )
-    return false;
+  if (!isRemark || node.labelKey !== term.key || !/ [a-z]+$/.test(term.text)) return false;
 
   const siblings = node.parent?.children ?? [node.previous, node, node.next];
-  const entryCount = siblings.filter(
-    (sibling) => sibling?.label && sibling.label !== sibling.text,
-  ).length;
-  const isInTermList =
-    entryCount >= Math.max(MIN_LIST_ENTRY_COUNT, siblings.length * MIN_LIST_ENTRY_SHARE);
-  return !isInTermList && listMentions(vocabulary, term.key).length === 1;
+  const entryCount = siblings.filter((other) => other?.label && other.label !== other.text).length;
+  return (
+    entryCount < Math.max(MIN_LIST_ENTRY_COUNT, siblings.length / 2) &&
+    listMentions(vocabulary, term.key).length === 1
+  );
 }

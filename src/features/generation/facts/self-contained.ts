@@ -35,7 +35,7 @@ const LIST_NOUNS = createWordSet(
 const POSITION_WORDS = createWordSet('above below earlier following previous');
 const DEMONSTRATIVES = createWordSet('that those such');
 const READER_PRONOUNS = createWordSet("we we'll we're you you'll you're you've");
-const SINGULAR_PRONOUNS = createWordSet('he her him his it she');
+const PRONOUNS = createWordSet('he her him his it she their they');
 const THIRD_PERSON_PRONOUNS = createWordSet('it they them');
 /** Words that place a sentence in a story or an argument that a question does not show. */
 const SEQUENCE_WORDS = createWordSet(`
@@ -103,11 +103,9 @@ function refersOutside(word: Word, index: number, words: readonly Word[]): boole
   if (word.text === ':' || word.text === 'e.g.') {
     return nextWord === undefined || isCapitalized(nextWord.text);
   }
-  if (word.lowercase === 'their' || word.lowercase === 'they') {
-    return !words.slice(0, index).some(canBePluralAntecedent);
+  if (PRONOUNS.has(word.lowercase)) {
+    return !words.slice(0, index).some((earlierWord) => canBeAntecedent(earlierWord, word));
   }
-  if (SINGULAR_PRONOUNS.has(word.lowercase))
-    return !words.slice(0, index).some(canBeSingularAntecedent);
   if (word.lowercase === 'example' || word.lowercase === 'instance') {
     return previousWord?.lowercase === 'for';
   }
@@ -124,15 +122,13 @@ function refersOutside(word: Word, index: number, words: readonly Word[]): boole
   return REFERENCES.has(word.lowercase);
 }
 
-function canBePluralAntecedent(word: Word): boolean {
+function canBeAntecedent(word: Word, { lowercase: pronoun }: Word): boolean {
+  if (/^(?:person|individual|someone|child|patient)/.test(word.text)) return true;
+  if (pronoun.startsWith('the')) return isPluralNoun(word.text) || hasTag(word, 'CCONJ', 'PROPN');
+  if (!isNoun(word) || isOneOf(word, MONTHS)) return false;
   return (
-    isPluralNoun(word.text) ||
-    hasTag(word, 'CCONJ', 'PROPN') ||
-    /^(?:person|individual|someone)/.test(word.text)
+    isCapitalized(word.text) ||
+    word.tag === 'PROPN' ||
+    (pronoun === 'it' && !isPluralNoun(word.text))
   );
-}
-
-function canBeSingularAntecedent(word: Word): boolean {
-  const isPlural = word.tag === 'NOUN' && !isCapitalized(word.text) && isPluralNoun(word.text);
-  return isNoun(word) && !isPlural && !isOneOf(word, MONTHS);
 }

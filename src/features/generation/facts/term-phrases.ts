@@ -8,6 +8,7 @@ import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
 export type TermPhrase = { term: Term; range: WordRange };
 
+const EXAMPLE_MARKERS = createWordSet('include includes including like such e.g. example examples');
 const PLACE_PREPOSITIONS = createWordSet('across at in near on');
 
 /** Lists the terms from `start` on. An "of" phrase stays whole where it is a term of its own. */
@@ -33,6 +34,11 @@ export function listTermPhrases(
     index = phrase?.range.end ?? shortRange?.end ?? index + 1;
   }
   return phrases;
+}
+
+/** Tells whether the phrase stands in an open list, after "such as" or "including". */
+export function isExample({ range }: TermPhrase, words: readonly Word[]): boolean {
+  return words.slice(0, range.start).some((word) => isOneOf(word, EXAMPLE_MARKERS));
 }
 
 /** The preposition before an unknown name shows what it names: "in Tromsø", "by Fridtjof Nansen". */

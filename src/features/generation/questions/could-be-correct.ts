@@ -19,7 +19,7 @@ import {
 import { areSiblings } from '@/features/generation/questions/similarity';
 import { OVERLAPPING_NAME_GROUPS } from '@/features/generation/terms/name-lists';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
-import { listMentions } from '@/features/generation/terms/vocabulary';
+import { listMentions, type Mention } from '@/features/generation/terms/vocabulary';
 import { containsPhrase } from '@/features/notes/find-passage';
 
 /** The share of a clue that the notes must also say of another term for that term to fit it. */
@@ -50,7 +50,8 @@ export function couldBeCorrect(fact: Fact, candidate: TermEntry, index: FactInde
       (mention) =>
         mention.position !== fact.sentence.position &&
         (coversClue(mention.stems, fact, MIN_SIGNIFICANT_STEM_COUNT) ||
-          listsAsKind(mention.stemText, term, fact)),
+          listsAsKind(mention.stemText, term, fact) ||
+          equatesInBrackets(mention, term, fact.term)),
     )
   );
 }
@@ -181,4 +182,10 @@ function listsAsKind(
     stemText.includes(` ${firstStem} `) &&
     KIND_NOUNS.some((noun) => stemText.includes(` ${getStem(noun)} of ${broaderTerm.key} `))
   );
+}
+
+/** "The windpipe (trachea)" gives one thing two names. */
+function equatesInBrackets({ text, stemText }: Mention, first: Term, second: Term): boolean {
+  const pairs = [` ${first.key} ${second.key} `, ` ${second.key} ${first.key} `];
+  return text.includes('(') && pairs.some((pair) => stemText.includes(pair));
 }

@@ -25,6 +25,7 @@ describe('buildMultipleChoice', () => {
       'A foil creates lift. Two types of foil are the rudder and the fin.',
       'Foil',
     ],
+    ['a name in brackets', 'The helm sits aft. Check the rudder (helm) daily.', 'Helm'],
     ['a narrower term', 'The spade rudder hangs from one shaft.', 'Spade rudder'],
     [
       'a term defined as a kind of the answer',

@@ -29,7 +29,7 @@ const GENERIC_NOUNS = createWordSet(`
 /** Words that make a phrase depend on its context, or a matter of opinion. */
 const VAGUE_MODIFIERS = createWordSet(`
   actual additional all another any bad best better big both certain corresponding different each
-  either entire every few fewer following former further given good greater her higher his important its
+  either entire every few fewer following former further given good great greater her higher his important its
   larger latter less main major many more most much my neither new next no other others our overall
   own particular possible previous remaining resulting same several similar single some such that
   their these this those typical usual various what whole wide your

@@ -17,7 +17,7 @@ import {
 import type { Sentence } from '@/features/notes/note-structure';
 
 /** A sentence as a sequence of stems. */
-type Mention = { position: number; stems: string[]; stemText: string };
+export type Mention = { position: number; text: string; stems: string[]; stemText: string };
 
 type PositionedSentence = Sentence & { node: OutlineNode; position: number; key: string };
 
@@ -104,9 +104,12 @@ export function occursInLowercase({ words }: Vocabulary, word: string): boolean 
   return words.has(word.toLowerCase());
 }
 
-function addMention({ mentionsByStem }: Vocabulary, { key, position }: PositionedSentence): void {
+function addMention(
+  { mentionsByStem }: Vocabulary,
+  { key, position, text }: PositionedSentence,
+): void {
   const stems = key.split(' ');
-  const mention = { position, stems, stemText: ` ${key} ` };
+  const mention = { position, text, stems, stemText: ` ${key} ` };
   for (const stem of new Set(stems)) {
     const mentions = mentionsByStem.get(stem);
     if (mentions) mentions.push(mention);

@@ -2,10 +2,14 @@ import { describeTerm } from '@/features/generation/facts/description';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { findGenus, opensWithOpinion } from '@/features/generation/facts/genus';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
-import { listTermPhrases, type TermPhrase } from '@/features/generation/facts/term-phrases';
+import {
+  isExample,
+  listTermPhrases,
+  type TermPhrase,
+} from '@/features/generation/facts/term-phrases';
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
-import { hasRelativeClause } from '@/features/generation/language/phrase-form';
+import { hasRelativeClause, isGerundPhrase } from '@/features/generation/language/phrase-form';
 import {
   findWordIndex,
   hasTag,
@@ -69,7 +73,7 @@ function readApposition(sentenceWords: readonly Word[], markIndex: number): Appo
     return null;
   }
 
-  const isGloss = mark === '—' && words[0]?.text.endsWith('ing');
+  const isGloss = mark === '—' && isGerundPhrase(words);
   return meaningStart !== null || isGloss
     ? { words, isPlural: false }
     : readQualifiedNounPhrase(words, end === sentenceWords.length);
@@ -88,11 +92,11 @@ function continuesAsList(
   [mark, nextWord, wordAfterNext]: readonly Word[],
   words: readonly Word[],
 ): boolean {
+  if (!isComma(mark)) return false;
   const nextItemStart =
-    nextWord?.tag === 'CCONJ' && !hasRelativeClause(words) ? wordAfterNext : nextWord;
+    nextWord?.text === 'and' && !hasRelativeClause(words) ? wordAfterNext : nextWord;
   return (
-    isComma(mark) &&
-    (hasTag(nextItemStart, 'NOUN', 'PROPN', 'ADJ') || /^an?$/.test(nextItemStart?.text ?? ''))
+    hasTag(nextItemStart, 'NOUN', 'PROPN', 'ADJ') || /^(?:an?|or)$/.test(nextItemStart?.text ?? '')
   );
 }
 
@@ -115,13 +119,16 @@ function readQualifiedNounPhrase(words: Word[], endsSentence: boolean): Appositi
 /** The apposition may instead sum up the clause, continue a list or describe an earlier noun. */
 function belongsToPhrase(
   apposition: Apposition,
-  { term, range }: TermPhrase,
+  phrase: TermPhrase,
   words: readonly Word[],
 ): boolean {
+  const { term, range } = phrase;
   const previousWord = words[range.start - 1];
   const followsOpeningPhrase =
     words[0]?.tag === 'ADP' && words.findIndex(isComma) === range.start - 1;
   const isListMember =
+    isExample(phrase, words) ||
+    previousWord?.text === ':' ||
     (isComma(previousWord) && !followsOpeningPhrase) ||
     (previousWord?.tag === 'CCONJ' && !isComma(words[range.start - 2]));
   return apposition.isPlural === term.isPlural && previousWord?.text !== 'of' && !isListMember;

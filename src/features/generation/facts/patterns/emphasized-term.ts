@@ -3,14 +3,14 @@ import { cutTerm } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
-import { countWords } from '@/features/generation/language/text';
+import { countWords, isCapitalized } from '@/features/generation/language/text';
 import { hasTag, isNoun } from '@/features/generation/language/word';
 import { isBodyNode } from '@/features/generation/outline/build-outline';
 import { splitLabel } from '@/features/generation/outline/labels';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 5.5;
-const MAX_TERM_WORD_COUNT = 4;
+const MAX_LOWERCASE_WORD_COUNT = 2;
 const MIN_CONTEXT_WORD_COUNT = 4;
 
 /** A sentence with a term in bold, italics or highlighter. Works in every language. */
@@ -22,13 +22,7 @@ export const matchEmphasizedTerm: FactPattern = (sentence, vocabulary) => {
     const phrase = text.slice(range.start, range.end);
     const term = readLabelTerm(phrase, vocabulary);
     const hasContext = countWords(text) - countWords(phrase) >= MIN_CONTEXT_WORD_COUNT;
-    if (
-      !term ||
-      !hasContext ||
-      countWords(phrase) > MAX_TERM_WORD_COUNT ||
-      isStress(phrase, sentence, vocabulary)
-    )
-      return [];
+    if (!term || !hasContext || isStress(phrase, sentence, vocabulary)) return [];
 
     const cloze = cutTerm(term, range, sentence);
     // English has better patterns for a noun, so here it only earns a multiple-choice question.
@@ -47,10 +41,12 @@ function isStatement(sentence: NoteSentence, { language }: Vocabulary): boolean 
     : isBodyNode(sentence.node) && !/[?:？：]$/.test(sentence.text);
 }
 
-/** Emphasis on a verb, an adverb or a stop word stresses it and marks no term. */
+/** Emphasis on a verb, a stop word or a long phrase stresses it and marks no term. */
 function isStress(phrase: string, { words }: NoteSentence, { language }: Vocabulary): boolean {
   const parts = phrase.split(' ');
   if (!language.isEnglish) return language.stopWords.has(parts[0]?.toLowerCase() ?? '');
+
+  if (parts.filter((part) => !isCapitalized(part)).length > MAX_LOWERCASE_WORD_COUNT) return true;
 
   const [firstWord, lastWord] = [parts[0], parts.at(-1)].map((part) =>
     words.find((word) => word.text === part),

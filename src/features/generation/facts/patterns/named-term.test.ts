@@ -22,6 +22,7 @@ describe('matchNamedTerm', () => {
 
   it.each([
     ['a description that is elsewhere', 'This stage is called the smolt.'],
+    ['a part of something unnamed', 'The wider end is called the stern.'],
     ['two names at once', 'Mars has two moons called Phobos and Deimos.'],
     ['"called" as an adjective', 'The value is passed to the called function.'],
     ['an item of a list given elsewhere', 'The second technique is called tacking.'],

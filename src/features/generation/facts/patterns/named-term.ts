@@ -64,9 +64,9 @@ function matchNameAt(
   }
 
   const term = createTermFromWords(words.slice(name.start, name.end), vocabulary);
-  if (isVagueTerm(term)) return null;
-
   const description = words.slice(0, cueIndex);
+  if (isVagueTerm(term) || isElliptical(description)) return null;
+
   const keptWords = canEndAtName(description, words[name.end]) ? words.slice(0, name.end) : words;
   const isPlainNaming = keptWords.length === name.end && words[cueIndex]?.text !== 'said';
   const isAdjective = term.article === '' && ADJECTIVE.test(term.text);
@@ -77,6 +77,12 @@ function matchNameAt(
     specificity: 'defining',
     score: SCORE - getContextPenalty(keptWords),
   };
+}
+
+/** "The wider end is called …" does not say of what. */
+function isElliptical(description: readonly Word[]): boolean {
+  const tags = description.map((word) => word.tag).filter((tag) => tag !== 'ADV');
+  return description[0]?.lowercase === 'the' && /^DET (?:ADJ )+NOUN AUX$/.test(tags.join(' '));
 }
 
 /** "Angle of attack" is one name, but in "the stem of the boat" only "stem" is. */

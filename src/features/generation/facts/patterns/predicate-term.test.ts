@@ -8,6 +8,12 @@ describe('matchPredicateTerm', () => {
     expect(matches).toContainEqual(['Bile is stored in the _____.', 'gallbladder']);
   });
 
+  it('ignores a sentence about an unnamed person', async () => {
+    expect(await applyPattern(matchPredicateTerm, 'For first mate, he chose John Gore.')).toEqual(
+      [],
+    );
+  });
+
   it('ignores an open list of examples', async () => {
     const matches = await applyPattern(matchPredicateTerm, 'Seabirds include gulls.');
 

@@ -2,14 +2,7 @@ import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { getContextPenalty, isHedgedOrNegated } from '@/features/generation/facts/self-contained';
 import { getStem } from '@/features/generation/language/text';
-import {
-  hasTag,
-  isComma,
-  isOneOf,
-  isPluralNoun,
-  joinWords,
-  type Word,
-} from '@/features/generation/language/word';
+import { hasTag, isOneOf, isPluralNoun, type Word } from '@/features/generation/language/word';
 import { createWordSet, MONTHS } from '@/features/generation/language/word-lists';
 import { createTerm } from '@/features/generation/terms/create-term';
 import type { Term } from '@/features/generation/terms/term';
@@ -22,18 +15,13 @@ const MAX_NUMBER_COUNT = 2;
 const APPROXIMATIONS = createWordSet('about almost approximately around nearly roughly to');
 const BOUNDS = createWordSet('above below between from least most over than under');
 const PRECISE_PERCENTAGE = /\.\d+%/;
-/** "Three types of …" counts the author's own list and teaches none of its items. */
-const COUNT_OF_KINDS = /^\w+ (?:\S+ ){0,2}(?:types|kinds|categories|ways|reasons|factors|rules)\b/;
 const PRONOUN_OR_CODE = /^(?:one|1|0\d*)$/i;
 
 /** A sentence that gives a number: "A spider has eight legs", "There are 88 keys on a piano". */
 export const matchQuantityStatement: FactPattern = ({ clauses }, vocabulary) =>
-  clauses.flatMap(({ words }) => {
+  clauses.flatMap(({ words, verbIndex }) => {
     const numbers = words.filter((word) => word.tag === 'NUM' && !word.text.endsWith('illion'));
-    // What follows the count would give it away.
-    const listsItsItems = words.some(
-      (word) => word.text === ':' || (isComma(word) && words[0]?.lowercase === 'there'),
-    );
+    const listsItsItems = words.some((word) => word.text === ':');
     if (words.length > MAX_CLAUSE_LENGTH || numbers.length > MAX_NUMBER_COUNT || listsItsItems) {
       return [];
     }
@@ -42,13 +30,13 @@ export const matchQuantityStatement: FactPattern = ({ clauses }, vocabulary) =>
       .filter((number) => isExactAmount(number, words))
       .flatMap((number): FactMatch[] => {
         const term = readQuantity(number, words, vocabulary);
-        if (!term) return [];
-
         const start = words.indexOf(number);
-        const isWeak =
-          isHedgedOrNegated(words) ||
-          PRECISE_PERCENTAGE.test(number.text) ||
-          COUNT_OF_KINDS.test(joinWords(words.slice(start)));
+        // The number in "the gap between two waves" or "one of two systems" is no fact.
+        const isIncidental =
+          !/\d/.test(number.text) && (start < verbIndex || words[start - 2]?.text === 'one');
+        if (!term || isIncidental) return [];
+
+        const isWeak = isHedgedOrNegated(words) || PRECISE_PERCENTAGE.test(number.text);
         return [
           {
             term,

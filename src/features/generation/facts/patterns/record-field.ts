@@ -18,7 +18,10 @@ export const matchRecordField: FactPattern = ({ node, index, text }, vocabulary)
 
   const subject = readLabelTerm(parent.label, vocabulary);
   const value = readValueTerm(description, vocabulary);
-  if (!subject || !value) return [];
+  const hasSeveralValues = parent.children.some(
+    (other) => other !== node && other.label === node.label,
+  );
+  if (!subject || !value || hasSeveralValues) return [];
 
   const source = { relatedSpan: parent.sentences[0], quote: `${parent.label} – ${text}` };
   if (isShortValue(description)) {
