@@ -89,6 +89,12 @@ describe('ruleBasedGenerator', () => {
     expect(await generateRound('See you on Monday! Bring this with you, please.')).toEqual([]);
   });
 
+  it('takes no topic from a typed sentence whose verb it misses', async () => {
+    const lines = [FACTS[0], 'spinnaker gybes wrong-foot novice crews', ...FACTS.slice(1)];
+
+    expect(uniq((await generateRound(lines.join('\n'))).map(({ topic }) => topic))).toEqual([null]);
+  });
+
   it('asks nothing about the footers of slides', async () => {
     const slides = [2, 3, 4, 5].map((page) => `Tides\n\nSailing 101 | ${page}`);
 

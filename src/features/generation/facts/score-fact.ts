@@ -12,7 +12,7 @@ import { isOneOf, joinWords } from '@/features/generation/language/word';
 import { createWordSet } from '@/features/generation/language/word-lists';
 import { listYears } from '@/features/generation/terms/dates';
 import { isNumericTerm, isProperName } from '@/features/generation/terms/term';
-import { listMentions } from '@/features/generation/terms/vocabulary';
+import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
 /** A fact that scores less is never asked. */
 export const MIN_FACT_SCORE = 3;

@@ -17,6 +17,7 @@ import {
   type Word,
 } from '@/features/generation/language/word';
 import {
+  AMBIGUOUS_VERBS,
   createWordSet,
   FINITE_AUXILIARIES,
   RELATIVE_WORDS,
@@ -63,6 +64,9 @@ function isMainVerb(word: Word, index: number, words: readonly Word[]): boolean 
   if (isAuxiliary) return true;
 
   const rest = words.slice(index + 1);
+  // "magnetic forces act" has an adjective and a noun before its verb, whatever their tags.
+  const followsAdjective = /...(?:ic|ous)$/.test(subject.at(-1)?.text ?? '');
+  if (followsAdjective && isAmbiguousVerb(word) && isOneOf(rest[0], AMBIGUOUS_VERBS)) return false;
   if (isGerund(word) || describesNoun(word, rest[0]) || precedesOwnVerb(word, rest)) return false;
   return isPastTense(word) || agreesWithSubject(word, subject);
 }

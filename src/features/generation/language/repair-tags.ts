@@ -3,6 +3,7 @@ import type { PartOfSpeech } from 'wink-nlp';
 import { isCapitalized } from '@/features/generation/language/text';
 import { hasTag, type Word } from '@/features/generation/language/word';
 import { ARTICLES, createWordSet } from '@/features/generation/language/word-lists';
+import { FIRST_NAMES } from '@/features/generation/terms/name-lists';
 
 const OPEN_CLASS_TAGS: ReadonlySet<PartOfSpeech> = new Set(['ADJ', 'VERB', 'INTJ', 'X']);
 
@@ -15,7 +16,8 @@ const NOUN_LIKE_ADJECTIVES = createWordSet(`
 export function repairTags(words: readonly Word[]): Word[] {
   return words.map((word, index) => {
     const previousWord = words[index - 1];
-    if (!previousWord || !OPEN_CLASS_TAGS.has(word.tag)) return word;
+    if (!OPEN_CLASS_TAGS.has(word.tag)) return word;
+    if (!previousWord) return FIRST_NAMES.has(word.lowercase) ? { ...word, tag: 'PROPN' } : word;
     if (
       isCapitalized(word.text) &&
       previousWord.tag !== 'PUNCT' &&

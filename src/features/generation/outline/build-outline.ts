@@ -23,6 +23,7 @@ const TITLE_RANK = 1;
 const PLAIN_HEADING_RANK = 7;
 const BODY_RANK = 10;
 const MAX_HEADING_WORD_COUNT = 14;
+const MIN_STATEMENT_WORD_COUNT = 5;
 /** The first heading of longer notes usually covers only their first chapter. */
 const MAX_TITLED_BLOCK_COUNT = 150;
 
@@ -38,8 +39,11 @@ export async function buildOutline(
     const previousNode = nodes[index - 1];
     const canBeHeading =
       (!hasMarkedHeadings || isEmphasizedLine(block)) && index < blocks.length - 1;
-    const isAnswer = isQuestionNode(previousNode);
-    const isHeading = canBeHeading && !isAnswer && isPlainHeading(block) && !isStatement(block);
+    const isHeading =
+      canBeHeading &&
+      !continuesText(block, previousNode) &&
+      isPlainHeading(block) &&
+      !isStatement(block);
     const canBeTitle = index === 0 && blocks.length <= MAX_TITLED_BLOCK_COUNT;
     const node = createNode(
       isHeading ? toHeading(block, canBeTitle) : toTableHeader(block, previousNode),
@@ -63,6 +67,16 @@ export function listAncestors(node: OutlineNode): OutlineNode[] {
 
 export function isBodyNode({ kind }: OutlineNode): boolean {
   return kind === 'paragraph' || kind === 'listItem';
+}
+
+/** True for the answer to a question, and for a long line among others with no full stop. */
+function continuesText({ sentences: [sentence] }: Block, previousNode?: OutlineNode): boolean {
+  const text = sentence?.text ?? '';
+  const followsOpenLine = previousNode?.kind === 'paragraph' && /\w$/.test(previousNode.text);
+  return (
+    isQuestionNode(previousNode) ||
+    (followsOpenLine && countWords(text) >= MIN_STATEMENT_WORD_COUNT && !isTitleCase(text))
+  );
 }
 
 function isQuestionNode(node: OutlineNode | null | undefined): boolean {

@@ -19,7 +19,8 @@ const BUILDERS: Record<QuestionType, QuestionBuilder> = {
   short: buildShortAnswer,
 };
 
-const MIN_QUESTION_SCORES = { unique: 3.5, defining: 3.5, descriptive: 4 };
+const MIN_QUESTION_SCORE = 3.5;
+const MIN_DESCRIPTIVE_QUESTION_SCORE = 4;
 const MAX_SHORT_LIST_SENTENCE_COUNT = 15;
 const MAX_FACTS_PER_PASSAGE = 6;
 
@@ -35,11 +36,9 @@ export function buildCandidate(
     if (fact.types?.includes(type) === false || revealsOwnAnswer(fact)) continue;
 
     const candidate = BUILDERS[type](fact, index);
-    if (
-      !candidate ||
-      candidate.score <= Math.max(best?.score ?? -Infinity, getMinScore(fact, type, index))
-    )
-      continue;
+    const minScore: number = best?.score ?? getMinScore(fact, type, index);
+    if (!candidate || candidate.score <= minScore) continue;
+
     const pageText = pages.get(fact.span.pageIndex)?.text ?? '';
     if (findQuestionFault(candidate.question, pageText) === null) best = candidate;
   }
@@ -49,5 +48,6 @@ export function buildCandidate(
 function getMinScore(fact: Fact, type: QuestionType, profile: NotesProfile): number {
   // In a dozen typed sentences, an easy question is better than a sentence left unasked.
   const isShortList = profile.isFactList && profile.sentenceCount <= MAX_SHORT_LIST_SENTENCE_COUNT;
-  return isShortList && type === 'mcq' ? -Infinity : MIN_QUESTION_SCORES[fact.specificity];
+  if (isShortList) return type === 'mcq' ? -Infinity : MIN_QUESTION_SCORE;
+  return fact.specificity === 'descriptive' ? MIN_DESCRIPTIVE_QUESTION_SCORE : MIN_QUESTION_SCORE;
 }

@@ -1,14 +1,6 @@
-import { intersection } from 'es-toolkit';
-
 import type { Fact } from '@/features/generation/facts/fact';
-import { hasInitials } from '@/features/generation/language/acronyms';
 import { hasOppositeStem } from '@/features/generation/language/opposites';
-import {
-  areStemsRelated,
-  getPhraseKey,
-  getStem,
-  listContentStems,
-} from '@/features/generation/language/text';
+import { getStem } from '@/features/generation/language/text';
 import { listAncestors } from '@/features/generation/outline/build-outline';
 import {
   findEntry,
@@ -17,8 +9,8 @@ import {
   type TermEntry,
 } from '@/features/generation/questions/fact-index';
 import { areSiblings } from '@/features/generation/questions/similarity';
-import { OVERLAPPING_NAME_GROUPS } from '@/features/generation/terms/name-lists';
-import { isNumericTerm, type Term } from '@/features/generation/terms/term';
+import { areOverlappingTerms, listTermKeys } from '@/features/generation/terms/overlapping-terms';
+import type { Term } from '@/features/generation/terms/term';
 import { listMentions, type Mention } from '@/features/generation/terms/vocabulary';
 import { containsPhrase } from '@/features/notes/find-passage';
 
@@ -29,8 +21,9 @@ const CONFLICTING_SHARE = { unique: 1, defining: 0.6, descriptive: 0.5 };
 const MIN_SIGNIFICANT_STEM_COUNT = 3;
 
 const MAX_BRIEF_ENTRY_STEM_COUNT = 4;
-const MIN_PHRASE_OVERLAP_SHARE = 0.25;
-const KIND_NOUNS = ['type', 'kind', 'form', 'class'];
+/** A definition names its term's kind within its first words. */
+const GENUS_STEM_COUNT = 3;
+const KIND_STEMS = ['type', 'kind', 'form', 'class'].map(getStem);
 
 /** Tells whether anything in the notes suggests that `candidate` also answers `fact`. */
 export function couldBeCorrect(fact: Fact, candidate: TermEntry, index: FactIndex): boolean {
@@ -39,39 +32,16 @@ export function couldBeCorrect(fact: Fact, candidate: TermEntry, index: FactInde
   const { term } = candidate.fact;
   const minSharedCount = fact.specificity === 'descriptive' ? 1 : MIN_SIGNIFICANT_STEM_COUNT;
   const answerFacts = findEntry(index, fact, fact.term.key)?.facts ?? [];
+  const otherMentions = listMentions(index.vocabulary, term.key).filter(
+    ({ position }) => position !== fact.sentence.position,
+  );
   return (
     isNamedBeside(fact, candidate) ||
-    candidate.facts.some(
-      (other) => coversClue(other.clueStems, fact, minSharedCount) || isKindOf(other, fact.term),
-    ) ||
-    answerFacts.some((other) => isKindOf(other, term) || hasAlias(other, term)) ||
-    candidate.facts.some((other) => hasAlias(other, fact.term)) ||
-    listMentions(index.vocabulary, term.key).some(
-      (mention) =>
-        mention.position !== fact.sentence.position &&
-        (coversClue(mention.stems, fact, MIN_SIGNIFICANT_STEM_COUNT) ||
-          listsAsKind(mention.stemText, term, fact) ||
-          equatesInBrackets(mention, term, fact.term)),
-    )
-  );
-}
-
-/** True for aliases, and for a broader and a narrower term: "cell" and "nerve cell". */
-export function areOverlappingTerms(first: Term, second: Term): boolean {
-  if (isNumericTerm(first)) return first.key === second.key;
-  if (hasInitials(first.text, second.text) || hasInitials(second.text, first.text)) return true;
-  const nameGroup = OVERLAPPING_NAME_GROUPS.find((group) =>
-    group.includes(first.text.toLowerCase()),
-  );
-  if (nameGroup?.includes(second.text.toLowerCase())) return true;
-  if (first.kind === 'phrase') {
-    const [firstStems, secondStems] = [listContentStems(first.text), listContentStems(second.text)];
-    const shorterCount = Math.min(firstStems.length, secondStems.length);
-    return intersection(firstStems, secondStems).length >= shorterCount * MIN_PHRASE_OVERLAP_SHARE;
-  }
-  const secondKeys = listKeys(second);
-  return listKeys(first).some((key) =>
-    secondKeys.some((other) => isNarrowerKey(key, other) || isNarrowerKey(other, key)),
+    candidate.facts.some((other) => coversClue(other.clueStems, fact, minSharedCount)) ||
+    candidate.facts.some((other) => isKindOrAliasOf(other, fact.term)) ||
+    answerFacts.some((other) => isKindOrAliasOf(other, term)) ||
+    otherMentions.some(({ stems }) => coversClue(stems, fact, MIN_SIGNIFICANT_STEM_COUNT)) ||
+    otherMentions.some((mention) => relatesTerms(mention, fact, term))
   );
 }
 
@@ -92,30 +62,6 @@ function isContrastedEntry(fact: Fact, { facts }: TermEntry): boolean {
   );
 }
 
-function hasAlias({ term }: Fact, alias: Term): boolean {
-  return listKeys(term).includes(alias.key);
-}
-
-function listKeys({ key, aliases }: Term): string[] {
-  return [key, ...aliases.map(getPhraseKey)];
-}
-
-/** "nerve cell" narrows "cell", "honeybee" narrows "bee" and "magnetic field" narrows "magnet". */
-function isNarrowerKey(key: string, broaderKey: string): boolean {
-  const stems = key.split(' ');
-  if (
-    broaderKey.split(' ').every((stem) => stems.includes(stem)) ||
-    (broaderKey.length > 2 && key.endsWith(broaderKey))
-  ) {
-    return true;
-  }
-  return (
-    !broaderKey.includes(' ') &&
-    stems.length > 1 &&
-    stems.some((stem) => areStemsRelated(stem, broaderKey))
-  );
-}
-
 function containsKey(outerKey: string, innerKey: string): boolean {
   return ` ${outerKey} `.includes(` ${innerKey} `);
 }
@@ -129,7 +75,7 @@ function isNamedBeside(fact: Fact, candidate: TermEntry): boolean {
   if (candidate.fact.termStems.every((stem) => fact.clueStems.includes(stem))) return true;
   return (
     !isContrasted &&
-    listKeys(candidate.fact.term).some((key) => containsKey(fact.sentence.key, key))
+    listTermKeys(candidate.fact.term).some((key) => containsKey(fact.sentence.key, key))
   );
 }
 
@@ -147,15 +93,13 @@ function coversClue(
 }
 
 /** "The aorta is the largest artery" and a bullet under "Arteries" both make a kind of artery. */
-function isKindOf(fact: Fact, broaderTerm: Term): boolean {
-  const { category } = fact.term;
-  if (category && broaderTerm.key === getStem(category)) return true;
-  if (
-    fact.specificity === 'defining' &&
-    containsKey(fact.clueStems.slice(0, 3).join(' '), broaderTerm.key)
-  ) {
-    return true;
-  }
+function isKindOrAliasOf(fact: Fact, broaderTerm: Term): boolean {
+  const { term, specificity, clueStems } = fact;
+  if ([getStem(term.category ?? ''), ...listTermKeys(term)].includes(broaderTerm.key)) return true;
+
+  const genusKey = clueStems.slice(0, GENUS_STEM_COUNT).join(' ');
+  if (specificity === 'defining' && containsKey(genusKey, broaderTerm.key)) return true;
+
   // A passing mention under a heading says nothing about what the term is.
   return (
     fact.score > 0 &&
@@ -172,20 +116,17 @@ export function hasAlternativeAnswer(fact: Fact, index: FactIndex): boolean {
   );
 }
 
-/** "Two types of blood vessel: veins and …" makes a vein a kind of blood vessel. */
-function listsAsKind(
-  stemText: string,
-  broaderTerm: Term,
-  { termStems: [firstStem] }: Fact,
+/** True for "two types of vessel: veins and …" and for "the windpipe (trachea)". */
+function relatesTerms(
+  { text, stemText }: Mention,
+  { term, termStems }: Fact,
+  other: Term,
 ): boolean {
-  return (
-    stemText.includes(` ${firstStem} `) &&
-    KIND_NOUNS.some((noun) => stemText.includes(` ${getStem(noun)} of ${broaderTerm.key} `))
+  const areAdjacent = [`${term.key} ${other.key}`, `${other.key} ${term.key}`].some((pair) =>
+    containsKey(stemText, pair),
   );
-}
+  if (areAdjacent && text.includes('(')) return true;
 
-/** "The windpipe (trachea)" gives one thing two names. */
-function equatesInBrackets({ text, stemText }: Mention, first: Term, second: Term): boolean {
-  const pairs = [` ${first.key} ${second.key} `, ` ${second.key} ${first.key} `];
-  return text.includes('(') && pairs.some((pair) => stemText.includes(pair));
+  const listsKinds = KIND_STEMS.some((stem) => containsKey(stemText, `${stem} of ${other.key}`));
+  return listsKinds && containsKey(stemText, termStems[0] ?? '');
 }

@@ -1,8 +1,5 @@
 import type { Fact } from '@/features/generation/facts/fact';
-import {
-  areOverlappingTerms,
-  couldBeCorrect,
-} from '@/features/generation/questions/could-be-correct';
+import { couldBeCorrect } from '@/features/generation/questions/could-be-correct';
 import {
   findEntry,
   listNearbyEntries,
@@ -12,6 +9,7 @@ import {
 import { MIN_SIBLING_SIMILARITY, rateSimilarity } from '@/features/generation/questions/similarity';
 import { listSupplementaryTerms } from '@/features/generation/questions/supplementary-terms';
 import { matchNumber } from '@/features/generation/terms/inflect-term';
+import { areOverlappingTerms } from '@/features/generation/terms/overlapping-terms';
 import type { Term } from '@/features/generation/terms/term';
 import { listMentions } from '@/features/generation/terms/vocabulary';
 import { containsPhrase } from '@/features/notes/find-passage';
@@ -69,7 +67,9 @@ function rankCandidates(fact: Fact, index: FactIndex): Distractor[] {
   const entries = listNearbyEntries(index, fact);
   const broadKeys = listBroadKeys(entries);
   const siblings = entries
-    .filter((entry) => canDistract(entry, fact, index) && !broadKeys.has(entry.fact.term.key))
+    .filter(
+      (entry) => isUsableDistractor(entry, fact, index) && !broadKeys.has(entry.fact.term.key),
+    )
     .map(({ fact: sibling }) => {
       const term = matchNumber(sibling.term, fact.term, index.vocabulary);
       const similarity = rateSimilarity(fact, sibling, term) + random() * SIMILARITY_JITTER;
@@ -88,18 +88,15 @@ function rankCandidates(fact: Fact, index: FactIndex): Distractor[] {
 
 /** Notes that define "spring tide" use "tide" for a family, to which the answer may belong. */
 function listBroadKeys(entries: readonly TermEntry[]): Set<string> {
-  const compounds = entries.filter(
-    ({ fact, importance }) =>
-      importance === 'key' &&
-      fact.term.text.includes(' ') &&
-      !fact.term.text.includes(' of ') &&
-      fact.term.kind !== 'person' &&
-      fact.term.kind !== 'place',
-  );
-  return new Set(compounds.map(({ fact }) => fact.termStems.at(-1) ?? ''));
+  const compounds = entries
+    .flatMap(({ fact, importance }) =>
+      importance === 'key' && fact.term.kind !== 'place' ? fact : [],
+    )
+    .filter(({ term }) => term.text.includes(' ') && !term.text.includes(' of '));
+  return new Set(compounds.map(({ termStems }) => termStems.at(-1) ?? ''));
 }
 
-function canDistract(
+function isUsableDistractor(
   { fact: sibling, importance }: TermEntry,
   fact: Fact,
   { isFactList, vocabulary }: FactIndex,

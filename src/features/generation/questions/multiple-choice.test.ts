@@ -45,6 +45,13 @@ describe('buildMultipleChoice', () => {
     expect((await findQuestion(text, 'Cations')).options).toContain('Anions');
   });
 
+  it('offers the other brief entries of a list, however alike their words', async () => {
+    const text =
+      'Sirocco: warm and dry\nMonsoon: warm and wet\nMistral: cold and dry\nSquall: cold and wet';
+
+    expect((await findQuestion(text, 'Sirocco')).options).toContain('Monsoon');
+  });
+
   it('does not offer the name of a family that the answer may belong to', async () => {
     const text = `Tide: the rise and fall of the sea
 Spring tide: the widest range of the month

@@ -58,13 +58,8 @@ export const buildMultipleChoice: QuestionBuilder = (fact, index) => {
       answer,
       acceptedAnswers: [answer],
       explanation: explainFact(fact),
-      optionExplanations: distractors.flatMap((distractor) =>
-        distractor.fact
-          ? {
-              option: formatOption(distractor.term),
-              explanation: explainDistractor(distractor.fact),
-            }
-          : [],
+      optionExplanations: distractors.flatMap(({ term, fact: source }) =>
+        source ? { option: formatOption(term), explanation: explainDistractor(source) } : [],
       ),
       generator: 'ruleBased',
     },
@@ -79,13 +74,9 @@ function showsNumber({ question, frame }: Fact): boolean {
 }
 
 function fitsArticle(term: Term, answer: Term): boolean {
-  if (answer.article === 'the' && (term.kind === 'concept' || term.kind === 'modifier')) {
-    return true;
-  }
-  return (
-    term.kind === 'modifier' ||
-    neutralizeArticle(term.article) === neutralizeArticle(answer.article)
-  );
+  if (term.kind === 'modifier') return true;
+  if (term.kind === 'concept' && answer.article === 'the') return true;
+  return neutralizeArticle(term.article) === neutralizeArticle(answer.article);
 }
 
 function rateDistractors(fact: Fact, distractors: readonly Distractor[]): number {

@@ -15,7 +15,7 @@ describe('buildShortAnswer', () => {
   it.each([
     ['is longer than four words', 'Law of the open sea lanes: a treaty on passage between oceans'],
     ['occurs in its own definition', 'Tide: the rise of the tide twice a day'],
-    ['has a rival in the notes', 'Gulls eat small fish.\nTerns eat small fish.'],
+    ['has an alternative in the notes', 'Gulls eat small fish.\nTerns eat small fish.'],
   ])('does not ask for a term that %s', async (_, text) => {
     const answers = (await listCandidates(text, 'short')).map(({ answer }) => answer);
 

@@ -1,10 +1,12 @@
 import { uniq } from 'es-toolkit';
 
+import type { Fact } from '@/features/generation/facts/fact';
 import { countWords } from '@/features/generation/language/text';
 import { NUMBER_WORDS } from '@/features/generation/language/word-lists';
 import { getRevealedShare } from '@/features/generation/questions/answer-cues';
 import type { QuestionBuilder } from '@/features/generation/questions/candidate';
 import { hasAlternativeAnswer } from '@/features/generation/questions/could-be-correct';
+import type { FactIndex } from '@/features/generation/questions/fact-index';
 import { findTopic } from '@/features/generation/questions/topic';
 import { explainFact, formatPrompt } from '@/features/generation/questions/wording';
 import { findSurname } from '@/features/generation/terms/name-lists';
@@ -23,28 +25,15 @@ export const buildShortAnswer: QuestionBuilder = (fact, index) => {
   const wordCount = countWords(term.text);
   const prompt = formatPrompt(fact, term.article);
   const hasOneSpelling = term.kind !== 'date' && term.kind !== 'phrase';
-  if (
-    !prompt ||
-    !hasOneSpelling ||
-    wordCount > MAX_SHORT_ANSWER_WORD_COUNT ||
-    hasAlternativeAnswer(fact, index)
-  ) {
-    return null;
-  }
+  if (!prompt || !hasOneSpelling || wordCount > MAX_SHORT_ANSWER_WORD_COUNT) return null;
 
-  // In prose, a description fits more things than the one that the sentence is about.
-  const isDescriptive = fact.specificity === 'descriptive';
-  if (isDescriptive && !index.isFactList && term.kind !== 'person') return null;
-  if (
-    (isDescriptive && fact.score < MIN_DESCRIPTIVE_SCORE) ||
-    getRevealedShare(term, fact) > MAX_REVEALED_SHARE
-  )
-    return null;
+  const revealedShare = getRevealedShare(term, fact);
+  if (revealedShare > MAX_REVEALED_SHARE || !hasOneAnswer(fact, index)) return null;
 
   const penalty =
-    (isDescriptive || fact.isRemark ? OPEN_CLUE_PENALTY : 0) +
+    (fact.specificity === 'descriptive' || fact.isRemark ? OPEN_CLUE_PENALTY : 0) +
     Math.max(0, wordCount - 2) * PENALTY_PER_EXTRA_WORD +
-    WORD_CUE_PENALTY * getRevealedShare(term, fact);
+    WORD_CUE_PENALTY * revealedShare;
   return {
     fact,
     score: fact.score - penalty,
@@ -62,6 +51,13 @@ export const buildShortAnswer: QuestionBuilder = (fact, index) => {
     },
   };
 };
+
+function hasOneAnswer(fact: Fact, index: FactIndex): boolean {
+  // In prose, a description fits more things than the one that the sentence is about.
+  const isSpecific =
+    fact.score >= MIN_DESCRIPTIVE_SCORE && (index.isFactList || fact.term.kind === 'person');
+  return (fact.specificity !== 'descriptive' || isSpecific) && !hasAlternativeAnswer(fact, index);
+}
 
 function listOtherSpellings({ kind, text }: Term): string[] {
   switch (kind) {

@@ -128,7 +128,7 @@ function belongsToPhrase(
     words[0]?.tag === 'ADP' && words.findIndex(isComma) === range.start - 1;
   const isListMember =
     isExample(phrase, words) ||
-    previousWord?.text === ':' ||
+    /^[:—]$/.test(previousWord?.text ?? '') ||
     (isComma(previousWord) && !followsOpeningPhrase) ||
     (previousWord?.tag === 'CCONJ' && !isComma(words[range.start - 2]));
   return apposition.isPlural === term.isPlural && previousWord?.text !== 'of' && !isListMember;

@@ -17,6 +17,12 @@ describe('matchSubjectStatement', () => {
       'Roald Amundsen',
     ],
     [
+      'a name that looks like a verb',
+      'Alfred the Great built a navy.',
+      'Who built a navy?',
+      'Alfred the Great',
+    ],
+    [
       'a pronoun after a definition',
       'Kelp is a brown seaweed. It shelters young fish.',
       'What shelters young fish?',

@@ -1,0 +1,46 @@
+import { intersection } from 'es-toolkit';
+
+import { hasInitials } from '@/features/generation/language/acronyms';
+import {
+  areStemsRelated,
+  getPhraseKey,
+  listContentStems,
+} from '@/features/generation/language/text';
+import { OVERLAPPING_NAME_GROUPS } from '@/features/generation/terms/name-lists';
+import { isNumericTerm, type Term } from '@/features/generation/terms/term';
+
+const MIN_PHRASE_OVERLAP_SHARE = 0.25;
+
+/** True for aliases, and for a broader and a narrower term: "cell" and "nerve cell". */
+export function areOverlappingTerms(first: Term, second: Term): boolean {
+  if (isNumericTerm(first)) return first.key === second.key;
+  if (hasInitials(first.text, second.text) || hasInitials(second.text, first.text)) return true;
+
+  const names = [first.text.toLowerCase(), second.text.toLowerCase()];
+  if (OVERLAPPING_NAME_GROUPS.some((group) => names.every((name) => group.includes(name))))
+    return true;
+  if (first.kind === 'phrase') {
+    const [firstStems, secondStems] = [listContentStems(first.text), listContentStems(second.text)];
+    const shorterCount = Math.min(firstStems.length, secondStems.length);
+    return intersection(firstStems, secondStems).length >= shorterCount * MIN_PHRASE_OVERLAP_SHARE;
+  }
+
+  const secondKeys = listTermKeys(second);
+  return listTermKeys(first).some((key) =>
+    secondKeys.some((other) => isNarrowerKey(key, other) || isNarrowerKey(other, key)),
+  );
+}
+
+export function listTermKeys({ key, aliases }: Term): string[] {
+  return [key, ...aliases.map(getPhraseKey)];
+}
+
+/** "nerve cell" narrows "cell", "honeybee" narrows "bee" and "magnetic field" narrows "magnet". */
+function isNarrowerKey(key: string, broaderKey: string): boolean {
+  const [stems, broaderStems] = [key.split(' '), broaderKey.split(' ')];
+  if (broaderStems.every((stem) => stems.includes(stem))) return true;
+  if (broaderKey.length > 2 && key.endsWith(broaderKey)) return true;
+
+  const isCompoundOfOneWord = stems.length > 1 && broaderStems.length === 1;
+  return isCompoundOfOneWord && stems.some((stem) => areStemsRelated(stem, broaderKey));
+}
