@@ -55,7 +55,7 @@ const REWRITES: [RegExp, (content: string) => string][] = [
   [/\$(?=\S)([^$]{1,300})(?<=\S)\$(?!\d)/g, renderFormula],
   [/\\\((.{1,300}?)\\\)/g, renderFormula],
   [/&(#?\w{2,8});/g, (name) => ENTITIES.get(name) ?? ' '],
-  [/([\uD83C-\uD83E][\uDC00-\uDFFF]|[\u2600-\u2793\u2B50])/g, () => ''], // emoji
+  [/([\uD83C-\uD83E][\uDC00-\uDFFF]|[\u23E9-\u23FA\u2600-\u2793\u2B50])/g, () => ''], // emoji
   [/(\uFE0F|\u200B|\u200D|\u00AD)/g, () => ''], // invisible characters
 ];
 

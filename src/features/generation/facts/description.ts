@@ -45,6 +45,7 @@ const PAGE_REFERENCES = [
   /\b(?:as follows|the following|figure|see \w+|same as|another (?:word|name)|link to|these)\b/i,
   /\b(?:on|of|to|in|for|with) (?:this|that)\b/i,
   /^(?:e\.?g|i\.e|ex|for example|this|also|and|or|but|yes|(?:al)?though|try|he|she)\b/i,
+  /^(?:z\. ?B|p\. ?e[jx])\./i, // "e.g." in German, Spanish and French
   /^\(|(?:above|below|\?)$/,
   /: .*: .*: /,
   / (?:the|an?|and|or|your|its|their|that|which|than)$/,

@@ -39,11 +39,11 @@ const PRONOUNS = createWordSet('he her him his it she their they');
 const THIRD_PERSON_PRONOUNS = createWordSet('it they them');
 /** Words that place a sentence in a story or an argument that a question does not show. */
 const SEQUENCE_WORDS = createWordSet(`
-  afterwards again already currently later now soon still subsequently then today
+  afterwards again already currently later now soon still subsequently then today would
 `);
 const COMMENT_WORDS = createWordSet(`
   another barely certainly crucial else even extremely important may might other popular quite really same some
-  too will would
+  too will
 `);
 const WORD_PENALTIES = [
   { wordSet: SEQUENCE_WORDS, penalty: 2.5 },

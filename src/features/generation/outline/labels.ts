@@ -75,7 +75,10 @@ export function isAttributeLabel(label: string): boolean {
 /** Drops numbering and the closing colon: "2.1 Enzymes:" gives "Enzymes". */
 export function cleanLabel(label: string): string {
   return label
-    .replace(/^(?:[A-Z]?\d*(?:\.\d+)+\.?|\d{1,2}[.)]|\d(?= [A-Z]\w+ [A-Z])|[IVX]+\.) +/, '')
+    .replace(
+      /^(?:[A-Z]?\d*(?:\.\d+)+\.?|\d{1,2}[.)]|\d(?= [A-Z]\w+ [A-Z])|[IVX]+\.|[-–]) +(?:[-–] )?/,
+      '',
+    )
     .replace(/^(?:chapter|lecture|unit|week|part|section|topic|domain) \d+ ?[:.–—-] /i, '')
     .replace(/ ?[.:：–—-]$/, '');
 }

@@ -72,11 +72,10 @@ function isNamedBeside(fact: Fact, candidate: TermEntry): boolean {
     fact.sentence.clauses.length > 1 &&
     candidate.fact.sentence === fact.sentence &&
     candidate.fact.pattern === fact.pattern;
-  if (candidate.fact.termStems.every((stem) => fact.clueStems.includes(stem))) return true;
-  return (
-    !isContrasted &&
-    listTermKeys(candidate.fact.term).some((key) => containsKey(fact.sentence.key, key))
-  );
+  const { term, termStems } = candidate.fact;
+  const nameStems = term.kind === 'person' ? termStems.slice(-1) : termStems;
+  if (nameStems.every((stem) => fact.clueStems.includes(stem))) return true;
+  return !isContrasted && listTermKeys(term).some((key) => containsKey(fact.sentence.key, key));
 }
 
 function coversClue(

@@ -90,7 +90,13 @@ function rateKinds(answer: Term, candidate: Term): number {
 }
 
 function rateKindMismatch(terms: readonly Term[]): number {
-  if (terms.some(({ kind, category }) => kind === 'name' && category === null)) {
+  // An unclassified name may be anything, except a person where it takes an article.
+  const hasPerson = terms.some(({ kind }) => kind === 'person');
+  if (
+    terms.some(
+      ({ kind, category, article }) => kind === 'name' && !category && !(article && hasPerson),
+    )
+  ) {
     return WEIGHTS.possiblyOtherKind;
   }
   return terms.every(({ kind }) => kind === 'name' || kind === 'place')

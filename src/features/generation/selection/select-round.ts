@@ -49,6 +49,7 @@ function isOverused({ term, specificity }: Fact, picks: readonly Candidate[]): b
 /** Tells whether the two ask one fact or one typed answer, or one all but states the other. */
 function isRedundant({ fact, question }: Candidate, pick: Candidate): boolean {
   if (fact.sentence === pick.fact.sentence || fact.quote === pick.fact.quote) return true;
+  if (question.prompt === pick.question.prompt) return true;
 
   const areBothShort = question.type === 'short' && pick.question.type === 'short';
   return (

@@ -17,7 +17,7 @@ const GENERIC_NOUNS = createWordSet(`
   ability action activity adult advantage aim amount animal answer approach area aspect author basis
   benefit body bottom case category cause center centre change chapter choice component concept
   condition content country course day detail difference direction disadvantage effect end event
-  example fact factor feature figure focus form goal group high human idea individual information
+  example fact factor feature field figure focus form goal group high human idea individual information
   instance issue item job key kind lecture level life list location lot low majority material method
   model name need number object one option order organism other outcome page part people period
   person piece place plant point possibility presence problem process purpose question reason rest

@@ -112,9 +112,11 @@ function isDefining(definition: readonly Word[]): boolean {
     hasTag(definition[commaIndex - 1], 'ADJ') ? commaIndex + 1 : 0,
   );
   const qualifier = genus && definition[genus.end];
-  if (!qualifier || opensWithOpinion(definition)) return false;
+  // The tagger takes the adjective of "is proportional to …" for a noun.
+  const isAdjective = /^\w+(?:al|ent) (?:to|on) /.test(joinWords(definition));
+  if (!qualifier || isAdjective || opensWithOpinion(definition)) return false;
   const startsAction = qualifier.tag === 'CCONJ' && hasTag(definition[genus.end + 1], 'VERB');
-  return !startsAction && qualifier.tag !== 'PUNCT' && qualifier.text !== 'because';
+  return !startsAction && qualifier.tag !== 'PUNCT' && !/^(?:because|if)$/.test(qualifier.text);
 }
 
 /** The "and is found …" of "X is a cell that … and is found …" is no part of the definition. */

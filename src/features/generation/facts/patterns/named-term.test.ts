@@ -11,6 +11,12 @@ describe('matchNamedTerm', () => {
       'sheet',
     ],
     [
+      'a quoted name beside another quote',
+      'A sail called the “jib” is the “engine” upwind.',
+      'A sail called the _____ is the engine upwind.',
+      'jib',
+    ],
+    [
       'a name inside the sentence',
       'Fish breathe through organs called gills.',
       'Fish breathe through organs called _____.',

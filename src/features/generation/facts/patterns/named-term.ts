@@ -27,6 +27,7 @@ const NAMING_PHRASES = [
   'said to have',
   'said to be',
 ];
+const QUOTE = /^["“”‘]$/;
 const ADJECTIVE = /^[a-z]{5,}(?:ic|ous)$/;
 const MIN_INFORMATIVE_LENGTH = 9;
 const MAX_QUESTION_SUBJECT_LENGTH = 16;
@@ -57,7 +58,7 @@ function matchNameAt(
   const nameStart = matchPhrase(statement, cueIndex, NAMING_PHRASES);
   if (nameStart === null || cueIndex < 2 || hasTag(statement[cueIndex - 1], 'DET')) return null;
 
-  const words = retagName(statement, nameStart);
+  const words = retagName(removeQuotes(statement, nameStart), nameStart);
   const name = readName(words, nameStart);
   if (!name || (hasTag(words[name.end], 'CCONJ') && !hasTag(words[name.end + 1], 'AUX', 'VERB'))) {
     return null;
@@ -98,23 +99,30 @@ function canEndAtName(description: readonly Word[], nextWord: Word | undefined):
   const hasVerb =
     description.some((word) => word.tag === 'AUX') || findMainVerbIndex(description) !== null;
   const isInformative = !isNoun(description.at(-1)) || description.length >= MIN_INFORMATIVE_LENGTH;
-  return hasVerb && isInformative && (isComma(nextWord) || hasTag(nextWord, 'CCONJ'));
+  return hasVerb && isInformative && hasTag(nextWord, 'PUNCT', 'CCONJ');
+}
+
+/** Drops the quotes from the name on, which would otherwise surround the gap. */
+function removeQuotes(words: readonly Word[], nameStart: number): Word[] {
+  return words.flatMap((word, index) => {
+    if (index < nameStart) return word;
+    if (QUOTE.test(word.text)) return [];
+
+    const previousWord = words[index - 1];
+    const followsOpeningQuote =
+      QUOTE.test(previousWord?.text ?? '') && previousWord?.hasLeadingSpace;
+    const hasLeadingSpace = followsOpeningQuote || word.hasLeadingSpace;
+    return { ...word, text: word.text.replace(/^'|['’]$/g, ''), hasLeadingSpace };
+  });
 }
 
 /** Whatever follows "called" is a noun, though the tagger reads "called weathering" as a verb. */
 function retagName(words: readonly Word[], nameStart: number): Word[] {
-  return words
-    .filter((word, index) => index < nameStart || !'"“”‘'.includes(word.text))
-    .map((word, index) =>
-      index < nameStart ? word : { ...word, text: word.text.replace(/^'|['’]$/g, '') },
-    )
-    .map((word, index, keptWords) => {
-      const isLastWord = index + 1 === keptWords.length || isComma(keptWords[index + 1]);
-      const isInName = index >= nameStart && index <= nameStart + 2;
-      return isInName && isLastWord && hasTag(word, 'VERB', 'ADJ')
-        ? { ...word, tag: 'NOUN' }
-        : word;
-    });
+  return words.map((word, index) => {
+    const isLastWord = index + 1 === words.length || isComma(words[index + 1]);
+    const isInName = index >= nameStart && index <= nameStart + 2;
+    return isInName && isLastWord && hasTag(word, 'VERB', 'ADJ') ? { ...word, tag: 'NOUN' } : word;
+  });
 }
 
 /** Turns "A baby kangaroo is" into "What is a baby kangaroo called?". */
