@@ -6,11 +6,11 @@ function buildExcerptOf(passage: string, pageText: string) {
 }
 
 describe('buildExcerpt', () => {
-  it('adds two sentences on each side', () => {
+  it('adds one sentence on each side', () => {
     expect(buildExcerptOf('Four.', 'One. Two. Three. Four. Five. Six. Seven.')).toEqual({
-      before: 'Two. Three. ',
+      before: 'Three. ',
       highlight: 'Four.',
-      after: ' Five. Six.',
+      after: ' Five.',
     });
   });
 
@@ -26,11 +26,11 @@ describe('buildExcerpt', () => {
     [
       'headings and bullets',
       '## Tides\n- *Neap*: weak\n- Spring: strong',
-      'Tides. Neap: weak. Spring: strong.',
+      'Tides\nNeap: weak\nSpring: strong',
     ],
-    ['a table', '| Tide | Range |\n|---|---|\n| Neap | small |', 'Tide – Range. Neap – small.'],
+    ['a table', '| Tide | Range |\n|---|---|\n| Neap | small |', 'Range\nNeap – small'],
     ['a formula', 'Neap tides follow $h_{min}$.', 'Neap tides follow (formula).'],
-  ])('reads %s as continuous text', (_, pageText, expectedText) => {
+  ])('reads %s as plain text', (_, pageText, expectedText) => {
     const { before, highlight, after } = buildExcerptOf('Neap', pageText);
 
     expect(before + highlight + after).toBe(expectedText);
@@ -42,6 +42,6 @@ describe('buildExcerpt', () => {
       `${'sea '.repeat(500)}Moon${' sea'.repeat(500)}`,
     );
 
-    expect((before + after).length).toBeLessThan(700);
+    expect((before + after).length).toBeLessThan(350);
   });
 });

@@ -8,14 +8,14 @@ import { parseBlocks } from '@/features/notes/parse-blocks';
 import { FORMULA_PLACEHOLDER, stripMarkup } from '@/features/notes/strip-markup';
 import { truncateText } from '@/features/notes/truncate-text';
 
-/** `before + highlight + after` reads as continuous text. */
+/** `before + highlight + after` reads as continuous text, with a line for each block. */
 export type Excerpt = { before: string; highlight: string; after: string };
 
-/** A sentence with the punctuation and space that join it to the next. */
+/** A sentence with the space, dash or line break that joins it to the next. */
 type Segment = Span & { text: string; separator: string };
 
-const MAX_CONTEXT_SENTENCE_COUNT = 2;
-const MAX_CONTEXT_LENGTH = 320;
+/** Keeps the highlight in view when the sheet opens on a small phone. */
+const MAX_CONTEXT_LENGTH = 160;
 
 export function buildExcerpt(pageText: string, span: Span): Excerpt {
   const spanText = showFormulas(stripMarkup(pageText.slice(span.spanStart, span.spanEnd)));
@@ -29,31 +29,23 @@ export function buildExcerpt(pageText: string, span: Span): Excerpt {
   const isExactMatch = spanText !== '' && passage.includes(spanText);
   const highlight = isExactMatch ? spanText : passage.slice(0, -lastSegment.separator.length);
   const highlightStart = passage.indexOf(highlight);
-  const leadingSegments = takeContext(segments.slice(0, firstIndex).reverse()).reverse();
-  const trailingSegments = takeContext(segments.slice(lastIndex + 1));
+  const leadingSegments = segments.slice(0, firstIndex).slice(-1);
+  const trailingSegments = segments.slice(lastIndex + 1, lastIndex + 2);
   const after = passage.slice(highlightStart + highlight.length) + joinSegments(trailingSegments);
   return {
     before: truncateStart(joinSegments(leadingSegments) + passage.slice(0, highlightStart)),
     highlight,
-    after: truncateText(after.replace(/ – $/, '.').trimEnd(), MAX_CONTEXT_LENGTH),
+    after: truncateText(after.replace(/ – $/, '').trimEnd(), MAX_CONTEXT_LENGTH),
   };
 }
 
 function listSegments(block: Block): Segment[] {
   const sentences = block.sentences.filter((sentence) => sentence.text !== '');
   return sentences.map(({ text, spanStart, spanEnd }, index) => {
-    const isInnerCell = isTableBlock(block) && index < sentences.length - 1;
-    const sentenceSeparator = /[.!?:;,…。！？：]["”’')\]]?$/.test(text) ? ' ' : '. ';
-    const separator = isInnerCell ? ' – ' : sentenceSeparator;
+    const innerSeparator = isTableBlock(block) ? ' – ' : ' ';
+    const separator = index < sentences.length - 1 ? innerSeparator : '\n';
     return { text: showFormulas(text), separator, spanStart, spanEnd };
   });
-}
-
-/** Returns the first of `segments` that fit the context limits. */
-function takeContext(segments: readonly Segment[]): Segment[] {
-  const context = segments.slice(0, MAX_CONTEXT_SENTENCE_COUNT);
-  while (joinSegments(context).length > MAX_CONTEXT_LENGTH) context.pop();
-  return context;
 }
 
 function truncateStart(text: string): string {

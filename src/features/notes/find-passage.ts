@@ -1,6 +1,7 @@
 import { minBy } from 'es-toolkit';
 
 import type { Span } from '@/features/notes/note-structure';
+import { removeAccents } from '@/lib/remove-accents';
 
 // Chinese, Japanese and Korean attach words to each other, so each character is its own token.
 const TOKEN = /[\u3040-\u9FFF\uAC00-\uD7AF]|[^\s\p{P}\p{S}\p{C}\u3040-\u9FFF\uAC00-\uD7AF]+/gu;
@@ -55,8 +56,5 @@ function listOccurrences(text: string, passage: string): number[] {
 }
 
 function foldCharacters(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+  return removeAccents(text).toLowerCase();
 }

@@ -8,6 +8,7 @@ import { matchCopularDefinition } from '@/features/generation/facts/patterns/cop
 import { matchCountedList } from '@/features/generation/facts/patterns/counted-list';
 import { matchDatedEvent } from '@/features/generation/facts/patterns/dated-event';
 import { matchEmphasizedTerm } from '@/features/generation/facts/patterns/emphasized-term';
+import { matchExplainedAdjective } from '@/features/generation/facts/patterns/explained-adjective';
 import { matchForeignYear } from '@/features/generation/facts/patterns/foreign-year';
 import { matchIdentifiedTerm } from '@/features/generation/facts/patterns/identified-term';
 import { matchLabelledDefinition } from '@/features/generation/facts/patterns/labelled-definition';
@@ -50,6 +51,7 @@ export const SENTENCE_PATTERNS: readonly FactPattern[] = [
   matchNamedAfterwards,
   matchAppositiveDefinition,
   matchBracketedDefinition,
+  matchExplainedAdjective,
   matchIdentifiedTerm,
   matchCountedList,
   matchSecondName,

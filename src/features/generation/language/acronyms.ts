@@ -23,10 +23,14 @@ export function listAbbreviations(text: string): Abbreviation[] {
     return { acronym: match[1] ?? '', phrases: words.map((_, index) => words.slice(0, index + 1)) };
   });
   return [...trailing, ...leading].flatMap(({ acronym, phrases }) => {
-    const expansion = phrases
+    const candidates = phrases
       .filter(([firstWord = '']) => !LINKING_WORD.test(firstWord))
-      .map((words) => words.join(' '))
-      .find((entry) => hasInitials(entry, acronym));
+      .map((words) => words.join(' '));
+    const expansion =
+      candidates.find((phrase) => hasInitials(phrase, acronym)) ??
+      candidates.find(
+        (phrase) => text.includes(`${phrase} (${acronym})`) && hasInnerInitial(phrase, acronym),
+      );
     return expansion ? [{ acronym, expansion }] : [];
   });
 }
@@ -36,6 +40,17 @@ export function hasInitials(phrase: string, acronym: string): boolean {
 
   const words = phrase.split(/[ -]/);
   return words.length > 1 && countSpellingWords(words, acronym.toUpperCase()) === words.length;
+}
+
+/** True for "ribonucleic acid" and "RNA": one of three letters is from inside one of two words. */
+function hasInnerInitial(phrase: string, acronym: string): boolean {
+  const [first = '', second = '', ...otherWords] = phrase.toUpperCase().split(' ');
+  const [start = '', middle = '', end = ''] = acronym;
+  if (acronym.length !== 3 || otherWords.length > 0 || !first.startsWith(start)) return false;
+  return (
+    (first.includes(middle, 1) && second.startsWith(end)) ||
+    (second.startsWith(middle) && second.includes(end, 1))
+  );
 }
 
 /** Tells whether `text` spells `acronym` out, as "estimated time of arrival" does "ETA". */

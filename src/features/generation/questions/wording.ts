@@ -12,6 +12,7 @@ import { isProperName, type Term } from '@/features/generation/terms/term';
 import { FORMULA_PLACEHOLDER } from '@/features/notes/strip-markup';
 import { truncateText } from '@/features/notes/truncate-text';
 import { CLOZE_GAP } from '@/features/questions/question-format';
+import { quoteNotes } from '@/features/questions/quote-notes';
 
 const MAX_QUOTE_LENGTH = 240;
 /** The case of a symbol such as "kg" or "Na" is part of its meaning. */
@@ -50,18 +51,19 @@ export function matchCase(term: Term, model: Term): string {
 }
 
 export function explainFact(fact: Fact): string {
-  return `Your notes say: ${formatQuote(fact)}`;
+  return quoteNotes(cleanQuote(fact));
 }
 
 export function explainDistractor(fact: Fact): string {
   const { article, midSentenceText, kind } = fact.term;
-  if (kind === 'phrase') return `That belongs elsewhere in your notes: ${formatQuote(fact)}`;
-  return `On ${addArticle(article, midSentenceText)}, your notes say: ${formatQuote(fact)}`;
+  const quote = quoteText(cleanQuote(fact));
+  if (kind === 'phrase') return `That belongs elsewhere in your notes: ${quote}`;
+  return `On ${addArticle(article, midSentenceText)}, your notes say: ${quote}`;
 }
 
-function formatQuote({ quote }: Fact): string {
+function cleanQuote({ quote }: Fact): string {
   const text = removeCrossReferences(quote)
     .replaceAll(FORMULA_PLACEHOLDER, '…')
     .replace(/[-=]+>/g, '→');
-  return quoteText(truncateText(text, MAX_QUOTE_LENGTH));
+  return truncateText(text, MAX_QUOTE_LENGTH);
 }

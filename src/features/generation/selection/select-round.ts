@@ -12,7 +12,6 @@ const SAME_ANSWER_PENALTY = 3.5;
 const SAME_PATTERN_PENALTY = 0.1;
 const SAME_POOL_PENALTY = 0.6;
 const SAME_REGION_PENALTY = 0.5;
-const MAX_ANSWER_USE_COUNT = 2;
 const ANSWER_LEAK_PENALTY = 3;
 const ANSWER_LEAK_SHARE = 0.5;
 const DUPLICATE_SHARE = 0.75;
@@ -29,21 +28,13 @@ export async function selectRound(
     if (!pick) return;
     picks.push(pick);
     remaining = remaining
-      .filter((candidate) => !isRedundant(candidate, pick) && !isOverused(candidate.fact, picks))
+      .filter((candidate) => !isRedundant(candidate, pick))
       .map((candidate) => ({
         ...candidate,
         score: candidate.score - getPenalty(candidate, pick, layout),
       }));
   });
   return picks;
-}
-
-/** Once a term has been the answer twice, a mere description of it is guessed. */
-function isOverused({ term, specificity }: Fact, picks: readonly Candidate[]): boolean {
-  return (
-    specificity === 'descriptive' &&
-    picks.filter(({ fact }) => fact.term.key === term.key).length >= MAX_ANSWER_USE_COUNT
-  );
 }
 
 /** Tells whether the two ask one fact or one typed answer, or one all but states the other. */

@@ -30,4 +30,10 @@ describe('matchAbbreviation', () => {
 
     expect(matches).toEqual([]);
   });
+
+  it('reads a letter from inside a word', async () => {
+    expect(
+      await applyPattern(matchAbbreviation, 'Some viruses hold ribonucleic acid (RNA).'),
+    ).toEqual([['What does RNA stand for?', 'ribonucleic acid']]);
+  });
 });

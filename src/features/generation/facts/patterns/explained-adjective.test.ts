@@ -1,0 +1,18 @@
+import { matchExplainedAdjective } from '@/features/generation/facts/patterns/explained-adjective';
+import { applyPattern } from '@test/generation';
+
+describe('matchExplainedAdjective', () => {
+  it('asks for an adjective that the sentence explains', async () => {
+    const text = 'Cork is buoyant, meaning that it floats.';
+
+    expect(await applyPattern(matchExplainedAdjective, text)).toEqual([
+      ['Cork is _____, meaning that it floats.', 'buoyant'],
+    ]);
+  });
+
+  it('ignores an everyday adjective', async () => {
+    expect(await applyPattern(matchExplainedAdjective, 'Oak is hard: it blunts tools.')).toEqual(
+      [],
+    );
+  });
+});
