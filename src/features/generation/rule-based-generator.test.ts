@@ -1,10 +1,10 @@
+import { generateRound, toPages } from '@test/generation';
 import { countBy, uniq } from 'es-toolkit';
 
 import { getQuestionIdentity } from '@/features/generation/question-identity';
 import { listCandidateQuestions } from '@/features/generation/rule-based-generator';
 import { CancelledError } from '@/lib/cancellation';
 import type { QuestionDraft } from '@/types/question';
-import { generateRound, toPages } from '@test/generation';
 
 const FACTS = [
   'The rudder steers the boat',

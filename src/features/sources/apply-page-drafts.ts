@@ -1,6 +1,6 @@
 import { applyTierLimits } from '@/features/billing/apply-tier-limits';
-import { relocateSpan } from '@/features/notes/relocate-span';
 import type { Span } from '@/features/notes/note-structure';
+import { relocateSpan } from '@/features/notes/relocate-span';
 import {
   deleteQuestionRows,
   listSourceQuestions,

@@ -1,5 +1,6 @@
-import { matchAbbreviation } from '@/features/generation/facts/patterns/abbreviation';
 import { applyPattern } from '@test/generation';
+
+import { matchAbbreviation } from '@/features/generation/facts/patterns/abbreviation';
 
 describe('matchAbbreviation', () => {
   it.each([

@@ -1,5 +1,6 @@
-import { matchAppositiveDefinition } from '@/features/generation/facts/patterns/appositive-definition';
 import { applyPattern } from '@test/generation';
+
+import { matchAppositiveDefinition } from '@/features/generation/facts/patterns/appositive-definition';
 
 describe('matchAppositiveDefinition', () => {
   it.each([

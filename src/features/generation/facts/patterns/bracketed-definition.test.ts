@@ -1,5 +1,6 @@
-import { matchBracketedDefinition } from '@/features/generation/facts/patterns/bracketed-definition';
 import { applyPattern } from '@test/generation';
+
+import { matchBracketedDefinition } from '@/features/generation/facts/patterns/bracketed-definition';
 
 describe('matchBracketedDefinition', () => {
   it('asks about a definition in brackets', async () => {

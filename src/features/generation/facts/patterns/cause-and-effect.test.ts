@@ -1,5 +1,6 @@
-import { matchCauseAndEffect } from '@/features/generation/facts/patterns/cause-and-effect';
 import { applyPattern } from '@test/generation';
+
+import { matchCauseAndEffect } from '@/features/generation/facts/patterns/cause-and-effect';
 
 describe('matchCauseAndEffect', () => {
   it('asks for the effect after an arrow', async () => {

@@ -1,5 +1,6 @@
-import { matchClozeCard } from '@/features/generation/facts/patterns/cloze-card';
 import { applyPattern } from '@test/generation';
+
+import { matchClozeCard } from '@/features/generation/facts/patterns/cloze-card';
 
 describe('matchClozeCard', () => {
   it.each([

@@ -1,5 +1,6 @@
-import { matchCopularDefinition } from '@/features/generation/facts/patterns/copular-definition';
 import { applyPattern } from '@test/generation';
+
+import { matchCopularDefinition } from '@/features/generation/facts/patterns/copular-definition';
 
 describe('matchCopularDefinition', () => {
   it.each([

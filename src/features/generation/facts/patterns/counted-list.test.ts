@@ -1,5 +1,6 @@
-import { matchCountedList } from '@/features/generation/facts/patterns/counted-list';
 import { applyPattern } from '@test/generation';
+
+import { matchCountedList } from '@/features/generation/facts/patterns/counted-list';
 
 describe('matchCountedList', () => {
   it('asks about a complete list', async () => {

@@ -1,5 +1,6 @@
-import { matchDatedEvent } from '@/features/generation/facts/patterns/dated-event';
 import { applyPattern } from '@test/generation';
+
+import { matchDatedEvent } from '@/features/generation/facts/patterns/dated-event';
 
 describe('matchDatedEvent', () => {
   it.each([

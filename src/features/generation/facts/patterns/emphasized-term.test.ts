@@ -1,5 +1,6 @@
-import { matchEmphasizedTerm } from '@/features/generation/facts/patterns/emphasized-term';
 import { applyPattern } from '@test/generation';
+
+import { matchEmphasizedTerm } from '@/features/generation/facts/patterns/emphasized-term';
 
 describe('matchEmphasizedTerm', () => {
   it('asks about a bold modifier', async () => {

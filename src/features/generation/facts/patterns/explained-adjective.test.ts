@@ -1,5 +1,6 @@
-import { matchExplainedAdjective } from '@/features/generation/facts/patterns/explained-adjective';
 import { applyPattern } from '@test/generation';
+
+import { matchExplainedAdjective } from '@/features/generation/facts/patterns/explained-adjective';
 
 describe('matchExplainedAdjective', () => {
   it('asks for an adjective that the sentence explains', async () => {

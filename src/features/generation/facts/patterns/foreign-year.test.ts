@@ -1,5 +1,6 @@
-import { matchForeignYear } from '@/features/generation/facts/patterns/foreign-year';
 import { applyPattern } from '@test/generation';
+
+import { matchForeignYear } from '@/features/generation/facts/patterns/foreign-year';
 
 describe('matchForeignYear', () => {
   it('asks about a Spanish sentence', async () => {

@@ -1,5 +1,6 @@
-import { matchIdentifiedTerm } from '@/features/generation/facts/patterns/identified-term';
 import { applyPattern } from '@test/generation';
+
+import { matchIdentifiedTerm } from '@/features/generation/facts/patterns/identified-term';
 
 describe('matchIdentifiedTerm', () => {
   it.each([

@@ -1,5 +1,6 @@
-import { matchLabelledDefinition } from '@/features/generation/facts/patterns/labelled-definition';
 import { applyPattern } from '@test/generation';
+
+import { matchLabelledDefinition } from '@/features/generation/facts/patterns/labelled-definition';
 
 describe('matchLabelledDefinition', () => {
   it.each([

@@ -1,5 +1,6 @@
-import { matchLabelledValue } from '@/features/generation/facts/patterns/labelled-value';
 import { applyPattern } from '@test/generation';
+
+import { matchLabelledValue } from '@/features/generation/facts/patterns/labelled-value';
 
 describe('matchLabelledValue', () => {
   it('asks about a run of pairs', async () => {

@@ -1,5 +1,6 @@
-import { matchListMember } from '@/features/generation/facts/patterns/list-member';
 import { applyPattern } from '@test/generation';
+
+import { matchListMember } from '@/features/generation/facts/patterns/list-member';
 
 describe('matchListMember', () => {
   it('asks about a short item', async () => {

@@ -1,5 +1,6 @@
-import { matchNamedAfterwards } from '@/features/generation/facts/patterns/named-afterwards';
 import { applyPattern } from '@test/generation';
+
+import { matchNamedAfterwards } from '@/features/generation/facts/patterns/named-afterwards';
 
 describe('matchNamedAfterwards', () => {
   it('asks about a name for the previous sentence', async () => {

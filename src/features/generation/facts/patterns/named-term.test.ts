@@ -1,5 +1,6 @@
-import { matchNamedTerm } from '@/features/generation/facts/patterns/named-term';
 import { applyPattern } from '@test/generation';
+
+import { matchNamedTerm } from '@/features/generation/facts/patterns/named-term';
 
 describe('matchNamedTerm', () => {
   it.each([

@@ -1,5 +1,6 @@
-import { matchNestedDefinition } from '@/features/generation/facts/patterns/nested-definition';
 import { applyPattern } from '@test/generation';
+
+import { matchNestedDefinition } from '@/features/generation/facts/patterns/nested-definition';
 
 describe('matchNestedDefinition', () => {
   it.each([

@@ -1,5 +1,6 @@
-import { matchOpeningTerm } from '@/features/generation/facts/patterns/opening-term';
 import { applyPattern } from '@test/generation';
+
+import { matchOpeningTerm } from '@/features/generation/facts/patterns/opening-term';
 
 describe('matchOpeningTerm', () => {
   it('asks about a term after "In"', async () => {

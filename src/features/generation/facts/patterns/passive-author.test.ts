@@ -1,5 +1,6 @@
-import { matchPassiveAuthor } from '@/features/generation/facts/patterns/passive-author';
 import { applyPattern } from '@test/generation';
+
+import { matchPassiveAuthor } from '@/features/generation/facts/patterns/passive-author';
 
 describe('matchPassiveAuthor', () => {
   it('asks about a named author', async () => {

@@ -1,5 +1,6 @@
-import { matchPredicateTerm } from '@/features/generation/facts/patterns/predicate-term';
 import { applyPattern } from '@test/generation';
+
+import { matchPredicateTerm } from '@/features/generation/facts/patterns/predicate-term';
 
 describe('matchPredicateTerm', () => {
   it('asks about the last noun phrase', async () => {

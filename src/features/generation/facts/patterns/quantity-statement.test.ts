@@ -1,5 +1,6 @@
-import { matchQuantityStatement } from '@/features/generation/facts/patterns/quantity-statement';
 import { applyPattern } from '@test/generation';
+
+import { matchQuantityStatement } from '@/features/generation/facts/patterns/quantity-statement';
 
 describe('matchQuantityStatement', () => {
   it('asks about a count', async () => {

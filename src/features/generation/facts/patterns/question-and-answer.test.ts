@@ -1,5 +1,6 @@
-import { matchQuestionAndAnswer } from '@/features/generation/facts/patterns/question-and-answer';
 import { applyPattern } from '@test/generation';
+
+import { matchQuestionAndAnswer } from '@/features/generation/facts/patterns/question-and-answer';
 
 describe('matchQuestionAndAnswer', () => {
   it.each([

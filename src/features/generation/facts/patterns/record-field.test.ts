@@ -1,5 +1,6 @@
-import { matchRecordField } from '@/features/generation/facts/patterns/record-field';
 import { applyPattern } from '@test/generation';
+
+import { matchRecordField } from '@/features/generation/facts/patterns/record-field';
 
 describe('matchRecordField', () => {
   it.each([

@@ -1,5 +1,6 @@
-import { matchRecurringSubject } from '@/features/generation/facts/patterns/recurring-subject';
 import { applyPattern } from '@test/generation';
+
+import { matchRecurringSubject } from '@/features/generation/facts/patterns/recurring-subject';
 
 describe('matchRecurringSubject', () => {
   it('asks about a Spanish definition', async () => {

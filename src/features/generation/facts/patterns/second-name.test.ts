@@ -1,5 +1,6 @@
-import { matchSecondName } from '@/features/generation/facts/patterns/second-name';
 import { applyPattern } from '@test/generation';
+
+import { matchSecondName } from '@/features/generation/facts/patterns/second-name';
 
 describe('matchSecondName', () => {
   it('asks about "also called"', async () => {

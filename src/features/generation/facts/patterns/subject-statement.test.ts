@@ -1,5 +1,6 @@
-import { matchSubjectStatement } from '@/features/generation/facts/patterns/subject-statement';
 import { applyPattern } from '@test/generation';
+
+import { matchSubjectStatement } from '@/features/generation/facts/patterns/subject-statement';
 
 describe('matchSubjectStatement', () => {
   it.each([

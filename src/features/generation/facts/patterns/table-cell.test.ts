@@ -1,5 +1,6 @@
-import { matchTableCell } from '@/features/generation/facts/patterns/table-cell';
 import { applyPattern } from '@test/generation';
+
+import { matchTableCell } from '@/features/generation/facts/patterns/table-cell';
 
 describe('matchTableCell', () => {
   it.each([

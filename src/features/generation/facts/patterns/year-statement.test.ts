@@ -1,5 +1,6 @@
-import { matchYearStatement } from '@/features/generation/facts/patterns/year-statement';
 import { applyPattern } from '@test/generation';
+
+import { matchYearStatement } from '@/features/generation/facts/patterns/year-statement';
 
 describe('matchYearStatement', () => {
   it.each([
