@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { keepPreviousData } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -10,6 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { StatCard } from '@/components/ui/StatCard';
 import { Text } from '@/components/ui/Text';
 import { MAX_REVIEW_QUESTION_COUNT, startReview } from '@/features/quiz/start-session';
@@ -72,10 +72,9 @@ export function ReviewQueueScreen(): ReactNode {
         </ScreenFooter>
       }
     >
-      <FlashList
+      <ScreenList
         data={dueItems}
         keyExtractor={(item) => item.questionId}
-        showsVerticalScrollIndicator={false}
         ListHeaderComponent={
           <View className="gap-element pb-element">
             <StatCard variant="info" stats={stats} />
