@@ -75,6 +75,14 @@ describe('ruleBasedGenerator', () => {
     expect(uniq(round.map(({ type }) => type)).sort()).toEqual(['mcq', 'short', 'tf']);
   });
 
+  it('asks for a typed answer where the distractors would be of another kind', async () => {
+    const round = await generateRound(
+      [...FACTS.slice(0, 3), 'Scurvy is caused by a lack of fresh fruit'].join('.\n'),
+    );
+
+    expect(round).toContainEqual(expect.objectContaining({ type: 'short', answer: 'Scurvy' }));
+  });
+
   it('makes only the requested types', async () => {
     const round = await generateRound(NOTES, { types: ['short'] });
 

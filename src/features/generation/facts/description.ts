@@ -48,8 +48,11 @@ const PAGE_REFERENCES = [
   /^(?:z\. ?B|p\. ?e[jx])\./i, // "e.g." in German, Spanish and French
   /^\(|(?:above|below|\?)$/,
   /: .*: .*: /,
+  / (?:that|which) (?:when|if) \w+ed [^,]*$/, // cut off before its verb
   / (?:the|an?|and|or|your|its|their|that|which|than)$/,
 ];
+/** The first step of "wind drops -> sails sag -> boat stops" describes nothing alone. */
+const CAUSAL_CHAIN = /(?:→|->).*(?:→|->)/;
 const INNER_PUNCTUATION = /[;:—,]/;
 const SEVERAL_POINTS = /[;:—]|, but |,.*,/;
 
@@ -84,8 +87,9 @@ function parseDescription(
   { language }: Vocabulary,
 ): ParsedDescription {
   const clue = shortenDescription(removeRestatedSubject(text, term));
+  const isCutChain = CAUSAL_CHAIN.test(text) && !CAUSAL_CHAIN.test(clue);
   const dependsOnPage =
-    /[:：]$/.test(text) || PAGE_REFERENCES.some((pattern) => pattern.test(clue));
+    isCutChain || /[:：]$/.test(text) || PAGE_REFERENCES.some((pattern) => pattern.test(clue));
   return {
     term,
     text: clue,

@@ -35,7 +35,7 @@ const LIST_NOUNS = createWordSet(
 const POSITION_WORDS = createWordSet('above below earlier following previous');
 const DEMONSTRATIVES = createWordSet('that those such');
 const READER_PRONOUNS = createWordSet("we we'll we're you you'll you're you've");
-const PRONOUNS = createWordSet('he her him his it she their they');
+const PRONOUNS = createWordSet('he her him his it she their them they');
 const THIRD_PERSON_PRONOUNS = createWordSet('it they them');
 /** Words that place a sentence in a story or an argument that a question does not show. */
 const SEQUENCE_WORDS = createWordSet(`
@@ -116,7 +116,7 @@ function refersOutside(word: Word, index: number, words: readonly Word[]): boole
     const isSpecified =
       hasTag(nextWord, 'ADP', 'SCONJ', 'VERB') || isOneOf(nextWord, RELATIVE_WORDS);
     return word.lowercase === 'that'
-      ? hasTag(previousWord, 'ADP') && !hasTag(nextWord, 'PRON', 'DET')
+      ? hasTag(previousWord, 'ADP') && !hasTag(nextWord, 'PRON', 'DET') && nextWord?.text !== 'of'
       : !isSpecified;
   }
   return REFERENCES.has(word.lowercase);
@@ -124,6 +124,8 @@ function refersOutside(word: Word, index: number, words: readonly Word[]): boole
 
 function canBeAntecedent(word: Word, { lowercase: pronoun }: Word): boolean {
   if (/^(?:person|individual|someone|child|patient)/.test(word.text)) return true;
+  if (pronoun === 'them')
+    return word.tag === 'CCONJ' || (word.tag !== 'AUX' && isPluralNoun(word.text));
   if (pronoun.startsWith('the')) return isPluralNoun(word.text) || hasTag(word, 'CCONJ', 'PROPN');
   if (!isNoun(word) || isOneOf(word, MONTHS)) return false;
   return (

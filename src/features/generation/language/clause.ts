@@ -14,7 +14,7 @@ import {
   type Word,
   type WordRange,
 } from '@/features/generation/language/word';
-import { createWordSet, RELATIVE_WORDS } from '@/features/generation/language/word-lists';
+import { createWordSet, MONTHS, RELATIVE_WORDS } from '@/features/generation/language/word-lists';
 
 /** An independent clause. Words before `subject` are an opening phrase such as "In 1066,". */
 export type Clause = { words: Word[]; subject: WordRange; verb: Word; verbIndex: number };
@@ -109,6 +109,8 @@ function getOpeningLength(words: readonly Word[]): number {
     const yearIndex = words.slice(0, 6).findIndex((word) => /^\d{4}$/.test(word.text));
     const endsAtYear =
       yearIndex > 0 && !hasTag(words[yearIndex + 1], 'PUNCT', 'ADP', 'CCONJ', 'PART');
+    const endsAtMonth = isOneOf(words[1], MONTHS) && words[2]?.text === 'the';
+    if (endsAtMonth) return 2;
     return (endsAtYear ? yearIndex : findWordIndex(words, Math.max(yearIndex, 0), isComma)) + 1;
   }
 

@@ -58,7 +58,10 @@ export function invertClause(clause: Clause, end: number): string | null {
   const rest = joinWords(predicate);
   if (isOneOf(verb, COPULAS)) return `${verb.text} ${subjectText} ${rest}`.trim();
   if (!isPastTense(verb)) return null;
-  return `did ${subjectText} ${getVerbLemma(verb.text)} ${rest}`.trim();
+
+  // The tagger gives no lemma for a verb that it takes for an adjective.
+  const lemma = getVerbLemma(verb.text);
+  return /[^e]ed$/.test(lemma) ? null : `did ${subjectText} ${lemma} ${rest}`.trim();
 }
 
 function dependsOnPluralSubject(verb: Word, predicate: readonly Word[]): boolean {

@@ -25,7 +25,9 @@ export function repairTags(words: readonly Word[]): Word[] {
     ) {
       return { ...word, tag: 'PROPN' };
     }
-    const isVerbBeforeObject = word.text.endsWith('ed') && hasTag(words[index + 1], 'DET');
+    const isBetweenNames = previousWord.tag === 'PROPN' && hasTag(words[index + 1], 'PROPN');
+    const isVerbBeforeObject =
+      word.text.endsWith('ed') && (isBetweenNames || hasTag(words[index + 1], 'DET'));
     if (isVerbBeforeObject) return { ...word, tag: 'VERB' };
     return mustBeNoun(word, previousWord, words[index + 1]) ? { ...word, tag: 'NOUN' } : word;
   });

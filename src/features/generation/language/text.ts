@@ -34,6 +34,10 @@ export function getPhraseKey(phrase: string): string {
   return splitWords(phrase).map(getStem).join(' ');
 }
 
+export function containsKey(outerKey: string, innerKey: string): boolean {
+  return ` ${outerKey} `.includes(` ${innerKey} `);
+}
+
 /** Returns the stems of the words that carry meaning. A capital "A" after a word is a label. */
 export function listContentStems(text: string): string[] {
   return splitWords(text)

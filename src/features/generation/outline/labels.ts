@@ -30,7 +30,7 @@ const ORGANIZING_WORDS = createWordSet(`
   lecture lesson link list main meaning midterm misc miscellaneous module monday nb next note objective
   observation option outline overview page paragraph part point practice preface
   problem ps question quick quiz quote reading reason recap reference related remark remember
-  reminder resource result review revision rule section see sheet short slide solution source step
+  reminder required resource result review revision rule section see sheet short slide solution source step
   study summary syntax table tag takeaway term terminology thing thursday tip title tldr todo tool
   topic tuesday unit update usage video vocabulary warning wednesday week
 `);

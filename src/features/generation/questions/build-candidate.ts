@@ -23,6 +23,7 @@ const MIN_QUESTION_SCORE = 3.5;
 const MIN_DESCRIPTIVE_QUESTION_SCORE = 4;
 const MAX_SHORT_LIST_SENTENCE_COUNT = 15;
 const MAX_FACTS_PER_PASSAGE = 6;
+const WEAK_QUESTION_PENALTY = 4;
 
 /** Returns the passage's best question of `type`. It depends on nothing but the notes' text. */
 export function buildCandidate(
@@ -36,11 +37,13 @@ export function buildCandidate(
     if (fact.types?.includes(type) === false || revealsOwnAnswer(fact)) continue;
 
     const candidate = BUILDERS[type](fact, index);
-    const minScore: number = best?.score ?? getMinScore(fact, type, index);
-    if (!candidate || candidate.score <= minScore) continue;
+    if (!candidate || candidate.score <= getMinScore(fact, type, index)) continue;
+
+    const score = candidate.score - (candidate.isWeak ? WEAK_QUESTION_PENALTY : 0);
+    if (best && score <= best.score) continue;
 
     const pageText = pages.get(fact.span.pageIndex)?.text ?? '';
-    if (findQuestionFault(candidate.question, pageText) === null) best = candidate;
+    if (findQuestionFault(candidate.question, pageText) === null) best = { ...candidate, score };
   }
   return best;
 }

@@ -3,7 +3,13 @@ import type { FactIndex } from '@/features/generation/questions/fact-index';
 import type { QuestionDraft } from '@/types/question';
 
 /** A question with the fact that it asks. `score` is on the scale of `Fact.score`. */
-export type Candidate = { question: QuestionDraft; fact: Fact; score: number };
+export type Candidate = {
+  question: QuestionDraft;
+  fact: Fact;
+  score: number;
+  /** Ranks last, because its distractors are of another kind or its clue is too open to type an answer. */
+  isWeak?: boolean;
+};
 
 /** Returns null when the fact makes no sound question of the builder's type. */
 export type QuestionBuilder = (fact: Fact, index: FactIndex) => Candidate | null;

@@ -1,6 +1,6 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import { hasOppositeStem } from '@/features/generation/language/opposites';
-import { getStem } from '@/features/generation/language/text';
+import { containsKey, getStem } from '@/features/generation/language/text';
 import { listAncestors } from '@/features/generation/outline/build-outline';
 import {
   findEntry,
@@ -8,6 +8,7 @@ import {
   type FactIndex,
   type TermEntry,
 } from '@/features/generation/questions/fact-index';
+import { isImpliedSubtype } from '@/features/generation/questions/implied-subtype';
 import { areSiblings } from '@/features/generation/questions/similarity';
 import { areOverlappingTerms, listTermKeys } from '@/features/generation/terms/overlapping-terms';
 import type { Term } from '@/features/generation/terms/term';
@@ -37,10 +38,14 @@ export function couldBeCorrect(fact: Fact, candidate: TermEntry, index: FactInde
   );
   return (
     isNamedBeside(fact, candidate) ||
+    isSuggestedByRemark(fact, candidate) ||
+    isImpliedSubtype(fact, term) ||
+    isImpliedSubtype(candidate.fact, fact.term) ||
     candidate.facts.some((other) => coversClue(other.clueStems, fact, minSharedCount)) ||
     candidate.facts.some((other) => isKindOrAliasOf(other, fact.term)) ||
     answerFacts.some((other) => isKindOrAliasOf(other, term)) ||
     otherMentions.some(({ stems }) => coversClue(stems, fact, MIN_SIGNIFICANT_STEM_COUNT)) ||
+    otherMentions.some((mention) => isListedInColumn(mention, fact, term)) ||
     otherMentions.some((mention) => relatesTerms(mention, fact, term))
   );
 }
@@ -62,8 +67,15 @@ function isContrastedEntry(fact: Fact, { facts }: TermEntry): boolean {
   );
 }
 
-function containsKey(outerKey: string, innerKey: string): boolean {
-  return ` ${outerKey} `.includes(` ${innerKey} `);
+/** A remark sets its term apart only within its list: "deep water for ships" also fits "Deep berth". */
+function isSuggestedByRemark(fact: Fact, candidate: TermEntry): boolean {
+  return (
+    fact.isRemark === true &&
+    !fact.pool &&
+    fact.term.kind === 'concept' &&
+    candidate.fact.termStems.some((stem) => fact.clueStems.includes(stem)) &&
+    !candidate.facts.some((other) => areSiblings(fact, other))
+  );
 }
 
 /** A term in the answer's own sentence is listed with it or shown in the prompt, unless contrasted. */
@@ -128,4 +140,9 @@ function relatesTerms(
 
   const listsKinds = KIND_STEMS.some((stem) => containsKey(stemText, `${stem} of ${other.key}`));
   return listsKinds && containsKey(stemText, termStems[0] ?? '');
+}
+
+/** A term in the table column headed "Seabirds" shares what is said of seabirds. */
+function isListedInColumn({ columnKey, stemText }: Mention, fact: Fact, other: Term): boolean {
+  return containsKey(columnKey ?? '', fact.term.key) && stemText.startsWith(` ${other.key} `);
 }

@@ -2,6 +2,7 @@ import type { Fact } from '@/features/generation/facts/fact';
 import { capitalizeText } from '@/features/generation/language/text';
 import { getRevealedShare, revealsDistinction } from '@/features/generation/questions/answer-cues';
 import { MAX_BUILDER_BONUS, type QuestionBuilder } from '@/features/generation/questions/candidate';
+import { isAnswerOutlier } from '@/features/generation/questions/distractor-kind';
 import { findDistractors, type Distractor } from '@/features/generation/questions/distractors';
 import { findTopic } from '@/features/generation/questions/topic';
 import {
@@ -49,6 +50,7 @@ export const buildMultipleChoice: QuestionBuilder = (fact, index) => {
   return {
     fact,
     score: fact.score + rateDistractors(fact, distractors),
+    isWeak: isAnswerOutlier(fact, distractors),
     question: {
       ...fact.span,
       type: 'mcq',

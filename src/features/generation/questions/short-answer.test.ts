@@ -21,4 +21,13 @@ describe('buildShortAnswer', () => {
 
     expect(answers.filter((answer) => text.startsWith(answer))).toEqual([]);
   });
+
+  it.each([
+    ['does not ask a vague description without a topic', '', 0],
+    ['asks a vague description under a topic', '# Mooring\n', 1],
+  ])('%s', async (_, heading, expectedCount) => {
+    const text = `${heading}Warping is a method that uses ropes.`;
+
+    expect(await listCandidates(text, 'short')).toHaveLength(expectedCount);
+  });
 });

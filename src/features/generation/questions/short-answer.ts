@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 
 import type { Fact } from '@/features/generation/facts/fact';
-import { countWords } from '@/features/generation/language/text';
+import { countWords, splitWords } from '@/features/generation/language/text';
 import { NUMBER_WORDS } from '@/features/generation/language/word-lists';
 import { getRevealedShare } from '@/features/generation/questions/answer-cues';
 import type { QuestionBuilder } from '@/features/generation/questions/candidate';
@@ -11,11 +11,16 @@ import { findTopic } from '@/features/generation/questions/topic';
 import { explainFact, formatPrompt } from '@/features/generation/questions/wording';
 import { findSurname } from '@/features/generation/terms/name-lists';
 import type { Term } from '@/features/generation/terms/term';
+import { isSpecificWord } from '@/features/generation/terms/vague-terms';
 import { MAX_SHORT_ANSWER_WORD_COUNT } from '@/features/generation/validate-question';
 
 /** With no options to choose from, a mere description may have several natural answers. */
 const OPEN_CLUE_PENALTY = 1.5;
 const MIN_DESCRIPTIVE_SCORE = 6;
+/** A shorter clue, such as "hunts at night", fits too many things. */
+const MIN_SPECIFIC_WORD_COUNT = 3;
+const PURPOSE_NOUN = /\b(?:approach|method|model|procedure|technique)s?\b(?! of| for| to)/;
+const NAMING_VERB = / (?:called|known as)/;
 const MAX_REVEALED_SHARE = 0.5;
 const WORD_CUE_PENALTY = 2;
 const PENALTY_PER_EXTRA_WORD = 0.5;
@@ -30,6 +35,9 @@ export const buildShortAnswer: QuestionBuilder = (fact, index) => {
   const revealedShare = getRevealedShare(term, fact);
   if (revealedShare > MAX_REVEALED_SHARE || !hasOneAnswer(fact, index)) return null;
 
+  const topic = findTopic(fact, [term], index.vocabulary);
+  if (!topic && needsTopic(fact)) return null;
+
   const penalty =
     (fact.specificity === 'descriptive' || fact.isRemark ? OPEN_CLUE_PENALTY : 0) +
     Math.max(0, wordCount - 2) * PENALTY_PER_EXTRA_WORD +
@@ -37,10 +45,11 @@ export const buildShortAnswer: QuestionBuilder = (fact, index) => {
   return {
     fact,
     score: fact.score - penalty,
+    isWeak: fact.specificity === 'descriptive' && fact.clueStems.length < MIN_SPECIFIC_WORD_COUNT,
     question: {
       ...fact.span,
       type: 'short',
-      topic: findTopic(fact, [term], index.vocabulary),
+      topic,
       prompt,
       options: [],
       answer: term.text,
@@ -55,8 +64,19 @@ export const buildShortAnswer: QuestionBuilder = (fact, index) => {
 function hasOneAnswer(fact: Fact, index: FactIndex): boolean {
   // In prose, a description fits more things than the one that the sentence is about.
   const isSpecific =
-    fact.score >= MIN_DESCRIPTIVE_SCORE && (index.isFactList || fact.term.kind === 'person');
+    fact.score >= MIN_DESCRIPTIVE_SCORE &&
+    (index.isFactList || ['person', 'name'].includes(fact.term.kind));
   return (fact.specificity !== 'descriptive' || isSpecific) && !hasAlternativeAnswer(fact, index);
+}
+
+/** "The most popular method" relies on its section to say what the method is for. */
+function needsTopic({ specificity, clue }: Fact): boolean {
+  const words = splitWords(clue.toLowerCase().replace(NAMING_VERB, ''));
+  return (
+    specificity === 'defining' &&
+    PURPOSE_NOUN.test(clue) &&
+    words.filter(isSpecificWord).length < MIN_SPECIFIC_WORD_COUNT
+  );
 }
 
 function listOtherSpellings({ kind, text }: Term): string[] {

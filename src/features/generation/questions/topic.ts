@@ -44,7 +44,7 @@ function namesSubject({ kind, label }: OutlineNode, vocabulary: Vocabulary): boo
   return (
     !isOrganizingLabel(label) &&
     !isAttributeLabel(label) &&
-    !/\?$|^(?:example|from|here|there)\b/i.test(label)
+    !/\?$|external links$|^(?:example|from|here|there)\b/i.test(label)
   );
 }
 

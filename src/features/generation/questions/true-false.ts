@@ -2,6 +2,7 @@ import type { Fact, Frame } from '@/features/generation/facts/fact';
 import { countWords, quoteText } from '@/features/generation/language/text';
 import { getRevealedShare } from '@/features/generation/questions/answer-cues';
 import type { QuestionBuilder } from '@/features/generation/questions/candidate';
+import { isSameKind } from '@/features/generation/questions/distractor-kind';
 import { findDistractors } from '@/features/generation/questions/distractors';
 import type { FactIndex } from '@/features/generation/questions/fact-index';
 import { findTopic } from '@/features/generation/questions/topic';
@@ -11,7 +12,13 @@ import { TRUE_FALSE_OPTIONS } from '@/features/questions/question-format';
 import { createRandomSource, deriveSeed } from '@/lib/random';
 
 /** A statement that the notes contradict, and what was changed to make it. */
-type FalseStatement = { text: string; change: string; insertedTerms: Term[]; penalty: number };
+type FalseStatement = {
+  text: string;
+  change: string;
+  insertedTerms: Term[];
+  penalty: number;
+  isWeak: boolean;
+};
 
 const MIN_SWAP_SIMILARITY = 3;
 /** Learners soon find that "not" means False, so a negation is the last resort. */
@@ -40,6 +47,7 @@ export const buildTrueFalse: QuestionBuilder = (fact, index) => {
   return {
     fact,
     score: fact.score - penalty,
+    isWeak: falseStatement.isWeak,
     question: {
       ...fact.span,
       type: 'tf',
@@ -74,6 +82,7 @@ function swapTerm(fact: Fact, frame: Frame, index: FactIndex): FalseStatement | 
     change: `It’s ${quoteText(originalText)}, not ${quoteText(text)}.`,
     insertedTerms: [term],
     penalty: fact.specificity === 'descriptive' ? DESCRIPTIVE_PENALTY : 0,
+    isWeak: !isSameKind(fact, distractor),
   };
 }
 
@@ -87,5 +96,6 @@ function negateVerb({ term }: Fact, frame: Frame): FalseStatement | null {
     change: 'The “not” was added.',
     insertedTerms: [],
     penalty: NEGATION_PENALTY,
+    isWeak: false,
   };
 }

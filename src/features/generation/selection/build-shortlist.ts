@@ -12,6 +12,8 @@ import type { QuestionDraft, QuestionType } from '@/types/question';
 
 /** Questions are built for this many passages more than requested, to leave a choice. */
 const SPARE_PASSAGE_COUNT = 8;
+/** A passage with only weak questions counts for less, so that the search for better ones goes on. */
+const WEAK_PASSAGE_WEIGHT = 0.5;
 const ASKED_PASSAGE_PENALTY = 4;
 
 type ShortlistRequest = Pick<GenerationRequest, 'count' | 'types' | 'existingQuestions'> & {
@@ -35,18 +37,22 @@ export async function buildShortlist(
   const [askedPassages, newPassages] = partition(rankPassages(notes.passages, layout), isAsked);
 
   const maxPassageCount = count + SPARE_PASSAGE_COUNT;
-  const shortlist: Candidate[][] = [];
+  const shortlist: Candidate[] = [];
+  let passageCount = 0;
   await slicer.mapItems([...newPassages, ...askedPassages], (passage) => {
-    if (shortlist.length >= maxPassageCount) return;
+    if (passageCount >= maxPassageCount) return;
     const penalty = isAsked(passage) ? ASKED_PASSAGE_PENALTY : 0;
     const candidates = types
       .filter((type) => !hasQuestion(passage, type))
       .flatMap((type) => buildCandidate(passage, type, notes) ?? [])
       .map((candidate) => ({ ...candidate, score: candidate.score - penalty }));
-    if (candidates.length > 0) shortlist.push(candidates);
-    onProgress(shortlist.length / maxPassageCount);
+    if (candidates.length === 0) return;
+
+    shortlist.push(...candidates);
+    passageCount += candidates.every(({ isWeak }) => isWeak) ? WEAK_PASSAGE_WEIGHT : 1;
+    onProgress(Math.min(1, passageCount / maxPassageCount));
   });
-  return shortlist.flat();
+  return shortlist;
 }
 
 function identifyQuestion(question: QuestionDraft, { pages }: IndexedNotes): string | null {

@@ -39,6 +39,7 @@ const QUANTITY = /^([$£€]?)~?\d[\d,]{0,12}(?:\.\d{1,4})?(?:[-–]\d+)? ?([^\d
 const COUNTRY_NAMES = new Set(COUNTRY_NAME_GROUPS.flat());
 const INSTITUTION_NAME = /^(?:Congress|Parliament)$|^\d+\w\w [A-Z]| v\.? [A-Z]/;
 const LOWERCASE_NAME = /^(?:(?:battle|treaty) of|mount|lake|world war) | (?:empire|revolution)$/;
+const MEASURE_NOUN = /\b(?:capacity|density|energy|extent|mass|pressure|rate|size|speed)$/i;
 const PROCESS_ENDING = /...(?:tion|sion|sis|ing)$/;
 
 export function classifyTerm(
@@ -151,7 +152,13 @@ function findNameCategory(word: string): Classification | null {
 }
 
 function classifyConcept(text: string, { genus }: TermUsage): Classification {
-  return { kind: 'concept', category: PROCESS_ENDING.test(text) ? 'process' : (genus ?? null) };
+  // "Rate of erosion" is a rate, not a process.
+  const [headPhrase = text] = text.split(' of ', 1);
+  if (MEASURE_NOUN.test(headPhrase)) return { kind: 'concept', category: 'physical quantity' };
+  return {
+    kind: 'concept',
+    category: PROCESS_ENDING.test(headPhrase) ? 'process' : (genus ?? null),
+  };
 }
 
 /** "Prime Minister of Canada" is a post, not the person who holds it. */

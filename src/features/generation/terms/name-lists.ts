@@ -29,7 +29,7 @@ export const WELL_KNOWN_SURNAMES = createWordSet(`
 
 /** Other things that only a person does. */
 export const PERSONAL_VERBS = createWordSet(
-  'argued believed coined died married proposed reigned said sculpted studied taught',
+  'abdicated argued believed coined died drafted married proposed reigned resigned said sculpted studied taught',
 );
 
 /** Verbs that credit one person with a work, and what they make that person. */

@@ -1,4 +1,4 @@
-import { countWords, isTitleCase } from '@/features/generation/language/text';
+import { countWords, isContentWord, isTitleCase } from '@/features/generation/language/text';
 import {
   createWordSet,
   hasSingularIn,
@@ -30,7 +30,7 @@ const GENERIC_NOUNS = createWordSet(`
 const VAGUE_MODIFIERS = createWordSet(`
   actual additional all another any bad best better big both certain corresponding different each
   either entire every few fewer following former further given good great greater her higher his important its
-  larger latter less main major many more most much my neither new next no other others our overall
+  larger latter less little main major many more most much my neither new next no other others our overall
   own particular possible previous remaining resulting same several similar single some such that
   their these this those typical usual various what whole wide your
 `);
@@ -54,6 +54,10 @@ export function isVagueTerm(term: Term): boolean {
   if (VAGUE_PHRASES.some((pattern) => pattern.test(text))) return true;
   if (RANKED_PHRASE.test(text) && !isTitleCase(text)) return true;
   return isGenericNoun(firstWord) && (!secondWord || secondWord === 'of');
+}
+
+export function isSpecificWord(word: string): boolean {
+  return isContentWord(word) && !VAGUE_MODIFIERS.has(word) && !isGenericNoun(word);
 }
 
 export function isGenericNoun(noun: string): boolean {

@@ -17,9 +17,21 @@ import {
 import type { Sentence } from '@/features/notes/note-structure';
 
 /** A sentence as a sequence of stems. */
-export type Mention = { position: number; text: string; stems: string[]; stemText: string };
+export type Mention = {
+  position: number;
+  text: string;
+  stems: string[];
+  stemText: string;
+  /** The key of the column header, for a table cell. */
+  columnKey: string | null;
+};
 
-type PositionedSentence = Sentence & { node: OutlineNode; position: number; key: string };
+type PositionedSentence = Sentence & {
+  node: OutlineNode;
+  index: number;
+  position: number;
+  key: string;
+};
 
 /** How the notes as a whole use their words. Phrases are keyed by `getPhraseKey`. */
 export type Vocabulary = {
@@ -106,10 +118,12 @@ export function occursInLowercase({ words }: Vocabulary, word: string): boolean 
 
 function addMention(
   { mentionsByStem }: Vocabulary,
-  { key, position, text }: PositionedSentence,
+  { key, position, text, node, index }: PositionedSentence,
 ): void {
   const stems = key.split(' ');
-  const mention = { position, text, stems, stemText: ` ${key} ` };
+  const header = node.parent?.kind === 'tableHeader' ? node.parent.sentences[index] : undefined;
+  const columnKey = header ? getPhraseKey(header.text) : null;
+  const mention = { position, text, stems, stemText: ` ${key} `, columnKey };
   for (const stem of new Set(stems)) {
     const mentions = mentionsByStem.get(stem);
     if (mentions) mentions.push(mention);

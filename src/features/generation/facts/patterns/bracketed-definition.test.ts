@@ -23,4 +23,10 @@ describe('matchBracketedDefinition', () => {
 
     expect(matches).toEqual([]);
   });
+
+  it('ignores a clause in brackets after an emphasised word', async () => {
+    const text = 'Boats without power *drift* (so they need a heavy anchor).';
+
+    expect(await applyPattern(matchBracketedDefinition, text)).toEqual([]);
+  });
 });

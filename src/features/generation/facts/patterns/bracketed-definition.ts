@@ -13,14 +13,17 @@ const SCORE = 7;
 const BRACKETED_PHRASE = / ?\(((?:[^\s()\d,=]+ ){3,}[^\s()\d,=]+)\)/g;
 const ASIDE_OPENING = /^(?:such|like|including|which|as|in|from|see|e\.g\.|\w+ed) /;
 
+/** A clause that carries the sentence on: "they drift (so they need an anchor)". */
+const CLAUSE_OPENING = /^(?:so|and|but|because|since|(?:al)?though|unless|if|it|they|we|you) /;
+
 /** A term with its meaning in brackets: "loess (silt that the wind has laid down)". */
 export const matchBracketedDefinition: FactPattern = (sentence, vocabulary) => {
   if (!sentence.text.includes('(')) return [];
 
   return [...sentence.text.matchAll(BRACKETED_PHRASE)].flatMap(({ 1: definition = '', index }) => {
-    const term = ASIDE_OPENING.test(definition)
-      ? null
-      : findDefinedTerm(sentence, { definition, index }, vocabulary);
+    if (ASIDE_OPENING.test(definition) || CLAUSE_OPENING.test(definition)) return [];
+
+    const term = findDefinedTerm(sentence, { definition, index }, vocabulary);
     return term ? [describeTerm({ term, text: definition, score: SCORE }, vocabulary)] : [];
   });
 };

@@ -12,4 +12,8 @@ describe('matchCauseAndEffect', () => {
   it('ignores the stops of a route', async () => {
     expect(await applyPattern(matchCauseAndEffect, 'Cape Town -> Port Louis')).toEqual([]);
   });
+
+  it('ignores an instruction', async () => {
+    expect(await applyPattern(matchCauseAndEffect, 'Ropes that fray -> replace them')).toEqual([]);
+  });
 });

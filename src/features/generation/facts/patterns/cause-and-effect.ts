@@ -8,6 +8,8 @@ const SCORE = 5.5;
 const MIN_WORD_COUNT = 2;
 const MAX_WORD_COUNT = 9;
 const COMPARATIVE = /^(?:more|less|fewer|higher|lower|faster|slower|bigger|larger|smaller) /i;
+/** "Frayed ropes -> replace them" is a step of a procedure, not a consequence. */
+const INSTRUCTION = /^\w+[^s] (?:it|them)$/;
 const ARROW = / ?(?:→|⇒|[-=]+>) ?/;
 
 /** Shorthand for a consequence: "warm water -> less oxygen", "ban trawling → protect the seabed". */
@@ -15,6 +17,7 @@ export const matchCauseAndEffect: FactPattern = ({ node, text }, vocabulary) => 
   const [cause = '', effect = ''] = text.split(ARROW, 2).map(trimFinalPunctuation);
   if (
     !isBodyNode(node) ||
+    INSTRUCTION.test(effect) ||
     ![effect, cause].every(isShortPhrase) ||
     ![effect, cause].some(describesChange)
   )

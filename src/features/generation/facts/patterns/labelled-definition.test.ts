@@ -62,6 +62,12 @@ describe('matchLabelledDefinition', () => {
     ['a description that continues another', 'Pilots: though they left later'],
     ['a formula', 'Drag = friction + wave resistance'],
     ['a description that points at the page', 'Knots: the three shown in the figure'],
+    ['the title of a sidebar', 'Field Trip: Tides of the Northern Isles'],
+    ['the first step of a causal chain', 'Lull: wind drops at dusk -> sails sag -> boat stops'],
+    [
+      'a description cut off before its verb',
+      'Drogue: a canvas cone that when towed behind a boat',
+    ],
     ['a range of values', 'Greater than 7: the water is alkaline'],
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchLabelledDefinition, text)).toEqual([]);

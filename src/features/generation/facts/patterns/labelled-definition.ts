@@ -3,7 +3,7 @@ import { describeTerm } from '@/features/generation/facts/description';
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
 import { isShortValue } from '@/features/generation/facts/value-term';
-import { countWords } from '@/features/generation/language/text';
+import { countWords, isAcronym, isTitleCase } from '@/features/generation/language/text';
 import { isBodyNode } from '@/features/generation/outline/build-outline';
 import { splitLabel, type LabelledText } from '@/features/generation/outline/labels';
 
@@ -21,6 +21,8 @@ export const matchLabelledDefinition: FactPattern = (sentence, vocabulary) => {
   if (!parts || !term || !isEntry(sentence, parts.label) || FORMULA.test(parts.description)) {
     return [];
   }
+
+  if (isSidebarTitle(sentence, parts)) return [];
 
   const match = describeTerm({ term, text: parts.description, score: SCORE }, vocabulary);
   if (!isShortValue(match.clue)) return [match];
@@ -41,6 +43,16 @@ function isEntry(sentence: NoteSentence, label: string): boolean {
   const startsLine =
     index === 0 && (node.kind === 'listItem' || countWords(label) <= MAX_BARE_LABEL_WORD_COUNT);
   return startsLine || emphases[0]?.start === 0 || listNeighborEntries(sentence).length > 0;
+}
+
+/** "Field Trip: Tides of the North Sea", alone between paragraphs, is a title and defines nothing. */
+function isSidebarTitle(sentence: NoteSentence, { label, description }: LabelledText): boolean {
+  return (
+    sentence.node.kind === 'paragraph' &&
+    isTitleCase(description) &&
+    !isAcronym(label) &&
+    listNeighborEntries(sentence).length === 0
+  );
 }
 
 function listNeighborEntries({ node, index }: NoteSentence): LabelledText[] {

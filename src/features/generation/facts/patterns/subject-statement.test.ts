@@ -45,4 +45,12 @@ describe('matchSubjectStatement', () => {
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchSubjectStatement, text)).toEqual([]);
   });
+
+  it('finds the subject after a month with no comma', async () => {
+    const text = 'In March the Admiralty abolished flogging on warships.';
+
+    expect(await applyPattern(matchSubjectStatement, text)).toEqual([
+      [expect.any(String), 'Admiralty'],
+    ]);
+  });
 });

@@ -38,4 +38,27 @@ describe('matchYearStatement', () => {
 
     expect(matches).toEqual([]);
   });
+
+  it.each([
+    ['a verb between two names', 'In 1851 America astonished Britain by winning the race.', '1851'],
+    [
+      'a comparison with "that of"',
+      'Hamburg built a dock modelled on that of London in 1866.',
+      '1866',
+    ],
+  ])('reads a sentence with %s', async (_, text, year) => {
+    expect(await applyPattern(matchYearStatement, text)).toEqual([[expect.any(String), year]]);
+  });
+
+  it('asks a cloze when the base form of the verb is unknown', async () => {
+    expect(await applyPattern(matchYearStatement, 'In 1851 America astonished Britain.')).toEqual([
+      ['In _____ America astonished Britain.', '1851'],
+    ]);
+  });
+
+  it('ignores a sentence whose "them" has no antecedent', async () => {
+    const text = 'The Battle of Lepanto was fought between them in 1571.';
+
+    expect(await applyPattern(matchYearStatement, text)).toEqual([]);
+  });
 });

@@ -1,0 +1,61 @@
+import { toPages } from '@test/generation';
+
+import { indexNotes } from '@/features/generation/index-notes';
+import { getPhraseKey } from '@/features/generation/language/text';
+import { couldBeCorrect } from '@/features/generation/questions/could-be-correct';
+import { findEntry } from '@/features/generation/questions/fact-index';
+import { createTimeSlicer } from '@/lib/time-slicer';
+
+const ABRASION = 'Abrasion occurs when pebbles scrape a cliff.';
+const EROSION = 'Coastal erosion removes land every winter.';
+
+async function checkOption(text: string, answer: string, option: string) {
+  const slicer = createTimeSlicer(new AbortController().signal);
+  const { passages, index } = await indexNotes(toPages(text), slicer);
+  const fact = passages.flatMap(({ facts }) => facts).find(({ term }) => term.text === answer)!;
+  return couldBeCorrect(fact, findEntry(index, fact, getPhraseKey(option))!, index);
+}
+
+describe('couldBeCorrect', () => {
+  it.each([
+    ['the subject of the paragraph', `${EROSION} ${ABRASION}`, 'Abrasion', 'Coastal erosion'],
+    [
+      'a term in the paragraph about the answer',
+      `${EROSION} ${ABRASION}`,
+      'Coastal erosion',
+      'Abrasion',
+    ],
+    [
+      'a part of the heading',
+      `# Erosion and beaches\n\nErosion removes land every winter.\n\n${ABRASION}`,
+      'Abrasion',
+      'Erosion',
+    ],
+    [
+      'a subtype by name',
+      'Navigation methods fix the position of a ship.\n\nCelestial navigation needs a clear sky.',
+      'Navigation methods',
+      'Celestial navigation',
+    ],
+    [
+      'a term of another list that a remark suggests',
+      '# Needs\n- Tankers: deep water at every tide\n# Quays\n- Deep berth: kept clear by dredging',
+      'Tankers',
+      'Deep berth',
+    ],
+    [
+      'a term in the table column of the answer',
+      'Seabirds are animals that feed on the open ocean.\n\nPuffins are divers that nest in burrows.\n\n| Seabirds | Waders |\n| - | - |\n| Puffins | Curlews |',
+      'Seabirds',
+      'Puffins',
+    ],
+  ])('is true for %s', async (_, text, answer, option) => {
+    expect(await checkOption(text, answer, option)).toBe(true);
+  });
+
+  it('is false for the subject of another paragraph', async () => {
+    expect(await checkOption(`${EROSION}\n\n${ABRASION}`, 'Abrasion', 'Coastal erosion')).toBe(
+      false,
+    );
+  });
+});

@@ -1,0 +1,48 @@
+import type { Fact } from '@/features/generation/facts/fact';
+import { containsKey, getPhraseKey } from '@/features/generation/language/text';
+import { listAncestors } from '@/features/generation/outline/build-outline';
+import type { Term } from '@/features/generation/terms/term';
+import { isGenericNoun } from '@/features/generation/terms/vague-terms';
+
+/** Tells whether wording or layout suggests that the term of `fact` is a kind of `broaderTerm`. */
+export function isImpliedSubtype(fact: Fact, broaderTerm: Term): boolean {
+  if (fact.term.kind !== 'concept' || broaderTerm.kind !== 'concept') return false;
+  if (extendsName(fact.term, broaderTerm)) return true;
+
+  const hasSameCategory =
+    fact.term.category !== null && fact.term.category === broaderTerm.category;
+  return (
+    hasSameCategory &&
+    (isInParagraphAbout(fact, broaderTerm) || isUnderJointHeading(fact, broaderTerm))
+  );
+}
+
+/** "Celestial navigation" is one of the "navigation methods". */
+function extendsName(term: Term, broaderTerm: Term): boolean {
+  const [modifier = '', headNoun = ''] = broaderTerm.text.split(/ (?=\S+$)/);
+  return isGenericNoun(headNoun.toLowerCase()) && term.key.endsWith(` ${getPhraseKey(modifier)}`);
+}
+
+/** A paragraph that opens with "Coastal erosion …" goes on to name kinds of erosion. */
+function isInParagraphAbout({ term, sentence }: Fact, broaderTerm: Term): boolean {
+  if (sentence.index === 0) return false;
+
+  const broaderStems = broaderTerm.key.split(' ');
+  const areParallelNames = term.key.endsWith(` ${broaderStems.at(-1)}`);
+  const opening = sentence.node.text
+    .replace(/^(?:the|an?) /i, '')
+    .split(' ', broaderStems.length + 1)
+    .join(' ');
+  return !areParallelNames && containsKey(getPhraseKey(opening), broaderTerm.key);
+}
+
+/** A term under "Erosion and deposition" may be a kind of either. */
+function isUnderJointHeading({ term, sentence, score }: Fact, broaderTerm: Term): boolean {
+  return (
+    score > 0 &&
+    listAncestors(sentence.node).some(({ labelKey }) => {
+      const partKeys = labelKey?.split(' and ') ?? [];
+      return partKeys.includes(broaderTerm.key) && !partKeys.includes(term.key);
+    })
+  );
+}
