@@ -26,7 +26,7 @@ describe('buildShortAnswer', () => {
     ['does not ask a vague description without a topic', '', 0],
     ['asks a vague description under a topic', '# Mooring\n', 1],
   ])('%s', async (_, heading, expectedCount) => {
-    const text = `${heading}Warping is a method that uses ropes.`;
+    const text = `${heading}The oldest known method is called kedging.`;
 
     expect(await listCandidates(text, 'short')).toHaveLength(expectedCount);
   });
