@@ -34,4 +34,8 @@ describe('matchDatedEvent', () => {
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchDatedEvent, text)).toEqual([]);
   });
+
+  it('does not read the end of a range as the date of its start', async () => {
+    expect(await applyPattern(matchDatedEvent, 'Open from 1851 - 1936')).toEqual([]);
+  });
 });

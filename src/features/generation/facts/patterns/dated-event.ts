@@ -27,6 +27,9 @@ const BARE_YEAR = /^(\d{4}) (?!and |to |or )(\p{L}.*)/u;
 
 const NUMBER_LABEL = /\b(?:code|count|default|id|number|port|size|total|value)\b/i;
 
+/** In "Open from 1851 - 1936", the dash joins a range, not an event and its date. */
+const RANGE_START = /\b\d{4}$/;
+
 type Entry = { date: string; event: string };
 
 /** A line of a timeline: "1066 - Battle of Hastings", "Magna Carta: 1215" or a dated table row. */
@@ -72,7 +75,8 @@ function readEntry({ node, index, text }: NoteSentence): Entry | null {
 
 function orderEntry(first: string, second: string): Entry | null {
   if (isDate(first)) return { date: first, event: second };
-  const namesEvent = !isOrganizingLabel(first) && !NUMBER_LABEL.test(first);
+  const namesEvent =
+    !isOrganizingLabel(first) && !NUMBER_LABEL.test(first) && !RANGE_START.test(first);
   return isDate(second) && namesEvent ? { date: second, event: first } : null;
 }
 

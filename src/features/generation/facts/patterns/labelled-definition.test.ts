@@ -58,6 +58,7 @@ describe('matchLabelledDefinition', () => {
 
   it.each([
     ['a label that only organises the notes', 'Example 2: a boat with two masts'],
+    ['an instruction to the reader', 'Recall: a boat with two masts'],
     ['a clause before a colon', 'There are two rules: keep watch and give way'],
     ['a description that continues another', 'Pilots: though they left later'],
     ['a formula', 'Drag = friction + wave resistance'],
