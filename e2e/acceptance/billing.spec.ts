@@ -2,7 +2,15 @@ import type { Page } from '@playwright/test';
 import { minutesInDay } from 'date-fns/constants';
 
 import { SAMPLE_SUBJECTS } from '../../dev/sample-library/sample-subjects';
-import { getButton, getText, openApp, openTab, pressButton, runDevCommand } from '../support/app';
+import {
+  getButton,
+  getText,
+  openApp,
+  openTab,
+  pressButton,
+  runDevCommand,
+  serveAssetsOffline,
+} from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { generateQuiz, getPageTextField, pasteNotes, pickFixtures } from '../support/import';
 import { missAndContinue } from '../support/quiz';
@@ -98,9 +106,9 @@ test('an offline purchase completes the blocked action when the connection retur
   page,
   context,
 }) => {
+  await serveAssetsOffline(page);
   await saveSecondSubject(page);
   await getText(page, 'Save 49%').waitFor();
-  await page.waitForLoadState('networkidle');
   await context.setOffline(true);
   await pressButton(page, 'Continue with Yearly');
   await expect(getText(page, 'Will retry when online.')).toBeVisible();

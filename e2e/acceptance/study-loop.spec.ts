@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, getText, openApp, openTab, pressButton, runDevCommand } from '../support/app';
+import {
+  getButton,
+  getText,
+  openApp,
+  openTab,
+  pressButton,
+  runDevCommand,
+  serveAssetsOffline,
+} from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { generateQuiz, pasteNotes } from '../support/import';
 import { finishQuiz, missAndContinue } from '../support/quiz';
@@ -9,12 +17,6 @@ import { saveNewSubject } from '../support/subjects';
 async function openImportInNewSubject(page: Page) {
   await saveNewSubject(page, 'Astronomy');
   await pressButton(page, 'Import');
-}
-
-async function enableAirplaneMode(page: Page) {
-  // A phone has the app's images in its bundle, so they stay available.
-  await page.route('/assets/**', async (route) => route.fulfill({ response: await route.fetch() }));
-  await page.context().setOffline(true);
 }
 
 test('acceptance 1: a fresh install shows an empty Home', async ({ page }) => {
@@ -57,8 +59,9 @@ test('acceptance 7: a miss is in the Review Queue 10 minutes later', async ({ pa
 });
 
 test('acceptance 11: a quiz and a review complete in airplane mode', async ({ page }) => {
+  await serveAssetsOffline(page);
   await openApp(page);
-  await enableAirplaneMode(page);
+  await page.context().setOffline(true);
 
   await openImportInNewSubject(page);
   await pasteNotes(page);

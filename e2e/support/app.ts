@@ -30,3 +30,11 @@ export function runDevCommand(page: Page, name: string, ...commandArguments: unk
     commandArguments,
   });
 }
+
+/**
+ * Keeps the app's images available offline, as a phone's bundle does. Call it well before going
+ * offline, since an image request that is already in flight would still fail.
+ */
+export async function serveAssetsOffline(page: Page) {
+  await page.route('/assets/**', async (route) => route.fulfill({ response: await route.fetch() }));
+}

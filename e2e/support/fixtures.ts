@@ -20,6 +20,8 @@ export const test = baseTest.extend({
     await runTest(page);
 
     expect(problems).toEqual([]);
+    // A route handler that is still running would throw when the page closes.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
   },
 });
 
