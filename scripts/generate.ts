@@ -34,13 +34,13 @@ async function printQuestions(): Promise<void> {
   const { pages, questions } = await generateFromText(readNotes(filePath), settings.data);
   const sourceId = hashText(pages.join('\n'));
   const storedQuestions = questions.map((draft) =>
-    toQuestion(draft, pages[draft.pageIndex] ?? '', sourceId),
+    identifyDraft(draft, pages[draft.pageIndex] ?? '', sourceId),
   );
   console.log(JSON.stringify({ pages, questions: storedQuestions }, null, 2));
 }
 
 /** The hash doubles as the id, so that the output is the same on every run. */
-function toQuestion(draft: QuestionDraft, pageText: string, sourceId: string): Question {
+function identifyDraft(draft: QuestionDraft, pageText: string, sourceId: string): Question {
   const hash = hashText(getQuestionIdentity(draft, pageText));
   return { id: hash, sourceId, ...draft, hash, flagged: false, editedByUser: false };
 }

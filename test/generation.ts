@@ -14,13 +14,13 @@ import type { QuestionType } from '@/types/question';
 
 const { signal } = new AbortController();
 
-export function toPages(text: string) {
+export function createPages(text: string) {
   return splitPastedText(text).map((pageText, pageIndex) => ({ pageIndex, text: pageText }));
 }
 
 export function generateRound(text: string, overrides: Partial<GenerationRequest> = {}) {
   return ruleBasedGenerator.generateQuestions({
-    pages: toPages(text),
+    pages: createPages(text),
     count: 10,
     types: QUESTION_TYPES,
     existingQuestions: [],
@@ -32,13 +32,13 @@ export function generateRound(text: string, overrides: Partial<GenerationRequest
 }
 
 export async function listCandidates(text: string, type: QuestionType) {
-  const questions = await listCandidateQuestions(toPages(text), signal);
+  const questions = await listCandidateQuestions(createPages(text), signal);
   return questions.filter((question) => question.type === type);
 }
 
 /** Returns the prompt and the answer of every askable fact that `pattern` finds in `text`. */
 export async function applyPattern(pattern: FactPattern, text: string) {
-  const { sentences, vocabulary } = await analyzeNotes(toPages(text), createTimeSlicer(signal));
+  const { sentences, vocabulary } = await analyzeNotes(createPages(text), createTimeSlicer(signal));
   return sentences
     .flatMap((sentence) => pattern(sentence, vocabulary))
     .filter((match) => match.score >= MIN_FACT_SCORE)

@@ -1,4 +1,4 @@
-import { generateRound, toPages } from '@test/generation';
+import { generateRound, createPages } from '@test/generation';
 import { countBy, uniq } from 'es-toolkit';
 
 import { getQuestionIdentity } from '@/features/generation/question-identity';
@@ -37,7 +37,7 @@ function wrapText(text: string, width: number) {
   return text.replace(new RegExp(`(?=.{${width + 1}})(.{1,${width}}) `, 'g'), '$1\n');
 }
 
-function toVisibleParts({ topic, prompt, options, answer, explanation }: QuestionDraft) {
+function listVisibleParts({ topic, prompt, options, answer, explanation }: QuestionDraft) {
   return { topic, prompt, options, answer, explanation };
 }
 
@@ -64,8 +64,8 @@ describe('ruleBasedGenerator', () => {
   ])('asks the same questions of notes with %s', async (_, text) => {
     const expectedRound = await generateRound(NOTES);
 
-    expect((await generateRound(text)).map(toVisibleParts)).toEqual(
-      expectedRound.map(toVisibleParts),
+    expect((await generateRound(text)).map(listVisibleParts)).toEqual(
+      expectedRound.map(listVisibleParts),
     );
   });
 
@@ -172,7 +172,10 @@ describe('ruleBasedGenerator', () => {
 
 describe('listCandidateQuestions', () => {
   it('holds every question of a round, whatever its seed and size', async () => {
-    const candidates = await listCandidateQuestions(toPages(NOTES), new AbortController().signal);
+    const candidates = await listCandidateQuestions(
+      createPages(NOTES),
+      new AbortController().signal,
+    );
 
     expect(candidates).toEqual(
       expect.arrayContaining(await generateRound(NOTES, { seed: 9, count: 5 })),

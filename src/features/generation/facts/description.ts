@@ -22,7 +22,7 @@ import {
   trimFinalPunctuation,
 } from '@/features/generation/language/text';
 import { joinWords, type Word } from '@/features/generation/language/word';
-import { toMidSentenceCase } from '@/features/generation/terms/create-term';
+import { applyMidSentenceCase } from '@/features/generation/terms/create-term';
 import { listYears } from '@/features/generation/terms/dates';
 import { isProperName, type Term, type TermKind } from '@/features/generation/terms/term';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
@@ -62,7 +62,7 @@ export function describeTerm(description: Description, vocabulary: Vocabulary): 
   const { term, text, words, score } = parsed;
   if (term.kind !== 'concept' || !isDefinition(words)) return createRemark(parsed);
 
-  const clue = toMidSentenceCase(text, vocabulary);
+  const clue = applyMidSentenceCase(text, vocabulary);
   return {
     term,
     clue,

@@ -36,7 +36,7 @@ export function askForSubject(
     opening,
     opening === '' ? interrogative : interrogative.toLowerCase(),
     joinWords(words.slice(subject.end, verbIndex)),
-    isPlural ? toSingularVerb(verb) : verb.text,
+    isPlural ? getSingularVerb(verb) : verb.text,
   ];
   const question = joinWords([{ ...verb, text: parts.filter(Boolean).join(' ') }, ...predicate]);
   return `${capitalizeText(trimFinalPunctuation(question))}?`;
@@ -78,7 +78,7 @@ function hasCoordinatedVerb(predicate: readonly Word[]): boolean {
   );
 }
 
-function toSingularVerb(verb: Word): string {
+function getSingularVerb(verb: Word): string {
   const irregularForm = SINGULAR_VERBS.get(verb.lowercase);
   if (irregularForm) return irregularForm;
   if (verb.tag === 'AUX' || isPastTense(verb) || /[^s]s$/.test(verb.text)) return verb.text;

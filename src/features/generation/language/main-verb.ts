@@ -6,7 +6,7 @@ import {
   isGerund,
   isPastTense,
   isThirdPersonSingular,
-  toBaseForm,
+  getBaseForm,
 } from '@/features/generation/language/verb-forms';
 import {
   findWordIndex,
@@ -92,7 +92,7 @@ function isMistaggedVerb(word: Word, index: number, words: readonly Word[]): boo
   ) {
     return false;
   }
-  return agreesWithSubject(word, subject) && isKnownVerb(toBaseForm(word));
+  return agreesWithSubject(word, subject) && isKnownVerb(getBaseForm(word));
 }
 
 function canEndSubject(subject: readonly Word[]): boolean {

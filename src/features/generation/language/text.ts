@@ -88,7 +88,7 @@ export function capitalizeText(text: string): string {
     : text.replace(/^“?./, (start) => start.toUpperCase());
 }
 
-export function toTitleCase(text: string): string {
+export function applyTitleCase(text: string): string {
   const words = text.split(' ').map((word) => (isContentWord(word) ? capitalizeText(word) : word));
   return capitalizeText(words.join(' '));
 }

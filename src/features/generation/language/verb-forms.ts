@@ -30,10 +30,10 @@ export function canBeVerb(word: Word | undefined): boolean {
 }
 
 export function isAmbiguousVerb(word: Word): boolean {
-  return AMBIGUOUS_VERBS.has(word.lowercase) || AMBIGUOUS_VERBS.has(toBaseForm(word));
+  return AMBIGUOUS_VERBS.has(word.lowercase) || AMBIGUOUS_VERBS.has(getBaseForm(word));
 }
 
 /** "carries" gives "carry", and "pushes" gives "push". */
-export function toBaseForm({ lowercase }: Word): string {
+export function getBaseForm({ lowercase }: Word): string {
   return lowercase.replace(/ies$/, 'y').replace(/(?<=ss|[cs]h|x)es$|(?<!s)s$/, '');
 }

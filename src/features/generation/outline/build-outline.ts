@@ -46,7 +46,7 @@ export async function buildOutline(
       !isStatement(block);
     const canBeTitle = index === 0 && blocks.length <= MAX_TITLED_BLOCK_COUNT;
     const node = createNode(
-      isHeading ? toHeading(block, canBeTitle) : toTableHeader(block, previousNode),
+      isHeading ? convertToHeading(block, canBeTitle) : createTableHeader(block, previousNode),
     );
 
     let parent = previousNode ?? null;
@@ -126,14 +126,14 @@ function isPlainHeading({ kind, sentences }: Block): boolean {
   return isLabelShaped(text) || (isTitleCase(text) && countWords(text) <= MAX_HEADING_WORD_COUNT);
 }
 
-function toHeading(block: PageBlock, canBeTitle: boolean): PageBlock {
+function convertToHeading(block: PageBlock, canBeTitle: boolean): PageBlock {
   const isTitle =
     canBeTitle && !/^(?:\d|I\b|(?:chapter|part|unit) )/i.test(block.sentences[0]?.text ?? '');
   return { ...block, kind: 'heading', level: isTitle ? TITLE_RANK : PLAIN_HEADING_RANK };
 }
 
 /** A table of three or more columns has a header even when no rule underlines it. */
-function toTableHeader(block: PageBlock, previousNode: OutlineNode | undefined): PageBlock {
+function createTableHeader(block: PageBlock, previousNode: OutlineNode | undefined): PageBlock {
   const startsTable = block.kind === 'tableRow' && !(previousNode && isTableBlock(previousNode));
   return startsTable && block.sentences.length > 2 ? { ...block, kind: 'tableHeader' } : block;
 }

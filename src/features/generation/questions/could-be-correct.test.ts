@@ -1,4 +1,4 @@
-import { toPages } from '@test/generation';
+import { createPages } from '@test/generation';
 
 import { indexNotes } from '@/features/generation/index-notes';
 import { getPhraseKey } from '@/features/generation/language/text';
@@ -11,7 +11,7 @@ const EROSION = 'Coastal erosion removes land every winter.';
 
 async function checkOption(text: string, answer: string, option: string) {
   const slicer = createTimeSlicer(new AbortController().signal);
-  const { passages, index } = await indexNotes(toPages(text), slicer);
+  const { passages, index } = await indexNotes(createPages(text), slicer);
   const fact = passages.flatMap(({ facts }) => facts).find(({ term }) => term.text === answer)!;
   return couldBeCorrect(fact, findEntry(index, fact, getPhraseKey(option))!, index);
 }

@@ -6,7 +6,7 @@ import {
   areStemsRelated,
   capitalizeText,
   listContentStems,
-  toTitleCase,
+  applyTitleCase,
 } from '@/features/generation/language/text';
 import { INSTRUCTION_VERBS, MONTHS } from '@/features/generation/language/word-lists';
 import { listAncestors, type OutlineNode } from '@/features/generation/outline/build-outline';
@@ -28,7 +28,7 @@ export function findTopic(
     .find((label) => !hiddenTerms.some((term) => hintsAtTerm(label, term, fact)));
   if (!topic) return null;
   return /^[^a-z]+ [^a-z]*[A-Z]{5}[^a-z]*$/.test(topic)
-    ? toTitleCase(topic.toLowerCase())
+    ? applyTitleCase(topic.toLowerCase())
     : capitalizeText(topic);
 }
 

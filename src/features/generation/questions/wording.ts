@@ -6,7 +6,7 @@ import {
   isCapitalized,
   isTitleCase,
   quoteText,
-  toTitleCase,
+  applyTitleCase,
 } from '@/features/generation/language/text';
 import { isProperName, type Term } from '@/features/generation/terms/term';
 import { FORMULA_PLACEHOLDER } from '@/features/notes/strip-markup';
@@ -47,7 +47,7 @@ export function matchCase(term: Term, model: Term): string {
   if (isProperName(term) || !isCapitalized(model.text)) return term.midSentenceText;
   if (!model.text.includes(' ') || model.kind === 'phrase') return capitalizeText(term.text);
   if (term === model) return term.text;
-  return isTitleCase(model.text) ? toTitleCase(term.text) : capitalizeText(term.midSentenceText);
+  return isTitleCase(model.text) ? applyTitleCase(term.text) : capitalizeText(term.midSentenceText);
 }
 
 export function explainFact(fact: Fact): string {

@@ -1,5 +1,5 @@
 import { hasInitials } from '@/features/generation/language/acronyms';
-import { getPhraseKey, isAcronym, toTitleCase } from '@/features/generation/language/text';
+import { getPhraseKey, isAcronym, applyTitleCase } from '@/features/generation/language/text';
 import { isOneOf, isPluralNoun, joinWords, type Word } from '@/features/generation/language/word';
 import { ARTICLES, MONTHS } from '@/features/generation/language/word-lists';
 import { classifyTerm, type TermUsage } from '@/features/generation/terms/classify-term';
@@ -80,7 +80,7 @@ export function createYearTerm(text: string, vocabulary: Vocabulary): Term {
 export function createPhraseTerm(text: string, vocabulary: Vocabulary): Term {
   return {
     text,
-    midSentenceText: toMidSentenceCase(text, vocabulary),
+    midSentenceText: applyMidSentenceCase(text, vocabulary),
     key: getPhraseKey(text),
     kind: 'phrase',
     category: null,
@@ -91,7 +91,7 @@ export function createPhraseTerm(text: string, vocabulary: Vocabulary): Term {
 }
 
 /** Lowercases the first word of `text`, unless the notes use it as a name. */
-export function toMidSentenceCase(text: string, vocabulary: Vocabulary): string {
+export function applyMidSentenceCase(text: string, vocabulary: Vocabulary): string {
   return text.replace(/^\S+/, (word) =>
     ARTICLES.has(word.toLowerCase()) ? word.toLowerCase() : lowercaseCommonWords(word, vocabulary),
   );
@@ -118,5 +118,7 @@ function lowercaseCommonWords(text: string, vocabulary: Vocabulary): string {
 /** Notes typed without capitals still get "Queen Elizabeth II" as an option. */
 function restoreCapitals(name: string): string {
   if (name !== name.toLowerCase()) return name;
-  return toTitleCase(name).replace(/\b(?:[ivx]+|u[sk]a?|ussr)\b/gi, (word) => word.toUpperCase());
+  return applyTitleCase(name).replace(/\b(?:[ivx]+|u[sk]a?|ussr)\b/gi, (word) =>
+    word.toUpperCase(),
+  );
 }

@@ -2,7 +2,7 @@ import type { FactPattern } from '@/features/generation/facts/fact';
 import { isKnownVerb, tagWords } from '@/features/generation/language/tag-words';
 import { countWords, quoteText, trimFinalPunctuation } from '@/features/generation/language/text';
 import { isBodyNode } from '@/features/generation/outline/build-outline';
-import { createPhraseTerm, toMidSentenceCase } from '@/features/generation/terms/create-term';
+import { createPhraseTerm, applyMidSentenceCase } from '@/features/generation/terms/create-term';
 
 const SCORE = 5.5;
 const MIN_WORD_COUNT = 2;
@@ -27,7 +27,7 @@ export const matchCauseAndEffect: FactPattern = ({ node, text }, vocabulary) => 
     {
       term: createPhraseTerm(effect, vocabulary),
       clue: cause,
-      question: `Which result do your notes give for ${quoteText(toMidSentenceCase(cause, vocabulary))}?`,
+      question: `Which result do your notes give for ${quoteText(applyMidSentenceCase(cause, vocabulary))}?`,
       frame: null,
       specificity: 'unique',
       score: SCORE,

@@ -14,7 +14,7 @@ import {
   type WordRange,
 } from '@/features/generation/language/word';
 import { ARTICLES, COPULAS } from '@/features/generation/language/word-lists';
-import { createTermFromWords, toMidSentenceCase } from '@/features/generation/terms/create-term';
+import { createTermFromWords, applyMidSentenceCase } from '@/features/generation/terms/create-term';
 import { isVagueTerm } from '@/features/generation/terms/vague-terms';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
@@ -137,7 +137,7 @@ function askForName(description: readonly Word[], vocabulary: Vocabulary): strin
     !hasTag(subject.at(-1), 'PRON', 'CCONJ', 'DET');
   if (!copula || !isOneOf(copula, COPULAS) || !isPlainSubject) return null;
 
-  const midSentenceText = toMidSentenceCase(joinWords(subject), vocabulary);
+  const midSentenceText = applyMidSentenceCase(joinWords(subject), vocabulary);
   const isSecondName = description.at(-1)?.text === 'also';
   return isSecondName
     ? `What is another name for ${midSentenceText}?`
