@@ -66,6 +66,20 @@ test('acceptance 9: five PDFs become five sources on Pro', async ({ page }) => {
   }
 });
 
+test('the shots of an unfinished scan are read after a reload', async ({ page }) => {
+  await grantPro(page);
+  await pressButton(page, 'Quick quiz');
+  await pickFixtures(page, 'Camera scan', ['printed-page.jpg']);
+  await pickFixtures(page, 'Scan another page', ['blank.png']);
+  await getButton(page, 'Read 2 pages').waitFor();
+
+  await page.reload();
+  await pressButton(page, /Continue your scan/);
+  await pressButton(page, 'Read 2 pages');
+
+  await expect(getPageTextField(page)).toHaveValue(/Mitochondria/);
+});
+
 test('an edit to an unsaved source survives a reload', async ({ page }) => {
   const editedText = 'Chloroplasts capture light energy in plant cells.';
   await pressButton(page, 'Quick quiz');

@@ -76,6 +76,26 @@ test('a scan of several pages', async ({ page }) => {
   await captureScreen(page, 'extraction-empty-page');
 });
 
+test('a scan that a restart interrupts', async ({ page }) => {
+  await grantPro(page);
+  await pickFixtures(page, 'Camera scan', ['printed-page.jpg']);
+  await pickFixtures(page, 'Scan another page', ['printed-page.jpg']);
+  await getButton(page, 'Read 2 pages').waitFor();
+  await page.reload();
+  await getButton(page, /Continue your scan/).waitFor();
+  await captureScreen(page, 'home-scan-draft');
+  await pressButton(page, /Continue your scan/);
+  await getButton(page, 'Read 2 pages').waitFor();
+  await captureScreen(page, 'import-scan-resumed');
+  await pressButton(page, 'Discard scan');
+  await captureScreen(page, 'import-scan-discard');
+  await pressButton(page, 'Keep scan');
+  await pressButton(page, 'Remove page 2');
+  await runDevCommand(page, 'refundPro');
+  await getText(page, /Pick up where you left off/).waitFor();
+  await captureScreen(page, 'import-scan-resumed-free');
+});
+
 test('a batch of PDFs', async ({ page }) => {
   await grantPro(page);
   await pressButton(page, /Import up to 20/);

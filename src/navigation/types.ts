@@ -19,8 +19,8 @@ export type StackParamList = {
   SubjectEditor: { subjectId?: string; sourceIds?: string[] };
   SubjectDetail: { subjectId: string };
   SourceDetail: { sourceId: string };
-  /** A null `subjectId` imports for a quick quiz. */
-  Import: { subjectId: string | null; initialPicker?: PickedFile['kind'] };
+  /** A null `subjectId` imports for a quick quiz. `resumesScan` opens the scan draft. */
+  Import: { subjectId: string | null; initialPicker?: PickedFile['kind']; resumesScan?: boolean };
   PasteText: { subjectId: string | null };
   /** `isManualEntry` opens a failed source in the text editor instead of on its error. */
   ExtractionReview: { sourceIds: string[]; isManualEntry?: boolean };

@@ -74,6 +74,11 @@ export type CameraResult =
 export type FilePicker = {
   /** Asks for camera permission if it is undecided, then takes one photo. */
   takePhoto: () => Promise<CameraResult>;
+  /**
+   * Returns, once, the photo that arrived after Android destroyed the app's activity, or null. It
+   * cannot tell a result of `takePhoto` from one of `pickImages`.
+   */
+  claimPendingPhoto: () => Promise<PickedFile | null>;
   /** Resolves to an empty array if the picker is dismissed. */
   pickImages: (options: { allowsMultiple: boolean }) => Promise<PickedFile[]>;
   /** Resolves to an empty array if the picker is dismissed. */

@@ -16,6 +16,7 @@ export function createFakeFilePicker({
     hasOpenedSettings: false,
     takePhoto: async (): Promise<CameraResult> =>
       isCameraDenied ? { status: 'denied' } : { status: 'captured', file: CAMERA_SHOT },
+    claimPendingPhoto: async (): Promise<PickedFile | null> => null,
     pickImages: async () => images,
     pickPdfs: async () => pdfs,
     discardFiles: async (files: readonly PickedFile[]) => {

@@ -1,7 +1,7 @@
 import { assertProAccess } from '@/features/billing/tier-checks';
-import { deleteOrphanedFiles } from '@/features/extraction/delete-orphaned-files';
 import { findLimitViolation, ImportLimitError } from '@/features/extraction/import-limits';
 import type { ImportProgress, ProgressOptions } from '@/features/extraction/import-progress';
+import { discardSources } from '@/features/extraction/pipeline/discard-sources';
 import { extractSource } from '@/features/extraction/pipeline/extract-source';
 import {
   type PlanInput,
@@ -9,7 +9,6 @@ import {
   type SourcePlan,
 } from '@/features/extraction/pipeline/plan-sources';
 import { stageSource } from '@/features/extraction/pipeline/stage-source';
-import { deleteSourceRows } from '@/features/sources/source-repository';
 import { assertNotCancelled } from '@/lib/cancellation';
 import { ignoreCleanupError } from '@/lib/ignore-cleanup-error';
 import type { ExtractionServices, PickedFile } from '@/types/extraction';
@@ -75,13 +74,4 @@ function discardPickedFiles(
   files: readonly PickedFile[],
 ): Promise<void> {
   return filePicker.discardFiles(files).catch(ignoreCleanupError);
-}
-
-async function discardSources(
-  services: ImportServices,
-  plans: readonly SourcePlan[],
-): Promise<void> {
-  const sourceIds = plans.map((plan) => plan.id);
-  await services.database.runTransaction((transaction) => deleteSourceRows(transaction, sourceIds));
-  for (const sourceId of sourceIds) await deleteOrphanedFiles(services, sourceId);
 }

@@ -1,3 +1,4 @@
+import { clearScanDraft } from '@/features/extraction/scan/scan-draft-store';
 import { resetSettings } from '@/features/settings/settings-store';
 import { deleteStudyData } from '@/features/settings/study-data-repository';
 import { deletePasteDraft } from '@/features/sources/paste-draft';
@@ -17,5 +18,6 @@ export async function deleteAllData({
   });
   // This switches the reminder off, and `useReminderSchedule` cancels its notifications.
   resetSettings();
+  clearScanDraft();
   await imageStore.deleteAllFiles();
 }

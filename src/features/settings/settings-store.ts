@@ -1,8 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { showBackgroundWriteError } from '@/lib/use-write';
+import { stateStorage } from '@/lib/state-storage';
 import type { Appearance } from '@/theme/ThemeProvider';
 import type { BillingRequest } from '@/types/billing';
 import type { TimeOfDay } from '@/types/reminders';
@@ -26,10 +25,7 @@ const DEFAULT_SETTINGS: Settings = {
 export const useSettingsStore = create<Settings>()(
   persist(() => DEFAULT_SETTINGS, {
     name: 'settings',
-    storage: createJSONStorage(() => ({
-      ...AsyncStorage,
-      setItem: (name, value) => AsyncStorage.setItem(name, value).catch(showBackgroundWriteError),
-    })),
+    storage: createJSONStorage(() => stateStorage),
     skipHydration: true,
   }),
 );

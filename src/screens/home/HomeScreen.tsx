@@ -8,21 +8,25 @@ import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { Section } from '@/components/ui/Section';
+import { useScanDraft } from '@/features/extraction/scan/scan-draft-store';
 import { PausedReviewsCard } from '@/features/review/PausedReviewsCard';
 import { useScreenQuery } from '@/lib/use-screen-query';
 import { ResumeRow } from '@/screens/home/components/ResumeRow';
 import { ReviewBanner } from '@/screens/home/components/ReviewBanner';
+import { ScanDraftRow } from '@/screens/home/components/ScanDraftRow';
 import { SubjectCard } from '@/screens/home/components/SubjectCard';
 import { loadHome } from '@/screens/home/load-home';
 
 export function HomeScreen(): ReactNode {
   const navigation = useNavigation();
   const query = useScreenQuery(['home'], loadHome);
+  const scanDraft = useScanDraft();
   if (!query.data) return <QueryFallback query={query} />;
 
   const { subjects, resumePoints, dueCount, suspendedCount, nextDueAt, now } = query.data;
-  const resumeCard = resumePoints.length > 0 && (
+  const resumeCard = (scanDraft !== null || resumePoints.length > 0) && (
     <ListCard>
+      {scanDraft && <ScanDraftRow draft={scanDraft} subjects={subjects} />}
       {resumePoints.map((resumePoint) => (
         <ResumeRow key={resumePoint.id} resumePoint={resumePoint} />
       ))}

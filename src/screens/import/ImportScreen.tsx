@@ -13,10 +13,12 @@ import { replaceImportRoutes } from '@/screens/import/replace-import-routes';
 import { type FileImport, useFileImport } from '@/screens/import/use-file-import';
 
 export function ImportScreen({ navigation, route }: StackScreenProps<'Import'>): ReactNode {
-  const { subjectId, initialPicker } = route.params;
-  const fileImport = useFileImport(subjectId, openReview);
-  const { phase } = fileImport.state;
-  const guard = useLeaveGuard(phase === 'scanning' || phase === 'extracting');
+  const { subjectId, initialPicker, resumesScan = false } = route.params;
+  const fileImport = useFileImport({ subjectId, resumesScan, onImported: openReview });
+  const { state } = fileImport;
+  // A resumed scan needs no guard: it stays on Home until it is read or discarded.
+  const isNewScan = state.phase === 'scanning' && !state.isResumed;
+  const guard = useLeaveGuard(isNewScan || state.phase === 'extracting');
 
   const openPicker = useEffectEvent(fileImport.openPicker);
   useEffect(() => {
@@ -39,7 +41,8 @@ export function ImportScreen({ navigation, route }: StackScreenProps<'Import'>):
         confirmLabel="Stop import"
         cancelLabel="Keep going"
         onConfirm={() => {
-          fileImport.cancelImport();
+          if (isNewScan) fileImport.discardShots();
+          else fileImport.cancelImport();
           guard.resumeNavigation();
         }}
         onClose={guard.closeConfirmation}
@@ -51,7 +54,7 @@ export function ImportScreen({ navigation, route }: StackScreenProps<'Import'>):
 type ImportPhaseProps = { subjectId: string | null; fileImport: FileImport };
 
 function ImportPhase({ subjectId, fileImport }: ImportPhaseProps): ReactNode {
-  const { state, openPicker, removeShot, importShots, cancelImport } = fileImport;
+  const { state, openPicker, cancelImport } = fileImport;
   switch (state.phase) {
     case 'choosing':
       return <ImportChoices subjectId={subjectId} onPick={openPicker} />;
@@ -60,10 +63,12 @@ function ImportPhase({ subjectId, fileImport }: ImportPhaseProps): ReactNode {
     case 'scanning':
       return (
         <ScanView
-          shots={state.shots}
+          shotPaths={fileImport.shotPaths}
+          isResumed={state.isResumed}
           onAddShot={() => openPicker('scan')}
-          onRemoveShot={removeShot}
-          onSubmit={importShots}
+          onRemoveShot={fileImport.removeShot}
+          onSubmit={fileImport.importShots}
+          onDiscard={fileImport.discardShots}
         />
       );
     case 'refused':

@@ -11,7 +11,14 @@ import {
   type PageRange,
 } from '@/features/extraction/import-limits';
 import type { ImportProgress } from '@/features/extraction/import-progress';
-import { ignoreCleanupError } from '@/lib/ignore-cleanup-error';
+import { importScanDraft } from '@/features/extraction/scan/import-scan-draft';
+import {
+  addShot,
+  discardScanDraft,
+  removeShot,
+  takeRecoverablePhoto,
+} from '@/features/extraction/scan/scan-actions';
+import { listShotPaths, useScanDraft } from '@/features/extraction/scan/scan-draft-store';
 import { useCancellation } from '@/lib/use-cancellation';
 import { useServices } from '@/lib/use-services';
 import { showWriteError } from '@/lib/use-write';
@@ -20,30 +27,44 @@ import type { PickedFile } from '@/types/extraction';
 type ImportState =
   | { phase: 'choosing' }
   | { phase: 'cameraDenied' }
-  | { phase: 'scanning'; shots: PickedFile[] }
+  | { phase: 'scanning'; isResumed: boolean }
   | { phase: 'refused'; violation: LimitViolation }
   | { phase: 'choosingRange'; request: PageRangeRequest; submitRange: (range: PageRange) => void }
   | { phase: 'extracting'; progress: ImportProgress | null };
 
 export type FileImport = {
   state: ImportState;
+  shotPaths: string[];
   openPicker: (kind: PickedFile['kind']) => void;
-  removeShot: (shotIndex: number) => void;
+  removeShot: (shotPath: string) => void;
   importShots: () => void;
-  /** Stops the import at any phase and returns to the choices. */
+  discardShots: () => void;
+  /** Stops the import and returns to the choices. It keeps a scan draft. */
   cancelImport: () => void;
 };
 
-export function useFileImport(
-  subjectId: string | null,
-  onImported: (sourceIds: string[]) => void,
-): FileImport {
-  const { database, filePicker } = useServices();
-  const { createSignal, abortTask } = useCancellation();
-  const [state, setState] = useState<ImportState>({ phase: 'choosing' });
-  const shots = state.phase === 'scanning' ? state.shots : [];
+type FileImportOptions = {
+  subjectId: string | null;
+  resumesScan: boolean;
+  onImported: (sourceIds: string[]) => void;
+};
 
-  const extraction = useLimitedWrite(importFiles, {
+const RESUMED_SCAN_STATE: ImportState = { phase: 'scanning', isResumed: true };
+
+export function useFileImport({
+  subjectId,
+  resumesScan,
+  onImported,
+}: FileImportOptions): FileImport {
+  const services = useServices();
+  const { database, filePicker } = services;
+  const { createSignal, abortTask } = useCancellation();
+  const scanDraft = useScanDraft();
+  const [state, setState] = useState<ImportState>(
+    resumesScan ? RESUMED_SCAN_STATE : { phase: 'choosing' },
+  );
+
+  const fileExtraction = useLimitedWrite(importFiles, {
     onSuccess: onImported,
     onError: (error) => {
       if (error instanceof ImportLimitError) {
@@ -54,11 +75,24 @@ export function useFileImport(
       }
     },
   });
+  const scanExtraction = useLimitedWrite(importScanDraft, {
+    onSuccess: (sourceId) => onImported([sourceId]),
+    onError: (error) => {
+      setState(listShotPaths().length > 0 ? RESUMED_SCAN_STATE : { phase: 'choosing' });
+      showWriteError(error);
+    },
+  });
   const picker = useMutation({
     mutationFn: pickFiles,
     onError: () =>
       showToast('That didn’t open. Try again, or choose another way to import.', { isError: true }),
   });
+
+  function openPicker(kind: PickedFile['kind']): void {
+    // There is one draft, so the learner sees an earlier scan before a shot is added to it.
+    if (kind === 'scan' && scanDraft && state.phase !== 'scanning') setState(RESUMED_SCAN_STATE);
+    else if (!picker.isPending) picker.mutate(kind);
+  }
 
   async function pickFiles(kind: PickedFile['kind']): Promise<void> {
     const allowsMultiple = await hasProAccess(database);
@@ -68,22 +102,31 @@ export function useFileImport(
   }
 
   async function takeShot(allowsMultiple: boolean): Promise<void> {
-    const result = await filePicker.takePhoto();
+    const result = await takeRecoverablePhoto(services, subjectId);
     if (result.status === 'cancelled') return;
     if (result.status === 'denied') setState({ phase: 'cameraDenied' });
-    else if (allowsMultiple) setState({ phase: 'scanning', shots: [...shots, result.file] });
+    else if (allowsMultiple) await keepShot(result.file).catch(showWriteError);
     else startImport([result.file]);
+  }
+
+  async function keepShot(file: PickedFile): Promise<void> {
+    await addShot(services, { file, subjectId });
+    if (state.phase !== 'scanning') setState({ phase: 'scanning', isResumed: false });
+  }
+
+  function showProgress(progress: ImportProgress | null): void {
+    setState({ phase: 'extracting', progress });
   }
 
   function startImport(files: PickedFile[]): void {
     if (files.length === 0) return;
     const signal = createSignal();
-    setState({ phase: 'extracting', progress: null });
-    extraction.mutate({
+    showProgress(null);
+    fileExtraction.mutate({
       files,
       subjectId,
       signal,
-      onProgress: (progress) => setState({ phase: 'extracting', progress }),
+      onProgress: showProgress,
       requestPageRange: (request) => requestPageRange(request, signal),
     });
   }
@@ -96,34 +139,39 @@ export function useFileImport(
       signal.addEventListener('abort', () => resolve(null));
       setState({ phase: 'choosingRange', request, submitRange: resolve });
     });
-    if (range !== null) setState({ phase: 'extracting', progress: null });
+    if (range !== null) showProgress(null);
     return range;
   }
 
-  function removeShot(shotIndex: number): void {
-    const remainingShots = shots.filter((_shot, index) => index !== shotIndex);
-    filePicker.discardFiles(shots.slice(shotIndex, shotIndex + 1)).catch(ignoreCleanupError);
-    setState(
-      remainingShots.length > 0
-        ? { phase: 'scanning', shots: remainingShots }
-        : { phase: 'choosing' },
-    );
+  function importShots(): void {
+    if (scanDraft === null || picker.isPending) return;
+    showProgress(null);
+    scanExtraction.mutate({
+      draft: { ...scanDraft, subjectId },
+      signal: createSignal(),
+      onProgress: showProgress,
+    });
   }
 
   function cancelImport(): void {
     abortTask();
-    filePicker.discardFiles(shots).catch(ignoreCleanupError);
     // A running import returns to the choices once it has removed its rows and files.
-    if (!extraction.isPending) setState({ phase: 'choosing' });
+    if (!fileExtraction.isPending && !scanExtraction.isPending) setState({ phase: 'choosing' });
   }
 
   return {
     state,
-    openPicker: (kind) => {
-      if (!picker.isPending) picker.mutate(kind);
+    shotPaths: scanDraft?.shotPaths ?? [],
+    openPicker,
+    removeShot: (shotPath) => {
+      void removeShot(services, shotPath);
+      if (listShotPaths().length === 0) setState({ phase: 'choosing' });
     },
-    removeShot,
-    importShots: () => startImport(shots),
+    importShots,
+    discardShots: () => {
+      void discardScanDraft(services);
+      setState({ phase: 'choosing' });
+    },
     cancelImport,
   };
 }

@@ -1,4 +1,5 @@
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -15,6 +16,34 @@ it('reports a denied camera without opening it', async () => {
 
   expect(await filePicker.takePhoto()).toEqual({ status: 'denied' });
   expect(launchCameraAsync).not.toHaveBeenCalled();
+});
+
+describe('claimPendingPhoto', () => {
+  it('returns the pending image as a scan', async () => {
+    const assets = [{ uri: 'file:///cache/shot.jpeg', width: 1, height: 1, fileName: 'shot.jpeg' }];
+    jest.mocked(getPendingResultAsync).mockResolvedValue({ canceled: false, assets });
+
+    expect(await filePicker.claimPendingPhoto()).toMatchObject({
+      uri: 'file:///cache/shot.jpeg',
+      name: null,
+      kind: 'scan',
+    });
+  });
+
+  it.each([null, { canceled: true, assets: null }] as const)(
+    'returns null for %j',
+    async (result) => {
+      jest.mocked(getPendingResultAsync).mockResolvedValue(result);
+
+      expect(await filePicker.claimPendingPhoto()).toBeNull();
+    },
+  );
+
+  it('rejects for an error result', async () => {
+    jest.mocked(getPendingResultAsync).mockResolvedValue({ code: 'ERR_READ', message: 'No file' });
+
+    await expect(filePicker.claimPendingPhoto()).rejects.toThrow('ERR_READ');
+  });
 });
 
 it.each([

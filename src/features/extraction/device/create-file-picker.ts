@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import {
+  getPendingResultAsync,
   type ImagePickerAsset,
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -21,10 +22,16 @@ export function createFilePicker(deleteFile: (fileUri: string) => void): FilePic
 
       const { assets } = await launchCameraAsync({ quality: CAMERA_JPEG_QUALITY });
       if (!assets?.[0]) return { status: 'cancelled' };
-      return {
-        status: 'captured',
-        file: { ...mapImageAsset(assets[0]), name: null, kind: 'scan' },
-      };
+      return { status: 'captured', file: mapCameraAsset(assets[0]) };
+    },
+
+    claimPendingPhoto: async () => {
+      const result = await getPendingResultAsync();
+      if (result === null) return null;
+      if ('code' in result) {
+        throw new Error(`getPendingResultAsync returned code ${result.code}: ${result.message}`);
+      }
+      return result.assets?.[0] ? mapCameraAsset(result.assets[0]) : null;
     },
 
     // The system photo picker needs no permission.
@@ -55,6 +62,10 @@ export function createFilePicker(deleteFile: (fileUri: string) => void): FilePic
     discardFiles: async (files) => files.forEach((file) => deleteFile(file.uri)),
     openSystemSettings: () => Linking.openSettings(),
   };
+}
+
+function mapCameraAsset(asset: ImagePickerAsset): PickedFile {
+  return { ...mapImageAsset(asset), name: null, kind: 'scan' };
 }
 
 function mapImageAsset({ uri, fileName, mimeType, fileSize = 0 }: ImagePickerAsset): PickedFile {

@@ -20,6 +20,7 @@ export type PlanInput = {
 
 type PlannedContent =
   | { type: 'images'; files: PickedFile[] }
+  | { type: 'storedImages'; paths: string[] }
   | { type: 'pdf'; file: PickedFile; pageRange: PageRange }
   | { type: 'unreadable'; errorCode: ExtractionErrorCode };
 

@@ -1,11 +1,12 @@
 import { deleteOrphanedFiles } from '@/features/extraction/delete-orphaned-files';
 import { getErrorCode } from '@/features/extraction/extraction-error';
 import { insertPendingPdf, type PendingPdf } from '@/features/extraction/extraction-repository';
+import { getFileExtension } from '@/features/extraction/file-extension';
 import type { SourcePlan } from '@/features/extraction/pipeline/plan-sources';
 import { insertPages } from '@/features/sources/page-repository';
 import { resolveImportSubjectId } from '@/features/sources/resolve-import-subject';
 import { insertSource } from '@/features/sources/source-repository';
-import type { Services, StorageServices } from '@/types/services';
+import type { Crypto, Services, StorageServices } from '@/types/services';
 import type { SourceErrorCode, SourcePage, SourceStatus } from '@/types/source';
 
 type StagingServices = StorageServices & Pick<Services, 'imageStore'>;
@@ -57,21 +58,30 @@ async function saveFiles(
       return { pages: [], pendingPdf: { sourceId, path, ...content.pageRange } };
     }
     case 'images': {
-      const pages: SourcePage[] = [];
+      const paths: string[] = [];
       for (const [pageIndex, file] of content.files.entries()) {
-        const extension = /\.\w+$/.exec(file.uri)?.[0] ?? '';
-        const imageUri = `${sourceId}-${pageIndex}${extension}`;
-        await imageStore.saveFile(file.uri, imageUri);
-        pages.push({
-          id: crypto.createId(),
-          sourceId,
-          pageIndex,
-          text: '',
-          imageUri,
-          ocrConfidence: 0,
-        });
+        const path = `${sourceId}-${pageIndex}${getFileExtension(file.uri)}`;
+        await imageStore.saveFile(file.uri, path);
+        paths.push(path);
       }
-      return { pages };
+      return { pages: buildUnreadPages(crypto, sourceId, paths) };
     }
+    case 'storedImages':
+      return { pages: buildUnreadPages(crypto, sourceId, content.paths) };
   }
+}
+
+function buildUnreadPages(
+  crypto: Crypto,
+  sourceId: string,
+  paths: readonly string[],
+): SourcePage[] {
+  return paths.map((imageUri, pageIndex) => ({
+    id: crypto.createId(),
+    sourceId,
+    pageIndex,
+    text: '',
+    imageUri,
+    ocrConfidence: 0,
+  }));
 }
