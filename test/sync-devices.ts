@@ -1,6 +1,7 @@
 import { addQuestion, addSource, addSubject } from '@test/builders';
 import { createTestServices } from '@test/create-test-services';
 import { setTier } from '@test/set-tier';
+import sql from 'sql-template-tag';
 
 import { createProgressSync } from '@/features/sync/cloud/create-progress-sync';
 import { runSync } from '@/features/sync/run-sync';
@@ -29,11 +30,27 @@ export async function createDevicePair() {
   return { phone, tablet: await createSyncingDevice(phone.cloudFile) };
 }
 
+/** Returns `device` signed in to the account of `cloudFile`. Both objects share one database. */
+export function switchAccount(device: Device, cloudFile = createMemoryJsonFile()): Device {
+  const fileStore = createFakeCloudFileStore(cloudFile);
+  return { ...device, progressSync: createProgressSync(fileStore), fileStore, cloudFile };
+}
+
 /** Runs sync on each device in turn. */
 export async function syncDevices(...devices: Device[]) {
   for (const device of devices) {
     await runSync(device, { isConnected: true, signal: new AbortController().signal });
   }
+}
+
+/** Adds correct attempts in one statement. Their ids are the same in every call. */
+export function addAttempts({ database }: Device, questionId: string, attemptCount: number) {
+  return database.runTransaction((transaction) =>
+    transaction.run(sql`
+      INSERT INTO Attempt (id, questionId, response, correct, answeredAt, durationMs)
+      SELECT 'attempt-' || key, ${questionId}, '', 1, key, 1000
+      FROM json_each(${JSON.stringify(Array(attemptCount).fill(0))})`),
+  );
 }
 
 /** Adds a source with a question whose hash is the same on every device. */

@@ -59,6 +59,12 @@ export const STEPS = {
   deleteSource: (input) =>
     deleteRow(input, sql`SELECT id FROM Source`, (device, id) => deleteSources(device, [id])),
   deleteSubject: (input) => deleteRow(input, sql`SELECT id FROM Subject`, deleteSubject),
+  emptyCloud: ({ device }) => device.cloudFile.writeText(''),
+  async deleteCloudFile({ device, index }) {
+    const fileNames = await device.fileStore.listFiles();
+    if (fileNames.length > 0)
+      await device.fileStore.deleteFile(fileNames[index % fileNames.length]);
+  },
   sync: ({ device }) => syncDevices(device),
   /** One cloud call fails: after it took effect if `flag` is set, and otherwise before. */
   syncWithFailure({ device, index, flag }) {

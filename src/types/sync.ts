@@ -37,6 +37,8 @@ export type PullResult = {
   cursor: SyncCursor;
   /** True if another pull from `cursor` is needed to get the remaining changes. */
   hasMore: boolean;
+  /** True if the cloud lacks changes that the given cursor has seen, as in another account. */
+  hasLostChanges: boolean;
   /** Set if a file was skipped. The cursor does not pass that file. */
   errorCode: SyncFileErrorCode | null;
 };

@@ -1,13 +1,13 @@
 import { addQuestion, addSource, addSubject, answerQuestion } from '@test/builders';
 import { setTier } from '@test/set-tier';
 import {
+  addAttempts,
   addSharedQuestion,
   createDevice,
   createDevicePair,
   createSyncingDevice,
   syncDevices,
 } from '@test/sync-devices';
-import sql from 'sql-template-tag';
 
 import { TierLimitError } from '@/features/billing/tier-rules';
 import { submitAnswer } from '@/features/quiz/answer-actions';
@@ -133,12 +133,7 @@ describe('the queue', () => {
       await addSharedQuestion(phone),
       await addSharedQuestion(tablet),
     ];
-    await phone.database.runTransaction((transaction) =>
-      transaction.run(sql`
-        INSERT INTO Attempt (id, questionId, response, correct, answeredAt, durationMs)
-        SELECT 'attempt-' || key, ${phoneQuestion.id}, '', 1, key, 1000
-        FROM json_each(${JSON.stringify(Array(attemptCount).fill(0))})`),
-    );
+    await addAttempts(phone, phoneQuestion.id, attemptCount);
 
     await syncDevices(phone, tablet);
 

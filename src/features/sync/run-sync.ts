@@ -1,4 +1,4 @@
-import { CloudError } from '@/features/sync/cloud/cloud-error';
+import { CloudError, throwCloudError } from '@/features/sync/cloud/cloud-error';
 import { SignedOutError } from '@/features/sync/cloud/signed-out-error';
 import { matchProgress } from '@/features/sync/merge/match-progress';
 import { mergeChanges } from '@/features/sync/merge/merge-changes';
@@ -8,6 +8,7 @@ import {
   type SyncServices,
 } from '@/features/sync/merge/merge-transaction';
 import { reconcileReviewItems } from '@/features/sync/merge/reconcile-review-items';
+import { requeueLostChanges } from '@/features/sync/requeue-lost-changes';
 import { findUnpushedBatch, markBatchPushed } from '@/features/sync/sync-queue-repository';
 import {
   advanceCursor,
@@ -17,7 +18,7 @@ import {
   updateSyncOutcome,
 } from '@/features/sync/sync-state-repository';
 import { CancelledError } from '@/lib/cancellation';
-import type { SyncErrorCode, SyncFileErrorCode } from '@/types/sync';
+import type { PullResult, SyncErrorCode } from '@/types/sync';
 
 type SyncOptions = {
   /** iCloud accepts writes while offline, so its responses do not show the connection's state. */
@@ -54,15 +55,16 @@ export async function runSync(
 async function exchangeChanges(context: SyncContext): Promise<SyncErrorCode | null> {
   try {
     await pushChanges(context);
-    return await pullChanges(context);
+    const { errorCode, hasLostChanges } = await pullChanges(context);
+    if (hasLostChanges) {
+      await requeueLostChanges(context);
+      await pushChanges(context);
+    }
+    return errorCode;
   } catch (error) {
     if (!(error instanceof CloudError)) throw error;
     return error.cause instanceof SignedOutError ? 'SIGNED_OUT' : 'UNREACHABLE';
   }
-}
-
-function throwCloudError(cause: unknown): never {
-  throw new CloudError(cause);
 }
 
 async function pushChanges(context: SyncContext): Promise<void> {
@@ -84,7 +86,8 @@ async function pushChanges(context: SyncContext): Promise<void> {
   }
 }
 
-async function pullChanges(context: SyncContext): Promise<SyncFileErrorCode | null> {
+/** Returns the last page, whose `errorCode` and `hasLostChanges` cover the whole directory. */
+async function pullChanges(context: SyncContext): Promise<PullResult> {
   while (true) {
     const cursor = await getCursor(context.database);
     const page = await context.progressSync.pull(cursor).catch(throwCloudError);
@@ -92,6 +95,6 @@ async function pullChanges(context: SyncContext): Promise<SyncFileErrorCode | nu
       await mergeChanges(transaction, context.crypto, page.changes);
       await advanceCursor(transaction, page.cursor);
     });
-    if (!page.hasMore) return page.errorCode;
+    if (!page.hasMore) return page;
   }
 }

@@ -26,6 +26,8 @@ const STEP_WEIGHTS: Record<StepName, number> = {
   deleteQuestion: 1,
   deleteSource: 1,
   deleteSubject: 1,
+  emptyCloud: 1,
+  deleteCloudFile: 1,
   sync: 6,
   syncWithFailure: 4,
 };

@@ -57,6 +57,10 @@ export async function advanceCursor(transaction: Transaction, cursor: SyncCursor
   );
 }
 
+export async function replaceCursor(transaction: Transaction, cursor: SyncCursor): Promise<void> {
+  await transaction.run(sql`UPDATE SyncState SET cursor = ${JSON.stringify(cursor)}`);
+}
+
 /** Returns sync to the state of a fresh installation, in which deletions record no tombstones. */
 export async function resetSync(transaction: Transaction): Promise<void> {
   await transaction.run(sql`REPLACE INTO SyncState (id) VALUES (1)`);

@@ -54,7 +54,7 @@ const PRIVACY_POLICY: LegalDocument = {
     {
       heading: 'Deleting your data',
       paragraphs: [
-        'Deleting a source removes its text, images and questions. “Delete all data” in Settings removes all your notes and progress from this device. Progress that you synced stays in your iCloud or Google Drive until you remove Dogear’s data there.',
+        'Deleting a source removes its text, images and questions. “Delete all data” in Settings removes all your notes and progress from this device. Progress that you synced stays in your iCloud or Google Drive until you remove Dogear’s data there. Switch sync off on each device first, or it will be uploaded again.',
       ],
     },
   ],

@@ -6,3 +6,7 @@ export class CloudError extends Error {
     super('A ProgressSync call failed', { cause });
   }
 }
+
+export function throwCloudError(cause: unknown): never {
+  throw new CloudError(cause);
+}

@@ -35,9 +35,16 @@ async function pushBatch(store: CloudFileStore, batch: ChangeBatch): Promise<voi
 }
 
 async function pullChanges(store: CloudFileStore, since: SyncCursor): Promise<PullResult> {
-  const result: PullResult = { changes: [], cursor: { ...since }, hasMore: false, errorCode: null };
+  const files = selectLatestVersions(await listSyncFiles(store));
+  const result: PullResult = {
+    changes: [],
+    cursor: { ...since },
+    hasMore: false,
+    hasLostChanges: isBehindCursor(files, since),
+    errorCode: null,
+  };
 
-  for (const file of selectLatestVersions(await listSyncFiles(store))) {
+  for (const file of files) {
     const seenCount = since[file.batchId] ?? 0;
     if (file.changeCount <= seenCount) continue;
     if (result.changes.length >= PULL_PAGE_SIZE) return { ...result, hasMore: true };
@@ -51,6 +58,13 @@ async function pullChanges(store: CloudFileStore, since: SyncCursor): Promise<Pu
     }
   }
   return result;
+}
+
+function isBehindCursor(files: readonly SyncFile[], cursor: SyncCursor): boolean {
+  const countsByBatchId = new Map(files.map((file) => [file.batchId, file.changeCount]));
+  return Object.entries(cursor).some(
+    ([batchId, seenCount]) => (countsByBatchId.get(batchId) ?? 0) < seenCount,
+  );
 }
 
 async function listSyncFiles(store: CloudFileStore): Promise<SyncFile[]> {
