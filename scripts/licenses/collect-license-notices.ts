@@ -4,6 +4,8 @@ import path from 'node:path';
 import { groupBy, sortBy, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
+import { readLicense } from '../lexicon/read-senses';
+
 type PackageNotice = { name: string; license: string; text: string };
 
 /** One licence text and the packages that share it. */
@@ -38,6 +40,8 @@ export function collectLicenseNotices(): LicenseNotice[] {
   const notices = [
     ...listRuntimePackagePaths(packages).map((packagePath) => readNotice(packages, packagePath)),
     ...listAndroidNotices(),
+    // assets/lexicon.json is derived from it.
+    { name: 'WordNet', license: 'WordNet 3.1', text: unwrapText(readLicense()) },
   ];
   const uniqueNotices = sortBy(
     uniqBy(notices, ({ name }) => name),
@@ -100,10 +104,12 @@ function listAndroidNotices(): PackageNotice[] {
   ];
 }
 
-/** Joins the lines of each paragraph, which would otherwise wrap twice on a phone. */
 function readUnwrappedText(filePath: string): string {
-  const paragraphs = readFileSync(filePath, 'utf8')
-    .trim()
-    .split(/\n\s*\n/);
+  return unwrapText(readFileSync(filePath, 'utf8'));
+}
+
+/** Joins the lines of each paragraph, which would otherwise wrap twice on a phone. */
+function unwrapText(text: string): string {
+  const paragraphs = text.trim().split(/\n\s*\n/);
   return paragraphs.map((paragraph) => paragraph.trim().replace(/\s+/g, ' ')).join('\n\n');
 }

@@ -1,0 +1,10 @@
+import bundledLexicon from '@assets/lexicon.json';
+
+import { buildLexicon } from './build-lexicon';
+import { readSenses } from './read-senses';
+
+describe('buildLexicon', () => {
+  it('matches assets/lexicon.json, which `npm run lexicon` updates', () => {
+    expect(bundledLexicon).toEqual(buildLexicon(readSenses()));
+  });
+});
