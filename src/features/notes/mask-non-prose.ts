@@ -2,7 +2,7 @@ const FENCED_CODE = /^[ \t]*(```|~~~)[^`\n]*\n[^]*?^[ \t]*\1/gm;
 
 const NON_PROSE_PATTERNS = [
   /[\uFEFF\u00A0\u202F\r]/g,
-  /^ ?(?:---|\+\+\+) *\n[\w-]+ ?[:=][^]{0,1000}?\n(?:---|\+\+\+)/g, // front matter
+  /^ ?(?:---|\+\+\+) *\n[\w-]+ ?[:=][^]{0,3000}?\n(?:---|\+\+\+)/g, // front matter
   FENCED_CODE,
   /<(pre|figure|script|style)\b[^]{0,5000}?<\/\1>/g,
   /<!--[^]{0,5000}?-->|%%[^]{0,5000}?%%/g,
@@ -10,6 +10,7 @@ const NON_PROSE_PATTERNS = [
   /^[ \t]*>[> ]*(?:\[!\w+\][+-]?)?/gm, // quote and callout markers
   /^ *\[[^\]\n]{1,40}\]:.*(?:\n *\S.*){0,10}/gm, // link targets and footnotes
   /^ *(?:!!!|:::|\{%).*/gm, // directives
+  /^[ \t]*(?:[-*+•]|\d+\.) +\[[^\]]{1,200}\]\(#[^)\s]*\) *$/gm, // entries of a contents list
 ];
 
 /** Replaces code, front matter and other non-prose with spaces. Every offset stays valid. */

@@ -21,7 +21,7 @@ const SYMBOL_BULLET = /^[•◦▪▫■□●○◆◇‣⁃∙·►▶▸➢�
 const TYPED_BULLET = /^(?:[-*+–—→⇒:]|[-=]>)\s+(?:\[[ x]\] )?|^-(?=\p{L}{2})/u;
 /** What text recognition and symbol fonts make of a bullet. */
 const MISREAD_BULLET = /^[eor¢«»°®©]\s+(?=\p{Lu})/u;
-const NUMBERED_BULLET = /^(?:\(?(?:\d{1,3}|[a-z]|[ivx]{2,4})\)|(?:\d{1,3}|[a-h])\.)\s+/;
+const NUMBERED_BULLET = /^(?:\(?(?:\d{1,3}|[a-z]|[ivx]{2,4})\)|(?:\d{1,3}|[a-h]|[ivx]{1,4})\.)\s+/;
 
 const BULLETS = [SYMBOL_BULLET, TYPED_BULLET, MISREAD_BULLET, NUMBERED_BULLET];
 
