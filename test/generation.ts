@@ -36,11 +36,16 @@ export async function listCandidates(text: string, type: QuestionType) {
   return questions.filter((question) => question.type === type);
 }
 
-/** Returns the prompt and the answer of every askable fact that `pattern` finds in `text`. */
-export async function applyPattern(pattern: FactPattern, text: string) {
+/** Returns every askable fact that `pattern` finds in `text`. */
+export async function listMatches(pattern: FactPattern, text: string) {
   const { sentences, vocabulary } = await analyzeNotes(createPages(text), createTimeSlicer(signal));
   return sentences
     .flatMap((sentence) => pattern(sentence, vocabulary))
-    .filter((match) => match.score >= MIN_FACT_SCORE)
-    .map((match) => [formatPrompt(match, match.term.article), match.term.text]);
+    .filter((match) => match.score >= MIN_FACT_SCORE);
+}
+
+/** Returns the prompt and the answer of each of `listMatches`. */
+export async function applyPattern(pattern: FactPattern, text: string) {
+  const matches = await listMatches(pattern, text);
+  return matches.map((match) => [formatPrompt(match, match.term.article), match.term.text]);
 }

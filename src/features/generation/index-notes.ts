@@ -1,4 +1,5 @@
 import { analyzeNotes, type ParsedPage } from '@/features/generation/analyze-notes';
+import { findAmbiguousFacts } from '@/features/generation/facts/ambiguous-facts';
 import { extractFacts } from '@/features/generation/facts/extract-facts';
 import type { Fact } from '@/features/generation/facts/fact';
 import { createNotesProfile } from '@/features/generation/facts/notes-profile';
@@ -30,9 +31,10 @@ export async function indexNotes(
   });
 
   const profile = createNotesProfile(notes, factLists.flat());
+  const ambiguousFacts = findAmbiguousFacts(factLists.flat());
   const facts = await slicer.mapItems(factLists.flat(), (fact) => ({
     ...fact,
-    score: scoreFact(fact, profile),
+    score: ambiguousFacts.has(fact) ? 0 : scoreFact(fact, profile),
   }));
 
   const index: FactIndex = { ...profile, poolsByName: new Map() };

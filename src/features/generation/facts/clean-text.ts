@@ -15,9 +15,12 @@ const STRAY_LETTER = /(?:^| )[b-hj-z](?= |$)/g;
 const MAX_STRAY_LETTER_COUNT = 2;
 const CROSS_REFERENCE = / ?\((?:see |Fig|Table|[A-Z][^()]{2,40}, \d{4})[^()]{0,40}\)/g;
 const EXAMPLE_ASIDE = / ?\((?:e\.?g|i\.e|ex\b|for example)[^)]*\)/gi;
+const OPEN_ENDING = /,? etc[.…]*$|(?<=.{15}) \([^()]{25,}\)\.?$/;
 const CONSEQUENCE = /(?: ?(?:→|⇒|[-=]+>)|, i\.e\.).*/;
+/** A table cell can hold several sentences or bullets. */
+const FURTHER_POINTS = /(?<=.{12}[\w)]{3})(?:\. +[-•A-Z]| [-•] [A-Z]).*/;
 const ELABORATION =
-  /[;:] | [-–—] |, (?:which|including|also|either|such as|so|but|where|while|because|usually|e\.g|\w+ed (?:in|by))\b| \(/;
+  /[;:] | [-–] | ?—|, (?:which|including|also|either|such as|so|(?<! not .*)but|where|while|because|usually|e\.g|\w+ed (?:in|by))\b| \(/;
 const MAX_UNTRIMMED_WORD_COUNT = 16;
 const MIN_TRIMMED_LENGTH = 50;
 
@@ -43,7 +46,9 @@ export function removeCrossReferences(text: string): string {
 export function shortenDescription(text: string): string {
   const description = removeCrossReferences(text)
     .replace(/^[-•] /, '')
+    .replace(FURTHER_POINTS, '')
     .replace(EXAMPLE_ASIDE, '')
+    .replace(OPEN_ENDING, '')
     .replace(CONSEQUENCE, '');
   const elaborationIndex = description.slice(MIN_TRIMMED_LENGTH).search(ELABORATION);
   const isTooLong = countWords(description) > MAX_UNTRIMMED_WORD_COUNT && elaborationIndex >= 0;

@@ -2,6 +2,7 @@ import { lowerFirst } from 'es-toolkit';
 
 import { shortenDescription } from '@/features/generation/facts/clean-text';
 import type { FactMatch } from '@/features/generation/facts/fact';
+import { findGenus } from '@/features/generation/facts/genus';
 import { DISQUALIFYING_PENALTY } from '@/features/generation/facts/self-contained';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
@@ -18,13 +19,16 @@ import {
   capitalizeText,
   countWords,
   getPhraseKey,
+  isAcronym,
   quoteText,
   trimFinalPunctuation,
 } from '@/features/generation/language/text';
 import { joinWords, type Word } from '@/features/generation/language/word';
 import { applyMidSentenceCase } from '@/features/generation/terms/create-term';
 import { listYears } from '@/features/generation/terms/dates';
+import { isTechnicalTerm, isUnmistakableTerm } from '@/features/generation/terms/technical-terms';
 import { isProperName, type Term, type TermKind } from '@/features/generation/terms/term';
+import { applyGenus } from '@/features/generation/terms/term-classes';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
 /** A term with what the notes put beside or below it. */
@@ -47,6 +51,8 @@ const PAGE_REFERENCES = [
   /^(?:e\.?g|i\.e|ex|for example|this|also|and|or|but|yes|(?:al)?though|try|he|she)\b/i,
   /^(?:z\. ?B|p\. ?e[jx])\./i, // "e.g." in German, Spanish and French
   /^\(|(?:above|below|\?)$/,
+  /^(?:who|what|how) (?:is|are|do|does) | vs?\. /i, // a question or a contrast to think about
+  /\d.*,.*\d.*,.*\d.*,.*\d/, // the figures of an example
   /: .*: .*: /,
   / (?:that|which) (?:when|if) \w+ed [^,]*$/, // cut off before its verb
   / (?:the|an?|and|or|your|its|their|that|which|than)$/,
@@ -64,10 +70,9 @@ export function describeTerm(description: Description, vocabulary: Vocabulary): 
 
   const clue = applyMidSentenceCase(text, vocabulary);
   return {
-    term,
+    term: applyGenus(term, findGenus(words)),
     clue,
-    question: askForMeaning(clue),
-    frame: { before: '“', after: `” means ${clue}.`, takesArticle: false },
+    ...askForMeaning(clue),
     specificity: 'defining',
     score,
   };
@@ -78,8 +83,15 @@ export function describeByRemark(description: Description, vocabulary: Vocabular
   return createRemark(parseDescription(description, vocabulary));
 }
 
-export function askForMeaning(definition: string): string {
-  return `Which term means ${quoteText(trimFinalPunctuation(definition))}?`;
+/** Another term may happen to be what the definition says, but it does not mean it. */
+export function askForMeaning(definition: string): Pick<FactMatch, 'question' | 'frame'> {
+  const meaning = trimFinalPunctuation(definition);
+  // Without its article, a phrase reads well only as a quotation.
+  const object = /^(?:the|an?|\w+ing) /.test(meaning) ? meaning : quoteText(meaning);
+  return {
+    question: `Which term means ${quoteText(meaning)}?`,
+    frame: { before: '“', after: `” means ${object}.`, takesArticle: false },
+  };
 }
 
 function parseDescription(
@@ -100,15 +112,14 @@ function parseDescription(
 
 function createRemark({ term, text, words, score }: ParsedDescription): FactMatch {
   const quotedText = quoteText(capitalizeText(text));
-  const directQuestion = askByPredicate(words, term);
+  const predicate = readPredicate(words, term);
+  const directQuestion = predicate && `${term.kind === 'person' ? 'Who' : 'What'} ${predicate}?`;
   const isBrief = countWords(text) < MIN_FULL_REMARK_WORD_COUNT;
-  // Nobody recalls the exact words of a label such as "Growing demand".
-  const hasFixedWording = !term.text.includes(' ') || isProperName(term) || term.aliases.length > 0;
   const isPhrase =
     words.length === 0 ||
     directQuestion !== null ||
     (readNounPhrase(words, 0) !== null && !hasPresentTenseVerb(words));
-  const isRecallable = hasFixedWording && isPhrase && !isBrief && !SEVERAL_POINTS.test(text);
+  const isRecallable = hasFixedWording(term) && isPhrase && !isBrief && !SEVERAL_POINTS.test(text);
   const opening = QUESTION_OPENINGS[term.kind] ?? 'Which term matches';
   return {
     term,
@@ -116,7 +127,7 @@ function createRemark({ term, text, words, score }: ParsedDescription): FactMatc
     question: directQuestion ?? `${opening} ${quotedText}?`,
     frame: isBrief
       ? null
-      : { before: 'Your notes describe ', after: ` as ${quotedText}.`, takesArticle: true },
+      : { before: `${quotedText} describes “`, after: '”.', takesArticle: false },
     specificity: 'defining',
     score: score - (isBrief && !directQuestion ? BRIEF_REMARK_PENALTY : REMARK_PENALTY),
     types: isRecallable ? undefined : ['mcq', 'tf'],
@@ -124,16 +135,23 @@ function createRemark({ term, text, words, score }: ParsedDescription): FactMatc
   };
 }
 
-/** "Stores bile" gives "What stores bile?", and "Led the fleet" gives "Who led the fleet?". */
-function askByPredicate(words: readonly Word[], { kind }: Term): string | null {
+/** Nobody recalls the exact words of a label such as "Growing demand". */
+function hasFixedWording(term: Term): boolean {
+  if (term.kind === 'place') return false;
+  if (isProperName(term) || term.aliases.some(isAcronym)) return true;
+  return term.text.includes(' ')
+    ? isUnmistakableTerm(term)
+    : isTechnicalTerm(term) && term.classes.length > 0;
+}
+
+/** Returns what can follow the term in a sentence: "stores bile", "is found in the liver". */
+function readPredicate(words: readonly Word[], { kind }: Term): string | null {
   const predicate = lowerFirst(joinWords(words));
   if (INNER_PUNCTUATION.test(predicate)) return null;
-  if (kind === 'person') return isPastPredicate(words) ? `Who ${predicate}?` : null;
+  if (kind === 'person') return isPastPredicate(words) ? predicate : null;
   if (kind !== 'concept') return null;
-  if (isActivePredicate(words)) return `What ${predicate}?`;
-  return isPassivePredicate(words) && listYears(predicate).length === 0
-    ? `What is ${predicate}?`
-    : null;
+  if (isActivePredicate(words)) return predicate;
+  return isPassivePredicate(words) && listYears(predicate).length === 0 ? `is ${predicate}` : null;
 }
 
 function isDefinition(words: readonly Word[]): boolean {

@@ -19,6 +19,7 @@ import {
   splitWords,
 } from '@/features/generation/language/text';
 import { joinWords } from '@/features/generation/language/word';
+import { isInCourseSection } from '@/features/generation/outline/course-sections';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 import type { QuestionSpan } from '@/types/question';
 
@@ -34,6 +35,7 @@ export function extractFacts(
   sentenceCount: number,
 ): Fact[] {
   if (sentence.text === '' || sentence.text.length > MAX_SENTENCE_LENGTH) return [];
+  if (isInCourseSection(sentence.node)) return [];
 
   const facts = applyPatterns(STRUCTURE_PATTERNS, sentence, vocabulary);
   // The wording of an entry's definition is not a fact of its own.

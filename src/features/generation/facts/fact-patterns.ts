@@ -1,12 +1,15 @@
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { matchAbbreviation } from '@/features/generation/facts/patterns/abbreviation';
 import { matchAppositiveDefinition } from '@/features/generation/facts/patterns/appositive-definition';
+import { matchAttributedDefinition } from '@/features/generation/facts/patterns/attributed-definition';
 import { matchBracketedDefinition } from '@/features/generation/facts/patterns/bracketed-definition';
 import { matchCauseAndEffect } from '@/features/generation/facts/patterns/cause-and-effect';
+import { matchClosingName } from '@/features/generation/facts/patterns/closing-name';
 import { matchClozeCard } from '@/features/generation/facts/patterns/cloze-card';
 import { matchCopularDefinition } from '@/features/generation/facts/patterns/copular-definition';
 import { matchCountedList } from '@/features/generation/facts/patterns/counted-list';
 import { matchDatedEvent } from '@/features/generation/facts/patterns/dated-event';
+import { matchDenial } from '@/features/generation/facts/patterns/denial';
 import { matchEmphasizedTerm } from '@/features/generation/facts/patterns/emphasized-term';
 import { matchExplainedAdjective } from '@/features/generation/facts/patterns/explained-adjective';
 import { matchForeignYear } from '@/features/generation/facts/patterns/foreign-year';
@@ -24,6 +27,8 @@ import { matchQuantityStatement } from '@/features/generation/facts/patterns/qua
 import { matchQuestionAndAnswer } from '@/features/generation/facts/patterns/question-and-answer';
 import { matchRecordField } from '@/features/generation/facts/patterns/record-field';
 import { matchRecurringSubject } from '@/features/generation/facts/patterns/recurring-subject';
+import { matchRelativeClause } from '@/features/generation/facts/patterns/relative-clause';
+import { matchReversibleClaim } from '@/features/generation/facts/patterns/reversible-claim';
 import { matchSecondName } from '@/features/generation/facts/patterns/second-name';
 import { matchSubjectStatement } from '@/features/generation/facts/patterns/subject-statement';
 import { matchTableCell } from '@/features/generation/facts/patterns/table-cell';
@@ -47,8 +52,10 @@ export const STRUCTURE_PATTERNS: readonly FactPattern[] = [
 /** Patterns for sentences that define or identify something, or give a number. */
 export const SENTENCE_PATTERNS: readonly FactPattern[] = [
   matchCopularDefinition,
+  matchAttributedDefinition,
   matchNamedTerm,
   matchNamedAfterwards,
+  matchClosingName,
   matchAppositiveDefinition,
   matchBracketedDefinition,
   matchExplainedAdjective,
@@ -64,6 +71,9 @@ export const SENTENCE_PATTERNS: readonly FactPattern[] = [
 /** Patterns that fit almost any sentence, and make the weakest questions. */
 export const FALLBACK_PATTERNS: readonly FactPattern[] = [
   matchSubjectStatement,
+  matchReversibleClaim,
+  matchDenial,
+  matchRelativeClause,
   matchOpeningTerm,
   matchPredicateTerm,
   matchEmphasizedTerm,

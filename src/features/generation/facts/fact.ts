@@ -1,4 +1,5 @@
 import type { NoteSentence } from '@/features/generation/analyze-notes';
+import type { OutlineNode } from '@/features/generation/outline/build-outline';
 import type { Term } from '@/features/generation/terms/term';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 import type { Span } from '@/features/notes/note-structure';
@@ -19,6 +20,9 @@ export type Specificity =
 /** A statement with its term, and the term's article, cut out. */
 export type Frame = { before: string; after: string; takesArticle: boolean };
 
+/** A statement that the notes contradict, and what the learner is told was changed to make it. */
+export type FalseStatement = { text: string; change: string };
+
 export type FactMatch = {
   /** The answer. */
   term: Term;
@@ -33,8 +37,14 @@ export type FactMatch = {
   score: number;
   /** The types that suit the fact. The default is all. */
   types?: readonly QuestionType[];
+  /** The opposite of the statement. Without it, a false statement swaps the term for another. */
+  reversal?: FalseStatement;
+  /** The statement is never made false. */
+  isDenial?: boolean;
   /** The clue tells its term from the others of its own list or table, and from nothing else. */
   isRemark?: boolean;
+  /** The bullet, heading or table row that names the term. The entries beside it are its peers. */
+  entry?: OutlineNode;
   /** Facts of a pool take their distractors only from each other. */
   pool?: string;
   /** Another sentence of the same page that the span must cover. */

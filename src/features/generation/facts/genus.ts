@@ -1,17 +1,20 @@
-import { readNounPhrase } from '@/features/generation/language/noun-phrase';
+import {
+  readCoordinatedNounPhrase,
+  readNounPhrase,
+} from '@/features/generation/language/noun-phrase';
 import { hasTag, isOneOf, type Word } from '@/features/generation/language/word';
 import { createWordSet } from '@/features/generation/language/word-lists';
 
 const GENUS_PREFIX = /^(?:type|kind|form|sort)s?$/;
 const OPINION_WORDS = createWordSet(`
   another bad best better common crucial diverse easier easy essential excellent good great
-  important key major one perfect popular powerful special useful very vital
+  ideal important key major one perfect popular powerful special useful valuable very vital
 `);
 
 /** Returns the noun that says what kind of thing is described: "gland" in "a small gland that …". */
 export function findGenus(words: readonly Word[]): string | undefined {
   const phraseWords = words.filter((word) => word.tag !== 'ADV');
-  const phrase = readNounPhrase(phraseWords, 0);
+  const phrase = readNounPhrase(phraseWords, 0) ?? readCoordinatedNounPhrase(phraseWords);
   const head = phrase && phraseWords[phrase.end - 1];
   if (!head) return undefined;
   if (GENUS_PREFIX.test(head.lowercase)) return findGenus(words.slice(words.indexOf(head) + 2));

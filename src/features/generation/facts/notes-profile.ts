@@ -5,12 +5,13 @@ import {
   getContextPenalty,
 } from '@/features/generation/facts/self-contained';
 import { listTermPhrases } from '@/features/generation/facts/term-phrases';
-import { isKnownVerb } from '@/features/generation/language/tag-words';
 import { getStem, isAcronym } from '@/features/generation/language/text';
 import type { Word } from '@/features/generation/language/word';
 import { splitLabel } from '@/features/generation/outline/labels';
 import { findCategory } from '@/features/generation/terms/categories';
+import { isTechnicalTerm, isUnmistakableTerm } from '@/features/generation/terms/technical-terms';
 import { isProperName, type Term } from '@/features/generation/terms/term';
+import { getHeadNoun } from '@/features/generation/terms/term-classes';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
 export type NotesProfile = {
@@ -24,6 +25,8 @@ export type NotesProfile = {
 export type Importance =
   /** Defined, highlighted or a name that a teacher would ask for. */
   | 'key'
+  /** Worded like a term of the subject. */
+  | 'technical'
   | 'recurring'
   /** The subject of the notes as a whole: easily guessed, and true of much that its parts do. */
   | 'pervasive'
@@ -35,8 +38,7 @@ const MAX_SHORT_NOTES_SENTENCE_COUNT = 30;
 const MAX_PLAIN_SENTENCE_LENGTH = { shortNotes: 28, longNotes: 16 };
 const MIN_RECURRENCE_COUNT = 3;
 const MIN_PHRASE_RECURRENCE_COUNT = 2;
-const MIN_PERVASIVE_SHARE = 0.3;
-const TECHNICAL_ENDING = /....(?:ane|ein|gen|[ao]se|sis|yte|ism|some|ide|tor|ron|ia)s?$/;
+const MIN_PERVASIVE_SHARES = { defined: 0.4, other: 0.3 };
 const DEGREE_ADJECTIVE = /^(?:large|small|high|low|great|long|strong|old|young)(?:er)?\b/i;
 
 export function createNotesProfile(
@@ -61,17 +63,34 @@ export function createNotesProfile(
 export function getImportance(term: Term, profile: NotesProfile): Importance {
   const { vocabulary, sentenceCount, definedKeys, isFactList } = profile;
   const mentionCount = listMentions(vocabulary, term.key).length;
+  const minPervasiveShare = MIN_PERVASIVE_SHARES[definedKeys.has(term.key) ? 'defined' : 'other'];
   const isPervasive =
-    mentionCount > Math.max(MIN_RECURRENCE_COUNT, sentenceCount * MIN_PERVASIVE_SHARE);
-  if (isPervasive && !isAcronym(term.text) && !isProperName(term)) return 'pervasive';
+    mentionCount > Math.max(MIN_RECURRENCE_COUNT, sentenceCount * minPervasiveShare);
+  const canPervade = isProperName(term) ? !isFactList : !isAcronym(term.text);
+  if (isPervasive && canPervade) return 'pervasive';
   if (definedKeys.has(term.key) || vocabulary.highlightedKeys.has(term.key)) return 'key';
   if (isNotableName(term) || term.aliases.length > 0) return 'key';
   if (isFactList && (isProperName(term) || findCategory(term))) return 'key';
   if (!vocabulary.language.isEnglish && isProperName(term)) return 'recurring';
 
-  return term.kind === 'concept' && mentionCount >= getMinMentionCount(term, vocabulary)
-    ? 'recurring'
-    : 'incidental';
+  if (term.kind !== 'concept') return 'incidental';
+  if (vocabulary.language.isEnglish) return rateConcept(term, mentionCount, profile);
+  return mentionCount >= MIN_RECURRENCE_COUNT ? 'recurring' : 'incidental';
+}
+
+/** A repeated phrase or rare word is seldom chance, while a common word recurs in any text. */
+function rateConcept(term: Term, mentionCount: number, { definedKeys }: NotesProfile): Importance {
+  const { text } = term;
+  if (DEGREE_ADJECTIVE.test(text)) return 'incidental';
+
+  const minCount = /^\S+$| of /.test(text) ? MIN_RECURRENCE_COUNT : MIN_PHRASE_RECURRENCE_COUNT;
+  const isRepeated = mentionCount >= minCount;
+  const isSubtype =
+    /^[\w-]+(?<!ed|ing) \w+$/.test(text) && definedKeys.has(getStem(getHeadNoun(text)));
+  if (isUnmistakableTerm(term) || ((isRepeated || isSubtype) && isTechnicalTerm(term))) {
+    return 'technical';
+  }
+  return text.includes(' ') && isRepeated ? 'recurring' : 'incidental';
 }
 
 export function mentionsKeyTerm(words: readonly Word[], profile: NotesProfile): boolean {
@@ -90,12 +109,4 @@ function isNotableName({ kind, category, text }: Term): boolean {
 function isPlainFact({ text, clauses: [clause] }: NoteSentence): boolean {
   if (!clause || splitLabel(text)) return false;
   return getContextPenalty(clause.words) < DISQUALIFYING_PENALTY;
-}
-
-/** A repeated phrase is rarely chance, while a single word recurs in any text. */
-function getMinMentionCount({ text }: Term, { language }: Vocabulary): number {
-  if (!language.isEnglish || text.includes(' of ')) return MIN_RECURRENCE_COUNT;
-  const isCompound = text.includes(' ') && !DEGREE_ADJECTIVE.test(text);
-  const isTechnicalWord = TECHNICAL_ENDING.test(text) && !isKnownVerb(text);
-  return isCompound || isTechnicalWord || isAcronym(text) ? MIN_PHRASE_RECURRENCE_COUNT : Infinity;
 }

@@ -1,14 +1,21 @@
 import { describeByRemark, type Description } from '@/features/generation/facts/description';
 import type { FactMatch } from '@/features/generation/facts/fact';
 import { askForPairedValue } from '@/features/generation/facts/value-term';
+import { findNounLemma } from '@/features/generation/language/lexicon';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import { isActivePredicate } from '@/features/generation/language/phrase-form';
 import { tagWords } from '@/features/generation/language/tag-words';
-import { isAcronym, quoteText } from '@/features/generation/language/text';
+import { countWords, isAcronym, quoteText } from '@/features/generation/language/text';
 import { isPluralNoun } from '@/features/generation/language/word';
-import type { Term } from '@/features/generation/terms/term';
+import { isAttributeLabel } from '@/features/generation/outline/labels';
+import { isUnmistakableTerm } from '@/features/generation/terms/technical-terms';
+import { isProperName, type Term } from '@/features/generation/terms/term';
+import { getHeadNoun } from '@/features/generation/terms/term-classes';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
+const MIN_STANDALONE_WORD_COUNT = 6;
+const UNKNOWN_ATTRIBUTE_PENALTY = 1;
+const EXAMPLE_HEADER = /^(?:\w+ )?examples?$/i;
 const VERB_HEADER = /^(?:answer|contain|include|involve|measure|need|produce|provide|require)s$/i;
 
 /** Asks for the short value of a column or field: "What is the currency of Peru?". */
@@ -19,53 +26,84 @@ export function askForPropertyValue(
   const pair = askForPairedValue(value, subject.text);
   if (attribute === '') return pair;
 
-  const hasOneWording = value.kind !== 'concept' || !value.text.includes(' ');
+  // A value such as "Shrinks" or "Very high" can be typed in many ways.
+  const hasOneWording =
+    value.kind !== 'concept' || isUnmistakableTerm(value) || isAcronym(value.text);
   const types = hasOneWording ? undefined : pair.types;
   const match = { ...pair, clue: `${subject.text}: ${attribute}`, types, isRemark: false };
+  const name =
+    isProperName(subject) || isAcronym(subject.text) ? subject.text : quoteText(subject.text);
+  if (EXAMPLE_HEADER.test(attribute)) {
+    return { ...match, question: `Which is an example of ${name}?`, frame: null, types: ['mcq'] };
+  }
+
   const property = formatAttribute(attribute, vocabulary);
-  if (!property || isPluralNoun(attribute)) {
-    const question = `What do your notes give under ${quoteText(attribute)} for ${subject.text}?`;
-    return { ...match, question, frame: null };
+  if (!property) {
+    return {
+      ...match,
+      question: `For ${name}, what goes under ${quoteText(attribute)}?`,
+      frame: null,
+      types: ['mcq'],
+    };
   }
   return {
     ...match,
-    question: `What is ${property} of ${subject.text}?`,
-    frame: { before: `${property} of ${subject.text} is “`, after: '”.', takesArticle: false },
+    question: `What is ${property} of ${name}?`,
+    frame: { before: `${property} of ${name} is “`, after: '”.', takesArticle: false },
   };
 }
 
-/** Asks which term a longer value belongs to: "Which of these has the rig “Two masts”?". */
+/** Asks which term a longer value belongs to: "Which of these needs “a deep harbour”?". */
 export function describeByProperty(
   description: Description,
   attribute: string,
   vocabulary: Vocabulary,
 ): FactMatch {
-  const isPredicate = isActivePredicate(tagWords(description.text));
-  const link = isPredicate ? null : formatLink(attribute, vocabulary);
-  const needsLabel = !isPredicate && !link && attribute !== '';
-  const text = needsLabel ? `${attribute}: ${description.text}` : description.text;
-  const remark = describeByRemark({ ...description, text }, vocabulary);
-  if (!link) return { ...remark, types: ['mcq'] };
+  const remark: FactMatch = { ...describeByRemark(description, vocabulary), types: ['mcq', 'tf'] };
+  if (attribute === '' || isActivePredicate(tagWords(description.text))) return remark;
 
-  const predicate = `${link} ${quoteText(remark.clue)}`;
+  const value = quoteText(remark.clue);
+  if (EXAMPLE_HEADER.test(attribute)) {
+    const link =
+      isPluralNoun(attribute) && remark.clue.includes(',') ? 'are examples' : 'is an example';
+    return { ...remark, question: `${value} ${link} of which of these?`, types: ['mcq'] };
+  }
+  if (VERB_HEADER.test(attribute)) {
+    return askByPredicate(remark, `${attribute.toLowerCase()} ${value}`);
+  }
+
+  // A longer value speaks for itself, and reads better without its column's name.
+  if (countWords(remark.clue) >= MIN_STANDALONE_WORD_COUNT && isAttributeLabel(attribute))
+    return remark;
+
+  const property = formatAttribute(attribute, vocabulary);
+  const match = property
+    ? askByPredicate(remark, `has ${property} ${value}`)
+    : {
+        ...remark,
+        question: `Which of these has ${value} under ${quoteText(attribute)}?`,
+        frame: null,
+      };
+  return {
+    ...match,
+    score: match.score - (isAttributeLabel(attribute) ? 0 : UNKNOWN_ATTRIBUTE_PENALTY),
+  };
+}
+
+function askByPredicate(remark: FactMatch, predicate: string): FactMatch {
   return {
     ...remark,
     question: `Which of these ${predicate}?`,
     frame: { before: '“', after: `” ${predicate}.`, takesArticle: false },
-    types: ['mcq', 'tf'],
   };
 }
 
-/** Returns the words between a term and its value: "requires", "has the boiling point". */
-function formatLink(attribute: string, vocabulary: Vocabulary): string | null {
-  if (VERB_HEADER.test(attribute)) return attribute.toLowerCase();
-  const property = formatAttribute(attribute, vocabulary);
-  return property && `has ${property}`;
-}
-
-/** "Boiling point" gives "the boiling point". Returns null for an attribute such as "Best when". */
+/** "Boiling point" gives "the boiling point". Returns null for "Best when" and "Uses". */
 function formatAttribute(attribute: string, { language }: Vocabulary): string | null {
-  const property = `the ${isAcronym(attribute) ? attribute : attribute.toLowerCase()}`;
-  const isAdjective = /(?:[ai]ble|ous)$/.test(attribute);
-  return language.isEnglish && !isAdjective && isNounPhrase(tagWords(property)) ? property : null;
+  const isPlainSingular = /^[A-Za-z -]+$/.test(attribute) && !isPluralNoun(attribute);
+  const endsInNoun = isAcronym(attribute) || findNounLemma(getHeadNoun(attribute)) !== undefined;
+  if (!language.isEnglish || !isPlainSingular || !endsInNoun) return null;
+
+  const property = `the ${attribute.replace(/\b[A-Z][a-z]/g, (start) => start.toLowerCase())}`;
+  return isNounPhrase(tagWords(property)) ? property : null;
 }

@@ -1,11 +1,14 @@
 import { sumBy } from 'es-toolkit';
 
 import { isCapitalized } from '@/features/generation/language/text';
+import { canBeVerb, isGerund } from '@/features/generation/language/verb-forms';
 import {
   hasTag,
+  isComma,
   isNoun,
   isOneOf,
   isPluralNoun,
+  joinWords,
   type Word,
 } from '@/features/generation/language/word';
 import {
@@ -32,6 +35,7 @@ const ORDINALS = createWordSet('final first last next other second third');
 const LIST_NOUNS = createWordSet(
   'approach kind method one part reason stage step technique type way',
 );
+const BACK_REFERENCES = createWordSet('answer half other remaining resulting same');
 const POSITION_WORDS = createWordSet('above below earlier following previous');
 const DEMONSTRATIVES = createWordSet('that those such');
 const READER_PRONOUNS = createWordSet("we we'll we're you you'll you're you've");
@@ -42,7 +46,7 @@ const SEQUENCE_WORDS = createWordSet(`
   afterwards again already currently later now soon still subsequently then today would
 `);
 const COMMENT_WORDS = createWordSet(`
-  another barely certainly crucial else even extremely important may might other popular quite really same some
+  another barely crucial else even extremely important may might other popular quite really same some
   too will
 `);
 const WORD_PENALTIES = [
@@ -92,29 +96,46 @@ export function isNegated(words: readonly Word[]): boolean {
 
 function hasDependentOpening([first, second, third, fourth]: readonly Word[]): boolean {
   const continuesList =
-    isOneOf(second, ORDINALS) && isOneOf(third, LIST_NOUNS) && !hasTag(fourth, 'ADP');
-  return continuesList || isOneOf(first, DEPENDENT_OPENERS) || isOneOf(first, INSTRUCTION_VERBS);
+    isOneOf(second, ORDINALS) &&
+    (hasTag(third, 'AUX') || (isOneOf(third, LIST_NOUNS) && !hasTag(fourth, 'ADP')));
+  const picksFromKnownSet =
+    hasTag(first, 'DET', 'NUM') && [second, third].some((word) => isOneOf(word, BACK_REFERENCES));
+  return (
+    continuesList ||
+    picksFromKnownSet ||
+    isOneOf(first, DEPENDENT_OPENERS) ||
+    isOneOf(first, INSTRUCTION_VERBS)
+  );
 }
 
 function refersOutside(word: Word, index: number, words: readonly Word[]): boolean {
   const previousWord = words[index - 1];
   const nextWord = words[index + 1];
+  // In "If the wind drops, this is called a lull", "this" is the first half of the sentence.
+  if (word.text === 'this' && hasTag(previousWord, 'PUNCT')) {
+    return !/^this (?:\w+ )?is (?:called|known|referred)/.test(joinWords(words.slice(index)));
+  }
   if (word.lowercase === 'i') return !isNoun(previousWord);
   if (word.text === ':' || word.text === 'e.g.') {
     return nextWord === undefined || isCapitalized(nextWord.text);
   }
   if (PRONOUNS.has(word.lowercase)) {
+    // After "While similar to rafts,", "they" is not the rafts.
+    if (isComma(previousWord) && !words.slice(0, index).some(isFiniteVerb)) return true;
     return !words.slice(0, index).some((earlierWord) => canBeAntecedent(earlierWord, word));
   }
   if (word.lowercase === 'example' || word.lowercase === 'instance') {
-    return previousWord?.lowercase === 'for';
+    return /^(?:for|our|another)$/.test(previousWord?.lowercase ?? '');
   }
+  if (/^(?:column|row)s?$/.test(word.text))
+    return isOneOf(previousWord, ORDINALS) || hasTag(previousWord, 'NUM');
   if (POSITION_WORDS.has(word.lowercase)) {
     return hasTag(previousWord, 'DET') || !hasTag(nextWord, 'DET', 'NUM', 'NOUN');
   }
   if (DEMONSTRATIVES.has(word.lowercase)) {
     const isSpecified =
       hasTag(nextWord, 'ADP', 'SCONJ', 'VERB') || isOneOf(nextWord, RELATIVE_WORDS);
+    if (/^(?:day|time|year)$/.test(nextWord?.text ?? '')) return true;
     return word.lowercase === 'that'
       ? hasTag(previousWord, 'ADP') && !hasTag(nextWord, 'PRON', 'DET') && nextWord?.text !== 'of'
       : !isSpecified;
@@ -133,4 +154,8 @@ function canBeAntecedent(word: Word, { lowercase: pronoun }: Word): boolean {
     word.tag === 'PROPN' ||
     (pronoun === 'it' && !isPluralNoun(word.text))
   );
+}
+
+function isFiniteVerb(word: Word): boolean {
+  return canBeVerb(word) && !isGerund(word);
 }

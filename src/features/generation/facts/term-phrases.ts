@@ -1,8 +1,11 @@
+import { isCommonWord } from '@/features/generation/language/lexicon';
 import { readExtendedNounPhrase, readNounPhrase } from '@/features/generation/language/noun-phrase';
-import { isOneOf, type Word, type WordRange } from '@/features/generation/language/word';
+import { isNoun, isOneOf, type Word, type WordRange } from '@/features/generation/language/word';
 import { createWordSet } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
+import { isRareWord, isTechnicalTerm } from '@/features/generation/terms/technical-terms';
 import type { Term, TermKind } from '@/features/generation/terms/term';
+import { getHeadNoun } from '@/features/generation/terms/term-classes';
 import { isEstablishedTerm } from '@/features/generation/terms/vague-terms';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
@@ -39,6 +42,17 @@ export function listTermPhrases(
 /** Tells whether the phrase stands in an open list, after "such as" or "including". */
 export function isExample({ range }: TermPhrase, words: readonly Word[]): boolean {
   return words.slice(0, range.start).some((word) => isOneOf(word, EXAMPLE_MARKERS));
+}
+
+/** In "the depth of the fjord, …", what follows explains the fjord only because it is the rarer noun. */
+export function isPartOfLongerPhrase({ term, range }: TermPhrase, words: readonly Word[]): boolean {
+  const [head, link] = [words[range.start - 2], words[range.start - 1]];
+  if (!head || !isNoun(head) || link?.tag !== 'ADP') return false;
+  if (link.text !== 'of')
+    return term.kind === 'concept' && !isRareWord(getHeadNoun(term.text)) && link.text !== 'as';
+
+  const isRarer = term.text.includes(' ') || isTechnicalTerm(term);
+  return !isRarer || !isCommonWord(head.text) || /^(?:form|kind|type)s?$/.test(head.text);
 }
 
 /** The preposition before an unknown name shows what it names: "in Tromsø", "by Fridtjof Nansen". */

@@ -1,6 +1,7 @@
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
+  removeConcessions,
   removeInterruption,
   trimTrailingClause,
 } from '@/features/generation/language/shorten-clause';
@@ -24,6 +25,7 @@ const OPENING_WORDS = createWordSet('according although because if once since wh
 const GERUND_COMPOUND_HEADS = createWordSet('agent capital class memory point rate system systems');
 const SUBORDINATORS = createWordSet('as both how so what whether');
 const MIN_CLAUSE_LENGTH = 3;
+const MAX_LIST_ITEM_LENGTH = 2;
 
 /** Splits a simplified sentence into its independent clauses. A fragment has none. */
 export function parseClauses(words: readonly Word[]): Clause[] {
@@ -32,7 +34,7 @@ export function parseClauses(words: readonly Word[]): Clause[] {
     return [words.slice(1, commaIndex), words.slice(commaIndex + 1)].flatMap(parseClauses);
   }
 
-  for (let index = MIN_CLAUSE_LENGTH; index < words.length; index += 1) {
+  for (let index = 1; index < words.length; index += 1) {
     const secondStart = findSecondClauseStart(words, index);
     const firstClause = secondStart === null ? null : parseClause(words.slice(0, index));
     if (secondStart !== null && firstClause) {
@@ -50,9 +52,13 @@ export function getSubjectWords({ words, subject }: Clause): Word[] {
 function findSecondClauseStart(words: readonly Word[], index: number): number | null {
   const word = words[index];
   if (word?.text === ';') return isComma(words[index + 1]) ? index + 2 : index + 1;
-  if (!isComma(word) && !isOneOf(word, CLAUSE_JOINERS)) return null;
+  if (index < MIN_CLAUSE_LENGTH || !(isComma(word) || isOneOf(word, CLAUSE_JOINERS))) return null;
   if (isComma(word) && isOneOf(words[index + 1], CLAUSE_JOINERS)) {
-    return startsFullClause(words.slice(index + 2)) ? index + 2 : null;
+    const rest = words.slice(index + 2);
+    const endsList = words
+      .slice(Math.max(0, index - MAX_LIST_ITEM_LENGTH - 1), index)
+      .some(isComma);
+    return (endsList ? startsWithSimpleClause(rest) : startsFullClause(rest)) ? index + 2 : null;
   }
 
   // A bare "and" or comma may join things inside a subordinate clause, or items of a list.
@@ -67,7 +73,12 @@ function findSecondClauseStart(words: readonly Word[], index: number): number | 
 
 function startsFullClause(words: readonly Word[]): boolean {
   const verbIndex = findMainVerbIndex(words);
-  return verbIndex !== null && verbIndex < words.length - 1 && !hasTag(words[0], 'VERB', 'AUX');
+  return (
+    verbIndex !== null &&
+    verbIndex < words.length - 1 &&
+    !hasTag(words[0], 'VERB', 'AUX') &&
+    !(hasTag(words[0], 'ADV') && hasTag(words[1], 'VERB'))
+  );
 }
 
 function startsWithSimpleClause(words: readonly Word[]): boolean {
@@ -79,7 +90,8 @@ function startsWithSimpleClause(words: readonly Word[]): boolean {
   return isClearVerb && isNounPhrase(words.slice(0, verbIndex));
 }
 
-function parseClause(sentenceWords: readonly Word[]): Clause | null {
+function parseClause(fullWords: readonly Word[]): Clause | null {
+  const sentenceWords = removeConcessions(fullWords);
   const subjectStart = findSubjectStart(sentenceWords);
   const words = removeInterruption(sentenceWords, subjectStart);
   const verbOffset = findMainVerbIndex(words.slice(subjectStart));

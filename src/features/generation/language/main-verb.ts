@@ -1,12 +1,13 @@
+import { findNounLemma, findVerbLemma, isMostly } from '@/features/generation/language/lexicon';
 import { isKnownVerb } from '@/features/generation/language/tag-words';
 import { isCapitalized } from '@/features/generation/language/text';
 import {
   canBeVerb,
+  getBaseForm,
   isAmbiguousVerb,
   isGerund,
   isPastTense,
   isThirdPersonSingular,
-  getBaseForm,
 } from '@/features/generation/language/verb-forms';
 import {
   findWordIndex,
@@ -18,6 +19,7 @@ import {
 } from '@/features/generation/language/word';
 import {
   AMBIGUOUS_VERBS,
+  ARTICLES,
   createWordSet,
   FINITE_AUXILIARIES,
   RELATIVE_WORDS,
@@ -26,7 +28,7 @@ import {
 /** Before a preposition, these describe a noun and are not its verb: "the force needed to lift". */
 const DESCRIBING_PARTICIPLES = createWordSet(`
   absorbed associated based caused composed connected contained derived designed emitted expressed
-  found given held intended involved located made measured needed obtained produced received related
+  found given held intended involved located made measured needed obtained performed produced received related
   released required stored taken transferred used
 `);
 const NAMING_PARTICIPLES = createWordSet('called known termed');
@@ -57,7 +59,8 @@ function isClauseBoundary(word: Word): boolean {
 
 function isMainVerb(word: Word, index: number, words: readonly Word[]): boolean {
   const isAuxiliary = isOneOf(word, FINITE_AUXILIARIES);
-  if (!(isAuxiliary || canBeVerb(word)) || isCapitalized(word.text)) return false;
+  const isCandidate = isAuxiliary || canBeVerb(word) || takesObject(word, words[index + 1]);
+  if (!isCandidate || isCapitalized(word.text)) return false;
 
   const subject = words.slice(0, index).filter((entry) => entry.tag !== 'ADV');
   if (!canEndSubject(subject)) return false;
@@ -69,6 +72,15 @@ function isMainVerb(word: Word, index: number, words: readonly Word[]): boolean 
   if (followsAdjective && isAmbiguousVerb(word) && isOneOf(rest[0], AMBIGUOUS_VERBS)) return false;
   if (isGerund(word) || describesNoun(word, rest[0]) || precedesOwnVerb(word, rest)) return false;
   return isPastTense(word) || agreesWithSubject(word, subject);
+}
+
+/** A noun is seldom followed by an article, so "exhibit" is the verb of "reefs exhibit a pattern". */
+function takesObject(word: Word, nextWord: Word | undefined): boolean {
+  return (
+    word.tag === 'NOUN' &&
+    isOneOf(nextWord, ARTICLES) &&
+    isMostly(findVerbLemma(word.text) ?? '', 'verb')
+  );
 }
 
 /** With no verb in sight, a "noun" that can be one probably is: "Kelp shelters young fish". */
@@ -117,6 +129,9 @@ function precedesOwnVerb(word: Word, rest: readonly Word[]): boolean {
   const [nextWord] = rest;
   if (!nextWord) return false;
   if (isOneOf(nextWord, FINITE_AUXILIARIES)) return true;
+  if (isThirdPersonSingular(word) && findVerbLemma(word.text) && !findNounLemma(word.text)) {
+    return false;
+  }
   if (nextWord.lowercase === 'of') return !isOneOf(word, VERBS_BEFORE_OF);
 
   const canBeModifier =
@@ -139,9 +154,9 @@ function isLikelierVerb(word: Word, previousWord: Word, nextWord: Word | undefin
   // Before a noun, a participle is an adjective: "pumps oxygenated blood".
   if (isPastTense(word)) return !isNoun(nextWord) || hasTag(nextWord, 'PROPN');
 
-  const takesObject = hasTag(nextWord, 'DET', 'NOUN', 'PROPN', 'ADJ', 'NUM', 'PRON');
+  const precedesNounPhrase = hasTag(nextWord, 'DET', 'NOUN', 'PROPN', 'ADJ', 'NUM', 'PRON');
   const agrees = isPluralNoun(previousWord.text) !== isThirdPersonSingular(word);
-  return agrees && (word.tag === 'VERB' || (previousWord.tag !== 'VERB' && takesObject));
+  return agrees && (word.tag === 'VERB' || (previousWord.tag !== 'VERB' && precedesNounPhrase));
 }
 
 function agreesWithSubject(verb: Word, subject: readonly Word[]): boolean {

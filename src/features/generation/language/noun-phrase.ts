@@ -40,6 +40,16 @@ export function readExtendedNounPhrase(words: readonly Word[], start: number): W
   return { start, end: readExtendedNounPhrase(words, phrase.end + 1)?.end ?? phrase.end };
 }
 
+/** Reads the opening noun phrase with any other joined to it: "the rise and fall", "wet and dry docks". */
+export function readCoordinatedNounPhrase(words: readonly Word[], start = 0): WordRange | null {
+  const phrase = readNounPhrase(words, start);
+  const linkIndex =
+    phrase?.end ?? findWordIndex(words, start, (word) => !hasTag(word, 'DET', 'ADJ'));
+  const isJoined = linkIndex > start && /^(?:and|or)$/.test(words[linkIndex]?.text ?? '');
+  const otherPhrase = isJoined ? readNounPhrase(words, linkIndex + 1) : null;
+  return otherPhrase ? { start, end: otherPhrase.end } : phrase;
+}
+
 export function isNounPhrase(words: readonly Word[]): boolean {
   return readExtendedNounPhrase(words, 0)?.end === words.length;
 }

@@ -1,5 +1,5 @@
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
-import { readNounPhrase } from '@/features/generation/language/noun-phrase';
+import { readCoordinatedNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
   canBeVerb,
   isAmbiguousVerb,
@@ -15,10 +15,8 @@ const QUALIFIERS = createWordSet('between of per that where which who');
 
 /** True for "a layer of rock" and "cells that divide", which say more than a bare noun phrase. */
 export function isQualifiedNounPhrase(words: readonly Word[]): boolean {
-  const end = readNounPhrase(words, 0)?.end ?? -1;
+  const end = readCoordinatedNounPhrase(words)?.end ?? -1;
   const qualifier = words[end];
-  if (qualifier?.text === 'or') return isQualifiedNounPhrase(words.slice(end + 1));
-
   const isParticiple =
     isPassiveParticiple(qualifier) && hasTag(words[end + 1], 'ADP', 'PART', 'SCONJ');
   return (isOneOf(qualifier, QUALIFIERS) || isParticiple) && !hasPresentTenseVerb(words);
@@ -26,8 +24,9 @@ export function isQualifiedNounPhrase(words: readonly Word[]): boolean {
 
 /** True for "trading one thing for another". */
 export function isGerundPhrase(words: readonly Word[]): boolean {
-  const [firstWord] = words;
-  return firstWord?.tag === 'VERB' && isGerund(firstWord) && !hasPresentTenseVerb(words);
+  const [firstWord, nextWord] = words;
+  if (!firstWord || !isGerund(firstWord) || hasPresentTenseVerb(words)) return false;
+  return firstWord.tag === 'VERB' || hasTag(nextWord, 'DET', 'NUM');
 }
 
 /** True for "stores bile", but not for "stores of bile" or "links between cells". */

@@ -1,21 +1,39 @@
+import { compact, memoize } from 'es-toolkit';
 import type { PartOfSpeech } from 'wink-nlp';
 
+import {
+  findNounLemma,
+  findVerbLemma,
+  hasTrait,
+  isKnownWord,
+  isMostly,
+} from '@/features/generation/language/lexicon';
 import { isCapitalized } from '@/features/generation/language/text';
+import { IRREGULAR_PAST_FORMS } from '@/features/generation/language/verb-forms';
 import { hasTag, type Word } from '@/features/generation/language/word';
-import { ARTICLES, createWordSet } from '@/features/generation/language/word-lists';
+import { ARTICLES, createWordSet, FUNCTION_WORDS } from '@/features/generation/language/word-lists';
 import { FIRST_NAMES } from '@/features/generation/terms/name-lists';
 
 const OPEN_CLASS_TAGS: ReadonlySet<PartOfSpeech> = new Set(['ADJ', 'VERB', 'INTJ', 'X']);
+
+const GUESSED_TAGS: ReadonlySet<PartOfSpeech> = new Set(['NOUN', 'ADJ', 'VERB']);
 
 const NOUN_LIKE_ADJECTIVES = createWordSet(`
   chemical complex constant current derivative equivalent executive fluid individual integral liquid
   material objective potential primary principal solid solvent standard terminal variable
 `);
 
-/** Corrects tags that a word's neighbours rule out. The tagger errs most on technical terms. */
-export function repairTags(words: readonly Word[]): Word[] {
+/** Corrects tags that the lexicon or a word's neighbours rule out. The tagger errs most on rare words. */
+export function repairTags(taggedWords: readonly Word[]): Word[] {
+  const words = taggedWords.map((word) => {
+    const tag = findOnlyTag(word.text);
+    return tag && tag !== word.tag && GUESSED_TAGS.has(word.tag) ? { ...word, tag } : word;
+  });
   return words.map((word, index) => {
     const previousWord = words[index - 1];
+    if (word.tag === 'ADV' && previousWord?.tag === 'DET' && isPlainAdjective(word)) {
+      return { ...word, tag: 'ADJ' };
+    }
     if (!OPEN_CLASS_TAGS.has(word.tag)) return word;
     if (!previousWord) return FIRST_NAMES.has(word.lowercase) ? { ...word, tag: 'PROPN' } : word;
     if (
@@ -33,6 +51,26 @@ export function repairTags(words: readonly Word[]): Word[] {
   });
 }
 
+/** Returns the tag of a word that the lexicon lists under a single part of speech. */
+const findOnlyTag = memoize((text: string): PartOfSpeech | null => {
+  // A participle or a comparative can stand for another part of speech than its lemma's.
+  if (!/^[a-z]{5,}$/.test(text) || /(?:ing|ed|en|er|est|ght)$/.test(text)) return null;
+
+  const tags = [
+    findNounLemma(text) && 'NOUN',
+    findVerbLemma(text) && 'VERB',
+    hasTrait(text, 'adjective') && 'ADJ',
+  ] as const;
+  const [tag, ...otherTags] = compact(tags);
+  return tag && otherTags.length === 0 && !IRREGULAR_PAST_FORMS.has(text) ? tag : null;
+});
+
+function isPlainAdjective({ text }: Word): boolean {
+  return (
+    isMostly(text, 'adjective') && !FUNCTION_WORDS.has(text) && !/^(?:much|le[as]s?t?)$/.test(text)
+  );
+}
+
 /** True for "the enable command", "a standard of" and "a hierarchy of needs,". */
 function mustBeNoun(word: Word, previousWord: Word, nextWord: Word | undefined): boolean {
   const endsPhrase = !nextWord || nextWord.text === 'of' || nextWord.tag === 'AUX';
@@ -43,6 +81,10 @@ function mustBeNoun(word: Word, previousWord: Word, nextWord: Word | undefined):
   const isFiniteForm = word.tag === 'VERB' && !/(?:ed|en|ing)$/.test(word.text);
   if (ARTICLES.has(previousWord.lowercase) && previousWord.text !== 'A') {
     return endsPhrase || isFiniteForm;
+  }
+  if (/^(?:its|their|our|your)$/.test(previousWord.lowercase)) return isFiniteForm;
+  if (previousWord.tag === 'ADJ' && isFiniteForm && !findNounLemma(previousWord.text)) {
+    return isMostly(findNounLemma(word.text) ?? '', 'noun') && isKnownWord(previousWord.text);
   }
   if (previousWord.text === 'are' && word.tag === 'VERB') return word.text.endsWith('s');
   return previousWord.text === 'of' && (isFiniteForm || !nextWord);

@@ -1,5 +1,6 @@
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
+import { isPastTense } from '@/features/generation/language/verb-forms';
 import { isNoun, isOneOf, isPluralNoun, joinWords } from '@/features/generation/language/word';
 import { COPULAS, MONTHS } from '@/features/generation/language/word-lists';
 
@@ -43,6 +44,12 @@ function refersToSubject(pronoun: string, clause: Clause): boolean {
   if (pronoun.endsWith('he')) return NAME.test(joinWords(subject)) && !OTHER_PERSON.test(predicate);
   if (isPluralNoun(subject.at(-1)?.text ?? '') !== (pronoun === 'they')) return false;
 
-  const isDefinition = isOneOf(verb, COPULAS) && words[verbIndex + 1]?.tag !== 'VERB';
-  return isDefinition || words.length <= MAX_ACTION_CLAUSE_LENGTH;
+  if (isOneOf(verb, COPULAS) && words[verbIndex + 1]?.tag !== 'VERB') return true;
+
+  // After "Brunel built the Great Eastern", "it" is what was built.
+  return words.length <= MAX_ACTION_CLAUSE_LENGTH && !(isPastTense(verb) && hasObject(clause));
+}
+
+function hasObject({ words, verbIndex }: Clause): boolean {
+  return readNounPhrase(words, verbIndex + 1) !== null;
 }

@@ -14,13 +14,25 @@ import {
   createWordSet,
   DISCOURSE_MARKERS,
 } from '@/features/generation/language/word-lists';
-import { isPersonNoun } from '@/features/generation/terms/name-lists';
+import { isPersonNoun, PERSONAL_TITLES } from '@/features/generation/terms/name-lists';
 
 /** "Eventually" and "most notably" add nothing to a fact, while a hedge such as "usually" does. */
 const SENTENCE_ADVERB = /^(?:more |most )?(?!usually|generally|typically|possibly)[a-z]{5,}ly$/;
-const LEAD_INS = ['note that', 'recall that', 'remember that', 'note :', 'remember :', 'the term'];
+const LEAD_INS = [
+  'note that',
+  'recall that',
+  'remember that',
+  'note :',
+  'remember :',
+  'the term',
+  'and',
+  'but',
+  'yet',
+  'finally',
+  'however',
+];
 const ALIAS_MARKERS = ['also called', 'also known as', 'also termed', 'aka', 'or'];
-const CONNECTIVES = createWordSet('also nonetheless therefore thus');
+const CONNECTIVES = createWordSet('actually also certainly duly nonetheless therefore thus');
 const MAX_MARKER_WORD_COUNT = 4;
 const MAX_ALIAS_WORD_COUNT = 4;
 
@@ -37,6 +49,14 @@ export function simplifyWords(words: readonly Word[]): Word[] {
     if (aside?.alias && previousWord) {
       simplifiedWords[simplifiedWords.length - 1] = { ...previousWord, alias: aside.alias };
     }
+    if (previousWord && separatesAdjectives(words, index)) {
+      simplifiedWords[simplifiedWords.length - 1] = {
+        ...previousWord,
+        text: `${previousWord.text},`,
+      };
+      index += 1;
+      continue;
+    }
     const isConnective =
       isOneOf(word, CONNECTIVES) && !isAliasPhrase(words, index) && previousWord?.text !== 'but';
     if (!aside && !isConnective) simplifiedWords.push(word);
@@ -47,6 +67,17 @@ export function simplifyWords(words: readonly Word[]): Word[] {
 }
 
 type Aside = { end: number; alias?: string };
+
+/** The comma of "a long, narrow inlet" ends no phrase, so it becomes a part of its word. */
+function separatesAdjectives(words: readonly Word[], index: number): boolean {
+  return (
+    isComma(words[index]) &&
+    hasTag(words[index - 2], 'DET', 'AUX') &&
+    hasTag(words[index - 1], 'ADJ') &&
+    hasTag(words[index + 1], 'ADJ') &&
+    hasTag(words[index + 2], 'ADJ', 'NOUN')
+  );
+}
 
 function findContentStart(words: readonly Word[]): number {
   const commaIndex = words.findIndex(isComma);
@@ -108,9 +139,11 @@ function readOccupation(words: readonly Word[], start: number): Aside | null {
     start,
     findWordIndex(words, start, (word, index) => !isPhraseWord(word, index)),
   );
-  const nameStart = phrase.findLastIndex((word) => !isCapitalized(word.text)) + 1;
+  const isOccupation = (word: Word): boolean =>
+    !isCapitalized(word.text) || (word === words[0] && !PERSONAL_TITLES.has(word.lowercase));
+  const nameStart = phrase.findLastIndex(isOccupation) + 1;
   const isFullName = phrase.length - nameStart > 1;
-  return isFullName && isPersonNoun(phrase[nameStart - 1]?.text ?? '')
+  return isFullName && isPersonNoun(phrase[nameStart - 1]?.lowercase ?? '')
     ? { end: start + nameStart }
     : null;
 }

@@ -81,6 +81,8 @@ function mergeWords(first: Word, second: Word): Word {
 
 function getMergedTag(first: Word, second: Word): PartOfSpeech {
   if (first.tag === 'AUX' || second.lowercase === "n't") return 'AUX';
+  const isClosingQuote = second.lowercase === "'" && !first.text.endsWith('s');
+  if (isClosingQuote) return first.tag;
   if (second.lowercase.startsWith("'")) return first.tag === 'PRON' ? 'PRON' : 'ADJ';
   if (/^[$£€~-]?\d[^a-z]*$/.test(first.text + second.text)) return 'NUM';
   return ['ADJ', 'ADP', 'ADV', 'VERB'].includes(second.tag) ? 'ADJ' : 'NOUN';

@@ -7,7 +7,7 @@ const WORD = /[0-9A-Za-zÀ-ÖØ-öø-\u1FFF\uAC00-\uD7AF]+|[\u3040-\u9FFF]/g;
 const UNSPACED_CHARACTER = /[\u3040-\u9FFF]/g;
 const CHARACTERS_PER_UNSPACED_WORD = 2;
 const INFLECTION = /(?<=...)(?:ing|ied|ed|ie|ae|um|on|[aeiouyаеиоуыя])$/;
-const DERIVATION = /^(?:[ai]bil|[ai]ti|ment|ness|ical|(?:ic|al|er|or|l|iv)$)/;
+const DERIVATION = /^(?:[ai]bil|[ai]ti|ment|ness|ical|(?:i|ic|al|ar|er|or|l|iv)$)/;
 const MIN_SHARED_PREFIX_LENGTH = 5;
 const MIN_SHARED_PREFIX_SHARE = 0.8;
 
@@ -97,7 +97,8 @@ export function trimFinalPunctuation(text: string): string {
   return text.replace(/(?<!\betc|\.[A-Z])[\s.,;:!。；：，]{1,5}(?=["”]?$)/, '');
 }
 
-/** Wraps `text` in curly quotes; its own double quotes become single ones. */
+/** Wraps `text` in curly quotes, unless it is quoted whole. Inner double quotes become single ones. */
 export function quoteText(text: string): string {
-  return `“${text.replace(/["“]([^"“”]*)["”]/g, '‘$1’')}”`;
+  const content = text.replace(/^["“]([^"“”]*)["”]$/, '$1');
+  return `“${content.replace(/["“]([^"“”]*)["”]/g, '‘$1’')}”`;
 }

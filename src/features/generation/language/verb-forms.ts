@@ -1,9 +1,9 @@
 import { hasTag, type Word } from '@/features/generation/language/word';
 import { AMBIGUOUS_VERBS, createWordSet } from '@/features/generation/language/word-lists';
 
-const IRREGULAR_PAST_FORMS = createWordSet(`
-  became began broke brought built came chose drew drove fell fled flew fought found gave got grew
-  held kept led left lost made met overthrew paid ran rose said sank saw sent shot sold spoke spread
+export const IRREGULAR_PAST_FORMS = createWordSet(`
+  arose became began broke brought built came chose drew drove fell fled flew fought found gave got grew
+  held kept led left lost made met overthrew paid ran rose said sank sat saw sent sought shot sold spoke spread
   stood struck taught took went withdrew won wrote
 `);
 

@@ -28,11 +28,14 @@ export const FUNCTION_WORDS = createWordSet(`
 `);
 
 export const DISCOURSE_MARKERS =
-  `above all, also, and, as a result, as mentioned, as the name implies, as the name suggests, but, by contrast, first,
-  fourth, further, furthermore, hence, however, in addition, in conclusion, in contrast, in fact,
-  in general, in other words, in short, in summary, in turn, indeed, likewise, meanwhile, moreover,
-  nevertheless, next, of course, on the other hand, overall, second, simply put, so, therefore,
-  third, thus`.split(/,\s+/);
+  `above all, after all, also, and, as a result, as mentioned, as such,
+  as its name implies, as its name suggests, in practice, in reality,
+  as the name implies, as the name suggests, at the same time, but, by comparison, by contrast,
+  first, fourth, further, furthermore, hence, however, in addition, in all, in comparison,
+  in conclusion, in contrast, in effect, in essence, in fact, in general, in other words,
+  in particular, in response, in short, in summary, in total, in turn, indeed, likewise, meanwhile,
+  moreover, nevertheless, next, nonetheless, of course, on the other hand, overall, put simply,
+  second, simply put, so, therefore, third, thus`.split(/,\s+/);
 
 export const NUMBER_WORDS = `zero one two three four five six seven eight nine ten eleven twelve
   thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty`.split(/\s+/);
@@ -77,4 +80,13 @@ export const SINGULARS_ENDING_IN_S = createWordSet(`
 export const INSTRUCTION_VERBS = createWordSet(`
   assume calculate choose compare consider define describe discuss explain identify imagine let
   notice observe see suppose think try understand
+`);
+
+/** Pronouns, prepositions and irregular forms, which the lexicon does not list. */
+export const UNLISTED_COMMON_WORDS = createWordSet(`
+  against although among amongst another anybody anyone anything became began beside brought cannot
+  caught children chosen everybody everyone everything fought herself himself itself myself nobody
+  oneself others ourselves shall since somebody someone something sought taken taught themselves
+  toward towards unless versus whenever whereas whereby wherein wherever whether whilst whom without
+  women yourself
 `);

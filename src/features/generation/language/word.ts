@@ -1,5 +1,7 @@
+import { memoize } from 'es-toolkit';
 import type { PartOfSpeech } from 'wink-nlp';
 
+import { findNounLemma, listTraits } from '@/features/generation/language/lexicon';
 import { isAcronym } from '@/features/generation/language/text';
 import {
   IRREGULAR_PLURALS,
@@ -41,12 +43,15 @@ export function isComma(word: Word | undefined): boolean {
   return word?.text === ',';
 }
 
-export function isPluralNoun(noun: string): boolean {
+export const isPluralNoun = memoize((noun: string): boolean => {
   if (isAcronym(noun)) return noun.endsWith('s');
   const lowercaseNoun = noun.toLowerCase();
   if (IRREGULAR_PLURALS.has(lowercaseNoun) || lowercaseNoun.endsWith('ae')) return true;
+  // "Septa" and "alveoli" are listed only under their singulars.
+  if (/[ai]$/.test(lowercaseNoun))
+    return listTraits(lowercaseNoun).length === 0 && !!findNounLemma(noun);
   return /(?<![sui'’]|ic)s$/.test(lowercaseNoun) && !SINGULARS_ENDING_IN_S.has(lowercaseNoun);
-}
+});
 
 /** Returns the index of the first match at or after `start`, or `words.length` when none does. */
 export function findWordIndex(

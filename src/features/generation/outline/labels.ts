@@ -18,6 +18,8 @@ const SEPARATOR = new RegExp(SEPARATORS.map(({ source }) => source).join('|'));
 /** A tight dash or an arrow has other uses, so it counts only alone and after one or two words. */
 const WEAK_SEPARATOR = /(?:—| ?(?:→|->) ?)(?<=^[\w-]+(?: [\w-]+)? ?(?:—|→|->) ?)(?!.*(?:—|→|->))/;
 const SEPARATOR_CHARACTER = /[:：=–—→]|-[ >]| -/;
+const NUMBERED_PART =
+  /^(?:chapter|domain|lecture|lesson|module|para|part|section|slide|topic|unit|week) \d+(?: ?[:.–—-])? /i;
 const MAX_LABEL_WORD_COUNT = 8;
 
 /** Words that organise notes and name nothing in the subject. */
@@ -31,17 +33,21 @@ const ORGANIZING_WORDS = createWordSet(`
   module monday nb next note objective observation option outline overview page paragraph part
   point practice preface problem ps question quick quiz quote reading reason recall recap
   reference related remark remember reminder required resource result review revision rule section
-  see sheet short slide solution source step study summary syntax table tag takeaway term
+  see sheet short slide solution source step study subtitle summary syntax table tag takeaway term
   terminology thing thursday tip title tldr todo tool topic tuesday unit update usage video
   vocabulary warning wednesday week
 `);
 
 /** Labels of the properties that notes list under a term. */
 const ATTRIBUTE_WORDS = createWordSet(`
-  action advantage antidote application aspect attribute basis benefit case cause characteristic class component con
-  criteria criterion diagnosis difference disadvantage dose drawback effect evidence failure feature
-  focus function habitat impact indication issue limitation location mechanism method origin outcome parameter pro property provision
-  purpose role side significance strength structure success symptom toxicity treatment type use weakness
+  action advantage adverse aetiology antidote application argument aspect attribute basis benefit
+  case cause characteristic class clinical complication component con consequence context
+  contraindication criteria criterion criticism diagnosis difference disadvantage dose drawback
+  effect etiology evaluation evidence factor failure feature finding focus function habitat impact
+  implication importance indication investigation issue limitation location mechanism method origin
+  outcome parameter perspective pro procedure process prognosis property provision purpose role side
+  sign significance similarity strength structure success symptom toxicity treatment type use
+  weakness
 `);
 
 export function splitLabel(text: string): LabelledText | null {
@@ -54,7 +60,9 @@ export function splitLabel(text: string): LabelledText | null {
 }
 
 export function isDefinitionLabel(label: string): boolean {
-  return /^(?:def|definition|description|meaning|what|what it is)$/i.test(label);
+  return /^(?:def|defined|what|what it is)$|^(?:\w+ )?(?:definition|description|meaning)$/i.test(
+    label,
+  );
 }
 
 export function isLabelShaped(text: string): boolean {
@@ -77,10 +85,10 @@ export function isAttributeLabel(label: string): boolean {
 export function cleanLabel(label: string): string {
   return label
     .replace(
-      /^(?:[A-Z]?\d*(?:\.\d+)+\.?|\d{1,2}[.)]|\d(?= [A-Z]\w+ [A-Z])|[IVX]+\.|[-–]) +(?:[-–] )?/,
+      /^(?:[A-Z]?\d*(?:\.\d+)+\.?|\d{1,2}[.)]|\d(?= [A-Z]\w+ [A-Z])|[IVX]+\.|[A-H]\.(?= [A-Z]\w+s\b)|0\d|[-–]) +(?:[-–] )?/,
       '',
     )
-    .replace(/^(?:chapter|lecture|unit|week|part|section|topic|domain) \d+ ?[:.–—-] /i, '')
+    .replace(NUMBERED_PART, '')
     .replace(/ ?[.:：–—-]$/, '');
 }
 

@@ -1,28 +1,59 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import { areStemsRelated, listContentStems } from '@/features/generation/language/text';
 import type { Term } from '@/features/generation/terms/term';
+import { getHeadNoun } from '@/features/generation/terms/term-classes';
 
-/** Returns the share of a term's words that the clue of `fact` shows, in any inflection. */
-export function getRevealedShare({ text }: Pick<Term, 'text'>, { clueStems }: Fact): number {
-  const stems = listContentStems(text);
-  const revealedStems = stems.filter((stem) =>
-    clueStems.some((other) => areStemsRelated(stem, other)),
-  );
-  return stems.length === 0 ? 0 : revealedStems.length / stems.length;
-}
+/** A longer difference is a root of its own, as in "thermal" and "thermocline". */
+const MAX_SUFFIX_LENGTH = 4;
 
 export function revealsOwnAnswer(fact: Fact): boolean {
-  return [fact.term.text, ...fact.term.aliases].some(
-    (text) => getRevealedShare({ text }, fact) === 1,
-  );
+  const isShown = (stem: string): boolean =>
+    fact.clueStems.some(
+      (other) =>
+        areStemsRelated(stem, other) && Math.abs(stem.length - other.length) <= MAX_SUFFIX_LENGTH,
+    );
+  return [fact.term.text, ...fact.term.aliases]
+    .map(listContentStems)
+    .some((stems) => stems.length > 0 && stems.every(isShown));
+}
+
+/** A definition of "spring tide" may say "tide", but "spring" gives the answer away. */
+export function revealsModifier(fact: Fact): boolean {
+  const { text } = fact.term;
+  return countRevealedWords(text, fact) > countRevealedWords(getHeadNoun(text), fact);
+}
+
+/** Tells whether the clue has a word of the answer that is in none of `distractors`. */
+export function echoesOnlyAnswer(fact: Fact, distractors: readonly Term[]): boolean {
+  return listDistinctiveStems(fact, distractors).some((stem) => isInClue(stem, fact));
 }
 
 /** Tells whether the clue shows every word that sets the answer apart from `distractors`. */
-export function revealsDistinction(
-  { termStems, clueStems }: Fact,
-  distractors: readonly Term[],
-): boolean {
+export function revealsDistinction(fact: Fact, distractors: readonly Term[]): boolean {
+  const stems = listDistinctiveStems(fact, distractors);
+  return stems.length > 0 && stems.every((stem) => fact.clueStems.includes(stem));
+}
+
+function listDistinctiveStems({ termStems }: Fact, distractors: readonly Term[]): string[] {
   const sharedStems = distractors.flatMap(({ key }) => key.split(' '));
-  const distinctiveStems = termStems.filter((stem) => !sharedStems.includes(stem));
-  return distinctiveStems.length > 0 && distinctiveStems.every((stem) => clueStems.includes(stem));
+  return termStems.filter((stem) => !sharedStems.includes(stem));
+}
+
+function countRevealedWords(text: string, fact: Fact): number {
+  return listContentStems(text).filter((stem) => isInClue(stem, fact)).length;
+}
+
+function isInClue(stem: string, { clueStems }: Fact): boolean {
+  return clueStems.some((other) => areStemsRelated(stem, other));
+}
+
+/** True for two definitions of which neither shows the other's term. */
+export function areSeparateDefinitions(first: Fact, second: Fact): boolean {
+  const showsTerm = ({ clueStems, termStems }: Fact, other: Fact): boolean =>
+    other.termStems.every((stem) => clueStems.includes(stem) || termStems.includes(stem));
+  return (
+    [first, second].every(({ specificity, entry }) => specificity === 'defining' && !entry) &&
+    !showsTerm(first, second) &&
+    !showsTerm(second, first)
+  );
 }

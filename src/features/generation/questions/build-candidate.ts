@@ -1,12 +1,16 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import type { NotesProfile } from '@/features/generation/facts/notes-profile';
 import type { IndexedNotes, Passage } from '@/features/generation/index-notes';
-import { revealsOwnAnswer } from '@/features/generation/questions/answer-cues';
+import {
+  areSeparateDefinitions,
+  revealsOwnAnswer,
+} from '@/features/generation/questions/answer-cues';
 import {
   MAX_BUILDER_BONUS,
   type Candidate,
   type QuestionBuilder,
 } from '@/features/generation/questions/candidate';
+import { hasMisspelling } from '@/features/generation/questions/misspelling';
 import { buildMultipleChoice } from '@/features/generation/questions/multiple-choice';
 import { buildShortAnswer } from '@/features/generation/questions/short-answer';
 import { buildTrueFalse } from '@/features/generation/questions/true-false';
@@ -23,7 +27,8 @@ const MIN_QUESTION_SCORE = 3.5;
 const MIN_DESCRIPTIVE_QUESTION_SCORE = 4;
 const MAX_SHORT_LIST_SENTENCE_COUNT = 15;
 const MAX_FACTS_PER_PASSAGE = 6;
-const WEAK_QUESTION_PENALTY = 4;
+const RESERVE_PENALTY = 4;
+const MISSPELLING_PENALTY = 7;
 
 /** Returns the passage's best question of `type`. It depends on nothing but the notes' text. */
 export function buildCandidate(
@@ -32,20 +37,36 @@ export function buildCandidate(
   { pages, index }: IndexedNotes,
 ): Candidate | null {
   let best: Candidate | null = null;
-  for (const fact of passage.facts.slice(0, MAX_FACTS_PER_PASSAGE)) {
+  for (const fact of listFacts(passage, type)) {
     if (best && best.score >= fact.score + MAX_BUILDER_BONUS) break;
     if (fact.types?.includes(type) === false || revealsOwnAnswer(fact)) continue;
 
     const candidate = BUILDERS[type](fact, index);
-    if (!candidate || candidate.score <= getMinScore(fact, type, index)) continue;
+    if (!candidate) continue;
 
-    const score = candidate.score - (candidate.isWeak ? WEAK_QUESTION_PENALTY : 0);
+    const isMisspelt = hasMisspelling(
+      `${fact.clue} ${fact.term.midSentenceText}`,
+      index.vocabulary,
+    );
+    const quality = candidate.score - (isMisspelt ? MISSPELLING_PENALTY : 0);
+    if (quality <= getMinScore(fact, type, index)) continue;
+
+    const score = quality - (candidate.isReserve ? RESERVE_PENALTY : 0);
     if (best && score <= best.score) continue;
 
     const pageText = pages.get(fact.span.pageIndex)?.text ?? '';
     if (findQuestionFault(candidate.question, pageText) === null) best = { ...candidate, score };
   }
   return best;
+}
+
+/** Where a sentence defines two terms, its short-answer question asks for the second. */
+function listFacts({ facts }: Passage, type: QuestionType): Fact[] {
+  const [firstFact] = facts;
+  const secondDefinition = facts.find((fact) => areSeparateDefinitions(firstFact, fact));
+  return type === 'short' && secondDefinition
+    ? [secondDefinition]
+    : facts.slice(0, MAX_FACTS_PER_PASSAGE);
 }
 
 function getMinScore(fact: Fact, type: QuestionType, profile: NotesProfile): number {

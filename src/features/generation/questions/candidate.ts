@@ -7,8 +7,8 @@ export type Candidate = {
   question: QuestionDraft;
   fact: Fact;
   score: number;
-  /** Ranks last, because its distractors are of another kind or its clue is too open to type an answer. */
-  isWeak?: boolean;
+  /** Its key is right, but it is easily guessed or open to several answers. It ranks last. */
+  isReserve?: boolean;
 };
 
 /** Returns null when the fact makes no sound question of the builder's type. */

@@ -39,7 +39,7 @@ describe('couldBeCorrect', () => {
     ],
     [
       'a term of another list that a remark suggests',
-      '# Needs\n- Tankers: deep water at every tide\n# Quays\n- Deep berth: kept clear by dredging',
+      '# Needs\n- Tankers: deep water at every tide\n- Ferries: a ramp for cars\n# Quays\n- Deep berth: kept clear by dredging',
       'Tankers',
       'Deep berth',
     ],

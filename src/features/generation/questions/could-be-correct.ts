@@ -1,6 +1,6 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import { hasOppositeStem } from '@/features/generation/language/opposites';
-import { containsKey, getStem } from '@/features/generation/language/text';
+import { containsKey, getStem, listContentStems } from '@/features/generation/language/text';
 import { listAncestors } from '@/features/generation/outline/build-outline';
 import {
   findEntry,
@@ -8,7 +8,11 @@ import {
   type FactIndex,
   type TermEntry,
 } from '@/features/generation/questions/fact-index';
-import { isImpliedSubtype } from '@/features/generation/questions/implied-subtype';
+import {
+  isFamilyAndMember,
+  isImpliedSubtype,
+  KIND_STEMS,
+} from '@/features/generation/questions/implied-subtype';
 import { areSiblings } from '@/features/generation/questions/similarity';
 import { areOverlappingTerms, listTermKeys } from '@/features/generation/terms/overlapping-terms';
 import type { Term } from '@/features/generation/terms/term';
@@ -21,10 +25,10 @@ const CONFLICTING_SHARE = { unique: 1, defining: 0.6, descriptive: 0.5 };
 /** Fewer shared words than this show only that two sentences have the same subject matter. */
 const MIN_SIGNIFICANT_STEM_COUNT = 3;
 
+const MAX_COMPARED_LINE_COUNT = 12;
 const MAX_BRIEF_ENTRY_STEM_COUNT = 4;
 /** A definition names its term's kind within its first words. */
 const GENUS_STEM_COUNT = 3;
-const KIND_STEMS = ['type', 'kind', 'form', 'class'].map(getStem);
 
 /** Tells whether anything in the notes suggests that `candidate` also answers `fact`. */
 export function couldBeCorrect(fact: Fact, candidate: TermEntry, index: FactIndex): boolean {
@@ -36,18 +40,52 @@ export function couldBeCorrect(fact: Fact, candidate: TermEntry, index: FactInde
   const otherMentions = listMentions(index.vocabulary, term.key).filter(
     ({ position }) => position !== fact.sentence.position,
   );
+  const isRelated =
+    isImpliedSubtype(fact, term) ||
+    isImpliedSubtype(candidate.fact, fact.term) ||
+    candidate.facts.some((other) => isKindOrAliasOf(other, fact.term)) ||
+    answerFacts.some((other) => isKindOrAliasOf(other, term)) ||
+    otherMentions.some((mention) => isListedInColumn(mention, fact, term)) ||
+    otherMentions.some((mention) => relatesTerms(mention, fact, term)) ||
+    isFamilyAndMember(fact.term, term, index.vocabulary);
+  if (isRelated || isShownInClue(fact, candidate)) return true;
+  if (hasOtherDefinition(fact, candidate)) return false;
+
   return (
     isNamedBeside(fact, candidate) ||
     isSuggestedByRemark(fact, candidate) ||
-    isImpliedSubtype(fact, term) ||
-    isImpliedSubtype(candidate.fact, fact.term) ||
+    isSuggestedByModifier(fact, candidate) ||
     candidate.facts.some((other) => coversClue(other.clueStems, fact, minSharedCount)) ||
-    candidate.facts.some((other) => isKindOrAliasOf(other, fact.term)) ||
-    answerFacts.some((other) => isKindOrAliasOf(other, term)) ||
-    otherMentions.some(({ stems }) => coversClue(stems, fact, MIN_SIGNIFICANT_STEM_COUNT)) ||
-    otherMentions.some((mention) => isListedInColumn(mention, fact, term)) ||
-    otherMentions.some((mention) => relatesTerms(mention, fact, term))
+    candidate.facts.some((other) => isSaidBelow(other, fact)) ||
+    otherMentions.some(({ stems }) => coversClue(stems, fact, MIN_SIGNIFICANT_STEM_COUNT))
   );
+}
+
+/** "An ion with a positive charge" and "an ion with a negative charge" define two things. */
+function hasOtherDefinition(fact: Fact, { facts }: TermEntry): boolean {
+  const isDefinition = ({ specificity, isRemark, score }: Fact): boolean =>
+    specificity === 'defining' && !isRemark && score > 0;
+  const addsTo = (first: Fact, second: Fact): boolean =>
+    first.clueStems.some((stem) => !second.clueStems.includes(stem));
+  const definitions = facts.filter(isDefinition);
+  return (
+    isDefinition(fact) &&
+    definitions.length > 0 &&
+    definitions.every((other) => addsTo(fact, other) && addsTo(other, fact))
+  );
+}
+
+/** Tells whether a line under the other term's bullet or heading says much the same as the clue. */
+function isSaidBelow({ entry }: Fact, fact: Fact): boolean {
+  if (!fact.isRemark || !entry || entry === fact.entry) return false;
+  return entry.children
+    .slice(0, MAX_COMPARED_LINE_COUNT)
+    .some(({ text }) => coversClue(listContentStems(text), fact, MIN_SIGNIFICANT_STEM_COUNT - 1));
+}
+
+function isShownInClue({ clueStems }: Fact, { fact: { term, termStems } }: TermEntry): boolean {
+  const nameStems = term.kind === 'person' ? termStems.slice(-1) : termStems;
+  return nameStems.every((stem) => clueStems.includes(stem));
 }
 
 /** "Warm and dry" and "warm and wet" share most words, yet their list sets them apart. */
@@ -78,16 +116,24 @@ function isSuggestedByRemark(fact: Fact, candidate: TermEntry): boolean {
   );
 }
 
+/** "Blows cold from the north" fits "cold wind" as well as the "polar wind" that it was said of. */
+function isSuggestedByModifier(fact: Fact, { fact: { termStems } }: TermEntry): boolean {
+  return (
+    fact.specificity === 'descriptive' &&
+    termStems.every((stem) => fact.termStems.includes(stem) || fact.clueStems.includes(stem))
+  );
+}
+
 /** A term in the answer's own sentence is listed with it or shown in the prompt, unless contrasted. */
 function isNamedBeside(fact: Fact, candidate: TermEntry): boolean {
   const isContrasted =
     fact.sentence.clauses.length > 1 &&
     candidate.fact.sentence === fact.sentence &&
     candidate.fact.pattern === fact.pattern;
-  const { term, termStems } = candidate.fact;
-  const nameStems = term.kind === 'person' ? termStems.slice(-1) : termStems;
-  if (nameStems.every((stem) => fact.clueStems.includes(stem))) return true;
-  return !isContrasted && listTermKeys(term).some((key) => containsKey(fact.sentence.key, key));
+  return (
+    !isContrasted &&
+    listTermKeys(candidate.fact.term).some((key) => containsKey(fact.sentence.key, key))
+  );
 }
 
 function coversClue(
@@ -121,7 +167,9 @@ function isKindOrAliasOf(fact: Fact, broaderTerm: Term): boolean {
 /** Tells whether the notes say all of the clue about another term too. */
 export function hasAlternativeAnswer(fact: Fact, index: FactIndex): boolean {
   const repeatsClue = ({ clueStems, sentence }: Fact): boolean =>
-    sentence !== fact.sentence && fact.clueStems.every((stem) => clueStems.includes(stem));
+    sentence !== fact.sentence &&
+    fact.clueStems.every((stem) => clueStems.includes(stem)) &&
+    !hasOppositeStem(clueStems, fact.clueStems);
   return listNearbyEntries(index, fact).some(
     (entry) => entry.facts.some(repeatsClue) && !areOverlappingTerms(fact.term, entry.fact.term),
   );

@@ -1,39 +1,96 @@
 import type { Fact } from '@/features/generation/facts/fact';
-import { isAcronym } from '@/features/generation/language/text';
-import type { Distractor } from '@/features/generation/questions/distractors';
-import { isNumericTerm } from '@/features/generation/terms/term';
+import { containsKey, getStem, isAcronym } from '@/features/generation/language/text';
+import { arePeers } from '@/features/generation/questions/similarity';
+import { isRareWord } from '@/features/generation/terms/technical-terms';
+import { isNumericTerm, type Term } from '@/features/generation/terms/term';
+import { getHeadNoun, haveDifferentClasses } from '@/features/generation/terms/term-classes';
+import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
-const MIN_SAME_KIND_SIMILARITY = 3;
-const MIN_SAME_KIND_COUNT = 2;
+/** The entries of a longer list, such as a glossary, have little in common. */
+const MAX_UNIFORM_LIST_LENGTH = 8;
+const FAMILY_ENDING_LENGTH = 4;
+const LIST_LINKS = ['', ' and', ' or', ' and the', ' or the', ' vs', ' versu'];
 
-/** True when most `distractors` are of another kind, or all share a word that the answer lacks. */
-export function isAnswerOutlier(fact: Fact, distractors: readonly Distractor[]): boolean {
-  const sameKindCount = distractors.filter((distractor) => isSameKind(fact, distractor)).length;
-  const stemLists = distractors.map((distractor) => distractor.fact?.termStems ?? []);
-  const lacksSharedStem = stemLists
-    .flat()
-    .some(
-      (stem) => !fact.termStems.includes(stem) && stemLists.every((stems) => stems.includes(stem)),
-    );
-  return sameKindCount < MIN_SAME_KIND_COUNT || lacksSharedStem;
-}
+/** How surely a learner would take a distractor for the same kind of thing as the answer. */
+export type KindMatch =
+  /** The notes or the words themselves put the two in one family. */
+  | 'close'
+  /** Nothing sets them apart, but only their broad class unites them. */
+  | 'loose'
+  | 'none';
 
-/** Tells whether a learner would take `distractor` for the same kind of thing as the answer. */
-export function isSameKind(fact: Fact, { term, fact: source, similarity }: Distractor): boolean {
+/** Compares the answer of `fact` with `term`, which is a form of the term of `source`. */
+export function matchKinds(
+  fact: Fact,
+  { term, fact: source }: { term: Term; fact: Fact | null },
+  vocabulary: Vocabulary,
+): KindMatch {
   const answer = fact.term;
-  if (!source || isNumericTerm(answer)) return true;
-  if (isAcronym(answer.text) && isAcronym(term.text)) return true;
-  if (answer.kind === 'person') {
-    return term.kind === 'person' && answer.text.includes(' and ') === term.text.includes(' and ');
+  if (!source || isNumericTerm(answer) || answer.kind === 'modifier') return 'close';
+  if (answer.kind === 'person' || term.kind === 'person') {
+    return areBothPeople(answer, term) ? 'close' : 'none';
   }
-  if (similarity < MIN_SAME_KIND_SIMILARITY) return false;
+  if (areInUniformList(fact, source) || areOneFamily(answer, term)) return 'close';
+  // A remark means little outside its own list.
+  if (fact.isRemark && fact.entry && !arePeers(fact, source)) return 'none';
 
-  const hasSameCategory = answer.category !== null && answer.category === term.category;
-  const hasSameHeadNoun = fact.termStems.at(-1) === source.termStems.at(-1);
-  return hasSameCategory || hasSameHeadNoun || !impliesKind(fact);
+  const areAlike =
+    fact.pool !== undefined ||
+    !vocabulary.language.isEnglish ||
+    (isAcronym(answer.text) && isAcronym(term.text)) ||
+    areListedTogether(answer, term, vocabulary);
+  if (areAlike) return 'close';
+  return couldFitClue(term, fact) ? 'loose' : 'none';
 }
 
-/** Any term of a glossary might mean a definition, but only an illness "is caused by a virus". */
-function impliesKind({ specificity, isRemark, pool, clue }: Fact): boolean {
-  return !pool && !isRemark && (specificity === 'descriptive' || clue.includes('states that '));
+/** Any term of its class might mean a definition, but only an illness "is caused by a virus". */
+function couldFitClue(term: Term, { term: answer, specificity, clue, isRemark }: Fact): boolean {
+  const impliesKind = (specificity !== 'defining' && !isRemark) || clue.includes('states that ');
+  return !impliesKind && answer.kind === term.kind && !haveDifferentClasses(answer, term);
+}
+
+function areBothPeople(first: Term, second: Term): boolean {
+  return (
+    first.kind === second.kind && first.text.includes(' and ') === second.text.includes(' and ')
+  );
+}
+
+function areInUniformList(fact: Fact, other: Fact): boolean {
+  const { entry } = fact;
+  if (!entry || !arePeers(fact, other) || entry.kind === 'heading') return false;
+  if (fact.isRemark) return true;
+  return (
+    (entry.parent?.children.length ?? Infinity) <= MAX_UNIFORM_LIST_LENGTH &&
+    !haveDifferentClasses(fact.term, other.term)
+  );
+}
+
+/** True for two treaties, for "spring tide" and "neap tide", and for "barometer" and "anemometer". */
+function areOneFamily(first: Term, second: Term): boolean {
+  if (
+    first.category !== null &&
+    first.category !== 'process' &&
+    first.category === second.category
+  ) {
+    return true;
+  }
+
+  const [firstHead = '', secondHead = ''] = [first, second].map(({ text }) => getHeadNoun(text));
+  const hasSameEnding =
+    firstHead.slice(-FAMILY_ENDING_LENGTH) === secondHead.slice(-FAMILY_ENDING_LENGTH);
+  return (
+    getStem(firstHead) === getStem(secondHead) ||
+    (hasSameEnding && isRareWord(firstHead) && isRareWord(secondHead))
+  );
+}
+
+/** Tells whether the notes name the terms one after the other: "sloops, yawls and ketches". */
+function areListedTogether(first: Term, second: Term, vocabulary: Vocabulary): boolean {
+  const listsBoth = (stemText: string, link: string): boolean =>
+    containsKey(stemText, `${first.key}${link} ${second.key}`) ||
+    containsKey(stemText, `${second.key}${link} ${first.key}`);
+  return listMentions(vocabulary, second.key).some(
+    ({ stemText }) =>
+      stemText.includes(first.key) && LIST_LINKS.some((link) => listsBoth(stemText, link)),
+  );
 }

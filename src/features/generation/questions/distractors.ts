@@ -1,12 +1,19 @@
+import { sortBy } from 'es-toolkit';
+
 import type { Fact } from '@/features/generation/facts/fact';
 import { couldBeCorrect } from '@/features/generation/questions/could-be-correct';
+import { matchKinds, type KindMatch } from '@/features/generation/questions/distractor-kind';
 import {
   findEntry,
   listNearbyEntries,
   type FactIndex,
   type TermEntry,
 } from '@/features/generation/questions/fact-index';
-import { MIN_SIBLING_SIMILARITY, rateSimilarity } from '@/features/generation/questions/similarity';
+import {
+  arePeers,
+  MIN_SIBLING_SIMILARITY,
+  rateSimilarity,
+} from '@/features/generation/questions/similarity';
 import { listSupplementaryTerms } from '@/features/generation/questions/supplementary-terms';
 import { matchNumber } from '@/features/generation/terms/inflect-term';
 import { areOverlappingTerms } from '@/features/generation/terms/overlapping-terms';
@@ -20,6 +27,7 @@ export type Distractor = {
   /** What the notes say about the term; null for a supplementary term. */
   fact: Fact | null;
   similarity: number;
+  kindMatch: KindMatch;
 };
 
 type DistractorRequest = {
@@ -30,11 +38,17 @@ type DistractorRequest = {
 
 /** Below a true sibling from the notes, above a term of another kind. */
 const SUPPLEMENTARY_SIMILARITY = 3;
+/** A learner takes a defined or highlighted term for a possible answer more readily. */
+const KEY_TERM_BONUS = 1;
 /** Varies the choice among equals, so that a round does not repeat the same few options. */
 const SIMILARITY_JITTER = 0.5;
 
 /** A term with no fact of its own must recur this often to pass for one. */
 const MIN_PLAIN_TERM_MENTION_COUNT = 3;
+const MIN_DETAILED_CLUE_STEM_COUNT = 7;
+
+const MAX_CANDIDATE_COUNT = 14;
+const KIND_MATCHES: KindMatch[] = ['close', 'loose', 'none'];
 
 /** Multiple choice and true/false share one ranking. */
 const rankingsByFact = new WeakMap<Fact, Distractor[]>();
@@ -70,9 +84,13 @@ function rankCandidates(fact: Fact, index: FactIndex): Distractor[] {
     .filter(
       (entry) => isUsableDistractor(entry, fact, index) && !broadKeys.has(entry.fact.term.key),
     )
-    .map(({ fact: sibling }) => {
+    .map((entry) => {
+      const sibling = entry.facts.find((other) => arePeers(fact, other)) ?? entry.fact;
       const term = matchNumber(sibling.term, fact.term, index.vocabulary);
-      const similarity = rateSimilarity(fact, sibling, term) + random() * SIMILARITY_JITTER;
+      const similarity =
+        rateSimilarity(fact, sibling, term) +
+        (entry.importance === 'key' && !index.isFactList ? KEY_TERM_BONUS : 0) +
+        random() * SIMILARITY_JITTER;
       return { term, fact: sibling, similarity };
     });
   const supplements = listSupplementaryTerms(fact, index.vocabulary, random)
@@ -81,9 +99,15 @@ function rankCandidates(fact: Fact, index: FactIndex): Distractor[] {
 
   // A few unrelated sentences have no true siblings, and an easy question beats none.
   const minSimilarity = index.isFactList ? -Infinity : MIN_SIBLING_SIMILARITY;
-  return [...siblings, ...supplements]
+  const candidates = [...siblings, ...supplements]
     .filter(({ similarity }) => similarity >= minSimilarity)
-    .sort((first, second) => second.similarity - first.similarity);
+    .sort((first, second) => second.similarity - first.similarity)
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map((candidate) => ({
+      ...candidate,
+      kindMatch: matchKinds(fact, candidate, index.vocabulary),
+    }));
+  return sortBy(candidates, [({ kindMatch }) => KIND_MATCHES.indexOf(kindMatch)]);
 }
 
 /** Notes that define "spring tide" use "tide" for a family, to which the answer may belong. */
@@ -104,15 +128,17 @@ function isUsableDistractor(
   // Whatever a part does, the subject of the notes can be said to do too.
   if (importance === 'pervasive') return fact.specificity !== 'descriptive';
 
-  // A description may well fit a close relative about which the notes say nothing.
+  // A brief description may well fit a close relative about which the notes say nothing.
   const isRelative =
     sibling.termStems.at(-1) === fact.termStems.at(-1) && fact.term.kind === 'concept';
-  if (fact.specificity === 'descriptive' && sibling.clue === '' && isRelative) return false;
-  if (importance === 'key' || isFactList || sibling.score > 0 || sibling.term.kind !== 'concept') {
-    return true;
-  }
+  const isBrief = fact.clueStems.length < MIN_DETAILED_CLUE_STEM_COUNT;
+  if (fact.specificity === 'descriptive' && isBrief && sibling.clue === '' && isRelative)
+    return false;
+  if (importance === 'key' || importance === 'technical') return true;
+  if (isFactList || fact.pool || sibling.term.kind !== 'concept') return true;
   return (
     importance === 'recurring' &&
+    (sibling.score > 0 || isRelative || !vocabulary.language.isEnglish) &&
     listMentions(vocabulary, sibling.term.key).length >= MIN_PLAIN_TERM_MENTION_COUNT
   );
 }

@@ -13,9 +13,9 @@ type Pool = { entriesByKey: Map<string, TermEntry>; facts: Fact[]; entries: Term
 
 export type FactIndex = NotesProfile & { poolsByName: Map<string, Pool> };
 
-const MAX_FULLY_SEARCHED_TERM_COUNT = 160;
+const MAX_FULLY_SEARCHED_TERM_COUNT = 120;
 /** In a larger pool, only this many facts before and after a fact supply its distractors. */
-const NEIGHBOR_COUNT = 40;
+const NEIGHBOR_COUNT = 30;
 
 /** Adds `fact` to its pool. Facts must be added in reading order. */
 export function addFact(index: FactIndex, fact: Fact): void {

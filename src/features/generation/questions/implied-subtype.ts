@@ -1,8 +1,12 @@
 import type { Fact } from '@/features/generation/facts/fact';
-import { containsKey, getPhraseKey } from '@/features/generation/language/text';
+import { containsKey, getPhraseKey, getStem } from '@/features/generation/language/text';
 import { listAncestors } from '@/features/generation/outline/build-outline';
 import type { Term } from '@/features/generation/terms/term';
+import { getHeadNoun } from '@/features/generation/terms/term-classes';
 import { isGenericNoun } from '@/features/generation/terms/vague-terms';
+import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
+
+export const KIND_STEMS = ['type', 'kind', 'form', 'class'].map(getStem);
 
 /** Tells whether wording or layout suggests that the term of `fact` is a kind of `broaderTerm`. */
 export function isImpliedSubtype(fact: Fact, broaderTerm: Term): boolean {
@@ -45,4 +49,12 @@ function isUnderJointHeading({ term, sentence, score }: Fact, broaderTerm: Term)
       return partKeys.includes(broaderTerm.key) && !partKeys.includes(term.key);
     })
   );
+}
+
+/** Where the notes speak of "types of sailing boat", any other boat may be one of them. */
+export function isFamilyAndMember(first: Term, second: Term, vocabulary: Vocabulary): boolean {
+  const hasKinds = ({ key }: Term): boolean =>
+    KIND_STEMS.some((stem) => listMentions(vocabulary, `${stem} of ${key}`).length > 0);
+  const hasSameHead = getStem(getHeadNoun(first.text)) === getStem(getHeadNoun(second.text));
+  return hasSameHead && hasKinds(first) !== hasKinds(second);
 }

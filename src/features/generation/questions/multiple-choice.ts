@@ -1,8 +1,8 @@
 import type { Fact } from '@/features/generation/facts/fact';
-import { capitalizeText } from '@/features/generation/language/text';
-import { getRevealedShare, revealsDistinction } from '@/features/generation/questions/answer-cues';
+import { WORDED_ANSWER_POOL } from '@/features/generation/facts/patterns/question-and-answer';
+import { capitalizeText, containsKey, listContentStems } from '@/features/generation/language/text';
+import { echoesOnlyAnswer, revealsDistinction } from '@/features/generation/questions/answer-cues';
 import { MAX_BUILDER_BONUS, type QuestionBuilder } from '@/features/generation/questions/candidate';
-import { isAnswerOutlier } from '@/features/generation/questions/distractor-kind';
 import { findDistractors, type Distractor } from '@/features/generation/questions/distractors';
 import { findTopic } from '@/features/generation/questions/topic';
 import {
@@ -19,10 +19,9 @@ import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
 import { createRandomSource, deriveSeed, shuffleItems } from '@/lib/random';
 
 const DISTRACTOR_COUNT = MCQ_OPTION_COUNT - 1;
-const GOOD_SIMILARITY = 4;
-const SCORE_PER_SIMILARITY = 0.5;
-const WORD_CUE_PENALTY = 7;
-const OTHER_CATEGORY_PENALTY = 2;
+const GOOD_SIMILARITY = 5;
+const SCORE_PER_SIMILARITY = 0.3;
+const LOOSE_DISTRACTOR_PENALTY = 0.8;
 
 export const buildMultipleChoice: QuestionBuilder = (fact, index) => {
   const distractors = findDistractors(fact, index, {
@@ -49,8 +48,8 @@ export const buildMultipleChoice: QuestionBuilder = (fact, index) => {
   const options = [answer, ...wrongTerms.map(formatOption)];
   return {
     fact,
-    score: fact.score + rateDistractors(fact, distractors),
-    isWeak: isAnswerOutlier(fact, distractors),
+    score: fact.score + rateDistractors(distractors),
+    isReserve: isAnswerOutlier(fact, distractors),
     question: {
       ...fact.span,
       type: 'mcq',
@@ -77,25 +76,36 @@ function showsNumber({ question, frame }: Fact): boolean {
 
 function fitsArticle(term: Term, answer: Term): boolean {
   if (term.kind === 'modifier') return true;
-  if (term.kind === 'concept' && answer.article === 'the') return true;
+  if (term.kind === 'concept') {
+    const areBothCountable = term.isPlural
+      ? answer.isPlural
+      : term.article !== '' && answer.article !== '';
+    if (answer.article === 'the' || areBothCountable) return true;
+  }
   return neutralizeArticle(term.article) === neutralizeArticle(answer.article);
 }
 
-function rateDistractors(fact: Fact, distractors: readonly Distractor[]): number {
+function rateDistractors(distractors: readonly Distractor[]): number {
   const lowestSimilarity = Math.min(...distractors.map(({ similarity }) => similarity));
-  const distractorShare = Math.max(...distractors.map(({ term }) => getRevealedShare(term, fact)));
-  const cueStrength = Math.max(0, getRevealedShare(fact.term, fact) - distractorShare);
-  const similarityScore = Math.min(
-    (lowestSimilarity - GOOD_SIMILARITY) * SCORE_PER_SIMILARITY,
-    MAX_BUILDER_BONUS,
-  );
-  // A unique clue names its answer's category ("the first satellite"), which rules others out.
-  const showsCategory =
-    fact.specificity === 'unique' && !fact.pool && ['concept', 'name'].includes(fact.term.kind);
-  const isOnlyMember =
-    showsCategory &&
-    !distractors.some(({ term }) => term.category && term.category === fact.term.category);
+  const looseCount = distractors.filter(({ kindMatch }) => kindMatch === 'loose').length;
   return (
-    similarityScore - cueStrength * WORD_CUE_PENALTY - (isOnlyMember ? OTHER_CATEGORY_PENALTY : 0)
+    Math.min((lowestSimilarity - GOOD_SIMILARITY) * SCORE_PER_SIMILARITY, MAX_BUILDER_BONUS) -
+    looseCount * LOOSE_DISTRACTOR_PENALTY
+  );
+}
+
+/** Tells whether its kind, or a word that it has or lacks, singles out the answer. */
+function isAnswerOutlier(fact: Fact, distractors: readonly Distractor[]): boolean {
+  const terms = distractors.map(({ term }) => term);
+  const lacksSharedStem = listContentStems(terms[0]?.text ?? '').some(
+    (stem) => !fact.termStems.includes(stem) && terms.every(({ key }) => containsKey(key, stem)),
+  );
+  return (
+    fact.pool === WORDED_ANSWER_POOL ||
+    lacksSharedStem ||
+    (!fact.question && !terms.some((term) => fitsArticle(term, fact.term))) ||
+    terms.every(({ isPlural }) => isPlural !== fact.term.isPlural && !fact.isRemark) ||
+    echoesOnlyAnswer(fact, terms) ||
+    distractors.some(({ kindMatch }) => kindMatch === 'none')
   );
 }

@@ -1,17 +1,19 @@
 import { uniq } from 'es-toolkit';
 
+import { measureInformation } from '@/features/generation/facts/clue-information';
 import type { Fact } from '@/features/generation/facts/fact';
-import { countWords, splitWords } from '@/features/generation/language/text';
+import { countWords } from '@/features/generation/language/text';
 import { NUMBER_WORDS } from '@/features/generation/language/word-lists';
-import { getRevealedShare } from '@/features/generation/questions/answer-cues';
+import { revealsModifier } from '@/features/generation/questions/answer-cues';
 import type { QuestionBuilder } from '@/features/generation/questions/candidate';
 import { hasAlternativeAnswer } from '@/features/generation/questions/could-be-correct';
 import type { FactIndex } from '@/features/generation/questions/fact-index';
 import { findTopic } from '@/features/generation/questions/topic';
 import { explainFact, formatPrompt } from '@/features/generation/questions/wording';
 import { findSurname } from '@/features/generation/terms/name-lists';
+import { isRareWord } from '@/features/generation/terms/technical-terms';
 import type { Term } from '@/features/generation/terms/term';
-import { isSpecificWord } from '@/features/generation/terms/vague-terms';
+import { getHeadNoun } from '@/features/generation/terms/term-classes';
 import { MAX_SHORT_ANSWER_WORD_COUNT } from '@/features/generation/validate-question';
 
 /** With no options to choose from, a mere description may have several natural answers. */
@@ -19,10 +21,8 @@ const OPEN_CLUE_PENALTY = 1.5;
 const MIN_DESCRIPTIVE_SCORE = 6;
 /** A shorter clue, such as "hunts at night", fits too many things. */
 const MIN_SPECIFIC_WORD_COUNT = 3;
-const PURPOSE_NOUN = /\b(?:approach|method|model|procedure|technique)s?\b(?! of| for| to)/;
-const NAMING_VERB = / (?:called|known as)/;
-const MAX_REVEALED_SHARE = 0.5;
-const WORD_CUE_PENALTY = 2;
+const MIN_DEFINITION_INFORMATION = 1.75;
+const MIN_DETAILED_INFORMATION = 6;
 const PENALTY_PER_EXTRA_WORD = 0.5;
 
 export const buildShortAnswer: QuestionBuilder = (fact, index) => {
@@ -32,24 +32,19 @@ export const buildShortAnswer: QuestionBuilder = (fact, index) => {
   const hasOneSpelling = term.kind !== 'date' && term.kind !== 'phrase';
   if (!prompt || !hasOneSpelling || wordCount > MAX_SHORT_ANSWER_WORD_COUNT) return null;
 
-  const revealedShare = getRevealedShare(term, fact);
-  if (revealedShare > MAX_REVEALED_SHARE || !hasOneAnswer(fact, index)) return null;
-
-  const topic = findTopic(fact, [term], index.vocabulary);
-  if (!topic && needsTopic(fact)) return null;
+  if (!isSpecific(fact, index) || hasAlternativeAnswer(fact, index)) return null;
 
   const penalty =
     (fact.specificity === 'descriptive' || fact.isRemark ? OPEN_CLUE_PENALTY : 0) +
-    Math.max(0, wordCount - 2) * PENALTY_PER_EXTRA_WORD +
-    WORD_CUE_PENALTY * revealedShare;
+    Math.max(0, wordCount - 2) * PENALTY_PER_EXTRA_WORD;
   return {
     fact,
     score: fact.score - penalty,
-    isWeak: fact.specificity === 'descriptive' && fact.clueStems.length < MIN_SPECIFIC_WORD_COUNT,
+    isReserve: isOpenDescription(fact, index) || isHalfRevealed(fact),
     question: {
       ...fact.span,
       type: 'short',
-      topic,
+      topic: findTopic(fact, [term], index.vocabulary),
       prompt,
       options: [],
       answer: term.text,
@@ -61,22 +56,26 @@ export const buildShortAnswer: QuestionBuilder = (fact, index) => {
   };
 };
 
-function hasOneAnswer(fact: Fact, index: FactIndex): boolean {
-  // In prose, a description fits more things than the one that the sentence is about.
-  const isSpecific =
-    fact.score >= MIN_DESCRIPTIVE_SCORE &&
-    (index.isFactList || ['person', 'name'].includes(fact.term.kind));
-  return (fact.specificity !== 'descriptive' || isSpecific) && !hasAlternativeAnswer(fact, index);
+function isSpecific(fact: Fact, index: FactIndex): boolean {
+  const { specificity, score, clueStems } = fact;
+  if (specificity === 'unique') return true;
+  if (specificity === 'defining')
+    return measureInformation(fact, index) >= MIN_DEFINITION_INFORMATION;
+  return score >= MIN_DESCRIPTIVE_SCORE && clueStems.length >= MIN_SPECIFIC_WORD_COUNT;
 }
 
-/** "The most popular method" relies on its section to say what the method is for. */
-function needsTopic({ specificity, clue }: Fact): boolean {
-  const words = splitWords(clue.toLowerCase().replace(NAMING_VERB, ''));
-  return (
-    specificity === 'defining' &&
-    PURPOSE_NOUN.test(clue) &&
-    words.filter(isSpecificWord).length < MIN_SPECIFIC_WORD_COUNT
-  );
+/** In prose, a description fits more things than its own term, unless it is rich in detail. */
+function isOpenDescription(fact: Fact, index: FactIndex): boolean {
+  const { specificity, term } = fact;
+  if (specificity !== 'descriptive' || index.isFactList) return false;
+
+  const isNamed = term.kind === 'person' || (term.kind === 'name' && term.category !== null);
+  return !isNamed && measureInformation(fact, index) < MIN_DETAILED_INFORMATION;
+}
+
+/** With "spring" in the clue, "spring tide" is a guess, while "spring equinox" must still be known. */
+function isHalfRevealed(fact: Fact): boolean {
+  return revealsModifier(fact) && !isRareWord(getHeadNoun(fact.term.text));
 }
 
 function listOtherSpellings({ kind, text }: Term): string[] {

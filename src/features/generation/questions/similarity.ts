@@ -1,10 +1,12 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import { isAcronym } from '@/features/generation/language/text';
 import { findCategory } from '@/features/generation/terms/categories';
+import { NAME_CATEGORY_NAMES } from '@/features/generation/terms/name-lists';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
+import { haveDifferentClasses, haveSharedClass } from '@/features/generation/terms/term-classes';
 
 /** Distractors below this similarity are a different kind of thing from the answer. */
-export const MIN_SIBLING_SIMILARITY = -1;
+export const MIN_SIBLING_SIMILARITY = 0;
 
 /** What each relation between two terms adds to their similarity. A total of 4 is a good match. */
 const WEIGHTS = {
@@ -18,6 +20,10 @@ const WEIGHTS = {
   placeAndName: -6,
   otherKind: -8,
 
+  sharedClass: 1.5,
+  otherClass: -1.5,
+  adjectiveAndNoun: -3,
+
   bothCued: 2,
   sameEnding: 1.5,
   otherArticleUse: -0.5,
@@ -25,6 +31,7 @@ const WEIGHTS = {
   oneIsAcronym: -1.5,
   unlikeLength: -2,
 
+  peers: 3,
   siblings: 1,
   otherList: -2,
   samePattern: 0.5,
@@ -50,6 +57,7 @@ export function rateSimilarity(fact: Fact, candidate: Fact, term: Term): number 
   );
   return (
     rateKind(fact.term, term) +
+    rateClasses(fact.term, term) +
     rateForms(fact.term, term) +
     ratePositions(fact, candidate) +
     (areBothCued ? WEIGHTS.bothCued : 0)
@@ -62,6 +70,19 @@ export function areSiblings(first: Fact, second: Fact): boolean {
   const haveSameGrandparent =
     first.relatedSpan !== undefined && firstParent?.parent === secondParent?.parent;
   return first.pattern === second.pattern && (firstParent === secondParent || haveSameGrandparent);
+}
+
+/** Tells whether the notes name two terms side by side, as bullets, headings or table rows. */
+export function arePeers({ entry: first }: Fact, { entry: second }: Fact): boolean {
+  return !!first && !!second && first.parent === second.parent && first.kind === second.kind;
+}
+
+function rateClasses(answer: Term, candidate: Term): number {
+  if (haveSharedClass(answer, candidate)) return WEIGHTS.sharedClass;
+  if (!haveDifferentClasses(answer, candidate)) return 0;
+
+  const hasAdjective = [answer, candidate].some(({ classes }) => classes.includes('adjective'));
+  return hasAdjective ? WEIGHTS.adjectiveAndNoun : WEIGHTS.otherClass;
 }
 
 function ratePooledKinds(answer: Term, candidate: Term): number {
@@ -90,6 +111,8 @@ function rateKinds(answer: Term, candidate: Term): number {
 }
 
 function rateKindMismatch(terms: readonly Term[]): number {
+  if (terms.every(isProductName)) return WEIGHTS.unclassifiedNames;
+
   // An unclassified name may be anything, except a person where it takes an article.
   const hasPerson = terms.some(({ kind }) => kind === 'person');
   if (
@@ -102,6 +125,12 @@ function rateKindMismatch(terms: readonly Term[]): number {
   return terms.every(({ kind }) => kind === 'name' || kind === 'place')
     ? WEIGHTS.placeAndName
     : WEIGHTS.otherKind;
+}
+
+/** A product is a name in a sentence and a concept in a label, whose capitals prove nothing. */
+function isProductName({ kind, category, midSentenceText }: Term): boolean {
+  if (kind === 'concept') return /[A-Z]/.test(midSentenceText);
+  return kind === 'name' && !NAME_CATEGORY_NAMES.includes(category ?? '');
 }
 
 function rateNumbers(answer: Term, candidate: Term): number {
@@ -129,12 +158,18 @@ function rateForms(answer: Term, candidate: Term): number {
 /** Terms that the notes treat alike, and close together, are usually of one kind. */
 function ratePositions(fact: Fact, candidate: Fact): number {
   const distance = Math.abs(fact.sentence.position - candidate.sentence.position);
-  const nonSiblingWeight = candidate.isRemark ? WEIGHTS.otherList : 0;
   return (
-    (areSiblings(fact, candidate) ? WEIGHTS.siblings : nonSiblingWeight) +
+    rateRelation(fact, candidate) +
     (fact.pattern === candidate.pattern ? WEIGHTS.samePattern : 0) +
     (fact.sentence.node.parent === candidate.sentence.node.parent ? WEIGHTS.sameSection : 0) +
     (distance <= NEARBY_SENTENCE_COUNT ? WEIGHTS.nearby : 0) +
     (candidate.score >= MIN_OWN_FACT_SCORE ? WEIGHTS.hasOwnFact : WEIGHTS.onlyMentioned)
   );
+}
+
+function rateRelation(fact: Fact, candidate: Fact): number {
+  if (arePeers(fact, candidate))
+    return fact.entry?.kind === 'heading' ? WEIGHTS.siblings : WEIGHTS.peers;
+  if (areSiblings(fact, candidate)) return WEIGHTS.siblings;
+  return candidate.isRemark ? WEIGHTS.otherList : 0;
 }

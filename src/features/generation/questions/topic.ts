@@ -3,14 +3,15 @@ import type { Fact } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
 import { containsExpansion } from '@/features/generation/language/acronyms';
 import {
+  applyTitleCase,
   areStemsRelated,
   capitalizeText,
   listContentStems,
-  applyTitleCase,
 } from '@/features/generation/language/text';
 import { INSTRUCTION_VERBS, MONTHS } from '@/features/generation/language/word-lists';
 import { listAncestors, type OutlineNode } from '@/features/generation/outline/build-outline';
 import { isAttributeLabel, isOrganizingLabel } from '@/features/generation/outline/labels';
+import { hasMisspelling } from '@/features/generation/questions/misspelling';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 import { containsPhrase } from '@/features/notes/find-passage';
@@ -25,7 +26,9 @@ export function findTopic(
 ): string | null {
   const topic = listAncestors(fact.sentence.node)
     .flatMap((node) => (namesSubject(node, vocabulary) ? (node.label ?? []) : []))
-    .find((label) => !hiddenTerms.some((term) => hintsAtTerm(label, term, fact)));
+    .find(
+      (label) => label !== fact.clue && !hiddenTerms.some((term) => hintsAtTerm(label, term, fact)),
+    );
   if (!topic) return null;
   return /^[^a-z]+ [^a-z]*[A-Z]{5}[^a-z]*$/.test(topic)
     ? applyTitleCase(topic.toLowerCase())
@@ -39,7 +42,8 @@ function namesSubject({ kind, label }: OutlineNode, vocabulary: Vocabulary): boo
   const [firstWord = '', secondWord = ''] = label.toLowerCase().split(' ', 2);
   const isLessonDate =
     [firstWord, secondWord].some((word) => MONTHS.has(word)) && /\b\d\d?\b/.test(label);
-  if (INSTRUCTION_VERBS.has(firstWord) || isLessonDate) return false;
+  if (INSTRUCTION_VERBS.has(firstWord) || isLessonDate || hasMisspelling(label, vocabulary))
+    return false;
   if (kind !== 'heading') return readLabelTerm(label, vocabulary) !== null;
   return (
     !isOrganizingLabel(label) &&

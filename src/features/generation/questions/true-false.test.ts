@@ -33,8 +33,15 @@ describe('buildTrueFalse', () => {
   it.each([
     ['a hedge', 'Gulls may steal food.\nTerns sometimes dive deep.'],
     ['a condition', 'Gulls fly inland if storms come.\nTerns leave when winter starts.'],
-    ['a negation', 'Gulls do not migrate far.\nTerns never swim underwater.'],
   ])('changes no statement under %s', async (_, text) => {
     expect(await listCandidates(text, 'tf')).toEqual([]);
+  });
+
+  it('states a negation unchanged', async () => {
+    const statements = ['Gulls do not migrate far.', 'Terns cannot swim underwater.'];
+
+    const questions = await listCandidates(statements.join('\n'), 'tf');
+
+    expect(questions).toMatchObject(statements.map((prompt) => ({ prompt, answer: 'True' })));
   });
 });

@@ -12,8 +12,8 @@ import type { QuestionDraft, QuestionType } from '@/types/question';
 
 /** Questions are built for this many passages more than requested, to leave a choice. */
 const SPARE_PASSAGE_COUNT = 8;
-/** A passage with only weak questions counts for less, so that the search for better ones goes on. */
-const WEAK_PASSAGE_WEIGHT = 0.5;
+/** A passage with only reserve questions counts for less, so that the search for better ones goes on. */
+const RESERVE_PASSAGE_WEIGHT = 0.5;
 const ASKED_PASSAGE_PENALTY = 4;
 
 type ShortlistRequest = Pick<GenerationRequest, 'count' | 'types' | 'existingQuestions'> & {
@@ -49,7 +49,7 @@ export async function buildShortlist(
     if (candidates.length === 0) return;
 
     shortlist.push(...candidates);
-    passageCount += candidates.every(({ isWeak }) => isWeak) ? WEAK_PASSAGE_WEIGHT : 1;
+    passageCount += candidates.every(({ isReserve }) => isReserve) ? RESERVE_PASSAGE_WEIGHT : 1;
     onProgress(Math.min(1, passageCount / maxPassageCount));
   });
   return shortlist;

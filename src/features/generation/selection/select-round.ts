@@ -1,6 +1,7 @@
 import { maxBy, range } from 'es-toolkit';
 
 import type { Fact } from '@/features/generation/facts/fact';
+import { areSeparateDefinitions } from '@/features/generation/questions/answer-cues';
 import type { Candidate } from '@/features/generation/questions/candidate';
 import { getRegion, type RegionLayout } from '@/features/generation/selection/rank-passages';
 import { isNumericTerm } from '@/features/generation/terms/term';
@@ -16,14 +17,23 @@ const ANSWER_LEAK_PENALTY = 3;
 const ANSWER_LEAK_SHARE = 0.5;
 const DUPLICATE_SHARE = 0.75;
 
+type RoundRequest = {
+  count: number;
+  /** Reserve questions fill the round only up to this size. */
+  minCount: number;
+  layout: RegionLayout;
+  slicer: TimeSlicer;
+};
+
 /** Picks the best candidate `count` times, each time marking down those that resemble the pick. */
 export async function selectRound(
   candidates: readonly Candidate[],
-  { count, layout, slicer }: { count: number; layout: RegionLayout; slicer: TimeSlicer },
+  { count, minCount, layout, slicer }: RoundRequest,
 ): Promise<Candidate[]> {
   const picks: Candidate[] = [];
   let remaining = candidates;
   await slicer.mapItems(range(count), () => {
+    if (picks.length >= minCount) remaining = remaining.filter(({ isReserve }) => !isReserve);
     const pick = maxBy(remaining, ({ score }) => score);
     if (!pick) return;
     picks.push(pick);
@@ -39,7 +49,8 @@ export async function selectRound(
 
 /** Tells whether the two ask one fact or one typed answer, or one all but states the other. */
 function isRedundant({ fact, question }: Candidate, pick: Candidate): boolean {
-  if (fact.sentence === pick.fact.sentence || fact.quote === pick.fact.quote) return true;
+  if (fact.sentence === pick.fact.sentence) return !areSeparateDefinitions(fact, pick.fact);
+  if (fact.quote === pick.fact.quote) return true;
   if (question.prompt === pick.question.prompt) return true;
 
   const areBothShort = question.type === 'short' && pick.question.type === 'short';

@@ -1,3 +1,4 @@
+import { listNounClasses } from '@/features/generation/language/lexicon';
 import {
   isAcronym,
   isCapitalized,
@@ -8,6 +9,7 @@ import { isPluralNoun } from '@/features/generation/language/word';
 import { NUMBER_WORDS } from '@/features/generation/language/word-lists';
 import { findCategory } from '@/features/generation/terms/categories';
 import { isDate, isYear } from '@/features/generation/terms/dates';
+import { isListedPerson, isListedPlace } from '@/features/generation/terms/listed-names';
 import {
   CATEGORIES_BY_NAME_WORD,
   COUNTRY_NAME_GROUPS,
@@ -19,6 +21,7 @@ import {
   WELL_KNOWN_SURNAMES,
 } from '@/features/generation/terms/name-lists';
 import type { Term } from '@/features/generation/terms/term';
+import { getHeadNoun, namesProcess } from '@/features/generation/terms/term-classes';
 import {
   isAlwaysCapitalized,
   occursInLowercase,
@@ -36,11 +39,12 @@ export type TermUsage = {
 };
 
 const QUANTITY = /^([$£€]?)~?\d[\d,]{0,12}(?:\.\d{1,4})?(?:[-–]\d+)? ?([^\d\s.]{0,12})$/;
+/** A number joined to other letters names something, as "802.11n" and "3D" do. */
+const IDENTIFIER = /\d(?![kcmµnMGT]?(?:[mglsLBVWJNKx]|Hz|Pa|bps|n)$)[A-Za-z]+$|^\d{3}\.\d+[a-z]$/;
 const COUNTRY_NAMES = new Set(COUNTRY_NAME_GROUPS.flat());
 const INSTITUTION_NAME = /^(?:Congress|Parliament)$|^\d+\w\w [A-Z]| v\.? [A-Z]/;
 const LOWERCASE_NAME = /^(?:(?:battle|treaty) of|mount|lake|world war) | (?:empire|revolution)$/;
 const MEASURE_NOUN = /\b(?:capacity|density|energy|extent|mass|pressure|rate|size|speed)$/i;
-const PROCESS_ENDING = /...(?:tion|sion|sis|ing)$/;
 
 export function classifyTerm(
   { text, key }: Pick<Term, 'text' | 'key'>,
@@ -53,7 +57,7 @@ export function classifyTerm(
     classifyListedTerm(text, key, usage) ??
     classifyPerson(text, usage, vocabulary) ??
     classifyLetteredTerm(words) ??
-    (isName(text, usage, vocabulary) ? classifyName(words, usage) : classifyConcept(text, usage))
+    (isName(text, usage, vocabulary) ? classifyName(text, usage) : classifyConcept(text, usage))
   );
 }
 
@@ -63,13 +67,13 @@ function classifyNumber(text: string): Classification | null {
   if (isYear(text)) return { kind: 'year', category: text.replace(/[\d ]/g, '') };
   if (isDate(text)) return { kind: 'date', category: null };
 
-  const quantity = QUANTITY.exec(text);
+  const quantity = IDENTIFIER.test(text) ? null : QUANTITY.exec(text);
   return quantity && { kind: 'quantity', category: `${quantity[1]}${quantity[2]}` };
 }
 
 function classifyPerson(
   text: string,
-  { article, genus = '' }: TermUsage,
+  { article, genus = '', isLabel }: TermUsage,
   vocabulary: Vocabulary,
 ): Classification | null {
   const words = text.toLowerCase().split(' ');
@@ -81,11 +85,14 @@ function classifyPerson(
     isFullName ||
     isRegnalName(text) ||
     WELL_KNOWN_SURNAMES.has(lastWord) ||
+    ((isLabel || words.length > 1) && isListedPerson(text)) ||
     (vocabulary.surnames.has(lastWord) && !occursInLowercase(vocabulary, lastWord)) ||
     (isPersonNoun(genus) && !(words.length === 1 && isPluralNoun(firstWord)));
   const namesSomethingElse =
     isOffice(words) ||
-    words.some((word) => /['’]s$/.test(word) || CATEGORIES_BY_NAME_WORD.has(word));
+    /^[a-z]{4,} .*[A-Z]/.test(text) ||
+    words.some((word) => /['’]s$/.test(word)) ||
+    words.slice(isFullName ? 1 : 0).some((word) => CATEGORIES_BY_NAME_WORD.has(word));
   return isPerson && !article && !namesSomethingElse
     ? { kind: 'person', category: isPersonNoun(genus) ? genus : null }
     : null;
@@ -120,7 +127,7 @@ function isName(text: string, usage: TermUsage, vocabulary: Vocabulary): boolean
   // "Fjords are bays" defines a kind of place and names none.
   const isBarePlural = !article && isPluralNoun(text) && !isAlwaysCapitalized(vocabulary, text);
   const namesPlace = PLACE_NOUNS.has(genus) && (genus === 'capital' || !isBarePlural);
-  if (namesPlace || hasNameForm(text, vocabulary)) return true;
+  if (namesPlace || isListedPlace(text) || hasNameForm(text, vocabulary)) return true;
   if (isLabel || !isCapitalized(text)) return false;
   if (words.length === 1) return isAlwaysCapitalized(vocabulary, text);
   return (
@@ -135,10 +142,18 @@ function hasNameForm(text: string, { capitalizedWords }: Vocabulary): boolean {
   return capitalizedWords.size === 0 && LOWERCASE_NAME.test(text);
 }
 
-function classifyName(words: string[], { genus }: TermUsage): Classification {
-  const classifications = [...words.toReversed(), genus ?? ''].map(findNameCategory);
+function classifyName(text: string, { article, genus }: TermUsage): Classification {
+  if (!article && listNounClasses(genus ?? '').join() === 'person')
+    return { kind: 'person', category: null };
+
+  const classifications = [...text.toLowerCase().split(' ').reverse(), genus ?? ''].map(
+    findNameCategory,
+  );
   return (
-    classifications.find((entry) => entry !== null) ?? { kind: 'name', category: genus ?? null }
+    classifications.find((entry) => entry !== null) ?? {
+      kind: isListedPlace(text) ? 'place' : 'name',
+      category: genus ?? null,
+    }
   );
 }
 
@@ -152,13 +167,9 @@ function findNameCategory(word: string): Classification | null {
 }
 
 function classifyConcept(text: string, { genus }: TermUsage): Classification {
-  // "Rate of erosion" is a rate, not a process.
-  const [headPhrase = text] = text.split(' of ', 1);
-  if (MEASURE_NOUN.test(headPhrase)) return { kind: 'concept', category: 'physical quantity' };
-  return {
-    kind: 'concept',
-    category: PROCESS_ENDING.test(headPhrase) ? 'process' : (genus ?? null),
-  };
+  if (MEASURE_NOUN.test(getHeadNoun(text)))
+    return { kind: 'concept', category: 'physical quantity' };
+  return { kind: 'concept', category: namesProcess(text) ? 'process' : (genus ?? null) };
 }
 
 /** "Prime Minister of Canada" is a post, not the person who holds it. */

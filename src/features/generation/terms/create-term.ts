@@ -1,16 +1,19 @@
 import { hasInitials } from '@/features/generation/language/acronyms';
-import { getPhraseKey, isAcronym, applyTitleCase } from '@/features/generation/language/text';
+import { isCommonWord, isMostly } from '@/features/generation/language/lexicon';
+import { applyTitleCase, getPhraseKey, isAcronym } from '@/features/generation/language/text';
 import { isOneOf, isPluralNoun, joinWords, type Word } from '@/features/generation/language/word';
-import { ARTICLES, MONTHS } from '@/features/generation/language/word-lists';
+import { ARTICLES, FUNCTION_WORDS, MONTHS } from '@/features/generation/language/word-lists';
 import { classifyTerm, type TermUsage } from '@/features/generation/terms/classify-term';
 import { isProperName, type Term } from '@/features/generation/terms/term';
+import { getHeadNoun, listTermClasses } from '@/features/generation/terms/term-classes';
 import {
   isAlwaysCapitalized,
   occursInLowercase,
   type Vocabulary,
 } from '@/features/generation/terms/vocabulary';
 
-const BRACKETED_ASIDE = / ?[(（]((?:[^()）]|\([^()]*\))*)[)）]/g;
+/** The brackets of "O(n)" and "f(x)" hold an argument, not an aside. */
+const BRACKETED_ASIDE = / ?(?<!\b[A-Za-z])[(（]((?:[^()）]|\([^()]*\))*)[)）]/g;
 const PLAUSIBLE_ALIAS = /^[^,.\d]{2,40}$/;
 const ORDINARY_CAPITALIZED_WORD = /(?<![^ -])[A-ZÀ-ÞА-Я][a-zß-ÿа-я]+(?![^ -])/g;
 
@@ -18,7 +21,6 @@ export function createTerm(text: string, vocabulary: Vocabulary, usage: TermUsag
   const key = getPhraseKey(text);
   const { kind, category } = classifyTerm({ text, key }, usage, vocabulary);
   const article = usage.article ?? '';
-  const headNoun = text.split(' of ', 1)[0]?.split(' ').at(-1) ?? '';
   const canBePlural = kind === 'concept' || (kind !== 'person' && article === 'the');
   const alias = vocabulary.aliasesByKey.get(key);
   return {
@@ -30,8 +32,12 @@ export function createTerm(text: string, vocabulary: Vocabulary, usage: TermUsag
     key,
     kind,
     category,
+    classes:
+      kind === 'concept'
+        ? listTermClasses(isAcronym(text) ? (alias ?? '') : text, usage.genus)
+        : [],
     article,
-    isPlural: canBePlural && isPluralNoun(headNoun),
+    isPlural: canBePlural && isPluralNoun(getHeadNoun(text)),
     aliases: alias ? [alias] : [],
   };
 }
@@ -65,9 +71,7 @@ export function createTermFromLabel(label: string, vocabulary: Vocabulary, genus
 
   // An aside in the middle stays in the answer, so that the answer occurs in the notes as it is.
   if (!label.includes(text)) return { ...term, text: label, aliases: [text] };
-  const aliases = [...otherNames, ...asides].filter(
-    (alias) => PLAUSIBLE_ALIAS.test(alias) && !MONTHS.has(alias.toLowerCase()),
-  );
+  const aliases = [...otherNames, ...asides].filter(isAlias);
   return { ...term, aliases: [...term.aliases, ...aliases] };
 }
 
@@ -84,6 +88,7 @@ export function createPhraseTerm(text: string, vocabulary: Vocabulary): Term {
     key: getPhraseKey(text),
     kind: 'phrase',
     category: null,
+    classes: [],
     article: '',
     isPlural: false,
     aliases: [],
@@ -97,21 +102,35 @@ export function applyMidSentenceCase(text: string, vocabulary: Vocabulary): stri
   );
 }
 
+/** False for a qualifier: "(general)", "(of a boat)", "(May)". */
+function isAlias(text: string): boolean {
+  const [firstWord = ''] = text.toLowerCase().split(' ', 1);
+  const isQualifier =
+    (FUNCTION_WORDS.has(firstWord) && text.includes(' ')) ||
+    (isMostly(text, 'adjective') && isCommonWord(text));
+  return PLAUSIBLE_ALIAS.test(text) && !MONTHS.has(firstWord) && !isQualifier;
+}
+
 function splitAlternatives(label: string): string[] {
   const [first = '', second = ''] = label.split(/ [-–] /);
-  if (isAcronym(first) && hasInitials(second, first)) return [first, second];
+  const acronym = getHeadNoun(first);
+  if (isAcronym(acronym) && hasInitials(second, acronym)) return [first, second];
+  // In "Running / standing rigging", the two share their last word.
+  const [, modifier, fullName, head] = /^(\w+(?:ed|ing|al)) ?\/ ?(\w+ (\w+))$/.exec(label) ?? [];
+  if (fullName) return [fullName, `${modifier} ${head}`];
+
   return label
     .trim()
     .split(/ \/ |,? (?:also called|also known as|aka) |(?<=[a-z]{4})\/(?=[A-Za-z]{4})/);
 }
 
 function lowercaseCommonWords(text: string, vocabulary: Vocabulary): string {
-  const isCommonWord = (word: string): boolean =>
+  const isOrdinaryWord = (word: string): boolean =>
     vocabulary.language.isEnglish
       ? !isAlwaysCapitalized(vocabulary, word)
       : occursInLowercase(vocabulary, word);
   return text.replace(ORDINARY_CAPITALIZED_WORD, (word) =>
-    isCommonWord(word) ? word.toLowerCase() : word,
+    isOrdinaryWord(word) ? word.toLowerCase() : word,
   );
 }
 

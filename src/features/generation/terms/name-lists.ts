@@ -28,9 +28,10 @@ export const WELL_KNOWN_SURNAMES = createWordSet(`
 `);
 
 /** Other things that only a person does. */
-export const PERSONAL_VERBS = createWordSet(
-  'abdicated argued believed coined died drafted married proposed reigned resigned said sculpted studied taught',
-);
+export const PERSONAL_VERBS = createWordSet(`
+  abdicated argued argues believed believes coined concluded died drafted hypothesised hypothesized married posited
+  proposed reigned resigned said sculpted studied taught theorised theorized
+`);
 
 /** Verbs that credit one person with a work, and what they make that person. */
 export const OCCUPATIONS_BY_VERB = new Map(
@@ -99,6 +100,8 @@ const NAME_CATEGORIES = {
   organization:
     'alliance army assembly association bank board committee company congress council court empire league nations navy parliament party republic senate union',
 };
+
+export const NAME_CATEGORY_NAMES = Object.keys(NAME_CATEGORIES);
 
 /** Maps a word of a name to what the name denotes: "Treaty" to "document". */
 export const CATEGORIES_BY_NAME_WORD = new Map(

@@ -1,4 +1,5 @@
 import { intersection } from 'es-toolkit';
+import { distance } from 'fastest-levenshtein';
 
 import { hasInitials } from '@/features/generation/language/acronyms';
 import {
@@ -6,10 +7,11 @@ import {
   getPhraseKey,
   listContentStems,
 } from '@/features/generation/language/text';
-import { OVERLAPPING_NAME_GROUPS } from '@/features/generation/terms/name-lists';
+import { findSurname, OVERLAPPING_NAME_GROUPS } from '@/features/generation/terms/name-lists';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
 
 const MIN_PHRASE_OVERLAP_SHARE = 0.25;
+const NEGATING_PREFIX = /^(?:an?|ab|anti|de|dis|i[lmnr]|non ?|un)$/;
 
 /** True for aliases, and for a broader and a narrower term: "cell" and "nerve cell". */
 export function areOverlappingTerms(first: Term, second: Term): boolean {
@@ -19,6 +21,7 @@ export function areOverlappingTerms(first: Term, second: Term): boolean {
   const names = [first.text.toLowerCase(), second.text.toLowerCase()];
   if (OVERLAPPING_NAME_GROUPS.some((group) => names.every((name) => group.includes(name))))
     return true;
+  if (first.kind === 'person' && haveSameSurname(first, second)) return true;
   if (first.kind === 'phrase') {
     const [firstStems, secondStems] = [listContentStems(first.text), listContentStems(second.text)];
     const shorterCount = Math.min(firstStems.length, secondStems.length);
@@ -38,9 +41,18 @@ export function listTermKeys({ key, aliases }: Term): string[] {
 /** "nerve cell" narrows "cell", "honeybee" narrows "bee" and "magnetic field" narrows "magnet". */
 function isNarrowerKey(key: string, broaderKey: string): boolean {
   const [stems, broaderStems] = [key.split(' '), broaderKey.split(' ')];
-  if (broaderStems.every((stem) => stems.includes(stem))) return true;
-  if (broaderKey.length > 2 && key.endsWith(broaderKey)) return true;
+  if (broaderStems.every((stem) => stems.includes(stem)))
+    return stems[0] !== 'non' || broaderStems[0] === 'non';
+  if (broaderKey.length > 2 && key.endsWith(broaderKey)) {
+    return !NEGATING_PREFIX.test(key.slice(0, -broaderKey.length));
+  }
 
   const isCompoundOfOneWord = stems.length > 1 && broaderStems.length === 1;
   return isCompoundOfOneWord && stems.some((stem) => areStemsRelated(stem, broaderKey));
+}
+
+/** Allows for a slip in spelling. */
+function haveSameSurname(first: Term, second: Term): boolean {
+  const [firstSurname, secondSurname] = [findSurname(first.text), findSurname(second.text)];
+  return !!firstSurname && !!secondSurname && distance(firstSurname, secondSurname) <= 1;
 }

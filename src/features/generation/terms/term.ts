@@ -1,3 +1,5 @@
+import type { NounClass } from '@/features/generation/language/lexicon-format';
+
 export type TermKind =
   | 'concept'
   | 'person'
@@ -12,6 +14,8 @@ export type TermKind =
   /** Free text, such as a table cell or the answer to the learner's own question. */
   | 'phrase';
 
+export type TermClass = NounClass | 'adjective';
+
 /** Something that can be an answer or a distractor. */
 export type Term = {
   /** As the notes write it, without its article. */
@@ -23,6 +27,8 @@ export type Term = {
   kind: TermKind;
   /** What it is one of, such as "planet" or "treaty"; for a quantity, its unit. */
   category: string | null;
+  /** What sorts of thing a concept may be. Empty when neither the notes nor the lexicon tell. */
+  classes: TermClass[];
   /** The lowercase article that precedes it in the notes, or an empty string. */
   article: string;
   isPlural: boolean;

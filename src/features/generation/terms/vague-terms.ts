@@ -1,3 +1,4 @@
+import { findNounLemma, isCommonWord } from '@/features/generation/language/lexicon';
 import { countWords, isContentWord, isTitleCase } from '@/features/generation/language/text';
 import {
   createWordSet,
@@ -5,12 +6,17 @@ import {
   MONTHS,
   NUMBER_WORDS,
 } from '@/features/generation/language/word-lists';
+import { isAttributeLabel, isOrganizingLabel } from '@/features/generation/outline/labels';
+import { findCategory } from '@/features/generation/terms/categories';
+import { isRareWord } from '@/features/generation/terms/technical-terms';
 import { isProperName, type Term } from '@/features/generation/terms/term';
+import { getHeadNoun } from '@/features/generation/terms/term-classes';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const MAX_TERM_WORD_COUNT = 6;
 const RANKED_PHRASE =
   /^(?:first|second|third|last|top|original|\w+[^r]est) (?!law|amendment|world)/i;
+const DEGREE_PHRASE = /^(?:large|small|tiny|huge|giant) /i;
 
 /** Nouns that name nothing on their own. */
 const GENERIC_NOUNS = createWordSet(`
@@ -32,26 +38,35 @@ const VAGUE_MODIFIERS = createWordSet(`
   either entire every few fewer following former further given good great greater her higher his important its
   larger latter less little main major many more most much my neither new next no other others our overall
   own particular possible previous remaining resulting same several similar single some such that
-  their these this those typical usual various what whole wide your
+  their these this those typical usual various what whole wide your adjacent multiple numerous
 `);
 
 const VAGUE_NAME_OPENERS = createWordSet('different figure many most other some table');
 
 const VAGUE_PHRASES = [
   /^[a-z] | [k-z]$|^[a-z]+ [XYZ]$/, // with a variable
+  /\b\d{3}0s$/, // a decade
   / (?:example|information|way|thing|kind|reason)s?$/,
   /(?:logist|scientist|economist|physicist|chemist|researcher|historian|scholar)s$/i,
 ];
 const NUMBERED_PART = /^(?:example|step|chapter|section|page|study|image|slide|case) \d/i;
+const EXAMPLE_NAME = /^(?:bank|company|country|firm|person|plant|point|student) [a-z]$/i;
 
 /** Tells whether a term is too general or too dependent on its context to be an answer. */
 export function isVagueTerm(term: Term): boolean {
   const { text } = term;
   const [firstWord = '', secondWord] = text.toLowerCase().split(' ');
-  if (/^(?:.$|['’])/.test(text) || NUMBERED_PART.test(text)) return true;
+  if (/^(?:.$|['’])/.test(text) || NUMBERED_PART.test(text) || EXAMPLE_NAME.test(text)) return true;
   if (isProperName(term)) return MONTHS.has(firstWord) || VAGUE_NAME_OPENERS.has(firstWord);
   if (VAGUE_MODIFIERS.has(firstWord) || NUMBER_WORDS.includes(firstWord)) return true;
   if (VAGUE_PHRASES.some((pattern) => pattern.test(text))) return true;
+  if (
+    DEGREE_PHRASE.test(text) &&
+    !isTitleCase(text) &&
+    !findNounLemma(text) &&
+    isRareWord(getHeadNoun(text))
+  )
+    return true;
   if (RANKED_PHRASE.test(text) && !isTitleCase(text)) return true;
   return isGenericNoun(firstWord) && (!secondWord || secondWord === 'of');
 }
@@ -66,6 +81,14 @@ export function isGenericNoun(noun: string): boolean {
 
 /** "Medium of exchange" is a term where the notes repeat it; "wall of the heart" is a description. */
 export function isEstablishedTerm(term: Term, vocabulary: Vocabulary): boolean {
+  if (
+    term.isPlural &&
+    isGenericNoun(term.text.toLowerCase()) &&
+    !isAttributeLabel(term.text) &&
+    !isOrganizingLabel(term.text) &&
+    vocabulary.highlightedKeys.has(term.key)
+  )
+    return true;
   if (isVagueTerm(term) || countWords(term.text) > MAX_TERM_WORD_COUNT) return false;
   if (isProperName(term) || vocabulary.highlightedKeys.has(term.key)) return true;
   if (/^(?:law|theory|principle) of |['’]s (?:\w+ )?(?:law|theory|theorem)/i.test(term.text)) {
@@ -73,4 +96,10 @@ export function isEstablishedTerm(term: Term, vocabulary: Vocabulary): boolean {
   }
   if (/ of (?:the|an?) |['’]s /.test(term.text)) return false;
   return !term.text.includes(' of ') || listMentions(vocabulary, term.key).length > 1;
+}
+
+/** "The line" refers back to a term that was named in full earlier, unlike "the heart". */
+export function isBackReference(term: Term): boolean {
+  const { article, text } = term;
+  return article === 'the' && !text.includes(' ') && isCommonWord(text) && !findCategory(term);
 }

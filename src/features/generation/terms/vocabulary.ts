@@ -1,5 +1,6 @@
 import { listAbbreviations } from '@/features/generation/language/acronyms';
 import type { Language } from '@/features/generation/language/detect-language';
+import { findNounLemma, hasTrait } from '@/features/generation/language/lexicon';
 import {
   getPhraseKey,
   isCapitalized,
@@ -42,7 +43,7 @@ export type Vocabulary = {
   surnames: Set<string>;
   /** Headings, labels and emphasised phrases. */
   highlightedKeys: Set<string>;
-  /** How many lines open with each "Label:". */
+  /** How many lines open with each "Label:", or head a list with it, by the label's key. */
   labelCounts: Map<string, number>;
   /** Maps an acronym to its expansion and back. */
   aliasesByKey: Map<string, string>;
@@ -51,6 +52,9 @@ export type Vocabulary = {
 
 const HEADING_SEPARATOR = / (?:and|&|vs\.?|versus) |: | ?[()]/i;
 const QUOTED_PHRASE = /["“‘][a-z][a-z-]+(?: [a-z-]+){1,3}[,.]?["”’]/g;
+const CITED_AUTHOR =
+  /\b([A-Z][a-z]+)(?: et al\b| \((?:19|20)\d\d\)(?= [a-z]+(?:s|ed) |:| [-–] [a-z"“]))/g;
+const OPENING_NAME = /^([A-Z][a-z]+) ([A-Z][a-z]+)(?! [A-Z])\b/;
 const CAPITALS_AFTER_LOWERCASE_WORD = / ([a-zß-ÿа-я\d]+),?((?: [A-ZÀ-ÞА-Я][^ ,]*)+)/g;
 
 export function createVocabulary(language: Language): Vocabulary {
@@ -75,16 +79,13 @@ export function addSentence(vocabulary: Vocabulary, sentence: PositionedSentence
   const highlights = emphases.map(({ start, end }) => text.slice(start, end));
   highlights.push(...(text.match(QUOTED_PHRASE) ?? []));
   if (node.label && text.includes(node.label)) {
-    const parts =
-      node.kind === 'heading'
-        ? node.label.split(HEADING_SEPARATOR).filter((part) => / |.[A-Z]/.test(part))
-        : [];
+    const parts = node.kind === 'heading' ? node.label.split(HEADING_SEPARATOR) : [];
     highlights.push(...[node.label, ...parts].map((label) => label.replace(/^the /i, '')));
   }
   for (const highlight of highlights) vocabulary.highlightedKeys.add(getPhraseKey(highlight));
 
-  const label = splitLabel(text)?.label;
-  if (label) vocabulary.labelCounts.set(label, (vocabulary.labelCounts.get(label) ?? 0) + 1);
+  addLabel(vocabulary, sentence);
+  addSurnames(vocabulary, text);
 
   for (const { acronym, expansion } of listAbbreviations(text)) {
     vocabulary.aliasesByKey.set(getPhraseKey(acronym), expansion);
@@ -128,6 +129,26 @@ function addMention(
     const mentions = mentionsByStem.get(stem);
     if (mentions) mentions.push(mention);
     else mentionsByStem.set(stem, [mention]);
+  }
+}
+
+function addLabel({ labelCounts }: Vocabulary, { text, node }: PositionedSentence): void {
+  const label = splitLabel(text)?.label ?? (node.children.length > 0 ? node.label : null);
+  if (!label) return;
+
+  const key = getPhraseKey(label);
+  labelCounts.set(key, (labelCounts.get(key) ?? 0) + 1);
+}
+
+/** Adds the surname of "Nansen (1897) argues …", and of a full name that opens the text. */
+function addSurnames({ surnames }: Vocabulary, text: string): void {
+  const [, firstName = '', surname = ''] = OPENING_NAME.exec(text) ?? [];
+  if (FIRST_NAMES.has(firstName.toLowerCase())) surnames.add(surname.toLowerCase());
+  if (!/\(\d| al\b/.test(text)) return;
+
+  for (const [, author = ''] of text.matchAll(CITED_AUTHOR)) {
+    if (!findNounLemma(author) || hasTrait(author, 'personName'))
+      surnames.add(author.toLowerCase());
   }
 }
 

@@ -1,18 +1,24 @@
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { listAbbreviations } from '@/features/generation/language/acronyms';
+import { getPhraseKey } from '@/features/generation/language/text';
 import { createTerm } from '@/features/generation/terms/create-term';
+import { listMentions } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 6;
+const PASSING_SCORE = 4.6;
 
 /** "random access memory (RAM)". The initials would give a multiple-choice answer away. */
 export const matchAbbreviation: FactPattern = ({ text }, vocabulary) =>
   listAbbreviations(text).map(({ acronym, expansion }): FactMatch => ({
-    term: { ...createTerm(expansion, vocabulary, { isLabel: true }), aliases: [] },
+    term: { ...createTerm(expansion, vocabulary, { isLabel: true }), kind: 'concept', aliases: [] },
     clue: acronym,
     question: `What does ${acronym} stand for?`,
     frame: null,
     specificity: 'unique',
-    score: SCORE,
+    score:
+      acronym.length > 2 && listMentions(vocabulary, getPhraseKey(acronym)).length > 1
+        ? SCORE
+        : PASSING_SCORE,
     types: ['short'],
     pool: 'abbreviations',
   }));

@@ -3,10 +3,14 @@ import { describeTerm } from '@/features/generation/facts/description';
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
 import { listTermPhrases } from '@/features/generation/facts/term-phrases';
+import { findMainVerbIndex } from '@/features/generation/language/main-verb';
+import { readNounPhrase } from '@/features/generation/language/noun-phrase';
 import { isQualifiedNounPhrase } from '@/features/generation/language/phrase-form';
 import { tagWords } from '@/features/generation/language/tag-words';
+import { hasTag, type Word } from '@/features/generation/language/word';
+import { isTechnicalTerm } from '@/features/generation/terms/technical-terms';
 import type { Term } from '@/features/generation/terms/term';
-import type { Vocabulary } from '@/features/generation/terms/vocabulary';
+import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 7;
 /** Four words or more, with no digit or comma, which would make it a citation or a list. */
@@ -35,11 +39,25 @@ function findDefinedTerm(
 ): Term | null {
   const emphasis = emphases.find(({ end }) => end === index);
   if (emphasis) return readLabelTerm(text.slice(emphasis.start, emphasis.end), vocabulary);
-  if (words.length === 0 || !isQualifiedNounPhrase(tagWords(definition))) return null;
+  if (words.length === 0 || !isGloss(tagWords(definition))) return null;
 
   const precedingText = text.slice(0, index);
   const phrase = listTermPhrases(words, 0, vocabulary).find(({ term }) =>
     precedingText.endsWith(term.text),
   );
-  return phrase && words[phrase.range.start - 1]?.text !== 'of' ? phrase.term : null;
+  if (!phrase || words[phrase.range.start - 1]?.text === 'of') return null;
+
+  // After an everyday word, brackets more often comment than define.
+  const isTerm =
+    isTechnicalTerm(phrase.term) || listMentions(vocabulary, phrase.term.key).length > 1;
+  return isTerm ? phrase.term : null;
+}
+
+/** True for "silt that the wind has laid down" and "a rope to lower the anchor". */
+function isGloss(words: readonly Word[]): boolean {
+  const nextWord = words[readNounPhrase(words, 0)?.end ?? -1];
+  return (
+    isQualifiedNounPhrase(words) ||
+    (hasTag(nextWord, 'ADP', 'PART') && findMainVerbIndex(words) === null)
+  );
 }

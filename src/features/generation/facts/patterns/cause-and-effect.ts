@@ -2,7 +2,7 @@ import type { FactPattern } from '@/features/generation/facts/fact';
 import { isKnownVerb, tagWords } from '@/features/generation/language/tag-words';
 import { countWords, quoteText, trimFinalPunctuation } from '@/features/generation/language/text';
 import { isBodyNode } from '@/features/generation/outline/build-outline';
-import { createPhraseTerm, applyMidSentenceCase } from '@/features/generation/terms/create-term';
+import { applyMidSentenceCase, createPhraseTerm } from '@/features/generation/terms/create-term';
 
 const SCORE = 5.5;
 const MIN_WORD_COUNT = 2;
@@ -14,6 +14,8 @@ const ARROW = / ?(?:→|⇒|[-=]+>) ?/;
 
 /** Shorthand for a consequence: "warm water -> less oxygen", "ban trawling → protect the seabed". */
 export const matchCauseAndEffect: FactPattern = ({ node, text }, vocabulary) => {
+  if (!/[→⇒>]/.test(text)) return [];
+
   const [cause = '', effect = ''] = text.split(ARROW, 2).map(trimFinalPunctuation);
   if (
     !isBodyNode(node) ||

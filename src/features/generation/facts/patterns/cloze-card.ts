@@ -1,5 +1,6 @@
 import { cutTerm } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import { tagWords } from '@/features/generation/language/tag-words';
 import { countWords } from '@/features/generation/language/text';
 import { createTerm } from '@/features/generation/terms/create-term';
@@ -27,8 +28,8 @@ export const matchClozeCard: FactPattern = (sentence, vocabulary) => {
     );
     return {
       ...cloze,
-      specificity: 'descriptive',
-      score: SCORE,
+      specificity: 'unique',
+      score: SCORE - getContextPenalty(words),
       quote: text,
       types: ['mcq', 'short'],
     };

@@ -34,6 +34,8 @@ type Entry = { date: string; event: string };
 
 /** A line of a timeline: "1066 - Battle of Hastings", "Magna Carta: 1215" or a dated table row. */
 export const matchDatedEvent: FactPattern = (sentence, vocabulary) => {
+  if (!/\d/.test(sentence.node.kind === 'tableRow' ? sentence.node.text : sentence.text)) return [];
+
   const entry = readEntry(sentence);
   const event = shortenDescription(entry?.event ?? '');
   if (!entry || (countWords(event) < MIN_EVENT_WORD_COUNT && !event.includes('-'))) return [];

@@ -23,7 +23,7 @@ const MEANING_LINKS = [
 ];
 /** An everyday adjective such as "hard" has too many synonyms to be an answer. */
 const TECHNICAL_ADJECTIVE =
-  /^(?:\w+ly )?(?!important|different)[\w-]{4,}(?:ic|ous|[ai]ble|ant|ent|ile|lar)$/;
+  /^(?:\w+ly )?(?!important|different)[\w-]{4,}(?:ic|ous|[ai]ble|ant|ent|ile|lar|ist|oid|ive)$/;
 
 /** "Cork is buoyant, meaning that it floats", also with a dash or a colon before "it". */
 export const matchExplainedAdjective: FactPattern = ({ words }, vocabulary) => {

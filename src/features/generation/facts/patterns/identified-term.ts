@@ -2,13 +2,15 @@ import { lowerFirst } from 'es-toolkit';
 
 import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactPattern } from '@/features/generation/facts/fact';
-import { findGenus } from '@/features/generation/facts/genus';
+import { findGenus, opensWithOpinion } from '@/features/generation/facts/genus';
 import { getContextPenalty, isHedgedOrNegated } from '@/features/generation/facts/self-contained';
 import { isUniqueDescription } from '@/features/generation/facts/uniqueness';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
 import { hasTag, isOneOf, joinWords, type Word } from '@/features/generation/language/word';
 import { COPULAS } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
+import { isTechnicalTerm } from '@/features/generation/terms/technical-terms';
+import { isProperName } from '@/features/generation/terms/term';
 import { isVagueTerm } from '@/features/generation/terms/vague-terms';
 
 const SCORE = 8;
@@ -27,7 +29,10 @@ export const matchIdentifiedTerm: FactPattern = ({ words, clauses }, vocabulary)
   const isPlain =
     !description.some((word) => word.tag === 'PUNCT') &&
     !hasTag(description.at(-1), 'PRON', 'CCONJ');
-  if (!(isUnique || isSpecific(description)) || !isPlain || isVagueTerm(term)) return [];
+  const isDefining = isSpecific(description) && (isProperName(term) || isTechnicalTerm(term));
+  if (!(isUnique || isDefining) || !isPlain || isVagueTerm(term) || opensWithOpinion(description)) {
+    return [];
+  }
 
   const interrogative = term.kind === 'person' ? 'Who' : 'What';
   const subject = lowerFirst(joinWords(description));

@@ -24,7 +24,10 @@ export const matchLabelledDefinition: FactPattern = (sentence, vocabulary) => {
 
   if (isSidebarTitle(sentence, parts)) return [];
 
-  const match = describeTerm({ term, text: parts.description, score: SCORE }, vocabulary);
+  const match = {
+    ...describeTerm({ term, text: parts.description, score: SCORE }, vocabulary),
+    entry: sentence.node,
+  };
   if (!isShortValue(match.clue)) return [match];
 
   const isAmongDefinitions = listNeighborEntries(sentence).some(

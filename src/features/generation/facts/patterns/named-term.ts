@@ -1,8 +1,13 @@
 import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import { findGenus } from '@/features/generation/facts/genus';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
-import { readExtendedNounPhrase, readNounPhrase } from '@/features/generation/language/noun-phrase';
+import {
+  isNounPhrase,
+  readExtendedNounPhrase,
+  readNounPhrase,
+} from '@/features/generation/language/noun-phrase';
 import {
   hasTag,
   isComma,
@@ -14,21 +19,25 @@ import {
   type WordRange,
 } from '@/features/generation/language/word';
 import { ARTICLES, COPULAS } from '@/features/generation/language/word-lists';
-import { createTermFromWords, applyMidSentenceCase } from '@/features/generation/terms/create-term';
-import { isVagueTerm } from '@/features/generation/terms/vague-terms';
+import { applyMidSentenceCase, createTermFromWords } from '@/features/generation/terms/create-term';
+import { applyGenus } from '@/features/generation/terms/term-classes';
+import { isGenericNoun, isVagueTerm } from '@/features/generation/terms/vague-terms';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 8.5;
 const NAMING_PHRASES = [
+  'called its',
   'called',
   'termed',
+  'known as its',
   'known as',
+  'referred to as its',
   'referred to as',
   'said to have',
   'said to be',
 ];
+const NAMING_PATTERN = new RegExp(NAMING_PHRASES.join('|'));
 const QUOTE = /^["“”‘]$/;
-const ADJECTIVE = /^[a-z]{5,}(?:ic|ous)$/;
 const MIN_INFORMATIVE_LENGTH = 9;
 const MAX_QUESTION_SUBJECT_LENGTH = 16;
 
@@ -47,7 +56,7 @@ export const matchNamedTerm: FactPattern = ({ text, words, clauses }, vocabulary
 };
 
 function hasNamingPhrase(text: string): boolean {
-  return NAMING_PHRASES.some((phrase) => text.includes(phrase));
+  return NAMING_PATTERN.test(text);
 }
 
 function matchNameAt(
@@ -58,32 +67,66 @@ function matchNameAt(
   const nameStart = matchPhrase(statement, cueIndex, NAMING_PHRASES);
   if (nameStart === null || cueIndex < 2 || hasTag(statement[cueIndex - 1], 'DET')) return null;
 
-  const words = retagName(removeQuotes(statement, nameStart), nameStart);
+  const words = mergeSecondName(
+    retagName(removeQuotes(statement, nameStart), nameStart),
+    nameStart,
+  );
   const name = readName(words, nameStart);
   if (!name || (hasTag(words[name.end], 'CCONJ') && !hasTag(words[name.end + 1], 'AUX', 'VERB'))) {
     return null;
   }
 
-  const term = createTermFromWords(words.slice(name.start, name.end), vocabulary);
   const description = words.slice(0, cueIndex);
-  if (isVagueTerm(term) || isElliptical(description)) return null;
+  const genus = isNoun(description.at(-1)) ? findGenus(description.slice(-1)) : undefined;
+  const term = applyGenus(
+    createTermFromWords(words.slice(name.start, name.end), vocabulary),
+    genus,
+  );
+  const isCutShort = hasTag(words[name.end], 'ADP', 'PART') && term.text.endsWith('ing');
+  if (
+    (isVagueTerm(term) && !isGenericNoun(term.text)) ||
+    isCutShort ||
+    isActiveVoice(description)
+  ) {
+    return null;
+  }
 
   const keptWords = canEndAtName(description, words[name.end]) ? words.slice(0, name.end) : words;
   const isPlainNaming = keptWords.length === name.end && words[cueIndex]?.text !== 'said';
-  const isAdjective = term.article === '' && ADJECTIVE.test(term.text);
+  const isAdjective = term.article === '' && term.classes.includes('adjective');
   return {
     term: isAdjective ? { ...term, kind: 'modifier' } : term,
     ...cutWords(keptWords, name),
-    question: isPlainNaming ? askForName(description, vocabulary) : null,
+    question: isPlainNaming && !isAdjective ? askForName(description, vocabulary) : null,
     specificity: 'defining',
-    score: SCORE - getContextPenalty(keptWords),
+    score: isElliptical(description) ? 0 : SCORE - getContextPenalty(keptWords),
   };
+}
+
+/** In "Nansen called the ship a miracle", what follows "called" is not the name. */
+function isActiveVoice(description: readonly Word[]): boolean {
+  return hasTag(description.at(-1), 'PRON', 'PROPN') && findMainVerbIndex(description) === null;
+}
+
+/** "… is called a sheet or a line" gets one gap, which either name fills. */
+function mergeSecondName(words: Word[], nameStart: number): Word[] {
+  const end = readNounPhrase(words, nameStart)?.end ?? 0;
+  const lastWord = words[end - 1];
+  const secondName = words.slice(end + 1);
+  if (!lastWord || words[end]?.text !== 'or' || !isNounPhrase(secondName)) return words;
+
+  const alias = joinWords(secondName.filter((word) => !isOneOf(word, ARTICLES)));
+  return [...words.slice(0, end - 1), { ...lastWord, alias }];
 }
 
 /** "The wider end is called …" does not say of what. */
 function isElliptical(description: readonly Word[]): boolean {
   const tags = description.map((word) => word.tag).filter((tag) => tag !== 'ADV');
-  return description[0]?.lowercase === 'the' && /^DET (?:ADJ )+NOUN AUX$/.test(tags.join(' '));
+  const opensWithThe = description[0]?.lowercase === 'the';
+  return (
+    (opensWithThe && /^DET (?:ADJ )+NOUN AUX$/.test(tags.join(' '))) ||
+    /^(?:each \w+|(?:the )?process) is$/i.test(joinWords(description))
+  );
 }
 
 /** "Angle of attack" is one name, but in "the stem of the boat" only "stem" is. */

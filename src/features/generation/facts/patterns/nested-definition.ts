@@ -1,7 +1,8 @@
 import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { describeByRemark, describeTerm } from '@/features/generation/facts/description';
 import type { FactPattern } from '@/features/generation/facts/fact';
-import { readLabelTerm } from '@/features/generation/facts/label-term';
+import { readParentTerm } from '@/features/generation/facts/label-term';
+import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import {
   hasRelativeClause,
   isActivePredicate,
@@ -13,12 +14,15 @@ import { hasTag, isOneOf, isPluralNoun } from '@/features/generation/language/wo
 import { ARTICLES } from '@/features/generation/language/word-lists';
 import { isBodyNode, type OutlineNode } from '@/features/generation/outline/build-outline';
 import { isDefinitionLabel, splitLabel } from '@/features/generation/outline/labels';
+import { isTechnicalTerm } from '@/features/generation/terms/technical-terms';
 
 const DEFINITION_SCORE = 8;
 const PROPERTY_SCORE = 6.5;
 const MIN_WORD_COUNT = 3;
 const MIN_SUMMARY_LENGTH = 5;
+const MAX_CONTEXT_PENALTY = 2;
 const DEFINITION_OPENING = /^(?:it|this|that) (?:means|refers to|is (?:the|an?)) /i;
+const PRONOUN_SUBJECT = /^it (?!is|was|has|does)(?=\w+s )/i;
 const SIMPLE_EQUATION = /^[^=]{1,20} = [^=]{1,20}$/;
 
 /** A heading or bullet that names a term, with a line below it that leaves the term unsaid. */
@@ -28,19 +32,26 @@ export const matchNestedDefinition: FactPattern = (sentence, vocabulary) => {
   if (!isBodyNode(node) || index > 0 || parent?.pageIndex !== node.pageIndex) return [];
 
   const definition = readDefinition(sentence);
-  const text = definition ?? sentence.text;
-  if ((!definition && !isProperty(sentence)) || countWords(text) < MIN_WORD_COUNT) return [];
+  const text = definition ?? sentence.text.replace(PRONOUN_SUBJECT, '');
+  if (countWords(text) < MIN_WORD_COUNT) return [];
 
-  const term = readLabelTerm(parent.label, vocabulary);
-  // A heading such as "Tides and currents" names two things, and the line describes one.
-  if (!term || (parent.kind === 'heading' && term.text.includes(' and '))) return [];
+  const isAboutParent = definition !== null || isProperty(sentence) || isSummary(sentence);
+  const term = isAboutParent ? readParentTerm(parent, vocabulary) : null;
+  if (!term) return [];
 
-  const source = { relatedSpan: parent.sentences[0], quote: `${parent.label}: ${text}` };
-  if (definition)
+  const source = {
+    entry: parent,
+    relatedSpan: parent.sentences[0],
+    quote: `${parent.label}: ${text}`,
+  };
+  // The only line below an everyday phrase comments on it more often than it defines it.
+  const isMarked =
+    splitLabel(sentence.text) || DEFINITION_OPENING.test(text) || /^an? /i.test(text);
+  if (definition && (isMarked || isTechnicalTerm(term) || isInGlossary(parent)))
     return [{ ...describeTerm({ term, text, score: DEFINITION_SCORE }, vocabulary), ...source }];
 
   const remark = describeByRemark({ term, text, score: PROPERTY_SCORE }, vocabulary);
-  return [{ ...remark, ...source, specificity: 'descriptive', types: ['mcq'] }];
+  return [{ ...remark, ...source, specificity: 'descriptive', types: ['mcq', 'tf'] }];
 };
 
 function readDefinition(sentence: NoteSentence): string | null {
@@ -51,12 +62,11 @@ function readDefinition(sentence: NoteSentence): string | null {
   if (DEFINITION_OPENING.test(text)) return text;
   if (node.children.length > 0) return null;
 
-  const { parent, next } = node;
+  const { parent } = node;
   const isOnlyLine =
     parent?.kind === 'listItem' && (parent.children.length === 1 || node.kind === 'paragraph');
-  // Under "Tools", "a hammer" is followed by "a saw" and defines nothing.
-  const startsEnumeration = next?.parent === parent && /^(?:the|an?) /i.test(next.text);
-  const isNounFragment = isFragment(sentence) && isOneOf(words[0], ARTICLES) && !startsEnumeration;
+  const isNounFragment =
+    isFragment(sentence) && isOneOf(words[0], ARTICLES) && !startsEnumeration(node);
   return isOnlyLine || isNounFragment ? text : null;
 }
 
@@ -68,11 +78,26 @@ function isProperty(sentence: NoteSentence): boolean {
   if (isActivePredicate(words) || isPassivePredicate(words) || isPastPredicate(words)) {
     return node.kind === 'listItem' ? clauses[0]?.verbIndex !== 1 : isFragment(sentence);
   }
+  return node.kind === 'listItem' && PRONOUN_SUBJECT.test(text) && isFirstLine(node);
+}
 
-  // Below a singular heading, the first fragment sums it up; below a plural one, it is a member.
-  const isSummary = isFirstLine(node) && isFragment(sentence) && words.length >= MIN_SUMMARY_LENGTH;
-  const labelWords = splitWords(node.parent?.label ?? '');
-  return isSummary && hasTag(words[0], 'ADJ') && !labelWords.some(isPluralNoun);
+/** Below a singular term, the first line sums it up; below a plural one, it is often a member. */
+function isSummary(sentence: NoteSentence): boolean {
+  const { node, text, words } = sentence;
+  if (!isFirstLine(node) || words.length < MIN_SUMMARY_LENGTH) return false;
+  if (splitLabel(text) || startsEnumeration(node)) return false;
+  if (
+    splitWords(node.parent?.label ?? '').some(isPluralNoun) ||
+    getContextPenalty(words) > MAX_CONTEXT_PENALTY
+  ) {
+    return false;
+  }
+  return node.kind === 'listItem' || (isFragment(sentence) && hasTag(words[0], 'ADJ'));
+}
+
+/** Under "Tools", "a hammer" is followed by "a saw" and defines nothing. */
+function startsEnumeration({ parent, next }: OutlineNode): boolean {
+  return next?.parent === parent && /^(?:the|an?) /i.test(next.text);
 }
 
 function isFirstLine({ parent, previous }: OutlineNode): boolean {
@@ -83,4 +108,12 @@ function isFragment({ node, words, clauses }: NoteSentence): boolean {
   const standsAlone = node.kind === 'listItem' || node.sentences.length === 1;
   const hasFiniteVerb = words.some((word) => word.tag === 'AUX') && !hasRelativeClause(words);
   return standsAlone && clauses.length === 0 && !hasFiniteVerb;
+}
+
+/** Tells whether the bullets before and after `entry` also have exactly one line below them. */
+function isInGlossary(entry: OutlineNode): boolean {
+  const neighbors = [entry.previous?.previous, entry.next?.next].filter(
+    (neighbor) => neighbor?.parent === entry.parent,
+  );
+  return neighbors.length > 0 && neighbors.every((neighbor) => neighbor?.children.length === 1);
 }

@@ -13,6 +13,9 @@ import type { Term } from '@/features/generation/terms/term';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 import type { Sentence } from '@/features/notes/note-structure';
 
+/** Whole sentences that answer different questions, and so are easily told apart. */
+export const WORDED_ANSWER_POOL = 'worded answers';
+
 const SCORE = 9;
 const LONG_ANSWER_SCORE = 6;
 const MAX_ANSWER_WORD_COUNT = 14;
@@ -20,14 +23,18 @@ const MIN_DEFINITION_WORD_COUNT = 4;
 const FRONT_MARKER = /^(?:Q\d*|Question ?\d*|T|Term|Front) ?[:.)-] ?/i;
 const BACK_MARKER = /^(?:A\d*|Ans|Answer ?\d*|D|Definition|Back) ?[:.)-] ?|^[-–—=] /i;
 const TERM_MARKER = /^(?:T|Term)\b/i;
-const ASKS_FOR_DEFINITION = /^(?:what(?: is| are|['’]s)|define) (?:an? |the )?(.+?)[?.]?$/i;
+const ASKS_FOR_DEFINITION =
+  /^(?:what(?: is| are|['’]s| does(?=.* mean\?))|define:?) (?:the definition of |meant by )?(?:an? |the )?(.+?)(?: mean)?[?.]?$/i;
 const ASKS_ABOUT_RELATION = / (?:of|for|between|in) /;
 const ASKS_ABOUT_ACRONYM = /stand for|abbreviation|short for/i;
 const ASKS_FOR_REASON = /^(?:why|how (?!m))|argument|reason/i;
 const LIST = /^(?:[^,]{1,25}, ){2}/;
+/** In "The keel, which stops the drift", the first words are the whole answer. */
+const ELABORATED_ANSWER =
+  /^((?:[^\s,]+ ){0,3}[^\s,]+)(?:, (?:which|who|because) | ?— ?| [-–] ).{20,}/;
 const LEADING_PREPOSITION = /^(?:in|at|on|from) /i;
 const OPEN_QUESTION = /\b(?:what|which|who|whom|when|where|why|how)\b/i;
-const DEPENDS_ON_PAGE = /\b(?:it|they|them|this|these|you|following|above)\b/i;
+const DEPENDS_ON_PAGE = /\b(?:it|they|them|this|these|you|we want|following|above)\b/i;
 
 type Card = { front: string; back: string; isTermCard: boolean; frontSentence: Sentence };
 
@@ -89,11 +96,11 @@ function isVocabularyWord(front: string): boolean {
 
 /** A long definition is a poor answer, so the card is turned round. */
 function askForTerm({ front, back, isTermCard }: Card, vocabulary: Vocabulary): FactMatch | null {
+  const label = isTermCard ? front : ASKS_FOR_DEFINITION.exec(front)?.[1];
   const isDefinition =
     countWords(back) >= MIN_DEFINITION_WORD_COUNT &&
-    !ASKS_ABOUT_RELATION.test(front) &&
+    !ASKS_ABOUT_RELATION.test(label ?? '') &&
     !LIST.test(back);
-  const label = isTermCard ? front : ASKS_FOR_DEFINITION.exec(front)?.[1];
   const term = isTermCard || isDefinition ? readLabelTerm(label, vocabulary) : null;
   return term && describeTerm({ term, text: back, score: SCORE }, vocabulary);
 }
@@ -107,7 +114,7 @@ function askForAnswer(
   if (!term || !isOpen || DEPENDS_ON_PAGE.test(front) || back.endsWith(':')) return null;
 
   const isLongAnswer = term.kind === 'phrase' || ASKS_FOR_REASON.test(front);
-  const longAnswerPool = LIST.test(back) ? 'listed answers' : 'worded answers';
+  const longAnswerPool = LIST.test(back) ? 'listed answers' : WORDED_ANSWER_POOL;
   return {
     term:
       /^who /i.test(front) && !isLongAnswer
@@ -125,7 +132,8 @@ function askForAnswer(
 }
 
 /** To "Where …?", both "In the liver" and "liver" are right. */
-function readAnswer(back: string, vocabulary: Vocabulary): Term | null {
+function readAnswer(fullBack: string, vocabulary: Vocabulary): Term | null {
+  const back = fullBack.replace(ELABORATED_ANSWER, '$1');
   if (countWords(back) > MAX_ANSWER_WORD_COUNT) return null;
 
   const bareTerm = LEADING_PREPOSITION.test(back)

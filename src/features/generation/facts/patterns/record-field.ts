@@ -1,11 +1,13 @@
 import type { FactPattern } from '@/features/generation/facts/fact';
-import { isPropertyLabel, readLabelTerm } from '@/features/generation/facts/label-term';
+import { isPropertyLabel, readParentTerm } from '@/features/generation/facts/label-term';
 import { askForPropertyValue, describeByProperty } from '@/features/generation/facts/property';
 import { isShortValue, readValueTerm } from '@/features/generation/facts/value-term';
 import { isBodyNode } from '@/features/generation/outline/build-outline';
 import { isOrganizingLabel, splitLabel } from '@/features/generation/outline/labels';
 
 const SCORE = 7;
+/** An instruction or a comparison is no property of the term above it. */
+const NOT_A_PROPERTY = / (?:that|this|these|the|your) |differen|similar/i;
 
 /** A field under the term that it belongs to: "Habitat: rivers" below "Otter". */
 export const matchRecordField: FactPattern = ({ node, index, text }, vocabulary) => {
@@ -14,16 +16,25 @@ export const matchRecordField: FactPattern = ({ node, index, text }, vocabulary)
   if (!field || parent?.pageIndex !== node.pageIndex) return [];
 
   const { label: attribute, description } = field;
-  if (isOrganizingLabel(attribute) || !isPropertyLabel(attribute, vocabulary)) return [];
+  if (
+    isOrganizingLabel(attribute) ||
+    NOT_A_PROPERTY.test(attribute) ||
+    !isPropertyLabel(attribute, vocabulary)
+  )
+    return [];
 
-  const subject = readLabelTerm(parent.label, vocabulary);
+  const subject = readParentTerm(parent, vocabulary);
   const value = readValueTerm(description, vocabulary);
   const hasSeveralValues = parent.children.some(
     (other) => other !== node && other.label === node.label,
   );
   if (!subject || !value || hasSeveralValues) return [];
 
-  const source = { relatedSpan: parent.sentences[0], quote: `${parent.label} – ${text}` };
+  const source = {
+    entry: parent,
+    relatedSpan: parent.sentences[0],
+    quote: `${parent.label} – ${text}`,
+  };
   if (isShortValue(description)) {
     const match = askForPropertyValue({ subject, attribute, value }, vocabulary);
     return [{ ...match, ...source, pool: `field ${attribute}` }];

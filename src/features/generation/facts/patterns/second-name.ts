@@ -1,7 +1,10 @@
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { listTermPhrases } from '@/features/generation/facts/term-phrases';
+import { isPluralNoun } from '@/features/generation/language/word';
 import { createTerm } from '@/features/generation/terms/create-term';
+import { isTechnicalTerm } from '@/features/generation/terms/technical-terms';
 import { isVagueTerm } from '@/features/generation/terms/vague-terms';
+import { listMentions } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 6.5;
 
@@ -11,7 +14,9 @@ export const matchSecondName: FactPattern = ({ text, words }, vocabulary) => {
 
   return listTermPhrases(words, 0, vocabulary).flatMap(({ term, range }): FactMatch[] => {
     const alias = words[range.end - 1]?.alias;
-    const secondName = alias ? createTerm(alias, vocabulary, { article: term.article }) : null;
+    const secondName = alias
+      ? createTerm(alias, vocabulary, { article: isPluralNoun(alias) ? '' : term.article })
+      : null;
     // In "the rate of flow, or flux," the synonym may belong to either noun.
     if (
       !secondName ||
@@ -23,7 +28,8 @@ export const matchSecondName: FactPattern = ({ text, words }, vocabulary) => {
 
     // In "a meeting, or summit," the "or" may offer a choice and no synonym.
     const isExplicit = /also (?:called|known|termed)|\baka\b/.test(text);
-    if (!isExplicit && !`${term.text}${alias}`.includes(' ')) return [];
+    const isGloss = term.text.includes(' ') && listMentions(vocabulary, secondName.key).length > 1;
+    if (!(isExplicit || isGloss) || !isTechnicalTerm(secondName)) return [];
 
     const firstName = `${term.article} ${term.midSentenceText}`.trim();
     const question = `What is another name for ${firstName}?`;

@@ -9,9 +9,10 @@ import {
 import { isUniqueDescription } from '@/features/generation/facts/uniqueness';
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
 import { askForSubject } from '@/features/generation/language/direct-question';
+import { findNounLemma } from '@/features/generation/language/lexicon';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import { isPassiveParticiple, isPastTense } from '@/features/generation/language/verb-forms';
-import { hasTag, isNoun, isOneOf, joinWords } from '@/features/generation/language/word';
+import { hasTag, isNoun, isOneOf, joinWords, type Word } from '@/features/generation/language/word';
 import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
 import { OCCUPATIONS_BY_VERB, PERSONAL_VERBS } from '@/features/generation/terms/name-lists';
@@ -21,10 +22,11 @@ import { isEstablishedTerm } from '@/features/generation/terms/vague-terms';
 const SCORES: Record<Specificity, number> = { unique: 8, defining: 7.5, descriptive: 6 };
 const HEDGE_PENALTY = 2.5;
 const NARRATIVE_PENALTY = 1.5;
+const SHORTHAND_PENALTY = 3;
 const PREDICATE_START_LENGTH = 6;
 const STATE_VERBS = createWordSet('is are was were has have had became');
 const DEFINING_PREDICATE =
-  /^(?:(?:occurs?|happens?|arises?|forms?|(?:is|are) formed) when|states that) /;
+  /^(?:(?:occurs?|happens?|arises?|forms?|(?:is|are) formed) when|(?:states|holds|says) that|describes how) /;
 /** Two clauses that could not be told apart: "… and the other end is tied". */
 const SECOND_SUBJECT = / and (?:the|an?|both) (?:(?!that|which|who)\w+ )+(?:is|are|was|were|must) /;
 const INDEFINITE_OBJECT = /^(?:that|an?|many|[a-z]+s)$/;
@@ -50,7 +52,8 @@ export const matchSubjectStatement: FactPattern = ({ clauses }, vocabulary) =>
     const penalty =
       getContextPenalty(words) +
       (isHedged ? HEDGE_PENALTY : 0) +
-      (isNarrative(clause, term) ? NARRATIVE_PENALTY : 0);
+      (isNarrative(clause, term) ? NARRATIVE_PENALTY : 0) +
+      (lacksAuxiliary(clause) ? SHORTHAND_PENALTY : 0);
     return [
       {
         term,
@@ -58,15 +61,22 @@ export const matchSubjectStatement: FactPattern = ({ clauses }, vocabulary) =>
         question: buildDirectQuestion(clause, term, specificity),
         specificity,
         score: SCORES[specificity] - penalty,
-        types: isHedged || isClassification || isNegated(words) ? ['mcq'] : undefined,
+        types: isHedged || isClassification ? ['mcq'] : listTypes(words, specificity),
       },
     ];
   });
 
+/** A negated statement can stay true of another term, and seldom singles out its own. */
+function listTypes(words: readonly Word[], specificity: Specificity): FactMatch['types'] {
+  if (!isNegated(words)) return undefined;
+  return specificity === 'defining' ? ['mcq', 'short'] : ['mcq'];
+}
+
 function getSpecificity(clause: Clause, term: Term): Specificity {
   const { words, verb, verbIndex } = clause;
   const predicateStart = words.slice(verbIndex, verbIndex + PREDICATE_START_LENGTH);
-  if (DEFINING_PREDICATE.test(joinWords(predicateStart))) return 'defining';
+  if (DEFINING_PREDICATE.test(joinWords(predicateStart)) && term.kind !== 'person')
+    return 'defining';
 
   const isRanked = isOneOf(verb, STATE_VERBS) && isUniqueDescription(predicateStart);
   return (isRanked || namesAuthor(clause, term)) && !isHedgedOrNegated(words)
@@ -103,7 +113,12 @@ function isPairOfAuthors(clause: Clause): boolean {
   return isPersonalVerb && /^[A-Z]\w+ and [A-Z]\w+$/.test(joinWords(getSubjectWords(clause)));
 }
 
-function inferGenus({ words, verb, verbIndex }: Clause): string | undefined {
+function inferGenus({ words, subject, verb, verbIndex }: Clause): string | undefined {
+  // A law that states something has an article or a longer name.
+  const isCitedAuthor = /^[A-Z][a-z]+ (?:state|claim|suggest|note)e?[sd] that /.test(
+    joinWords(words.slice(subject.start)),
+  );
+  if (isCitedAuthor && !findNounLemma(words[subject.start]?.text ?? '')) return 'person';
   if (!isOneOf(verb, COPULAS)) {
     return isOneOf(verb, PERSONAL_VERBS) ? 'person' : OCCUPATIONS_BY_VERB.get(verb.text);
   }
@@ -117,7 +132,7 @@ function hasComplement({ words, verb, verbIndex }: Clause): boolean {
 
 function buildDirectQuestion(
   clause: Clause,
-  { kind, isPlural }: Term,
+  { kind, classes, isPlural }: Term,
   specificity: Specificity,
 ): string | null {
   // "What is a reptile?" would ask for a definition, and not for the thing that is one.
@@ -125,10 +140,20 @@ function buildDirectQuestion(
     return null;
   // What acted in the past may be a people or an organisation, which "What" does not fit.
   if (kind !== 'person' && isPastTense(clause.verb)) return null;
-  return askForSubject(clause, { interrogative: kind === 'person' ? 'Who' : 'What', isPlural });
+  const isPerson = kind === 'person' || classes.join() === 'person';
+  return askForSubject(clause, { interrogative: isPerson ? 'Who' : 'What', isPlural });
 }
 
 /** "Miners needed a larger strike" tells a story; "Darwin proposed …" is a fact to learn. */
 function isNarrative({ verb }: Clause, { kind }: Term): boolean {
   return kind === 'concept' && (isPastTense(verb) || /^(?:was|were|had|did)$/.test(verb.text));
+}
+
+/** True for a passive in shorthand: "Treaty signed between …". */
+function lacksAuxiliary({ words, verb, verbIndex }: Clause): boolean {
+  return (
+    isPastTense(verb) &&
+    /^(?:to|between|into|as)$/.test(words[verbIndex + 1]?.text ?? '') &&
+    !/^(?:led|served)$/.test(verb.text)
+  );
 }

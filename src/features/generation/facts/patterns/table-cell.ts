@@ -14,13 +14,17 @@ export const matchTableCell: FactPattern = ({ node, index, text }, vocabulary) =
   const headers = node.kind === 'tableRow' ? findCellHeaders(node, index) : null;
   const subject = readLabelTerm(headers?.subject.text, vocabulary);
   const value = subject && readValueTerm(text, vocabulary);
-  if (!headers || !subject || !value) return [];
+  if (!headers || !subject || !value || /^[\d/.-]+$/.test(headers.attribute)) return [];
 
   const { attribute } = headers;
   const isAboutRow = headers.subject === node.sentences[0];
   const isDefinition = isDefinitionLabel(attribute) || (isAboutRow && node.sentences.length === 2);
   const description = isDefinition || attribute === '' ? text : `${attribute}: ${text}`;
-  const source = { relatedSpan: headers.subject, quote: `${subject.text} – ${description}` };
+  const source = {
+    entry: node,
+    relatedSpan: headers.subject,
+    quote: `${subject.text} – ${description}`,
+  };
 
   if ((isAboutRow || attribute !== '') && isShortValue(text)) {
     const match = askForPropertyValue({ subject, attribute, value }, vocabulary);

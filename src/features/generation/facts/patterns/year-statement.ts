@@ -11,9 +11,8 @@ import { isYear, listYears } from '@/features/generation/terms/dates';
 const DIRECT_SCORE = 7;
 const CLOZE_SCORE = 6;
 const MAX_QUESTION_LENGTH = 18;
-const STATISTIC =
-  /^as of | (?:was|were) [$£€]?\d|\d(?:,\d{3}|%| percent).* \d+(?:,\d{3}|%| percent)/i;
-const TIME_PREPOSITIONS = createWordSet('in of since until from to year');
+const STATISTIC = /^as of | (?:was|were) \d|[$£€]\d|\d(?:%| percent| times| \w+ per | [mb]illion)/i;
+const TIME_PREPOSITIONS = createWordSet('in of until from to year');
 
 /** A sentence that dates an event: "The Berlin Wall fell in 1989". */
 export const matchYearStatement: FactPattern = (sentence, vocabulary) => {
@@ -53,7 +52,10 @@ function followsTimeWord(precedingText: string): boolean {
 function askForYear(clause: Clause, year: string): string | null {
   const { words, subject } = clause;
   const phraseStart = words.length - 1 - year.split(' ').length;
-  const closesClause = subject.start === 0 && joinWords(words.slice(phraseStart)) === `in ${year}`;
+  const closesClause =
+    subject.start === 0 &&
+    !/^(?:early|late)$/.test(words[phraseStart - 1]?.text ?? '') &&
+    joinWords(words.slice(phraseStart)) === `in ${year}`;
   const opensClause = /^in (.+?),?$/i.exec(joinWords(words.slice(0, subject.start)))?.[1] === year;
   if (words.length > MAX_QUESTION_LENGTH || !(opensClause || closesClause)) return null;
 

@@ -1,0 +1,84 @@
+import { opensWithOpinion } from '@/features/generation/facts/genus';
+import type { Clause } from '@/features/generation/language/clause';
+import { readCoordinatedNounPhrase } from '@/features/generation/language/noun-phrase';
+import { hasRelativeClause } from '@/features/generation/language/phrase-form';
+import {
+  findWordIndex,
+  hasTag,
+  isComma,
+  isOneOf,
+  joinWords,
+  matchPhrase,
+  type Word,
+} from '@/features/generation/language/word';
+import {
+  COPULAS,
+  createWordSet,
+  FINITE_AUXILIARIES,
+} from '@/features/generation/language/word-lists';
+
+const DEFINING_VERBS = [
+  'is defined as',
+  'are defined as',
+  'can be defined as',
+  'refers to',
+  'refer to',
+  'is used to describe',
+  'is the term for',
+  'is the term given to',
+  'is a term referring to',
+  'denotes',
+  'means',
+];
+const CLAUSE_OPENERS = createWordSet('how what when where');
+const PRONOUN_GENUS = /^(?:one|those) (?:that|which|who|in which|where)/;
+/** "A gland" says what kind of thing it is; only "a gland that makes tears" says which. */
+const MIN_INDEFINITE_LENGTH = 6;
+const MIN_DEFINITE_LENGTH = 4;
+
+/** Returns the words after the verb of `clause`, where they define its subject. */
+export function readDefinition({ words, verb, verbIndex }: Clause): Word[] | null {
+  const verbEnd = matchPhrase(words, verbIndex, DEFINING_VERBS);
+  if (verbEnd === null && !isOneOf(verb, COPULAS)) return null;
+
+  const start = verbEnd ?? verbIndex + 1;
+  const end = findWordIndex(words, start, (_, index) => startsSecondPredicate(words, index));
+  const definition = words.slice(start, end);
+  if (verbEnd === null) return isDefining(definition) ? definition : null;
+
+  const isConsequence = /^(?:that|it|they)$/.test(definition[0]?.text ?? '');
+  return definition.length > 0 && !isConsequence ? definition : null;
+}
+
+function isDefining(definition: readonly Word[]): boolean {
+  const [firstWord, secondWord] = definition;
+  const minLength = firstWord?.text === 'the' ? MIN_DEFINITE_LENGTH : MIN_INDEFINITE_LENGTH;
+  if (definition.length < minLength) return false;
+
+  const text = joinWords(definition);
+  if (isOneOf(firstWord, CLAUSE_OPENERS) || PRONOUN_GENUS.test(text)) return true;
+
+  const genusStart = isComma(secondWord) ? 2 : Number(firstWord?.text === 'any');
+  const genus = readCoordinatedNounPhrase(definition, genusStart);
+  const qualifier = genus && definition[genus.end];
+  // The tagger takes the adjective of "is proportional to …" for a noun.
+  const isAdjective = /^\w+(?:al|ent) (?:to|on) /.test(text);
+  if (!qualifier || isAdjective || opensWithOpinion(definition)) return false;
+
+  const startsAction = qualifier.tag === 'CCONJ' && hasTag(definition[genus.end + 1], 'VERB');
+  return (
+    !startsAction && qualifier.tag !== 'PUNCT' && !/^(?:because|if|rather|so)$/.test(qualifier.text)
+  );
+}
+
+/** The "and is found …" of "X is a cell that … and is found …" is no part of the definition. */
+function startsSecondPredicate(words: readonly Word[], index: number): boolean {
+  if (words[index]?.text === '—') return true;
+
+  const conjunctionIndex = isComma(words[index]) ? index + 1 : index;
+  const conjunction = words[conjunctionIndex];
+  if (conjunction?.tag !== 'CCONJ' || !isOneOf(words[conjunctionIndex + 1], FINITE_AUXILIARIES)) {
+    return false;
+  }
+  return conjunction.text !== 'but' || !hasRelativeClause(words.slice(0, index));
+}

@@ -1,0 +1,25 @@
+import { describeTerm } from '@/features/generation/facts/description';
+import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import { getContextPenalty } from '@/features/generation/facts/self-contained';
+import { readExtendedNounPhrase } from '@/features/generation/language/noun-phrase';
+import { joinWords } from '@/features/generation/language/word';
+import { createTermFromWords } from '@/features/generation/terms/create-term';
+
+const SCORE = 8;
+const MIN_DEFINITION_LENGTH = 4;
+
+/** "Sailors define leeway as the sideways drift of a boat". */
+export const matchAttributedDefinition: FactPattern = ({ clauses }, vocabulary) =>
+  clauses.flatMap(({ words, verb, verbIndex }): FactMatch[] => {
+    const name = /^define[sd]?$/.test(verb.text)
+      ? readExtendedNounPhrase(words, verbIndex + 1)
+      : null;
+    if (!name || words[name.end]?.text !== 'as') return [];
+
+    const term = createTermFromWords(words.slice(name.start, name.end), vocabulary);
+    const definition = words.slice(name.end + 1).filter(({ text }) => !/^["“”]$/.test(text));
+    if (definition.length < MIN_DEFINITION_LENGTH) return [];
+
+    const score = SCORE - getContextPenalty(definition);
+    return [describeTerm({ term, text: joinWords(definition), score }, vocabulary)];
+  });

@@ -1,0 +1,72 @@
+import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import { getContextPenalty, isHedgedOrNegated } from '@/features/generation/facts/self-contained';
+import { isPartOfLongerPhrase, listTermPhrases } from '@/features/generation/facts/term-phrases';
+import {
+  canBeVerb,
+  isPastTense,
+  isThirdPersonSingular,
+} from '@/features/generation/language/verb-forms';
+import {
+  findWordIndex,
+  hasTag,
+  joinWords,
+  matchPhrase,
+  type Word,
+} from '@/features/generation/language/word';
+import { isTechnicalTerm } from '@/features/generation/terms/technical-terms';
+import type { Term } from '@/features/generation/terms/term';
+
+const SCORE = 6;
+const MIN_CLAUSE_LENGTH = 5;
+const SETTING_LINKS = [', in which', ', where', ', whereby', ', wherein', '— where'];
+/** After these verbs, "which" usually stands for the whole sentence before it. */
+const CONSEQUENCE_VERB =
+  /^(?:allow|cause|enable|explain|give|help|impl|increase|lead|make|mean|reduce|result|suggest)/;
+
+/** A term with a clause that explains it: "…on the keel, which stops sideways drift". */
+export const matchRelativeClause: FactPattern = ({ text, words }, vocabulary) => {
+  if (!/[,—] ?(?:in which|which|where)/.test(text)) return [];
+
+  return listTermPhrases(words, 0, vocabulary).flatMap(({ term, range }): FactMatch[] => {
+    const isLoneTerm =
+      !isPartOfLongerPhrase({ term, range }, words) && !hasTag(words[range.start - 1], 'CCONJ');
+    const settingStart = matchPhrase(words, range.end, SETTING_LINKS);
+    const start = settingStart ?? matchPhrase(words, range.end, [', which']);
+    if (start === null || !isLoneTerm) return [];
+
+    const clause = words.slice(
+      start,
+      findWordIndex(words, start, ({ text }) => text === ';'),
+    );
+    const isSetting = settingStart !== null;
+    const isExplanation = isSetting ? term.kind === 'concept' : isPredicateOf(clause, term);
+    if (!isExplanation || clause.length < MIN_CLAUSE_LENGTH || clause.some(dependsOnSentence))
+      return [];
+
+    const clue = joinWords(clause);
+    const [before, link] = isSetting ? ['In ', ', '] : ['', ' '];
+    return [
+      {
+        term,
+        clue,
+        question: null,
+        frame: { before, after: `${link}${clue}.`, takesArticle: true },
+        specificity:
+          isSetting && term.article !== 'the' && (isTechnicalTerm(term) || term.text.includes(' '))
+            ? 'defining'
+            : 'descriptive',
+        score: SCORE - getContextPenalty(clause),
+        types: isHedgedOrNegated(clause) ? ['mcq', 'short'] : undefined,
+      },
+    ];
+  });
+};
+
+function isPredicateOf([verb]: readonly Word[], { isPlural }: Term): boolean {
+  if (!verb || !canBeVerb(verb) || CONSEQUENCE_VERB.test(verb.text)) return false;
+  return isPastTense(verb) || isThirdPersonSingular(verb) !== isPlural;
+}
+
+function dependsOnSentence({ text }: Word): boolean {
+  return /^(?:,|even|he|her|him|his|she)$/.test(text);
+}

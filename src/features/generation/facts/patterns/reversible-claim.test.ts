@@ -1,0 +1,34 @@
+import { listMatches } from '@test/generation';
+
+import { matchReversibleClaim } from '@/features/generation/facts/patterns/reversible-claim';
+
+async function listReversals(text: string) {
+  const matches = await listMatches(matchReversibleClaim, text);
+  return matches.map(({ reversal }) => reversal?.text);
+}
+
+describe('matchReversibleClaim', () => {
+  it.each([
+    ['a comparative', 'Cork is lighter than water.', 'Cork is heavier than water.'],
+    [
+      'a verb',
+      'Ballast increases the stability of a hull.',
+      'Ballast decreases the stability of a hull.',
+    ],
+    [
+      '"more" before a plural',
+      'Schooners carry more sails than sloops.',
+      'Schooners carry fewer sails than sloops.',
+    ],
+  ])('reverses %s', async (_, text, expectedStatement) => {
+    expect(await listReversals(text)).toEqual([expectedStatement]);
+  });
+
+  it.each([
+    ['a hedge', 'Cork is usually lighter than water.'],
+    ['a negation', 'Cork is not lighter than air.'],
+    ['two words to reverse', 'Ballast increases stability and decreases speed.'],
+  ])('ignores a claim with %s', async (_, text) => {
+    expect(await listReversals(text)).toEqual([]);
+  });
+});

@@ -1,0 +1,58 @@
+import { cutWords, describeSwap } from '@/features/generation/facts/cloze';
+import type { FactMatch, FactPattern, FalseStatement } from '@/features/generation/facts/fact';
+import { getContextPenalty, isHedgedOrNegated } from '@/features/generation/facts/self-contained';
+import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
+import { isNounPhrase } from '@/features/generation/language/noun-phrase';
+import { findOpposite } from '@/features/generation/language/opposites';
+import { capitalizeText } from '@/features/generation/language/text';
+import { isOneOf, isPluralNoun, joinWords } from '@/features/generation/language/word';
+import { createWordSet } from '@/features/generation/language/word-lists';
+import { createTermFromWords } from '@/features/generation/terms/create-term';
+import { isEstablishedTerm } from '@/features/generation/terms/vague-terms';
+
+const SCORE = 6.5;
+/** With one of these, the reversed statement could still be true. */
+const QUALIFYING_WORDS = createWordSet('as because but either only or since so until whether');
+
+/** A claim that one word turns into its opposite: "Cork is lighter than water". */
+export const matchReversibleClaim: FactPattern = ({ clauses }, vocabulary) =>
+  clauses.flatMap((clause): FactMatch[] => {
+    const { words, subject } = clause;
+    const reversal = subject.start === 0 && swapOpposite(clause);
+    if (!reversal || !isPlainClaim(clause)) return [];
+
+    const term = createTermFromWords(getSubjectWords(clause), vocabulary);
+    if (!isEstablishedTerm(term, vocabulary) || term.kind === 'person') return [];
+    return [
+      {
+        term,
+        ...cutWords(words, subject),
+        specificity: 'descriptive',
+        score: SCORE - getContextPenalty(words),
+        types: ['tf'],
+        reversal,
+      },
+    ];
+  });
+
+function isPlainClaim(clause: Clause): boolean {
+  return (
+    isNounPhrase(getSubjectWords(clause)) &&
+    !isHedgedOrNegated(clause.words) &&
+    !clause.words.some((word) => word.tag === 'PUNCT' || isOneOf(word, QUALIFYING_WORDS))
+  );
+}
+
+function swapOpposite({ words, verbIndex }: Clause): FalseStatement | null {
+  const [word, ...otherWords] = words.slice(verbIndex).filter(({ text }) => findOpposite(text));
+  if (!word || otherWords.length > 0) return null;
+
+  const isBeforePlural = isPluralNoun(words[words.indexOf(word) + 1]?.text ?? '');
+  const opposite =
+    word.text === 'more' && isBeforePlural ? 'fewer' : (findOpposite(word.text) ?? '');
+  const statement = words.map((other) => (other === word ? { ...word, text: opposite } : other));
+  return {
+    text: `${capitalizeText(joinWords(statement))}.`,
+    change: describeSwap(word.text, opposite),
+  };
+}

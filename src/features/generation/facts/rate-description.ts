@@ -1,0 +1,80 @@
+import type { NoteSentence } from '@/features/generation/analyze-notes';
+import { measureInformation } from '@/features/generation/facts/clue-information';
+import type { Fact } from '@/features/generation/facts/fact';
+import {
+  getImportance,
+  type Importance,
+  type NotesProfile,
+} from '@/features/generation/facts/notes-profile';
+import { listYears } from '@/features/generation/terms/dates';
+import { isProperName } from '@/features/generation/terms/term';
+import { isBackReference } from '@/features/generation/terms/vague-terms';
+
+type Setting = 'factList' | 'bullet' | 'prose';
+
+const IMPORTANCE_SCORES: Record<'prose' | 'factList', Record<Importance, number>> = {
+  prose: { key: 1, technical: 0.3, recurring: -1.2, pervasive: -2.2, incidental: -4 },
+  factList: { key: 0.8, technical: 0.2, recurring: 0, pervasive: -1.5, incidental: 0 },
+};
+/** How much a clue must say, in the units of `measureInformation`. */
+const MIN_INFORMATION: Record<Setting, number> = { factList: 2, bullet: 3, prose: 4 };
+const MIN_CLAIM_INFORMATION = 2;
+const PENALTY_PER_MISSING_WORD = 2;
+const ANECDOTE_PENALTY = 3;
+const EXAMPLE_OPENING =
+  /^(?:For (?:example|instance)|(?:Now,? )?(?:Imagine|Suppose|Consider|Say)) /i;
+const EXAMPLE_SENTENCE_COUNT = 3;
+const ACHIEVEMENT =
+  /\b(?:argu|coin|defin|develop|discover|establish|formulat|found|hypothesi[sz]|introduc|invent|paint|propos|publish)(?:ed|es|s)\b|\b(?:wrote|led|first|showed that)\b|“|\d{4}/;
+
+/** A description is worth asking when its term matters and its clue says enough to identify it. */
+export function rateDescription(fact: Fact, profile: NotesProfile): number {
+  const setting = getSetting(fact, profile);
+  const importance = getImportanceInContext(fact, profile);
+  // A claim that is asked whole shows its term, so the rest of it need not identify the term.
+  const isAskedWhole = fact.isDenial === true || fact.reversal !== undefined;
+  const minInformation = isAskedWhole ? MIN_CLAIM_INFORMATION : MIN_INFORMATION[setting];
+  const missingInformation = minInformation - measureInformation(fact, profile);
+  const scores = IMPORTANCE_SCORES[profile.isFactList ? 'factList' : 'prose'];
+  return (
+    scores[importance] -
+    Math.max(0, missingInformation) * PENALTY_PER_MISSING_WORD -
+    (setting !== 'factList' && isAnecdote(fact) ? ANECDOTE_PENALTY : 0)
+  );
+}
+
+function getSetting({ sentence }: Fact, { isFactList }: NotesProfile): Setting {
+  if (isFactList) return 'factList';
+  return sentence.node.kind === 'listItem' ? 'bullet' : 'prose';
+}
+
+function getImportanceInContext(fact: Fact, profile: NotesProfile): Importance {
+  const { term, clue, sentence } = fact;
+  // Where or to whom a dated event happened is worth knowing, however rarely the name recurs.
+  const importance = getImportance(term, profile);
+  if (isProperName(term) && importance === 'incidental' && listYears(clue).length > 0)
+    return 'technical';
+  if (isBackReference(term) && !profile.isFactList) return 'incidental';
+  if (importance !== 'recurring' && importance !== 'technical') return importance;
+
+  // "The market price" recurs because a worked example follows it, not because it is a term.
+  const isRunningExample =
+    importance === 'recurring' && term.article === 'the' && getSetting(fact, profile) === 'prose';
+  return isRunningExample || (term.article === 'the' && continuesExample(sentence))
+    ? 'incidental'
+    : importance;
+}
+
+function continuesExample({ node, index }: NoteSentence): boolean {
+  return node.sentences
+    .slice(Math.max(0, index - EXAMPLE_SENTENCE_COUNT), index)
+    .some(({ text }) => EXAMPLE_OPENING.test(text.replace(',', '')));
+}
+
+/** A teacher asks what a person is known for, and not what happened to them or what things cost. */
+function isAnecdote({ term, clue, entry }: Fact): boolean {
+  if (/[$£€]\d|\d%.* \d{4}/.test(clue)) return true;
+  return (
+    term.kind === 'person' && !entry && !ACHIEVEMENT.test(clue) && !/ [A-Z]\w+ [A-Z]/.test(clue)
+  );
+}

@@ -1,0 +1,89 @@
+import { findMainVerbIndex } from '@/features/generation/language/main-verb';
+import { readCoordinatedNounPhrase } from '@/features/generation/language/noun-phrase';
+import {
+  hasRelativeClause,
+  isGerundPhrase,
+  isQualifiedNounPhrase,
+} from '@/features/generation/language/phrase-form';
+import {
+  findWordIndex,
+  hasTag,
+  isComma,
+  isOneOf,
+  isPluralNoun,
+  matchPhrase,
+  type Word,
+} from '@/features/generation/language/word';
+import { ARTICLES, RELATIVE_WORDS } from '@/features/generation/language/word-lists';
+
+/** The words that explain the noun phrase before them. */
+export type Apposition = {
+  words: Word[];
+  /** Null where the words can explain a noun of either number. */
+  isPlural: boolean | null;
+  /** True after "meaning that", where the words are a statement and no noun phrase. */
+  isClause: boolean;
+};
+
+const MIN_LENGTH = 5;
+const MAX_EXAMPLE_LIST_LENGTH = 10;
+const MEANING_LINKS = ['which means that it is', 'which means that', 'meaning that', 'meaning'];
+const IDENTITY_LINKS = ['which is defined as', 'which is', 'which are', 'that is ,', 'literally'];
+
+/** Reads what follows the comma, dash or colon at `markIndex`: "a layer of rock that holds water". */
+export function readApposition(sentence: readonly Word[], markIndex: number): Apposition | null {
+  const mark = sentence[markIndex]?.text;
+  if (mark !== ',' && mark !== '—' && mark !== ':') return null;
+
+  const meaningStart = matchPhrase(sentence, markIndex + 1, MEANING_LINKS);
+  const identityStart = matchPhrase(sentence, markIndex + 1, IDENTITY_LINKS);
+  const start =
+    meaningStart ?? identityStart ?? matchPhrase(sentence, markIndex + 1, ['or']) ?? markIndex + 1;
+  const end = findAppositionEnd(sentence, start);
+  const words = sentence.slice(start, end);
+  if (words.length < MIN_LENGTH || continuesAsList(sentence.slice(end), words)) return null;
+  if (meaningStart !== null) return { words, isPlural: null, isClause: true };
+
+  const isGloss =
+    (mark === '—' && isGerundPhrase(words)) ||
+    (identityStart !== null && isQualifiedNounPhrase(words));
+  if (isGloss) return { words, isPlural: null, isClause: false };
+  return readQualifiedNounPhrase(words, end === sentence.length);
+}
+
+/** The commas after "such as" belong to the apposition's own list of examples. */
+function findAppositionEnd(words: readonly Word[], start: number): number {
+  const end = findWordIndex(words, start, (word) => ',;—'.includes(word.text));
+  const listsExamples = words
+    .slice(start, end)
+    .some((word) => word.text === 'like' || word.text === 'such');
+  return listsExamples && words.length - end <= MAX_EXAMPLE_LIST_LENGTH ? words.length : end;
+}
+
+function continuesAsList(
+  [mark, nextWord, wordAfterNext]: readonly Word[],
+  words: readonly Word[],
+): boolean {
+  if (!isComma(mark)) return false;
+  const nextItemStart =
+    nextWord?.text === 'and' && !hasRelativeClause(words) ? wordAfterNext : nextWord;
+  return (
+    hasTag(nextItemStart, 'NOUN', 'PROPN', 'ADJ') || /^(?:an?|or)$/.test(nextItemStart?.text ?? '')
+  );
+}
+
+/** Accepts "a layer of rock" and "cells that …", which say more than a bare noun phrase. */
+function readQualifiedNounPhrase(words: Word[], endsSentence: boolean): Apposition | null {
+  const genus = readCoordinatedNounPhrase(words);
+  const qualifier = genus && words[genus.end];
+  if (!genus || !qualifier || qualifier.tag === 'CCONJ' || findMainVerbIndex(words) !== null) {
+    return null;
+  }
+
+  const isPlural = isPluralNoun(words[genus.end - 1]?.text ?? '');
+  // A bare plural could be the next item of a list, but no list ends without "and".
+  const isMarked =
+    isOneOf(words[0], ARTICLES) ||
+    (isPlural && (endsSentence || isOneOf(qualifier, RELATIVE_WORDS)));
+  return isMarked ? { words, isPlural, isClause: false } : null;
+}

@@ -1,0 +1,29 @@
+import { generateRound } from '@test/generation';
+
+const GLOSSARY = `- Spit: a ridge of sand that grows out from the shore
+- Tombolo: a bar of shingle that joins an island to the mainland
+- Lagoon: a shallow pool cut off from the open sea
+`;
+
+async function listPrompts(text: string) {
+  const round = await generateRound(text, { count: 30 });
+  return round.map(({ prompt }) => prompt).join('\n');
+}
+
+describe('buildCandidate', () => {
+  it('asks a cleanly written entry', async () => {
+    expect(await listPrompts(`${GLOSSARY}- Dune: a mound that forms behind a beach`)).toContain(
+      'mound',
+    );
+  });
+
+  it.each([
+    ['a misspelt word', '- Dune: a mound that forms behnid a beach', 'mound'],
+    ['a slip of the pen', '- Dune: mound at the of back, seen at at low tide; grassy', 'mound'],
+    ['an event that has two dates', '1850: The pier burns down\n1902: The pier burns down', 'pier'],
+    ['a list about the course', '# Homework\n- Fieldwork: a survey of the local beach', 'survey'],
+    ['a contents list', '- [Dune: a mound behind a beach](#dune)', 'mound'],
+  ])('leaves out a line with %s', async (_, line, word) => {
+    expect(await listPrompts(GLOSSARY + line)).not.toContain(word);
+  });
+});

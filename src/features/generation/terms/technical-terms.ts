@@ -1,0 +1,37 @@
+import { findNounLemma, isCommonWord, isKnownWord } from '@/features/generation/language/lexicon';
+import { isAcronym, isContentWord, splitWords } from '@/features/generation/language/text';
+import { UNLISTED_COMMON_WORDS } from '@/features/generation/language/word-lists';
+import type { Term } from '@/features/generation/terms/term';
+import { getHeadNoun } from '@/features/generation/terms/term-classes';
+
+/** "Bell-shaped hull" and "coiled rope" describe a thing and do not name it. */
+const DESCRIPTIVE_MODIFIER = /(?:ed|ing|like|er|est) /;
+/** Endings that science and scholarship took from Greek and Latin. */
+const LEARNED_ENDING = /...(?:ane|in|gen|[ao]se|is|yte|ism|some|ide|ule|ron|um|us|ae?|i)s?$/;
+
+/** Tells whether a term has a rare word or is a fixed compound, which everyday phrases are not. */
+export function isTechnicalTerm({ text }: Pick<Term, 'text'>): boolean {
+  return isAcronym(text) || isListedCompound(text) || splitWords(text).some(isRareWord);
+}
+
+/** A stricter test, for a term that the notes do nothing to single out. */
+export function isUnmistakableTerm({ text }: Term): boolean {
+  if (isListedCompound(text)) return splitWords(text).some(isRareWord);
+
+  const head = getHeadNoun(text);
+  const isLearnedWord = isRareWord(head) && (!isKnownWord(head) || LEARNED_ENDING.test(head));
+  return isLearnedWord && !DESCRIPTIVE_MODIFIER.test(text) && /^[A-Za-z][a-z ]+$/.test(text);
+}
+
+export function isRareWord(word: string): boolean {
+  return (
+    word.length > 3 &&
+    isContentWord(word) &&
+    !isCommonWord(word) &&
+    !UNLISTED_COMMON_WORDS.has(word.toLowerCase())
+  );
+}
+
+function isListedCompound(text: string): boolean {
+  return text.includes(' ') && findNounLemma(text) !== undefined;
+}

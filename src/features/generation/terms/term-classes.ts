@@ -1,0 +1,54 @@
+import { intersection, memoize } from 'es-toolkit';
+
+import { findNounLemma, hasTrait, listNounClasses } from '@/features/generation/language/lexicon';
+import { createWordSet } from '@/features/generation/language/word-lists';
+import type { Term, TermClass } from '@/features/generation/terms/term';
+
+const PROCESS_ENDING = /...(?:tion|sion|sis|ing)$/;
+/** These open definitions of every sort of thing. */
+const EMPTY_GENUS_NOUNS = createWordSet(
+  'collection concept example group name one part result series set term thing way word',
+);
+
+/** The lexicon lists a word's everyday senses, so the genus that the notes give it comes first. */
+export function listTermClasses(text: string, genus = ''): TermClass[] {
+  const ownClasses = listOwnClasses(text);
+  const genusClasses = EMPTY_GENUS_NOUNS.has(genus) ? [] : listNounClasses(genus);
+  if (genusClasses.length === 0 || ownClasses.includes('adjective')) return ownClasses;
+
+  const sharedClasses = intersection(ownClasses, genusClasses);
+  return sharedClasses.length > 0 ? sharedClasses : genusClasses;
+}
+
+/** True when both terms are classified and have no class in common. */
+export function haveDifferentClasses(first: Term, second: Term): boolean {
+  return first.classes.length > 0 && second.classes.length > 0 && !haveSharedClass(first, second);
+}
+
+export function haveSharedClass(first: Term, second: Term): boolean {
+  return first.classes.some((termClass) => second.classes.includes(termClass));
+}
+
+/** "Rate of erosion" gives "rate", and "tidal range" gives "range". */
+export const getHeadNoun = memoize((text: string): string => {
+  const [headPhrase = text] = text.split(' of ', 1);
+  return headPhrase.slice(headPhrase.lastIndexOf(' ') + 1);
+});
+
+export function namesProcess(text: string): boolean {
+  return PROCESS_ENDING.test(getHeadNoun(text));
+}
+
+const listOwnClasses = memoize((text: string): TermClass[] => {
+  const head = getHeadNoun(text).replace(/^.*-/, '');
+  const nounClasses = listNounClasses(findNounLemma(text) ? text : head);
+  if (nounClasses.length > 0) return nounClasses;
+  if (namesProcess(text)) return ['process'];
+  return hasTrait(head, 'adjective') ? ['adjective'] : [];
+});
+
+/** Returns `term` as a member of `genus`, which its definition gives. */
+export function applyGenus(term: Term, genus: string | undefined): Term {
+  if (!genus || EMPTY_GENUS_NOUNS.has(genus)) return term;
+  return { ...term, category: term.category ?? genus, classes: listTermClasses(term.text, genus) };
+}
