@@ -20,7 +20,7 @@ const CONSEQUENCE = /(?: ?(?:→|⇒|[-=]+>)|, i\.e\.).*/;
 /** A table cell can hold several sentences or bullets. */
 const FURTHER_POINTS = /(?<=.{12}[\w)]{3})(?:\. +[-•A-Z]| [-•] [A-Z]).*/;
 const ELABORATION =
-  /[;:] | [-–] | ?—|, (?:which|including|also|either|such as|so|(?<! not .*)but|where|while|because|usually|e\.g|\w+ed (?:in|by))\b| \(/;
+  /[;:] | [-–] | ?—|, (?:which|including|also|either|such as|so|(?<! not .*)but|where|while|because|usually|e\.g|\w+ed (?:in|by))\b| \([^()]*\)(?=$|[,.;])/;
 const MAX_UNTRIMMED_WORD_COUNT = 16;
 const MIN_TRIMMED_LENGTH = 50;
 

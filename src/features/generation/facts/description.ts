@@ -4,6 +4,7 @@ import { shortenDescription } from '@/features/generation/facts/clean-text';
 import type { FactMatch } from '@/features/generation/facts/fact';
 import { findGenus } from '@/features/generation/facts/genus';
 import { DISQUALIFYING_PENALTY } from '@/features/generation/facts/self-contained';
+import { findMainVerbIndex } from '@/features/generation/language/main-verb';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
   hasPresentTenseVerb,
@@ -21,12 +22,17 @@ import {
   getPhraseKey,
   isAcronym,
   quoteText,
+  splitWords,
   trimFinalPunctuation,
 } from '@/features/generation/language/text';
 import { joinWords, type Word } from '@/features/generation/language/word';
 import { applyMidSentenceCase } from '@/features/generation/terms/create-term';
 import { listYears } from '@/features/generation/terms/dates';
-import { isTechnicalTerm, isUnmistakableTerm } from '@/features/generation/terms/technical-terms';
+import {
+  isRareWord,
+  isTechnicalTerm,
+  isUnmistakableTerm,
+} from '@/features/generation/terms/technical-terms';
 import { isProperName, type Term, type TermKind } from '@/features/generation/terms/term';
 import { applyGenus } from '@/features/generation/terms/term-classes';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
@@ -47,11 +53,11 @@ const RESTATED_SUBJECT = /^(.{0,60}?) ?\b(?:is|are|means(?: that)?|refers to) (?
 const PRONOUN_OR_SYMBOL = /^(?:|it|they|this|that|these|[, ]*\w,)$/i;
 const PAGE_REFERENCES = [
   /\b(?:as follows|the following|figure|see \w+|same as|another (?:word|name)|link to|these)\b/i,
-  /\b(?:on|of|to|in|for|with) (?:this|that)\b/i,
+  /\b(?:at|on|of|to|in|for|with) (?:this|that)\b| this$/i,
   /^(?:e\.?g|i\.e|ex|for example|this|also|and|or|but|yes|(?:al)?though|try|he|she)\b/i,
   /^(?:z\. ?B|p\. ?e[jx])\./i, // "e.g." in German, Spanish and French
   /^\(|(?:above|below|\?)$/,
-  /^(?:who|what|how) (?:is|are|do|does) | vs?\. /i, // a question or a contrast to think about
+  /^(?:who|what|how) (?:is|are|do|does) | vs?\.? /i, // a question or a contrast to think about
   /\d.*,.*\d.*,.*\d.*,.*\d/, // the figures of an example
   /: .*: .*: /,
   / (?:that|which) (?:when|if) \w+ed [^,]*$/, // cut off before its verb
@@ -119,15 +125,17 @@ function createRemark({ term, text, words, score }: ParsedDescription): FactMatc
     words.length === 0 ||
     directQuestion !== null ||
     (readNounPhrase(words, 0) !== null && !hasPresentTenseVerb(words));
+  const hasRareWord = splitWords(term.text).some((word) => isRareWord(word) && !isAcronym(word));
   const isRecallable = hasFixedWording(term) && isPhrase && !isBrief && !SEVERAL_POINTS.test(text);
   const opening = QUESTION_OPENINGS[term.kind] ?? 'Which term matches';
   return {
     term,
     clue: text,
     question: directQuestion ?? `${opening} ${quotedText}?`,
-    frame: isBrief
-      ? null
-      : { before: `${quotedText} describes “`, after: '”.', takesArticle: false },
+    frame:
+      isBrief || !(isPhrase || hasRareWord)
+        ? null
+        : { before: `${quotedText} describes “`, after: '”.', takesArticle: false },
     specificity: 'defining',
     score: score - (isBrief && !directQuestion ? BRIEF_REMARK_PENALTY : REMARK_PENALTY),
     types: isRecallable ? undefined : ['mcq', 'tf'],
@@ -164,7 +172,8 @@ function isDefinition(words: readonly Word[]): boolean {
   // "The newer version" continues the entry before it, and "the more the merrier" is a sentence.
   const isElliptical = /^the /i.test(text) && readNounPhrase(words, 0)?.end === words.length;
   const isCorrelative = /^the (?:more|less|\w+er) the /i.test(text);
-  return !isElliptical && !isCorrelative && !hasPresentTenseVerb(words);
+  const isEvent = isPastPredicate(words.slice(findMainVerbIndex(words) ?? words.length));
+  return !isElliptical && !isCorrelative && !isEvent && !hasPresentTenseVerb(words);
 }
 
 /** "Valve: A valve is a flap …" and "Valve: It is a flap …" both give "a flap …". */

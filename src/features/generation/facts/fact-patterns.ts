@@ -9,7 +9,6 @@ import { matchClozeCard } from '@/features/generation/facts/patterns/cloze-card'
 import { matchCopularDefinition } from '@/features/generation/facts/patterns/copular-definition';
 import { matchCountedList } from '@/features/generation/facts/patterns/counted-list';
 import { matchDatedEvent } from '@/features/generation/facts/patterns/dated-event';
-import { matchDenial } from '@/features/generation/facts/patterns/denial';
 import { matchEmphasizedTerm } from '@/features/generation/facts/patterns/emphasized-term';
 import { matchExplainedAdjective } from '@/features/generation/facts/patterns/explained-adjective';
 import { matchForeignYear } from '@/features/generation/facts/patterns/foreign-year';
@@ -22,6 +21,7 @@ import { matchNamedTerm } from '@/features/generation/facts/patterns/named-term'
 import { matchNestedDefinition } from '@/features/generation/facts/patterns/nested-definition';
 import { matchOpeningTerm } from '@/features/generation/facts/patterns/opening-term';
 import { matchPassiveAuthor } from '@/features/generation/facts/patterns/passive-author';
+import { matchPlainClaim } from '@/features/generation/facts/patterns/plain-claim';
 import { matchPredicateTerm } from '@/features/generation/facts/patterns/predicate-term';
 import { matchQuantityStatement } from '@/features/generation/facts/patterns/quantity-statement';
 import { matchQuestionAndAnswer } from '@/features/generation/facts/patterns/question-and-answer';
@@ -72,7 +72,7 @@ export const SENTENCE_PATTERNS: readonly FactPattern[] = [
 export const FALLBACK_PATTERNS: readonly FactPattern[] = [
   matchSubjectStatement,
   matchReversibleClaim,
-  matchDenial,
+  matchPlainClaim,
   matchRelativeClause,
   matchOpeningTerm,
   matchPredicateTerm,

@@ -37,10 +37,8 @@ export type FactMatch = {
   score: number;
   /** The types that suit the fact. The default is all. */
   types?: readonly QuestionType[];
-  /** The opposite of the statement. Without it, a false statement swaps the term for another. */
-  reversal?: FalseStatement;
-  /** The statement is never made false. */
-  isDenial?: boolean;
+  /** The statement keeps its term. It is stated as it is or, where there is one, as its reversal. */
+  claim?: { reversal: FalseStatement | null; isPredictable: boolean };
   /** The clue tells its term from the others of its own list or table, and from nothing else. */
   isRemark?: boolean;
   /** The bullet, heading or table row that names the term. The entries beside it are its peers. */

@@ -14,8 +14,9 @@ import { getHeadNoun } from '@/features/generation/terms/term-classes';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const MIN_STANDALONE_WORD_COUNT = 6;
-const UNKNOWN_ATTRIBUTE_PENALTY = 1;
+const UNKNOWN_ATTRIBUTE_PENALTY = 1.5;
 const EXAMPLE_HEADER = /^(?:\w+ )?examples?$/i;
+const PASSIVE_HEADER = /^(?:\w+ed|found|made|best) (?:by|for|in|of|on|to|when)$/i;
 const VERB_HEADER = /^(?:answer|contain|include|involve|measure|need|produce|provide|require)s$/i;
 
 /** Asks for the short value of a column or field: "What is the currency of Peru?". */
@@ -67,6 +68,9 @@ export function describeByProperty(
     const link =
       isPluralNoun(attribute) && remark.clue.includes(',') ? 'are examples' : 'is an example';
     return { ...remark, question: `${value} ${link} of which of these?`, types: ['mcq'] };
+  }
+  if (PASSIVE_HEADER.test(attribute)) {
+    return askByPredicate(remark, `is ${attribute.toLowerCase()} ${value}`);
   }
   if (VERB_HEADER.test(attribute)) {
     return askByPredicate(remark, `${attribute.toLowerCase()} ${value}`);

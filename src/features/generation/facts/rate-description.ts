@@ -18,7 +18,7 @@ const IMPORTANCE_SCORES: Record<'prose' | 'factList', Record<Importance, number>
 };
 /** How much a clue must say, in the units of `measureInformation`. */
 const MIN_INFORMATION: Record<Setting, number> = { factList: 2, bullet: 3, prose: 4 };
-const MIN_CLAIM_INFORMATION = 2;
+const MIN_CLAIM_INFORMATION = 3;
 const PENALTY_PER_MISSING_WORD = 2;
 const ANECDOTE_PENALTY = 3;
 const EXAMPLE_OPENING =
@@ -32,8 +32,10 @@ export function rateDescription(fact: Fact, profile: NotesProfile): number {
   const setting = getSetting(fact, profile);
   const importance = getImportanceInContext(fact, profile);
   // A claim that is asked whole shows its term, so the rest of it need not identify the term.
-  const isAskedWhole = fact.isDenial === true || fact.reversal !== undefined;
-  const minInformation = isAskedWhole ? MIN_CLAIM_INFORMATION : MIN_INFORMATION[setting];
+  const minInformation = Math.min(
+    MIN_INFORMATION[setting],
+    fact.claim ? MIN_CLAIM_INFORMATION : Infinity,
+  );
   const missingInformation = minInformation - measureInformation(fact, profile);
   const scores = IMPORTANCE_SCORES[profile.isFactList ? 'factList' : 'prose'];
   return (

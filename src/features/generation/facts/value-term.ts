@@ -1,6 +1,7 @@
 import type { FactMatch } from '@/features/generation/facts/fact';
 import { countWords, quoteText, trimFinalPunctuation } from '@/features/generation/language/text';
 import { createPhraseTerm, createTermFromLabel } from '@/features/generation/terms/create-term';
+import { isDate } from '@/features/generation/terms/dates';
 import type { Term } from '@/features/generation/terms/term';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
@@ -21,7 +22,8 @@ export function readValueTerm(text: string, vocabulary: Vocabulary): Term | null
   if (EMPTY_VALUE.test(value)) return null;
 
   const namesOneThing =
-    countWords(value) <= MAX_NAMED_ANSWER_WORD_COUNT && !/, |、|^to /i.test(value);
+    isDate(value) ||
+    (countWords(value) <= MAX_NAMED_ANSWER_WORD_COUNT && !/, |、|^to /i.test(value));
   return namesOneThing
     ? createTermFromLabel(value, vocabulary)
     : createPhraseTerm(value, vocabulary);

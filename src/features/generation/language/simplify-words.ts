@@ -1,3 +1,4 @@
+import { hasTrait } from '@/features/generation/language/lexicon';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import { isAcronym, isCapitalized } from '@/features/generation/language/text';
 import {
@@ -82,7 +83,14 @@ function separatesAdjectives(words: readonly Word[], index: number): boolean {
 function findContentStart(words: readonly Word[]): number {
   const commaIndex = words.findIndex(isComma);
   if (commaIndex > 0 && isDiscourseMarker(words.slice(0, commaIndex))) return commaIndex + 1;
+  if (opensWithOutlineLetter(words)) return 1;
   return matchPhrase(words, 0, LEAD_INS) ?? 0;
+}
+
+/** True for "C. Rigging is …", but not for "C. Darwin was …". */
+function opensWithOutlineLetter([letter, word]: readonly Word[]): boolean {
+  if (!letter || !word || !/^[A-H]\.$/.test(letter.text)) return false;
+  return /^[A-Z][a-z]/.test(word.text) && !hasTrait(word.text, 'personName');
 }
 
 function isDiscourseMarker(words: readonly Word[]): boolean {

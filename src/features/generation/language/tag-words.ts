@@ -15,6 +15,8 @@ export const loadTagger = once((): WinkMethods => {
   return createTagger(require('wink-eng-lite-web-model'), ['pos']);
 });
 
+const loadEmptyDocument = once(() => loadTagger().readDoc(''));
+
 /** Tags an English sentence or phrase. Text too long to be asked about gives no words. */
 export function tagWords(text: string, maxLength = MAX_TEXT_LENGTH): Word[] {
   if (text.length > maxLength || OVERLONG_WORD.test(text)) return [];
@@ -57,6 +59,11 @@ export function getVerbLemma(verb: string): string {
 export const isKnownVerb = memoize(
   (baseForm: string): boolean => tagWords(`they ${baseForm} it`)[1]?.tag === 'VERB',
 );
+
+/** Tells whether the tagger's vocabulary, which has irregular forms and function words, lists `word`. */
+export function isInTaggerVocabulary(word: string): boolean {
+  return !loadEmptyDocument().isOOV(word);
+}
 
 function createWord(text: string, tag: PartOfSpeech | undefined, hasLeadingSpace: boolean): Word {
   return {

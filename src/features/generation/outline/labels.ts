@@ -25,7 +25,7 @@ const MAX_LABEL_WORD_COUNT = 8;
 /** Words that organise notes and name nothing in the subject. */
 const ORGANIZING_WORDS = createWordSet(`
   additional admin agenda aim also analogy answer appendix article aside assignment author
-  background basic bibliography bonus case caution chapter cheat comment common concept conclusion
+  background basic bibliography bonus case caution chapter cheat comment common concept conclusion consider
   content copyright course date day deadline def definition demo description detail diagram due eg
   email essay etc ex exam example exercise explanation extra fact fig figure final friday further
   general glossary goal hint homework idea ie image important info instance instructor intro
@@ -33,7 +33,7 @@ const ORGANIZING_WORDS = createWordSet(`
   module monday nb next note objective observation option outline overview page paragraph part
   point practice preface problem ps question quick quiz quote reading reason recall recap
   reference related remark remember reminder required resource result review revision rule section
-  see sheet short slide solution source step study subtitle summary syntax table tag takeaway term
+  see sheet short slide solution source start step study subtitle summary syntax table tag takeaway term
   terminology thing thursday tip title tldr todo tool topic tuesday unit update usage video
   vocabulary warning wednesday week
 `);

@@ -15,7 +15,10 @@ type TableLayout =
   | 'listColumns';
 
 const MAX_ROW_LABEL_WORD_COUNT = 5;
+const LIST_HEADER = /^(?:pros|advantages|benefits|strengths)$/i;
 const FIELD_NAME = /\b(?:address|date|name|number|size|time|type|unit|value)$/i;
+/** Such a table lists the inputs of one calculation. */
+const INPUT_TABLE_HEADER = /^(?:condition|given|input|item|parameter)s? values?$/i;
 const COMPARISON = /\b(?:vs|versus|compar\w+|differences?)\b/i;
 
 export function findCellHeaders(row: OutlineNode, column: number): CellHeaders | null {
@@ -25,6 +28,7 @@ export function findCellHeaders(row: OutlineNode, column: number): CellHeaders |
   const columnLabel = header?.sentences[column];
   if (!rowLabel || (column === 0 && layout !== 'listColumns')) return null;
   if (header && header.sentences.length !== row.sentences.length) return null;
+  if (INPUT_TABLE_HEADER.test(header?.text ?? '')) return null;
   if (layout === 'termRows') return { subject: rowLabel, attribute: readAttribute(columnLabel) };
 
   if (!columnLabel || header?.pageIndex !== row.pageIndex) return null;
@@ -42,7 +46,8 @@ function getTableLayout(header: OutlineNode): TableLayout {
   const firstRowLabel = header.children[0]?.sentences[0]?.text ?? '';
   const hasLongRowLabel =
     countWords(firstRowLabel.replace(/ ?\(.*\)/, '')) > MAX_ROW_LABEL_WORD_COUNT;
-  if (/^(?:pros|advantages|benefits|strengths)$/i.test(corner)) return 'listColumns';
+  if (LIST_HEADER.test(corner) || columnLabels.some((label) => /^only /i.test(label)))
+    return 'listColumns';
   if (columnLabels.some((label) => isAttributeLabel(label) || isOrganizingLabel(label))) {
     return 'termRows';
   }
@@ -52,17 +57,24 @@ function getTableLayout(header: OutlineNode): TableLayout {
   const listsAttributes =
     corner === '' ||
     [corner, firstRowLabel].some(isAttributeLabel) ||
-    FIELD_NAME.test(firstRowLabel);
+    FIELD_NAME.test(firstRowLabel) ||
+    areCompared(columnLabels, header.parent?.text ?? '');
   return columnLabels.length > 1 && listsAttributes ? 'termColumns' : 'termRows';
 }
 
 /** "RAM" and "ROM", "Plant cell" and "Animal cell", or any two that the title compares. */
 function arePeers(first: string, second: string, title: string): boolean {
   if (first === '') return false;
-  const isInTitle = (label: string): boolean => title.toLowerCase().includes(label.toLowerCase());
   return (
     [first, second].every(isAcronym) ||
     (first.split(' ').at(-1) === second.split(' ').at(-1) && !FIELD_NAME.test(first)) ||
-    (COMPARISON.test(title) && [first, second].every(isInTitle))
+    areCompared([first, second], title)
+  );
+}
+
+function areCompared(labels: readonly string[], title: string): boolean {
+  return (
+    COMPARISON.test(title) &&
+    labels.every((label) => title.toLowerCase().includes(label.toLowerCase()))
   );
 }

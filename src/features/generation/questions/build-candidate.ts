@@ -9,8 +9,9 @@ import {
   MAX_BUILDER_BONUS,
   type Candidate,
   type QuestionBuilder,
+  type Tier,
 } from '@/features/generation/questions/candidate';
-import { hasMisspelling } from '@/features/generation/questions/misspelling';
+import { getSpellingPenalty } from '@/features/generation/questions/misspelling';
 import { buildMultipleChoice } from '@/features/generation/questions/multiple-choice';
 import { buildShortAnswer } from '@/features/generation/questions/short-answer';
 import { buildTrueFalse } from '@/features/generation/questions/true-false';
@@ -26,9 +27,8 @@ const BUILDERS: Record<QuestionType, QuestionBuilder> = {
 const MIN_QUESTION_SCORE = 3.5;
 const MIN_DESCRIPTIVE_QUESTION_SCORE = 4;
 const MAX_SHORT_LIST_SENTENCE_COUNT = 15;
-const MAX_FACTS_PER_PASSAGE = 6;
-const RESERVE_PENALTY = 4;
-const MISSPELLING_PENALTY = 7;
+const MAX_FACTS_PER_PASSAGE = 5;
+const TIER_PENALTIES: Record<Tier, number> = { regular: 0, predictable: 2, reserve: 4 };
 
 /** Returns the passage's best question of `type`. It depends on nothing but the notes' text. */
 export function buildCandidate(
@@ -39,19 +39,17 @@ export function buildCandidate(
   let best: Candidate | null = null;
   for (const fact of listFacts(passage, type)) {
     if (best && best.score >= fact.score + MAX_BUILDER_BONUS) break;
-    if (fact.types?.includes(type) === false || revealsOwnAnswer(fact)) continue;
+    if (!fact.claim && revealsOwnAnswer(fact)) continue;
 
     const candidate = BUILDERS[type](fact, index);
     if (!candidate) continue;
 
-    const isMisspelt = hasMisspelling(
-      `${fact.clue} ${fact.term.midSentenceText}`,
-      index.vocabulary,
-    );
-    const quality = candidate.score - (isMisspelt ? MISSPELLING_PENALTY : 0);
+    const { prompt, options, answer } = candidate.question;
+    const shownText = [prompt, ...(type === 'mcq' ? options : [answer])].join(' ');
+    const quality = candidate.score - getSpellingPenalty(shownText, index.vocabulary);
     if (quality <= getMinScore(fact, type, index)) continue;
 
-    const score = quality - (candidate.isReserve ? RESERVE_PENALTY : 0);
+    const score = quality - TIER_PENALTIES[candidate.tier];
     if (best && score <= best.score) continue;
 
     const pageText = pages.get(fact.span.pageIndex)?.text ?? '';
@@ -62,11 +60,10 @@ export function buildCandidate(
 
 /** Where a sentence defines two terms, its short-answer question asks for the second. */
 function listFacts({ facts }: Passage, type: QuestionType): Fact[] {
-  const [firstFact] = facts;
-  const secondDefinition = facts.find((fact) => areSeparateDefinitions(firstFact, fact));
-  return type === 'short' && secondDefinition
-    ? [secondDefinition]
-    : facts.slice(0, MAX_FACTS_PER_PASSAGE);
+  const suitableFacts = facts.filter(({ types }) => types?.includes(type) ?? true);
+  const secondDefinition =
+    type === 'short' && suitableFacts.find((fact) => areSeparateDefinitions(facts[0], fact));
+  return secondDefinition ? [secondDefinition] : suitableFacts.slice(0, MAX_FACTS_PER_PASSAGE);
 }
 
 function getMinScore(fact: Fact, type: QuestionType, profile: NotesProfile): number {

@@ -1,5 +1,6 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import { containsKey, getStem, isAcronym } from '@/features/generation/language/text';
+import { isOrganizingLabel } from '@/features/generation/outline/labels';
 import { arePeers } from '@/features/generation/questions/similarity';
 import { isRareWord } from '@/features/generation/terms/technical-terms';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
@@ -59,10 +60,13 @@ function areInUniformList(fact: Fact, other: Fact): boolean {
   const { entry } = fact;
   if (!entry || !arePeers(fact, other) || entry.kind === 'heading') return false;
   if (fact.isRemark) return true;
-  return (
-    (entry.parent?.children.length ?? Infinity) <= MAX_UNIFORM_LIST_LENGTH &&
-    !haveDifferentClasses(fact.term, other.term)
-  );
+
+  const list = entry.parent;
+  const isGlossary =
+    !list ||
+    list.children.length > MAX_UNIFORM_LIST_LENGTH ||
+    isOrganizingLabel(list.label ?? list.text);
+  return !isGlossary && !haveDifferentClasses(fact.term, other.term);
 }
 
 /** True for two treaties, for "spring tide" and "neap tide", and for "barometer" and "anemometer". */

@@ -57,7 +57,7 @@ function getPoolName({ pool, term }: Fact): string {
     case 'year':
       return `year ${term.category?.toUpperCase()}`;
     case 'date':
-      return `date ${term.text.replace(/\d+/g, '0').replace(/[a-z]{3,}/gi, 'month')}`;
+      return `date ${term.text.replace(/\d+(?:st|nd|rd|th)?/g, '0').replace(/[a-z]{3,}/gi, 'month')}`;
     case 'quantity':
       return `quantity ${/\d/.test(term.text) ? 'in digits' : 'in words'} ${term.category}`;
     case 'modifier':

@@ -1,50 +1,56 @@
-import { memoize } from 'es-toolkit';
+import { memoize, sumBy } from 'es-toolkit';
 
-import { isCommonWord, isKnownWord } from '@/features/generation/language/lexicon';
-import { getStem, splitWords } from '@/features/generation/language/text';
-import { IRREGULAR_PAST_FORMS } from '@/features/generation/language/verb-forms';
-import { isRareWord } from '@/features/generation/terms/technical-terms';
+import { isKnownWord } from '@/features/generation/language/lexicon';
+import { isInTaggerVocabulary } from '@/features/generation/language/tag-words';
+import { getStem, isCapitalized, splitWords } from '@/features/generation/language/text';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
-const MIN_CHECKED_LENGTH = 4;
-const VOWELS = [...'aeiou'];
-/** The lexicon omits forms such as "drawn", "spent" and the "doesn" of "doesn't". */
-const IRREGULAR_FORM = /^.{3,6}[nt]$/;
+const LETTERS = [...'abcdefghiklmnoprstuvy'];
+const ORDINARY_WORD = /^[A-Za-z][a-z]{2,20}$/;
+/** What `splitWords` leaves of "doesn't" and "isn't". */
+const CONTRACTION_STEM = /^(?:are|could|did|does|had|has|have|is|should|was|were|would)n$/i;
+/** A short name is one letter from some word by chance. */
+const MIN_CHECKED_NAME_LENGTH = 8;
+const PENALTIES = { unknownWord: 1.5, misspeltWord: 6 };
 
-/** Tells whether `text` has a word that the notes use once and that is one edit from a real one. */
-export function hasMisspelling(text: string, vocabulary: Vocabulary): boolean {
-  if (!vocabulary.language.isEnglish) return false;
+/** Returns what the words of `text` that no dictionary lists take from a question's score. */
+export function getSpellingPenalty(text: string, vocabulary: Vocabulary): number {
+  if (!vocabulary.language.isEnglish) return 0;
 
-  return splitWords(text).some(
-    (word) =>
-      /^[a-z]+$/.test(word) &&
-      isUnlisted(word) &&
-      listMentions(vocabulary, getStem(word)).length === 1 &&
-      (resemblesCommonWord(word) || listEdits(word).some((edit) => vocabulary.words.has(edit))),
+  // A word that the notes repeat is a term of their subject.
+  const unknownWords = splitWords(text).filter(
+    (word) => isUnknownWord(word) && listMentions(vocabulary, getStem(word)).length === 1,
   );
-}
-
-const resemblesCommonWord = memoize((word: string): boolean => listEdits(word).some(isCommonWord));
-
-function isUnlisted(word: string): boolean {
-  return (
-    word.length >= MIN_CHECKED_LENGTH &&
-    isRareWord(word) &&
-    !isKnownWord(word) &&
-    !IRREGULAR_PAST_FORMS.has(word) &&
-    !IRREGULAR_FORM.test(word)
-  );
-}
-
-/** Lists `word` with an inner letter removed, doubled or swapped with the next, or with a vowel added. */
-function listEdits(word: string): string[] {
-  return [...word].flatMap((letter, index) => {
-    const [start, end] = [word.slice(0, index), word.slice(index + 1)];
-    return [
-      ...(end ? [start + end] : []),
-      start + end.charAt(0) + letter + end.slice(1),
-      start + letter + letter + end,
-      ...VOWELS.map((vowel) => start + letter + vowel + end),
-    ].filter((edit) => edit !== word);
+  return sumBy(unknownWords, (word) => {
+    const mayBeName = isCapitalized(word) && word.length < MIN_CHECKED_NAME_LENGTH;
+    if (!mayBeName && isMisspelt(word.toLowerCase(), vocabulary)) return PENALTIES.misspeltWord;
+    return isCapitalized(word) ? 0 : PENALTIES.unknownWord;
   });
+}
+
+const isUnknownWord = memoize(
+  (word: string): boolean =>
+    ORDINARY_WORD.test(word) &&
+    !isInTaggerVocabulary(word) &&
+    !isInTaggerVocabulary(word.toLowerCase()) &&
+    !isKnownWord(word) &&
+    !CONTRACTION_STEM.test(word),
+);
+
+function isMisspelt(word: string, { words }: Vocabulary): boolean {
+  return listEdits(word).some((edit) => words.has(edit) || isInTaggerVocabulary(edit));
+}
+
+/** Lists `word` with an inner letter removed, added or swapped with the next. */
+function listEdits(word: string): string[] {
+  return [...word.slice(0, -1)]
+    .flatMap((letter, index) => {
+      const [start, end] = [word.slice(0, index), word.slice(index + 1)];
+      return [
+        start + end,
+        start + end.charAt(0) + letter + end.slice(1),
+        ...LETTERS.map((addition) => start + letter + addition + end),
+      ];
+    })
+    .filter((edit) => edit !== word && edit[0] === word[0]);
 }

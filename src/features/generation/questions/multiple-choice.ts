@@ -19,9 +19,9 @@ import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
 import { createRandomSource, deriveSeed, shuffleItems } from '@/lib/random';
 
 const DISTRACTOR_COUNT = MCQ_OPTION_COUNT - 1;
-const GOOD_SIMILARITY = 5;
+const GOOD_SIMILARITY = 3;
 const SCORE_PER_SIMILARITY = 0.3;
-const LOOSE_DISTRACTOR_PENALTY = 0.8;
+const LOOSE_DISTRACTOR_PENALTY = 1;
 
 export const buildMultipleChoice: QuestionBuilder = (fact, index) => {
   const distractors = findDistractors(fact, index, {
@@ -49,7 +49,7 @@ export const buildMultipleChoice: QuestionBuilder = (fact, index) => {
   return {
     fact,
     score: fact.score + rateDistractors(distractors),
-    isReserve: isAnswerOutlier(fact, distractors),
+    tier: isAnswerOutlier(fact, distractors) ? 'reserve' : 'regular',
     question: {
       ...fact.span,
       type: 'mcq',

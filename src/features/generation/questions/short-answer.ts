@@ -40,7 +40,7 @@ export const buildShortAnswer: QuestionBuilder = (fact, index) => {
   return {
     fact,
     score: fact.score - penalty,
-    isReserve: isOpenDescription(fact, index) || isHalfRevealed(fact),
+    tier: isOpenDescription(fact, index) || isHalfRevealed(fact) ? 'reserve' : 'regular',
     question: {
       ...fact.span,
       type: 'short',

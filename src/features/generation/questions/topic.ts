@@ -11,7 +11,7 @@ import {
 import { INSTRUCTION_VERBS, MONTHS } from '@/features/generation/language/word-lists';
 import { listAncestors, type OutlineNode } from '@/features/generation/outline/build-outline';
 import { isAttributeLabel, isOrganizingLabel } from '@/features/generation/outline/labels';
-import { hasMisspelling } from '@/features/generation/questions/misspelling';
+import { getSpellingPenalty } from '@/features/generation/questions/misspelling';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 import { containsPhrase } from '@/features/notes/find-passage';
@@ -42,7 +42,7 @@ function namesSubject({ kind, label }: OutlineNode, vocabulary: Vocabulary): boo
   const [firstWord = '', secondWord = ''] = label.toLowerCase().split(' ', 2);
   const isLessonDate =
     [firstWord, secondWord].some((word) => MONTHS.has(word)) && /\b\d\d?\b/.test(label);
-  if (INSTRUCTION_VERBS.has(firstWord) || isLessonDate || hasMisspelling(label, vocabulary))
+  if (INSTRUCTION_VERBS.has(firstWord) || isLessonDate || getSpellingPenalty(label, vocabulary) > 0)
     return false;
   if (kind !== 'heading') return readLabelTerm(label, vocabulary) !== null;
   return (

@@ -12,42 +12,43 @@ import type { Term } from '@/features/generation/terms/term';
 import { TRUE_FALSE_OPTIONS } from '@/features/questions/question-format';
 import { createRandomSource, deriveSeed } from '@/lib/random';
 
-type RatedStatement = FalseStatement & { swappedTerms: Term[]; penalty: number };
+type Swap = FalseStatement & { insertedTerm: Term };
 
+/** Over half, because some claims are only ever stated as true. */
+const FALSE_SHARE = 0.6;
 const MIN_SWAP_SIMILARITY = 3;
-/** Learners soon find that "not" means False, so a negation is the last resort. */
-const NEGATION_PENALTY = 2.5;
 const DESCRIPTIVE_PENALTY = 1.5;
-const REMARK_PENALTY = 2;
+const REMARK_PENALTY = 1;
 /** One changed word is hard to find in a longer statement. */
 const MAX_STATEMENT_WORD_COUNT = 28;
 const WORD_CUE_PENALTY = 1.5;
-const PLAIN_AUXILIARY = /^ (?:is|are|was|were)(?= (?!not|\w+ly ))/;
 
 export const buildTrueFalse: QuestionBuilder = (fact, index) => {
-  const { frame, term, isDenial } = fact;
+  const { frame, term, claim } = fact;
   if (!frame) return null;
 
-  // A claim is stated as true only where it could also be stated as false, so both look alike.
-  const falseStatement = isDenial ? null : createFalseStatement(fact, frame, index);
+  // A definition is stated as true only where it could also be stated as false, so both look alike.
+  const swap = claim ? null : swapTerm(fact, frame, index);
+  const falseStatement = swap ?? claim?.reversal ?? null;
   const trueStatement = fillFrame(frame, term.article, matchCase(term, term));
-  if (!(falseStatement || isDenial) || countWords(trueStatement) > MAX_STATEMENT_WORD_COUNT)
-    return null;
+  if (!(swap || claim) || countWords(trueStatement) > MAX_STATEMENT_WORD_COUNT) return null;
 
-  const isFalse = falseStatement !== null && createRandomSource(deriveSeed(fact.quote))() >= 0.5;
+  const isFalse =
+    falseStatement !== null && createRandomSource(deriveSeed(fact.quote))() < FALSE_SHARE;
   const [trueOption, falseOption] = TRUE_FALSE_OPTIONS;
   const answer = isFalse ? falseOption : trueOption;
   const penalty =
-    (falseStatement?.penalty ?? 0) +
+    (swap && fact.specificity === 'descriptive' ? DESCRIPTIVE_PENALTY : 0) +
     (fact.isRemark ? REMARK_PENALTY : 0) +
-    (revealsModifier(fact) ? WORD_CUE_PENALTY : 0);
+    (swap && revealsModifier(fact) ? WORD_CUE_PENALTY : 0);
   return {
     fact,
     score: fact.score - penalty,
+    tier: claim?.isPredictable ? 'predictable' : 'regular',
     question: {
       ...fact.span,
       type: 'tf',
-      topic: findTopic(fact, falseStatement?.swappedTerms ?? [], index.vocabulary),
+      topic: findTopic(fact, swap ? [term, swap.insertedTerm] : [], index.vocabulary),
       prompt: isFalse ? falseStatement.text : trueStatement,
       options: [...TRUE_FALSE_OPTIONS],
       answer,
@@ -59,12 +60,7 @@ export const buildTrueFalse: QuestionBuilder = (fact, index) => {
   };
 };
 
-function createFalseStatement(fact: Fact, frame: Frame, index: FactIndex): RatedStatement | null {
-  if (fact.reversal) return { ...fact.reversal, swappedTerms: [], penalty: 0 };
-  return swapTerm(fact, frame, index) ?? negateVerb(fact, frame);
-}
-
-function swapTerm(fact: Fact, frame: Frame, index: FactIndex): RatedStatement | null {
+function swapTerm(fact: Fact, frame: Frame, index: FactIndex): Swap | null {
   const [distractor] = findDistractors(fact, index, { count: 1, mustAgreeInNumber: true });
   if (
     !distractor ||
@@ -84,8 +80,7 @@ function swapTerm(fact: Fact, frame: Frame, index: FactIndex): RatedStatement | 
   return {
     text: fillFrame(frame, term.article, text),
     change: describeSwap(originalText, text),
-    swappedTerms: [fact.term, term],
-    penalty: fact.specificity === 'descriptive' ? DESCRIPTIVE_PENALTY : 0,
+    insertedTerm: term,
   };
 }
 
@@ -94,17 +89,4 @@ function isContrast(fact: Fact, { fact: other }: Distractor, { isFactList }: Fac
   if (isFactList || fact.term.kind === 'modifier') return true;
   if (!other || other.score === 0) return false;
   return arePeers(fact, other) || fact.termStems.at(-1) === other.termStems.at(-1);
-}
-
-function negateVerb({ term }: Fact, frame: Frame): RatedStatement | null {
-  const isSingleClaim = !/,| (?:and|or|but|not|no) /.test(frame.after);
-  if (frame.before !== '' || !isSingleClaim || !PLAIN_AUXILIARY.test(frame.after)) return null;
-
-  const after = frame.after.replace(PLAIN_AUXILIARY, '$& not');
-  return {
-    text: fillFrame({ ...frame, after }, term.article, term.text),
-    change: 'The “not” was added.',
-    swappedTerms: [],
-    penalty: NEGATION_PENALTY,
-  };
 }

@@ -12,7 +12,7 @@ import type { QuestionDraft, QuestionType } from '@/types/question';
 
 /** Questions are built for this many passages more than requested, to leave a choice. */
 const SPARE_PASSAGE_COUNT = 8;
-/** A passage with only reserve questions counts for less, so that the search for better ones goes on. */
+/** A passage with no regular question counts for less, so that the search for better ones goes on. */
 const RESERVE_PASSAGE_WEIGHT = 0.5;
 const ASKED_PASSAGE_PENALTY = 4;
 
@@ -49,7 +49,7 @@ export async function buildShortlist(
     if (candidates.length === 0) return;
 
     shortlist.push(...candidates);
-    passageCount += candidates.every(({ isReserve }) => isReserve) ? RESERVE_PASSAGE_WEIGHT : 1;
+    passageCount += candidates.some(({ tier }) => tier === 'regular') ? 1 : RESERVE_PASSAGE_WEIGHT;
     onProgress(Math.min(1, passageCount / maxPassageCount));
   });
   return shortlist;

@@ -3,6 +3,7 @@ import { maxBy, range } from 'es-toolkit';
 import type { Fact } from '@/features/generation/facts/fact';
 import { areSeparateDefinitions } from '@/features/generation/questions/answer-cues';
 import type { Candidate } from '@/features/generation/questions/candidate';
+import { listOpenTiers, type RoundSize } from '@/features/generation/selection/open-tiers';
 import { getRegion, type RegionLayout } from '@/features/generation/selection/rank-passages';
 import { isNumericTerm } from '@/features/generation/terms/term';
 import type { TimeSlicer } from '@/lib/time-slicer';
@@ -17,24 +18,23 @@ const ANSWER_LEAK_PENALTY = 3;
 const ANSWER_LEAK_SHARE = 0.5;
 const DUPLICATE_SHARE = 0.75;
 
-type RoundRequest = {
-  count: number;
-  /** Reserve questions fill the round only up to this size. */
-  minCount: number;
-  layout: RegionLayout;
-  slicer: TimeSlicer;
-};
+type RoundRequest = RoundSize & { layout: RegionLayout; slicer: TimeSlicer };
 
 /** Picks the best candidate `count` times, each time marking down those that resemble the pick. */
 export async function selectRound(
   candidates: readonly Candidate[],
-  { count, minCount, layout, slicer }: RoundRequest,
+  { count, mustFill, layout, slicer }: RoundRequest,
 ): Promise<Candidate[]> {
   const picks: Candidate[] = [];
   let remaining = candidates;
   await slicer.mapItems(range(count), () => {
-    if (picks.length >= minCount) remaining = remaining.filter(({ isReserve }) => !isReserve);
-    const pick = maxBy(remaining, ({ score }) => score);
+    const tier = listOpenTiers(picks, { count, mustFill }).find((openTier) =>
+      remaining.some((candidate) => candidate.tier === openTier),
+    );
+    const pick = maxBy(
+      remaining.filter((candidate) => candidate.tier === tier),
+      ({ score }) => score,
+    );
     if (!pick) return;
     picks.push(pick);
     remaining = remaining

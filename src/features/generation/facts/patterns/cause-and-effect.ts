@@ -1,4 +1,5 @@
 import type { FactPattern } from '@/features/generation/facts/fact';
+import { listNounClasses } from '@/features/generation/language/lexicon';
 import { isKnownVerb, tagWords } from '@/features/generation/language/tag-words';
 import { countWords, quoteText, trimFinalPunctuation } from '@/features/generation/language/text';
 import { isBodyNode } from '@/features/generation/outline/build-outline';
@@ -20,8 +21,8 @@ export const matchCauseAndEffect: FactPattern = ({ node, text }, vocabulary) => 
   if (
     !isBodyNode(node) ||
     INSTRUCTION.test(effect) ||
-    ![effect, cause].every(isShortPhrase) ||
-    ![effect, cause].some(describesChange)
+    !isShortPhrase(cause) ||
+    !(isOutcomeNoun(effect) || (isShortPhrase(effect) && [effect, cause].some(describesChange)))
   )
     return [];
 
@@ -37,6 +38,11 @@ export const matchCauseAndEffect: FactPattern = ({ node, text }, vocabulary) => 
     },
   ];
 };
+
+/** True for "fatigue" and "disorder". */
+function isOutcomeNoun(text: string): boolean {
+  return /^[a-z]+$/.test(text) && listNounClasses(text).includes('state');
+}
 
 function isShortPhrase(text: string): boolean {
   const wordCount = countWords(text);

@@ -25,8 +25,9 @@ export const matchCountedList: FactPattern = (sentence, vocabulary) => {
   const items = list ? splitItems(words, list) : [];
   const lastItem = items.at(-1);
   const counts = [NUMBER_WORDS[items.length], String(items.length)];
-  const isCounted =
-    items.length > 1 && words.slice(0, list?.start).some((word) => counts.includes(word.lowercase));
+  const introduction = words.slice(0, list?.start);
+  const lastPhrase = introduction.slice(introduction.slice(0, -1).findLastIndex(isComma) + 1);
+  const isCounted = items.length > 1 && lastPhrase.some((word) => counts.includes(word.lowercase));
   if (!lastItem || !isCounted || items.some(({ start, end }) => end - start > MAX_ITEM_LENGTH)) {
     return [];
   }

@@ -17,7 +17,9 @@ import type { Term } from '@/features/generation/terms/term';
 import { isAlwaysCapitalized, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 8;
-const SECTION_TITLE_SCORE = 0;
+/** "Local elections", or the title of a stretch of years, may fit other dates too. */
+const BRIEF_EVENT_PENALTY = 2.5;
+const MAX_TREND_WORD_COUNT = 6;
 const MIN_EVENT_WORD_COUNT = 2;
 const LEADING_YEAR =
   /^(\d{4}(?= [A-Z])|\d{3,4}(?= ?(?:год|г\.|年|년)))(?: ?\p{Ll}+\.?|年|년)?[ ,，:–—-]+(.+)/u;
@@ -48,12 +50,14 @@ export const matchDatedEvent: FactPattern = (sentence, vocabulary) => {
   );
   const date = createTerm(year && !isYearShared ? year.text : entry.date, vocabulary);
   const term: Term = date.kind === 'quantity' ? { ...date, kind: 'year' } : date;
-  const isSectionTitle =
-    node.children.length > 0 && isTitleCase(event) && !containsName(event, vocabulary);
+  const isSectionTitle = node.children.length > 0 && isTitleCase(event);
+  const isTrend = term.text.endsWith('0s') && countWords(event) <= MAX_TREND_WORD_COUNT;
+  const isGeneric = countWords(event) === MIN_EVENT_WORD_COUNT && !isTitleCase(event);
+  const isVague = (isSectionTitle || isTrend) && !containsName(event, vocabulary);
   return [
     {
       ...askForDate(term, event),
-      score: isSectionTitle ? SECTION_TITLE_SCORE : SCORE,
+      score: isVague ? 0 : SCORE - (isSectionTitle || isGeneric ? BRIEF_EVENT_PENALTY : 0),
       relatedSpan: node.kind === 'tableRow' ? node.sentences[0] : undefined,
       quote: `${entry.date}: ${event}`,
     },

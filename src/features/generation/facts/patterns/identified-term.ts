@@ -15,6 +15,8 @@ import { isVagueTerm } from '@/features/generation/terms/vague-terms';
 
 const SCORE = 8;
 const MIN_DESCRIPTION_LENGTH = 4;
+/** "The only sailing ship" leaves unsaid what sets it apart. */
+const INCOMPLETE_DESCRIPTION = /^the only \w+(?: \w+)?$/i;
 
 /** A description that the sentence's last words identify: "The capital of Peru is Lima". */
 export const matchIdentifiedTerm: FactPattern = ({ words, clauses }, vocabulary) => {
@@ -27,6 +29,7 @@ export const matchIdentifiedTerm: FactPattern = ({ words, clauses }, vocabulary)
   const isUnique = isUniqueDescription(description);
   const term = createTermFromWords(words.slice(name.start), vocabulary, findGenus(description));
   const isPlain =
+    !INCOMPLETE_DESCRIPTION.test(joinWords(description)) &&
     !description.some((word) => word.tag === 'PUNCT') &&
     !hasTag(description.at(-1), 'PRON', 'CCONJ');
   const isDefining = isSpecific(description) && (isProperName(term) || isTechnicalTerm(term));

@@ -93,7 +93,9 @@ function matchNameAt(
 
   const keptWords = canEndAtName(description, words[name.end]) ? words.slice(0, name.end) : words;
   const isPlainNaming = keptWords.length === name.end && words[cueIndex]?.text !== 'said';
-  const isAdjective = term.article === '' && term.classes.includes('adjective');
+  const isAdjective =
+    term.article === '' &&
+    (term.classes.includes('adjective') || words[nameStart - 1]?.text === 'be');
   return {
     term: isAdjective ? { ...term, kind: 'modifier' } : term,
     ...cutWords(keptWords, name),

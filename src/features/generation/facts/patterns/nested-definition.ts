@@ -3,6 +3,7 @@ import { describeByRemark, describeTerm } from '@/features/generation/facts/desc
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { readParentTerm } from '@/features/generation/facts/label-term';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
+import { readNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
   hasRelativeClause,
   isActivePredicate,
@@ -10,7 +11,7 @@ import {
   isPastPredicate,
 } from '@/features/generation/language/phrase-form';
 import { countWords, splitWords } from '@/features/generation/language/text';
-import { hasTag, isOneOf, isPluralNoun } from '@/features/generation/language/word';
+import { hasTag, isOneOf, isPluralNoun, type Word } from '@/features/generation/language/word';
 import { ARTICLES } from '@/features/generation/language/word-lists';
 import { isBodyNode, type OutlineNode } from '@/features/generation/outline/build-outline';
 import { isDefinitionLabel, splitLabel } from '@/features/generation/outline/labels';
@@ -66,7 +67,7 @@ function readDefinition(sentence: NoteSentence): string | null {
   const isOnlyLine =
     parent?.kind === 'listItem' && (parent.children.length === 1 || node.kind === 'paragraph');
   const isNounFragment =
-    isFragment(sentence) && isOneOf(words[0], ARTICLES) && !startsEnumeration(node);
+    isFragment(sentence) && opensLikeDefinition(words) && !startsEnumeration(node);
   return isOnlyLine || isNounFragment ? text : null;
 }
 
@@ -93,6 +94,15 @@ function isSummary(sentence: NoteSentence): boolean {
     return false;
   }
   return node.kind === 'listItem' || (isFragment(sentence) && hasTag(words[0], 'ADJ'));
+}
+
+/** True for "a rope for …" and for "light rope that …". */
+function opensLikeDefinition(words: readonly Word[]): boolean {
+  const genusEnd = readNounPhrase(words, 0)?.end ?? 0;
+  const isRestricted = genusEnd > 0 && /^(?:that|which)$/.test(words[genusEnd]?.text ?? '');
+  return (
+    isOneOf(words[0], ARTICLES) || (isRestricted && !isPluralNoun(words[genusEnd - 1]?.text ?? ''))
+  );
 }
 
 /** Under "Tools", "a hammer" is followed by "a saw" and defines nothing. */

@@ -14,6 +14,8 @@ const MAX_CLAUSE_LENGTH = 22;
 const MAX_NUMBER_COUNT = 2;
 const APPROXIMATIONS = createWordSet('about almost approximately around nearly roughly to');
 const BOUNDS = createWordSet('above below between from least most over than under');
+/** How many kinds there are matters less than what they are. */
+const KIND_NOUN = /^(?:kinds|sorts|types|ways)$/;
 const PRECISE_PERCENTAGE = /\.\d+%/;
 const PRONOUN_OR_CODE = /^(?:one|1|0\d*)$/i;
 
@@ -34,7 +36,7 @@ export const matchQuantityStatement: FactPattern = ({ clauses }, vocabulary) =>
         // The number in "the gap between two waves" or "one of two systems" is no fact.
         const isIncidental =
           !/\d/.test(number.text) && (start < verbIndex || words[start - 2]?.text === 'one');
-        if (!term || isIncidental) return [];
+        if (!term || isIncidental || KIND_NOUN.test(words[start + 1]?.text ?? '')) return [];
 
         const isWeak = isHedgedOrNegated(words) || PRECISE_PERCENTAGE.test(number.text);
         return [

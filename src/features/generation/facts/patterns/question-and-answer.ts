@@ -6,6 +6,7 @@ import { readValueTerm } from '@/features/generation/facts/value-term';
 import {
   capitalizeText,
   countWords,
+  isTitleCase,
   trimFinalPunctuation,
 } from '@/features/generation/language/text';
 import { isBodyNode, type OutlineNode } from '@/features/generation/outline/build-outline';
@@ -22,9 +23,10 @@ const MAX_ANSWER_WORD_COUNT = 14;
 const MIN_DEFINITION_WORD_COUNT = 4;
 const FRONT_MARKER = /^(?:Q\d*|Question ?\d*|T|Term|Front) ?[:.)-] ?/i;
 const BACK_MARKER = /^(?:A\d*|Ans|Answer ?\d*|D|Definition|Back) ?[:.)-] ?|^[-–—=] /i;
+const LIST_NUMBER = /^(?:\w+: )?1\.$/;
 const TERM_MARKER = /^(?:T|Term)\b/i;
 const ASKS_FOR_DEFINITION =
-  /^(?:what(?: is| are|['’]s| does(?=.* mean\?))|define:?) (?:the definition of |meant by )?(?:an? |the )?(.+?)(?: mean)?[?.]?$/i;
+  /^(?:who (?:is|was|were)|what(?: is| are| was| were|['’]s| does(?=.* mean\?))|define:?) (?:the definition of |meant by )?(?:an? |the )?(.+?)(?: mean)?[?.]?$/i;
 const ASKS_ABOUT_RELATION = / (?:of|for|between|in) /;
 const ASKS_ABOUT_ACRONYM = /stand for|abbreviation|short for/i;
 const ASKS_FOR_REASON = /^(?:why|how (?!m))|argument|reason/i;
@@ -52,6 +54,8 @@ function readCard({ node, index, text }: NoteSentence): Card | null {
   const previousNode = node.previous?.pageIndex === node.pageIndex ? node.previous : null;
   const frontSentence = index > 0 ? node.sentences[index - 1] : previousNode?.sentences.at(-1);
   if (!frontSentence || text.endsWith('?') || FRONT_MARKER.test(text)) return null;
+  // "1." is an answer only where no "2." follows.
+  if (LIST_NUMBER.test(text) && node.text.includes(' 2.')) return null;
 
   const isMarked = FRONT_MARKER.test(frontSentence.text) && BACK_MARKER.test(text);
   if (!isMarked && !(isQuestion(frontSentence) && isInQuestionList(node, index))) {
@@ -99,7 +103,7 @@ function askForTerm({ front, back, isTermCard }: Card, vocabulary: Vocabulary): 
   const label = isTermCard ? front : ASKS_FOR_DEFINITION.exec(front)?.[1];
   const isDefinition =
     countWords(back) >= MIN_DEFINITION_WORD_COUNT &&
-    !ASKS_ABOUT_RELATION.test(label ?? '') &&
+    !(ASKS_ABOUT_RELATION.test(label ?? '') && !isTitleCase(label ?? '')) &&
     !LIST.test(back);
   const term = isTermCard || isDefinition ? readLabelTerm(label, vocabulary) : null;
   return term && describeTerm({ term, text: back, score: SCORE }, vocabulary);

@@ -4,7 +4,7 @@ import { matchReversibleClaim } from '@/features/generation/facts/patterns/rever
 
 async function listReversals(text: string) {
   const matches = await listMatches(matchReversibleClaim, text);
-  return matches.map(({ reversal }) => reversal?.text);
+  return matches.map(({ claim }) => claim?.reversal?.text);
 }
 
 describe('matchReversibleClaim', () => {

@@ -30,7 +30,7 @@ export const matchReversibleClaim: FactPattern = ({ clauses }, vocabulary) =>
         specificity: 'descriptive',
         score: SCORE - getContextPenalty(words),
         types: ['tf'],
-        reversal,
+        claim: { reversal, isPredictable: false },
       },
     ];
   });

@@ -20,13 +20,13 @@ import type { Term } from '@/features/generation/terms/term';
 import { isEstablishedTerm } from '@/features/generation/terms/vague-terms';
 
 const SCORES: Record<Specificity, number> = { unique: 8, defining: 7.5, descriptive: 6 };
-const HEDGE_PENALTY = 2.5;
+const HEDGE_PENALTY = 1.8;
 const NARRATIVE_PENALTY = 1.5;
 const SHORTHAND_PENALTY = 3;
 const PREDICATE_START_LENGTH = 6;
 const STATE_VERBS = createWordSet('is are was were has have had became');
 const DEFINING_PREDICATE =
-  /^(?:(?:occurs?|happens?|arises?|forms?|(?:is|are) formed) when|(?:states|holds|says) that|describes how) /;
+  /^(?:(?:occurs?|happens?|arises?|forms?|(?:is|are) formed) when|(?:states|holds|says|means) that|describes how) /;
 /** Two clauses that could not be told apart: "… and the other end is tied". */
 const SECOND_SUBJECT = / and (?:the|an?|both) (?:(?!that|which|who)\w+ )+(?:is|are|was|were|must) /;
 const INDEFINITE_OBJECT = /^(?:that|an?|many|[a-z]+s)$/;
@@ -120,6 +120,8 @@ function inferGenus({ words, subject, verb, verbIndex }: Clause): string | undef
   );
   if (isCitedAuthor && !findNounLemma(words[subject.start]?.text ?? '')) return 'person';
   if (!isOneOf(verb, COPULAS)) {
+    // A "hull composed of planks" is no composer.
+    if (words[verbIndex + 1]?.text.startsWith('of')) return undefined;
     return isOneOf(verb, PERSONAL_VERBS) ? 'person' : OCCUPATIONS_BY_VERB.get(verb.text);
   }
   const isAboutPerson = isOneOf(words[verbIndex + 1], PERSONAL_PARTICIPLES);
@@ -132,7 +134,7 @@ function hasComplement({ words, verb, verbIndex }: Clause): boolean {
 
 function buildDirectQuestion(
   clause: Clause,
-  { kind, classes, isPlural }: Term,
+  { kind, classes, article, isPlural }: Term,
   specificity: Specificity,
 ): string | null {
   // "What is a reptile?" would ask for a definition, and not for the thing that is one.
@@ -140,7 +142,8 @@ function buildDirectQuestion(
     return null;
   // What acted in the past may be a people or an organisation, which "What" does not fit.
   if (kind !== 'person' && isPastTense(clause.verb)) return null;
-  const isPerson = kind === 'person' || classes.join() === 'person';
+  const isPerson =
+    kind === 'person' || (classes.join() === 'person' && (isPlural || article !== ''));
   return askForSubject(clause, { interrogative: isPerson ? 'Who' : 'What', isPlural });
 }
 

@@ -1,20 +1,27 @@
+import { compact } from 'es-toolkit';
+
 import { describeTerm } from '@/features/generation/facts/description';
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
 import { askForPropertyValue, describeByProperty } from '@/features/generation/facts/property';
 import { isShortValue, readValueTerm } from '@/features/generation/facts/value-term';
+import { listAncestors, type OutlineNode } from '@/features/generation/outline/build-outline';
 import { isDefinitionLabel } from '@/features/generation/outline/labels';
 import { findCellHeaders } from '@/features/generation/outline/table-headers';
+import { isTechnicalTerm } from '@/features/generation/terms/technical-terms';
+import type { Term } from '@/features/generation/terms/term';
 
 const DEFINITION_SCORE = 8.5;
 const PROPERTY_SCORE = 7;
+const BULLET = /(?:^|\.? )[-•] (?=[A-Z])/;
+const EXAMPLE_SECTION = /\b(?:calculation|example|exercise|scenario|worked)s?\b/i;
 
 /** A table cell, whether the table lists its terms down the side or across the top. */
 export const matchTableCell: FactPattern = ({ node, index, text }, vocabulary) => {
   const headers = node.kind === 'tableRow' ? findCellHeaders(node, index) : null;
   const subject = readLabelTerm(headers?.subject.text, vocabulary);
   const value = subject && readValueTerm(text, vocabulary);
-  if (!headers || !subject || !value || /^[\d/.-]+$/.test(headers.attribute)) return [];
+  if (!headers || !subject || !value || isExampleFigure(node, subject, value)) return [];
 
   const { attribute } = headers;
   const isAboutRow = headers.subject === node.sentences[0];
@@ -30,16 +37,29 @@ export const matchTableCell: FactPattern = ({ node, index, text }, vocabulary) =
     const match = askForPropertyValue({ subject, attribute, value }, vocabulary);
     return [{ ...match, ...source, pool: `column ${attribute} of ${node.parent?.text}` }];
   }
-  if (isDefinition) {
+
+  const points = /^[-•] /.test(text) ? compact(text.split(BULLET)) : [text];
+  if (isDefinition && points.length === 1) {
     return [
       { ...describeTerm({ term: subject, text, score: DEFINITION_SCORE }, vocabulary), ...source },
     ];
   }
-
-  const match = describeByProperty(
-    { term: subject, text, score: PROPERTY_SCORE },
-    attribute,
-    vocabulary,
-  );
-  return [{ ...match, ...source, pool: 'table terms' }];
+  return points.map((point) => ({
+    ...describeByProperty(
+      { term: subject, text: point, score: PROPERTY_SCORE },
+      isDefinition ? '' : attribute,
+      vocabulary,
+    ),
+    ...source,
+    pool: 'table terms',
+  }));
 };
+
+/** The mass of a proton is a fact, while the mass of the "front seats" belongs to one calculation. */
+function isExampleFigure(row: OutlineNode, subject: Term, value: Term): boolean {
+  if (!/^[$£€]?\d[\d,.]*(?: ?\S{1,4})?$/.test(value.text) || value.kind === 'year') return false;
+
+  const isEveryday = subject.kind === 'concept' && !subject.category && !isTechnicalTerm(subject);
+  const heading = listAncestors(row).find(({ kind }) => kind === 'heading');
+  return isEveryday || EXAMPLE_SECTION.test(heading?.text ?? '');
+}

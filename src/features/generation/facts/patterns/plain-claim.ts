@@ -1,0 +1,80 @@
+import { cutWords } from '@/features/generation/facts/cloze';
+import type { FactMatch, FactPattern, FalseStatement } from '@/features/generation/facts/fact';
+import { opensWithOpinion } from '@/features/generation/facts/genus';
+import { getContextPenalty, isHedgedOrNegated } from '@/features/generation/facts/self-contained';
+import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
+import { findVerbLemma } from '@/features/generation/language/lexicon';
+import { isNounPhrase } from '@/features/generation/language/noun-phrase';
+import { capitalizeText, isAcronym } from '@/features/generation/language/text';
+import {
+  isPassiveParticiple,
+  isPastTense,
+  isThirdPersonSingular,
+} from '@/features/generation/language/verb-forms';
+import { hasTag, isOneOf, joinWords, type Word } from '@/features/generation/language/word';
+import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
+import { createTermFromWords } from '@/features/generation/terms/create-term';
+import type { Term } from '@/features/generation/terms/term';
+import { isEstablishedTerm } from '@/features/generation/terms/vague-terms';
+
+const SCORE = 4.8;
+/** A true statement with "not" keeps that word from marking the false ones. */
+const DENIAL_SCORE = 6.5;
+const DENYING_PREDICATE = /^(?:(?:is|are|do|does) not|(?:is|are|do|does)n['’]t|cannot|\w+s no) /;
+const NEGATED_AUXILIARIES = new Map(
+  Object.entries({ is: 'is not', are: 'are not', can: 'cannot' }),
+);
+const UNCERTAIN_AUXILIARIES = createWordSet('could may might should will would');
+const PAST_AUXILIARIES = createWordSet('did had was were');
+
+/** A general claim about a term, to be judged true or false: "A keel resists sideways drift". */
+export const matchPlainClaim: FactPattern = ({ clauses }, vocabulary) =>
+  clauses.flatMap((clause): FactMatch[] => {
+    const { words, subject, verbIndex } = clause;
+    if (subject.start > 0 || !isNounPhrase(getSubjectWords(clause))) return [];
+
+    const term = createTermFromWords(getSubjectWords(clause), vocabulary);
+    if (!isEstablishedTerm(term, vocabulary) || !isWorthJudging(clause, term)) return [];
+
+    const isDenial = DENYING_PREDICATE.test(joinWords(words.slice(verbIndex)));
+    return [
+      {
+        term,
+        ...cutWords(words, subject),
+        specificity: 'descriptive',
+        score: (isDenial ? DENIAL_SCORE : SCORE) - getContextPenalty(words),
+        types: ['tf'],
+        claim: { reversal: negateClaim(clause), isPredictable: !isDenial },
+      },
+    ];
+  });
+
+/** False for a possibility, an opinion, and the past of anything but a treaty, a body or the like. */
+function isWorthJudging({ words, verb, verbIndex }: Clause, term: Term): boolean {
+  if (term.kind === 'person' || isOneOf(verb, UNCERTAIN_AUXILIARIES)) return false;
+  if (isOneOf(verb, COPULAS) && opensWithOpinion(words.slice(verbIndex + 1))) return false;
+
+  const isPast = isPastTense(verb) || isOneOf(verb, PAST_AUXILIARIES);
+  return !isPast || isAcronym(term.text) || (term.kind === 'name' && term.category !== null);
+}
+
+/** Returns null for a claim that is hedged, negated or one of several. */
+function negateClaim({ words, subject, verb, verbIndex }: Clause): FalseStatement | null {
+  const predicate = words.slice(verbIndex + 1);
+  const isSingleClaim = !predicate.some((word) => hasTag(word, 'PUNCT', 'CCONJ', 'ADV', 'SCONJ'));
+  const negatedVerb = negateVerb(verb, predicate[0]);
+  if (!negatedVerb || !isSingleClaim || subject.end < verbIndex || isHedgedOrNegated(predicate)) {
+    return null;
+  }
+
+  const statement = [...words.slice(0, verbIndex), { ...verb, text: negatedVerb }, ...predicate];
+  return { text: `${capitalizeText(joinWords(statement))}.`, change: 'The “not” was added.' };
+}
+
+function negateVerb(verb: Word, nextWord: Word | undefined): string | undefined {
+  if (verb.tag === 'AUX' || isPassiveParticiple(nextWord))
+    return NEGATED_AUXILIARIES.get(verb.text);
+
+  const lemma = isPastTense(verb) ? undefined : findVerbLemma(verb.text);
+  return lemma && `${isThirdPersonSingular(verb) ? 'does' : 'do'} not ${lemma}`;
+}
