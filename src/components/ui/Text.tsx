@@ -61,6 +61,10 @@ export function Text({
   );
 }
 
+export function getMaxTextScale(variant: keyof typeof VARIANTS): number {
+  return VARIANTS[variant].maxScale;
+}
+
 type TextSpanProps = NativeTextProps & { emphasis: TextEmphasis };
 
 /** An emphasised run inside a `Text`, from which it inherits its size. */

@@ -4,14 +4,22 @@ import { createTestServices } from '@test/create-test-services';
 import { pressButton, pressControl, renderApp } from '@test/render-app';
 import { setTier } from '@test/set-tier';
 import { minutesInDay } from 'date-fns/constants';
+import { uniq } from 'es-toolkit';
+import { Dimensions } from 'react-native';
 import { Circle, Text as SvgText } from 'react-native-svg';
 
 import type { Tier } from '@/types/billing';
 
+function setFontScale(fontScale: number) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+}
+
 async function openAnalytics({
   tier = 'pro',
   idleDayCount = 0,
-}: { tier?: Tier; idleDayCount?: number } = {}) {
+  fontScale = 1,
+}: { tier?: Tier; idleDayCount?: number; fontScale?: number } = {}) {
+  setFontScale(fontScale);
   const services = createTestServices();
   await setTier(services, tier);
   const { question } = await addSavedQuestion(services, { prompt: 'What makes ATP?' });
@@ -73,6 +81,14 @@ it.each([
   expect(labels.map((label) => label.props.children).join(' ')).toBe(expected);
 });
 
+it('labels every second day, ending with today, at twice the text size', async () => {
+  await openAnalytics({ fontScale: 2 });
+
+  const labels = (await layOutChart(/^Accuracy over time/)).findAllByType(SvgText);
+
+  expect(labels.map((label) => label.props.children).join(' ')).toBe('0% 50% 100% Sat Mon Wed Fri');
+});
+
 it('shows older answers in a longer range', async () => {
   await openAnalytics({ idleDayCount: 10 });
   await screen.findByText('No answers lately.');
@@ -86,4 +102,18 @@ it('starts practice on a weak source with one tap', async () => {
   await pressButton('Practice: Organelles');
 
   expect(await screen.findByText('What makes ATP?')).toBeOnTheScreen();
+});
+
+describe.each([/^Accuracy over time/, /^Due each day/])('the labels of the chart %s', (summary) => {
+  it.each([
+    [1, 12],
+    [1.5, 18],
+    [3, 24],
+  ])('at font scale %d have size %d', async (fontScale, expectedSize) => {
+    await openAnalytics({ fontScale });
+
+    const labels = (await layOutChart(summary)).findAllByType(SvgText);
+
+    expect(uniq(labels.map((label) => label.props.fontSize))).toEqual([expectedSize]);
+  });
 });

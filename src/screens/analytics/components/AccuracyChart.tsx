@@ -5,14 +5,22 @@ import { type DecoratorProps, LineChart } from 'react-native-svg-charts';
 import type { AccuracyPoint } from '@/features/analytics/accuracy-report';
 import type { AxisLabel } from '@/features/analytics/chart-labels';
 import { formatPercent } from '@/lib/format';
-import { ChartLabel } from '@/screens/analytics/components/ChartLabel';
+import {
+  ChartLabel,
+  ChartLabels,
+  LABEL_HEIGHT_EM,
+} from '@/screens/analytics/components/ChartLabels';
+import { useChartFontSize } from '@/screens/analytics/use-chart-font-size';
 import { useTheme } from '@/theme/use-theme';
 
-const HEIGHT = 148;
-const INSET = { top: 10, right: 14, bottom: 26, left: 44 };
+const PLOT_HEIGHT = 112;
 const ACCURACY_TICKS = [0, 0.5, 1];
-/** A longer label, centred on the last period, would be cut off by the chart's edge. */
-const MAX_CENTERED_LABEL_LENGTH = 3;
+/** The width of "100%", the longest tick label. */
+const TICK_LABEL_WIDTH_EM = 3;
+/** Leaves room to centre the name of a day on the last period. */
+const END_MARGIN_EM = 1.2;
+/** The space between the plot and a label, which keeps the markers clear of it. */
+const LABEL_GAP_EM = 0.75;
 
 type ChartLine = { key: string; color: string; points: AccuracyPoint[]; isDimmed: boolean };
 
@@ -20,10 +28,17 @@ type ChartLine = { key: string; color: string; points: AccuracyPoint[]; isDimmed
 type AccuracyChartProps = { lines: readonly ChartLine[]; labels: readonly AxisLabel[] };
 
 export function AccuracyChart({ lines, labels }: AccuracyChartProps): ReactNode {
+  const fontSize = useChartFontSize();
+  const inset = {
+    top: fontSize,
+    right: fontSize * END_MARGIN_EM,
+    bottom: fontSize * (LABEL_GAP_EM + LABEL_HEIGHT_EM),
+    left: fontSize * (TICK_LABEL_WIDTH_EM + LABEL_GAP_EM),
+  };
   return (
     <LineChart
-      style={{ height: HEIGHT }}
-      contentInset={INSET}
+      style={{ height: inset.top + PLOT_HEIGHT + inset.bottom }}
+      contentInset={inset}
       data={lines.map(({ points, color, isDimmed }) => ({
         data: points,
         svg: { stroke: color, strokeWidth: isDimmed ? 1.5 : 3, strokeOpacity: isDimmed ? 0.3 : 1 },
@@ -49,27 +64,30 @@ function Axes({
   labels,
 }: DecoratorProps & Pick<AccuracyChartProps, 'labels'>): ReactNode {
   const { colors } = useTheme();
+  const fontSize = useChartFontSize();
   if (!x || !y || !width) return null;
+
+  const labelGap = fontSize * LABEL_GAP_EM;
+  const periodLabels = labels.map(({ index, text }) => ({
+    text,
+    centerX: x(index),
+    centerY: y(0) + labelGap + fontSize / 2,
+  }));
   return (
     <G>
       {ACCURACY_TICKS.map((tick) => (
         <G key={tick}>
           <Line x1={x(0)} x2={width} y1={y(tick)} y2={y(tick)} stroke={colors.border} />
-          <ChartLabel text={formatPercent(tick)} x={x(0) - 9} centerY={y(tick)} anchor="end" />
+          <ChartLabel
+            text={formatPercent(tick)}
+            x={x(0) - labelGap}
+            centerY={y(tick)}
+            anchor="end"
+          />
         </G>
       ))}
-      {labels.map((label) => {
-        const isAtEdge = label === labels.at(-1) && label.text.length > MAX_CENTERED_LABEL_LENGTH;
-        return (
-          <ChartLabel
-            key={label.index}
-            text={label.text}
-            x={isAtEdge ? width : x(label.index)}
-            centerY={y(0) + 16}
-            anchor={isAtEdge ? 'end' : 'middle'}
-          />
-        );
-      })}
+      {/* Reversed, so that the latest period always has its label. */}
+      <ChartLabels labels={periodLabels.reverse()} chartWidth={width} />
     </G>
   );
 }

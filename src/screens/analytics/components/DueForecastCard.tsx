@@ -7,20 +7,26 @@ import { BarChart, type DecoratorProps } from 'react-native-svg-charts';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { describeDueChart, formatForecastDay } from '@/features/analytics/chart-labels';
+import { estimateLabelWidth } from '@/features/analytics/fit-labels';
 import { formatNumber } from '@/lib/format';
-import { ChartLabel } from '@/screens/analytics/components/ChartLabel';
+import { ChartLabels, LABEL_HEIGHT_EM } from '@/screens/analytics/components/ChartLabels';
+import { useChartFontSize } from '@/screens/analytics/use-chart-font-size';
 import { useTheme } from '@/theme/use-theme';
 
-const HEIGHT = 120;
-const INSET = { top: 18, bottom: 22 };
+const PLOT_HEIGHT = 80;
 const MIN_BAR_HEIGHT = 2;
 const BAR_RADIUS = 5;
-const DIGIT_WIDTH = 7.5;
-const MIN_LABEL_GAP = 2.5;
+const COUNT_LABEL_GAP = 2;
+const DAY_LABEL_GAP = 7;
 
 type DueForecastProps = { dueCounts: readonly number[]; now: number };
 
 export function DueForecastCard({ dueCounts, now }: DueForecastProps): ReactNode {
+  const labelHeight = useChartFontSize() * LABEL_HEIGHT_EM;
+  const inset = {
+    top: labelHeight + COUNT_LABEL_GAP + MIN_BAR_HEIGHT,
+    bottom: DAY_LABEL_GAP + labelHeight,
+  };
   return (
     <Card className="gap-1 pb-element">
       <View className="flex-row items-center gap-element">
@@ -34,8 +40,8 @@ export function DueForecastCard({ dueCounts, now }: DueForecastProps): ReactNode
       <View accessible role="img" aria-label={describeDueChart(dueCounts, now)}>
         {/* BarChart's own bars have square corners, so it supplies the scales and Bars draws. */}
         <BarChart
-          style={{ height: HEIGHT }}
-          contentInset={INSET}
+          style={{ height: inset.top + PLOT_HEIGHT + inset.bottom }}
+          contentInset={inset}
           data={dueCounts}
           svg={{ fill: 'none' }}
           spacingInner={0.25}
@@ -55,38 +61,43 @@ export function DueForecastCard({ dueCounts, now }: DueForecastProps): ReactNode
 function Bars({
   x,
   y,
+  width,
   bandwidth,
   dueCounts,
 }: DecoratorProps & Pick<DueForecastProps, 'dueCounts'>): ReactNode {
   const { colors } = useTheme();
-  if (!x || !y || !bandwidth) return null;
-  // Where neighbouring counts would overlap, only every second or third bar shows its count.
-  const maxLabelWidth = getLabelWidth(Math.max(...dueCounts.slice(1)));
-  const labelInterval = Math.ceil((maxLabelWidth + MIN_LABEL_GAP) / (x(1) - x(0)));
+  const fontSize = useChartFontSize();
+  if (!x || !y || !width || !bandwidth) return null;
 
-  return dueCounts.map((count, dayOffset) => {
-    const height = y(0) - y(count) + MIN_BAR_HEIGHT;
-    const top = y(0) - height;
-    return (
-      <G key={dayOffset}>
+  const bars = dueCounts.map((count, dayOffset) => {
+    const top = y(count) - MIN_BAR_HEIGHT;
+    return { count, left: x(dayOffset), top, height: y(0) - top };
+  });
+  const widthBetweenNeighbors = x(2) - x(0) - bandwidth;
+  const countLabels = bars.flatMap(({ count, left, top }, dayOffset) => {
+    const text = String(count);
+    const centerY = top - COUNT_LABEL_GAP - fontSize / 2;
+    const overlapsNeighbor =
+      estimateLabelWidth(text, fontSize) > widthBetweenNeighbors &&
+      [bars[dayOffset - 1], bars[dayOffset + 1]].some((bar) => bar && bar.top < centerY);
+    return count === 0 || overlapsNeighbor ? [] : { text, centerX: left + bandwidth / 2, centerY };
+  });
+  return (
+    <G>
+      {bars.map(({ left, top, height }, dayOffset) => (
         <Rect
-          x={x(dayOffset)}
+          key={dayOffset}
+          x={left}
           y={top}
           width={bandwidth}
           height={height}
           rx={Math.min(BAR_RADIUS, height / 2)}
           fill={dayOffset === 0 ? colors.primary : colors['chart-bar']}
         />
-        {count > 0 && dayOffset % labelInterval === 0 && (
-          <ChartLabel
-            text={String(count)}
-            x={Math.max(getLabelWidth(count) / 2, x(dayOffset) + bandwidth / 2)}
-            centerY={top - 8}
-          />
-        )}
-      </G>
-    );
-  });
+      ))}
+      <ChartLabels labels={countLabels} chartWidth={width} />
+    </G>
+  );
 }
 
 function DayAxis({
@@ -97,27 +108,14 @@ function DayAxis({
   dayCount,
   now,
 }: DecoratorProps & { dayCount: number; now: number }): ReactNode {
+  const fontSize = useChartFontSize();
   if (!x || !y || !width || !bandwidth) return null;
-  const middleOffset = Math.floor(dayCount / 2);
-  const centerY = y(0) + 13;
-  return (
-    <G>
-      <ChartLabel text={formatForecastDay(0, now)} x={0} centerY={centerY} anchor="start" />
-      <ChartLabel
-        text={formatForecastDay(middleOffset, now)}
-        x={x(middleOffset) + bandwidth / 2}
-        centerY={centerY}
-      />
-      <ChartLabel
-        text={formatForecastDay(dayCount - 1, now)}
-        x={width}
-        centerY={centerY}
-        anchor="end"
-      />
-    </G>
-  );
-}
 
-function getLabelWidth(count: number): number {
-  return String(count).length * DIGIT_WIDTH;
+  // The middle day comes last, so that it is the one omitted if there is no room.
+  const labels = [0, dayCount - 1, Math.floor(dayCount / 2)].map((dayOffset) => ({
+    text: formatForecastDay(dayOffset, now),
+    centerX: x(dayOffset) + bandwidth / 2,
+    centerY: y(0) + DAY_LABEL_GAP + fontSize / 2,
+  }));
+  return <ChartLabels labels={labels} chartWidth={width} />;
 }
