@@ -21,21 +21,25 @@ const SYMBOL_BULLET = /^[•◦▪▫■□●○◆◇‣⁃∙·►▶▸➢�
 const TYPED_BULLET = /^(?:[-*+–—→⇒:]|[-=]>)\s+(?:\[[ x]\] )?|^-(?=\p{L}{2})/u;
 /** What text recognition and symbol fonts make of a bullet. */
 const MISREAD_BULLET = /^[eor¢«»°®©]\s+(?=\p{Lu})/u;
-const NUMBERED_BULLET = /^(?:\(?(?:\d{1,3}|[a-z]|[ivx]{2,4})\)|(?:\d{1,3}|[a-h]|[ivx]{1,4})\.)\s+/;
+const NUMBERED_BULLET = /^(?:\(?(?:\d{1,3}|[a-z]|[ivx]{2,4})\)|(?:\d{1,3}|[a-i]|[ivx]{2,4})\.)\s+/;
+/** "v." is a numeral only in a list that has reached "iv.". Elsewhere it continues "Smith v. Jones". */
+const AMBIGUOUS_NUMERAL = /^[vx]\.\s+/;
+const PRECEDING_NUMERAL = /^[ \t]*i[vx]\. /m;
 
 const BULLETS = [SYMBOL_BULLET, TYPED_BULLET, MISREAD_BULLET, NUMBERED_BULLET];
 
 /** Classifies each line of `text` by its marker alone. */
 export function readLines(text: string): Line[] {
+  const bullets = PRECEDING_NUMERAL.test(text) ? [...BULLETS, AMBIGUOUS_NUMERAL] : BULLETS;
   let lineStart = 0;
   return text.split('\n').map((rawLine) => {
-    const line = readLine(rawLine.trimEnd(), lineStart);
+    const line = readLine(rawLine.trimEnd(), lineStart, bullets);
     lineStart += rawLine.length + 1;
     return line;
   });
 }
 
-function readLine(rawLine: string, lineStart: number): Line {
+function readLine(rawLine: string, lineStart: number, bullets: readonly RegExp[]): Line {
   const body = rawLine.trimStart();
   const indentation = rawLine.slice(0, rawLine.length - body.length);
   const columnCount = indentation.replaceAll('\t', ' '.repeat(TAB_WIDTH)).length;
@@ -51,7 +55,7 @@ function readLine(rawLine: string, lineStart: number): Line {
   if (body === '') return createLine('blank');
   if (RULE.test(body)) return createLine('rule');
 
-  const bullet = BULLETS.find((pattern) => pattern.test(body))?.exec(body);
+  const bullet = bullets.find((pattern) => pattern.test(body))?.exec(body);
   const bulletLength = bullet?.[0].length ?? 0;
   const heading = HEADING_MARKER.exec(body.slice(bulletLength));
   if (bullet) return createLine('listItem', bulletLength + (heading?.[0].length ?? 0));

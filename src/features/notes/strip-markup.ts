@@ -44,7 +44,7 @@ const ENTITIES = new Map(
 /** Syntax of note apps that Markdown lacks. Each rewrite is at most as long as its match. */
 const REWRITES: [RegExp, (content: string) => string][] = [
   [/(!\[\[[^\]\n]{1,200}\]\]|\[\^\w{1,20}\])/g, () => ''], // embedded files and footnotes
-  [/( \^[\w-]{3,60})$/g, () => ''], // a block identifier
+  [/( \^(?!\d{4}$)\w[\w-]{3,60})$/g, () => ''], // a block identifier, but no exponent
   [/(\[(?:edit|\w+ needed|note \d+|\w+\?)\])(?!\()/g, () => ''], // a wiki's editorial marks
   [/(\[(?<=[.,;:)"”]\[|\w{4}\[)[1-9]\d{0,2}\](?:\[\d{1,3}\])*)(?!\()/g, () => ''], // citation marks
   [/\[\[(?:[^\]|\n]{1,200}\|)?([^\]\n]{1,200})\]\]/g, (label) => label],

@@ -22,10 +22,13 @@ export function hasAdHocLabel({ entry, isRemark, term }: Fact, vocabulary: Vocab
 }
 
 function listNeighbors(entry: OutlineNode, direction: 'previous' | 'next'): OutlineNode[] {
+  const outermostSibling = entry.parent?.children.at(direction === 'next' ? -1 : 0);
   const neighbors: OutlineNode[] = [];
-  for (let node = entry[direction]; node && node !== entry.parent; node = node[direction]) {
-    if (node.parent === entry.parent) neighbors.push(node);
-    if (neighbors.length === NEIGHBOR_COUNT || node.kind === 'heading') break;
+  let node: OutlineNode | null = entry;
+  while (node && node !== outermostSibling && node.kind !== 'heading') {
+    node = node[direction];
+    if (node?.parent === entry.parent) neighbors.push(node);
+    if (neighbors.length === NEIGHBOR_COUNT) break;
   }
   return neighbors;
 }

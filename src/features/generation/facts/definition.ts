@@ -1,4 +1,5 @@
 import { opensWithOpinion } from '@/features/generation/facts/genus';
+import { isDeniedAt } from '@/features/generation/facts/self-contained';
 import type { Clause } from '@/features/generation/language/clause';
 import { readCoordinatedNounPhrase } from '@/features/generation/language/noun-phrase';
 import { hasRelativeClause } from '@/features/generation/language/phrase-form';
@@ -40,6 +41,7 @@ const MIN_DEFINITE_LENGTH = 4;
 export function readDefinition({ words, verb, verbIndex }: Clause): Word[] | null {
   const verbEnd = matchPhrase(words, verbIndex, DEFINING_VERBS);
   if (verbEnd === null && !isOneOf(verb, COPULAS)) return null;
+  if (isDeniedAt(words, verbIndex)) return null;
 
   const start = verbEnd ?? verbIndex + 1;
   const end = findWordIndex(words, start, (_, index) => startsSecondPredicate(words, index));

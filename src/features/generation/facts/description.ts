@@ -58,7 +58,7 @@ const PAGE_REFERENCES = [
   /^(?:z\. ?B|p\. ?e[jx])\./i, // "e.g." in German, Spanish and French
   /^\(|(?:above|below|\?)$/,
   /^(?:who|what|how) (?:is|are|do|does) | vs?\.? /i, // a question or a contrast to think about
-  /\d.*,.*\d.*,.*\d.*,.*\d/, // the figures of an example
+  /\d(?:[^,]*,\D*\d){3}/, // the figures of an example
   /: .*: .*: /,
   / (?:that|which) (?:when|if) \w+ed [^,]*$/, // cut off before its verb
   / (?:the|an?|and|or|your|its|their|that|which|than)$/,

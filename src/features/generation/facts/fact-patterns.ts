@@ -15,7 +15,6 @@ import { matchForeignYear } from '@/features/generation/facts/patterns/foreign-y
 import { matchIdentifiedTerm } from '@/features/generation/facts/patterns/identified-term';
 import { matchLabelledDefinition } from '@/features/generation/facts/patterns/labelled-definition';
 import { matchLabelledValue } from '@/features/generation/facts/patterns/labelled-value';
-import { matchListMember } from '@/features/generation/facts/patterns/list-member';
 import { matchNamedAfterwards } from '@/features/generation/facts/patterns/named-afterwards';
 import { matchNamedTerm } from '@/features/generation/facts/patterns/named-term';
 import { matchNestedDefinition } from '@/features/generation/facts/patterns/nested-definition';
@@ -45,7 +44,6 @@ export const STRUCTURE_PATTERNS: readonly FactPattern[] = [
   matchQuestionAndAnswer,
   matchClozeCard,
   matchAbbreviation,
-  matchListMember,
   matchCauseAndEffect,
 ];
 

@@ -59,3 +59,7 @@ export type Fact = FactMatch & {
   termStems: string[];
   clueStems: string[];
 };
+
+export function suitsType({ types }: Fact, type: QuestionType): boolean {
+  return types?.includes(type) ?? true;
+}

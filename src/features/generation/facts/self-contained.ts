@@ -60,8 +60,11 @@ const HEDGES = createWordSet(`
   such typically unless usually when
 `);
 const NEGATIONS = createWordSet(`
-  aren't can't cannot didn't doesn't don't isn't neither never no nor not wasn't weren't won't
+  aren't can't cannot didn't doesn't don't isn't neither never no nor not rarely seldom wasn't
+  weren't won't
 `);
+
+const ERROR_ADVERBS = createWordSet('erroneously falsely incorrectly mistakenly wrongly');
 
 /** Returns how much `words` lose when they are read without the page around them. */
 export function getContextPenalty(words: readonly Word[]): number {
@@ -158,4 +161,11 @@ function canBeAntecedent(word: Word, { lowercase: pronoun }: Word): boolean {
 
 function isFiniteVerb(word: Word): boolean {
   return canBeVerb(word) && !isGerund(word);
+}
+
+/** Tells whether the words before `index` take its verb back: "is not called", "wrongly termed". */
+export function isDeniedAt(words: readonly Word[], index: number): boolean {
+  const start = words.slice(0, index).findLastIndex((word) => !hasTag(word, 'ADV', 'PART', 'AUX'));
+  const modifiers = words.slice(start + 1, index);
+  return isNegated(modifiers) || modifiers.some((word) => isOneOf(word, ERROR_ADVERBS));
 }

@@ -13,7 +13,7 @@ type Ending = { suffix: string; replacement: string };
 
 const TRAITS_BY_CODE: Record<string, Trait> = invert(TRAIT_CODES);
 
-const PLURAL_ENDINGS = parseEndings('s: es: ies:y es:is ae:a a:um a:on i:us ves:f men:man');
+const PLURAL_ENDINGS = parseEndings('ves:f s: es: ies:y es:is ae:a a:um a:on i:us men:man');
 const VERB_ENDINGS = parseEndings('s: es: ies:y ed:e ed: ied:y ing:e ing:');
 const OTHER_ENDINGS = parseEndings('er: er:e est: est:e ier:y iest:y ly: ally:');
 const ALL_ENDINGS = [...PLURAL_ENDINGS, ...VERB_ENDINGS, ...OTHER_ENDINGS];

@@ -84,7 +84,9 @@ function findContentStart(words: readonly Word[]): number {
   const commaIndex = words.findIndex(isComma);
   if (commaIndex > 0 && isDiscourseMarker(words.slice(0, commaIndex))) return commaIndex + 1;
   if (opensWithOutlineLetter(words)) return 1;
-  return matchPhrase(words, 0, LEAD_INS) ?? 0;
+  const leadInEnd = matchPhrase(words, 0, LEAD_INS) ?? 0;
+  // In "The term of a lease", the first words are the subject.
+  return words[leadInEnd]?.text === 'of' ? 0 : leadInEnd;
 }
 
 /** True for "C. Rigging is …", but not for "C. Darwin was …". */

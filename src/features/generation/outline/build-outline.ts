@@ -62,7 +62,9 @@ export async function buildOutline(
 
 /** Returns the ancestors of `node`, nearest first. */
 export function listAncestors(node: OutlineNode): OutlineNode[] {
-  return node.parent ? [node.parent, ...listAncestors(node.parent)] : [];
+  const ancestors: OutlineNode[] = [];
+  for (let ancestor = node.parent; ancestor; ancestor = ancestor.parent) ancestors.push(ancestor);
+  return ancestors;
 }
 
 export function isBodyNode({ kind }: OutlineNode): boolean {

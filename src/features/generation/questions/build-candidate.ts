@@ -1,4 +1,4 @@
-import type { Fact } from '@/features/generation/facts/fact';
+import { suitsType, type Fact } from '@/features/generation/facts/fact';
 import type { NotesProfile } from '@/features/generation/facts/notes-profile';
 import type { IndexedNotes, Passage } from '@/features/generation/index-notes';
 import {
@@ -60,7 +60,7 @@ export function buildCandidate(
 
 /** Where a sentence defines two terms, its short-answer question asks for the second. */
 function listFacts({ facts }: Passage, type: QuestionType): Fact[] {
-  const suitableFacts = facts.filter(({ types }) => types?.includes(type) ?? true);
+  const suitableFacts = facts.filter((fact) => suitsType(fact, type));
   const secondDefinition =
     type === 'short' && suitableFacts.find((fact) => areSeparateDefinitions(facts[0], fact));
   return secondDefinition ? [secondDefinition] : suitableFacts.slice(0, MAX_FACTS_PER_PASSAGE);

@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import type { Fact } from '@/features/generation/facts/fact';
 import {
   getImportance,
@@ -41,10 +43,16 @@ export function findEntry(index: FactIndex, fact: Fact, key: string): TermEntry 
 /** Returns the other terms of the fact's pool that the notes treat around it. */
 export function listNearbyEntries(index: FactIndex, fact: Fact): TermEntry[] {
   const { facts, entries, entriesByKey } = getPool(index, fact);
+  const isOtherEntry = (entry: TermEntry): boolean => entry.fact.term.key !== fact.term.key;
+  if (entriesByKey.size <= MAX_FULLY_SEARCHED_TERM_COUNT) {
+    return [...entriesByKey.values()].filter(isOtherEntry);
+  }
   const position = facts.indexOf(fact);
-  const radius = entriesByKey.size <= MAX_FULLY_SEARCHED_TERM_COUNT ? Infinity : NEIGHBOR_COUNT;
-  const neighbors = entries.slice(Math.max(0, position - radius), position + radius);
-  return [...new Set(neighbors)].filter((entry) => entry !== entries[position]);
+  const neighbors = entries.slice(
+    Math.max(0, position - NEIGHBOR_COUNT),
+    position + NEIGHBOR_COUNT,
+  );
+  return uniq(neighbors).filter(isOtherEntry);
 }
 
 function getPool({ poolsByName }: FactIndex, fact: Fact): Pool {

@@ -1,5 +1,6 @@
 import { partition } from 'es-toolkit';
 
+import { suitsType } from '@/features/generation/facts/fact';
 import type { IndexedNotes, Passage } from '@/features/generation/index-notes';
 import { formatIdentity, getPassageKey } from '@/features/generation/question-identity';
 import { buildCandidate } from '@/features/generation/questions/build-candidate';
@@ -15,6 +16,8 @@ const SPARE_PASSAGE_COUNT = 8;
 /** A passage with no regular question counts for less, so that the search for better ones goes on. */
 const RESERVE_PASSAGE_WEIGHT = 0.5;
 const ASKED_PASSAGE_PENALTY = 4;
+/** Checking a distractor reads all its mentions, so trying every row of a long table is quadratic. */
+const MAX_CONSECUTIVE_FAILURE_COUNT = 150;
 
 type ShortlistRequest = Pick<GenerationRequest, 'count' | 'types' | 'existingQuestions'> & {
   layout: RegionLayout;
@@ -39,13 +42,17 @@ export async function buildShortlist(
   const maxPassageCount = count + SPARE_PASSAGE_COUNT;
   const shortlist: Candidate[] = [];
   let passageCount = 0;
+  let failureCount = 0;
   await slicer.mapItems([...newPassages, ...askedPassages], (passage) => {
-    if (passageCount >= maxPassageCount) return;
+    if (passageCount >= maxPassageCount || failureCount >= MAX_CONSECUTIVE_FAILURE_COUNT) return;
+    const openTypes = types.filter((type) => !hasQuestion(passage, type));
+    if (!openTypes.some((type) => passage.facts.some((fact) => suitsType(fact, type)))) return;
+
     const penalty = isAsked(passage) ? ASKED_PASSAGE_PENALTY : 0;
-    const candidates = types
-      .filter((type) => !hasQuestion(passage, type))
+    const candidates = openTypes
       .flatMap((type) => buildCandidate(passage, type, notes) ?? [])
       .map((candidate) => ({ ...candidate, score: candidate.score - penalty }));
+    failureCount = candidates.length === 0 ? failureCount + 1 : 0;
     if (candidates.length === 0) return;
 
     shortlist.push(...candidates);

@@ -1,3 +1,4 @@
+import { isIndefiniteArticle } from '@/features/generation/language/articles';
 import { findNounLemma, hasTrait } from '@/features/generation/language/lexicon';
 import { isAcronym } from '@/features/generation/language/text';
 import { isRareWord } from '@/features/generation/terms/technical-terms';
@@ -5,12 +6,19 @@ import type { Term } from '@/features/generation/terms/term';
 import { getHeadNoun } from '@/features/generation/terms/term-classes';
 import { occursInLowercase, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
+const LINKED_PHRASE = / (?:of|and|for) /;
+/** Not the letter of "vitamin C", a number or the end of an aside. */
+const INFLECTABLE_HEAD = /[A-Za-z]{2}$/;
+const IRREGULAR_SINGULAR =
+  /(?:a|[^s]s|um|[rn][ie]on|non|[^f]fe?|man|child|foot|tooth|[lm]ouse|[^aeiou]o)$/;
+
 /** Puts a concept in the grammatical number of `model`, where it has that form. */
 export function matchNumber(term: Term, model: Term, vocabulary: Vocabulary): Term {
-  const canInflect = term.kind === 'concept' && !/ (?:of|and|for) /.test(term.text);
-  if (term.isPlural === model.isPlural || !canInflect) return term;
+  if (term.isPlural === model.isPlural || term.kind !== 'concept') return term;
 
   const head = getHeadNoun(term.text);
+  if (LINKED_PHRASE.test(term.text) || !INFLECTABLE_HEAD.test(head)) return term;
+
   const inflectedHead = model.isPlural
     ? findPlural(term, vocabulary)
     : findSingular(head, vocabulary);
@@ -30,10 +38,10 @@ export function matchNumber(term: Term, model: Term, vocabulary: Vocabulary): Te
 function findPlural({ text, article }: Term, vocabulary: Vocabulary): string | null {
   const head = getHeadNoun(text);
   const plural = head.replace(/(?<=[^aeiou])y$/, 'ie').replace(/(?:ss|[cs]h|x)$/, '$&e') + 's';
-  if (/^an?$/.test(article) && !/(?:a|is|u[ms])$/.test(head)) return plural;
+  if (isIndefiniteArticle(article) && !IRREGULAR_SINGULAR.test(head)) return plural;
 
   // "The ozone layer" is one of a kind, even where the notes speak of other layers.
-  const isCountable = /^an?$/.test(article) || (article === 'the' && head === text);
+  const isCountable = isIndefiniteArticle(article) || (article === 'the' && head === text);
   return isCountable && occursInLowercase(vocabulary, plural) ? plural : null;
 }
 

@@ -1,3 +1,5 @@
+import { minBy } from 'es-toolkit';
+
 import { listAbbreviations } from '@/features/generation/language/acronyms';
 import type { Language } from '@/features/generation/language/detect-language';
 import { findNounLemma, hasTrait } from '@/features/generation/language/lexicon';
@@ -47,7 +49,8 @@ export type Vocabulary = {
   labelCounts: Map<string, number>;
   /** Maps an acronym to its expansion and back. */
   aliasesByKey: Map<string, string>;
-  mentionsByStem: Map<string, Mention[]>;
+  /** Holds every stem, and each longer key once `listMentions` has looked it up. */
+  mentionsByKey: Map<string, Mention[]>;
 };
 
 const HEADING_SEPARATOR = / (?:and|&|vs\.?|versus) |: | ?[()]/i;
@@ -66,7 +69,7 @@ export function createVocabulary(language: Language): Vocabulary {
     highlightedKeys: new Set(),
     labelCounts: new Map(),
     aliasesByKey: new Map(),
-    mentionsByStem: new Map(),
+    mentionsByKey: new Map(),
   };
 }
 
@@ -93,19 +96,17 @@ export function addSentence(vocabulary: Vocabulary, sentence: PositionedSentence
   }
 }
 
-/** Returns the sentences that contain the phrase with this key. */
-export function listMentions({ mentionsByStem }: Vocabulary, key: string): Mention[] {
-  const [firstMentions = [], ...otherLists] = key
-    .split(' ')
-    .map((stem) => mentionsByStem.get(stem) ?? []);
-  if (otherLists.length === 0) return firstMentions;
+/** Returns the sentences that contain the phrase with this key. Call it after the last `addSentence`. */
+export function listMentions({ mentionsByKey }: Vocabulary, key: string): Mention[] {
+  const knownMentions = mentionsByKey.get(key);
+  if (knownMentions) return knownMentions;
 
-  const shortestList = otherLists.reduce(
-    (shortest, list) => (list.length < shortest.length ? list : shortest),
-    firstMentions,
-  );
+  const stemLists = key.split(' ').map((stem) => mentionsByKey.get(stem) ?? []);
+  const shortestList = minBy(stemLists, (list) => list.length) ?? [];
   const paddedKey = ` ${key} `;
-  return shortestList.filter((mention) => mention.stemText.includes(paddedKey));
+  const mentions = shortestList.filter(({ stemText }) => stemText.includes(paddedKey));
+  mentionsByKey.set(key, mentions);
+  return mentions;
 }
 
 /** Tells a name from a word that is capitalised only because it starts a sentence. */
@@ -118,7 +119,7 @@ export function occursInLowercase({ words }: Vocabulary, word: string): boolean 
 }
 
 function addMention(
-  { mentionsByStem }: Vocabulary,
+  { mentionsByKey }: Vocabulary,
   { key, position, text, node, index }: PositionedSentence,
 ): void {
   const stems = key.split(' ');
@@ -126,9 +127,9 @@ function addMention(
   const columnKey = header ? getPhraseKey(header.text) : null;
   const mention = { position, text, stems, stemText: ` ${key} `, columnKey };
   for (const stem of new Set(stems)) {
-    const mentions = mentionsByStem.get(stem);
+    const mentions = mentionsByKey.get(stem);
     if (mentions) mentions.push(mention);
-    else mentionsByStem.set(stem, [mention]);
+    else mentionsByKey.set(stem, [mention]);
   }
 }
 

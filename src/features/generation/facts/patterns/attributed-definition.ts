@@ -1,9 +1,10 @@
 import { describeTerm } from '@/features/generation/facts/description';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
-import { getContextPenalty } from '@/features/generation/facts/self-contained';
+import { getContextPenalty, isDeniedAt } from '@/features/generation/facts/self-contained';
 import { readExtendedNounPhrase } from '@/features/generation/language/noun-phrase';
 import { joinWords } from '@/features/generation/language/word';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
+import { isVagueTerm } from '@/features/generation/terms/vague-terms';
 
 const SCORE = 8;
 const MIN_DEFINITION_LENGTH = 4;
@@ -14,11 +15,11 @@ export const matchAttributedDefinition: FactPattern = ({ clauses }, vocabulary) 
     const name = /^define[sd]?$/.test(verb.text)
       ? readExtendedNounPhrase(words, verbIndex + 1)
       : null;
-    if (!name || words[name.end]?.text !== 'as') return [];
+    if (!name || words[name.end]?.text !== 'as' || isDeniedAt(words, verbIndex)) return [];
 
     const term = createTermFromWords(words.slice(name.start, name.end), vocabulary);
     const definition = words.slice(name.end + 1).filter(({ text }) => !/^["“”]$/.test(text));
-    if (definition.length < MIN_DEFINITION_LENGTH) return [];
+    if (definition.length < MIN_DEFINITION_LENGTH || isVagueTerm(term)) return [];
 
     const score = SCORE - getContextPenalty(definition);
     return [describeTerm({ term, text: joinWords(definition), score }, vocabulary)];

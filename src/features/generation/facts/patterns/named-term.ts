@@ -1,7 +1,7 @@
 import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { findGenus } from '@/features/generation/facts/genus';
-import { getContextPenalty } from '@/features/generation/facts/self-contained';
+import { getContextPenalty, isDeniedAt } from '@/features/generation/facts/self-contained';
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
 import {
   isNounPhrase,
@@ -66,6 +66,7 @@ function matchNameAt(
 ): FactMatch | null {
   const nameStart = matchPhrase(statement, cueIndex, NAMING_PHRASES);
   if (nameStart === null || cueIndex < 2 || hasTag(statement[cueIndex - 1], 'DET')) return null;
+  if (isDeniedAt(statement, cueIndex)) return null;
 
   const words = mergeSecondName(
     retagName(removeQuotes(statement, nameStart), nameStart),

@@ -44,7 +44,7 @@ export const matchPlainClaim: FactPattern = ({ clauses }, vocabulary) =>
         specificity: 'descriptive',
         score: (isDenial ? DENIAL_SCORE : SCORE) - getContextPenalty(words),
         types: ['tf'],
-        claim: { reversal: negateClaim(clause), isPredictable: !isDenial },
+        claim: { reversal: negateClaim(clause, term), isPredictable: !isDenial },
       },
     ];
   });
@@ -59,10 +59,13 @@ function isWorthJudging({ words, verb, verbIndex }: Clause, term: Term): boolean
 }
 
 /** Returns null for a claim that is hedged, negated or one of several. */
-function negateClaim({ words, subject, verb, verbIndex }: Clause): FalseStatement | null {
+function negateClaim(
+  { words, subject, verb, verbIndex }: Clause,
+  term: Term,
+): FalseStatement | null {
   const predicate = words.slice(verbIndex + 1);
   const isSingleClaim = !predicate.some((word) => hasTag(word, 'PUNCT', 'CCONJ', 'ADV', 'SCONJ'));
-  const negatedVerb = negateVerb(verb, predicate[0]);
+  const negatedVerb = negateVerb(verb, predicate[0], term);
   if (!negatedVerb || !isSingleClaim || subject.end < verbIndex || isHedgedOrNegated(predicate)) {
     return null;
   }
@@ -71,10 +74,13 @@ function negateClaim({ words, subject, verb, verbIndex }: Clause): FalseStatemen
   return { text: `${capitalizeText(joinWords(statement))}.`, change: 'The “not” was added.' };
 }
 
-function negateVerb(verb: Word, nextWord: Word | undefined): string | undefined {
-  if (verb.tag === 'AUX' || isPassiveParticiple(nextWord))
+function negateVerb(verb: Word, nextWord: Word | undefined, subject: Term): string | undefined {
+  if (verb.tag === 'AUX' || isPassiveParticiple(nextWord)) {
     return NEGATED_AUXILIARIES.get(verb.text);
-
-  const lemma = isPastTense(verb) ? undefined : findVerbLemma(verb.text);
-  return lemma && `${isThirdPersonSingular(verb) ? 'does' : 'do'} not ${lemma}`;
+  }
+  const lemma = findVerbLemma(verb.text);
+  if (!lemma || isPastTense(verb)) return undefined;
+  if (isThirdPersonSingular(verb)) return `does not ${lemma}`;
+  // After a singular subject, "set" and "put" are past forms.
+  return subject.isPlural ? `do not ${lemma}` : undefined;
 }

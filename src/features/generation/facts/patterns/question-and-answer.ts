@@ -31,9 +31,9 @@ const ASKS_ABOUT_RELATION = / (?:of|for|between|in) /;
 const ASKS_ABOUT_ACRONYM = /stand for|abbreviation|short for/i;
 const ASKS_FOR_REASON = /^(?:why|how (?!m))|argument|reason/i;
 const LIST = /^(?:[^,]{1,25}, ){2}/;
-/** In "The keel, which stops the drift", the first words are the whole answer. */
+/** In "The keel, which stops the drift", the first words are the answer. In "20 - 25 …" they are not. */
 const ELABORATED_ANSWER =
-  /^((?:[^\s,]+ ){0,3}[^\s,]+)(?:, (?:which|who|because) | ?— ?| [-–] ).{20,}/;
+  /^((?:[^\s,]+ ){0,3}[^\s,]+)(?:, (?:which|who|because) |(?: ?— ?| [-–] )(?! ?[$£€]?\d)).{20,}/;
 const LEADING_PREPOSITION = /^(?:in|at|on|from) /i;
 const OPEN_QUESTION = /\b(?:what|which|who|whom|when|where|why|how)\b/i;
 const DEPENDS_ON_PAGE = /\b(?:it|they|them|this|these|you|we want|following|above)\b/i;
