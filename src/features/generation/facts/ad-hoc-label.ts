@@ -14,11 +14,10 @@ export function hasAdHocLabel({ entry, isRemark, term }: Fact, vocabulary: Vocab
   if (!vocabulary.language.isEnglish || isUnmistakableTerm(term)) return false;
 
   const neighbors = [...listNeighbors(entry, 'previous'), entry, ...listNeighbors(entry, 'next')];
-  return (
-    neighbors.filter(isEntry).length <
-      Math.min(MIN_LIST_ENTRY_COUNT, Math.max(2, neighbors.length)) &&
-    listMentions(vocabulary, term.key).length === 1
-  );
+  const entryCount = neighbors.filter(isEntry).length;
+  const isPairOfEntries = entryCount === 2 && neighbors.length === 2;
+  const isInList = entryCount >= MIN_LIST_ENTRY_COUNT || isPairOfEntries;
+  return !isInList && listMentions(vocabulary, term.key).length === 1;
 }
 
 function listNeighbors(entry: OutlineNode, direction: 'previous' | 'next'): OutlineNode[] {

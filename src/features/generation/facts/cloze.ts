@@ -1,11 +1,7 @@
 import { clamp } from 'es-toolkit';
 
 import type { FactMatch } from '@/features/generation/facts/fact';
-import {
-  capitalizeText,
-  quoteText,
-  trimFinalPunctuation,
-} from '@/features/generation/language/text';
+import { capitalizeText, trimFinalPunctuation } from '@/features/generation/language/text';
 import { isNoun, joinWords, type Word, type WordRange } from '@/features/generation/language/word';
 import type { Term } from '@/features/generation/terms/term';
 import type { TextRange } from '@/features/notes/note-structure';
@@ -55,8 +51,4 @@ export function cutTerm(
     term,
     ...cutText(text.slice(offset), { start: gapStart - offset, end: range.end - offset }),
   };
-}
-
-export function describeSwap(originalText: string, insertedText: string): string {
-  return `It’s ${quoteText(originalText)}, not ${quoteText(insertedText)}.`;
 }

@@ -9,7 +9,7 @@ import { isSpecificWord } from '@/features/generation/terms/vague-terms';
 const EVERYDAY_WORD_WEIGHT = 0.75;
 const VAGUE_WORD_WEIGHT = 0.25;
 
-/** Counts the words of the clue, of which a rare one, a name or a defined term counts in full. */
+/** Counts the words of the clue, of which a rare one, an acronym or a defined term counts in full. */
 export function measureInformation({ clue, clueStems }: Fact, profile: NotesProfile): number {
   if (profile.isFactList || !profile.vocabulary.language.isEnglish) return clueStems.length;
 

@@ -36,6 +36,10 @@ const PRONOUN_GENUS = /^(?:one|those) (?:that|which|who|in which|where)/;
 /** "A gland" says what kind of thing it is; only "a gland that makes tears" says which. */
 const MIN_INDEFINITE_LENGTH = 6;
 const MIN_DEFINITE_LENGTH = 4;
+const ADJECTIVE_PHRASE = /^\w+(?:al|ent) (?:to|on) /;
+/** "Means that …" gives a consequence and no meaning. */
+const CONSEQUENCE_OPENERS = createWordSet('it that they');
+const ARGUMENT_LINKS = createWordSet('because if rather so');
 
 /** Returns the words after the verb of `clause`, where they define its subject. */
 export function readDefinition({ words, verb, verbIndex }: Clause): Word[] | null {
@@ -48,29 +52,26 @@ export function readDefinition({ words, verb, verbIndex }: Clause): Word[] | nul
   const definition = words.slice(start, end);
   if (verbEnd === null) return isDefining(definition) ? definition : null;
 
-  const isConsequence = /^(?:that|it|they)$/.test(definition[0]?.text ?? '');
+  const isConsequence = isOneOf(definition[0], CONSEQUENCE_OPENERS);
   return definition.length > 0 && !isConsequence ? definition : null;
 }
 
 function isDefining(definition: readonly Word[]): boolean {
-  const [firstWord, secondWord] = definition;
+  const [firstWord] = definition;
   const minLength = firstWord?.text === 'the' ? MIN_DEFINITE_LENGTH : MIN_INDEFINITE_LENGTH;
   if (definition.length < minLength) return false;
 
   const text = joinWords(definition);
   if (isOneOf(firstWord, CLAUSE_OPENERS) || PRONOUN_GENUS.test(text)) return true;
 
-  const genusStart = isComma(secondWord) ? 2 : Number(firstWord?.text === 'any');
-  const genus = readCoordinatedNounPhrase(definition, genusStart);
+  const genus = readCoordinatedNounPhrase(definition, findGenusStart(definition));
   const qualifier = genus && definition[genus.end];
   // The tagger takes the adjective of "is proportional to …" for a noun.
-  const isAdjective = /^\w+(?:al|ent) (?:to|on) /.test(text);
+  const isAdjective = ADJECTIVE_PHRASE.test(text);
   if (!qualifier || isAdjective || opensWithOpinion(definition)) return false;
 
   const startsAction = qualifier.tag === 'CCONJ' && hasTag(definition[genus.end + 1], 'VERB');
-  return (
-    !startsAction && qualifier.tag !== 'PUNCT' && !/^(?:because|if|rather|so)$/.test(qualifier.text)
-  );
+  return !startsAction && qualifier.tag !== 'PUNCT' && !isOneOf(qualifier, ARGUMENT_LINKS);
 }
 
 /** The "and is found …" of "X is a cell that … and is found …" is no part of the definition. */
@@ -83,4 +84,10 @@ function startsSecondPredicate(words: readonly Word[], index: number): boolean {
     return false;
   }
   return conjunction.text !== 'but' || !hasRelativeClause(words.slice(0, index));
+}
+
+/** Passes over "any", and over the first adjective of "long, narrow inlets". */
+function findGenusStart([firstWord, secondWord]: readonly Word[]): number {
+  if (isComma(secondWord)) return 2;
+  return firstWord?.text === 'any' ? 1 : 0;
 }

@@ -1,4 +1,5 @@
 import type { NoteSentence } from '@/features/generation/analyze-notes';
+import type { FalseStatement } from '@/features/generation/facts/false-statement';
 import type { OutlineNode } from '@/features/generation/outline/build-outline';
 import type { Term } from '@/features/generation/terms/term';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
@@ -19,9 +20,6 @@ export type Specificity =
 
 /** A statement with its term, and the term's article, cut out. */
 export type Frame = { before: string; after: string; takesArticle: boolean };
-
-/** A statement that the notes contradict, and what the learner is told was changed to make it. */
-export type FalseStatement = { text: string; change: string };
 
 export type FactMatch = {
   /** The answer. */

@@ -10,6 +10,7 @@ const OPINION_WORDS = createWordSet(`
   another bad best better common crucial diverse easier easy essential excellent good great
   ideal important key major one perfect popular powerful special useful valuable very vital
 `);
+const COMMENT_HEADS = createWordSet('bit example examples one');
 
 /** Returns the noun that says what kind of thing is described: "gland" in "a small gland that …". */
 export function findGenus(words: readonly Word[]): string | undefined {
@@ -27,6 +28,6 @@ export function opensWithOpinion(words: readonly Word[]): boolean {
   const modifiers = words.slice(0, Math.max(headIndex, 0));
   return (
     modifiers.some((word) => isOneOf(word, OPINION_WORDS)) ||
-    /^(?:examples?|bit|one)$/.test(words[headIndex]?.text ?? '')
+    isOneOf(words[headIndex], COMMENT_HEADS)
   );
 }

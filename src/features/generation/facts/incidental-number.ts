@@ -1,5 +1,6 @@
 import type { Fact } from '@/features/generation/facts/fact';
-import { mentionsKeyTerm, type NotesProfile } from '@/features/generation/facts/notes-profile';
+import { mentionsKeyTerm } from '@/features/generation/facts/importance';
+import type { NotesProfile } from '@/features/generation/facts/notes-profile';
 import { getSubjectWords } from '@/features/generation/language/clause';
 import { isCommonWord } from '@/features/generation/language/lexicon';
 import { isOneOf, joinWords } from '@/features/generation/language/word';
@@ -7,6 +8,8 @@ import { createWordSet } from '@/features/generation/language/word-lists';
 import { isNumericTerm } from '@/features/generation/terms/term';
 
 const PROPERTY_VERBS = createWordSet('is are has have contain contains consist consists equals');
+const PRICE = /^[$£€]/;
+const UNNAMED_SUBJECT = /^(?:[Tt]he|[Aa]n?) (?:[^A-Z]*|[A-Z][a-z]+)$/;
 
 /** Prose is full of numbers from examples and anecdotes. Those that matter belong to a key term. */
 export function isIncidentalNumber(
@@ -21,12 +24,12 @@ export function isIncidentalNumber(
 
   const subject = getSubjectWords(clause);
   if (term.kind === 'quantity') {
-    const isProperty = isOneOf(clause.verb, PROPERTY_VERBS) && !/^[$£€]/.test(term.text);
+    const isProperty = isOneOf(clause.verb, PROPERTY_VERBS) && !PRICE.test(term.text);
     return !isProperty || !mentionsKeyTerm(subject, profile);
   }
 
   // "The company" leaves the reader asking which, whatever else the sentence names.
-  const hasUnnamedSubject = /^(?:[Tt]he|[Aa]n?) (?:[^A-Z]*|[A-Z][a-z]+)$/.test(joinWords(subject));
+  const hasUnnamedSubject = UNNAMED_SUBJECT.test(joinWords(subject));
   const isCommonNoun = isCommonWord(subject.at(-1)?.text ?? '') && subject.length === 2;
   if (hasUnnamedSubject && isCommonNoun) return true;
   return !mentionsKeyTerm(hasUnnamedSubject ? subject : clause.words, profile);

@@ -1,10 +1,6 @@
 import { findNounLemma } from '@/features/generation/language/lexicon';
-import { findMainVerbIndex } from '@/features/generation/language/main-verb';
-import { isActivePredicate, isGerundPhrase } from '@/features/generation/language/phrase-form';
-import { tagWords } from '@/features/generation/language/tag-words';
+import { isSentenceOpening } from '@/features/generation/language/sentence-opening';
 import { countWords, getPhraseKey, isAcronym } from '@/features/generation/language/text';
-import { hasTag } from '@/features/generation/language/word';
-import { DISCOURSE_MARKERS } from '@/features/generation/language/word-lists';
 import type { OutlineNode } from '@/features/generation/outline/build-outline';
 import {
   cleanLabel,
@@ -65,24 +61,4 @@ export function isPropertyLabel(label: string, vocabulary: Vocabulary): boolean 
     !isAcronym(label) &&
     listMentions(vocabulary, key).length < 2 * labelCount;
   return isRepeatedField || isAttributeLabel(label.replace(/(?<=s|ance) (?:of|for) .*/, ''));
-}
-
-/** True for "There are two kinds", "For each group" and "Choose the size". */
-function isSentenceOpening(text: string): boolean {
-  if (!text.includes(' ')) return DISCOURSE_MARKERS.includes(text.toLowerCase());
-  if (/^(?:how|why|when|where|here|there) /i.test(text)) return true;
-
-  const words = tagWords(text);
-  const [firstWord, secondWord] = words;
-  const verbIndex = findMainVerbIndex(words);
-  return (
-    hasTag(firstWord, 'ADP', 'PRON', 'SCONJ', 'CCONJ', 'AUX', 'PART') ||
-    hasTag(secondWord, 'DET', 'PRON', 'PART') ||
-    (words.length > 2 && hasTag(firstWord, 'VERB') && isActivePredicate(words)) ||
-    (isGerundPhrase(words) && hasTag(secondWord, 'ADJ', 'PROPN') && words.length > 2) ||
-    hasTag(words.at(-1), 'ADP', 'AUX', 'PART', 'PRON', 'SCONJ') ||
-    / [a-z]{3,}[^e]ed$/.test(text) ||
-    (words.length > 3 && hasTag(firstWord, 'VERB') && !text.includes('ing ')) ||
-    (verbIndex !== null && verbIndex < words.length - 1 && hasTag(words[verbIndex], 'AUX', 'VERB'))
-  );
 }

@@ -4,15 +4,8 @@ import {
   DISQUALIFYING_PENALTY,
   getContextPenalty,
 } from '@/features/generation/facts/self-contained';
-import { listTermPhrases } from '@/features/generation/facts/term-phrases';
-import { getStem, isAcronym } from '@/features/generation/language/text';
-import type { Word } from '@/features/generation/language/word';
 import { splitLabel } from '@/features/generation/outline/labels';
-import { findCategory } from '@/features/generation/terms/categories';
-import { isTechnicalTerm, isUnmistakableTerm } from '@/features/generation/terms/technical-terms';
-import { isProperName, type Term } from '@/features/generation/terms/term';
-import { getHeadNoun } from '@/features/generation/terms/term-classes';
-import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
+import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
 export type NotesProfile = {
   vocabulary: Vocabulary;
@@ -22,24 +15,10 @@ export type NotesProfile = {
   isFactList: boolean;
 };
 
-export type Importance =
-  /** Defined, highlighted or a name that a teacher would ask for. */
-  | 'key'
-  /** Worded like a term of the subject. */
-  | 'technical'
-  | 'recurring'
-  /** The subject of the notes as a whole: easily guessed, and true of much that its parts do. */
-  | 'pervasive'
-  | 'incidental';
-
 const MIN_FACT_LIST_SHARE = 0.6;
 /** Longer notes must be plainer to count, or a textbook section would pass for a list. */
 const MAX_SHORT_NOTES_SENTENCE_COUNT = 30;
 const MAX_PLAIN_SENTENCE_LENGTH = { shortNotes: 28, longNotes: 16 };
-const MIN_RECURRENCE_COUNT = 3;
-const MIN_PHRASE_RECURRENCE_COUNT = 2;
-const MIN_PERVASIVE_SHARES = { defined: 0.4, other: 0.3 };
-const DEGREE_ADJECTIVE = /^(?:large|small|high|low|great|long|strong|old|young)(?:er)?\b/i;
 
 export function createNotesProfile(
   { sentences, vocabulary }: AnalyzedNotes,
@@ -58,52 +37,6 @@ export function createNotesProfile(
     definedKeys: new Set(definitions.map((fact) => fact.term.key)),
     isFactList: plainFacts.length >= bodySentences.length * MIN_FACT_LIST_SHARE,
   };
-}
-
-export function getImportance(term: Term, profile: NotesProfile): Importance {
-  const { vocabulary, sentenceCount, definedKeys, isFactList } = profile;
-  const mentionCount = listMentions(vocabulary, term.key).length;
-  const minPervasiveShare = MIN_PERVASIVE_SHARES[definedKeys.has(term.key) ? 'defined' : 'other'];
-  const isPervasive =
-    mentionCount > Math.max(MIN_RECURRENCE_COUNT, sentenceCount * minPervasiveShare);
-  const canPervade = isProperName(term) ? !isFactList : !isAcronym(term.text);
-  if (isPervasive && canPervade) return 'pervasive';
-  if (definedKeys.has(term.key) || vocabulary.highlightedKeys.has(term.key)) return 'key';
-  if (isNotableName(term) || term.aliases.length > 0) return 'key';
-  if (isFactList && (isProperName(term) || findCategory(term))) return 'key';
-  if (!vocabulary.language.isEnglish && isProperName(term)) return 'recurring';
-
-  if (term.kind !== 'concept') return 'incidental';
-  if (vocabulary.language.isEnglish) return rateConcept(term, mentionCount, profile);
-  return mentionCount >= MIN_RECURRENCE_COUNT ? 'recurring' : 'incidental';
-}
-
-/** A repeated phrase or rare word is seldom chance, while a common word recurs in any text. */
-function rateConcept(term: Term, mentionCount: number, { definedKeys }: NotesProfile): Importance {
-  const { text } = term;
-  if (DEGREE_ADJECTIVE.test(text)) return 'incidental';
-
-  const minCount = /^\S+$| of /.test(text) ? MIN_RECURRENCE_COUNT : MIN_PHRASE_RECURRENCE_COUNT;
-  const isRepeated = mentionCount >= minCount;
-  const isSubtype =
-    /^[\w-]+(?<!ed|ing) \w+$/.test(text) && definedKeys.has(getStem(getHeadNoun(text)));
-  if (isUnmistakableTerm(term) || ((isRepeated || isSubtype) && isTechnicalTerm(term))) {
-    return 'technical';
-  }
-  return text.includes(' ') && isRepeated ? 'recurring' : 'incidental';
-}
-
-export function mentionsKeyTerm(words: readonly Word[], profile: NotesProfile): boolean {
-  const isKeyWord = ({ text }: Word): boolean =>
-    isAcronym(text) || profile.definedKeys.has(getStem(text));
-  if (words.some(isKeyWord)) return true;
-  return listTermPhrases(words, 0, profile.vocabulary).some(
-    ({ term }) => isProperName(term) || ['key', 'pervasive'].includes(getImportance(term, profile)),
-  );
-}
-
-function isNotableName({ kind, category, text }: Term): boolean {
-  return kind === 'person' || (kind === 'name' && (category !== null || text.includes(' ')));
 }
 
 function isPlainFact({ text, clauses: [clause] }: NoteSentence): boolean {

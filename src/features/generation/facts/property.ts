@@ -18,6 +18,8 @@ const UNKNOWN_ATTRIBUTE_PENALTY = 1.5;
 const EXAMPLE_HEADER = /^(?:\w+ )?examples?$/i;
 const PASSIVE_HEADER = /^(?:\w+ed|found|made|best) (?:by|for|in|of|on|to|when)$/i;
 const VERB_HEADER = /^(?:answer|contain|include|involve|measure|need|produce|provide|require)s$/i;
+const PLAIN_WORDS = /^[A-Za-z -]+$/;
+const ORDINARY_CAPITAL = /\b[A-Z][a-z]/g;
 
 /** Asks for the short value of a column or field: "What is the currency of Peru?". */
 export function askForPropertyValue(
@@ -104,10 +106,10 @@ function askByPredicate(remark: FactMatch, predicate: string): FactMatch {
 
 /** "Boiling point" gives "the boiling point". Returns null for "Best when" and "Uses". */
 function formatAttribute(attribute: string, { language }: Vocabulary): string | null {
-  const isPlainSingular = /^[A-Za-z -]+$/.test(attribute) && !isPluralNoun(attribute);
+  const isPlainSingular = PLAIN_WORDS.test(attribute) && !isPluralNoun(attribute);
   const endsInNoun = isAcronym(attribute) || findNounLemma(getHeadNoun(attribute)) !== undefined;
   if (!language.isEnglish || !isPlainSingular || !endsInNoun) return null;
 
-  const property = `the ${attribute.replace(/\b[A-Z][a-z]/g, (start) => start.toLowerCase())}`;
+  const property = `the ${attribute.replace(ORDINARY_CAPITAL, (start) => start.toLowerCase())}`;
   return isNounPhrase(tagWords(property)) ? property : null;
 }

@@ -1,11 +1,8 @@
 import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { measureInformation } from '@/features/generation/facts/clue-information';
 import type { Fact } from '@/features/generation/facts/fact';
-import {
-  getImportance,
-  type Importance,
-  type NotesProfile,
-} from '@/features/generation/facts/notes-profile';
+import { getImportance, type Importance } from '@/features/generation/facts/importance';
+import type { NotesProfile } from '@/features/generation/facts/notes-profile';
 import { listYears } from '@/features/generation/terms/dates';
 import { isProperName } from '@/features/generation/terms/term';
 import { isBackReference } from '@/features/generation/terms/vague-terms';
@@ -26,6 +23,8 @@ const EXAMPLE_OPENING =
 const EXAMPLE_SENTENCE_COUNT = 3;
 const ACHIEVEMENT =
   /\b(?:argu|coin|defin|develop|discover|establish|formulat|found|hypothesi[sz]|introduc|invent|paint|propos|publish)(?:ed|es|s)\b|\b(?:wrote|led|first|showed that)\b|“|\d{4}/;
+const PRICE_OR_STATISTIC = /[$£€]\d|\d%.* \d{4}/;
+const LONG_NAME = / [A-Z]\w+ [A-Z]/;
 
 /** A description is worth asking when its term matters and its clue says enough to identify it. */
 export function rateDescription(fact: Fact, profile: NotesProfile): number {
@@ -52,19 +51,17 @@ function getSetting({ sentence }: Fact, { isFactList }: NotesProfile): Setting {
 
 function getImportanceInContext(fact: Fact, profile: NotesProfile): Importance {
   const { term, clue, sentence } = fact;
-  // Where or to whom a dated event happened is worth knowing, however rarely the name recurs.
   const importance = getImportance(term, profile);
-  if (isProperName(term) && importance === 'incidental' && listYears(clue).length > 0)
-    return 'technical';
+  // Where or to whom a dated event happened is worth knowing, however rarely the name recurs.
+  const isDatedName = isProperName(term) && listYears(clue).length > 0;
+  if (importance === 'incidental' && isDatedName) return 'technical';
   if (isBackReference(term) && !profile.isFactList) return 'incidental';
-  if (importance !== 'recurring' && importance !== 'technical') return importance;
+  if (term.article !== 'the') return importance;
 
   // "The market price" recurs because a worked example follows it, not because it is a term.
-  const isRunningExample =
-    importance === 'recurring' && term.article === 'the' && getSetting(fact, profile) === 'prose';
-  return isRunningExample || (term.article === 'the' && continuesExample(sentence))
-    ? 'incidental'
-    : importance;
+  if (importance === 'recurring' && getSetting(fact, profile) === 'prose') return 'incidental';
+  const isInferred = importance === 'recurring' || importance === 'technical';
+  return isInferred && continuesExample(sentence) ? 'incidental' : importance;
 }
 
 function continuesExample({ node, index }: NoteSentence): boolean {
@@ -75,8 +72,6 @@ function continuesExample({ node, index }: NoteSentence): boolean {
 
 /** A teacher asks what a person is known for, and not what happened to them or what things cost. */
 function isAnecdote({ term, clue, entry }: Fact): boolean {
-  if (/[$£€]\d|\d%.* \d{4}/.test(clue)) return true;
-  return (
-    term.kind === 'person' && !entry && !ACHIEVEMENT.test(clue) && !/ [A-Z]\w+ [A-Z]/.test(clue)
-  );
+  if (PRICE_OR_STATISTIC.test(clue)) return true;
+  return term.kind === 'person' && !entry && !ACHIEVEMENT.test(clue) && !LONG_NAME.test(clue);
 }

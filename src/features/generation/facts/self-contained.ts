@@ -55,6 +55,11 @@ const WORD_PENALTIES = [
   { wordSet: COMMENT_WORDS, penalty: 1.2 },
   { wordSet: THIRD_PERSON_PRONOUNS, penalty: 0.5 },
 ];
+
+const NAMING_CLAUSE = /^this (?:\w+ )?is (?:called|known|referred)/;
+const TABLE_PART = /^(?:column|row)s?$/;
+const EXAMPLE_OPENER = /^(?:for|our|another)$/;
+const TIME_NOUN = /^(?:day|time|year)$/;
 const HEDGES = createWordSet(`
   can could generally if likely many may might most must often perhaps probably should some sometimes
   such typically unless usually when
@@ -63,7 +68,6 @@ const NEGATIONS = createWordSet(`
   aren't can't cannot didn't doesn't don't isn't neither never no nor not rarely seldom wasn't
   weren't won't
 `);
-
 const ERROR_ADVERBS = createWordSet('erroneously falsely incorrectly mistakenly wrongly');
 
 /** Returns how much `words` lose when they are read without the page around them. */
@@ -97,6 +101,13 @@ export function isNegated(words: readonly Word[]): boolean {
   return words.some((word) => NEGATIONS.has(word.lowercase));
 }
 
+/** Tells whether the words before `index` take its verb back: "is not called", "wrongly termed". */
+export function isDeniedAt(words: readonly Word[], index: number): boolean {
+  const start = words.slice(0, index).findLastIndex((word) => !hasTag(word, 'ADV', 'PART', 'AUX'));
+  const modifiers = words.slice(start + 1, index);
+  return isNegated(modifiers) || modifiers.some((word) => isOneOf(word, ERROR_ADVERBS));
+}
+
 function hasDependentOpening([first, second, third, fourth]: readonly Word[]): boolean {
   const continuesList =
     isOneOf(second, ORDINALS) &&
@@ -116,7 +127,7 @@ function refersOutside(word: Word, index: number, words: readonly Word[]): boole
   const nextWord = words[index + 1];
   // In "If the wind drops, this is called a lull", "this" is the first half of the sentence.
   if (word.text === 'this' && hasTag(previousWord, 'PUNCT')) {
-    return !/^this (?:\w+ )?is (?:called|known|referred)/.test(joinWords(words.slice(index)));
+    return !NAMING_CLAUSE.test(joinWords(words.slice(index)));
   }
   if (word.lowercase === 'i') return !isNoun(previousWord);
   if (word.text === ':' || word.text === 'e.g.') {
@@ -128,22 +139,30 @@ function refersOutside(word: Word, index: number, words: readonly Word[]): boole
     return !words.slice(0, index).some((earlierWord) => canBeAntecedent(earlierWord, word));
   }
   if (word.lowercase === 'example' || word.lowercase === 'instance') {
-    return /^(?:for|our|another)$/.test(previousWord?.lowercase ?? '');
+    return EXAMPLE_OPENER.test(previousWord?.lowercase ?? '');
   }
-  if (/^(?:column|row)s?$/.test(word.text))
+  if (TABLE_PART.test(word.text))
     return isOneOf(previousWord, ORDINALS) || hasTag(previousWord, 'NUM');
   if (POSITION_WORDS.has(word.lowercase)) {
     return hasTag(previousWord, 'DET') || !hasTag(nextWord, 'DET', 'NUM', 'NOUN');
   }
-  if (DEMONSTRATIVES.has(word.lowercase)) {
-    const isSpecified =
-      hasTag(nextWord, 'ADP', 'SCONJ', 'VERB') || isOneOf(nextWord, RELATIVE_WORDS);
-    if (/^(?:day|time|year)$/.test(nextWord?.text ?? '')) return true;
-    return word.lowercase === 'that'
-      ? hasTag(previousWord, 'ADP') && !hasTag(nextWord, 'PRON', 'DET') && nextWord?.text !== 'of'
-      : !isSpecified;
-  }
+  if (DEMONSTRATIVES.has(word.lowercase)) return pointsBack(word, previousWord, nextWord);
   return REFERENCES.has(word.lowercase);
+}
+
+/** True for "that year", "in that case" and "such boats", but not for "those who sail". */
+function pointsBack(
+  demonstrative: Word,
+  previousWord: Word | undefined,
+  nextWord: Word | undefined,
+): boolean {
+  if (TIME_NOUN.test(nextWord?.text ?? '')) return true;
+  if (demonstrative.lowercase === 'that') {
+    return (
+      hasTag(previousWord, 'ADP') && !hasTag(nextWord, 'PRON', 'DET') && nextWord?.text !== 'of'
+    );
+  }
+  return !hasTag(nextWord, 'ADP', 'SCONJ', 'VERB') && !isOneOf(nextWord, RELATIVE_WORDS);
 }
 
 function canBeAntecedent(word: Word, { lowercase: pronoun }: Word): boolean {
@@ -161,11 +180,4 @@ function canBeAntecedent(word: Word, { lowercase: pronoun }: Word): boolean {
 
 function isFiniteVerb(word: Word): boolean {
   return canBeVerb(word) && !isGerund(word);
-}
-
-/** Tells whether the words before `index` take its verb back: "is not called", "wrongly termed". */
-export function isDeniedAt(words: readonly Word[], index: number): boolean {
-  const start = words.slice(0, index).findLastIndex((word) => !hasTag(word, 'ADV', 'PART', 'AUX'));
-  const modifiers = words.slice(start + 1, index);
-  return isNegated(modifiers) || modifiers.some((word) => isOneOf(word, ERROR_ADVERBS));
 }

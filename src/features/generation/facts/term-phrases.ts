@@ -1,5 +1,6 @@
 import { isCommonWord } from '@/features/generation/language/lexicon';
 import { readExtendedNounPhrase, readNounPhrase } from '@/features/generation/language/noun-phrase';
+import { countWords } from '@/features/generation/language/text';
 import { isNoun, isOneOf, type Word, type WordRange } from '@/features/generation/language/word';
 import { createWordSet } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
@@ -13,6 +14,7 @@ export type TermPhrase = { term: Term; range: WordRange };
 
 const EXAMPLE_MARKERS = createWordSet('include includes including like such e.g. example examples');
 const PLACE_PREPOSITIONS = createWordSet('across at in near on');
+const KIND_NOUN = /^(?:form|kind|type)s?$/;
 
 /** Lists the terms from `start` on. An "of" phrase stays whole where it is a term of its own. */
 export function listTermPhrases(
@@ -44,7 +46,7 @@ export function isExample({ range }: TermPhrase, words: readonly Word[]): boolea
   return words.slice(0, range.start).some((word) => isOneOf(word, EXAMPLE_MARKERS));
 }
 
-/** In "the depth of the fjord, …", what follows explains the fjord only because it is the rarer noun. */
+/** True where what follows may explain an earlier noun. In "the depth of the fjord, …" the rarer one wins. */
 export function isPartOfLongerPhrase({ term, range }: TermPhrase, words: readonly Word[]): boolean {
   const [head, link] = [words[range.start - 2], words[range.start - 1]];
   if (!head || !isNoun(head) || link?.tag !== 'ADP') return false;
@@ -52,7 +54,7 @@ export function isPartOfLongerPhrase({ term, range }: TermPhrase, words: readonl
     return term.kind === 'concept' && !isRareWord(getHeadNoun(term.text)) && link.text !== 'as';
 
   const isRarer = term.text.includes(' ') || isTechnicalTerm(term);
-  return !isRarer || !isCommonWord(head.text) || /^(?:form|kind|type)s?$/.test(head.text);
+  return !isRarer || !isCommonWord(head.text) || KIND_NOUN.test(head.text);
 }
 
 /** The preposition before an unknown name shows what it names: "in Tromsø", "by Fridtjof Nansen". */
@@ -62,5 +64,5 @@ function inferKind(
 ): TermKind {
   if (kind !== 'name' || category !== null) return kind;
   if (isOneOf(previousWord, PLACE_PREPOSITIONS)) return 'place';
-  return previousWord?.text === 'by' && article === '' && /^\S+ \S+$/.test(text) ? 'person' : kind;
+  return previousWord?.text === 'by' && article === '' && countWords(text) === 2 ? 'person' : kind;
 }

@@ -14,7 +14,7 @@ import {
   matchPhrase,
   type Word,
 } from '@/features/generation/language/word';
-import { ARTICLES, RELATIVE_WORDS } from '@/features/generation/language/word-lists';
+import { ARTICLES, createWordSet, RELATIVE_WORDS } from '@/features/generation/language/word-lists';
 
 /** The words that explain the noun phrase before them. */
 export type Apposition = {
@@ -29,11 +29,14 @@ const MIN_LENGTH = 5;
 const MAX_EXAMPLE_LIST_LENGTH = 10;
 const MEANING_LINKS = ['which means that it is', 'which means that', 'meaning that', 'meaning'];
 const IDENTITY_LINKS = ['which is defined as', 'which is', 'which are', 'that is ,', 'literally'];
+const OPENING_MARKS = createWordSet(', — :');
+const CLOSING_MARKS = createWordSet(', — ;');
+const EXAMPLE_MARKERS = createWordSet('like such');
+const ITEM_OPENERS = createWordSet('a an or');
 
 /** Reads what follows the comma, dash or colon at `markIndex`: "a layer of rock that holds water". */
 export function readApposition(sentence: readonly Word[], markIndex: number): Apposition | null {
-  const mark = sentence[markIndex]?.text;
-  if (mark !== ',' && mark !== '—' && mark !== ':') return null;
+  if (!isOneOf(sentence[markIndex], OPENING_MARKS)) return null;
 
   const meaningStart = matchPhrase(sentence, markIndex + 1, MEANING_LINKS);
   const identityStart = matchPhrase(sentence, markIndex + 1, IDENTITY_LINKS);
@@ -45,7 +48,7 @@ export function readApposition(sentence: readonly Word[], markIndex: number): Ap
   if (meaningStart !== null) return { words, isPlural: null, isClause: true };
 
   const isGloss =
-    (mark === '—' && isGerundPhrase(words)) ||
+    (sentence[markIndex]?.text === '—' && isGerundPhrase(words)) ||
     (identityStart !== null && isQualifiedNounPhrase(words));
   if (isGloss) return { words, isPlural: null, isClause: false };
   return readQualifiedNounPhrase(words, end === sentence.length);
@@ -53,10 +56,8 @@ export function readApposition(sentence: readonly Word[], markIndex: number): Ap
 
 /** The commas after "such as" belong to the apposition's own list of examples. */
 function findAppositionEnd(words: readonly Word[], start: number): number {
-  const end = findWordIndex(words, start, (word) => ',;—'.includes(word.text));
-  const listsExamples = words
-    .slice(start, end)
-    .some((word) => word.text === 'like' || word.text === 'such');
+  const end = findWordIndex(words, start, (word) => isOneOf(word, CLOSING_MARKS));
+  const listsExamples = words.slice(start, end).some((word) => isOneOf(word, EXAMPLE_MARKERS));
   return listsExamples && words.length - end <= MAX_EXAMPLE_LIST_LENGTH ? words.length : end;
 }
 
@@ -67,9 +68,7 @@ function continuesAsList(
   if (!isComma(mark)) return false;
   const nextItemStart =
     nextWord?.text === 'and' && !hasRelativeClause(words) ? wordAfterNext : nextWord;
-  return (
-    hasTag(nextItemStart, 'NOUN', 'PROPN', 'ADJ') || /^(?:an?|or)$/.test(nextItemStart?.text ?? '')
-  );
+  return hasTag(nextItemStart, 'NOUN', 'PROPN', 'ADJ') || isOneOf(nextItemStart, ITEM_OPENERS);
 }
 
 /** Accepts "a layer of rock" and "cells that …", which say more than a bare noun phrase. */

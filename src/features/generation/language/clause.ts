@@ -3,8 +3,8 @@ import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
   removeConcessions,
   removeInterruption,
-  trimTrailingClause,
-} from '@/features/generation/language/shorten-clause';
+} from '@/features/generation/language/remove-asides';
+import { trimTrailingClause } from '@/features/generation/language/shorten-clause';
 import { isPastTense } from '@/features/generation/language/verb-forms';
 import {
   findWordIndex,
@@ -26,6 +26,10 @@ const GERUND_COMPOUND_HEADS = createWordSet('agent capital class memory point ra
 const SUBORDINATORS = createWordSet('as both how so what whether');
 const MIN_CLAUSE_LENGTH = 3;
 const MAX_LIST_ITEM_LENGTH = 2;
+const YEAR = /^\d{4}$/;
+/** The first word of "Slowly,", "Fearing a raid," and "To stay warm,". */
+const OPENING_MODIFIER = /(?:ly|ing|^to)$/;
+const MAX_DATED_OPENING_LENGTH = 6;
 
 /** Splits a simplified sentence into its independent clauses. A fragment has none. */
 export function parseClauses(words: readonly Word[]): Clause[] {
@@ -118,7 +122,9 @@ function findSubjectStart(words: readonly Word[]): number {
 
 function getOpeningLength(words: readonly Word[]): number {
   if (hasTag(words[0], 'ADP', 'SCONJ') || isOneOf(words[0], OPENING_WORDS)) {
-    const yearIndex = words.slice(0, 6).findIndex((word) => /^\d{4}$/.test(word.text));
+    const yearIndex = words
+      .slice(0, MAX_DATED_OPENING_LENGTH)
+      .findIndex((word) => YEAR.test(word.text));
     const endsAtYear =
       yearIndex > 0 && !hasTag(words[yearIndex + 1], 'PUNCT', 'ADP', 'CCONJ', 'PART');
     const endsAtMonth = isOneOf(words[1], MONTHS) && words[2]?.text === 'the';
@@ -127,7 +133,7 @@ function getOpeningLength(words: readonly Word[]): number {
   }
 
   const commaIndex = words.findIndex(isComma);
-  const canOpen = /(?:ly|ing|^to)$/.test(words[0]?.lowercase ?? '') && !isNoun(words[0]);
+  const canOpen = OPENING_MODIFIER.test(words[0]?.lowercase ?? '') && !isNoun(words[0]);
   return canOpen && commaIndex > 0 && findMainVerbIndex(words) === null ? commaIndex + 1 : 0;
 }
 

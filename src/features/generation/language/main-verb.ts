@@ -38,6 +38,8 @@ const INVARIANT_PLURALS = createWordSet(
 );
 const LINK_WORDS = createWordSet('as how so what why');
 const ADJECTIVE_ENDING = /(?:al|ic|ive|ous|ar|an)$/;
+const SURE_ADJECTIVE_ENDING = /...(?:ic|ous)$/;
+const BOUNDARY_MARKS = createWordSet(', ; : —');
 
 /** Returns the index of the finite verb that follows the subject, or null in a fragment. */
 export function findMainVerbIndex(words: readonly Word[]): number | null {
@@ -54,7 +56,7 @@ export function findMainVerbIndex(words: readonly Word[]): number | null {
 }
 
 function isClauseBoundary(word: Word): boolean {
-  return ',;:—'.includes(word.text) || isOneOf(word, RELATIVE_WORDS);
+  return BOUNDARY_MARKS.has(word.text) || isOneOf(word, RELATIVE_WORDS);
 }
 
 function isMainVerb(word: Word, index: number, words: readonly Word[]): boolean {
@@ -68,7 +70,7 @@ function isMainVerb(word: Word, index: number, words: readonly Word[]): boolean 
 
   const rest = words.slice(index + 1);
   // "magnetic forces act" has an adjective and a noun before its verb, whatever their tags.
-  const followsAdjective = /...(?:ic|ous)$/.test(subject.at(-1)?.text ?? '');
+  const followsAdjective = SURE_ADJECTIVE_ENDING.test(subject.at(-1)?.text ?? '');
   if (followsAdjective && isAmbiguousVerb(word) && isOneOf(rest[0], AMBIGUOUS_VERBS)) return false;
   if (isGerund(word) || describesNoun(word, rest[0]) || precedesOwnVerb(word, rest)) return false;
   return isPastTense(word) || agreesWithSubject(word, subject);

@@ -16,6 +16,7 @@ import {
 } from '@/features/generation/language/word-lists';
 
 const NAME_PARTICLES = createWordSet('al bin da de del der di du la le van von');
+const COORDINATORS = createWordSet('and or');
 
 /** Reads the noun phrase that starts at `start`: "the red blood cells", "the Treaty of Rome". */
 export function readNounPhrase(words: readonly Word[], start: number): WordRange | null {
@@ -45,7 +46,7 @@ export function readCoordinatedNounPhrase(words: readonly Word[], start = 0): Wo
   const phrase = readNounPhrase(words, start);
   const linkIndex =
     phrase?.end ?? findWordIndex(words, start, (word) => !hasTag(word, 'DET', 'ADJ'));
-  const isJoined = linkIndex > start && /^(?:and|or)$/.test(words[linkIndex]?.text ?? '');
+  const isJoined = linkIndex > start && isOneOf(words[linkIndex], COORDINATORS);
   const otherPhrase = isJoined ? readNounPhrase(words, linkIndex + 1) : null;
   return otherPhrase ? { start, end: otherPhrase.end } : phrase;
 }
@@ -77,13 +78,9 @@ function isPhraseWord(words: readonly Word[], index: number, coreStart: number):
   if (isLabel(word)) return followsNoun && (word.tag !== 'NUM' || isNameWord(previousWord));
   if (word.text === word.lowercase && isOneOf(word, FUNCTION_WORDS)) return false;
   // The tagger takes the verb of "boats float" for a noun.
-  if (
-    followsNoun &&
-    AMBIGUOUS_VERBS.has(word.text) &&
-    previousWord?.tag === 'NOUN' &&
-    isPluralNoun(previousWord.text)
-  )
+  if (followsNoun && AMBIGUOUS_VERBS.has(word.text) && isPluralCommonNoun(previousWord)) {
     return false;
+  }
   if (isNoun(word) || (index > 0 && isNameWord(word))) return true;
   if (isOneOf(word, NAME_PARTICLES)) return true;
   if (word.tag === 'ADJ') return !followsNoun || isNoun(words[index + 1]);
@@ -111,4 +108,8 @@ function isNameWord(word: Word | undefined): boolean {
 
 function isParticiple(word: Word): boolean {
   return word.tag === 'VERB' && /(?:ed|ing)$/.test(word.text);
+}
+
+function isPluralCommonNoun(word: Word | undefined): boolean {
+  return word?.tag === 'NOUN' && isPluralNoun(word.text);
 }

@@ -13,6 +13,7 @@ const REVERSING_PAIRS = parsePairs(`
   maximum/minimum highest/lowest largest/smallest strengthens/weakens stimulates/inhibits
   attract/repel vertical/horizontal quickly/slowly
 `);
+/** These set two clues apart, but swapping them need not make a claim false. */
 const OTHER_PAIRS = parsePairs(`
   rises/falls greater/smaller fewer/more away/back toward/away upper/lower left/right male/female north/south
   east/west hot/cold input/output public/private sends/receives

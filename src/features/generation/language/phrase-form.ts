@@ -12,6 +12,7 @@ import { hasTag, isNoun, isOneOf, type Word } from '@/features/generation/langua
 import { ARTICLES, createWordSet, RELATIVE_WORDS } from '@/features/generation/language/word-lists';
 
 const QUALIFIERS = createWordSet('between of per that where which who');
+const NOUN_QUALIFIER = /^(?:of|that|which)$/;
 
 /** True for "a layer of rock" and "cells that divide", which say more than a bare noun phrase. */
 export function isQualifiedNounPhrase(words: readonly Word[]): boolean {
@@ -37,7 +38,7 @@ export function isActivePredicate(words: readonly Word[]): boolean {
     return isNoun(verb) && isOneOf(nextWord, ARTICLES) && !hasPresentTenseVerb(words);
 
   const canBePluralNoun = isAmbiguousVerb(verb) && hasTag(nextWord, 'ADP', 'CCONJ', 'VERB');
-  const precedesQualifier = /^(?:of|that|which)$/.test(nextWord.text);
+  const precedesQualifier = NOUN_QUALIFIER.test(nextWord.text);
   return (
     verb.tag !== 'AUX' &&
     !canBePluralNoun &&

@@ -10,7 +10,7 @@ import {
 } from '@/features/generation/language/lexicon';
 import { isCapitalized } from '@/features/generation/language/text';
 import { IRREGULAR_PAST_FORMS } from '@/features/generation/language/verb-forms';
-import { hasTag, type Word } from '@/features/generation/language/word';
+import { hasTag, isOneOf, type Word } from '@/features/generation/language/word';
 import { ARTICLES, createWordSet, FUNCTION_WORDS } from '@/features/generation/language/word-lists';
 import { FIRST_NAMES } from '@/features/generation/terms/name-lists';
 
@@ -22,39 +22,48 @@ const NOUN_LIKE_ADJECTIVES = createWordSet(`
   chemical complex constant current derivative equivalent executive fluid individual integral liquid
   material objective potential primary principal solid solvent standard terminal variable
 `);
+const LONG_LOWERCASE_WORD = /^[a-z]{5,}$/;
+const PARTICIPLE_OR_COMPARATIVE = /(?:ing|ed|en|er|est|ght)$/;
+const PARTICIPLE = /(?:ed|en|ing)$/;
+const DEGREE_ADVERBS = createWordSet('least less much');
+const POSSESSIVES = createWordSet('its our their your');
 
 /** Corrects tags that the lexicon or a word's neighbours rule out. The tagger errs most on rare words. */
 export function repairTags(taggedWords: readonly Word[]): Word[] {
-  const words = taggedWords.map((word) => {
-    const tag = findOnlyTag(word.text);
-    return tag && tag !== word.tag && GUESSED_TAGS.has(word.tag) ? { ...word, tag } : word;
-  });
-  return words.map((word, index) => {
-    const previousWord = words[index - 1];
-    if (word.tag === 'ADV' && previousWord?.tag === 'DET' && isPlainAdjective(word)) {
-      return { ...word, tag: 'ADJ' };
-    }
-    if (!OPEN_CLASS_TAGS.has(word.tag)) return word;
-    if (!previousWord) return FIRST_NAMES.has(word.lowercase) ? { ...word, tag: 'PROPN' } : word;
-    if (
-      isCapitalized(word.text) &&
-      previousWord.tag !== 'PUNCT' &&
-      !word.lowercase.endsWith("'s")
-    ) {
-      return { ...word, tag: 'PROPN' };
-    }
-    const isBetweenNames = previousWord.tag === 'PROPN' && hasTag(words[index + 1], 'PROPN');
-    const isVerbBeforeObject =
-      word.text.endsWith('ed') && (isBetweenNames || hasTag(words[index + 1], 'DET'));
-    if (isVerbBeforeObject) return { ...word, tag: 'VERB' };
-    return mustBeNoun(word, previousWord, words[index + 1]) ? { ...word, tag: 'NOUN' } : word;
-  });
+  const words = taggedWords.map((word) =>
+    GUESSED_TAGS.has(word.tag) ? retagWord(word, findOnlyTag(word.text)) : word,
+  );
+  return words.map((word, index) =>
+    retagWord(word, findTagInContext(word, words[index - 1], words[index + 1])),
+  );
+}
+
+function retagWord(word: Word, tag: PartOfSpeech | null): Word {
+  return tag === null || tag === word.tag ? word : { ...word, tag };
+}
+
+/** Returns null where the neighbours give no reason to doubt the word's tag. */
+function findTagInContext(
+  word: Word,
+  previousWord: Word | undefined,
+  nextWord: Word | undefined,
+): PartOfSpeech | null {
+  if (word.tag === 'ADV' && previousWord?.tag === 'DET' && isPlainAdjective(word)) return 'ADJ';
+  if (!OPEN_CLASS_TAGS.has(word.tag)) return null;
+  if (!previousWord) return FIRST_NAMES.has(word.lowercase) ? 'PROPN' : null;
+
+  const isInnerCapital = isCapitalized(word.text) && previousWord.tag !== 'PUNCT';
+  if (isInnerCapital && !word.lowercase.endsWith("'s")) return 'PROPN';
+
+  const isBetweenNames = previousWord.tag === 'PROPN' && hasTag(nextWord, 'PROPN');
+  if (word.text.endsWith('ed') && (isBetweenNames || hasTag(nextWord, 'DET'))) return 'VERB';
+  return mustBeNoun(word, previousWord, nextWord) ? 'NOUN' : null;
 }
 
 /** Returns the tag of a word that the lexicon lists under a single part of speech. */
 const findOnlyTag = memoize((text: string): PartOfSpeech | null => {
   // A participle or a comparative can stand for another part of speech than its lemma's.
-  if (!/^[a-z]{5,}$/.test(text) || /(?:ing|ed|en|er|est|ght)$/.test(text)) return null;
+  if (!LONG_LOWERCASE_WORD.test(text) || PARTICIPLE_OR_COMPARATIVE.test(text)) return null;
 
   const tags = [
     findNounLemma(text) && 'NOUN',
@@ -66,9 +75,7 @@ const findOnlyTag = memoize((text: string): PartOfSpeech | null => {
 });
 
 function isPlainAdjective({ text }: Word): boolean {
-  return (
-    isMostly(text, 'adjective') && !FUNCTION_WORDS.has(text) && !/^(?:much|le[as]s?t?)$/.test(text)
-  );
+  return isMostly(text, 'adjective') && !FUNCTION_WORDS.has(text) && !DEGREE_ADVERBS.has(text);
 }
 
 /** True for "the enable command", "a standard of" and "a hierarchy of needs,". */
@@ -78,11 +85,11 @@ function mustBeNoun(word: Word, previousWord: Word, nextWord: Word | undefined):
     return !hasTag(nextWord, 'NOUN', 'PROPN', 'ADJ');
   }
 
-  const isFiniteForm = word.tag === 'VERB' && !/(?:ed|en|ing)$/.test(word.text);
+  const isFiniteForm = word.tag === 'VERB' && !PARTICIPLE.test(word.text);
   if (ARTICLES.has(previousWord.lowercase) && previousWord.text !== 'A') {
     return endsPhrase || isFiniteForm;
   }
-  if (/^(?:its|their|our|your)$/.test(previousWord.lowercase)) return isFiniteForm;
+  if (isOneOf(previousWord, POSSESSIVES)) return isFiniteForm;
   if (previousWord.tag === 'ADJ' && isFiniteForm && !findNounLemma(previousWord.text)) {
     return isMostly(findNounLemma(word.text) ?? '', 'noun') && isKnownWord(previousWord.text);
   }

@@ -2,7 +2,7 @@ import { getSubjectWords, type Clause } from '@/features/generation/language/cla
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
 import { isPastTense } from '@/features/generation/language/verb-forms';
 import { isNoun, isOneOf, isPluralNoun, joinWords } from '@/features/generation/language/word';
-import { COPULAS, MONTHS } from '@/features/generation/language/word-lists';
+import { COPULAS, createWordSet, MONTHS } from '@/features/generation/language/word-lists';
 
 const NAMING_WORD = / (?:called|known|named|termed) /;
 const NAME = /^(?!The |An? )[A-Z]\S*(?: [A-Z]\S*)*$/;
@@ -10,12 +10,12 @@ const NAME = /^(?!The |An? )[A-Z]\S*(?: [A-Z]\S*)*$/;
 const OTHER_PERSON = /\b(?!(?:the|an?|in|at|of|from) )[a-z]+,? [A-Z]/;
 /** After a longer sentence, a pronoun may as well refer to something in its predicate. */
 const MAX_ACTION_CLAUSE_LENGTH = 12;
+const SUBJECT_PRONOUNS = createWordSet('he it she they');
 
 /** Replaces a pronoun that is the subject of `clause` with the previous subject, where that is safe. */
 export function resolveSubjectPronoun(clause: Clause, previousClause: Clause): Clause | null {
   const pronoun = joinWords(getSubjectWords(clause)).toLowerCase();
-  if (!/^(?:it|they|he|she)$/.test(pronoun) || !refersToSubject(pronoun, previousClause))
-    return null;
+  if (!SUBJECT_PRONOUNS.has(pronoun) || !refersToSubject(pronoun, previousClause)) return null;
 
   const { words, subject, verbIndex } = clause;
   const opening = words.slice(0, subject.start);
@@ -41,7 +41,8 @@ function refersToSubject(pronoun: string, clause: Clause): boolean {
   const predicate = joinWords(words.slice(verbIndex));
   if (readNounPhrase(subject, 0)?.end !== subject.length || NAMING_WORD.test(predicate))
     return false;
-  if (pronoun.endsWith('he')) return NAME.test(joinWords(subject)) && !OTHER_PERSON.test(predicate);
+  const isPersonal = pronoun === 'he' || pronoun === 'she';
+  if (isPersonal) return NAME.test(joinWords(subject)) && !OTHER_PERSON.test(predicate);
   if (isPluralNoun(subject.at(-1)?.text ?? '') !== (pronoun === 'they')) return false;
 
   if (isOneOf(verb, COPULAS) && words[verbIndex + 1]?.tag !== 'VERB') return true;

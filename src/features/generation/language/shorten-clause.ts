@@ -1,5 +1,3 @@
-import { findMainVerbIndex } from '@/features/generation/language/main-verb';
-import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import { isGerund, isPastTense } from '@/features/generation/language/verb-forms';
 import {
   findWordIndex,
@@ -7,7 +5,6 @@ import {
   isComma,
   isNoun,
   isOneOf,
-  matchPhrase,
   type Word,
 } from '@/features/generation/language/word';
 import { createWordSet } from '@/features/generation/language/word-lists';
@@ -21,69 +18,9 @@ const AFTERTHOUGHT_OPENERS = createWordSet(`
   which while who with
 `);
 
-const CONCESSION_OPENERS = [
-  'although',
-  'though',
-  'even though',
-  'despite',
-  'like',
-  'unlike',
-  'as with',
-  'in addition to',
-  'in contrast to',
-  'rather than',
-];
-const CLOSING_COMMENTS = [
-  ', although',
-  ', though',
-  ', even though',
-  ', as shown',
-  ': in other words',
-  ', in other words',
-  '— in other words',
-];
-
-/** Drops an opening "Unlike a raft," and a closing ", although …". The rest holds without them. */
-export function removeConcessions(words: readonly Word[]): readonly Word[] {
-  const commaIndex =
-    matchPhrase(words, 0, CONCESSION_OPENERS) === null ? -1 : words.findIndex(isComma);
-  // A pronoun needs its antecedent, and another comma may continue a list.
-  const rest = words.slice(commaIndex + 1);
-  const canDropOpening =
-    commaIndex > 0 &&
-    !rest.some((word) => /^(?:it|they)$/.test(word.text)) &&
-    findMainVerbIndex(rest) !== null;
-  const mainWords = canDropOpening ? rest : words;
-
-  const end = mainWords.findIndex(
-    (word, index) =>
-      word.tag === 'PUNCT' && matchPhrase(mainWords, index, CLOSING_COMMENTS) !== null,
-  );
-  const followsVerb =
-    end > 0 && mainWords.slice(0, end).some((word) => hasTag(word, 'VERB', 'AUX'));
-  return followsVerb ? mainWords.slice(0, end) : mainWords;
-}
-
-/** Drops the aside between subject and verb in "Bile, which the liver makes, digests fat". */
-export function removeInterruption(words: readonly Word[], subjectStart: number): readonly Word[] {
-  const openIndex = findWordIndex(words, subjectStart, (word) => ',—'.includes(word.text));
-  const closeIndex = findWordIndex(
-    words,
-    openIndex + 1,
-    ({ text }) => text === words[openIndex]?.text,
-  );
-  if (closeIndex >= words.length) return words;
-
-  const subject = words.slice(subjectStart, openIndex);
-  if (!isNounPhrase(subject)) return words;
-
-  const predicate = words
-    .slice(closeIndex + 1)
-    .map((word, index) => (index === 0 ? { ...word, hasLeadingSpace: true } : word));
-  const remainingWords = [...words.slice(0, openIndex), ...predicate];
-  const resumesAtVerb = findMainVerbIndex(remainingWords.slice(subjectStart)) === subject.length;
-  return resumesAtVerb ? remainingWords : words;
-}
+const DASHES = createWordSet('- – —');
+/** A clause with one of these needs its second half. */
+const UNFINISHED_MARKERS = createWordSet('between both either if not');
 
 /** Cuts a long clause before an afterthought such as ", which …" or ", making it …". */
 export function trimTrailingClause(predicate: readonly Word[], precedingWordCount: number): Word[] {
@@ -106,23 +43,24 @@ export function trimTrailingClause(predicate: readonly Word[], precedingWordCoun
 
 /** Returns where the last detail within `maxLength` starts: "… or …", "… leading to …". */
 function findLastDetailIndex(predicate: readonly Word[], maxLength: number): number {
-  const index = predicate.slice(0, Math.max(0, maxLength)).findLastIndex((word, index) => {
+  const detailIndex = predicate.slice(0, Math.max(0, maxLength)).findLastIndex((word, index) => {
     const startsDetail =
       word.text === 'because' ||
       (word.tag === 'CCONJ' && hasTag(predicate[index + 1], 'DET', 'PUNCT', 'ADV')) ||
       (word.tag === 'VERB' && isGerund(word));
     return startsDetail && isNoun(predicate[index - 1]);
   });
-  const isOpen = predicate
-    .slice(0, index)
-    .some(({ text }) => /^(?:both|between|either|not|if)$/.test(text));
-  return index >= MIN_DETAILED_PREDICATE_LENGTH && !isOpen ? index : predicate.length;
+  const isUnfinished = predicate
+    .slice(0, detailIndex)
+    .some(({ text }) => UNFINISHED_MARKERS.has(text));
+  return detailIndex >= MIN_DETAILED_PREDICATE_LENGTH && !isUnfinished
+    ? detailIndex
+    : predicate.length;
 }
 
 function startsAfterthought(words: readonly Word[], index: number): boolean {
   const [word, nextWord, wordAfterNext] = words.slice(index, index + 3);
-  if (/^[-–—]$/.test(word?.text ?? ''))
-    return words.filter(({ text }) => text === word?.text).length === 1;
+  if (isOneOf(word, DASHES)) return words.filter(({ text }) => text === word?.text).length === 1;
   if (startsSecondAction(words, index)) return true;
   if (!isComma(word) || !nextWord || words.some((entry) => entry.text === 'only')) return false;
   // In "not a hull, but a raft", the second half is the point.

@@ -36,6 +36,9 @@ const ALIAS_MARKERS = ['also called', 'also known as', 'also termed', 'aka', 'or
 const CONNECTIVES = createWordSet('actually also certainly duly nonetheless therefore thus');
 const MAX_MARKER_WORD_COUNT = 4;
 const MAX_ALIAS_WORD_COUNT = 4;
+const OUTLINE_LETTER = /^[A-H]\.$/;
+const CAPITALIZED_WORD = /^[A-Z][a-z]/;
+const FINAL_MARKS = createWordSet('. ! , ;');
 
 /** Drops what a question does not need: asides, discourse markers and the full stop. */
 export function simplifyWords(words: readonly Word[]): Word[] {
@@ -63,7 +66,7 @@ export function simplifyWords(words: readonly Word[]): Word[] {
     if (!aside && !isConnective) simplifiedWords.push(word);
     index = aside?.end ?? index + 1;
   }
-  while (/^[.!,;]$/.test(simplifiedWords.at(-1)?.text ?? '')) simplifiedWords.pop();
+  while (isOneOf(simplifiedWords.at(-1), FINAL_MARKS)) simplifiedWords.pop();
   return simplifiedWords;
 }
 
@@ -91,8 +94,8 @@ function findContentStart(words: readonly Word[]): number {
 
 /** True for "C. Rigging is …", but not for "C. Darwin was …". */
 function opensWithOutlineLetter([letter, word]: readonly Word[]): boolean {
-  if (!letter || !word || !/^[A-H]\.$/.test(letter.text)) return false;
-  return /^[A-Z][a-z]/.test(word.text) && !hasTrait(word.text, 'personName');
+  if (!letter || !word || !OUTLINE_LETTER.test(letter.text)) return false;
+  return CAPITALIZED_WORD.test(word.text) && !hasTrait(word.text, 'personName');
 }
 
 function isDiscourseMarker(words: readonly Word[]): boolean {

@@ -10,6 +10,7 @@ const INFLECTION = /(?<=...)(?:ing|ied|ed|ie|ae|um|on|[aeiouyаеиоуыя])$/;
 const DERIVATION = /^(?:[ai]bil|[ai]ti|ment|ness|ical|(?:i|ic|al|ar|er|or|l|iv)$)/;
 const MIN_SHARED_PREFIX_LENGTH = 5;
 const MIN_SHARED_PREFIX_SHARE = 0.8;
+const OWN_CASING = /^“?(?:[a-z]+[A-Z]|[α-ω]-)/;
 
 export function splitWords(text: string): string[] {
   return text.match(WORD) ?? [];
@@ -83,14 +84,16 @@ export function isTitleCase(text: string): boolean {
 
 /** Uppercases the first letter, except in a word with its own casing, such as "pH" or "mRNA". */
 export function capitalizeText(text: string): string {
-  return /^“?(?:[a-z]+[A-Z]|[α-ω]-)/.test(text)
-    ? text
-    : text.replace(/^“?./, (start) => start.toUpperCase());
+  return OWN_CASING.test(text) ? text : text.replace(/^“?./, (start) => start.toUpperCase());
 }
 
 export function applyTitleCase(text: string): string {
   const words = text.split(' ').map((word) => (isContentWord(word) ? capitalizeText(word) : word));
   return capitalizeText(words.join(' '));
+}
+
+export function hasInnerPunctuation(text: string): boolean {
+  return /[;:—,]/.test(text);
 }
 
 export function trimFinalPunctuation(text: string): string {

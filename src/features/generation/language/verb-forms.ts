@@ -6,9 +6,15 @@ export const IRREGULAR_PAST_FORMS = createWordSet(`
   held kept led left lost made met overthrew paid ran rose said sank sat saw sent sought shot sold spoke spread
   stood struck taught took went withdrew won wrote
 `);
+const PAST_AUXILIARIES = createWordSet('did had was were');
 
 export function isPastTense(word: Word): boolean {
   return /[^e]ed$/.test(word.lowercase) || IRREGULAR_PAST_FORMS.has(word.lowercase);
+}
+
+/** Like `isPastTense`, but also true for an auxiliary. */
+export function isPastVerb(word: Word): boolean {
+  return isPastTense(word) || PAST_AUXILIARIES.has(word.lowercase);
 }
 
 /** True for "sailing", but not for "bring". */

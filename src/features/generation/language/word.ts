@@ -21,6 +21,9 @@ export type Word = {
 /** The words from `start` up to but excluding `end`. */
 export type WordRange = { start: number; end: number };
 
+const LATIN_PLURAL_ENDING = /[ai]$/;
+const REGULAR_PLURAL_ENDING = /(?<![sui'’]|ic)s$/;
+
 export function joinWords(words: readonly Word[]): string {
   return words
     .map((word, index) => (word.hasLeadingSpace && index > 0 ? ` ${word.text}` : word.text))
@@ -48,9 +51,9 @@ export const isPluralNoun = memoize((noun: string): boolean => {
   const lowercaseNoun = noun.toLowerCase();
   if (IRREGULAR_PLURALS.has(lowercaseNoun) || lowercaseNoun.endsWith('ae')) return true;
   // "Septa" and "alveoli" are listed only under their singulars.
-  if (/[ai]$/.test(lowercaseNoun))
+  if (LATIN_PLURAL_ENDING.test(lowercaseNoun))
     return listTraits(lowercaseNoun).length === 0 && !!findNounLemma(noun);
-  return /(?<![sui'’]|ic)s$/.test(lowercaseNoun) && !SINGULARS_ENDING_IN_S.has(lowercaseNoun);
+  return REGULAR_PLURAL_ENDING.test(lowercaseNoun) && !SINGULARS_ENDING_IN_S.has(lowercaseNoun);
 });
 
 /** Returns the index of the first match at or after `start`, or `words.length` when none does. */

@@ -18,6 +18,19 @@ const SEPARATOR = new RegExp(SEPARATORS.map(({ source }) => source).join('|'));
 /** A tight dash or an arrow has other uses, so it counts only alone and after one or two words. */
 const WEAK_SEPARATOR = /(?:—| ?(?:→|->) ?)(?<=^[\w-]+(?: [\w-]+)? ?(?:—|→|->) ?)(?!.*(?:—|→|->))/;
 const SEPARATOR_CHARACTER = /[:：=–—→]|-[ >]| -/;
+const NUMBERINGS = [
+  /[A-Z]?\d*(?:\.\d+)+\.?/, // "2.1" and "A1.2"
+  /\d{1,2}[.)]|0\d/,
+  /\d(?= [A-Z]\w+ [A-Z])/, // a bare digit, before a title
+  /[IVX]+\./,
+  /[A-H]\.(?= [A-Z]\w+s\b)/, // a letter before a plural, which is no surname
+  /[-–]/,
+];
+const NUMBERING = new RegExp(
+  `^(?:${NUMBERINGS.map(({ source }) => source).join('|')}) +(?:[-–] )?`,
+);
+const DEFINITION_LABEL =
+  /^(?:def|defined|what|what it is)$|^(?:\w+ )?(?:definition|description|meaning)$/i;
 const NUMBERED_PART =
   /^(?:chapter|domain|lecture|lesson|module|para|part|section|slide|topic|unit|week) \d+(?: ?[:.–—-])? /i;
 const MAX_LABEL_WORD_COUNT = 8;
@@ -60,9 +73,7 @@ export function splitLabel(text: string): LabelledText | null {
 }
 
 export function isDefinitionLabel(label: string): boolean {
-  return /^(?:def|defined|what|what it is)$|^(?:\w+ )?(?:definition|description|meaning)$/i.test(
-    label,
-  );
+  return DEFINITION_LABEL.test(label);
 }
 
 export function isLabelShaped(text: string): boolean {
@@ -84,10 +95,7 @@ export function isAttributeLabel(label: string): boolean {
 /** Drops numbering and the closing colon: "2.1 Enzymes:" gives "Enzymes". */
 export function cleanLabel(label: string): string {
   return label
-    .replace(
-      /^(?:[A-Z]?\d*(?:\.\d+)+\.?|\d{1,2}[.)]|\d(?= [A-Z]\w+ [A-Z])|[IVX]+\.|[A-H]\.(?= [A-Z]\w+s\b)|0\d|[-–]) +(?:[-–] )?/,
-      '',
-    )
+    .replace(NUMBERING, '')
     .replace(NUMBERED_PART, '')
     .replace(/ ?[.:：–—-]$/, '');
 }

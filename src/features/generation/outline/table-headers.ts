@@ -20,6 +20,8 @@ const FIELD_NAME = /\b(?:address|date|name|number|size|time|type|unit|value)$/i;
 /** Such a table lists the inputs of one calculation. */
 const INPUT_TABLE_HEADER = /^(?:condition|given|input|item|parameter)s? values?$/i;
 const COMPARISON = /\b(?:vs|versus|compar\w+|differences?)\b/i;
+const EXCLUSIVE_HEADER = /^only /i;
+const ASIDE = / ?\(.*\)/;
 
 export function findCellHeaders(row: OutlineNode, column: number): CellHeaders | null {
   const header = row.parent?.kind === 'tableHeader' ? row.parent : null;
@@ -44,9 +46,8 @@ function readAttribute(header: Sentence | undefined): string {
 function getTableLayout(header: OutlineNode): TableLayout {
   const [corner = '', ...columnLabels] = header.sentences.map((cell) => cell.text);
   const firstRowLabel = header.children[0]?.sentences[0]?.text ?? '';
-  const hasLongRowLabel =
-    countWords(firstRowLabel.replace(/ ?\(.*\)/, '')) > MAX_ROW_LABEL_WORD_COUNT;
-  if (LIST_HEADER.test(corner) || columnLabels.some((label) => /^only /i.test(label)))
+  const hasLongRowLabel = countWords(firstRowLabel.replace(ASIDE, '')) > MAX_ROW_LABEL_WORD_COUNT;
+  if (LIST_HEADER.test(corner) || columnLabels.some((label) => EXCLUSIVE_HEADER.test(label)))
     return 'listColumns';
   if (columnLabels.some((label) => isAttributeLabel(label) || isOrganizingLabel(label))) {
     return 'termRows';

@@ -46,14 +46,3 @@ function countRevealedWords(text: string, fact: Fact): number {
 function isInClue(stem: string, { clueStems }: Fact): boolean {
   return clueStems.some((other) => areStemsRelated(stem, other));
 }
-
-/** True for two definitions of which neither shows the other's term. */
-export function areSeparateDefinitions(first: Fact, second: Fact): boolean {
-  const showsTerm = ({ clueStems, termStems }: Fact, other: Fact): boolean =>
-    other.termStems.every((stem) => clueStems.includes(stem) || termStems.includes(stem));
-  return (
-    [first, second].every(({ specificity, entry }) => specificity === 'defining' && !entry) &&
-    !showsTerm(first, second) &&
-    !showsTerm(second, first)
-  );
-}

@@ -1,10 +1,8 @@
 import { suitsType, type Fact } from '@/features/generation/facts/fact';
+import { areSeparateDefinitions } from '@/features/generation/facts/fact-relations';
 import type { NotesProfile } from '@/features/generation/facts/notes-profile';
 import type { IndexedNotes, Passage } from '@/features/generation/index-notes';
-import {
-  areSeparateDefinitions,
-  revealsOwnAnswer,
-} from '@/features/generation/questions/answer-cues';
+import { revealsOwnAnswer } from '@/features/generation/questions/answer-cues';
 import {
   MAX_BUILDER_BONUS,
   type Candidate,

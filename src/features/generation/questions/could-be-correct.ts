@@ -1,22 +1,14 @@
 import type { Fact } from '@/features/generation/facts/fact';
+import { areSiblings } from '@/features/generation/facts/fact-relations';
 import { hasOppositeStem } from '@/features/generation/language/opposites';
-import { containsKey, getStem, listContentStems } from '@/features/generation/language/text';
-import { listAncestors } from '@/features/generation/outline/build-outline';
+import { containsKey, listContentStems } from '@/features/generation/language/text';
 import {
-  findEntry,
   listNearbyEntries,
   type FactIndex,
   type TermEntry,
 } from '@/features/generation/questions/fact-index';
-import {
-  isFamilyAndMember,
-  isImpliedSubtype,
-  KIND_STEMS,
-} from '@/features/generation/questions/implied-subtype';
-import { areSiblings } from '@/features/generation/questions/similarity';
+import { areRelatedTerms, listOtherMentions } from '@/features/generation/questions/related-terms';
 import { areOverlappingTerms, listTermKeys } from '@/features/generation/terms/overlapping-terms';
-import type { Term } from '@/features/generation/terms/term';
-import { listMentions, type Mention } from '@/features/generation/terms/vocabulary';
 import { containsPhrase } from '@/features/notes/find-passage';
 
 /** The share of a clue that the notes must also say of another term for that term to fit it. */
@@ -27,37 +19,24 @@ const MIN_SIGNIFICANT_STEM_COUNT = 3;
 
 const MAX_COMPARED_LINE_COUNT = 12;
 const MAX_BRIEF_ENTRY_STEM_COUNT = 4;
-/** A definition names its term's kind within its first words. */
-const GENUS_STEM_COUNT = 3;
 
 /** Tells whether anything in the notes suggests that `candidate` also answers `fact`. */
 export function couldBeCorrect(fact: Fact, candidate: TermEntry, index: FactIndex): boolean {
   if (isContrastedEntry(fact, candidate)) return false;
 
-  const { term } = candidate.fact;
-  const minSharedCount = fact.specificity === 'descriptive' ? 1 : MIN_SIGNIFICANT_STEM_COUNT;
-  const answerFacts = findEntry(index, fact, fact.term.key)?.facts ?? [];
-  const otherMentions = listMentions(index.vocabulary, term.key).filter(
-    ({ position }) => position !== fact.sentence.position,
-  );
-  const isRelated =
-    isImpliedSubtype(fact, term) ||
-    isImpliedSubtype(candidate.fact, fact.term) ||
-    candidate.facts.some((other) => isKindOrAliasOf(other, fact.term)) ||
-    answerFacts.some((other) => isKindOrAliasOf(other, term)) ||
-    otherMentions.some((mention) => isListedInColumn(mention, fact, term)) ||
-    otherMentions.some((mention) => relatesTerms(mention, fact, term)) ||
-    isFamilyAndMember(fact.term, term, index.vocabulary);
-  if (isRelated || isShownInClue(fact, candidate)) return true;
+  if (isShownInClue(fact, candidate) || areRelatedTerms(fact, candidate, index)) return true;
   if (hasOtherDefinition(fact, candidate)) return false;
 
+  const minSharedCount = fact.specificity === 'descriptive' ? 1 : MIN_SIGNIFICANT_STEM_COUNT;
   return (
     isNamedBeside(fact, candidate) ||
     isSuggestedByRemark(fact, candidate) ||
     isSuggestedByModifier(fact, candidate) ||
     candidate.facts.some((other) => coversClue(other.clueStems, fact, minSharedCount)) ||
     candidate.facts.some((other) => isSaidBelow(other, fact)) ||
-    otherMentions.some(({ stems }) => coversClue(stems, fact, MIN_SIGNIFICANT_STEM_COUNT))
+    listOtherMentions(candidate.fact.term, fact, index.vocabulary).some(({ stems }) =>
+      coversClue(stems, fact, MIN_SIGNIFICANT_STEM_COUNT),
+    )
   );
 }
 
@@ -149,21 +128,6 @@ function coversClue(
   );
 }
 
-/** "The aorta is the largest artery" and a bullet under "Arteries" both make a kind of artery. */
-function isKindOrAliasOf(fact: Fact, broaderTerm: Term): boolean {
-  const { term, specificity, clueStems } = fact;
-  if ([getStem(term.category ?? ''), ...listTermKeys(term)].includes(broaderTerm.key)) return true;
-
-  const genusKey = clueStems.slice(0, GENUS_STEM_COUNT).join(' ');
-  if (specificity === 'defining' && containsKey(genusKey, broaderTerm.key)) return true;
-
-  // A passing mention under a heading says nothing about what the term is.
-  return (
-    fact.score > 0 &&
-    listAncestors(fact.sentence.node).some(({ labelKey }) => labelKey === broaderTerm.key)
-  );
-}
-
 /** Tells whether the notes say all of the clue about another term too. */
 export function hasAlternativeAnswer(fact: Fact, index: FactIndex): boolean {
   const repeatsClue = ({ clueStems, sentence }: Fact): boolean =>
@@ -173,24 +137,4 @@ export function hasAlternativeAnswer(fact: Fact, index: FactIndex): boolean {
   return listNearbyEntries(index, fact).some(
     (entry) => entry.facts.some(repeatsClue) && !areOverlappingTerms(fact.term, entry.fact.term),
   );
-}
-
-/** True for "two types of vessel: veins and …" and for "the windpipe (trachea)". */
-function relatesTerms(
-  { text, stemText }: Mention,
-  { term, termStems }: Fact,
-  other: Term,
-): boolean {
-  const areAdjacent = [`${term.key} ${other.key}`, `${other.key} ${term.key}`].some((pair) =>
-    containsKey(stemText, pair),
-  );
-  if (areAdjacent && text.includes('(')) return true;
-
-  const listsKinds = KIND_STEMS.some((stem) => containsKey(stemText, `${stem} of ${other.key}`));
-  return listsKinds && containsKey(stemText, termStems[0] ?? '');
-}
-
-/** A term in the table column headed "Seabirds" shares what is said of seabirds. */
-function isListedInColumn({ columnKey, stemText }: Mention, fact: Fact, other: Term): boolean {
-  return containsKey(columnKey ?? '', fact.term.key) && stemText.startsWith(` ${other.key} `);
 }

@@ -1,7 +1,7 @@
 import type { Fact } from '@/features/generation/facts/fact';
+import { arePeers } from '@/features/generation/facts/fact-relations';
 import { containsKey, getStem, isAcronym } from '@/features/generation/language/text';
 import { isOrganizingLabel } from '@/features/generation/outline/labels';
-import { arePeers } from '@/features/generation/questions/similarity';
 import { isRareWord } from '@/features/generation/terms/technical-terms';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
 import { getHeadNoun, haveDifferentClasses } from '@/features/generation/terms/term-classes';
@@ -10,7 +10,8 @@ import { listMentions, type Vocabulary } from '@/features/generation/terms/vocab
 /** The entries of a longer list, such as a glossary, have little in common. */
 const MAX_UNIFORM_LIST_LENGTH = 8;
 const FAMILY_ENDING_LENGTH = 4;
-const LIST_LINKS = ['', ' and', ' or', ' and the', ' or the', ' vs', ' versu'];
+/** What stands between the keys of two listed terms. A comma leaves nothing. */
+const LIST_LINKS = ['', ' and', ' or', ' and the', ' or the', ' vs', ` ${getStem('versus')}`];
 
 /** How surely a learner would take a distractor for the same kind of thing as the answer. */
 export type KindMatch =
@@ -71,13 +72,8 @@ function areInUniformList(fact: Fact, other: Fact): boolean {
 
 /** True for two treaties, for "spring tide" and "neap tide", and for "barometer" and "anemometer". */
 function areOneFamily(first: Term, second: Term): boolean {
-  if (
-    first.category !== null &&
-    first.category !== 'process' &&
-    first.category === second.category
-  ) {
-    return true;
-  }
+  const hasNarrowCategory = first.category !== null && first.category !== 'process';
+  if (hasNarrowCategory && first.category === second.category) return true;
 
   const [firstHead = '', secondHead = ''] = [first, second].map(({ text }) => getHeadNoun(text));
   const hasSameEnding =

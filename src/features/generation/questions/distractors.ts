@@ -1,6 +1,7 @@
 import { sortBy } from 'es-toolkit';
 
 import type { Fact } from '@/features/generation/facts/fact';
+import { arePeers } from '@/features/generation/facts/fact-relations';
 import { couldBeCorrect } from '@/features/generation/questions/could-be-correct';
 import { matchKinds, type KindMatch } from '@/features/generation/questions/distractor-kind';
 import {
@@ -9,11 +10,7 @@ import {
   type FactIndex,
   type TermEntry,
 } from '@/features/generation/questions/fact-index';
-import {
-  arePeers,
-  MIN_SIBLING_SIMILARITY,
-  rateSimilarity,
-} from '@/features/generation/questions/similarity';
+import { MIN_SIBLING_SIMILARITY, rateSimilarity } from '@/features/generation/questions/similarity';
 import { listSupplementaryTerms } from '@/features/generation/questions/supplementary-terms';
 import { matchNumber } from '@/features/generation/terms/inflect-term';
 import { areOverlappingTerms } from '@/features/generation/terms/overlapping-terms';
@@ -131,9 +128,10 @@ function isUsableDistractor(
   // A brief description may well fit a close relative about which the notes say nothing.
   const isRelative =
     sibling.termStems.at(-1) === fact.termStems.at(-1) && fact.term.kind === 'concept';
-  const isBrief = fact.clueStems.length < MIN_DETAILED_CLUE_STEM_COUNT;
-  if (fact.specificity === 'descriptive' && isBrief && sibling.clue === '' && isRelative)
-    return false;
+  const isBriefDescription =
+    fact.specificity === 'descriptive' && fact.clueStems.length < MIN_DETAILED_CLUE_STEM_COUNT;
+  const isOnlyMentioned = sibling.clue === '';
+  if (isBriefDescription && isOnlyMentioned && isRelative) return false;
   if (importance === 'key' || importance === 'technical') return true;
   if (isFactList || fact.pool || sibling.term.kind !== 'concept') return true;
   return (

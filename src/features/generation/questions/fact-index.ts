@@ -1,11 +1,8 @@
 import { uniq } from 'es-toolkit';
 
 import type { Fact } from '@/features/generation/facts/fact';
-import {
-  getImportance,
-  type Importance,
-  type NotesProfile,
-} from '@/features/generation/facts/notes-profile';
+import { getImportance, type Importance } from '@/features/generation/facts/importance';
+import type { NotesProfile } from '@/features/generation/facts/notes-profile';
 
 /** Everything that the notes say about one term. `fact` is the best of it. */
 export type TermEntry = { fact: Fact; facts: Fact[]; importance: Importance };

@@ -5,7 +5,7 @@ import { isInTaggerVocabulary } from '@/features/generation/language/tag-words';
 import { getStem, isCapitalized, splitWords } from '@/features/generation/language/text';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
-const LETTERS = [...'abcdefghiklmnoprstuvy'];
+const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 const ORDINARY_WORD = /^[A-Za-z][a-z]{2,20}$/;
 /** What `splitWords` leaves of "doesn't" and "isn't". */
 const CONTRACTION_STEM = /^(?:are|could|did|does|had|has|have|is|should|was|were|would)n$/i;

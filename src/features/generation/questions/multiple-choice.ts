@@ -22,6 +22,9 @@ const DISTRACTOR_COUNT = MCQ_OPTION_COUNT - 1;
 const GOOD_SIMILARITY = 3;
 const SCORE_PER_SIMILARITY = 0.3;
 const LOOSE_DISTRACTOR_PENALTY = 1;
+const PLURAL_QUESTION = /^What (?:are|were) /;
+const SUBJECT_POSITION = /(?:^|, )$/;
+const NUMBERLESS_VERB = /^ (?:can|\w+ed) /;
 
 export const buildMultipleChoice: QuestionBuilder = (fact, index) => {
   const distractors = findDistractors(fact, index, {
@@ -69,9 +72,9 @@ export const buildMultipleChoice: QuestionBuilder = (fact, index) => {
 
 /** Tells whether the prompt's grammar shows if the answer is singular or plural. */
 function showsNumber({ question, frame }: Fact): boolean {
-  if (question) return /^What (?:are|were) /.test(question);
-  const isSubjectGap = /(?:^|, )$/.test(frame?.before ?? '');
-  return isSubjectGap && !/^ (?:can|\w+ed) /.test(frame?.after ?? '');
+  if (question) return PLURAL_QUESTION.test(question);
+  const isSubjectGap = SUBJECT_POSITION.test(frame?.before ?? '');
+  return isSubjectGap && !NUMBERLESS_VERB.test(frame?.after ?? '');
 }
 
 function fitsArticle(term: Term, answer: Term): boolean {
@@ -94,17 +97,20 @@ function rateDistractors(distractors: readonly Distractor[]): number {
   );
 }
 
-/** Tells whether its kind, or a word that it has or lacks, singles out the answer. */
+/** Tells whether its kind, its grammar, or a word that it has or lacks, singles out the answer. */
 function isAnswerOutlier(fact: Fact, distractors: readonly Distractor[]): boolean {
   const terms = distractors.map(({ term }) => term);
   const lacksSharedStem = listContentStems(terms[0]?.text ?? '').some(
     (stem) => !fact.termStems.includes(stem) && terms.every(({ key }) => containsKey(key, stem)),
   );
+  const hasOwnArticle = !fact.question && !terms.some((term) => fitsArticle(term, fact.term));
+  const hasOwnNumber =
+    !fact.isRemark && terms.every(({ isPlural }) => isPlural !== fact.term.isPlural);
   return (
     fact.pool === WORDED_ANSWER_POOL ||
     lacksSharedStem ||
-    (!fact.question && !terms.some((term) => fitsArticle(term, fact.term))) ||
-    terms.every(({ isPlural }) => isPlural !== fact.term.isPlural && !fact.isRemark) ||
+    hasOwnArticle ||
+    hasOwnNumber ||
     echoesOnlyAnswer(fact, terms) ||
     distractors.some(({ kindMatch }) => kindMatch === 'none')
   );

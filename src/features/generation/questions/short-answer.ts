@@ -24,6 +24,7 @@ const MIN_SPECIFIC_WORD_COUNT = 3;
 const MIN_DEFINITION_INFORMATION = 1.75;
 const MIN_DETAILED_INFORMATION = 6;
 const PENALTY_PER_EXTRA_WORD = 0.5;
+const PLACE_NOUN = /^(?:mount|lake|river) | (?:ocean|river|desert)$/i;
 
 export const buildShortAnswer: QuestionBuilder = (fact, index) => {
   const { term } = fact;
@@ -84,7 +85,7 @@ function listOtherSpellings({ kind, text }: Term): string[] {
       if (text.includes(' and ')) return [text.split(' and ').reverse().join(' and ')];
       return [findSurname(text) ?? text];
     case 'place':
-      return [text.replace(/^(?:mount|lake|river) | (?:ocean|river|desert)$/i, '')];
+      return [text.replace(PLACE_NOUN, '')];
     case 'quantity': {
       const value = NUMBER_WORDS.indexOf(text.toLowerCase());
       return value >= 0 ? [String(value)] : [NUMBER_WORDS[Number(text)] ?? text];

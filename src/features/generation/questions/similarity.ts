@@ -1,4 +1,5 @@
 import type { Fact } from '@/features/generation/facts/fact';
+import { arePeers, areSiblings } from '@/features/generation/facts/fact-relations';
 import { isAcronym } from '@/features/generation/language/text';
 import { findCategory } from '@/features/generation/terms/categories';
 import { NAME_CATEGORY_NAMES } from '@/features/generation/terms/name-lists';
@@ -64,19 +65,6 @@ export function rateSimilarity(fact: Fact, candidate: Fact, term: Term): number 
   );
 }
 
-/** Tells whether two facts are entries of one list, table or section. */
-export function areSiblings(first: Fact, second: Fact): boolean {
-  const [firstParent, secondParent] = [first.sentence.node.parent, second.sentence.node.parent];
-  const haveSameGrandparent =
-    first.relatedSpan !== undefined && firstParent?.parent === secondParent?.parent;
-  return first.pattern === second.pattern && (firstParent === secondParent || haveSameGrandparent);
-}
-
-/** Tells whether the notes name two terms side by side, as bullets, headings or table rows. */
-export function arePeers({ entry: first }: Fact, { entry: second }: Fact): boolean {
-  return !!first && !!second && first.parent === second.parent && first.kind === second.kind;
-}
-
 function rateClasses(answer: Term, candidate: Term): number {
   if (haveSharedClass(answer, candidate)) return WEIGHTS.sharedClass;
   if (!haveDifferentClasses(answer, candidate)) return 0;
@@ -115,13 +103,9 @@ function rateKindMismatch(terms: readonly Term[]): number {
 
   // An unclassified name may be anything, except a person where it takes an article.
   const hasPerson = terms.some(({ kind }) => kind === 'person');
-  if (
-    terms.some(
-      ({ kind, category, article }) => kind === 'name' && !category && !(article && hasPerson),
-    )
-  ) {
-    return WEIGHTS.possiblyOtherKind;
-  }
+  const mayBeOfEitherKind = ({ kind, category, article }: Term): boolean =>
+    kind === 'name' && !category && !(article && hasPerson);
+  if (terms.some(mayBeOfEitherKind)) return WEIGHTS.possiblyOtherKind;
   return terms.every(({ kind }) => kind === 'name' || kind === 'place')
     ? WEIGHTS.placeAndName
     : WEIGHTS.otherKind;

@@ -17,6 +17,9 @@ import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 import { containsPhrase } from '@/features/notes/find-passage';
 
 const MAX_TOPIC_LENGTH = 48;
+const ALL_CAPITALS = /^[^a-z]+ [^a-z]*[A-Z]{5}[^a-z]*$/;
+const DAY_NUMBER = /\b\d\d?\b/;
+const NOT_A_SUBJECT = /\?$|external links$|^(?:example|from|here|there)\b/i;
 
 /** Returns the nearest heading or parent bullet that hints at none of `hiddenTerms`. */
 export function findTopic(
@@ -30,9 +33,7 @@ export function findTopic(
       (label) => label !== fact.clue && !hiddenTerms.some((term) => hintsAtTerm(label, term, fact)),
     );
   if (!topic) return null;
-  return /^[^a-z]+ [^a-z]*[A-Z]{5}[^a-z]*$/.test(topic)
-    ? applyTitleCase(topic.toLowerCase())
-    : capitalizeText(topic);
+  return ALL_CAPITALS.test(topic) ? applyTitleCase(topic.toLowerCase()) : capitalizeText(topic);
 }
 
 function namesSubject({ kind, label }: OutlineNode, vocabulary: Vocabulary): boolean {
@@ -41,15 +42,11 @@ function namesSubject({ kind, label }: OutlineNode, vocabulary: Vocabulary): boo
   }
   const [firstWord = '', secondWord = ''] = label.toLowerCase().split(' ', 2);
   const isLessonDate =
-    [firstWord, secondWord].some((word) => MONTHS.has(word)) && /\b\d\d?\b/.test(label);
+    [firstWord, secondWord].some((word) => MONTHS.has(word)) && DAY_NUMBER.test(label);
   if (INSTRUCTION_VERBS.has(firstWord) || isLessonDate || getSpellingPenalty(label, vocabulary) > 0)
     return false;
   if (kind !== 'heading') return readLabelTerm(label, vocabulary) !== null;
-  return (
-    !isOrganizingLabel(label) &&
-    !isAttributeLabel(label) &&
-    !/\?$|external links$|^(?:example|from|here|there)\b/i.test(label)
-  );
+  return !isOrganizingLabel(label) && !isAttributeLabel(label) && !NOT_A_SUBJECT.test(label);
 }
 
 /** A word of the term is no hint where the clue already shows it. */

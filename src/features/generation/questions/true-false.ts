@@ -1,11 +1,11 @@
-import { describeSwap } from '@/features/generation/facts/cloze';
-import type { Fact, FalseStatement, Frame } from '@/features/generation/facts/fact';
+import type { Fact, Frame } from '@/features/generation/facts/fact';
+import { arePeers } from '@/features/generation/facts/fact-relations';
+import { describeSwap, type FalseStatement } from '@/features/generation/facts/false-statement';
 import { countWords } from '@/features/generation/language/text';
 import { revealsModifier } from '@/features/generation/questions/answer-cues';
 import type { QuestionBuilder } from '@/features/generation/questions/candidate';
 import { findDistractors, type Distractor } from '@/features/generation/questions/distractors';
 import type { FactIndex } from '@/features/generation/questions/fact-index';
-import { arePeers } from '@/features/generation/questions/similarity';
 import { findTopic } from '@/features/generation/questions/topic';
 import { explainFact, fillFrame, matchCase } from '@/features/generation/questions/wording';
 import type { Term } from '@/features/generation/terms/term';

@@ -1,7 +1,7 @@
 import { maxBy, range } from 'es-toolkit';
 
 import type { Fact } from '@/features/generation/facts/fact';
-import { areSeparateDefinitions } from '@/features/generation/questions/answer-cues';
+import { areSeparateDefinitions } from '@/features/generation/facts/fact-relations';
 import type { Candidate } from '@/features/generation/questions/candidate';
 import { listOpenTiers, type RoundSize } from '@/features/generation/selection/open-tiers';
 import { getRegion, type RegionLayout } from '@/features/generation/selection/rank-passages';

@@ -21,7 +21,7 @@ import {
   WELL_KNOWN_SURNAMES,
 } from '@/features/generation/terms/name-lists';
 import type { Term } from '@/features/generation/terms/term';
-import { getHeadNoun, namesProcess } from '@/features/generation/terms/term-classes';
+import { getHeadNoun, isOnlyPerson, namesProcess } from '@/features/generation/terms/term-classes';
 import {
   isAlwaysCapitalized,
   occursInLowercase,
@@ -45,6 +45,10 @@ const COUNTRY_NAMES = new Set(COUNTRY_NAME_GROUPS.flat());
 const INSTITUTION_NAME = /^(?:Congress|Parliament)$|^\d+\w\w [A-Z]| v\.? [A-Z]/;
 const LOWERCASE_NAME = /^(?:(?:battle|treaty) of|mount|lake|world war) | (?:empire|revolution)$/;
 const MEASURE_NOUN = /\b(?:capacity|density|energy|extent|mass|pressure|rate|size|speed)$/i;
+/** "voyage of Nansen" holds a name and is none. */
+const COMMON_NOUN_BEFORE_NAME = /^[a-z]{4,} .*[A-Z]/;
+const POSSESSIVE = /['’]s$/;
+const SERIES_LETTER = /^[a-hk]\d*$/;
 
 export function classifyTerm(
   { text, key }: Pick<Term, 'text' | 'key'>,
@@ -90,8 +94,8 @@ function classifyPerson(
     (isPersonNoun(genus) && !(words.length === 1 && isPluralNoun(firstWord)));
   const namesSomethingElse =
     isOffice(words) ||
-    /^[a-z]{4,} .*[A-Z]/.test(text) ||
-    words.some((word) => /['’]s$/.test(word)) ||
+    COMMON_NOUN_BEFORE_NAME.test(text) ||
+    words.some((word) => POSSESSIVE.test(word)) ||
     words.slice(isFullName ? 1 : 0).some((word) => CATEGORIES_BY_NAME_WORD.has(word));
   return isPerson && !article && !namesSomethingElse
     ? { kind: 'person', category: isPersonNoun(genus) ? genus : null }
@@ -104,7 +108,7 @@ function classifyLetteredTerm([
   letter,
   ...otherWords
 ]: string[]): Classification | null {
-  const isLettered = otherWords.length === 0 && /^[a-hk]\d*$/.test(letter ?? '');
+  const isLettered = otherWords.length === 0 && SERIES_LETTER.test(letter ?? '');
   return isLettered ? { kind: 'concept', category: series } : null;
 }
 
@@ -143,7 +147,7 @@ function hasNameForm(text: string, { capitalizedWords }: Vocabulary): boolean {
 }
 
 function classifyName(text: string, { article, genus }: TermUsage): Classification {
-  if (!article && listNounClasses(genus ?? '').join() === 'person')
+  if (!article && isOnlyPerson(listNounClasses(genus ?? '')))
     return { kind: 'person', category: null };
 
   const classifications = [...text.toLowerCase().split(' ').reverse(), genus ?? ''].map(

@@ -16,6 +16,10 @@ import {
 const BRACKETED_ASIDE = / ?(?<!\b[A-Za-z])[(（]((?:[^()）]|\([^()]*\))*)[)）]/g;
 const PLAUSIBLE_ALIAS = /^[^,.\d]{2,40}$/;
 const ORDINARY_CAPITALIZED_WORD = /(?<![^ -])[A-ZÀ-ÞА-Я][a-zß-ÿа-я]+(?![^ -])/g;
+const ARTICLE_AND_NAME = /^(?:(the) (?=..))?["“]?(.+?)["”]?$/i;
+/** In "Lifting / retractable keel", the two names share their last word. */
+const ALTERNATIVE_MODIFIERS = /^(\w+(?:ed|ing|al)) ?\/ ?(\w+ (\w+))$/;
+const ALIAS_SEPARATOR = / \/ |,? (?:also called|also known as|aka) |(?<=[a-z]{4})\/(?=[A-Za-z]{4})/;
 
 export function createTerm(text: string, vocabulary: Vocabulary, usage: TermUsage = {}): Term {
   const key = getPhraseKey(text);
@@ -62,7 +66,7 @@ export function createTermFromWords(
 export function createTermFromLabel(label: string, vocabulary: Vocabulary, genus?: string): Term {
   const asides = [...label.matchAll(BRACKETED_ASIDE)].map(([, aside = '']) => aside);
   const [name = '', ...otherNames] = splitAlternatives(label.replace(BRACKETED_ASIDE, ''));
-  const [, article = '', text = name] = /^(?:(the) (?=..))?["“]?(.+?)["”]?$/i.exec(name) ?? [];
+  const [, article = '', text = name] = ARTICLE_AND_NAME.exec(name) ?? [];
   const term = createTerm(text, vocabulary, {
     article: article.toLowerCase(),
     genus,
@@ -115,13 +119,10 @@ function splitAlternatives(label: string): string[] {
   const [first = '', second = ''] = label.split(/ [-–] /);
   const acronym = getHeadNoun(first);
   if (isAcronym(acronym) && hasInitials(second, acronym)) return [first, second];
-  // In "Running / standing rigging", the two share their last word.
-  const [, modifier, fullName, head] = /^(\w+(?:ed|ing|al)) ?\/ ?(\w+ (\w+))$/.exec(label) ?? [];
+  const [, modifier, fullName, head] = ALTERNATIVE_MODIFIERS.exec(label) ?? [];
   if (fullName) return [fullName, `${modifier} ${head}`];
 
-  return label
-    .trim()
-    .split(/ \/ |,? (?:also called|also known as|aka) |(?<=[a-z]{4})\/(?=[A-Za-z]{4})/);
+  return label.trim().split(ALIAS_SEPARATOR);
 }
 
 function lowercaseCommonWords(text: string, vocabulary: Vocabulary): string {

@@ -6,27 +6,26 @@ import {
 } from '@/features/generation/language/lexicon';
 import type { Trait } from '@/features/generation/language/lexicon-format';
 
-const HAS_INITIAL = /^(?:\w+ )?(?:[A-Z]\. ?)+[A-Z][a-z]+$/;
+const NAME_WITH_INITIAL = /^(?:\w+ )?(?:[A-Z]\. ?)+[A-Z][a-z]+$/;
+/** Up to three words, each capitalised or a particle. */
+const SHORT_NAME = /^(?:[A-Z][^ ]* |d[aei] |v[ao]n ){0,2}[A-Z][a-z]{3}[^ ]*$/;
+const SURNAME_PARTICLE = / (?:de|von) /;
 
 /** True for "Nansen", "Fridtjof Nansen" and "Roald E. Berg", but not for "Hotel Nansen". */
 export function isListedPerson(text: string): boolean {
-  if (!isTitleCaseName(text)) return false;
+  if (!SHORT_NAME.test(text)) return false;
 
   const words = text.toLowerCase().split(' ');
   const canBeName = (word: string): boolean => !findNounLemma(word) || hasTrait(word, 'personName');
   return (
-    HAS_INITIAL.test(text) ||
+    NAME_WITH_INITIAL.test(text) ||
     (words.some((word) => isOnlyName(word, 'personName')) &&
-      (words.every(canBeName) || / (?:de|von) /.test(text)))
+      (words.every(canBeName) || SURNAME_PARTICLE.test(text)))
   );
 }
 
 export function isListedPlace(text: string): boolean {
-  return isTitleCaseName(text) && isOnlyName(text.toLowerCase(), 'placeName');
-}
-
-function isTitleCaseName(text: string): boolean {
-  return /^(?:[A-Z][^ ]* |d[aei] |v[ao]n ){0,2}[A-Z][a-z]{3}[^ ]*$/.test(text);
+  return SHORT_NAME.test(text) && isOnlyName(text.toLowerCase(), 'placeName');
 }
 
 /** True for "Nansen", but not for "Cook", which is also an ordinary word. */

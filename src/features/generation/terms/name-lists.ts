@@ -27,7 +27,7 @@ export const WELL_KNOWN_SURNAMES = createWordSet(`
   pythagoras robespierre roosevelt rutherford shakespeare skinner socrates stalin trotsky truman
 `);
 
-/** Other things that only a person does. */
+/** Things that only a person does. */
 export const PERSONAL_VERBS = createWordSet(`
   abdicated argued argues believed believes coined concluded died drafted hypothesised hypothesized married posited
   proposed reigned resigned said sculpted studied taught theorised theorized
@@ -51,9 +51,10 @@ const PERSON_NOUNS = createWordSet(`
   monarch mother painter person pharaoh philosopher physicist playwright poet president psychologist
   queen ruler scientist wife woman writer
 `);
+const OCCUPATION_ENDING = /...(?:[cglmnrtv]ist|ician)$/;
 
 export function isPersonNoun(noun: string): boolean {
-  return PERSON_NOUNS.has(noun) || /...(?:[cglmnrtv]ist|ician)$/.test(noun);
+  return PERSON_NOUNS.has(noun) || OCCUPATION_ENDING.test(noun);
 }
 
 const NUMBERED_SERIES =

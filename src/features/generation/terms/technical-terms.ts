@@ -8,9 +8,11 @@ import { getHeadNoun } from '@/features/generation/terms/term-classes';
 const DESCRIPTIVE_MODIFIER = /(?:ed|ing|like|er|est) /;
 /** Endings that science and scholarship took from Greek and Latin. */
 const LEARNED_ENDING = /...(?:ane|in|gen|[ao]se|is|yte|ism|some|ide|ule|ron|um|us|ae?|i)s?$/;
+const PLAIN_WORDS = /^[A-Za-z][a-z ]+$/;
+const MIN_RARE_WORD_LENGTH = 4;
 
 /** Tells whether a term has a rare word or is a fixed compound, which everyday phrases are not. */
-export function isTechnicalTerm({ text }: Pick<Term, 'text'>): boolean {
+export function isTechnicalTerm({ text }: Term): boolean {
   return isAcronym(text) || isListedCompound(text) || splitWords(text).some(isRareWord);
 }
 
@@ -20,12 +22,12 @@ export function isUnmistakableTerm({ text }: Term): boolean {
 
   const head = getHeadNoun(text);
   const isLearnedWord = isRareWord(head) && (!isKnownWord(head) || LEARNED_ENDING.test(head));
-  return isLearnedWord && !DESCRIPTIVE_MODIFIER.test(text) && /^[A-Za-z][a-z ]+$/.test(text);
+  return isLearnedWord && !DESCRIPTIVE_MODIFIER.test(text) && PLAIN_WORDS.test(text);
 }
 
 export function isRareWord(word: string): boolean {
   return (
-    word.length > 3 &&
+    word.length >= MIN_RARE_WORD_LENGTH &&
     isContentWord(word) &&
     !isCommonWord(word) &&
     !UNLISTED_COMMON_WORDS.has(word.toLowerCase())

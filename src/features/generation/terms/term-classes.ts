@@ -29,6 +29,10 @@ export function haveSharedClass(first: Term, second: Term): boolean {
   return first.classes.some((termClass) => second.classes.includes(termClass));
 }
 
+export function isOnlyPerson(classes: readonly TermClass[]): boolean {
+  return classes.length === 1 && classes[0] === 'person';
+}
+
 /** "Rate of erosion" gives "rate", and "tidal range" gives "range". */
 export const getHeadNoun = memoize((text: string): string => {
   const [headPhrase = text] = text.split(' of ', 1);

@@ -51,23 +51,19 @@ const VAGUE_PHRASES = [
 ];
 const NUMBERED_PART = /^(?:example|step|chapter|section|page|study|image|slide|case) \d/i;
 const EXAMPLE_NAME = /^(?:bank|company|country|firm|person|plant|point|student) [a-z]$/i;
+const WORD_FRAGMENT = /^(?:.$|['’])/;
+const NAMED_RULE = /^(?:law|theory|principle) of |['’]s (?:\w+ )?(?:law|theory|theorem)/i;
+const POSSESSIVE_PHRASE = / of (?:the|an?) |['’]s /;
 
 /** Tells whether a term is too general or too dependent on its context to be an answer. */
 export function isVagueTerm(term: Term): boolean {
   const { text } = term;
   const [firstWord = '', secondWord] = text.toLowerCase().split(' ');
-  if (/^(?:.$|['’])/.test(text) || NUMBERED_PART.test(text) || EXAMPLE_NAME.test(text)) return true;
+  if (WORD_FRAGMENT.test(text) || NUMBERED_PART.test(text) || EXAMPLE_NAME.test(text)) return true;
   if (isProperName(term)) return MONTHS.has(firstWord) || VAGUE_NAME_OPENERS.has(firstWord);
   if (VAGUE_MODIFIERS.has(firstWord) || NUMBER_WORDS.includes(firstWord)) return true;
   if (VAGUE_PHRASES.some((pattern) => pattern.test(text))) return true;
-  if (
-    DEGREE_PHRASE.test(text) &&
-    !isTitleCase(text) &&
-    !findNounLemma(text) &&
-    isRareWord(getHeadNoun(text))
-  )
-    return true;
-  if (RANKED_PHRASE.test(text) && !isTitleCase(text)) return true;
+  if ((isSizedTerm(text) || RANKED_PHRASE.test(text)) && !isTitleCase(text)) return true;
   return isGenericNoun(firstWord) && (!secondWord || secondWord === 'of');
 }
 
@@ -81,20 +77,14 @@ export function isGenericNoun(noun: string): boolean {
 
 /** "Medium of exchange" is a term where the notes repeat it; "wall of the heart" is a description. */
 export function isEstablishedTerm(term: Term, vocabulary: Vocabulary): boolean {
-  if (
-    term.isPlural &&
-    isGenericNoun(term.text.toLowerCase()) &&
-    !isAttributeLabel(term.text) &&
-    !isOrganizingLabel(term.text) &&
-    vocabulary.highlightedKeys.has(term.key)
-  )
-    return true;
+  const isHighlighted = vocabulary.highlightedKeys.has(term.key);
+  if (isHighlighted && isGenericPlural(term)) return true;
   if (isVagueTerm(term) || countWords(term.text) > MAX_TERM_WORD_COUNT) return false;
-  if (isProperName(term) || vocabulary.highlightedKeys.has(term.key)) return true;
-  if (/^(?:law|theory|principle) of |['’]s (?:\w+ )?(?:law|theory|theorem)/i.test(term.text)) {
+  if (isProperName(term) || isHighlighted) return true;
+  if (NAMED_RULE.test(term.text)) {
     return true;
   }
-  if (/ of (?:the|an?) |['’]s /.test(term.text)) return false;
+  if (POSSESSIVE_PHRASE.test(term.text)) return false;
   return !term.text.includes(' of ') || listMentions(vocabulary, term.key).length > 1;
 }
 
@@ -102,4 +92,19 @@ export function isEstablishedTerm(term: Term, vocabulary: Vocabulary): boolean {
 export function isBackReference(term: Term): boolean {
   const { article, text } = term;
   return article === 'the' && !text.includes(' ') && isCommonWord(text) && !findCategory(term);
+}
+
+/** True for "large fjord", but not for a fixed compound such as "large intestine". */
+function isSizedTerm(text: string): boolean {
+  return DEGREE_PHRASE.test(text) && !findNounLemma(text) && isRareWord(getHeadNoun(text));
+}
+
+/** True for "Plants" and "Sets", which can be the subject of notes, but not for "Examples". */
+function isGenericPlural({ text, isPlural }: Term): boolean {
+  return (
+    isPlural &&
+    isGenericNoun(text.toLowerCase()) &&
+    !isAttributeLabel(text) &&
+    !isOrganizingLabel(text)
+  );
 }

@@ -2,10 +2,11 @@ import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { listAbbreviations } from '@/features/generation/language/acronyms';
 import { getPhraseKey } from '@/features/generation/language/text';
 import { createTerm } from '@/features/generation/terms/create-term';
-import { listMentions } from '@/features/generation/terms/vocabulary';
+import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 6;
 const PASSING_SCORE = 4.6;
+const MIN_ACRONYM_LENGTH = 3;
 
 /** "random access memory (RAM)". The initials would give a multiple-choice answer away. */
 export const matchAbbreviation: FactPattern = ({ text }, vocabulary) =>
@@ -15,10 +16,15 @@ export const matchAbbreviation: FactPattern = ({ text }, vocabulary) =>
     question: `What does ${acronym} stand for?`,
     frame: null,
     specificity: 'unique',
-    score:
-      acronym.length > 2 && listMentions(vocabulary, getPhraseKey(acronym)).length > 1
-        ? SCORE
-        : PASSING_SCORE,
+    score: isInUse(acronym, vocabulary) ? SCORE : PASSING_SCORE,
     types: ['short'],
     pool: 'abbreviations',
   }));
+
+/** Two letters are often the writer's own shorthand. */
+function isInUse(acronym: string, vocabulary: Vocabulary): boolean {
+  return (
+    acronym.length >= MIN_ACRONYM_LENGTH &&
+    listMentions(vocabulary, getPhraseKey(acronym)).length > 1
+  );
+}

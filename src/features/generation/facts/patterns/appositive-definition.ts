@@ -11,6 +11,7 @@ import {
 } from '@/features/generation/facts/term-phrases';
 import { isUniqueDescription } from '@/features/generation/facts/uniqueness';
 import { readApposition, type Apposition } from '@/features/generation/language/apposition';
+import { isIndefiniteArticle } from '@/features/generation/language/articles';
 import { hasRelativeClause } from '@/features/generation/language/phrase-form';
 import {
   hasTag,
@@ -25,6 +26,7 @@ import { isProperName, type Term } from '@/features/generation/terms/term';
 
 const SCORE = 7.5;
 const COMMENT_NOUNS = createWordSet('change decision fact move part phrase result sign step');
+const LIST_OPENERS = createWordSet(': —');
 
 /** "Rain feeds the aquifer, a layer of rock that holds water", also with ", which is …". */
 export const matchAppositiveDefinition: FactPattern = ({ text, words, clauses }, vocabulary) => {
@@ -66,7 +68,7 @@ function askInSentence(
 function isComment(words: readonly Word[], term: Term): boolean {
   if (opensWithOpinion(words) || (term.kind === 'place' && !isUniqueDescription(words)))
     return true;
-  if (!/^an?$/.test(words[0]?.text ?? '') || hasRelativeClause(words)) return false;
+  if (!isIndefiniteArticle(words[0]?.text) || hasRelativeClause(words)) return false;
   return isProperName(term) || COMMENT_NOUNS.has(findGenus(words) ?? '');
 }
 
@@ -82,7 +84,7 @@ function belongsToPhrase(
   const hasOpeningPhrase = hasTag(words[0], 'ADP', 'SCONJ');
   const isListMember =
     isExample(phrase, words) ||
-    /^[:—]$/.test(previousWord?.text ?? '') ||
+    isOneOf(previousWord, LIST_OPENERS) ||
     (isComma(previousWord) && !(hasOpeningPhrase && firstCommaIndex === range.start - 1)) ||
     (previousWord?.tag === 'CCONJ' && !isComma(words[range.start - 2]));
   const endsOpeningPhrase = hasOpeningPhrase && firstCommaIndex === range.end;

@@ -2,17 +2,19 @@ import { describeTerm } from '@/features/generation/facts/description';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { getContextPenalty, isDeniedAt } from '@/features/generation/facts/self-contained';
 import { readExtendedNounPhrase } from '@/features/generation/language/noun-phrase';
-import { joinWords } from '@/features/generation/language/word';
+import { isOneOf, joinWords } from '@/features/generation/language/word';
+import { createWordSet } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
 import { isVagueTerm } from '@/features/generation/terms/vague-terms';
 
 const SCORE = 8;
 const MIN_DEFINITION_LENGTH = 4;
+const DEFINING_VERBS = createWordSet('define defined defines');
 
 /** "Sailors define leeway as the sideways drift of a boat". */
 export const matchAttributedDefinition: FactPattern = ({ clauses }, vocabulary) =>
   clauses.flatMap(({ words, verb, verbIndex }): FactMatch[] => {
-    const name = /^define[sd]?$/.test(verb.text)
+    const name = isOneOf(verb, DEFINING_VERBS)
       ? readExtendedNounPhrase(words, verbIndex + 1)
       : null;
     if (!name || words[name.end]?.text !== 'as' || isDeniedAt(words, verbIndex)) return [];

@@ -12,19 +12,16 @@ const COMPARATIVE = /^(?:more|less|fewer|higher|lower|faster|slower|bigger|large
 /** "Frayed ropes -> replace them" is a step of a procedure, not a consequence. */
 const INSTRUCTION = /^\w+[^s] (?:it|them)$/;
 const ARROW = / ?(?:→|⇒|[-=]+>) ?/;
+const ARROW_HEAD = /[→⇒>]/;
+const LOWERCASE_WORD = /^[a-z]+$/;
+const LABEL_OR_FORMULA_MARK = /[:=+(]/;
 
 /** Shorthand for a consequence: "warm water -> less oxygen", "ban trawling → protect the seabed". */
 export const matchCauseAndEffect: FactPattern = ({ node, text }, vocabulary) => {
-  if (!/[→⇒>]/.test(text)) return [];
+  if (!isBodyNode(node) || !ARROW_HEAD.test(text)) return [];
 
   const [cause = '', effect = ''] = text.split(ARROW, 2).map(trimFinalPunctuation);
-  if (
-    !isBodyNode(node) ||
-    INSTRUCTION.test(effect) ||
-    !isShortPhrase(cause) ||
-    !(isOutcomeNoun(effect) || (isShortPhrase(effect) && [effect, cause].some(describesChange)))
-  )
-    return [];
+  if (!isConsequence(cause, effect)) return [];
 
   return [
     {
@@ -39,14 +36,21 @@ export const matchCauseAndEffect: FactPattern = ({ node, text }, vocabulary) => 
   ];
 };
 
+function isConsequence(cause: string, effect: string): boolean {
+  if (!isShortPhrase(cause) || INSTRUCTION.test(effect)) return false;
+  return isOutcomeNoun(effect) || (isShortPhrase(effect) && [effect, cause].some(describesChange));
+}
+
 /** True for "fatigue" and "disorder". */
 function isOutcomeNoun(text: string): boolean {
-  return /^[a-z]+$/.test(text) && listNounClasses(text).includes('state');
+  return LOWERCASE_WORD.test(text) && listNounClasses(text).includes('state');
 }
 
 function isShortPhrase(text: string): boolean {
   const wordCount = countWords(text);
-  return wordCount >= MIN_WORD_COUNT && wordCount <= MAX_WORD_COUNT && !/[:=+(]/.test(text);
+  return (
+    wordCount >= MIN_WORD_COUNT && wordCount <= MAX_WORD_COUNT && !LABEL_OR_FORMULA_MARK.test(text)
+  );
 }
 
 /** Arrows also join the steps of a route or a menu, which are nouns. */

@@ -5,6 +5,7 @@ import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { findGenus } from '@/features/generation/facts/genus';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import { isUniqueDescription } from '@/features/generation/facts/uniqueness';
+import { getIndefiniteArticle, isIndefiniteArticle } from '@/features/generation/language/articles';
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import { hasRelativeClause } from '@/features/generation/language/phrase-form';
@@ -26,15 +27,19 @@ const ROLE_NOUNS = createWordSet(`
   assumption attempt basis cause component consequence example factor feature focus foundation key
   opposite part reason result solution source stuff
 `);
+/** A superlative further on describes something else than the term. */
+const RANKED_OPENING_LENGTH = 5;
+const SINGULAR_PRONOUN_GENUS = /^one (?=that|wh|in which)/;
+const PLURAL_PRONOUN_GENUS = /^those (?=that|wh)/;
+const LOWERCASE_WORD = /^[a-z]+$/;
 
 /** "An isotope is an atom that …", "Inertia refers to …". */
 export const matchCopularDefinition: FactPattern = ({ clauses }, vocabulary) =>
   clauses.flatMap((clause) => {
     const subject = getSubjectWords(clause);
     const definition = readDefinition(clause);
-    if (!definition || !isNounPhrase(subject) || isUniqueDescription(definition.slice(0, 5))) {
-      return [];
-    }
+    if (!definition || !isNounPhrase(subject)) return [];
+    if (isUniqueDescription(definition.slice(0, RANKED_OPENING_LENGTH))) return [];
 
     const term = createTermFromWords(subject, vocabulary, findGenus(definition));
     if (!isEstablishedTerm(term, vocabulary) || isPartOfStory(clause, term, vocabulary)) return [];
@@ -45,7 +50,7 @@ function askForTerm(term: Term, clause: Clause, definition: Word[]): FactMatch |
   const genus = findGenus(definition) ?? '';
   const isRestricted = hasRelativeClause(definition);
   const isBrief =
-    /^an?$/.test(definition[0]?.text ?? '') && definition.length < MIN_RECALLABLE_LENGTH;
+    isIndefiniteArticle(definition[0]?.text) && definition.length < MIN_RECALLABLE_LENGTH;
   // Many things are "a method of storing food".
   if (isBrief && BROAD_GENUS_NOUNS.has(genus)) return null;
 
@@ -69,7 +74,7 @@ function askForTerm(term: Term, clause: Clause, definition: Word[]): FactMatch |
 
 /** "The cargo was a load of tea" is about one cargo. */
 function isPartOfStory({ verb }: Clause, term: Term, { capitalizedWords }: Vocabulary): boolean {
-  const isCommonNoun = /^[a-z]+$/.test(term.text) && capitalizedWords.size > 0;
+  const isCommonNoun = LOWERCASE_WORD.test(term.text) && capitalizedWords.size > 0;
   return isPastCopula(verb) && term.article === 'the' && isCommonNoun;
 }
 
@@ -81,6 +86,6 @@ function isPastCopula({ text }: Word): boolean {
 function formatDefinition(definition: readonly Word[], { midSentenceText }: Term): string {
   const head = getHeadNoun(midSentenceText);
   return joinWords(definition)
-    .replace(/^one (?=that|wh|in which)/, () => `${/^[aeio]/.test(head) ? 'an' : 'a'} ${head} `)
-    .replace(/^those (?=that|wh)/, () => `${head} `);
+    .replace(SINGULAR_PRONOUN_GENUS, () => `${getIndefiniteArticle(head)} ${head} `)
+    .replace(PLURAL_PRONOUN_GENUS, () => `${head} `);
 }

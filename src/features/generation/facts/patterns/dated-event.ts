@@ -34,6 +34,8 @@ const RANGE_START = /\b\d{4}$/;
 
 type Entry = { date: string; event: string };
 
+const SPACED_RANGE = /^(\d{3,4}) ([-–]) (\d{3,4})/;
+
 /** A line of a timeline: "1066 - Battle of Hastings", "Magna Carta: 1215" or a dated table row. */
 export const matchDatedEvent: FactPattern = (sentence, vocabulary) => {
   if (!/\d/.test(sentence.node.kind === 'tableRow' ? sentence.node.text : sentence.text)) return [];
@@ -69,7 +71,7 @@ function readEntry({ node, index, text }: NoteSentence): Entry | null {
     return index === 1 ? orderEntry(node.sentences[0]?.text ?? '', text) : null;
   }
 
-  const parts = splitLabel(text.replace(/^(\d{3,4}) ([-–]) (\d{3,4})/, '$1$2$3'));
+  const parts = splitLabel(text.replace(SPACED_RANGE, '$1$2$3'));
   const isInTimeline = [node.previous, node.next].some((entry) =>
     BARE_YEAR.test(entry?.text ?? ''),
   );

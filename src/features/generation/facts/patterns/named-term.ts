@@ -2,12 +2,8 @@ import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { findGenus } from '@/features/generation/facts/genus';
 import { getContextPenalty, isDeniedAt } from '@/features/generation/facts/self-contained';
+import { readGivenName } from '@/features/generation/language/given-name';
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
-import {
-  isNounPhrase,
-  readExtendedNounPhrase,
-  readNounPhrase,
-} from '@/features/generation/language/noun-phrase';
 import {
   hasTag,
   isComma,
@@ -16,9 +12,8 @@ import {
   joinWords,
   matchPhrase,
   type Word,
-  type WordRange,
 } from '@/features/generation/language/word';
-import { ARTICLES, COPULAS } from '@/features/generation/language/word-lists';
+import { COPULAS } from '@/features/generation/language/word-lists';
 import { applyMidSentenceCase, createTermFromWords } from '@/features/generation/terms/create-term';
 import { applyGenus } from '@/features/generation/terms/term-classes';
 import { isGenericNoun, isVagueTerm } from '@/features/generation/terms/vague-terms';
@@ -37,9 +32,10 @@ const NAMING_PHRASES = [
   'said to be',
 ];
 const NAMING_PATTERN = new RegExp(NAMING_PHRASES.join('|'));
-const QUOTE = /^["“”‘]$/;
 const MIN_INFORMATIVE_LENGTH = 9;
 const MAX_QUESTION_SUBJECT_LENGTH = 16;
+const BARE_SUBJECT_TAGS = /^DET (?:ADJ )+NOUN AUX$/;
+const UNSPECIFIED_SUBJECT = /^(?:each \w+|(?:the )?process) is$/i;
 
 /** "A baby kangaroo is called a joey", "Leaves have pores called stomata". */
 export const matchNamedTerm: FactPattern = ({ text, words, clauses }, vocabulary) => {
@@ -68,15 +64,10 @@ function matchNameAt(
   if (nameStart === null || cueIndex < 2 || hasTag(statement[cueIndex - 1], 'DET')) return null;
   if (isDeniedAt(statement, cueIndex)) return null;
 
-  const words = mergeSecondName(
-    retagName(removeQuotes(statement, nameStart), nameStart),
-    nameStart,
-  );
-  const name = readName(words, nameStart);
-  if (!name || (hasTag(words[name.end], 'CCONJ') && !hasTag(words[name.end + 1], 'AUX', 'VERB'))) {
-    return null;
-  }
+  const givenName = readGivenName(statement, nameStart);
+  if (!givenName) return null;
 
+  const { words, name } = givenName;
   const description = words.slice(0, cueIndex);
   const genus = isNoun(description.at(-1)) ? findGenus(description.slice(-1)) : undefined;
   const term = applyGenus(
@@ -84,13 +75,9 @@ function matchNameAt(
     genus,
   );
   const isCutShort = hasTag(words[name.end], 'ADP', 'PART') && term.text.endsWith('ing');
-  if (
-    (isVagueTerm(term) && !isGenericNoun(term.text)) ||
-    isCutShort ||
-    isActiveVoice(description)
-  ) {
-    return null;
-  }
+  // Being given as a name makes a term even of "a set".
+  const isVague = isVagueTerm(term) && !isGenericNoun(term.text);
+  if (isVague || isCutShort || isActiveVoice(description)) return null;
 
   const keptWords = canEndAtName(description, words[name.end]) ? words.slice(0, name.end) : words;
   const isPlainNaming = keptWords.length === name.end && words[cueIndex]?.text !== 'said';
@@ -111,33 +98,14 @@ function isActiveVoice(description: readonly Word[]): boolean {
   return hasTag(description.at(-1), 'PRON', 'PROPN') && findMainVerbIndex(description) === null;
 }
 
-/** "… is called a sheet or a line" gets one gap, which either name fills. */
-function mergeSecondName(words: Word[], nameStart: number): Word[] {
-  const end = readNounPhrase(words, nameStart)?.end ?? 0;
-  const lastWord = words[end - 1];
-  const secondName = words.slice(end + 1);
-  if (!lastWord || words[end]?.text !== 'or' || !isNounPhrase(secondName)) return words;
-
-  const alias = joinWords(secondName.filter((word) => !isOneOf(word, ARTICLES)));
-  return [...words.slice(0, end - 1), { ...lastWord, alias }];
-}
-
 /** "The wider end is called …" does not say of what. */
 function isElliptical(description: readonly Word[]): boolean {
   const tags = description.map((word) => word.tag).filter((tag) => tag !== 'ADV');
   const opensWithThe = description[0]?.lowercase === 'the';
   return (
-    (opensWithThe && /^DET (?:ADJ )+NOUN AUX$/.test(tags.join(' '))) ||
-    /^(?:each \w+|(?:the )?process) is$/i.test(joinWords(description))
+    (opensWithThe && BARE_SUBJECT_TAGS.test(tags.join(' '))) ||
+    UNSPECIFIED_SUBJECT.test(joinWords(description))
   );
-}
-
-/** "Angle of attack" is one name, but in "the stem of the boat" only "stem" is. */
-function readName(words: readonly Word[], start: number): WordRange | null {
-  const name = readNounPhrase(words, start);
-  return name && isOneOf(words[name.end + 1], ARTICLES)
-    ? name
-    : readExtendedNounPhrase(words, start);
 }
 
 /** What follows the name is dropped, unless the description is incomplete or too thin without it. */
@@ -146,29 +114,6 @@ function canEndAtName(description: readonly Word[], nextWord: Word | undefined):
     description.some((word) => word.tag === 'AUX') || findMainVerbIndex(description) !== null;
   const isInformative = !isNoun(description.at(-1)) || description.length >= MIN_INFORMATIVE_LENGTH;
   return hasVerb && isInformative && hasTag(nextWord, 'PUNCT', 'CCONJ');
-}
-
-/** Drops the quotes from the name on, which would otherwise surround the gap. */
-function removeQuotes(words: readonly Word[], nameStart: number): Word[] {
-  return words.flatMap((word, index) => {
-    if (index < nameStart) return word;
-    if (QUOTE.test(word.text)) return [];
-
-    const previousWord = words[index - 1];
-    const followsOpeningQuote =
-      QUOTE.test(previousWord?.text ?? '') && previousWord?.hasLeadingSpace;
-    const hasLeadingSpace = followsOpeningQuote || word.hasLeadingSpace;
-    return { ...word, text: word.text.replace(/^'|['’]$/g, ''), hasLeadingSpace };
-  });
-}
-
-/** Whatever follows "called" is a noun, though the tagger reads "called weathering" as a verb. */
-function retagName(words: readonly Word[], nameStart: number): Word[] {
-  return words.map((word, index) => {
-    const isLastWord = index + 1 === words.length || isComma(words[index + 1]);
-    const isInName = index >= nameStart && index <= nameStart + 2;
-    return isInName && isLastWord && hasTag(word, 'VERB', 'ADJ') ? { ...word, tag: 'NOUN' } : word;
-  });
 }
 
 /** Turns "A baby kangaroo is" into "What is a baby kangaroo called?". */

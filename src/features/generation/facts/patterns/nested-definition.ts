@@ -25,6 +25,9 @@ const MAX_CONTEXT_PENALTY = 2;
 const DEFINITION_OPENING = /^(?:it|this|that) (?:means|refers to|is (?:the|an?)) /i;
 const PRONOUN_SUBJECT = /^it (?!is|was|has|does)(?=\w+s )/i;
 const SIMPLE_EQUATION = /^[^=]{1,20} = [^=]{1,20}$/;
+const INDEFINITE_OPENING = /^an? /i;
+const ARTICLE_OPENING = /^(?:the|an?) /i;
+const RESTRICTIVE_LINK = /^(?:that|which)$/;
 
 /** A heading or bullet that names a term, with a line below it that leaves the term unsaid. */
 export const matchNestedDefinition: FactPattern = (sentence, vocabulary) => {
@@ -32,7 +35,7 @@ export const matchNestedDefinition: FactPattern = (sentence, vocabulary) => {
   const { parent } = node;
   if (!isBodyNode(node) || index > 0 || parent?.pageIndex !== node.pageIndex) return [];
 
-  const definition = readDefinition(sentence);
+  const definition = readDefinitionText(sentence);
   const text = definition ?? sentence.text.replace(PRONOUN_SUBJECT, '');
   if (countWords(text) < MIN_WORD_COUNT) return [];
 
@@ -47,7 +50,7 @@ export const matchNestedDefinition: FactPattern = (sentence, vocabulary) => {
   };
   // The only line below an everyday phrase comments on it more often than it defines it.
   const isMarked =
-    splitLabel(sentence.text) || DEFINITION_OPENING.test(text) || /^an? /i.test(text);
+    splitLabel(sentence.text) || DEFINITION_OPENING.test(text) || INDEFINITE_OPENING.test(text);
   if (definition && (isMarked || isTechnicalTerm(term) || isInGlossary(parent)))
     return [{ ...describeTerm({ term, text, score: DEFINITION_SCORE }, vocabulary), ...source }];
 
@@ -55,7 +58,7 @@ export const matchNestedDefinition: FactPattern = (sentence, vocabulary) => {
   return [{ ...remark, ...source, specificity: 'descriptive', types: ['mcq', 'tf'] }];
 };
 
-function readDefinition(sentence: NoteSentence): string | null {
+function readDefinitionText(sentence: NoteSentence): string | null {
   const { text, node, words } = sentence;
   const parts = splitLabel(text);
   if (parts) return isDefinitionLabel(parts.label) ? parts.description : null;
@@ -99,7 +102,7 @@ function isSummary(sentence: NoteSentence): boolean {
 /** True for "a rope for …" and for "light rope that …". */
 function opensLikeDefinition(words: readonly Word[]): boolean {
   const genusEnd = readNounPhrase(words, 0)?.end ?? 0;
-  const isRestricted = genusEnd > 0 && /^(?:that|which)$/.test(words[genusEnd]?.text ?? '');
+  const isRestricted = genusEnd > 0 && RESTRICTIVE_LINK.test(words[genusEnd]?.text ?? '');
   return (
     isOneOf(words[0], ARTICLES) || (isRestricted && !isPluralNoun(words[genusEnd - 1]?.text ?? ''))
   );
@@ -107,7 +110,7 @@ function opensLikeDefinition(words: readonly Word[]): boolean {
 
 /** Under "Tools", "a hammer" is followed by "a saw" and defines nothing. */
 function startsEnumeration({ parent, next }: OutlineNode): boolean {
-  return next?.parent === parent && /^(?:the|an?) /i.test(next.text);
+  return next?.parent === parent && ARTICLE_OPENING.test(next.text);
 }
 
 function isFirstLine({ parent, previous }: OutlineNode): boolean {

@@ -1,5 +1,6 @@
 import { cutWords } from '@/features/generation/facts/cloze';
-import type { FactMatch, FactPattern, FalseStatement } from '@/features/generation/facts/fact';
+import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import type { FalseStatement } from '@/features/generation/facts/false-statement';
 import { opensWithOpinion } from '@/features/generation/facts/genus';
 import { getContextPenalty, isHedgedOrNegated } from '@/features/generation/facts/self-contained';
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
@@ -9,6 +10,7 @@ import { capitalizeText, isAcronym } from '@/features/generation/language/text';
 import {
   isPassiveParticiple,
   isPastTense,
+  isPastVerb,
   isThirdPersonSingular,
 } from '@/features/generation/language/verb-forms';
 import { hasTag, isOneOf, joinWords, type Word } from '@/features/generation/language/word';
@@ -25,7 +27,6 @@ const NEGATED_AUXILIARIES = new Map(
   Object.entries({ is: 'is not', are: 'are not', can: 'cannot' }),
 );
 const UNCERTAIN_AUXILIARIES = createWordSet('could may might should will would');
-const PAST_AUXILIARIES = createWordSet('did had was were');
 
 /** A general claim about a term, to be judged true or false: "A keel resists sideways drift". */
 export const matchPlainClaim: FactPattern = ({ clauses }, vocabulary) =>
@@ -54,8 +55,9 @@ function isWorthJudging({ words, verb, verbIndex }: Clause, term: Term): boolean
   if (term.kind === 'person' || isOneOf(verb, UNCERTAIN_AUXILIARIES)) return false;
   if (isOneOf(verb, COPULAS) && opensWithOpinion(words.slice(verbIndex + 1))) return false;
 
-  const isPast = isPastTense(verb) || isOneOf(verb, PAST_AUXILIARIES);
-  return !isPast || isAcronym(term.text) || (term.kind === 'name' && term.category !== null);
+  return (
+    !isPastVerb(verb) || isAcronym(term.text) || (term.kind === 'name' && term.category !== null)
+  );
 }
 
 /** Returns null for a claim that is hedged, negated or one of several. */

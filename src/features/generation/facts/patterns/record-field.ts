@@ -16,12 +16,8 @@ export const matchRecordField: FactPattern = ({ node, index, text }, vocabulary)
   if (!field || parent?.pageIndex !== node.pageIndex) return [];
 
   const { label: attribute, description } = field;
-  if (
-    isOrganizingLabel(attribute) ||
-    NOT_A_PROPERTY.test(attribute) ||
-    !isPropertyLabel(attribute, vocabulary)
-  )
-    return [];
+  if (isOrganizingLabel(attribute) || NOT_A_PROPERTY.test(attribute)) return [];
+  if (!isPropertyLabel(attribute, vocabulary)) return [];
 
   const subject = readParentTerm(parent, vocabulary);
   const value = readValueTerm(description, vocabulary);

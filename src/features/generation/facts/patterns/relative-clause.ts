@@ -9,10 +9,12 @@ import {
 import {
   findWordIndex,
   hasTag,
+  isOneOf,
   joinWords,
   matchPhrase,
   type Word,
 } from '@/features/generation/language/word';
+import { createWordSet } from '@/features/generation/language/word-lists';
 import { isTechnicalTerm } from '@/features/generation/terms/technical-terms';
 import type { Term } from '@/features/generation/terms/term';
 
@@ -22,10 +24,13 @@ const SETTING_LINKS = [', in which', ', where', ', whereby', ', wherein', '— w
 /** After these verbs, "which" usually stands for the whole sentence before it. */
 const CONSEQUENCE_VERB =
   /^(?:allow|cause|enable|explain|give|help|impl|increase|lead|make|mean|reduce|result|suggest)/;
+const RELATIVE_LINK = /[,—] ?(?:in which|which|where)/;
+/** With one of these, the clause cannot be lifted from its sentence. */
+const DEPENDENT_WORDS = createWordSet(', even he her him his she');
 
 /** A term with a clause that explains it: "…on the keel, which stops sideways drift". */
 export const matchRelativeClause: FactPattern = ({ text, words }, vocabulary) => {
-  if (!/[,—] ?(?:in which|which|where)/.test(text)) return [];
+  if (!RELATIVE_LINK.test(text)) return [];
 
   return listTermPhrases(words, 0, vocabulary).flatMap(({ term, range }): FactMatch[] => {
     const isLoneTerm =
@@ -40,8 +45,8 @@ export const matchRelativeClause: FactPattern = ({ text, words }, vocabulary) =>
     );
     const isSetting = settingStart !== null;
     const isExplanation = isSetting ? term.kind === 'concept' : isPredicateOf(clause, term);
-    if (!isExplanation || clause.length < MIN_CLAUSE_LENGTH || clause.some(dependsOnSentence))
-      return [];
+    if (!isExplanation || clause.length < MIN_CLAUSE_LENGTH) return [];
+    if (clause.some((word) => isOneOf(word, DEPENDENT_WORDS))) return [];
 
     const clue = joinWords(clause);
     const [before, link] = isSetting ? ['In ', ', '] : ['', ' '];
@@ -51,10 +56,7 @@ export const matchRelativeClause: FactPattern = ({ text, words }, vocabulary) =>
         clue,
         question: null,
         frame: { before, after: `${link}${clue}.`, takesArticle: true },
-        specificity:
-          isSetting && term.article !== 'the' && (isTechnicalTerm(term) || term.text.includes(' '))
-            ? 'defining'
-            : 'descriptive',
+        specificity: isSetting && namesKind(term) ? 'defining' : 'descriptive',
         score: SCORE - getContextPenalty(clause),
         types: isHedgedOrNegated(clause) ? ['mcq', 'short'] : undefined,
       },
@@ -67,6 +69,7 @@ function isPredicateOf([verb]: readonly Word[], { isPlural }: Term): boolean {
   return isPastTense(verb) || isThirdPersonSingular(verb) !== isPlural;
 }
 
-function dependsOnSentence({ text }: Word): boolean {
-  return /^(?:,|even|he|her|him|his|she)$/.test(text);
+/** True for "tacking, in which …", but not for "the harbour, where …", which is one place. */
+function namesKind(term: Term): boolean {
+  return term.article !== 'the' && (isTechnicalTerm(term) || term.text.includes(' '));
 }

@@ -1,5 +1,6 @@
-import { cutWords, describeSwap } from '@/features/generation/facts/cloze';
-import type { FactMatch, FactPattern, FalseStatement } from '@/features/generation/facts/fact';
+import { cutWords } from '@/features/generation/facts/cloze';
+import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import { describeSwap, type FalseStatement } from '@/features/generation/facts/false-statement';
 import { getContextPenalty, isHedgedOrNegated } from '@/features/generation/facts/self-contained';
 import { getIndefiniteArticle, isIndefiniteArticle } from '@/features/generation/language/articles';
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';

@@ -7,6 +7,7 @@ import { isVagueTerm } from '@/features/generation/terms/vague-terms';
 import { listMentions } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 6.5;
+const EXPLICIT_ALIAS_MARKER = /also (?:called|known|termed)|\baka\b/;
 
 /** A synonym in an aside: "The trachea, also called the windpipe, …". */
 export const matchSecondName: FactPattern = ({ text, words }, vocabulary) => {
@@ -18,16 +19,11 @@ export const matchSecondName: FactPattern = ({ text, words }, vocabulary) => {
       ? createTerm(alias, vocabulary, { article: isPluralNoun(alias) ? '' : term.article })
       : null;
     // In "the rate of flow, or flux," the synonym may belong to either noun.
-    if (
-      !secondName ||
-      isVagueTerm(secondName) ||
-      (words[range.start - 1]?.text === 'of' && !term.article)
-    ) {
-      return [];
-    }
+    const isAmbiguous = words[range.start - 1]?.text === 'of' && !term.article;
+    if (!secondName || isVagueTerm(secondName) || isAmbiguous) return [];
 
     // In "a meeting, or summit," the "or" may offer a choice and no synonym.
-    const isExplicit = /also (?:called|known|termed)|\baka\b/.test(text);
+    const isExplicit = EXPLICIT_ALIAS_MARKER.test(text);
     const isGloss = term.text.includes(' ') && listMentions(vocabulary, secondName.key).length > 1;
     if (!(isExplicit || isGloss) || !isTechnicalTerm(secondName)) return [];
 

@@ -1,22 +1,29 @@
 import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern, Specificity } from '@/features/generation/facts/fact';
-import { findGenus } from '@/features/generation/facts/genus';
 import {
   getContextPenalty,
   isHedgedOrNegated,
   isNegated,
 } from '@/features/generation/facts/self-contained';
+import {
+  inferSubjectGenus,
+  isPairOfAuthors,
+  namesAuthor,
+} from '@/features/generation/facts/subject-kind';
 import { isUniqueDescription } from '@/features/generation/facts/uniqueness';
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
 import { askForSubject } from '@/features/generation/language/direct-question';
-import { findNounLemma } from '@/features/generation/language/lexicon';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
-import { isPassiveParticiple, isPastTense } from '@/features/generation/language/verb-forms';
-import { hasTag, isNoun, isOneOf, joinWords, type Word } from '@/features/generation/language/word';
+import {
+  isPassiveParticiple,
+  isPastTense,
+  isPastVerb,
+} from '@/features/generation/language/verb-forms';
+import { isNoun, isOneOf, joinWords, type Word } from '@/features/generation/language/word';
 import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
-import { OCCUPATIONS_BY_VERB, PERSONAL_VERBS } from '@/features/generation/terms/name-lists';
 import type { Term } from '@/features/generation/terms/term';
+import { isOnlyPerson } from '@/features/generation/terms/term-classes';
 import { isEstablishedTerm } from '@/features/generation/terms/vague-terms';
 
 const SCORES: Record<Specificity, number> = { unique: 8, defining: 7.5, descriptive: 6 };
@@ -29,8 +36,9 @@ const DEFINING_PREDICATE =
   /^(?:(?:occurs?|happens?|arises?|forms?|(?:is|are) formed) when|(?:states|holds|says|means) that|describes how) /;
 /** Two clauses that could not be told apart: "… and the other end is tied". */
 const SECOND_SUBJECT = / and (?:the|an?|both) (?:(?!that|which|who)\w+ )+(?:is|are|was|were|must) /;
-const INDEFINITE_OBJECT = /^(?:that|an?|many|[a-z]+s)$/;
-const PERSONAL_PARTICIPLES = createWordSet('assassinated born crowned elected');
+const PAST_STATE = /^(?:was|were|had) (?!an? |the )[a-z ]+$/;
+const PASSIVE_LINKS = createWordSet('as between into to');
+const ACTIVE_LINKED_VERBS = createWordSet('led served');
 
 /** A plain sentence, asked for its subject: "Bees pollinate flowers". */
 export const matchSubjectStatement: FactPattern = ({ clauses }, vocabulary) =>
@@ -39,7 +47,7 @@ export const matchSubjectStatement: FactPattern = ({ clauses }, vocabulary) =>
     const subject = getSubjectWords(clause);
     if (!isNounPhrase(subject) && !isPairOfAuthors(clause)) return [];
 
-    const term = createTermFromWords(subject, vocabulary, inferGenus(clause));
+    const term = createTermFromWords(subject, vocabulary, inferSubjectGenus(clause));
     if (!isEstablishedTerm(term, vocabulary)) return [];
     if (isBareDenial(clause) || isPastState(clause) || SECOND_SUBJECT.test(joinWords(words)))
       return [];
@@ -88,7 +96,7 @@ function getSpecificity(clause: Clause, term: Term): Specificity {
 function isPastState({ words, verbIndex }: Clause): boolean {
   const predicate = words.slice(verbIndex);
   return (
-    /^(?:was|were|had) (?!an? |the )[a-z ]+$/.test(joinWords(predicate)) &&
+    PAST_STATE.test(joinWords(predicate)) &&
     !isNoun(predicate[1]) &&
     !predicate.slice(1).some((word) => word.tag === 'VERB')
   );
@@ -97,35 +105,6 @@ function isPastState({ words, verbIndex }: Clause): boolean {
 /** Many things besides penguins cannot fly, while "has no charge" is as telling as a claim. */
 function isBareDenial({ words, verbIndex }: Clause): boolean {
   return isNegated(words.slice(verbIndex, verbIndex + 2)) && words[verbIndex + 1]?.text !== 'no';
-}
-
-/** One person wrote "Emma", but many wrote novels. */
-function namesAuthor({ words, verb, verbIndex }: Clause, { kind }: Term): boolean {
-  const object = words[verbIndex + 1];
-  const isParticularWork =
-    hasTag(object, 'DET', 'PROPN', 'NOUN', 'ADJ') && !INDEFINITE_OBJECT.test(object?.text ?? '');
-  return kind === 'person' && OCCUPATIONS_BY_VERB.has(verb.text) && isParticularWork;
-}
-
-function isPairOfAuthors(clause: Clause): boolean {
-  const isPersonalVerb =
-    isOneOf(clause.verb, PERSONAL_VERBS) || OCCUPATIONS_BY_VERB.has(clause.verb.text);
-  return isPersonalVerb && /^[A-Z]\w+ and [A-Z]\w+$/.test(joinWords(getSubjectWords(clause)));
-}
-
-function inferGenus({ words, subject, verb, verbIndex }: Clause): string | undefined {
-  // A law that states something has an article or a longer name.
-  const isCitedAuthor = /^[A-Z][a-z]+ (?:state|claim|suggest|note)e?[sd] that /.test(
-    joinWords(words.slice(subject.start)),
-  );
-  if (isCitedAuthor && !findNounLemma(words[subject.start]?.text ?? '')) return 'person';
-  if (!isOneOf(verb, COPULAS)) {
-    // A "hull composed of planks" is no composer.
-    if (words[verbIndex + 1]?.text.startsWith('of')) return undefined;
-    return isOneOf(verb, PERSONAL_VERBS) ? 'person' : OCCUPATIONS_BY_VERB.get(verb.text);
-  }
-  const isAboutPerson = isOneOf(words[verbIndex + 1], PERSONAL_PARTICIPLES);
-  return isAboutPerson ? 'person' : findGenus(words.slice(verbIndex + 1));
 }
 
 function hasComplement({ words, verb, verbIndex }: Clause): boolean {
@@ -142,21 +121,20 @@ function buildDirectQuestion(
     return null;
   // What acted in the past may be a people or an organisation, which "What" does not fit.
   if (kind !== 'person' && isPastTense(clause.verb)) return null;
-  const isPerson =
-    kind === 'person' || (classes.join() === 'person' && (isPlural || article !== ''));
+  const isPerson = kind === 'person' || (isOnlyPerson(classes) && (isPlural || article !== ''));
   return askForSubject(clause, { interrogative: isPerson ? 'Who' : 'What', isPlural });
 }
 
 /** "Miners needed a larger strike" tells a story; "Darwin proposed …" is a fact to learn. */
 function isNarrative({ verb }: Clause, { kind }: Term): boolean {
-  return kind === 'concept' && (isPastTense(verb) || /^(?:was|were|had|did)$/.test(verb.text));
+  return kind === 'concept' && isPastVerb(verb);
 }
 
 /** True for a passive in shorthand: "Treaty signed between …". */
 function lacksAuxiliary({ words, verb, verbIndex }: Clause): boolean {
   return (
     isPastTense(verb) &&
-    /^(?:to|between|into|as)$/.test(words[verbIndex + 1]?.text ?? '') &&
-    !/^(?:led|served)$/.test(verb.text)
+    isOneOf(words[verbIndex + 1], PASSIVE_LINKS) &&
+    !isOneOf(verb, ACTIVE_LINKED_VERBS)
   );
 }

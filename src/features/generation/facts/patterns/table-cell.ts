@@ -15,6 +15,8 @@ const DEFINITION_SCORE = 8.5;
 const PROPERTY_SCORE = 7;
 const BULLET = /(?:^|\.? )[-•] (?=[A-Z])/;
 const EXAMPLE_SECTION = /\b(?:calculation|example|exercise|scenario|worked)s?\b/i;
+const OPENING_BULLET = /^[-•] /;
+const AMOUNT = /^[$£€]?\d[\d,.]*(?: ?\S{1,4})?$/;
 
 /** A table cell, whether the table lists its terms down the side or across the top. */
 export const matchTableCell: FactPattern = ({ node, index, text }, vocabulary) => {
@@ -38,7 +40,7 @@ export const matchTableCell: FactPattern = ({ node, index, text }, vocabulary) =
     return [{ ...match, ...source, pool: `column ${attribute} of ${node.parent?.text}` }];
   }
 
-  const points = /^[-•] /.test(text) ? compact(text.split(BULLET)) : [text];
+  const points = OPENING_BULLET.test(text) ? compact(text.split(BULLET)) : [text];
   if (isDefinition && points.length === 1) {
     return [
       { ...describeTerm({ term: subject, text, score: DEFINITION_SCORE }, vocabulary), ...source },
@@ -57,7 +59,7 @@ export const matchTableCell: FactPattern = ({ node, index, text }, vocabulary) =
 
 /** The mass of a proton is a fact, while the mass of the "front seats" belongs to one calculation. */
 function isExampleFigure(row: OutlineNode, subject: Term, value: Term): boolean {
-  if (!/^[$£€]?\d[\d,.]*(?: ?\S{1,4})?$/.test(value.text) || value.kind === 'year') return false;
+  if (!AMOUNT.test(value.text) || value.kind === 'year') return false;
 
   const isEveryday = subject.kind === 'concept' && !subject.category && !isTechnicalTerm(subject);
   const heading = listAncestors(row).find(({ kind }) => kind === 'heading');

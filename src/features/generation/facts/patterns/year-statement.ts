@@ -3,7 +3,7 @@ import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
 import { invertClause } from '@/features/generation/language/direct-question';
-import { joinWords } from '@/features/generation/language/word';
+import { isOneOf, joinWords } from '@/features/generation/language/word';
 import { createWordSet, MONTHS } from '@/features/generation/language/word-lists';
 import { createYearTerm } from '@/features/generation/terms/create-term';
 import { isYear, listYears } from '@/features/generation/terms/dates';
@@ -13,6 +13,9 @@ const CLOZE_SCORE = 6;
 const MAX_QUESTION_LENGTH = 18;
 const STATISTIC = /^as of | (?:was|were) \d|[$£€]\d|\d(?:%| percent| times| \w+ per | [mb]illion)/i;
 const TIME_PREPOSITIONS = createWordSet('in of until from to year');
+const YEAR_PARTS = createWordSet('early late');
+const LAST_WORD_AND_DAY = /([a-z]+)(?: \d{1,2}\w{0,2})?,? $/;
+const TIME_OPENING = /^in (.+?),?$/i;
 
 /** A sentence that dates an event: "The Berlin Wall fell in 1989". */
 export const matchYearStatement: FactPattern = (sentence, vocabulary) => {
@@ -21,11 +24,10 @@ export const matchYearStatement: FactPattern = (sentence, vocabulary) => {
   return sentence.clauses.flatMap((clause) => {
     const text = joinWords(clause.words);
     // In "4 million cars were sold in 2012", the year only labels a statistic.
-    if (
-      getSubjectWords(clause).some((word) => word.tag === 'NUM' && !isYear(word.text)) ||
-      STATISTIC.test(text)
-    )
-      return [];
+    const countsSubject = getSubjectWords(clause).some(
+      (word) => word.tag === 'NUM' && !isYear(word.text),
+    );
+    if (countsSubject || STATISTIC.test(text)) return [];
 
     return listYears(text)
       .filter((year) => followsTimeWord(text.slice(0, year.index)))
@@ -43,8 +45,7 @@ export const matchYearStatement: FactPattern = (sentence, vocabulary) => {
 };
 
 function followsTimeWord(precedingText: string): boolean {
-  const previousWord =
-    /([a-z]+)(?: \d{1,2}\w{0,2})?,? $/.exec(precedingText.toLowerCase())?.[1] ?? '';
+  const previousWord = LAST_WORD_AND_DAY.exec(precedingText.toLowerCase())?.[1] ?? '';
   return TIME_PREPOSITIONS.has(previousWord) || MONTHS.has(previousWord);
 }
 
@@ -54,9 +55,9 @@ function askForYear(clause: Clause, year: string): string | null {
   const phraseStart = words.length - 1 - year.split(' ').length;
   const closesClause =
     subject.start === 0 &&
-    !/^(?:early|late)$/.test(words[phraseStart - 1]?.text ?? '') &&
+    !isOneOf(words[phraseStart - 1], YEAR_PARTS) &&
     joinWords(words.slice(phraseStart)) === `in ${year}`;
-  const opensClause = /^in (.+?),?$/i.exec(joinWords(words.slice(0, subject.start)))?.[1] === year;
+  const opensClause = TIME_OPENING.exec(joinWords(words.slice(0, subject.start)))?.[1] === year;
   if (words.length > MAX_QUESTION_LENGTH || !(opensClause || closesClause)) return null;
 
   const invertedClause = invertClause(clause, closesClause ? phraseStart : words.length);

@@ -1,0 +1,76 @@
+import type { NoteSentence } from '@/features/generation/analyze-notes';
+import { countWords } from '@/features/generation/language/text';
+import { isBodyNode, type OutlineNode } from '@/features/generation/outline/build-outline';
+import type { Sentence } from '@/features/notes/note-structure';
+
+export type Card = {
+  front: string;
+  back: string;
+  isTermCard: boolean;
+  hasFrontMarker: boolean;
+  frontSentence: Sentence;
+};
+
+const FRONT_MARKER = /^(?:Q\d*|Question ?\d*|T|Term|Front) ?[:.)-] ?/i;
+const BACK_MARKER = /^(?:A\d*|Ans|Answer ?\d*|D|Definition|Back) ?[:.)-] ?|^[-–—=] /i;
+const LIST_NUMBER = /^(?:\w+: )?1\.$/;
+const TERM_MARKER = /^(?:T|Term)\b/i;
+const QUESTION = /\?$|^define /i;
+const ASKS_FOR_DEFINITION =
+  /^(?:who (?:is|was|were)|what(?: is| are| was| were|['’]s| does(?=.* mean\?))|define:?) (?:the definition of |meant by )?(?:an? |the )?(.+?)(?: mean)?[?.]?$/i;
+
+/** Reads the card whose back is this sentence. */
+export function readCard({ node, index, text }: NoteSentence): Card | null {
+  const previousNode = node.previous?.pageIndex === node.pageIndex ? node.previous : null;
+  const frontSentence = index > 0 ? node.sentences[index - 1] : previousNode?.sentences.at(-1);
+  if (!frontSentence || text.endsWith('?') || FRONT_MARKER.test(text)) return null;
+  // "1." is an answer only where no "2." follows.
+  if (LIST_NUMBER.test(text) && node.text.includes(' 2.')) return null;
+
+  const hasFrontMarker = FRONT_MARKER.test(frontSentence.text);
+  const isMarked = hasFrontMarker && BACK_MARKER.test(text);
+  if (!isMarked && !(isQuestion(frontSentence) && isInQuestionList(node, index))) {
+    return null;
+  }
+
+  const front = frontSentence.text.replace(FRONT_MARKER, '');
+  return {
+    front,
+    back: text.replace(BACK_MARKER, ''),
+    isTermCard: isMarked && (TERM_MARKER.test(frontSentence.text) || isVocabularyWord(front)),
+    hasFrontMarker,
+    frontSentence,
+  };
+}
+
+/** "What is a halyard?" gives "halyard". */
+export function findTermToDefine(front: string): string | undefined {
+  return ASKS_FOR_DEFINITION.exec(front)?.[1];
+}
+
+/** A lone question in prose is rhetorical. In a list, another comes right before or after. */
+function isInQuestionList(answerNode: OutlineNode, answerIndex: number): boolean {
+  const isFirstOfSeveral =
+    answerNode.kind === 'listItem' &&
+    answerIndex === 0 &&
+    (answerNode.parent?.children.length ?? 0) > 1 &&
+    !answerNode.next?.text.includes('?');
+  if (!isBodyNode(answerNode) || isFirstOfSeveral) return false;
+
+  const previousQuestionNode =
+    answerIndex > 0 ? answerNode.previous : answerNode.previous?.previous?.previous;
+  const neighbors = [
+    answerNode.sentences[answerIndex + 1],
+    answerNode.next?.sentences[0],
+    previousQuestionNode?.sentences[0],
+  ];
+  return neighbors.some(isQuestion);
+}
+
+function isQuestion(sentence: Sentence | undefined): boolean {
+  return QUESTION.test(sentence?.text ?? '');
+}
+
+function isVocabularyWord(front: string): boolean {
+  return countWords(front) <= 2 && !front.endsWith('?') && !ASKS_FOR_DEFINITION.test(front);
+}

@@ -1,0 +1,25 @@
+import type { Fact } from '@/features/generation/facts/fact';
+
+/** Tells whether one pattern found both facts in one list, table or section. */
+export function areSiblings(first: Fact, second: Fact): boolean {
+  const [firstParent, secondParent] = [first.sentence.node.parent, second.sentence.node.parent];
+  const haveSameGrandparent =
+    first.relatedSpan !== undefined && firstParent?.parent === secondParent?.parent;
+  return first.pattern === second.pattern && (firstParent === secondParent || haveSameGrandparent);
+}
+
+/** Tells whether the notes name two terms side by side, as bullets, headings or table rows. */
+export function arePeers({ entry: first }: Fact, { entry: second }: Fact): boolean {
+  return !!first && !!second && first.parent === second.parent && first.kind === second.kind;
+}
+
+/** True for two definitions of which neither shows the other's term. */
+export function areSeparateDefinitions(first: Fact, second: Fact): boolean {
+  const showsTerm = ({ clueStems, termStems }: Fact, other: Fact): boolean =>
+    other.termStems.every((stem) => clueStems.includes(stem) || termStems.includes(stem));
+  return (
+    [first, second].every(({ specificity, entry }) => specificity === 'defining' && !entry) &&
+    !showsTerm(first, second) &&
+    !showsTerm(second, first)
+  );
+}

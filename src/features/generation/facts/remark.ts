@@ -1,0 +1,84 @@
+import { lowerFirst } from 'es-toolkit';
+
+import type { FactMatch } from '@/features/generation/facts/fact';
+import { readNounPhrase } from '@/features/generation/language/noun-phrase';
+import {
+  hasPresentTenseVerb,
+  isActivePredicate,
+  isPassivePredicate,
+  isPastPredicate,
+} from '@/features/generation/language/phrase-form';
+import {
+  capitalizeText,
+  countWords,
+  hasInnerPunctuation,
+  isAcronym,
+  quoteText,
+  splitWords,
+} from '@/features/generation/language/text';
+import { joinWords, type Word } from '@/features/generation/language/word';
+import { listYears } from '@/features/generation/terms/dates';
+import {
+  isRareWord,
+  isTechnicalTerm,
+  isUnmistakableTerm,
+} from '@/features/generation/terms/technical-terms';
+import { isProperName, type Term, type TermKind } from '@/features/generation/terms/term';
+
+export type ParsedDescription = { term: Term; text: string; words: Word[]; score: number };
+
+const MIN_FULL_REMARK_WORD_COUNT = 6;
+const REMARK_PENALTY = 1;
+const BRIEF_REMARK_PENALTY = 2;
+const QUESTION_OPENINGS: Partial<Record<TermKind, string>> = {
+  person: 'Which person matches',
+  place: 'Which place matches',
+};
+const SEVERAL_POINTS = /[;:—]|, but |,.*,/;
+
+/** Phrases what the notes say of a term without defining it: "Heeling: the boat leans over". */
+export function createRemark({ term, text, words, score }: ParsedDescription): FactMatch {
+  const quotedText = quoteText(capitalizeText(text));
+  const predicate = readPredicate(words, term);
+  const directQuestion = predicate && `${term.kind === 'person' ? 'Who' : 'What'} ${predicate}?`;
+  const isBrief = countWords(text) < MIN_FULL_REMARK_WORD_COUNT;
+  const isPhrase =
+    words.length === 0 ||
+    directQuestion !== null ||
+    (readNounPhrase(words, 0) !== null && !hasPresentTenseVerb(words));
+  const hasRareWord = splitWords(term.text).some((word) => isRareWord(word) && !isAcronym(word));
+  const canBeJudged = !isBrief && (isPhrase || hasRareWord);
+  const isRecallable = hasFixedWording(term) && isPhrase && !isBrief && !SEVERAL_POINTS.test(text);
+  const opening = QUESTION_OPENINGS[term.kind] ?? 'Which term matches';
+  return {
+    term,
+    clue: text,
+    question: directQuestion ?? `${opening} ${quotedText}?`,
+    frame: canBeJudged
+      ? { before: `${quotedText} describes “`, after: '”.', takesArticle: false }
+      : null,
+    specificity: 'defining',
+    score: score - (isBrief && !directQuestion ? BRIEF_REMARK_PENALTY : REMARK_PENALTY),
+    types: isRecallable ? undefined : ['mcq', 'tf'],
+    isRemark: true,
+  };
+}
+
+/** Nobody recalls the exact words of a label such as "Growing demand". */
+function hasFixedWording(term: Term): boolean {
+  if (term.kind === 'place') return false;
+  if (isProperName(term) || term.aliases.some(isAcronym)) return true;
+  return term.text.includes(' ')
+    ? isUnmistakableTerm(term)
+    : isTechnicalTerm(term) && term.classes.length > 0;
+}
+
+/** Returns what can follow the term in a sentence: "stores bile", "is found in the liver". */
+function readPredicate(words: readonly Word[], { kind }: Term): string | null {
+  const predicate = lowerFirst(joinWords(words));
+  if (hasInnerPunctuation(predicate)) return null;
+  if (kind === 'person') return isPastPredicate(words) ? predicate : null;
+  if (kind !== 'concept') return null;
+  if (isActivePredicate(words)) return predicate;
+  return isPassivePredicate(words) && listYears(predicate).length === 0 ? `is ${predicate}` : null;
+}

@@ -1,0 +1,40 @@
+import { findGenus } from '@/features/generation/facts/genus';
+import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
+import { findNounLemma } from '@/features/generation/language/lexicon';
+import { hasTag, isOneOf, joinWords } from '@/features/generation/language/word';
+import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
+import { OCCUPATIONS_BY_VERB, PERSONAL_VERBS } from '@/features/generation/terms/name-lists';
+import type { Term } from '@/features/generation/terms/term';
+
+const INDEFINITE_OBJECT = /^(?:that|an?|many|[a-z]+s)$/;
+const PERSONAL_PARTICIPLES = createWordSet('assassinated born crowned elected');
+const PAIR_OF_NAMES = /^[A-Z]\w+ and [A-Z]\w+$/;
+const CITATION = /^[A-Z][a-z]+ (?:state|claim|suggest|note)e?[sd] that /;
+
+/** Returns what the predicate shows the subject to be: "person" for one who "argued". */
+export function inferSubjectGenus({ words, subject, verb, verbIndex }: Clause): string | undefined {
+  // A law that states something has an article or a longer name.
+  const isCitedAuthor = CITATION.test(joinWords(words.slice(subject.start)));
+  if (isCitedAuthor && !findNounLemma(words[subject.start]?.text ?? '')) return 'person';
+  if (!isOneOf(verb, COPULAS)) {
+    // A "hull composed of planks" is no composer, also where text recognition lost the space.
+    if (words[verbIndex + 1]?.text.startsWith('of')) return undefined;
+    return isOneOf(verb, PERSONAL_VERBS) ? 'person' : OCCUPATIONS_BY_VERB.get(verb.text);
+  }
+  const isAboutPerson = isOneOf(words[verbIndex + 1], PERSONAL_PARTICIPLES);
+  return isAboutPerson ? 'person' : findGenus(words.slice(verbIndex + 1));
+}
+
+/** One person wrote "Emma", but many wrote novels. */
+export function namesAuthor({ words, verb, verbIndex }: Clause, { kind }: Term): boolean {
+  const object = words[verbIndex + 1];
+  const isParticularWork =
+    hasTag(object, 'DET', 'PROPN', 'NOUN', 'ADJ') && !INDEFINITE_OBJECT.test(object?.text ?? '');
+  return kind === 'person' && OCCUPATIONS_BY_VERB.has(verb.text) && isParticularWork;
+}
+
+export function isPairOfAuthors(clause: Clause): boolean {
+  const isPersonalVerb =
+    isOneOf(clause.verb, PERSONAL_VERBS) || OCCUPATIONS_BY_VERB.has(clause.verb.text);
+  return isPersonalVerb && PAIR_OF_NAMES.test(joinWords(getSubjectWords(clause)));
+}

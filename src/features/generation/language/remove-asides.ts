@@ -1,0 +1,77 @@
+import { findMainVerbIndex } from '@/features/generation/language/main-verb';
+import { isNounPhrase } from '@/features/generation/language/noun-phrase';
+import {
+  findWordIndex,
+  hasTag,
+  isComma,
+  matchPhrase,
+  type Word,
+} from '@/features/generation/language/word';
+import { createWordSet } from '@/features/generation/language/word-lists';
+
+const CONCESSION_OPENERS = [
+  'although',
+  'though',
+  'even though',
+  'despite',
+  'like',
+  'unlike',
+  'as with',
+  'in addition to',
+  'in contrast to',
+  'rather than',
+];
+const CLOSING_COMMENTS = [
+  ', although',
+  ', though',
+  ', even though',
+  ', as shown',
+  ': in other words',
+  ', in other words',
+  '— in other words',
+];
+const PRONOUNS = createWordSet('it they');
+const ASIDE_MARKS = createWordSet(', —');
+
+/** Drops an opening "Unlike a raft," and a closing ", although …". The rest holds without them. */
+export function removeConcessions(words: readonly Word[]): readonly Word[] {
+  return removeClosingComment(removeOpeningConcession(words));
+}
+
+/** Drops the aside between subject and verb in "Bile, which the liver makes, digests fat". */
+export function removeInterruption(words: readonly Word[], subjectStart: number): readonly Word[] {
+  const openIndex = findWordIndex(words, subjectStart, (word) => ASIDE_MARKS.has(word.text));
+  const closeIndex = findWordIndex(
+    words,
+    openIndex + 1,
+    ({ text }) => text === words[openIndex]?.text,
+  );
+  if (closeIndex >= words.length) return words;
+
+  const subject = words.slice(subjectStart, openIndex);
+  if (!isNounPhrase(subject)) return words;
+
+  const predicate = words
+    .slice(closeIndex + 1)
+    .map((word, index) => (index === 0 ? { ...word, hasLeadingSpace: true } : word));
+  const remainingWords = [...words.slice(0, openIndex), ...predicate];
+  const resumesAtVerb = findMainVerbIndex(remainingWords.slice(subjectStart)) === subject.length;
+  return resumesAtVerb ? remainingWords : words;
+}
+
+function removeOpeningConcession(words: readonly Word[]): readonly Word[] {
+  if (matchPhrase(words, 0, CONCESSION_OPENERS) === null) return words;
+
+  const rest = words.slice(findWordIndex(words, 0, isComma) + 1);
+  const needsAntecedent = rest.some((word) => PRONOUNS.has(word.text));
+  // Where no verb follows it, the first comma continues a list.
+  return needsAntecedent || findMainVerbIndex(rest) === null ? words : rest;
+}
+
+function removeClosingComment(words: readonly Word[]): readonly Word[] {
+  const end = words.findIndex(
+    (word, index) => word.tag === 'PUNCT' && matchPhrase(words, index, CLOSING_COMMENTS) !== null,
+  );
+  const followsVerb = end > 0 && words.slice(0, end).some((word) => hasTag(word, 'VERB', 'AUX'));
+  return followsVerb ? words.slice(0, end) : words;
+}
