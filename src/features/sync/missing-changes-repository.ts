@@ -29,7 +29,10 @@ export async function listChangeKeys(
   return rows.map((row) => row.changeKey);
 }
 
-/** Queues each local record that is neither among `cloudKeys` nor in the queue already. */
+/**
+ * Queues each local record that is neither among `cloudKeys` nor in the queue already. A question's
+ * attempts stay together, because a push recomputes the schedule of each question in its batch.
+ */
 export async function queueMissingChanges(
   transaction: Transaction,
   cloudKeys: readonly string[],
@@ -38,5 +41,6 @@ export async function queueMissingChanges(
     INSERT INTO SyncQueue (change)
     SELECT change FROM ${LOCAL_CHANGES}
     WHERE ${CHANGE_KEY} NOT IN ${selectValues(cloudKeys)}
-      AND ${CHANGE_KEY} NOT IN (SELECT ${CHANGE_KEY} FROM SyncQueue)`);
+      AND ${CHANGE_KEY} NOT IN (SELECT ${CHANGE_KEY} FROM SyncQueue)
+    ORDER BY change ->> 'questionHash'`);
 }
