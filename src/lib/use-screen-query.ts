@@ -6,6 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { createCancellableDatabase } from '@/lib/database/cancellable-database';
 import { useServices } from '@/lib/use-services';
 import type { Services } from '@/types/services';
 
@@ -24,7 +25,9 @@ export function useScreenQuery<Data>(
   const services = useServices();
   return useQuery({
     queryKey,
-    queryFn: () => loadData(services),
+    // A superseded load stops at its next query, since it would delay the load that replaces it.
+    queryFn: ({ signal }) =>
+      loadData({ ...services, database: createCancellableDatabase(services.database, signal) }),
     enabled: useIsFocused(),
     ...options,
   });

@@ -19,12 +19,14 @@ type HomeData = {
 
 export async function loadHome({ database, clock }: StorageServices): Promise<HomeData> {
   const now = clock.getNow();
-  const subjects = await listSubjects(database);
+  const subjects: SubjectSummary[] = [];
+  // Queries run in call order, so with `Promise.all` a write would wait for every summary.
+  for (const subject of await listSubjects(database)) {
+    subjects.push(await summarizeSubject(database, subject, now));
+  }
   return {
     now,
-    subjects: await Promise.all(
-      subjects.map((subject) => summarizeSubject(database, subject, now)),
-    ),
+    subjects,
     dueCount: await countReviewItemsDueBy(database, now),
     suspendedCount: await countSuspendedReviewItems(database),
     nextDueAt: await findNextDueAt(database, now),
