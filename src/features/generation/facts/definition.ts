@@ -1,7 +1,10 @@
 import { opensWithOpinion } from '@/features/generation/facts/genus';
 import { isDeniedAt } from '@/features/generation/facts/self-contained';
 import type { Clause } from '@/features/generation/language/clause';
-import { readCoordinatedNounPhrase } from '@/features/generation/language/noun-phrase';
+import {
+  readCoordinatedNounPhrase,
+  readNounPhrase,
+} from '@/features/generation/language/noun-phrase';
 import { hasRelativeClause } from '@/features/generation/language/phrase-form';
 import {
   findWordIndex,
@@ -11,6 +14,7 @@ import {
   joinWords,
   matchPhrase,
   type Word,
+  type WordRange,
 } from '@/features/generation/language/word';
 import {
   COPULAS,
@@ -64,7 +68,8 @@ function isDefining(definition: readonly Word[]): boolean {
   const text = joinWords(definition);
   if (isOneOf(firstWord, CLAUSE_OPENERS) || PRONOUN_GENUS.test(text)) return true;
 
-  const genus = readCoordinatedNounPhrase(definition, findGenusStart(definition));
+  const genus =
+    readGenusList(definition) ?? readCoordinatedNounPhrase(definition, findGenusStart(definition));
   const qualifier = genus && definition[genus.end];
   // The tagger takes the adjective of "is proportional to …" for a noun.
   const isAdjective = ADJECTIVE_PHRASE.test(text);
@@ -90,4 +95,18 @@ function startsSecondPredicate(words: readonly Word[], index: number): boolean {
 function findGenusStart([firstWord, secondWord]: readonly Word[]): number {
   if (isComma(secondWord)) return 2;
   return firstWord?.text === 'any' ? 1 : 0;
+}
+
+/** Reads "the lifting, cleaning, and painting" before "of a hull". */
+function readGenusList(definition: readonly Word[]): WordRange | null {
+  const conjunctionIndex = findWordIndex(
+    definition,
+    1,
+    (word) => !isComma(word) && !hasTag(word, 'NOUN', 'ADJ', 'NUM'),
+  );
+  const isList =
+    definition[0]?.text === 'the' && definition.slice(0, conjunctionIndex - 1).some(isComma);
+  return isList && hasTag(definition[conjunctionIndex], 'CCONJ')
+    ? readNounPhrase(definition, conjunctionIndex + 1)
+    : null;
 }

@@ -15,7 +15,9 @@ import { matchForeignYear } from '@/features/generation/facts/patterns/foreign-y
 import { matchIdentifiedTerm } from '@/features/generation/facts/patterns/identified-term';
 import { matchLabelledDefinition } from '@/features/generation/facts/patterns/labelled-definition';
 import { matchLabelledValue } from '@/features/generation/facts/patterns/labelled-value';
+import { matchLinkedChange } from '@/features/generation/facts/patterns/linked-change';
 import { matchNamedAfterwards } from '@/features/generation/facts/patterns/named-afterwards';
+import { matchNamedSubject } from '@/features/generation/facts/patterns/named-subject';
 import { matchNamedTerm } from '@/features/generation/facts/patterns/named-term';
 import { matchNestedDefinition } from '@/features/generation/facts/patterns/nested-definition';
 import { matchOpeningTerm } from '@/features/generation/facts/patterns/opening-term';
@@ -52,6 +54,7 @@ export const SENTENCE_PATTERNS: readonly FactPattern[] = [
   matchCopularDefinition,
   matchAttributedDefinition,
   matchNamedTerm,
+  matchNamedSubject,
   matchNamedAfterwards,
   matchClosingName,
   matchAppositiveDefinition,
@@ -70,6 +73,7 @@ export const SENTENCE_PATTERNS: readonly FactPattern[] = [
 export const FALLBACK_PATTERNS: readonly FactPattern[] = [
   matchSubjectStatement,
   matchReversibleClaim,
+  matchLinkedChange,
   matchPlainClaim,
   matchRelativeClause,
   matchOpeningTerm,

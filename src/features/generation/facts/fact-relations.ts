@@ -1,4 +1,8 @@
+import { intersection } from 'es-toolkit';
+
 import type { Fact } from '@/features/generation/facts/fact';
+
+const MAX_SHARED_CLUE_SHARE = 0.25;
 
 /** Tells whether one pattern found both facts in one list, table or section. */
 export function areSiblings(first: Fact, second: Fact): boolean {
@@ -21,5 +25,24 @@ export function areSeparateDefinitions(first: Fact, second: Fact): boolean {
     [first, second].every(({ specificity, entry }) => specificity === 'defining' && !entry) &&
     !showsTerm(first, second) &&
     !showsTerm(second, first)
+  );
+}
+
+/** Tells whether a round may ask both facts of one sentence. */
+export function areSeparateFacts(first: Fact, second: Fact): boolean {
+  return (
+    areSeparateDefinitions(first, second) ||
+    isDefinedAside(first, second) ||
+    isDefinedAside(second, first)
+  );
+}
+
+/** "Ballast, the weight in a hull, stops capsizing" defines its subject and also claims something of it. */
+function isDefinedAside({ specificity, clueStems }: Fact, other: Fact): boolean {
+  const sharedCount = intersection(clueStems, other.clueStems).length;
+  return (
+    specificity === 'defining' &&
+    other.claim !== undefined &&
+    sharedCount <= clueStems.length * MAX_SHARED_CLUE_SHARE
   );
 }

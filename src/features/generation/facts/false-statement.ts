@@ -1,8 +1,53 @@
-import { quoteText } from '@/features/generation/language/text';
+import { isHedgedOrNegated } from '@/features/generation/facts/self-contained';
+import { getIndefiniteArticle, isIndefiniteArticle } from '@/features/generation/language/articles';
+import { findOpposite } from '@/features/generation/language/opposites';
+import { capitalizeText, quoteText } from '@/features/generation/language/text';
+import { isOneOf, isPluralNoun, joinWords, type Word } from '@/features/generation/language/word';
+import { createWordSet } from '@/features/generation/language/word-lists';
 
 /** A statement that the notes contradict, and what the learner is told was changed to make it. */
 export type FalseStatement = { text: string; change: string };
 
+/** With one of these, the reversed statement could still be true. */
+const QUALIFYING_WORDS = createWordSet('as because but either only or since so until whether');
+const POSSESSION_VERB = /^(?:has|have|had|(?:contain|include|consist)(?:s|e?d)?)$/;
+/** What has "a positive terminal" or "an inner wall" usually has its opposite too. */
+const PAIRED_PART_WORDS = createWordSet(`
+  external horizontal inner inside internal maximum minimum negative outer outside positive vertical
+`);
+
 export function describeSwap(originalText: string, insertedText: string): string {
   return `It’s ${quoteText(originalText)}, not ${quoteText(insertedText)}.`;
+}
+
+/** Tells whether `words` make one firm claim, so that its reversal is false. */
+export function isUnqualifiedClaim(words: readonly Word[]): boolean {
+  return (
+    !isHedgedOrNegated(words) &&
+    !words.some((word) => word.tag === 'PUNCT' || isOneOf(word, QUALIFYING_WORDS))
+  );
+}
+
+/** Swaps the only word from `start` on that has an opposite. Returns null where none or several do. */
+export function reverseClaim(words: readonly Word[], start: number): FalseStatement | null {
+  const [word, ...otherWords] = words.slice(start).filter(({ text }) => findOpposite(text));
+  if (!word || otherWords.length > 0) return null;
+
+  const index = words.indexOf(word);
+  const nextText = words[index + 1]?.text ?? '';
+  const namesPairedPart = isOneOf(word, PAIRED_PART_WORDS) && nextText !== 'charge';
+  if (namesPairedPart && words.slice(start, index).some(({ text }) => POSSESSION_VERB.test(text)))
+    return null;
+
+  const opposite =
+    word.text === 'more' && isPluralNoun(nextText) ? 'fewer' : (findOpposite(word.text) ?? '');
+  const statement = words.map((other, otherIndex) => {
+    if (otherIndex === index) return { ...other, text: opposite };
+    const isItsArticle = otherIndex === index - 1 && isIndefiniteArticle(other.text);
+    return isItsArticle ? { ...other, text: getIndefiniteArticle(opposite) } : other;
+  });
+  return {
+    text: `${capitalizeText(joinWords(statement))}.`,
+    change: describeSwap(word.text, opposite),
+  };
 }

@@ -7,7 +7,7 @@ import { createWordSet } from '@/features/generation/language/word-lists';
 
 const GENUS_PREFIX = /^(?:type|kind|form|sort)s?$/;
 const OPINION_WORDS = createWordSet(`
-  another bad best better common crucial diverse easier easy essential excellent good great
+  another bad best better common crucial different diverse easier easy essential excellent good great
   ideal important key major one perfect popular powerful special useful valuable very vital
 `);
 const COMMENT_HEADS = createWordSet('bit example examples one');

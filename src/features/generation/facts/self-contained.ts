@@ -38,7 +38,7 @@ const LIST_NOUNS = createWordSet(
 const BACK_REFERENCES = createWordSet('answer half other remaining resulting same');
 const POSITION_WORDS = createWordSet('above below earlier following previous');
 const DEMONSTRATIVES = createWordSet('that those such');
-const READER_PRONOUNS = createWordSet("we we'll we're you you'll you're you've");
+const READER_PRONOUNS = createWordSet("we we'll we're we've you you'll you're you've");
 const PRONOUNS = createWordSet('he her him his it she their them they');
 const THIRD_PERSON_PRONOUNS = createWordSet('it they them');
 /** Words that place a sentence in a story or an argument that a question does not show. */
@@ -56,7 +56,7 @@ const WORD_PENALTIES = [
   { wordSet: THIRD_PERSON_PRONOUNS, penalty: 0.5 },
 ];
 
-const NAMING_CLAUSE = /^this (?:\w+ )?is (?:called|known|referred)/;
+const NAMING_CLAUSE = /^(?:this|these) (?:\w+ )?(?:is|are) (?:called|known|referred)/;
 const TABLE_PART = /^(?:column|row)s?$/;
 const EXAMPLE_OPENER = /^(?:for|our|another)$/;
 const TIME_NOUN = /^(?:day|time|year)$/;
@@ -126,7 +126,7 @@ function refersOutside(word: Word, index: number, words: readonly Word[]): boole
   const previousWord = words[index - 1];
   const nextWord = words[index + 1];
   // In "If the wind drops, this is called a lull", "this" is the first half of the sentence.
-  if (word.text === 'this' && hasTag(previousWord, 'PUNCT')) {
+  if ((word.text === 'this' || word.text === 'these') && hasTag(previousWord, 'PUNCT', 'CCONJ')) {
     return !NAMING_CLAUSE.test(joinWords(words.slice(index)));
   }
   if (word.lowercase === 'i') return !isNoun(previousWord);

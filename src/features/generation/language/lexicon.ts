@@ -15,8 +15,9 @@ const TRAITS_BY_CODE: Record<string, Trait> = invert(TRAIT_CODES);
 
 const PLURAL_ENDINGS = parseEndings('ves:f s: es: ies:y es:is ae:a a:um a:on i:us men:man');
 const VERB_ENDINGS = parseEndings('s: es: ies:y ed:e ed: ied:y ing:e ing:');
-const OTHER_ENDINGS = parseEndings('er: er:e est: est:e ier:y iest:y ly: ally:');
-const ALL_ENDINGS = [...PLURAL_ENDINGS, ...VERB_ENDINGS, ...OTHER_ENDINGS];
+const SUPERLATIVE_ENDINGS = parseEndings('est: est:e iest:y');
+const OTHER_ENDINGS = parseEndings('er: er:e ier:y ly: ally:');
+const ALL_ENDINGS = [...PLURAL_ENDINGS, ...VERB_ENDINGS, ...SUPERLATIVE_ENDINGS, ...OTHER_ENDINGS];
 const DOUBLED_CONSONANT = /([^aeiou])\1(?:ed|ing|er|est)$/;
 
 // The data stays out of the app's start-up, like the tagger.
@@ -61,6 +62,13 @@ export const findVerbLemma = memoize((verb: string): string | undefined => {
     hasTrait(lemma, 'verb'),
   );
 });
+
+export function isSuperlative(word: string): boolean {
+  return (
+    word.endsWith('est') &&
+    listLemmas(word, SUPERLATIVE_ENDINGS).some((lemma) => hasTrait(lemma, 'adjective'))
+  );
+}
 
 export function listNounClasses(noun: string): NounClass[] {
   const traits = listTraits(findNounLemma(noun) ?? '');

@@ -84,13 +84,19 @@ function isPhraseWord(words: readonly Word[], index: number, coreStart: number):
   if (isNoun(word) || (index > 0 && isNameWord(word))) return true;
   if (isOneOf(word, NAME_PARTICLES)) return true;
   if (word.tag === 'ADJ') return !followsNoun || isNoun(words[index + 1]);
-  if (!isParticiple(word)) return false;
+  if (!isParticiple(word)) return isInnerAdverb(words, index);
 
   // A participle modifies a noun in "the boiling point", but governs it in "by boiling water".
-  const followsModifier = hasTag(previousWord, 'DET', 'ADJ');
+  const followsModifier = hasTag(previousWord, 'DET', 'ADJ') || isInnerAdverb(words, index - 1);
   return (
     followsModifier || (word.text.endsWith('ed') && (!previousWord || previousWord.tag === 'ADP'))
   );
+}
+
+/** True at the second word of "a tightly woven sail". */
+function isInnerAdverb(words: readonly Word[], index: number): boolean {
+  const word = words[index];
+  return word?.tag === 'ADV' && word.text.endsWith('ly') && isOneOf(words[index - 1], ARTICLES);
 }
 
 function canEndPhrase(word: Word | undefined): boolean {

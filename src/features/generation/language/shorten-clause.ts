@@ -1,4 +1,4 @@
-import { isGerund, isPastTense } from '@/features/generation/language/verb-forms';
+import { canBeVerb, isGerund, isPastTense } from '@/features/generation/language/verb-forms';
 import {
   findWordIndex,
   hasTag,
@@ -37,7 +37,7 @@ export function trimTrailingClause(predicate: readonly Word[], precedingWordCoun
   const claimIndex = keptWords.findLastIndex((word) => word.text === 'that');
   const isClaimComplete = keptWords
     .slice(claimIndex + 1)
-    .some((word) => hasTag(word, 'VERB', 'AUX'));
+    .some((word, index) => (index === 0 ? canBeVerb(word) : hasTag(word, 'VERB', 'AUX')));
   return claimIndex < 0 || isClaimComplete ? keptWords : [...predicate];
 }
 

@@ -129,7 +129,9 @@ function readCommaAside(words: readonly Word[], start: number): Aside | null {
 
   const closeIndex = findWordIndex(words, start + 1, (word) => word.tag === 'PUNCT');
   const end = isComma(words[closeIndex]) ? closeIndex + 1 : closeIndex;
-  if (isDiscourseMarker(words.slice(start + 1, closeIndex))) return { end };
+  const aside = words.slice(start + 1, closeIndex);
+  // Between commas, "then" draws a conclusion and tells no sequence.
+  if (isDiscourseMarker(aside) || joinWords(aside) === 'then') return { end };
 
   const aliasStart = matchPhrase(words, start + 1, ALIAS_MARKERS);
   const endsList = words.slice(Math.max(0, start - MAX_ALIAS_WORD_COUNT), start).some(isComma);

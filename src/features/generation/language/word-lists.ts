@@ -29,7 +29,7 @@ export const FUNCTION_WORDS = createWordSet(`
 
 export const DISCOURSE_MARKERS =
   `above all, after all, also, and, as a result, as mentioned, as such,
-  as its name implies, as its name suggests, in practice, in reality,
+  as its name implies, as its name suggests, in practice, in reality, as a consequence, for this reason, well,
   as the name implies, as the name suggests, at the same time, but, by comparison, by contrast,
   first, fourth, further, furthermore, hence, however, in addition, in all, in comparison,
   in conclusion, in contrast, in effect, in essence, in fact, in general, in other words,

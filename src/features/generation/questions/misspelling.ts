@@ -12,6 +12,8 @@ const CONTRACTION_STEM = /^(?:are|could|did|does|had|has|have|is|should|was|were
 /** A short name is one letter from some word by chance. */
 const MIN_CHECKED_NAME_LENGTH = 8;
 const PENALTIES = { unknownWord: 1.5, misspeltWord: 6 };
+const PREFIX =
+  /^(?:anti|hyper|inter|intra|micro|multi|non|over|poly|post|semi|sub|trans|under)(?=.{5})/i;
 
 /** Returns what the words of `text` that no dictionary lists take from a question's score. */
 export function getSpellingPenalty(text: string, vocabulary: Vocabulary): number {
@@ -34,6 +36,7 @@ const isUnknownWord = memoize(
     !isInTaggerVocabulary(word) &&
     !isInTaggerVocabulary(word.toLowerCase()) &&
     !isKnownWord(word) &&
+    !isKnownWord(word.replace(PREFIX, '')) &&
     !CONTRACTION_STEM.test(word),
 );
 

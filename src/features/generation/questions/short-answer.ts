@@ -4,7 +4,7 @@ import { measureInformation } from '@/features/generation/facts/clue-information
 import type { Fact } from '@/features/generation/facts/fact';
 import { countWords } from '@/features/generation/language/text';
 import { NUMBER_WORDS } from '@/features/generation/language/word-lists';
-import { revealsModifier } from '@/features/generation/questions/answer-cues';
+import { countRevealedWords, revealsModifier } from '@/features/generation/questions/answer-cues';
 import type { QuestionBuilder } from '@/features/generation/questions/candidate';
 import { hasAlternativeAnswer } from '@/features/generation/questions/could-be-correct';
 import type { FactIndex } from '@/features/generation/questions/fact-index';
@@ -76,7 +76,10 @@ function isOpenDescription(fact: Fact, index: FactIndex): boolean {
 
 /** With "spring" in the clue, "spring tide" is a guess, while "spring equinox" must still be known. */
 function isHalfRevealed(fact: Fact): boolean {
-  return revealsModifier(fact) && !isRareWord(getHeadNoun(fact.term.text));
+  const { term, termStems, specificity } = fact;
+  const hiddenWordCount = termStems.length - countRevealedWords(term.text, fact);
+  const isLongDefinedTerm = specificity === 'defining' && hiddenWordCount > 1;
+  return revealsModifier(fact) && !isLongDefinedTerm && !isRareWord(getHeadNoun(term.text));
 }
 
 function listOtherSpellings({ kind, text }: Term): string[] {

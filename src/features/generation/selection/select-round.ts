@@ -1,7 +1,7 @@
 import { maxBy, range } from 'es-toolkit';
 
 import type { Fact } from '@/features/generation/facts/fact';
-import { areSeparateDefinitions } from '@/features/generation/facts/fact-relations';
+import { areSeparateFacts } from '@/features/generation/facts/fact-relations';
 import type { Candidate } from '@/features/generation/questions/candidate';
 import { listOpenTiers, type RoundSize } from '@/features/generation/selection/open-tiers';
 import { getRegion, type RegionLayout } from '@/features/generation/selection/rank-passages';
@@ -49,7 +49,7 @@ export async function selectRound(
 
 /** Tells whether the two ask one fact or one typed answer, or one all but states the other. */
 function isRedundant({ fact, question }: Candidate, pick: Candidate): boolean {
-  if (fact.sentence === pick.fact.sentence) return !areSeparateDefinitions(fact, pick.fact);
+  if (fact.sentence === pick.fact.sentence) return !areSeparateFacts(fact, pick.fact);
   if (fact.quote === pick.fact.quote) return true;
   if (question.prompt === pick.question.prompt) return true;
 

@@ -1,4 +1,4 @@
-import { findNounLemma, isCommonWord } from '@/features/generation/language/lexicon';
+import { findNounLemma, isCommonWord, isSuperlative } from '@/features/generation/language/lexicon';
 import { countWords, isContentWord, isTitleCase } from '@/features/generation/language/text';
 import {
   createWordSet,
@@ -46,6 +46,7 @@ const VAGUE_NAME_OPENERS = createWordSet('different figure many most other some 
 const VAGUE_PHRASES = [
   /^[a-z] | [k-z]$|^[a-z]+ [XYZ]$/, // with a variable
   /\b\d{3}0s$/, // a decade
+  /^(?:especial|extreme|fair|high|particular|relative|slight)ly /, // a degree
   / (?:example|information|way|thing|kind|reason)s?$/,
   /(?:logist|scientist|economist|physicist|chemist|researcher|historian|scholar)s$/i,
 ];
@@ -63,7 +64,7 @@ export function isVagueTerm(term: Term): boolean {
   if (isProperName(term)) return MONTHS.has(firstWord) || VAGUE_NAME_OPENERS.has(firstWord);
   if (VAGUE_MODIFIERS.has(firstWord) || NUMBER_WORDS.includes(firstWord)) return true;
   if (VAGUE_PHRASES.some((pattern) => pattern.test(text))) return true;
-  if ((isSizedTerm(text) || RANKED_PHRASE.test(text)) && !isTitleCase(text)) return true;
+  if ((isSizedTerm(text) || isRankedPhrase(text)) && !isTitleCase(text)) return true;
   return isGenericNoun(firstWord) && (!secondWord || secondWord === 'of');
 }
 
@@ -107,4 +108,10 @@ function isGenericPlural({ text, isPlural }: Term): boolean {
     !isAttributeLabel(text) &&
     !isOrganizingLabel(text)
   );
+}
+
+/** True for "last voyage" and "tallest mast", but not for "chest cavity" or "harvest moon". */
+function isRankedPhrase(text: string): boolean {
+  const [firstWord = ''] = text.toLowerCase().split(' ', 1);
+  return RANKED_PHRASE.test(text) && (!firstWord.endsWith('est') || isSuperlative(firstWord));
 }

@@ -15,8 +15,13 @@ import {
 } from '@/features/generation/language/word';
 import { COPULAS } from '@/features/generation/language/word-lists';
 import { applyMidSentenceCase, createTermFromWords } from '@/features/generation/terms/create-term';
+import { isUnmistakableTerm } from '@/features/generation/terms/technical-terms';
 import { applyGenus } from '@/features/generation/terms/term-classes';
-import { isGenericNoun, isVagueTerm } from '@/features/generation/terms/vague-terms';
+import {
+  isGenericNoun,
+  isSpecificWord,
+  isVagueTerm,
+} from '@/features/generation/terms/vague-terms';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 8.5;
@@ -28,6 +33,7 @@ const NAMING_PHRASES = [
   'known as',
   'referred to as its',
   'referred to as',
+  'described as',
   'said to have',
   'said to be',
 ];
@@ -36,6 +42,7 @@ const MIN_INFORMATIVE_LENGTH = 9;
 const MAX_QUESTION_SUBJECT_LENGTH = 16;
 const BARE_SUBJECT_TAGS = /^DET (?:ADJ )+NOUN AUX$/;
 const UNSPECIFIED_SUBJECT = /^(?:each \w+|(?:the )?process) is$/i;
+const MIN_SELF_DESCRIBED_WORD_COUNT = 3;
 
 /** "A baby kangaroo is called a joey", "Leaves have pores called stomata". */
 export const matchNamedTerm: FactPattern = ({ text, words, clauses }, vocabulary) => {
@@ -64,7 +71,7 @@ function matchNameAt(
   if (nameStart === null || cueIndex < 2 || hasTag(statement[cueIndex - 1], 'DET')) return null;
   if (isDeniedAt(statement, cueIndex)) return null;
 
-  const givenName = readGivenName(statement, nameStart);
+  const givenName = readGivenName(replaceDemonstrative(statement, cueIndex), nameStart);
   if (!givenName) return null;
 
   const { words, name } = givenName;
@@ -77,7 +84,9 @@ function matchNameAt(
   const isCutShort = hasTag(words[name.end], 'ADP', 'PART') && term.text.endsWith('ing');
   // Being given as a name makes a term even of "a set".
   const isVague = isVagueTerm(term) && !isGenericNoun(term.text);
-  if (isVague || isCutShort || isActiveVoice(description)) return null;
+  // "Described as a triumph" gives an opinion and no name.
+  const isOpinion = words[cueIndex]?.text === 'described' && !isUnmistakableTerm(term);
+  if (isVague || isCutShort || isOpinion || isActiveVoice(description)) return null;
 
   const keptWords = canEndAtName(description, words[name.end]) ? words.slice(0, name.end) : words;
   const isPlainNaming = keptWords.length === name.end && words[cueIndex]?.text !== 'said';
@@ -91,6 +100,21 @@ function matchNameAt(
     specificity: 'defining',
     score: isElliptical(description) ? 0 : SCORE - getContextPenalty(keptWords),
   };
+}
+
+/** "This mixing of fresh and salt water" says what it is, and so needs no sentence before it. */
+function replaceDemonstrative(statement: readonly Word[], cueIndex: number): readonly Word[] {
+  const [firstWord, head, link] = statement;
+  if (firstWord?.lowercase !== 'this' || !head || link?.text !== 'of') return statement;
+
+  const specificWords = statement
+    .slice(1, cueIndex)
+    .filter((word) => word.tag !== 'ADV' && isSpecificWord(word.lowercase));
+  const isSelfDescribed =
+    specificWords[0] === head && specificWords.length >= MIN_SELF_DESCRIBED_WORD_COUNT;
+  return isSelfDescribed
+    ? [{ ...firstWord, text: 'The', lowercase: 'the' }, ...statement.slice(1)]
+    : statement;
 }
 
 /** In "Nansen called the ship a miracle", what follows "called" is not the name. */

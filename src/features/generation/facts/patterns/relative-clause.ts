@@ -9,12 +9,13 @@ import {
 import {
   findWordIndex,
   hasTag,
+  isComma,
   isOneOf,
   joinWords,
   matchPhrase,
   type Word,
 } from '@/features/generation/language/word';
-import { createWordSet } from '@/features/generation/language/word-lists';
+import { createWordSet, FINITE_AUXILIARIES } from '@/features/generation/language/word-lists';
 import { isTechnicalTerm } from '@/features/generation/terms/technical-terms';
 import type { Term } from '@/features/generation/terms/term';
 
@@ -27,6 +28,7 @@ const CONSEQUENCE_VERB =
 const RELATIVE_LINK = /[,—] ?(?:in which|which|where)/;
 /** With one of these, the clause cannot be lifted from its sentence. */
 const DEPENDENT_WORDS = createWordSet(', even he her him his she');
+const EPONYM = /^[A-Z]\w+ (?:cycle|effect|method|paradox|principle|process)$/;
 
 /** A term with a clause that explains it: "…on the keel, which stops sideways drift". */
 export const matchRelativeClause: FactPattern = ({ text, words }, vocabulary) => {
@@ -41,7 +43,7 @@ export const matchRelativeClause: FactPattern = ({ text, words }, vocabulary) =>
 
     const clause = words.slice(
       start,
-      findWordIndex(words, start, ({ text }) => text === ';'),
+      findWordIndex(words, start, (word, index) => endsClause(word, words[index + 1])),
     );
     const isSetting = settingStart !== null;
     const isExplanation = isSetting ? term.kind === 'concept' : isPredicateOf(clause, term);
@@ -57,7 +59,7 @@ export const matchRelativeClause: FactPattern = ({ text, words }, vocabulary) =>
         question: null,
         frame: { before, after: `${link}${clue}.`, takesArticle: true },
         specificity: isSetting && namesKind(term) ? 'defining' : 'descriptive',
-        score: SCORE - getContextPenalty(clause),
+        score: SCORE - getContextPenalty([...words.slice(range.start, range.end), ...clause]),
         types: isHedgedOrNegated(clause) ? ['mcq', 'short'] : undefined,
       },
     ];
@@ -71,5 +73,11 @@ function isPredicateOf([verb]: readonly Word[], { isPlural }: Term): boolean {
 
 /** True for "tacking, in which …", but not for "the harbour, where …", which is one place. */
 function namesKind(term: Term): boolean {
+  if (EPONYM.test(term.text)) return true;
   return term.article !== 'the' && (isTechnicalTerm(term) || term.text.includes(' '));
+}
+
+/** An auxiliary after a comma resumes the main clause: "The keel, which stops drift, is heavy". */
+function endsClause(word: Word, nextWord: Word | undefined): boolean {
+  return word.text === ';' || (isComma(word) && isOneOf(nextWord, FINITE_AUXILIARIES));
 }
