@@ -53,6 +53,8 @@ export type AnalyzedNotes = {
 
 const LANGUAGE_SAMPLE_SENTENCE_COUNT = 80;
 const MAX_RUN_ON_PAGE_SENTENCE_COUNT = 8;
+/** "A cell has two parts: …" and "Nansen studied drift: …" open with a clause, not a label. */
+const CLAUSE_LABEL = / (?:is|are|has|have)\b|^[A-Z]\w+(?<!ly) (?:also )?[a-z]+ed [a-z]+$/;
 
 export function parsePage(page: PageText): ParsedPage {
   const blocks = parseBlocks(page.text);
@@ -121,10 +123,9 @@ function isStatement({ sentences }: Block): boolean {
   });
 }
 
-/** "A cell has two parts: …" opens with a clause, not a label, and stays whole. */
 function removeLabel(text: string): string {
   const parts = splitLabel(text);
-  return parts && !/ (?:is|are|has|have)\b/.test(parts.label) ? parts.description : text;
+  return parts && !CLAUSE_LABEL.test(parts.label) ? parts.description : text;
 }
 
 function parseGrammar(

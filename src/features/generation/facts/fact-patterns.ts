@@ -17,7 +17,6 @@ import { matchLabelledDefinition } from '@/features/generation/facts/patterns/la
 import { matchLabelledValue } from '@/features/generation/facts/patterns/labelled-value';
 import { matchLinkedChange } from '@/features/generation/facts/patterns/linked-change';
 import { matchNamedAfterwards } from '@/features/generation/facts/patterns/named-afterwards';
-import { matchNamedSubject } from '@/features/generation/facts/patterns/named-subject';
 import { matchNamedTerm } from '@/features/generation/facts/patterns/named-term';
 import { matchNestedDefinition } from '@/features/generation/facts/patterns/nested-definition';
 import { matchOpeningTerm } from '@/features/generation/facts/patterns/opening-term';
@@ -54,7 +53,6 @@ export const SENTENCE_PATTERNS: readonly FactPattern[] = [
   matchCopularDefinition,
   matchAttributedDefinition,
   matchNamedTerm,
-  matchNamedSubject,
   matchNamedAfterwards,
   matchClosingName,
   matchAppositiveDefinition,

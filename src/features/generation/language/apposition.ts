@@ -1,5 +1,8 @@
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
-import { readCoordinatedNounPhrase } from '@/features/generation/language/noun-phrase';
+import {
+  readCoordinatedNounPhrase,
+  readNounPhrase,
+} from '@/features/generation/language/noun-phrase';
 import {
   hasRelativeClause,
   isGerundPhrase,
@@ -33,6 +36,7 @@ const OPENING_MARKS = createWordSet(', — :');
 const CLOSING_MARKS = createWordSet(', — ;');
 const EXAMPLE_MARKERS = createWordSet('like such');
 const ITEM_OPENERS = createWordSet('a an or');
+const LAST_ITEM_LINKS = [', and', ', or', 'and', 'or'];
 
 /** Reads what follows the comma, dash or colon at `markIndex`: "a layer of rock that holds water". */
 export function readApposition(sentence: readonly Word[], markIndex: number): Apposition | null {
@@ -42,7 +46,8 @@ export function readApposition(sentence: readonly Word[], markIndex: number): Ap
   const identityStart = matchPhrase(sentence, markIndex + 1, IDENTITY_LINKS);
   const start =
     meaningStart ?? identityStart ?? matchPhrase(sentence, markIndex + 1, ['or']) ?? markIndex + 1;
-  const end = findAppositionEnd(sentence, start);
+  const markEnd = findAppositionEnd(sentence, start);
+  const end = identityStart === null ? markEnd : skipListItems(sentence, markEnd);
   const words = sentence.slice(start, end);
   if (words.length < MIN_LENGTH || continuesAsList(sentence.slice(end), words)) return null;
   if (meaningStart !== null) return { words, isPlural: null, isClause: true };
@@ -59,6 +64,18 @@ function findAppositionEnd(words: readonly Word[], start: number): number {
   const end = findWordIndex(words, start, (word) => isOneOf(word, CLOSING_MARKS));
   const listsExamples = words.slice(start, end).some((word) => isOneOf(word, EXAMPLE_MARKERS));
   return listsExamples && words.length - end <= MAX_EXAMPLE_LIST_LENGTH ? words.length : end;
+}
+
+/** Passes over ", wind, and tide" at `start`. Returns `start` where no such list follows. */
+function skipListItems(words: readonly Word[], start: number): number {
+  let end = start;
+  while (isComma(words[end])) {
+    const item = readNounPhrase(words, end + 1);
+    if (!item) break;
+    end = item.end;
+  }
+  const lastItemStart = end > start ? matchPhrase(words, end, LAST_ITEM_LINKS) : null;
+  return lastItemStart === null ? start : (readNounPhrase(words, lastItemStart)?.end ?? start);
 }
 
 function continuesAsList(

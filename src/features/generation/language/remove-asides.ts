@@ -51,8 +51,10 @@ export function removeInterruption(words: readonly Word[], subjectStart: number)
   const subject = words.slice(subjectStart, openIndex);
   if (!isNounPhrase(subject)) return words;
 
+  // American style puts the aside's last comma inside its closing quote.
+  const predicateStart = closeIndex + (words[closeIndex + 1]?.text === '”' ? 2 : 1);
   const predicate = words
-    .slice(closeIndex + 1)
+    .slice(predicateStart)
     .map((word, index) => (index === 0 ? { ...word, hasLeadingSpace: true } : word));
   const remainingWords = [...words.slice(0, openIndex), ...predicate];
   const resumesAtVerb = findMainVerbIndex(remainingWords.slice(subjectStart)) === subject.length;

@@ -1,4 +1,5 @@
 import type { Fact } from '@/features/generation/facts/fact';
+import type { NotesProfile } from '@/features/generation/facts/notes-profile';
 import { areStemsRelated, listContentStems } from '@/features/generation/language/text';
 import type { Term } from '@/features/generation/terms/term';
 import { getHeadNoun } from '@/features/generation/terms/term-classes';
@@ -6,12 +7,18 @@ import { getHeadNoun } from '@/features/generation/terms/term-classes';
 /** A longer difference is a root of its own, as in "thermal" and "thermocline". */
 const MAX_SUFFIX_LENGTH = 4;
 
-export function revealsOwnAnswer(fact: Fact): boolean {
+/** Tells whether the clue shows every word of the answer, or of an alias, in some form. */
+export function revealsOwnAnswer(fact: Fact, { definedKeys }: NotesProfile): boolean {
+  const isFormOf = (stem: string, clueStem: string): boolean => {
+    if (!areStemsRelated(stem, clueStem)) return false;
+
+    // Where the notes define it, "isobar" is a term of its own and no form of "isobath".
+    const isOtherTerm =
+      definedKeys.has(clueStem) && !stem.startsWith(clueStem) && !clueStem.startsWith(stem);
+    return !isOtherTerm && Math.abs(stem.length - clueStem.length) <= MAX_SUFFIX_LENGTH;
+  };
   const isShown = (stem: string): boolean =>
-    fact.clueStems.some(
-      (other) =>
-        areStemsRelated(stem, other) && Math.abs(stem.length - other.length) <= MAX_SUFFIX_LENGTH,
-    );
+    fact.clueStems.some((clueStem) => isFormOf(stem, clueStem));
   return [fact.term.text, ...fact.term.aliases]
     .map(listContentStems)
     .some((stems) => stems.length > 0 && stems.every(isShown));

@@ -37,7 +37,7 @@ export function buildCandidate(
   let best: Candidate | null = null;
   for (const fact of listFacts(passage, type)) {
     if (best && best.score >= fact.score + MAX_BUILDER_BONUS) break;
-    if (!fact.claim && revealsOwnAnswer(fact)) continue;
+    if (!fact.claim && revealsOwnAnswer(fact, index)) continue;
 
     const candidate = BUILDERS[type](fact, index);
     if (!candidate) continue;

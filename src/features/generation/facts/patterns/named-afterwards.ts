@@ -8,12 +8,13 @@ import { hasTag, joinWords, type Word } from '@/features/generation/language/wor
 
 const SCORE = 8.5;
 const NAMING_OPENING =
-  /^(?:this|these) (?:\S+ ){0,3}(?:is|are) (?:\w+ )?(?:called|termed|known as|referred to as)/i;
+  /^(?:this|these) (?:\S+ ){0,3}(?:is|are) (?:\w+ )?(?:called|termed|known as|referred to as)|^\w+ call (?:this|these)(?: (?:assumption|effect|idea|phenomenon|process))?/i;
 const FULL_STOP: Word = { text: '.', lowercase: '.', tag: 'PUNCT', hasLeadingSpace: false };
+const NAMING_CUE = /^th[ie]s| call th/i;
 
 /** A sentence that the next one names: "Light bends in water. This is called refraction." */
 export const matchNamedAfterwards: FactPattern = ({ text, node, index, words }, vocabulary) => {
-  const opening = /^th[ie]s/i.test(text) ? NAMING_OPENING.exec(joinWords(words)) : null;
+  const opening = NAMING_CUE.test(text) ? NAMING_OPENING.exec(joinWords(words)) : null;
   const previousNode =
     node.previous?.pageIndex === node.pageIndex && node.previous.kind !== 'heading'
       ? node.previous
@@ -23,7 +24,10 @@ export const matchNamedAfterwards: FactPattern = ({ text, node, index, words }, 
 
   const nameStart = opening[0].split(' ').length;
   const [name] = listTermPhrases(words, nameStart, vocabulary);
-  if (name?.range.start !== nameStart || hasTag(words[name.range.end], 'CCONJ', 'ADP', 'ADJ')) {
+  if (
+    name?.range.start !== nameStart ||
+    hasTag(words[name.range.end], 'CCONJ', 'ADP', 'ADJ', 'VERB')
+  ) {
     return [];
   }
 
