@@ -5,7 +5,7 @@ import { simplifyWords } from '@/features/generation/language/simplify-words';
 import { splitRunOn } from '@/features/generation/language/split-run-on';
 import { tagWords } from '@/features/generation/language/tag-words';
 import { selectSentencesToTag } from '@/features/generation/language/tagging-budget';
-import { getPhraseKey, isTitleCase } from '@/features/generation/language/text';
+import { isTitleCase, joinStems, splitWords } from '@/features/generation/language/text';
 import type { Word } from '@/features/generation/language/word';
 import {
   buildOutline,
@@ -89,9 +89,10 @@ export async function analyzeNotes(
   await slicer.mapItems(entries, (entry, position) => {
     const words = taggedEntries.has(entry) ? simplifyWords(tagWords(removeLabel(entry.text))) : [];
     const grammar = parseGrammar(words, entry.node, sentences.at(-1));
-    const sentence = { ...entry, ...grammar, position, words, key: getPhraseKey(entry.text) };
+    const tokens = splitWords(entry.text);
+    const sentence = { ...entry, ...grammar, position, words, key: joinStems(tokens) };
     sentences.push(sentence);
-    addSentence(vocabulary, sentence);
+    addSentence(vocabulary, sentence, tokens);
     onProgress?.(position / entries.length);
   });
   return { pages, sentences, vocabulary };

@@ -28,6 +28,8 @@ const inlineParser = parser.configure([
   },
 ]);
 
+/** All markup has one, and most paragraphs have none. */
+const NON_PROSE_CHARACTER = /[^A-Za-z\d \n,.;:()'’“”%/–—-]/;
 const MARKDOWN_CHARACTER = /[*_`[<\\~]/;
 /** The parser's time grows quadratically with the number of unclosed marks. */
 const MAX_PARSED_LENGTH = 5000;
@@ -63,6 +65,8 @@ const REWRITES: [RegExp, (content: string) => string][] = [
 
 /** Replaces the inline markup of `source` with `MARKUP_FILLER`. The length does not change. */
 export function maskMarkup(source: string): MaskedMarkup {
+  if (!NON_PROSE_CHARACTER.test(source)) return { maskedText: source, emphases: [] };
+
   let maskedText = REWRITES.reduce(
     (text, [pattern, rewrite]) =>
       text.replace(pattern, (match, content: string) =>

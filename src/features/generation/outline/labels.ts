@@ -34,6 +34,7 @@ const DEFINITION_LABEL =
 const NUMBERED_PART =
   /^(?:chapter|domain|lecture|lesson|module|para|part|section|slide|topic|unit|week) \d+(?: ?[:.–—-])? /i;
 const MAX_LABEL_WORD_COUNT = 8;
+const MAX_LABEL_LENGTH = 100;
 
 /** Words that organise notes and name nothing in the subject. */
 const ORGANIZING_WORDS = createWordSet(`
@@ -64,7 +65,7 @@ const ATTRIBUTE_WORDS = createWordSet(`
 `);
 
 export function splitLabel(text: string): LabelledText | null {
-  const separator = SEPARATOR_CHARACTER.test(text)
+  const separator = SEPARATOR_CHARACTER.test(text.slice(0, MAX_LABEL_LENGTH))
     ? (SEPARATOR.exec(text) ?? WEAK_SEPARATOR.exec(text))
     : null;
   const label = text.slice(0, separator?.index ?? 0);

@@ -15,19 +15,29 @@ const PENALTIES = { unknownWord: 1.5, misspeltWord: 6 };
 const PREFIX =
   /^(?:anti|hyper|inter|intra|micro|multi|non|over|poly|post|semi|sub|trans|under)(?=.{5})/i;
 
+/** Trying every edit of a word is slow, and a distractor recurs in many questions. */
+const penaltiesByVocabulary = new WeakMap<Vocabulary, Map<string, number>>();
+
 /** Returns what the words of `text` that no dictionary lists take from a question's score. */
 export function getSpellingPenalty(text: string, vocabulary: Vocabulary): number {
   if (!vocabulary.language.isEnglish) return 0;
 
-  // A word that the notes repeat is a term of their subject.
-  const unknownWords = splitWords(text).filter(
-    (word) => isUnknownWord(word) && listMentions(vocabulary, getStem(word)).length === 1,
-  );
-  return sumBy(unknownWords, (word) => {
-    const mayBeName = isCapitalized(word) && word.length < MIN_CHECKED_NAME_LENGTH;
-    if (!mayBeName && isMisspelt(word.toLowerCase(), vocabulary)) return PENALTIES.misspeltWord;
-    return isCapitalized(word) ? 0 : PENALTIES.unknownWord;
+  const penaltiesByWord = penaltiesByVocabulary.get(vocabulary) ?? new Map<string, number>();
+  penaltiesByVocabulary.set(vocabulary, penaltiesByWord);
+  return sumBy(splitWords(text), (word) => {
+    const penalty = penaltiesByWord.get(word) ?? getWordPenalty(word, vocabulary);
+    penaltiesByWord.set(word, penalty);
+    return penalty;
   });
+}
+
+function getWordPenalty(word: string, vocabulary: Vocabulary): number {
+  // A word that the notes repeat is a term of their subject.
+  if (!isUnknownWord(word) || listMentions(vocabulary, getStem(word)).length !== 1) return 0;
+
+  const mayBeName = isCapitalized(word) && word.length < MIN_CHECKED_NAME_LENGTH;
+  if (!mayBeName && isMisspelt(word.toLowerCase(), vocabulary)) return PENALTIES.misspeltWord;
+  return isCapitalized(word) ? 0 : PENALTIES.unknownWord;
 }
 
 const isUnknownWord = memoize(

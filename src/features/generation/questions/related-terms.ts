@@ -66,13 +66,14 @@ function relatesTerms(
   { term, termStems }: Fact,
   other: Term,
 ): boolean {
+  if (!containsKey(stemText, termStems[0] ?? '')) return false;
+
   const areAdjacent = [`${term.key} ${other.key}`, `${other.key} ${term.key}`].some((pair) =>
     containsKey(stemText, pair),
   );
   if (areAdjacent && text.includes('(')) return true;
 
-  const listsKinds = KIND_STEMS.some((stem) => containsKey(stemText, `${stem} of ${other.key}`));
-  return listsKinds && containsKey(stemText, termStems[0] ?? '');
+  return KIND_STEMS.some((stem) => containsKey(stemText, `${stem} of ${other.key}`));
 }
 
 /** A term in the table column headed "Seabirds" shares what is said of seabirds. */

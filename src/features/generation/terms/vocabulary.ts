@@ -73,10 +73,15 @@ export function createVocabulary(language: Language): Vocabulary {
   };
 }
 
-export function addSentence(vocabulary: Vocabulary, sentence: PositionedSentence): void {
+/** `tokens` are the `splitWords` of the sentence's text. */
+export function addSentence(
+  vocabulary: Vocabulary,
+  sentence: PositionedSentence,
+  tokens: readonly string[],
+): void {
   const { text, node, emphases } = sentence;
   addMention(vocabulary, sentence);
-  for (const word of splitWords(text)) vocabulary.words.add(word);
+  for (const token of tokens) vocabulary.words.add(token);
   if (node.kind !== 'heading' && !isTitleCase(text)) addCapitalizedWords(vocabulary, text);
 
   const highlights = emphases.map(({ start, end }) => text.slice(start, end));

@@ -32,7 +32,11 @@ const LIST_OPENERS = createWordSet(': —');
 export const matchAppositiveDefinition: FactPattern = ({ text, words, clauses }, vocabulary) => {
   // In a fragment, a comma more often separates the items of a list.
   const isSentence = clauses.length > 0 || text.endsWith('.');
-  if (!isSentence || !words.some((_, index) => readApposition(words, index))) return [];
+  if (
+    !isSentence ||
+    !words.some(({ tag }, index) => tag === 'PUNCT' && readApposition(words, index))
+  )
+    return [];
 
   return listTermPhrases(words, clauses[0]?.subject.start ?? 0, vocabulary).flatMap((phrase) => {
     const apposition = readApposition(words, phrase.range.end);
