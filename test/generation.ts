@@ -1,6 +1,10 @@
 import { analyzeNotes } from '@/features/generation/analyze-notes';
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { MIN_FACT_SCORE } from '@/features/generation/facts/score-fact';
+import { indexNotes } from '@/features/generation/index-notes';
+import { parseClauses } from '@/features/generation/language/clause';
+import { simplifyWords } from '@/features/generation/language/simplify-words';
+import { tagWords } from '@/features/generation/language/tag-words';
 import { formatPrompt } from '@/features/generation/questions/wording';
 import {
   listCandidateQuestions,
@@ -36,9 +40,34 @@ export async function listCandidates(text: string, type: QuestionType) {
   return questions.filter((question) => question.type === type);
 }
 
+export function analyzeText(text: string) {
+  return analyzeNotes(createPages(text), createTimeSlicer(signal));
+}
+
+/** Indexes `text`. `getFact` returns the best askable fact with that answer, or throws. */
+export async function indexText(text: string) {
+  const { passages, index } = await indexNotes(createPages(text), createTimeSlicer(signal));
+  const getFact = (answer: string) => {
+    const fact = passages.flatMap(({ facts }) => facts).find(({ term }) => term.text === answer);
+    if (!fact) throw new Error(`No askable fact has the answer "${answer}"`);
+    return fact;
+  };
+  return { index, getFact };
+}
+
+export function parseWords(sentence: string) {
+  return simplifyWords(tagWords(sentence));
+}
+
+export function parseFirstClause(sentence: string) {
+  const [clause] = parseClauses(parseWords(sentence));
+  if (!clause) throw new Error(`No clause was found in "${sentence}"`);
+  return clause;
+}
+
 /** Returns every askable fact that `pattern` finds in `text`. */
 export async function listMatches(pattern: FactPattern, text: string) {
-  const { sentences, vocabulary } = await analyzeNotes(createPages(text), createTimeSlicer(signal));
+  const { sentences, vocabulary } = await analyzeText(text);
   return sentences
     .flatMap((sentence) => pattern(sentence, vocabulary))
     .filter((match) => match.score >= MIN_FACT_SCORE);

@@ -1,5 +1,5 @@
 import { generateRound } from '@test/generation';
-import { uniq } from 'es-toolkit';
+import { range, uniq } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { getQuestionIdentity } from '@/features/generation/question-identity';
@@ -74,5 +74,22 @@ describe('ruleBasedGenerator on any text', () => {
     '海',
   ])('finishes on a paste of the largest size that repeats %j', async (unit) => {
     expect(await generateRound(unit.repeat(MAX_PASTE_LENGTH / unit.length))).toEqual([]);
+  });
+
+  it('finishes on a long table that has too few values for any options', async () => {
+    const rows = range(3000).map((index) => `| Hull H${index} | ${index % 2 ? 'sloop' : 'yawl'} |`);
+    const text = ['| Boat | Rig |', '|---|---|', ...rows].join('\n');
+
+    expect(await generateRound(text, { types: ['mcq'] })).toEqual([]);
+  });
+
+  it('asks about terms that are named like the properties of an object', async () => {
+    const questions = await listQuestions(
+      '- constructor: a routine that initialises a fresh array\n- valueOf: a method that returns a primitive',
+    );
+
+    expect(questions.map(({ answer }) => answer)).toEqual(
+      expect.arrayContaining(['constructor', 'valueOf']),
+    );
   });
 });

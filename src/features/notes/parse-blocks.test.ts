@@ -35,6 +35,9 @@ describe('parseBlocks', () => {
     ['HTML and highlights', '<span>==Tides==</span>&nbsp;turn.'],
     ['footnotes', 'Tides turn.[^1]\n\n[^1]: Twice a day.'],
     ['a wiki’s marks', 'Tides turn.[2][3][citation needed]'],
+    ['long front matter', `---\nsummary: ${'sea '.repeat(400)}\n---\nTides turn.`],
+    ['a contents list', '- [Tides](#tides)\n2. [Waves](#waves)\n\nTides turn.'],
+    ['a block identifier', 'Tides turn. ^a1b2c3'],
     ['misread citation marks', 'Tides turn.["?I]'],
   ])('drops %s', (_, text) => {
     expect(listSentences(text)).toEqual(['Tides turn.']);
@@ -45,6 +48,7 @@ describe('parseBlocks', () => {
     'John F. Kennedy sailed 2.5 miles.',
     'It costs $5 or $6.',
     '2**3 is 8.',
+    'The charge is 1.6 x 10 ^-19',
     'Volume is a*b*c.',
     'Swap a[0] and a[1].',
     'A List<String> holds names.',
@@ -65,5 +69,24 @@ describe('parseBlocks', () => {
     const lines = ['the moon pulls the sea into two bulges', 'neap tides have the smallest range'];
 
     expect(listSentences(lines.join('\n'))).toEqual(lines);
+  });
+
+  it.each(['{{c1::Moon}}', '{{Moon}}'])('reads %j as a gap', (gap) => {
+    expect(listSentences(`The ${gap} pulls.`)).toEqual(['The [Moon] pulls.']);
+  });
+
+  it('separates the points of a table cell', () => {
+    expect(listSentences('| Neap | - Weak<br>- Monthly |')).toEqual(['Neap', '- Weak. - Monthly']);
+  });
+
+  it('reads Roman numerals as bullets', () => {
+    expect(listSentences('iv. Ebb\nv. Flood')).toEqual(['Ebb', 'Flood']);
+  });
+
+  it('does not read the "v." of a wrapped case name as a bullet', () => {
+    const text =
+      'The law of salvage at sea was settled in Marlow\nv. Finch after a long and costly dispute.';
+
+    expect(listSentences(text)).toEqual([text.replace('\n', ' ')]);
   });
 });

@@ -84,10 +84,11 @@ function isPhraseWord(words: readonly Word[], index: number, coreStart: number):
   if (isNoun(word) || (index > 0 && isNameWord(word))) return true;
   if (isOneOf(word, NAME_PARTICLES)) return true;
   if (word.tag === 'ADJ') return !followsNoun || isNoun(words[index + 1]);
+  if (word.tag === 'VERB' && isInnerAdverb(words, index - 1)) return true;
   if (!isParticiple(word)) return isInnerAdverb(words, index);
 
   // A participle modifies a noun in "the boiling point", but governs it in "by boiling water".
-  const followsModifier = hasTag(previousWord, 'DET', 'ADJ') || isInnerAdverb(words, index - 1);
+  const followsModifier = hasTag(previousWord, 'DET', 'ADJ');
   return (
     followsModifier || (word.text.endsWith('ed') && (!previousWord || previousWord.tag === 'ADP'))
   );

@@ -1,18 +1,15 @@
-import { createPages } from '@test/generation';
+import { indexText } from '@test/generation';
 
-import { indexNotes } from '@/features/generation/index-notes';
 import { getPhraseKey } from '@/features/generation/language/text';
 import { couldBeCorrect } from '@/features/generation/questions/could-be-correct';
 import { findEntry } from '@/features/generation/questions/fact-index';
-import { createTimeSlicer } from '@/lib/time-slicer';
 
 const ABRASION = 'Abrasion occurs when pebbles scrape a cliff.';
 const EROSION = 'Coastal erosion removes land every winter.';
 
 async function checkOption(text: string, answer: string, option: string) {
-  const slicer = createTimeSlicer(new AbortController().signal);
-  const { passages, index } = await indexNotes(createPages(text), slicer);
-  const fact = passages.flatMap(({ facts }) => facts).find(({ term }) => term.text === answer)!;
+  const { index, getFact } = await indexText(text);
+  const fact = getFact(answer);
   return couldBeCorrect(fact, findEntry(index, fact, getPhraseKey(option))!, index);
 }
 

@@ -1,4 +1,6 @@
-import { listCandidates } from '@test/generation';
+import { indexText, listCandidates } from '@test/generation';
+
+import { buildShortAnswer } from '@/features/generation/questions/short-answer';
 
 describe('buildShortAnswer', () => {
   it.each([
@@ -53,5 +55,14 @@ describe('buildShortAnswer', () => {
     const text = 'A rising tide is called a flood, while a falling coastal tide is called an ebb.';
 
     expect(await listCandidates(text, 'short')).toMatchObject([{ answer: 'ebb' }]);
+  });
+
+  it.each([
+    ['reserve', 'Storm sail', 'a small cloth that is set in a storm'],
+    ['regular', 'Storm warning signal', 'a cone that is hoisted before a storm'],
+  ])('gives the %s tier to %j when the clue shows its first word', async (tier, term, clue) => {
+    const { index, getFact } = await indexText(`- ${term}: ${clue}`);
+
+    expect(buildShortAnswer(getFact(term), index)?.tier).toBe(tier);
   });
 });

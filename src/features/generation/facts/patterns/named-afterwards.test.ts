@@ -23,4 +23,13 @@ describe('matchNamedAfterwards', () => {
 
     expect(matches).toEqual([]);
   });
+
+  it('reads a name that someone gives', async () => {
+    const matches = await applyPattern(
+      matchNamedAfterwards,
+      'Wind pushes a boat sideways. Sailors call this leeway.',
+    );
+
+    expect(matches).toEqual([['Wind pushes a boat sideways. Sailors call this _____.', 'leeway']]);
+  });
 });

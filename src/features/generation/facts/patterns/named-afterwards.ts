@@ -7,14 +7,19 @@ import { tagWords } from '@/features/generation/language/tag-words';
 import { hasTag, joinWords, type Word } from '@/features/generation/language/word';
 
 const SCORE = 8.5;
-const NAMING_OPENING =
-  /^(?:this|these) (?:\S+ ){0,3}(?:is|are) (?:\w+ )?(?:called|termed|known as|referred to as)|^\w+ call (?:this|these)(?: (?:assumption|effect|idea|phenomenon|process))?/i;
+const PASSIVE_OPENING =
+  /^(?:this|these) (?:\S+ ){0,3}(?:is|are) (?:\w+ )?(?:called|termed|known as|referred to as)/i;
+const ACTIVE_OPENING =
+  /^\w+ call (?:this|these)(?: (?:assumption|effect|idea|phenomenon|process))?(?= )/i;
 const FULL_STOP: Word = { text: '.', lowercase: '.', tag: 'PUNCT', hasLeadingSpace: false };
 const NAMING_CUE = /^th[ie]s| call th/i;
 
 /** A sentence that the next one names: "Light bends in water. This is called refraction." */
 export const matchNamedAfterwards: FactPattern = ({ text, node, index, words }, vocabulary) => {
-  const opening = NAMING_CUE.test(text) ? NAMING_OPENING.exec(joinWords(words)) : null;
+  if (!NAMING_CUE.test(text)) return [];
+
+  const simplifiedText = joinWords(words);
+  const opening = PASSIVE_OPENING.exec(simplifiedText) ?? ACTIVE_OPENING.exec(simplifiedText);
   const previousNode =
     node.previous?.pageIndex === node.pageIndex && node.previous.kind !== 'heading'
       ? node.previous
@@ -24,12 +29,10 @@ export const matchNamedAfterwards: FactPattern = ({ text, node, index, words }, 
 
   const nameStart = opening[0].split(' ').length;
   const [name] = listTermPhrases(words, nameStart, vocabulary);
-  if (
-    name?.range.start !== nameStart ||
-    hasTag(words[name.range.end], 'CCONJ', 'ADP', 'ADJ', 'VERB')
-  ) {
-    return [];
-  }
+  if (name?.range.start !== nameStart) return [];
+
+  const isCutShort = hasTag(words[name.range.end], 'CCONJ', 'ADP', 'ADJ', 'VERB');
+  if (isCutShort) return [];
 
   const context = [...simplifyWords(tagWords(description.text)), FULL_STOP];
   const naming = words.slice(0, name.range.end).map((word) => ({ ...word, hasLeadingSpace: true }));

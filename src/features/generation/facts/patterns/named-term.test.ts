@@ -36,4 +36,33 @@ describe('matchNamedTerm', () => {
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchNamedTerm, text)).toEqual([]);
   });
+
+  it.each([
+    [
+      'This mixture of tar and hemp is called oakum.',
+      'What is the mixture of tar and hemp called?',
+      'oakum',
+    ],
+    [
+      'A young stage of a barnacle is described as a nauplius.',
+      'What is a young stage of a barnacle called?',
+      'nauplius',
+    ],
+    [
+      'Wires hold the mast upright, and these are called shrouds.',
+      'Wires hold the mast upright, and these are called _____.',
+      'shrouds',
+    ],
+  ])('reads the name in %j', async (text, prompt, answer) => {
+    expect(await applyPattern(matchNamedTerm, text)).toEqual([[prompt, answer]]);
+  });
+
+  it.each([
+    'A rope on a boat is never called a string.',
+    'A porpoise is often wrongly called a dolphin.',
+    'This type of rope is called a halyard.',
+    'The voyage of the clipper is described as a success.',
+  ])('finds no name in %j', async (text) => {
+    expect(await applyPattern(matchNamedTerm, text)).toEqual([]);
+  });
 });

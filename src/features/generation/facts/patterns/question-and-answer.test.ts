@@ -1,4 +1,4 @@
-import { applyPattern } from '@test/generation';
+import { applyPattern, listMatches } from '@test/generation';
 
 import { matchQuestionAndAnswer } from '@/features/generation/facts/patterns/question-and-answer';
 
@@ -39,5 +39,34 @@ describe('matchQuestionAndAnswer', () => {
     );
 
     expect(matches).toEqual([]);
+  });
+
+  it.each([
+    ['a date with a comma', 'October 21, 1805', { text: 'October 21, 1805', kind: 'date' }],
+    ['the words before an elaboration', 'Noon, which is when the tide turned', { text: 'Noon' }],
+    [
+      'both ends of a range',
+      '20 - 25 days after the fleet left port',
+      { text: '20 - 25 days after the fleet left port' },
+    ],
+  ])('takes %s as the answer', async (_, answer, expectedTerm) => {
+    const [match] = await listMatches(
+      matchQuestionAndAnswer,
+      `Q: When was the battle?\nA: ${answer}`,
+    );
+
+    expect(match?.term).toMatchObject(expectedTerm);
+  });
+
+  it.each([
+    ['takes a lone "1." for', 'A: 1.', ['1']],
+    ['does not take the number of a list for', 'A: 1. Reef the sail 2. Close the hatch', []],
+  ])('%s the answer', async (_, back, expectedAnswers) => {
+    const matches = await listMatches(
+      matchQuestionAndAnswer,
+      `Q: How many steps come first?\n${back}`,
+    );
+
+    expect(matches.map(({ term }) => term.text)).toEqual(expectedAnswers);
   });
 });

@@ -1,4 +1,4 @@
-import { applyPattern } from '@test/generation';
+import { applyPattern, listMatches } from '@test/generation';
 
 import { matchTableCell } from '@/features/generation/facts/patterns/table-cell';
 
@@ -39,5 +39,30 @@ describe('matchTableCell', () => {
     );
 
     expect(matches).toEqual([]);
+  });
+
+  it('asks about each bullet of a cell', async () => {
+    const matches = await listMatches(
+      matchTableCell,
+      '| Term | Meaning |\n|---|---|\n| Ketch | - Two masts on deck<br>- Small sails for gales |',
+    );
+
+    expect(matches.map(({ clue }) => clue)).toEqual(['Two masts on deck', 'Small sails for gales']);
+  });
+
+  it.each([
+    ['of an everyday thing', '| Load | Mass |\n|---|---|\n| Food boxes | 40 kg |'],
+    ['in a worked example', '# Worked example\n\n| Load | Mass |\n|---|---|\n| Bowsprit | 40 kg |'],
+  ])('ignores a figure %s', async (_, text) => {
+    expect(await applyPattern(matchTableCell, text)).toEqual([]);
+  });
+
+  it('asks for a figure of a technical term', async () => {
+    const matches = await applyPattern(
+      matchTableCell,
+      '| Load | Mass |\n|---|---|\n| Bowsprit | 40 kg |',
+    );
+
+    expect(matches).toEqual([['What is the mass of “Bowsprit”?', '40 kg']]);
   });
 });

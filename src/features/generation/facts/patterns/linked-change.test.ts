@@ -1,0 +1,27 @@
+import { listMatches } from '@test/generation';
+
+import { matchLinkedChange } from '@/features/generation/facts/patterns/linked-change';
+
+describe('matchLinkedChange', () => {
+  it.each([
+    [
+      'As the depth increases, the pressure increases.',
+      'As the depth increases, the pressure decreases.',
+    ],
+    [
+      'The longer the hull, the higher the hull speed.',
+      'The longer the hull, the lower the hull speed.',
+    ],
+  ])('reverses the effect in %j', async (text, expectedReversal) => {
+    const [match] = await listMatches(matchLinkedChange, text);
+
+    expect(match?.claim?.reversal?.text).toBe(expectedReversal);
+  });
+
+  it.each([
+    ['a hedged effect', 'As the depth increases, the salinity may increase.'],
+    ['an opening that states no change', 'As the ship turns, the wake is longer.'],
+  ])('ignores %s', async (_, text) => {
+    expect(await listMatches(matchLinkedChange, text)).toEqual([]);
+  });
+});

@@ -1,0 +1,39 @@
+import { trimTrailingClause } from '@/features/generation/language/shorten-clause';
+import { tagWords } from '@/features/generation/language/tag-words';
+import { joinWords } from '@/features/generation/language/word';
+
+const CLAIM = 'holds the tall wooden mast upright against the wind';
+
+function trimPredicate(predicate: string, subjectLength = 8) {
+  return joinWords(trimTrailingClause(tagWords(predicate), subjectLength));
+}
+
+describe('trimTrailingClause', () => {
+  it.each([
+    ['a relative clause', ', which can be very strong'],
+    ['a participle phrase', ', making the boat much safer'],
+    ['a remark after a dash', ' — a hard job in winter'],
+  ])('cuts %s from a long clause', (_, ending) => {
+    expect(trimPredicate(CLAIM + ending)).toBe(CLAIM);
+  });
+
+  it('keeps a short clause whole', () => {
+    const predicate = `${CLAIM}, which is strong`;
+
+    expect(trimPredicate(predicate, 2)).toBe(predicate);
+  });
+
+  it.each([
+    [
+      'the correction of a denial',
+      'is not a rope for raising the sail, but a wire for holding the mast',
+    ],
+    ['the condition of "only"', 'holds the tall mast only in a calm, when the sails are down'],
+    [
+      'the verb of a reported claim',
+      'shows that the tall mast of the yacht, which is hollow, can bend',
+    ],
+  ])('keeps %s', (_, predicate) => {
+    expect(trimPredicate(predicate)).toBe(predicate);
+  });
+});

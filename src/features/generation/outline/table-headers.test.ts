@@ -1,0 +1,40 @@
+import { analyzeText } from '@test/generation';
+
+import { findCellHeaders } from '@/features/generation/outline/table-headers';
+
+async function findLastCellHeaders(text: string) {
+  const { node, index } = (await analyzeText(text)).sentences.at(-1)!;
+  const headers = findCellHeaders(node, index);
+  return headers && [headers.subject.text, headers.attribute];
+}
+
+describe('findCellHeaders', () => {
+  it.each([
+    [
+      'terms down the side',
+      '| Boat | Masts | Crew |\n|-|-|-|\n| Ketch | two | four |',
+      ['Ketch', 'Crew'],
+    ],
+    ['an empty corner', '| | Sloop | Ketch |\n|-|-|-|\n| Masts | one | two |', ['Ketch', 'Masts']],
+    [
+      'fields down the side',
+      '| Boat | Sloop | Ketch |\n|-|-|-|\n| Crew size | two | four |',
+      ['Ketch', 'Crew size'],
+    ],
+    [
+      'columns that the title compares',
+      '# Sloop vs ketch\n\n| Boat | Sloop | Ketch |\n|-|-|-|\n| Masts | one | two |',
+      ['Ketch', 'Masts'],
+    ],
+    ['separate lists', '| Pros | Cons |\n|-|-|\n| Cheap | Slow |', ['Cons', '']],
+  ])('reads a table with %s', async (_, text, expectedHeaders) => {
+    expect(await findLastCellHeaders(text)).toEqual(expectedHeaders);
+  });
+
+  it.each([
+    ['the inputs of a calculation', '| Input | Value |\n|-|-|\n| Wind | 12 knots |'],
+    ['a row with a missing cell', '| Boat | Masts | Crew |\n|-|-|-|\n| Ketch | four |'],
+  ])('finds none for %s', async (_, text) => {
+    expect(await findLastCellHeaders(text)).toBeNull();
+  });
+});

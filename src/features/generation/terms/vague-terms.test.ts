@@ -1,0 +1,19 @@
+import { analyzeText } from '@test/generation';
+
+import { createTerm } from '@/features/generation/terms/create-term';
+import { isVagueTerm } from '@/features/generation/terms/vague-terms';
+
+describe('isVagueTerm', () => {
+  it.each([
+    ['tallest mast', true],
+    ['large fjord', true],
+    ['other boats', true],
+    ['fairly calm sea', true],
+    ['harvest moon', false],
+    ['large intestine', false],
+  ])('for %j is %s', async (text, expected) => {
+    const { vocabulary } = await analyzeText(text);
+
+    expect(isVagueTerm(createTerm(text, vocabulary))).toBe(expected);
+  });
+});
