@@ -33,6 +33,10 @@ describe('readApposition', () => {
   it.each([
     ['a bare noun phrase', 'The keel, a heavy fin, is bolted on.'],
     ['an item of a list', 'Pack a chart, a coil of strong rope, a torch and a knife.'],
+    [
+      'the last item but one',
+      'It took fair winds, the skill of the crew, and the luck of the tide.',
+    ],
     ['a second clause', 'The wind drops, the crew of the yacht starts the engine.'],
   ])('rejects %s', (_, sentence) => {
     expect(readAppositionText(sentence)).toBeNull();

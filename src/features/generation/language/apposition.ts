@@ -37,6 +37,7 @@ const CLOSING_MARKS = createWordSet(', — ;');
 const EXAMPLE_MARKERS = createWordSet('like such');
 const ITEM_OPENERS = createWordSet('a an or');
 const LAST_ITEM_LINKS = [', and', ', or', 'and', 'or'];
+const LAST_ITEM_OPENERS = createWordSet('her his its the their');
 
 /** Reads what follows the comma, dash or colon at `markIndex`: "a layer of rock that holds water". */
 export function readApposition(sentence: readonly Word[], markIndex: number): Apposition | null {
@@ -78,14 +79,14 @@ function skipListItems(words: readonly Word[], start: number): number {
   return lastItemStart === null ? start : (readNounPhrase(words, lastItemStart)?.end ?? start);
 }
 
-function continuesAsList(
-  [mark, nextWord, wordAfterNext]: readonly Word[],
-  words: readonly Word[],
-): boolean {
-  if (!isComma(mark)) return false;
-  const nextItemStart =
-    nextWord?.text === 'and' && !hasRelativeClause(words) ? wordAfterNext : nextWord;
-  return hasTag(nextItemStart, 'NOUN', 'PROPN', 'ADJ') || isOneOf(nextItemStart, ITEM_OPENERS);
+/** Tells whether `rest`, which follows `words` in the sentence, holds further items of a list. */
+function continuesAsList(rest: readonly Word[], words: readonly Word[]): boolean {
+  if (!isComma(rest[0])) return false;
+
+  const isBeforeLastItem = rest[1]?.text === 'and' && !hasRelativeClause(words);
+  const item = rest.slice(isBeforeLastItem ? 2 : 1);
+  if (hasTag(item[0], 'NOUN', 'PROPN', 'ADJ') || isOneOf(item[0], ITEM_OPENERS)) return true;
+  return isBeforeLastItem && isOneOf(item[0], LAST_ITEM_OPENERS);
 }
 
 /** Accepts "a layer of rock" and "cells that …", which say more than a bare noun phrase. */

@@ -32,4 +32,13 @@ describe('matchRelativeClause', () => {
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchRelativeClause, text)).toEqual([]);
   });
+
+  it('ends the clause where the main clause resumes', async () => {
+    const matches = await applyPattern(
+      matchRelativeClause,
+      'The keel, which stops the sideways drift of a boat, is heavy.',
+    );
+
+    expect(matches).toEqual([['The _____ stops the sideways drift of a boat.', 'keel']]);
+  });
 });
