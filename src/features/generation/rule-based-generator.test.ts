@@ -1,4 +1,4 @@
-import { generateRound, createPages } from '@test/generation';
+import { createPages, generateRound } from '@test/generation';
 import { countBy, uniq } from 'es-toolkit';
 
 import { getQuestionIdentity } from '@/features/generation/question-identity';
@@ -81,6 +81,14 @@ describe('ruleBasedGenerator', () => {
     );
 
     expect(round).toContainEqual(expect.objectContaining({ type: 'short', answer: 'Scurvy' }));
+  });
+
+  it('takes no easily guessed question once a mixed round has five', async () => {
+    const text = `${NOTES}\n\nThe estuary shelters young fish, wading birds and migrating geese.`;
+
+    const round = await generateRound(text);
+
+    expect(round.filter(({ prompt }) => prompt.startsWith('The estuary shelters'))).toEqual([]);
   });
 
   it('makes only the requested types', async () => {

@@ -11,6 +11,7 @@ import type { PageText } from '@/types/source';
 
 /** The share of the progress bar that reading the notes takes. */
 const INDEXING_SHARE = 0.7;
+const MIN_ROUND_SIZE = 5;
 const PROGRESS_STEP = 0.02;
 
 export const ruleBasedGenerator: QuestionGenerator = { generateQuestions };
@@ -51,7 +52,8 @@ async function generateQuestions(request: GenerationRequest): Promise<QuestionDr
 
   // With one type there is no better way to ask a fact, and a list of facts is meant to be asked whole.
   const mustFill = request.types.length === 1 || notes.index.isFactList;
-  const round = await selectRound(shortlist, { count, mustFill, layout, slicer });
+  const minCount = mustFill ? count : Math.max(MIN_ROUND_SIZE, count / 2);
+  const round = await selectRound(shortlist, { count, minCount, layout, slicer });
   onProgress({ fraction: 1, readyCount: round.length });
   return shuffleItems(round, createRandomSource(seed)).map(({ question }) => question);
 }

@@ -36,7 +36,11 @@ export type FactMatch = {
   /** The types that suit the fact. The default is all. */
   types?: readonly QuestionType[];
   /** The statement keeps its term. It is stated as it is or, where there is one, as its reversal. */
-  claim?: { reversal: FalseStatement | null; isPredictable: boolean };
+  claim?: {
+    reversal: FalseStatement | null;
+    /** The statement is true unless it says "not". */
+    isPredictable: boolean;
+  };
   /** The clue tells its term from the others of its own list or table, and from nothing else. */
   isRemark?: boolean;
   /** The bullet, heading or table row that names the term. The entries beside it are its peers. */

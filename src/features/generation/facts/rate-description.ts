@@ -3,6 +3,8 @@ import { measureInformation } from '@/features/generation/facts/clue-information
 import type { Fact } from '@/features/generation/facts/fact';
 import { getImportance, type Importance } from '@/features/generation/facts/importance';
 import type { NotesProfile } from '@/features/generation/facts/notes-profile';
+import { isNoun, isOneOf, isPluralNoun } from '@/features/generation/language/word';
+import { ARTICLES } from '@/features/generation/language/word-lists';
 import { listYears } from '@/features/generation/terms/dates';
 import { isProperName } from '@/features/generation/terms/term';
 import { isBackReference } from '@/features/generation/terms/vague-terms';
@@ -18,6 +20,7 @@ const MIN_INFORMATION: Record<Setting, number> = { factList: 2, bullet: 3, prose
 const MIN_CLAIM_INFORMATION = 3;
 const PENALTY_PER_MISSING_WORD = 2;
 const ANECDOTE_PENALTY = 3;
+const TELEGRAPHIC_PENALTY = 1.5;
 const EXAMPLE_OPENING =
   /^(?:For (?:example|instance)|(?:Now,? )?(?:Imagine|Suppose|Consider|Say)) /i;
 const EXAMPLE_SENTENCE_COUNT = 3;
@@ -40,7 +43,8 @@ export function rateDescription(fact: Fact, profile: NotesProfile): number {
   return (
     scores[importance] -
     Math.max(0, missingInformation) * PENALTY_PER_MISSING_WORD -
-    (setting !== 'factList' && isAnecdote(fact) ? ANECDOTE_PENALTY : 0)
+    (setting !== 'factList' && isAnecdote(fact) ? ANECDOTE_PENALTY : 0) -
+    (setting === 'bullet' && isTelegraphic(fact) ? TELEGRAPHIC_PENALTY : 0)
   );
 }
 
@@ -74,4 +78,11 @@ function continuesExample({ node, index }: NoteSentence): boolean {
 function isAnecdote({ term, clue, entry }: Fact): boolean {
   if (PRICE_OR_STATISTIC.test(clue)) return true;
   return term.kind === 'person' && !entry && !ACHIEVEMENT.test(clue) && !LONG_NAME.test(clue);
+}
+
+/** True for "Skipper sends distress signal", whose articles a question would lack too. */
+function isTelegraphic({ isRemark, sentence: { words } }: Fact): boolean {
+  const lastWord = words.at(-1);
+  const endsInSingular = isNoun(lastWord) && !isPluralNoun(lastWord?.text ?? '');
+  return !isRemark && endsInSingular && !words.some((word) => isOneOf(word, ARTICLES));
 }

@@ -59,17 +59,16 @@ export function isContentWord(word: string): boolean {
 export function areStemsRelated(first: string, second: string): boolean {
   if (first[0] !== second[0]) return false;
   const [shorter, longer] = first.length < second.length ? [first, second] : [second, first];
-  if (
-    shorter.length > 3 &&
-    longer.startsWith(shorter) &&
-    DERIVATION.test(longer.slice(shorter.length))
-  ) {
-    return true;
-  }
+  if (isDerivedStem(longer, shorter)) return true;
 
   const sharedLength = Math.ceil(shorter.length * MIN_SHARED_PREFIX_SHARE);
   const prefixLength = Math.max(MIN_SHARED_PREFIX_LENGTH, sharedLength);
   return first.slice(0, prefixLength) === second.slice(0, prefixLength);
+}
+
+/** Tells whether `stem` is `root` with a suffix, as "navigability" is of "navigate". */
+export function isDerivedStem(stem: string, root: string): boolean {
+  return root.length > 3 && stem.startsWith(root) && DERIVATION.test(stem.slice(root.length));
 }
 
 export function isCapitalized(text: string): boolean {

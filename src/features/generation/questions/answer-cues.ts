@@ -1,6 +1,11 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import type { NotesProfile } from '@/features/generation/facts/notes-profile';
-import { areStemsRelated, listContentStems } from '@/features/generation/language/text';
+import { containsExpansion } from '@/features/generation/language/acronyms';
+import {
+  areStemsRelated,
+  isDerivedStem,
+  listContentStems,
+} from '@/features/generation/language/text';
 import type { Term } from '@/features/generation/terms/term';
 import { getHeadNoun } from '@/features/generation/terms/term-classes';
 
@@ -15,10 +20,12 @@ export function revealsOwnAnswer(fact: Fact, { definedKeys }: NotesProfile): boo
     // Where the notes define it, "isobar" is a term of its own and no form of "isobath".
     const isOtherTerm =
       definedKeys.has(clueStem) && !stem.startsWith(clueStem) && !clueStem.startsWith(stem);
-    return !isOtherTerm && Math.abs(stem.length - clueStem.length) <= MAX_SUFFIX_LENGTH;
+    const hasSimilarLength = Math.abs(stem.length - clueStem.length) <= MAX_SUFFIX_LENGTH;
+    return !isOtherTerm && (hasSimilarLength || isDerivedStem(stem, clueStem));
   };
   const isShown = (stem: string): boolean =>
     fact.clueStems.some((clueStem) => isFormOf(stem, clueStem));
+  if (containsExpansion(fact.clue, fact.term.text)) return true;
   return [fact.term.text, ...fact.term.aliases]
     .map(listContentStems)
     .some((stems) => stems.length > 0 && stems.every(isShown));
@@ -46,7 +53,7 @@ function listDistinctiveStems({ termStems }: Fact, distractors: readonly Term[])
   return termStems.filter((stem) => !sharedStems.includes(stem));
 }
 
-export function countRevealedWords(text: string, fact: Fact): number {
+function countRevealedWords(text: string, fact: Fact): number {
   return listContentStems(text).filter((stem) => isInClue(stem, fact)).length;
 }
 

@@ -22,6 +22,8 @@ describe('buildCandidate', () => {
     ['a slip of the pen', '- Dune: mound at the of back, seen at at low tide; grassy', 'mound'],
     ['an event that has two dates', '1850: The pier burns down\n1902: The pier burns down', 'pier'],
     ['a list about the course', '# Homework\n- Fieldwork: a survey of the local beach', 'survey'],
+    ['a remedy', '# Problems and solutions\n- Erosion: a row of groynes along a beach', 'groynes'],
+    ['an unresolved "this"', '- Dune: a mound that keeps this sand on a beach', 'mound'],
     ['a contents list', '- [Dune: a mound behind a beach](#dune)', 'mound'],
   ])('leaves out a line with %s', async (_, line, word) => {
     expect(await listPrompts(GLOSSARY + line)).not.toContain(word);

@@ -7,7 +7,6 @@ import {
   MAX_BUILDER_BONUS,
   type Candidate,
   type QuestionBuilder,
-  type Tier,
 } from '@/features/generation/questions/candidate';
 import { getSpellingPenalty } from '@/features/generation/questions/misspelling';
 import { buildMultipleChoice } from '@/features/generation/questions/multiple-choice';
@@ -26,7 +25,7 @@ const MIN_QUESTION_SCORE = 3.5;
 const MIN_DESCRIPTIVE_QUESTION_SCORE = 4;
 const MAX_SHORT_LIST_SENTENCE_COUNT = 15;
 const MAX_FACTS_PER_PASSAGE = 5;
-const TIER_PENALTIES: Record<Tier, number> = { regular: 0, predictable: 2, reserve: 4 };
+const RESERVE_PENALTY = 4;
 
 /** Returns the passage's best question of `type`. It depends on nothing but the notes' text. */
 export function buildCandidate(
@@ -47,7 +46,7 @@ export function buildCandidate(
     const quality = candidate.score - getSpellingPenalty(shownText, index.vocabulary);
     if (quality <= getMinScore(fact, type, index)) continue;
 
-    const score = quality - TIER_PENALTIES[candidate.tier];
+    const score = quality - (candidate.isReserve ? RESERVE_PENALTY : 0);
     if (best && score <= best.score) continue;
 
     const pageText = pages.get(fact.span.pageIndex)?.text ?? '';

@@ -2,16 +2,14 @@ import type { Fact } from '@/features/generation/facts/fact';
 import type { FactIndex } from '@/features/generation/questions/fact-index';
 import type { QuestionDraft } from '@/types/question';
 
-/** A round takes a question of a later tier only when the earlier ones are used up. */
-export type Tier =
-  | 'regular'
-  /** A statement that is true unless it says "not". */
-  | 'predictable'
-  /** The key is right, but the options give it away or the clue is open to other answers. */
-  | 'reserve';
-
 /** A question with the fact that it asks. `score` is on the scale of `Fact.score`. */
-export type Candidate = { question: QuestionDraft; fact: Fact; score: number; tier: Tier };
+export type Candidate = {
+  question: QuestionDraft;
+  fact: Fact;
+  score: number;
+  /** The key is right, but the question is easily guessed or open to other answers. */
+  isReserve: boolean;
+};
 
 /** Returns null when the fact makes no sound question of the builder's type. */
 export type QuestionBuilder = (fact: Fact, index: FactIndex) => Candidate | null;

@@ -52,7 +52,7 @@ export const buildMultipleChoice: QuestionBuilder = (fact, index) => {
   return {
     fact,
     score: fact.score + rateDistractors(distractors),
-    tier: isAnswerOutlier(fact, distractors) ? 'reserve' : 'regular',
+    isReserve: isAnswerOutlier(fact, distractors),
     question: {
       ...fact.span,
       type: 'mcq',

@@ -58,11 +58,11 @@ describe('buildShortAnswer', () => {
   });
 
   it.each([
-    ['reserve', 'Storm sail', 'a small cloth that is set in a storm'],
-    ['regular', 'Storm warning signal', 'a cone that is hoisted before a storm'],
-  ])('gives the %s tier to %j when the clue shows its first word', async (tier, term, clue) => {
-    const { index, getFact } = await indexText(`- ${term}: ${clue}`);
+    ['its modifier', true, 'a small cloth that is set in a storm'],
+    ['its head noun', false, 'a small sail that is set in a gale'],
+  ])('when the clue shows %s, marks a term as reserve: %s', async (_, isReserve, clue) => {
+    const { index, getFact } = await indexText(`- Storm sail: ${clue}`);
 
-    expect(buildShortAnswer(getFact(term), index)?.tier).toBe(tier);
+    expect(buildShortAnswer(getFact('Storm sail'), index)?.isReserve).toBe(isReserve);
   });
 });

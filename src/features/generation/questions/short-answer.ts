@@ -4,16 +4,14 @@ import { measureInformation } from '@/features/generation/facts/clue-information
 import type { Fact } from '@/features/generation/facts/fact';
 import { countWords } from '@/features/generation/language/text';
 import { NUMBER_WORDS } from '@/features/generation/language/word-lists';
-import { countRevealedWords, revealsModifier } from '@/features/generation/questions/answer-cues';
+import { revealsModifier } from '@/features/generation/questions/answer-cues';
 import type { QuestionBuilder } from '@/features/generation/questions/candidate';
 import { hasAlternativeAnswer } from '@/features/generation/questions/could-be-correct';
 import type { FactIndex } from '@/features/generation/questions/fact-index';
 import { findTopic } from '@/features/generation/questions/topic';
 import { explainFact, formatPrompt } from '@/features/generation/questions/wording';
 import { findSurname } from '@/features/generation/terms/name-lists';
-import { isRareWord } from '@/features/generation/terms/technical-terms';
 import type { Term } from '@/features/generation/terms/term';
-import { getHeadNoun } from '@/features/generation/terms/term-classes';
 import { MAX_SHORT_ANSWER_WORD_COUNT } from '@/features/generation/validate-question';
 
 /** With no options to choose from, a mere description may have several natural answers. */
@@ -41,7 +39,7 @@ export const buildShortAnswer: QuestionBuilder = (fact, index) => {
   return {
     fact,
     score: fact.score - penalty,
-    tier: isOpenDescription(fact, index) || isHalfRevealed(fact) ? 'reserve' : 'regular',
+    isReserve: isOpenDescription(fact, index) || revealsModifier(fact),
     question: {
       ...fact.span,
       type: 'short',
@@ -72,14 +70,6 @@ function isOpenDescription(fact: Fact, index: FactIndex): boolean {
 
   const isNamed = term.kind === 'person' || (term.kind === 'name' && term.category !== null);
   return !isNamed && measureInformation(fact, index) < MIN_DETAILED_INFORMATION;
-}
-
-/** With "spring" in the clue, "spring tide" is a guess, while "spring equinox" must still be known. */
-function isHalfRevealed(fact: Fact): boolean {
-  const { term, termStems, specificity } = fact;
-  const hiddenWordCount = termStems.length - countRevealedWords(term.text, fact);
-  const isLongDefinedTerm = specificity === 'defining' && hiddenWordCount > 1;
-  return revealsModifier(fact) && !isLongDefinedTerm && !isRareWord(getHeadNoun(term.text));
 }
 
 function listOtherSpellings({ kind, text }: Term): string[] {

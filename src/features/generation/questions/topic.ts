@@ -54,7 +54,7 @@ function hintsAtTerm(label: string, term: Term, { clueStems }: Fact): boolean {
   const names = [term.text, ...term.aliases];
   if (
     names.some((name) => containsPhrase(label, name) || containsExpansion(label, name)) ||
-    (isNumericTerm(term) && /\d{3}/.test(label))
+    (isNumericTerm(term) && /\d{3}|century/i.test(label))
   ) {
     return true;
   }

@@ -44,7 +44,7 @@ export const buildTrueFalse: QuestionBuilder = (fact, index) => {
   return {
     fact,
     score: fact.score - penalty,
-    tier: claim?.isPredictable ? 'predictable' : 'regular',
+    isReserve: claim?.isPredictable ?? revealsModifier(fact),
     question: {
       ...fact.span,
       type: 'tf',

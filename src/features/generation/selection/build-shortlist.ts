@@ -56,7 +56,7 @@ export async function buildShortlist(
     if (candidates.length === 0) return;
 
     shortlist.push(...candidates);
-    passageCount += candidates.some(({ tier }) => tier === 'regular') ? 1 : RESERVE_PASSAGE_WEIGHT;
+    passageCount += candidates.some(({ isReserve }) => !isReserve) ? 1 : RESERVE_PASSAGE_WEIGHT;
     onProgress(Math.min(1, passageCount / maxPassageCount));
   });
   return shortlist;

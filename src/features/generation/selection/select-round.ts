@@ -3,7 +3,6 @@ import { maxBy, range } from 'es-toolkit';
 import type { Fact } from '@/features/generation/facts/fact';
 import { areSeparateFacts } from '@/features/generation/facts/fact-relations';
 import type { Candidate } from '@/features/generation/questions/candidate';
-import { listOpenTiers, type RoundSize } from '@/features/generation/selection/open-tiers';
 import { getRegion, type RegionLayout } from '@/features/generation/selection/rank-passages';
 import { isNumericTerm } from '@/features/generation/terms/term';
 import type { TimeSlicer } from '@/lib/time-slicer';
@@ -18,23 +17,25 @@ const ANSWER_LEAK_PENALTY = 3;
 const ANSWER_LEAK_SHARE = 0.5;
 const DUPLICATE_SHARE = 0.75;
 
-type RoundRequest = RoundSize & { layout: RegionLayout; slicer: TimeSlicer };
+type RoundRequest = {
+  count: number;
+  /** Reserve questions fill the round only up to this size. */
+  minCount: number;
+  layout: RegionLayout;
+  slicer: TimeSlicer;
+};
 
 /** Picks the best candidate `count` times, each time marking down those that resemble the pick. */
 export async function selectRound(
   candidates: readonly Candidate[],
-  { count, mustFill, layout, slicer }: RoundRequest,
+  { count, minCount, layout, slicer }: RoundRequest,
 ): Promise<Candidate[]> {
   const picks: Candidate[] = [];
   let remaining = candidates;
   await slicer.mapItems(range(count), () => {
-    const tier = listOpenTiers(picks, { count, mustFill }).find((openTier) =>
-      remaining.some((candidate) => candidate.tier === openTier),
-    );
-    const pick = maxBy(
-      remaining.filter((candidate) => candidate.tier === tier),
-      ({ score }) => score,
-    );
+    const regularCandidates = remaining.filter(({ isReserve }) => !isReserve);
+    const needsReserve = regularCandidates.length === 0 && picks.length < minCount;
+    const pick = maxBy(needsReserve ? remaining : regularCandidates, ({ score }) => score);
     if (!pick) return;
     picks.push(pick);
     remaining = remaining

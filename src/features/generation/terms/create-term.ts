@@ -4,6 +4,7 @@ import { applyTitleCase, getPhraseKey, isAcronym } from '@/features/generation/l
 import { isOneOf, isPluralNoun, joinWords, type Word } from '@/features/generation/language/word';
 import { ARTICLES, FUNCTION_WORDS, MONTHS } from '@/features/generation/language/word-lists';
 import { classifyTerm, type TermUsage } from '@/features/generation/terms/classify-term';
+import { isListedPerson, isListedPlace } from '@/features/generation/terms/listed-names';
 import { isProperName, type Term } from '@/features/generation/terms/term';
 import { getHeadNoun, listTermClasses } from '@/features/generation/terms/term-classes';
 import {
@@ -128,7 +129,7 @@ function splitAlternatives(label: string): string[] {
 function lowercaseCommonWords(text: string, vocabulary: Vocabulary): string {
   const isOrdinaryWord = (word: string): boolean =>
     vocabulary.language.isEnglish
-      ? !isAlwaysCapitalized(vocabulary, word)
+      ? !isAlwaysCapitalized(vocabulary, word) && !isListedPlace(word) && !isListedPerson(word)
       : occursInLowercase(vocabulary, word);
   return text.replace(ORDINARY_CAPITALIZED_WORD, (word) =>
     isOrdinaryWord(word) ? word.toLowerCase() : word,

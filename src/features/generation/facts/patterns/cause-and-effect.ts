@@ -1,5 +1,4 @@
 import type { FactPattern } from '@/features/generation/facts/fact';
-import { listNounClasses } from '@/features/generation/language/lexicon';
 import { isKnownVerb, tagWords } from '@/features/generation/language/tag-words';
 import { countWords, quoteText, trimFinalPunctuation } from '@/features/generation/language/text';
 import { isBodyNode } from '@/features/generation/outline/build-outline';
@@ -13,7 +12,6 @@ const COMPARATIVE = /^(?:more|less|fewer|higher|lower|faster|slower|bigger|large
 const INSTRUCTION = /^\w+[^s] (?:it|them)$/;
 const ARROW = / ?(?:→|⇒|[-=]+>) ?/;
 const ARROW_HEAD = /[→⇒>]/;
-const LOWERCASE_WORD = /^[a-z]+$/;
 const LABEL_OR_FORMULA_MARK = /[:=+(]/;
 
 /** Shorthand for a consequence: "warm water -> less oxygen", "ban trawling → protect the seabed". */
@@ -38,12 +36,7 @@ export const matchCauseAndEffect: FactPattern = ({ node, text }, vocabulary) => 
 
 function isConsequence(cause: string, effect: string): boolean {
   if (!isShortPhrase(cause) || INSTRUCTION.test(effect)) return false;
-  return isOutcomeNoun(effect) || (isShortPhrase(effect) && [effect, cause].some(describesChange));
-}
-
-/** True for "fatigue" and "disorder". */
-function isOutcomeNoun(text: string): boolean {
-  return LOWERCASE_WORD.test(text) && listNounClasses(text).includes('state');
+  return isShortPhrase(effect) && [effect, cause].some(describesChange);
 }
 
 function isShortPhrase(text: string): boolean {

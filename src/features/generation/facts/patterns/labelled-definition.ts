@@ -9,6 +9,9 @@ import { splitLabel, type LabelledText } from '@/features/generation/outline/lab
 
 const SCORE = 9;
 const SYNONYM_PENALTY = 2;
+/** Below such a title, the text after a label is its remedy and not its meaning. */
+const REMEDY_LIST_TITLE =
+  /\b(?:challenge|issue|problem)s\b.* (?:addressed|fixes|solutions|solved)\b/i;
 const MAX_BARE_LABEL_WORD_COUNT = 3;
 /** "Heat -> faster decay" gives an effect, not a meaning. */
 const ARROW_BEFORE_EFFECT = /(?:→|->) ?(?:more|less|fewer|higher|lower|faster|slower|\w+creases?) /;
@@ -22,7 +25,12 @@ export const matchLabelledDefinition: FactPattern = (sentence, vocabulary) => {
     return [];
   }
 
-  if (isSidebarTitle(sentence, parts)) return [];
+  if (
+    isSidebarTitle(sentence, parts) ||
+    REMEDY_LIST_TITLE.test(sentence.node.parent?.label ?? '')
+  ) {
+    return [];
+  }
 
   const match = {
     ...describeTerm({ term, text: parts.description, score: SCORE }, vocabulary),

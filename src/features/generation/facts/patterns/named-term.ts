@@ -83,7 +83,8 @@ function matchNameAt(
   );
   const isCutShort = hasTag(words[name.end], 'ADP', 'PART') && term.text.endsWith('ing');
   // Being given as a name makes a term even of "a set".
-  const isVague = isVagueTerm(term) && !isGenericNoun(term.text);
+  const isVague =
+    isVagueTerm(term) && !(isGenericNoun(term.text) && words[name.end]?.text !== 'of');
   // "Described as a triumph" gives an opinion and no name.
   const isOpinion = words[cueIndex]?.text === 'described' && !isUnmistakableTerm(term);
   if (isVague || isCutShort || isOpinion || isActiveVoice(description)) return null;

@@ -119,6 +119,7 @@ function buildDirectQuestion(
   // "What is a reptile?" would ask for a definition, and not for the thing that is one.
   if (specificity !== 'unique' && (hasComplement(clause) || kind === 'place' || kind === 'name'))
     return null;
+  if (clause.verb.text === 'means') return null;
   // What acted in the past may be a people or an organisation, which "What" does not fit.
   if (kind !== 'person' && isPastTense(clause.verb)) return null;
   const isPerson = kind === 'person' || (isOnlyPerson(classes) && (isPlural || article !== ''));

@@ -13,6 +13,7 @@ import type { Term } from '@/features/generation/terms/term';
 
 const DEFINITION_SCORE = 8.5;
 const PROPERTY_SCORE = 7;
+const COMMENT_HEADER = /^(?:comments?|notes?|remarks?)$/i;
 const BULLET = /(?:^|\.? )[-•] (?=[A-Z])/;
 const EXAMPLE_SECTION = /\b(?:calculation|example|exercise|scenario|worked)s?\b/i;
 const OPENING_BULLET = /^[-•] /;
@@ -26,6 +27,8 @@ export const matchTableCell: FactPattern = ({ node, index, text }, vocabulary) =
   if (!headers || !subject || !value || isExampleFigure(node, subject, value)) return [];
 
   const { attribute } = headers;
+  if (COMMENT_HEADER.test(attribute) && node.sentences.length > 2) return [];
+
   const isAboutRow = headers.subject === node.sentences[0];
   const isDefinition = isDefinitionLabel(attribute) || (isAboutRow && node.sentences.length === 2);
   const description = isDefinition || attribute === '' ? text : `${attribute}: ${text}`;
