@@ -10,6 +10,7 @@ const NON_PROSE_PATTERNS = [
   /^[ \t]*>[> ]*(?:\[!\w+\][+-]?)?/gm, // quote and callout markers
   /^ *\[[^\]\n]{1,40}\]:.*(?:\n *\S.*){0,10}/gm, // link targets and footnotes
   /^ *(?:!!!|:::|\{%).*/gm, // directives
+  /(?<=[*_])\\(?= ?$)/gm, // a hard line break after an emphasised term
   /^[ \t]*(?:[-*+•]|\d+\.) +\[[^\]]{1,200}\]\(#[^)\s]*\) *$/gm, // entries of a contents list
 ];
 

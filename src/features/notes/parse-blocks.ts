@@ -5,6 +5,7 @@ import { readLines, type Line } from '@/features/notes/read-lines';
 import { readAsSentence, splitSentences } from '@/features/notes/split-sentences';
 
 const UNDERLINE = /^(?:=+|-+)$/;
+const BOLD_LINE = /^\*\*[^*]+\*\*$/;
 const MAX_UNDERLINED_HEADING_LENGTH = 80;
 
 /** Reads plain text, extracted text or Markdown as blocks with offsets into `pageText`. */
@@ -23,6 +24,8 @@ function joinParagraphLines(lines: readonly Line[], text: string): Line[] {
     const openLine = joinedLines.at(-1);
     if (openLine && continuesParagraph(openLine, line)) {
       openLine.content = text.slice(openLine.start, line.start + line.content.length);
+    } else if (openLine && explainsBullet(openLine, line)) {
+      joinedLines.push({ ...line, level: openLine.level + 1 });
     } else {
       joinedLines.push({ ...line });
     }
@@ -37,6 +40,11 @@ function continuesParagraph(line: Line, nextLine: Line): boolean {
     hasFinalPunctuation(line.content) &&
     hasFinalPunctuation(nextLine.content)
   );
+}
+
+/** The line right after "- **Term**" belongs to that bullet, indented or not. */
+function explainsBullet(line: Line, nextLine: Line): boolean {
+  return line.kind === 'listItem' && nextLine.kind === 'text' && BOLD_LINE.test(line.content);
 }
 
 function createBlock(line: Line, nextLine: Line | undefined): Block | null {

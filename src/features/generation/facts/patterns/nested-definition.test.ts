@@ -41,4 +41,12 @@ describe('matchNestedDefinition', () => {
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchNestedDefinition, text)).toEqual([]);
   });
+
+  it('reads an unindented definition after a bold bullet and a hard line break', async () => {
+    const text = '* **Halyard**\\\nRope used to raise a sail.';
+
+    expect(await applyPattern(matchNestedDefinition, text)).toEqual([
+      ['Which term means “rope used to raise a sail”?', 'Halyard'],
+    ]);
+  });
 });
