@@ -11,6 +11,8 @@ const ABBREVIATION =
   /\b(?:e\.g|i\.e|eg|ie|vs?|cf|ca|al|approx|fig|dr|mrs?|ms|prof|st|mt|jr|ggf|bzw)\.$/i;
 const INITIALS = /(?:^|[\s(])(?:\p{L}\.){2,}$/u;
 const SINGLE_INITIAL = /(?:^|\p{Lu}[\p{Ll}.]+ |by )\p{Lu}\.$/u;
+/** As in "E. coli". */
+const GENUS_INITIAL = /(?<![\w°])[A-Z]\.$/;
 const LETTER_LABEL = /\b(?:vitamin|type|group|class|hepatitis|plan) .\.$/i;
 const ABBREVIATION_WINDOW_LENGTH = 16;
 const MAX_SENTENCE_LENGTH = 350;
@@ -49,6 +51,7 @@ function isSentenceEnd(text: string, { start, end }: TextRange): boolean {
   if (SINGLE_INITIAL.test(tail) && !LETTER_LABEL.test(tail)) return false;
 
   const continuesInLowercase = /^\s+[a-z(]/.test(text.slice(end, end + 8));
+  if (continuesInLowercase && GENUS_INITIAL.test(tail) && !LETTER_LABEL.test(tail)) return false;
   return !(continuesInLowercase && /(?:etc\.|\.\.|["”’')])$/.test(tail));
 }
 

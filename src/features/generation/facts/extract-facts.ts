@@ -20,6 +20,7 @@ import {
 } from '@/features/generation/language/text';
 import { joinWords } from '@/features/generation/language/word';
 import { isInCourseSection } from '@/features/generation/outline/course-sections';
+import { isDisputed } from '@/features/generation/outline/disputed-statements';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 import type { QuestionSpan } from '@/types/question';
 
@@ -35,7 +36,7 @@ export function extractFacts(
   sentenceCount: number,
 ): Fact[] {
   if (sentence.text === '' || sentence.text.length > MAX_SENTENCE_LENGTH) return [];
-  if (isInCourseSection(sentence.node)) return [];
+  if (isInCourseSection(sentence.node) || isDisputed(sentence.node, sentence.index)) return [];
 
   const facts = applyPatterns(STRUCTURE_PATTERNS, sentence, vocabulary);
   // The wording of an entry's definition is not a fact of its own.

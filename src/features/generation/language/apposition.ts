@@ -98,9 +98,10 @@ function readQualifiedNounPhrase(words: Word[], endsSentence: boolean): Appositi
   }
 
   const isPlural = isPluralNoun(words[genus.end - 1]?.text ?? '');
-  // A bare plural could be the next item of a list, but no list ends without "and".
+  // A bare plural could be the next item of a list, but no list ends without "and" or "or".
+  const endsList = words.slice(0, genus.end).some(({ tag }) => tag === 'CCONJ');
   const isMarked =
     isOneOf(words[0], ARTICLES) ||
-    (isPlural && (endsSentence || isOneOf(qualifier, RELATIVE_WORDS)));
+    (isPlural && !endsList && (endsSentence || isOneOf(qualifier, RELATIVE_WORDS)));
   return isMarked ? { words, isPlural, isClause: false } : null;
 }

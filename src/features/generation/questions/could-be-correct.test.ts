@@ -15,6 +15,12 @@ async function checkOption(text: string, answer: string, option: string) {
 
 describe('couldBeCorrect', () => {
   it.each([
+    [
+      'a specific term with the modifier of a general one',
+      'Tidal features form when currents move sand.\n\nTidal bars are ridges that lie across a river mouth.',
+      'Tidal features',
+      'Tidal bars',
+    ],
     ['the subject of the paragraph', `${EROSION} ${ABRASION}`, 'Abrasion', 'Coastal erosion'],
     [
       'a term in the paragraph about the answer',

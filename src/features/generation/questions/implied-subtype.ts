@@ -21,10 +21,17 @@ export function isImpliedSubtype(fact: Fact, broaderTerm: Term): boolean {
   );
 }
 
-/** "Celestial navigation" is one of the "navigation methods". */
+/** "Celestial navigation" is one of the "navigation methods", and a "tidal bar" a "tidal feature". */
 function extendsName(term: Term, broaderTerm: Term): boolean {
   const [modifier = '', headNoun = ''] = broaderTerm.text.split(/ (?=\S+$)/);
-  return isGenericNoun(headNoun.toLowerCase()) && term.key.endsWith(` ${getPhraseKey(modifier)}`);
+  if (!isGenericNoun(headNoun.toLowerCase())) return false;
+
+  const [firstStem] = broaderTerm.key.split(' ', 1);
+  const hasSpecificHead = !isGenericNoun(getHeadNoun(term.text).toLowerCase());
+  return (
+    term.key.endsWith(` ${getPhraseKey(modifier)}`) ||
+    (hasSpecificHead && term.key.startsWith(`${firstStem} `))
+  );
 }
 
 /** A paragraph that opens with "Coastal erosion …" goes on to name kinds of erosion. */

@@ -42,6 +42,19 @@ describe('buildShortAnswer', () => {
     expect(question?.acceptedAnswers).toEqual(['fixed rigging', 'Standing rigging']);
   });
 
+  it('keeps an abbreviated genus with its species', async () => {
+    const [question] = await listCandidates('Q: Which eel spawns at sea?\nA: A. anguilla', 'short');
+
+    expect(question?.answer).toBe('A. anguilla');
+  });
+
+  it('takes the end of a list for no definition', async () => {
+    const text =
+      'Every harbour has floating pontoons, quays or jetties that shelter the whole fleet.';
+
+    expect(await listCandidates(text, 'short')).toEqual([]);
+  });
+
   it('keeps the argument of a function in the answer', async () => {
     const [question] = await listCandidates(
       'Q: How fast is a binary search?\nA: O(log n)',

@@ -1,0 +1,30 @@
+import { isBodyNode, type OutlineNode } from '@/features/generation/outline/build-outline';
+
+const DOUBTING_TITLE =
+  /^(?:common )?(?:myths?|misconceptions?|wrong|incorrect|false)$|\btrue ?(?:or|\/) ?false\b|^T\/F$/i;
+const CHOICE_QUESTION = /\bwhich (?:one )?of (?:the following|these)\b/i;
+const QUESTION_MARKER = /^(?:Q|Question) ?\d* ?[:.)] /;
+const FALSE_VERDICT =
+  /^(?:(?:A\d*|Ans|Answer) ?[:.)-] ?)?(?:false|incorrect|wrong)(?:$|[.,:;!]| [-–—(])/i;
+const CLOSING_VERDICT = /[-–—(→>] ?(?:false|incorrect|wrong|myth)\)?\.?$/i;
+
+/** Tells whether the notes quote a statement in order to test or refute it, and do not assert it. */
+export function isDisputed(node: OutlineNode, sentenceIndex: number): boolean {
+  if (!isBodyNode(node)) return false;
+
+  const text = node.sentences[sentenceIndex]?.text ?? '';
+  const nextSentence = node.sentences[sentenceIndex + 1] ?? node.next?.sentences[0];
+  return (
+    QUESTION_MARKER.test(text) ||
+    CLOSING_VERDICT.test(text) ||
+    FALSE_VERDICT.test(nextSentence?.text ?? '') ||
+    [node, node.parent].some((block) => DOUBTING_TITLE.test(block?.label ?? '')) ||
+    isChoice(node)
+  );
+}
+
+/** Below "Which of the following is true?", most items are not. */
+function isChoice({ kind, parent }: OutlineNode): boolean {
+  if (kind !== 'listItem' || !parent) return false;
+  return parent.children.length > 1 && CHOICE_QUESTION.test(parent.sentences.at(-1)?.text ?? '');
+}
