@@ -4,7 +4,11 @@ import { containsKey, getStem, isAcronym } from '@/features/generation/language/
 import { isOrganizingLabel } from '@/features/generation/outline/labels';
 import { isRareWord } from '@/features/generation/terms/technical-terms';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
-import { getHeadNoun, haveDifferentClasses } from '@/features/generation/terms/term-classes';
+import {
+  getHeadNoun,
+  haveDifferentClasses,
+  haveSharedClass,
+} from '@/features/generation/terms/term-classes';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
 /** The entries of a longer list, such as a glossary, have little in common. */
@@ -59,7 +63,12 @@ function areBothPeople(first: Term, second: Term): boolean {
 
 function areInUniformList(fact: Fact, other: Fact): boolean {
   const { entry } = fact;
-  if (!entry || !arePeers(fact, other) || entry.kind === 'heading') return false;
+  if (!entry || !arePeers(fact, other)) return false;
+  // Headings are often the topics of a chapter, unless each is one noun of the same class.
+  if (entry.kind === 'heading') {
+    const areSingleWords = [fact, other].every(({ term }) => !term.text.includes(' '));
+    return areSingleWords && haveSharedClass(fact.term, other.term);
+  }
   if (fact.isRemark) return true;
 
   const list = entry.parent;

@@ -90,4 +90,13 @@ Swell: a train of long smooth crests`;
 
     expect(topic).toBe('Dinghies');
   });
+
+  it('takes distractors from the headings beside the answer', async () => {
+    const text = `## Ballast\n- Keeps the boat upright\n## Rudder\n- Steers the hull through water
+## Mast\n- Holds the sails up high\n## Anchor\n- Grips the seabed firmly`;
+
+    const { options } = await findQuestion(text, 'Ballast');
+
+    expect(options.sort()).toEqual(['Anchor', 'Ballast', 'Mast', 'Rudder']);
+  });
 });

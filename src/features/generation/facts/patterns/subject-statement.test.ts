@@ -1,4 +1,4 @@
-import { applyPattern } from '@test/generation';
+import { applyPattern, listMatches } from '@test/generation';
 
 import { matchSubjectStatement } from '@/features/generation/facts/patterns/subject-statement';
 
@@ -52,5 +52,17 @@ describe('matchSubjectStatement', () => {
     expect(await applyPattern(matchSubjectStatement, text)).toEqual([
       [expect.any(String), 'Admiralty'],
     ]);
+  });
+
+  it.each([
+    ['Sandbars', 'defining'],
+    ['Tidal features', 'descriptive'],
+  ])('rates "%s form when …" as %s', async (subject, specificity) => {
+    const matches = await listMatches(
+      matchSubjectStatement,
+      `${subject} form when currents move sand.`,
+    );
+
+    expect(matches).toMatchObject([{ specificity }]);
   });
 });

@@ -23,8 +23,8 @@ import { isNoun, isOneOf, joinWords, type Word } from '@/features/generation/lan
 import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
 import type { Term } from '@/features/generation/terms/term';
-import { isOnlyPerson } from '@/features/generation/terms/term-classes';
-import { isEstablishedTerm } from '@/features/generation/terms/vague-terms';
+import { getHeadNoun, isOnlyPerson } from '@/features/generation/terms/term-classes';
+import { isEstablishedTerm, isGenericNoun } from '@/features/generation/terms/vague-terms';
 
 const SCORES: Record<Specificity, number> = { unique: 8, defining: 7.5, descriptive: 6 };
 const HEDGE_PENALTY = 1.8;
@@ -83,8 +83,10 @@ function listTypes(words: readonly Word[], specificity: Specificity): FactMatch[
 function getSpecificity(clause: Clause, term: Term): Specificity {
   const { words, verb, verbIndex } = clause;
   const predicateStart = words.slice(verbIndex, verbIndex + PREDICATE_START_LENGTH);
-  if (DEFINING_PREDICATE.test(joinWords(predicateStart)) && term.kind !== 'person')
-    return 'defining';
+  // What holds for "tidal features" holds for each of them, whatever its own name.
+  const namesFamily = term.isPlural && isGenericNoun(getHeadNoun(term.text));
+  const canBeDefined = term.kind !== 'person' && !namesFamily;
+  if (canBeDefined && DEFINING_PREDICATE.test(joinWords(predicateStart))) return 'defining';
 
   const isRanked = isOneOf(verb, STATE_VERBS) && isUniqueDescription(predicateStart);
   return (isRanked || namesAuthor(clause, term)) && !isHedgedOrNegated(words)
