@@ -30,9 +30,10 @@ export async function indexNotes(
     return extractFacts(sentence, notes.vocabulary, notes.sentences.length);
   });
 
-  const profile = createNotesProfile(notes, factLists.flat());
-  const ambiguousFacts = findAmbiguousFacts(factLists.flat());
-  const facts = await slicer.mapItems(factLists.flat(), (fact) => ({
+  const extractedFacts = factLists.flat();
+  const profile = createNotesProfile(notes, extractedFacts);
+  const ambiguousFacts = findAmbiguousFacts(extractedFacts);
+  const facts = await slicer.mapItems(extractedFacts, (fact) => ({
     ...fact,
     score: ambiguousFacts.has(fact) ? 0 : scoreFact(fact, profile),
   }));

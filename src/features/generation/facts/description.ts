@@ -3,6 +3,7 @@ import type { FactMatch } from '@/features/generation/facts/fact';
 import { findGenus } from '@/features/generation/facts/genus';
 import { createRemark, type ParsedDescription } from '@/features/generation/facts/remark';
 import { DISQUALIFYING_PENALTY } from '@/features/generation/facts/self-contained';
+import { removeLeadingArticle } from '@/features/generation/language/articles';
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
@@ -116,7 +117,7 @@ function isDefinition(words: readonly Word[]): boolean {
 /** "Valve: A valve is a flap …" and "Valve: It is a flap …" both give "a flap …". */
 function removeRestatedSubject(text: string, term: Term): string {
   const match = RESTATED_SUBJECT.exec(text);
-  const subject = (match?.[1] ?? '').replace(/^(?:the|an?) /i, '');
+  const subject = removeLeadingArticle(match?.[1] ?? '');
   const isRestated = PRONOUN_OR_SYMBOL.test(subject) || getPhraseKey(subject) === term.key;
   return match && isRestated ? text.slice(match[0].length) : text;
 }

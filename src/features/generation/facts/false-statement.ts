@@ -1,8 +1,13 @@
 import { isHedgedOrNegated } from '@/features/generation/facts/self-contained';
 import { getIndefiniteArticle, isIndefiniteArticle } from '@/features/generation/language/articles';
 import { findOpposite } from '@/features/generation/language/opposites';
-import { capitalizeText, quoteText } from '@/features/generation/language/text';
-import { isOneOf, isPluralNoun, joinWords, type Word } from '@/features/generation/language/word';
+import { quoteText } from '@/features/generation/language/text';
+import {
+  formatSentence,
+  isOneOf,
+  isPluralNoun,
+  type Word,
+} from '@/features/generation/language/word';
 import { createWordSet } from '@/features/generation/language/word-lists';
 
 /** A statement that the notes contradict, and what the learner is told was changed to make it. */
@@ -47,7 +52,7 @@ export function reverseClaim(words: readonly Word[], start: number): FalseStatem
     return isItsArticle ? { ...other, text: getIndefiniteArticle(opposite) } : other;
   });
   return {
-    text: `${capitalizeText(joinWords(statement))}.`,
+    text: formatSentence(statement),
     change: describeSwap(word.text, opposite),
   };
 }

@@ -21,8 +21,7 @@ const MIN_CLAIM_INFORMATION = 3;
 const PENALTY_PER_MISSING_WORD = 2;
 const ANECDOTE_PENALTY = 3;
 const TELEGRAPHIC_PENALTY = 1.5;
-const EXAMPLE_OPENING =
-  /^(?:For (?:example|instance)|(?:Now,? )?(?:Imagine|Suppose|Consider|Say)) /i;
+const EXAMPLE_OPENING = /^(?:For (?:example|instance)|(?:Now )?(?:Imagine|Suppose|Consider|Say)) /i;
 const EXAMPLE_SENTENCE_COUNT = 3;
 const ACHIEVEMENT =
   /\b(?:argu|coin|defin|develop|discover|establish|formulat|found|hypothesi[sz]|introduc|invent|paint|propos|publish)(?:ed|es|s)\b|\b(?:wrote|led|first|showed that)\b|“|\d{4}/;

@@ -78,7 +78,7 @@ function hasCoordinatedVerb(predicate: readonly Word[]): boolean {
   );
 }
 
-export function getSingularVerb(verb: Word): string {
+function getSingularVerb(verb: Word): string {
   const irregularForm = SINGULAR_VERBS.get(verb.lowercase);
   if (irregularForm) return irregularForm;
   if (verb.tag === 'AUX' || isPastTense(verb) || /[^s]s$/.test(verb.text)) return verb.text;

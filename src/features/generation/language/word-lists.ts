@@ -27,15 +27,14 @@ export const FUNCTION_WORDS = createWordSet(`
   will with within would you your
 `);
 
-export const DISCOURSE_MARKERS =
-  `above all, after all, also, and, as a result, as mentioned, as such,
-  as its name implies, as its name suggests, in practice, in reality, as a consequence, for this reason, well,
-  as the name implies, as the name suggests, at the same time, but, by comparison, by contrast,
-  first, fourth, further, furthermore, hence, however, in addition, in all, in comparison,
-  in conclusion, in contrast, in effect, in essence, in fact, in general, in other words,
-  in particular, in response, in short, in summary, in total, in turn, indeed, likewise, meanwhile,
-  moreover, nevertheless, next, nonetheless, of course, on the other hand, overall, put simply,
-  second, simply put, so, therefore, third, thus`.split(/,\s+/);
+export const DISCOURSE_MARKERS = `above all, after all, also, and, as a consequence, as a result,
+  as its name implies, as its name suggests, as mentioned, as such, as the name implies,
+  as the name suggests, at the same time, but, by comparison, by contrast, first, for this reason,
+  fourth, further, furthermore, hence, however, in addition, in all, in comparison, in conclusion,
+  in contrast, in effect, in essence, in fact, in general, in other words, in particular,
+  in practice, in reality, in response, in short, in summary, in total, in turn, indeed, likewise,
+  meanwhile, moreover, nevertheless, next, nonetheless, of course, on the other hand, overall,
+  put simply, second, simply put, so, therefore, third, thus, well`.split(/,\s+/);
 
 export const NUMBER_WORDS = `zero one two three four five six seven eight nine ten eleven twelve
   thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty`.split(/\s+/);

@@ -2,7 +2,7 @@ import { memoize } from 'es-toolkit';
 import type { PartOfSpeech } from 'wink-nlp';
 
 import { findNounLemma, listTraits } from '@/features/generation/language/lexicon';
-import { isAcronym } from '@/features/generation/language/text';
+import { capitalizeText, isAcronym } from '@/features/generation/language/text';
 import {
   IRREGULAR_PLURALS,
   SINGULARS_ENDING_IN_S,
@@ -28,6 +28,15 @@ export function joinWords(words: readonly Word[]): string {
   return words
     .map((word, index) => (word.hasLeadingSpace && index > 0 ? ` ${word.text}` : word.text))
     .join('');
+}
+
+export function formatSentence(words: readonly Word[]): string {
+  return `${capitalizeText(joinWords(words))}.`;
+}
+
+/** Returns `words` up to and including the last word of `phrase`, which is a part of them. */
+export function takeWordsThrough(words: readonly Word[], phrase: readonly Word[]): Word[] {
+  return words.slice(0, words.findLastIndex((word) => word === phrase.at(-1)) + 1);
 }
 
 export function hasTag(word: Word | undefined, ...tags: PartOfSpeech[]): boolean {

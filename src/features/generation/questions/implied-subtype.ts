@@ -1,4 +1,5 @@
 import type { Fact } from '@/features/generation/facts/fact';
+import { removeLeadingArticle } from '@/features/generation/language/articles';
 import { containsKey, getPhraseKey, getStem } from '@/features/generation/language/text';
 import { listAncestors } from '@/features/generation/outline/build-outline';
 import type { Term } from '@/features/generation/terms/term';
@@ -40,8 +41,7 @@ function isInParagraphAbout({ term, sentence }: Fact, broaderTerm: Term): boolea
 
   const broaderStems = broaderTerm.key.split(' ');
   const areParallelNames = term.key.endsWith(` ${broaderStems.at(-1)}`);
-  const opening = sentence.node.text
-    .replace(/^(?:the|an?) /i, '')
+  const opening = removeLeadingArticle(sentence.node.text)
     .split(' ', broaderStems.length + 1)
     .join(' ');
   return !areParallelNames && containsKey(getPhraseKey(opening), broaderTerm.key);

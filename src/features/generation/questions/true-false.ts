@@ -37,14 +37,15 @@ export const buildTrueFalse: QuestionBuilder = (fact, index) => {
     falseStatement !== null && createRandomSource(deriveSeed(fact.quote))() < FALSE_SHARE;
   const [trueOption, falseOption] = TRUE_FALSE_OPTIONS;
   const answer = isFalse ? falseOption : trueOption;
+  const hasWordCue = swap !== null && revealsModifier(fact);
   const penalty =
     (swap && fact.specificity === 'descriptive' ? DESCRIPTIVE_PENALTY : 0) +
     (fact.isRemark ? REMARK_PENALTY : 0) +
-    (swap && revealsModifier(fact) ? WORD_CUE_PENALTY : 0);
+    (hasWordCue ? WORD_CUE_PENALTY : 0);
   return {
     fact,
     score: fact.score - penalty,
-    isReserve: claim?.isPredictable ?? revealsModifier(fact),
+    isReserve: claim?.isPredictable ?? hasWordCue,
     question: {
       ...fact.span,
       type: 'tf',

@@ -1,12 +1,13 @@
 import { removeCrossReferences } from '@/features/generation/facts/clean-text';
 import type { Fact, FactMatch, Frame } from '@/features/generation/facts/fact';
+import { isIndefiniteArticle } from '@/features/generation/language/articles';
 import {
+  applyTitleCase,
   capitalizeText,
   isAcronym,
   isCapitalized,
   isTitleCase,
   quoteText,
-  applyTitleCase,
 } from '@/features/generation/language/text';
 import { isProperName, type Term } from '@/features/generation/terms/term';
 import { FORMULA_PLACEHOLDER } from '@/features/notes/strip-markup';
@@ -32,7 +33,7 @@ export function fillFrame(
 
 /** "a" and "an" become "a(n)", which says nothing about the answer's first letter. */
 export function neutralizeArticle(article: string): string {
-  return article === 'a' || article === 'an' ? 'a(n)' : article;
+  return isIndefiniteArticle(article) ? 'a(n)' : article;
 }
 
 /** Returns the fact's direct question, or else its cloze with `article` before the gap. */

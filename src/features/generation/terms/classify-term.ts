@@ -1,3 +1,4 @@
+import { isIndefiniteArticle } from '@/features/generation/language/articles';
 import { listNounClasses } from '@/features/generation/language/lexicon';
 import {
   isAcronym,
@@ -127,7 +128,7 @@ function classifyListedTerm(
 function isName(text: string, usage: TermUsage, vocabulary: Vocabulary): boolean {
   const { article, genus = '', isLabel } = usage;
   const words = text.split(' ');
-  if (isAcronym(text) || isOffice(words) || article === 'a' || article === 'an') return false;
+  if (isAcronym(text) || isOffice(words) || isIndefiniteArticle(article)) return false;
   // "Fjords are bays" defines a kind of place and names none.
   const isBarePlural = !article && isPluralNoun(text) && !isAlwaysCapitalized(vocabulary, text);
   const namesPlace = PLACE_NOUNS.has(genus) && (genus === 'capital' || !isBarePlural);

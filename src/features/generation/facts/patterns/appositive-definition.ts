@@ -18,6 +18,7 @@ import {
   isComma,
   isOneOf,
   joinWords,
+  takeWordsThrough,
   type Word,
 } from '@/features/generation/language/word';
 import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
@@ -57,8 +58,7 @@ function askInSentence(
   apposition: Apposition,
   words: readonly Word[],
 ): FactMatch {
-  const end = words.findLastIndex((word) => word === apposition.words.at(-1)) + 1;
-  const statement = words.slice(0, end);
+  const statement = takeWordsThrough(words, apposition.words);
   const isAdjective = isOneOf(words[range.start - 1], COPULAS) && !term.article && !term.isPlural;
   return {
     term: isAdjective ? { ...term, kind: 'modifier' } : term,

@@ -9,7 +9,7 @@ import { getIndefiniteArticle, isIndefiniteArticle } from '@/features/generation
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import { hasRelativeClause } from '@/features/generation/language/phrase-form';
-import { joinWords, type Word } from '@/features/generation/language/word';
+import { joinWords, takeWordsThrough, type Word } from '@/features/generation/language/word';
 import { createWordSet } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
 import type { Term } from '@/features/generation/terms/term';
@@ -54,8 +54,7 @@ function askForTerm(term: Term, clause: Clause, definition: Word[]): FactMatch |
   // Many things are "a method of storing food".
   if (isBrief && BROAD_GENUS_NOUNS.has(genus)) return null;
 
-  const end = clause.words.findLastIndex((word) => word === definition.at(-1)) + 1;
-  const words = clause.words.slice(0, end);
+  const words = takeWordsThrough(clause.words, definition);
   const isRole =
     (ROLE_NOUNS.has(genus) && !isRestricted) ||
     isBackReference(term) ||

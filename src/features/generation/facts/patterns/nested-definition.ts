@@ -3,6 +3,7 @@ import { describeByRemark, describeTerm } from '@/features/generation/facts/desc
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { readParentTerm } from '@/features/generation/facts/label-term';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
+import { hasLeadingArticle } from '@/features/generation/language/articles';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
   hasRelativeClause,
@@ -26,7 +27,6 @@ const DEFINITION_OPENING = /^(?:it|this|that) (?:means|refers to|is (?:the|an?))
 const PRONOUN_SUBJECT = /^it (?!is|was|has|does)(?=\w+s )/i;
 const SIMPLE_EQUATION = /^[^=]{1,20} = [^=]{1,20}$/;
 const INDEFINITE_OPENING = /^an? /i;
-const ARTICLE_OPENING = /^(?:the|an?) /i;
 const RESTRICTIVE_LINK = /^(?:that|which)$/;
 
 /** A heading or bullet that names a term, with a line below it that leaves the term unsaid. */
@@ -110,7 +110,7 @@ function opensLikeDefinition(words: readonly Word[]): boolean {
 
 /** Under "Tools", "a hammer" is followed by "a saw" and defines nothing. */
 function startsEnumeration({ parent, next }: OutlineNode): boolean {
-  return next?.parent === parent && ARTICLE_OPENING.test(next.text);
+  return next?.parent === parent && hasLeadingArticle(next.text);
 }
 
 function isFirstLine({ parent, previous }: OutlineNode): boolean {

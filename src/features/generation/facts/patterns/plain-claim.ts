@@ -6,14 +6,20 @@ import { getContextPenalty, isHedgedOrNegated } from '@/features/generation/fact
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
 import { findVerbLemma } from '@/features/generation/language/lexicon';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
-import { capitalizeText, isAcronym } from '@/features/generation/language/text';
+import { isAcronym } from '@/features/generation/language/text';
 import {
   isPassiveParticiple,
   isPastTense,
   isPastVerb,
   isThirdPersonSingular,
 } from '@/features/generation/language/verb-forms';
-import { hasTag, isOneOf, joinWords, type Word } from '@/features/generation/language/word';
+import {
+  formatSentence,
+  hasTag,
+  isOneOf,
+  joinWords,
+  type Word,
+} from '@/features/generation/language/word';
 import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
 import type { Term } from '@/features/generation/terms/term';
@@ -73,7 +79,7 @@ function negateClaim(
   }
 
   const statement = [...words.slice(0, verbIndex), { ...verb, text: negatedVerb }, ...predicate];
-  return { text: `${capitalizeText(joinWords(statement))}.`, change: 'The “not” was added.' };
+  return { text: formatSentence(statement), change: 'The “not” was added.' };
 }
 
 function negateVerb(verb: Word, nextWord: Word | undefined, subject: Term): string | undefined {
