@@ -1,8 +1,24 @@
-import { fillField, pressButton, pressControl } from '@test/render-app';
+import { createTestServices } from '@test/create-test-services';
+import { fillField, pressButton, pressControl, renderApp } from '@test/render-app';
+import { setTier } from '@test/set-tier';
 import { difference } from 'es-toolkit';
 
 import { QUESTION_TYPE_LABELS, QUESTION_TYPES } from '@/features/questions/question-format';
+import type { Tier } from '@/types/billing';
 import type { QuestionType } from '@/types/question';
+import type { Services } from '@/types/services';
+
+/** Renders the app with an empty library and goes from Home to Import. */
+export async function openImport({
+  tier = 'free',
+  ...overrides
+}: Partial<Services> & { tier?: Tier } = {}) {
+  const services = createTestServices(overrides);
+  await setTier(services, tier);
+  renderApp(services);
+  await pressButton('Quick quiz');
+  return services;
+}
 
 /** Goes from Import to Extraction Review. */
 export async function pasteNotes(notes: string) {
