@@ -10,7 +10,9 @@ const NON_PROSE_PATTERNS = [
   /^[ \t]*>[> ]*(?:\[!\w+\][+-]?)?/gm, // quote and callout markers
   /^ *\[[^\]\n]{1,40}\]:.*(?:\n *\S.*){0,10}/gm, // link targets and footnotes
   /^ *(?:!!!|:::|\{%).*/gm, // directives
-  /(?<=[*_])\\(?= ?$)/gm, // a hard line break after an emphasised term
+  /#(?<=^#|[.?] #)[a-z][\w/-]+(?: +#[\w/-]+){0,20}(?= *$)/gm, // tags
+  /^(?:\?\??|Question:|Answer:)(?= *$)/gm, // what divides the sides of a flashcard
+  /\\(?<=[*_]\\)(?= ?$)/gm, // a hard line break after an emphasised term
   /^[ \t]*(?:[-*+•]|\d+\.) +\[[^\]]{1,200}\]\(#[^)\s]*\) *$/gm, // entries of a contents list
 ];
 

@@ -89,4 +89,21 @@ describe('parseBlocks', () => {
 
     expect(listSentences(text)).toEqual([text.replace('\n', ' ')]);
   });
+
+  it.each([
+    ['It sank on Oct. 9 at dawn.', 1],
+    ['It sank in Oct. Nobody drowned.', 2],
+  ])('splits %j into %i', (text, sentenceCount) => {
+    expect(listSentences(text)).toHaveLength(sentenceCount);
+  });
+
+  it.each([
+    ['a closing tag', 'Reef early. #sailing #safety'],
+    ['an emoji short code', ':warning: Reef early.'],
+    ['a closing address', 'Reef early. https://example.com/reefing'],
+    ['a footnote mark', 'Reef early.†'],
+    ['half of a highlight', '**==Reef early.**'],
+  ])('leaves out %s', (_, text) => {
+    expect(listSentences(text)).toEqual(['Reef early.']);
+  });
 });

@@ -1,8 +1,9 @@
 import { hasFinalPunctuation, joinWrappedLines } from '@/features/notes/join-wrapped-lines';
 import { maskNonProse } from '@/features/notes/mask-non-prose';
-import type { Block, Sentence } from '@/features/notes/note-structure';
+import type { Block } from '@/features/notes/note-structure';
 import { readLines, type Line } from '@/features/notes/read-lines';
 import { readAsSentence, splitSentences } from '@/features/notes/split-sentences';
+import { readCells } from '@/features/notes/table-rows';
 
 const UNDERLINE = /^(?:=+|-+)$/;
 const BOLD_LINE = /^\*\*[^*]+\*\*$/;
@@ -57,9 +58,18 @@ function createBlock(line: Line, nextLine: Line | undefined): Block | null {
     case 'heading':
       return createHeading(line, level);
     case 'tableRow':
-      return { kind: rule.includes('|') ? 'tableHeader' : kind, level, sentences: readCells(line) };
+      return {
+        kind: rule.includes('|') ? 'tableHeader' : kind,
+        level,
+        sentences: readCells(content, start),
+      };
     case 'listItem':
-      return { kind, level, sentences: splitSentences(content, start) };
+      return {
+        kind,
+        level,
+        isNumbered: /\d/.test(line.marker),
+        sentences: splitSentences(content, start),
+      };
     case 'text':
       if (isUnderlinedHeading(content, rule)) return createHeading(line, rule[0] === '=' ? 1 : 2);
       return { kind: 'paragraph', level, sentences: splitSentences(content, start) };
@@ -74,15 +84,4 @@ function isUnderlinedHeading(content: string, rule: string): boolean {
 function createHeading({ content, start }: Line, level: number): Block {
   const title = content.replace(/ (?:#{1,6}|\{#[\w-]+\})$/, '');
   return { kind: 'heading', level, sentences: [readAsSentence(title, start)] };
-}
-
-function readCells({ content, start }: Line): Sentence[] {
-  const separator = content.includes('|') ? '|' : '\t';
-  let cellStart = start;
-  const cells = content.split(separator).map((source) => {
-    const cell = readAsSentence(source, cellStart);
-    cellStart += source.length + separator.length;
-    return cell;
-  });
-  return cells.slice(content.startsWith('|') ? 1 : 0, content.endsWith('|') ? -1 : undefined);
 }

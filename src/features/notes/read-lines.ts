@@ -1,3 +1,5 @@
+import { isCommaSeparated, isTableRow } from '@/features/notes/table-rows';
+
 type LineKind = 'blank' | 'rule' | 'heading' | 'listItem' | 'tableRow' | 'text';
 
 export type Line = {
@@ -26,16 +28,26 @@ const NUMBERED_BULLET = /^(?:\(?(?:\d{1,3}|[a-z]|[ivx]{2,4})\)|(?:\d{1,3}|[a-i]|
 const AMBIGUOUS_NUMERAL = /^[vx]\.\s+/;
 const PRECEDING_NUMERAL = /^[ \t]*i[vx]\. /m;
 
-const BULLETS = [SYMBOL_BULLET, TYPED_BULLET, MISREAD_BULLET, NUMBERED_BULLET];
+export const UNSPACED_NUMBER = /^\d{1,2}\.(?=[A-Z][A-Za-z]{2})/;
+const STEP_NUMBER = /^Step \d{1,2}[:.)] +/;
+const BULLETS = [
+  SYMBOL_BULLET,
+  TYPED_BULLET,
+  MISREAD_BULLET,
+  NUMBERED_BULLET,
+  UNSPACED_NUMBER,
+  STEP_NUMBER,
+];
 
 /** Classifies each line of `text` by its marker alone. */
 export function readLines(text: string): Line[] {
   const bullets = PRECEDING_NUMERAL.test(text) ? [...BULLETS, AMBIGUOUS_NUMERAL] : BULLETS;
+  const isCsv = isCommaSeparated(text);
   let lineStart = 0;
   return text.split('\n').map((rawLine) => {
     const line = readLine(rawLine.trimEnd(), lineStart, bullets);
     lineStart += rawLine.length + 1;
-    return line;
+    return isCsv && line.kind === 'text' ? { ...line, kind: 'tableRow' } : line;
   });
 }
 
@@ -61,9 +73,4 @@ function readLine(rawLine: string, lineStart: number, bullets: readonly RegExp[]
   if (bullet) return createLine('listItem', bulletLength + (heading?.[0].length ?? 0));
   if (heading) return createLine('heading', heading[0].length, heading[1]?.length);
   return createLine(isTableRow(body) ? 'tableRow' : 'text');
-}
-
-/** Spreadsheets and flashcard apps copy their cells with tabs between them. */
-function isTableRow(body: string): boolean {
-  return body.startsWith('|') || body.includes(' | ') || /[^\s:.]\t/.test(body);
 }

@@ -8,7 +8,8 @@ import {
 
 const SENTENCE_END = /[.!?]["”’')\u2060]{0,12}(?=\s)|[。！？]|(?<=[a-z]{3})\.(?=[A-Z][a-z]+ )/g;
 const ABBREVIATION =
-  /\b(?:e\.g|i\.e|eg|ie|vs?|cf|ca|al|approx|fig|dr|mrs?|ms|prof|st|mt|jr|ggf|bzw)\.$/i;
+  /\b(?:e\.g|i\.e|eg|ie|vs?|cf|ca|al|approx|fig|dr|mrs?|ms|prof|st|mt|jr|excl|incl|esp|ggf|bzw)\.$/i;
+const SHORT_MONTH = /\b(?:Jan|Feb|Mar|Apr|Aug|Sept?|Oct|Nov|Dec)\.$/;
 const INITIALS = /(?:^|[\s(])(?:\p{L}\.){2,}$/u;
 const SINGLE_INITIAL = /(?:^|\p{Lu}[\p{Ll}.]+ |by )\p{Lu}\.$/u;
 /** As in "E. coli". */
@@ -48,6 +49,9 @@ function isSentenceEnd(text: string, { start, end }: TextRange): boolean {
   const ending = text.slice(Math.max(start, end - ABBREVIATION_WINDOW_LENGTH), end);
   const tail = ending.replace(/\s+/g, ' ').trimStart();
   if (ABBREVIATION.test(tail) || INITIALS.test(tail)) return false;
+  // A month ends no sentence that it opens, and none before its day or year.
+  const isBeforeNumber = /^\s+\d/.test(text.slice(end, end + 2));
+  if (SHORT_MONTH.test(tail) && (isBeforeNumber || !tail.includes(' '))) return false;
   if (SINGLE_INITIAL.test(tail) && !LETTER_LABEL.test(tail)) return false;
 
   const continuesInLowercase = /^\s+[a-z(]/.test(text.slice(end, end + 8));

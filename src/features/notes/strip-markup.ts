@@ -29,7 +29,7 @@ const inlineParser = parser.configure([
 ]);
 
 /** All markup has one, and most paragraphs have none. */
-const NON_PROSE_CHARACTER = /[^A-Za-z\d \n,.;:()'’“”%/–—-]/;
+const NON_PROSE_CHARACTER = /[^A-Za-z\d \n,.;:()'’“”%/–—-]|:\S/;
 const MARKDOWN_CHARACTER = /[*_`[<\\~]/;
 /** The parser's time grows quadratically with the number of unclosed marks. */
 const MAX_PARSED_LENGTH = 5000;
@@ -52,10 +52,15 @@ const REWRITES: [RegExp, (content: string) => string][] = [
   [/\[\[(?:[^\]|\n]{1,200}\|)?([^\]\n]{1,200})\]\]/g, (label) => label],
   [/\{\{(?:c\d+::|(?=\w))([^}:]{1,200})(?:::[^}]{0,200})?\}\}/g, (gap) => `[${gap}]`],
   [/==(?<!\w==)(?=\S)([^=]{1,200})==/g, (highlight) => `**${highlight}**`],
+  [/((?<=^|\*)==(?=[A-Z])|(?<=[a-z])==(?=\*|$))/g, () => ''], // half of a highlight
+  [/(:(?<!\S:)[a-z][a-z_]{2,30}:)(?!\w)/g, () => ''], // an emoji's short code
+  [/( ?[†‡]|【\d[^】]{0,80}】)/g, () => ''], // footnote marks
+  [/( https?:\/\/\S{1,300})$/g, () => ''],
   [/(<\/?(?:b|strong|mark)>)/g, () => '**'],
-  [/(?<=[\w)])(<br ?\/?>)(?= ?(?:<br|[-•] ))/g, () => '. '], // the next point in a table cell
+  [/(?<=[\w)'’])( ?<br ?\/?>)(?= ?(?:<br|[-•] |[A-Z][a-z]))/g, () => '. '], // the next point in a table cell
   [/(<br ?\/?>)/g, () => ' '],
   [/(\.)(?<=\w\w\.)(?=\S{0,9}["?®])[^\sa-km-z*]{2,14}[\])!](?= [A-Z]|$)/g, (stop) => stop], // misread citation marks
+  [/(\.)\[\d{1,3}(?= [A-Z])/g, (stop) => stop], // a citation mark whose bracket was read as a digit
   [/\$(?=\S)([^$]{1,300})(?<=\S)\$(?!\d)/g, renderFormula],
   [/\\\((.{1,300}?)\\\)/g, renderFormula],
   [/&(#?\w{2,8});/g, (name) => ENTITIES.get(name) ?? ' '],

@@ -1,0 +1,31 @@
+import { parseBlocks } from '@/features/notes/parse-blocks';
+import { isCommaSeparated } from '@/features/notes/table-rows';
+
+const CSV = `front,back
+Halyard,A rope that raises a sail
+"Which sail, if any, is set first?",The main
+Tack,"A turn called ""going about"""`;
+
+describe('table rows', () => {
+  it('reads the cells of a comma-separated export', () => {
+    const rows = parseBlocks(CSV).map(({ sentences }) => sentences.map(({ text }) => text));
+
+    expect(rows.slice(2)).toEqual([
+      ['Which sail, if any, is set first?', 'The main'],
+      ['Tack', 'A turn called "going about"'],
+    ]);
+  });
+
+  it('locates a quoted cell in the page', () => {
+    const [cell] = parseBlocks(CSV)[2]!.sentences;
+
+    expect(CSV.slice(cell!.spanStart, cell!.spanEnd)).toBe(cell!.text);
+  });
+
+  it.each([
+    ['prose', 'Ropes stretch, fray and rot.\n'],
+    ['thousands', 'The ship carried 1,200 tonnes.\n'],
+  ])('does not take the commas of %s for separators', (_, line) => {
+    expect(isCommaSeparated(line.repeat(5))).toBe(false);
+  });
+});
