@@ -1,35 +1,47 @@
+import {
+  isInHomogeneousList,
+  listEntryWithNeighbors,
+} from '@/features/generation/facts/entry-list';
 import type { Fact } from '@/features/generation/facts/fact';
 import { isBodyNode, type OutlineNode } from '@/features/generation/outline/build-outline';
 import { splitLabel } from '@/features/generation/outline/labels';
 import { isUnmistakableTerm } from '@/features/generation/terms/technical-terms';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
+import { isTableBlock } from '@/features/notes/note-structure';
 
 const MIN_LIST_ENTRY_COUNT = 3;
-/** The peers that are looked at on each side of an entry. */
-const NEIGHBOR_COUNT = 3;
+const PENALTIES = { loneLabel: 6.5, sectionTitle: 4, mixedList: 3.5 };
 
-/** "Bad luck: storms hit twice" labels a thought. A term recurs, or stands beside other entries. */
-export function hasAdHocLabel({ entry, isRemark, term }: Fact, vocabulary: Vocabulary): boolean {
-  if (!entry || !isBodyNode(entry) || term.kind !== 'concept' || !isRemark) return false;
-  if (!vocabulary.language.isEnglish || isUnmistakableTerm(term)) return false;
+/** "Bad luck: storms hit twice" labels a thought. A term recurs, or stands among others of its kind. */
+export function getAdHocLabelPenalty(
+  { entry, isRemark, isAboutTerm, term }: Fact,
+  vocabulary: Vocabulary,
+): number {
+  if (!entry || !isRemark || isTableBlock(entry) || !vocabulary.language.isEnglish) return 0;
+  const isTermByItsForm = term.kind === 'concept' ? isUnmistakableTerm(term) : term.kind === 'name';
+  // Only a thing can be the understood subject of "Keeps the boat upright".
+  const isSubject = isAboutTerm && (entry.kind === 'heading' || isAmongEntries(entry));
+  if (isTermByItsForm || isSubject) return 0;
 
-  const neighbors = [...listNeighbors(entry, 'previous'), entry, ...listNeighbors(entry, 'next')];
-  const entryCount = neighbors.filter(isEntry).length;
-  const isPairOfEntries = entryCount === 2 && neighbors.length === 2;
-  const isInList = entryCount >= MIN_LIST_ENTRY_COUNT || isPairOfEntries;
-  return !isInList && listMentions(vocabulary, term.key).length === 1;
+  const isMentionedOnce = listMentions(vocabulary, term.key).length === 1;
+  if (isBodyNode(entry) && term.kind === 'concept' && isMentionedOnce && !isAmongEntries(entry)) {
+    return PENALTIES.loneLabel;
+  }
+  if (isInHomogeneousList(entry) || isInUntitledList(entry)) return 0;
+  return entry.kind === 'heading' ? PENALTIES.sectionTitle : PENALTIES.mixedList;
 }
 
-function listNeighbors(entry: OutlineNode, direction: 'previous' | 'next'): OutlineNode[] {
-  const outermostSibling = entry.parent?.children.at(direction === 'next' ? -1 : 0);
-  const neighbors: OutlineNode[] = [];
-  let node: OutlineNode | null = entry;
-  while (node && node !== outermostSibling && node.kind !== 'heading') {
-    node = node[direction];
-    if (node?.parent === entry.parent) neighbors.push(node);
-    if (neighbors.length === NEIGHBOR_COUNT) break;
-  }
-  return neighbors;
+function isAmongEntries(entry: OutlineNode): boolean {
+  const neighbors = listEntryWithNeighbors(entry);
+  const entryCount = neighbors.filter(isEntry).length;
+  return entryCount >= MIN_LIST_ENTRY_COUNT || (entryCount === 2 && neighbors.length === 2);
+}
+
+/** Notes that are nothing but entries are a list of terms. */
+function isInUntitledList(entry: OutlineNode): boolean {
+  return (
+    isBodyNode(entry) && !entry.parent?.previous && listEntryWithNeighbors(entry).every(isEntry)
+  );
 }
 
 function isEntry({ label, text, children }: OutlineNode): boolean {

@@ -1,7 +1,14 @@
 import type { NoteSentence } from '@/features/generation/analyze-notes';
-import { countWords } from '@/features/generation/language/text';
+import { removeLeadingArticle } from '@/features/generation/language/articles';
+import {
+  capitalizeText,
+  countWords,
+  isTitleCase,
+  trimFinalPunctuation,
+} from '@/features/generation/language/text';
 import { isBodyNode, type OutlineNode } from '@/features/generation/outline/build-outline';
 import type { Sentence } from '@/features/notes/note-structure';
+import { CLOZE_GAP } from '@/features/questions/question-format';
 
 export type Card = {
   front: string;
@@ -11,13 +18,19 @@ export type Card = {
   frontSentence: Sentence;
 };
 
-const FRONT_MARKER = /^(?:Q\d*|Question ?\d*|T|Term|Front) ?[:.)-] ?/i;
+const FRONT_MARKER = /^(?:Q\d*|Question ?\d*|T|Term|Concept|Front) ?[:.)-] ?/i;
 const BACK_MARKER = /^(?:A\d*|Ans|Answer ?\d*|D|Definition|Back) ?[:.)-] ?|^[-–—=] /i;
 const LIST_NUMBER = /^(?:\w+: )?1\.$/;
-const TERM_MARKER = /^(?:T|Term)\b/i;
-const QUESTION = /\?$|^define /i;
+const TERM_MARKER = /^(?:T|Term|Concept)\b/i;
+const QUESTION = /\?$|^define |^(?:what|when|where|who) (?:is|are|was|were|did) [^.:]+$|___/i;
 const ASKS_FOR_DEFINITION =
-  /^(?:who (?:is|was|were)|what(?: is| are| was| were|['’]s| does(?=.* mean\?))|define:?) (?:the definition of |meant by )?(?:an? |the )?(.+?)(?: mean)?[?.]?$/i;
+  /^(?:who (?:is|was|were)|what(?: is| are| was| were|['’]s| does(?=.* mean\?))|define:?) (?:the definition of |meant by )?(.+?)(?: mean)?[?.]?$/i;
+const OWN_GAP = /_{3,}|-{4,}|\.{4,}/;
+const UNFINISHED_ENDING =
+  / (?:about|an?|are|as|by|called|from|in|into|is|of|termed|the|to|was|were)$/;
+const INTERROGATIVE_OPENING = /(?:^|, )(?:what|which|who|when|where|why|how)\b/i;
+const IMPERATIVE_OPENING = /^(?:Give|List|Name|State) (?!of )/;
+const RELATION = /^(?:the|some|\w+s) (?:.* )?of | of (?:the|an?) | (?:for|between|in) /;
 
 /** Reads the card whose back is this sentence. */
 export function readCard({ node, index, text }: NoteSentence): Card | null {
@@ -43,9 +56,11 @@ export function readCard({ node, index, text }: NoteSentence): Card | null {
   };
 }
 
-/** "What is a halyard?" gives "halyard". */
+/** "What is a halyard?" gives "halyard", but "What is the use of a halyard?" nothing. */
 export function findTermToDefine(front: string): string | undefined {
-  return ASKS_FOR_DEFINITION.exec(front)?.[1];
+  const phrase = ASKS_FOR_DEFINITION.exec(front)?.[1];
+  const isRelation = phrase && RELATION.test(phrase) && !isTitleCase(phrase);
+  return phrase && !isRelation ? removeLeadingArticle(phrase) : undefined;
 }
 
 /** A lone question in prose is rhetorical. In a list, another comes right before or after. */
@@ -55,6 +70,7 @@ function isInQuestionList(answerNode: OutlineNode, answerIndex: number): boolean
     answerIndex === 0 &&
     (answerNode.parent?.children.length ?? 0) > 1 &&
     !answerNode.next?.text.includes('?');
+  if (answerNode.kind === 'tableRow') return answerIndex === 1 && answerNode.sentences.length === 2;
   if (!isBodyNode(answerNode) || isFirstOfSeveral) return false;
 
   const previousQuestionNode =
@@ -73,4 +89,13 @@ function isQuestion(sentence: Sentence | undefined): boolean {
 
 function isVocabularyWord(front: string): boolean {
   return countWords(front) <= 2 && !front.endsWith('?') && !ASKS_FOR_DEFINITION.test(front);
+}
+
+/** Words the front as a question or, where it is a sentence to complete, as a cloze. */
+export function formatFront(front: string): string {
+  const text = capitalizeText(trimFinalPunctuation(front).replace(/\?$/, ''));
+  if (OWN_GAP.test(text)) return `${text.replace(OWN_GAP, CLOZE_GAP)}.`;
+  if (IMPERATIVE_OPENING.test(text)) return `${text}.`;
+  const isUnfinished = UNFINISHED_ENDING.test(text) && !INTERROGATIVE_OPENING.test(text);
+  return isUnfinished ? `${text} ${CLOZE_GAP}.` : `${text}?`;
 }

@@ -4,7 +4,7 @@ import { FORMULA_PLACEHOLDER } from '@/features/notes/strip-markup';
 
 const NOISE_PATTERNS = [
   /[{}<>|\\^*#@~[\]_]|==|\w\(\)|https?:|www\.|\.\.\.|…/, // code or markup
-  /[\u0300-\u036F\u2190-\u22FF\uE000-\uF8FF\uFFFD©±]|\uD835/, // mathematics or misread symbols
+  /[\u0300-\u036F\u2190-\u22FF\uE000-\uF8FF\uFFFD©±†‡]|\uD835/, // mathematics or misread symbols
   /= -?\d[\d.]|\)\/\(|×(?! ?\w)/, // a calculation
   /[a-z]- (?!and|or|to)[a-z]|[a-z]{2}\d\.\d|[a-z]{4}\.,/, // a broken word
 ];
@@ -21,6 +21,8 @@ const CONSEQUENCE = /(?: ?(?:→|⇒|[-=]+>)|, i\.e\.).*/;
 const FURTHER_POINTS = /(?<=.{12}[\w)]{3})(?:\. +[-•A-Z]| [-•] [A-Z]).*/;
 const ELABORATION =
   /[;:] | [-–] | ?—|, (?:which|including|also|either|such as|so|(?<! not .*)but|where|while|because|usually|e\.g|\w+ed (?:in|by))\b| \([^()]*\)(?=$|[,.;])/;
+/** The cut fell inside an aside, before the verb that follows it. */
+const UNFINISHED_CLAUSE = / that, [^,]*$| it is not [^,]*, but [^,]*$/;
 const MAX_UNTRIMMED_WORD_COUNT = 16;
 const MIN_TRIMMED_LENGTH = 50;
 
@@ -53,7 +55,12 @@ export function shortenDescription(text: string): string {
   const elaborationIndex = description.slice(MIN_TRIMMED_LENGTH).search(ELABORATION);
   const isTooLong = countWords(description) > MAX_UNTRIMMED_WORD_COUNT && elaborationIndex >= 0;
   const end = isTooLong ? MIN_TRIMMED_LENGTH + elaborationIndex : description.length;
-  return trimFinalPunctuation(description.slice(0, end)).trim();
+  const shortText = trimFinalPunctuation(description.slice(0, end)).trim();
+  return UNFINISHED_CLAUSE.test(shortText) ? trimFinalPunctuation(description) : shortText;
+}
+
+export function hasSeveralPoints(text: string): boolean {
+  return FURTHER_POINTS.test(text);
 }
 
 function countMatches(text: string, pattern: RegExp): number {

@@ -36,6 +36,7 @@ const DEFINING_VERBS = [
   'means',
 ];
 const CLAUSE_OPENERS = createWordSet('how what when where');
+const GENUS_DETERMINERS = createWordSet('any our');
 const PRONOUN_GENUS = /^(?:one|those) (?:that|which|who|in which|where)/;
 /** "A gland" says what kind of thing it is; only "a gland that makes tears" says which. */
 const MIN_INDEFINITE_LENGTH = 6;
@@ -88,13 +89,13 @@ function startsSecondPredicate(words: readonly Word[], index: number): boolean {
   if (conjunction?.tag !== 'CCONJ' || !isOneOf(words[conjunctionIndex + 1], FINITE_AUXILIARIES)) {
     return false;
   }
-  return conjunction.text !== 'but' || !hasRelativeClause(words.slice(0, index));
+  return conjunction.text === 'and' || !hasRelativeClause(words.slice(0, index));
 }
 
 /** Passes over "any", and over the first adjective of "long, narrow inlets". */
 function findGenusStart([firstWord, secondWord]: readonly Word[]): number {
   if (isComma(secondWord)) return 2;
-  return firstWord?.text === 'any' ? 1 : 0;
+  return isOneOf(firstWord, GENUS_DETERMINERS) ? 1 : 0;
 }
 
 /** Reads "the lifting, cleaning, and painting" before "of a hull". */

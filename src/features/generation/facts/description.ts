@@ -1,8 +1,10 @@
 import { shortenDescription } from '@/features/generation/facts/clean-text';
+import { askForDefinition } from '@/features/generation/facts/converse';
 import type { FactMatch } from '@/features/generation/facts/fact';
 import { findGenus } from '@/features/generation/facts/genus';
 import { createRemark, type ParsedDescription } from '@/features/generation/facts/remark';
 import { DISQUALIFYING_PENALTY } from '@/features/generation/facts/self-contained';
+import { describesIndividual } from '@/features/generation/facts/subject-kind';
 import { removeLeadingArticle } from '@/features/generation/language/articles';
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
@@ -20,9 +22,10 @@ import {
   quoteText,
   trimFinalPunctuation,
 } from '@/features/generation/language/text';
-import { joinWords, type Word } from '@/features/generation/language/word';
+import { findWordIndex, isOneOf, joinWords, type Word } from '@/features/generation/language/word';
+import { createWordSet } from '@/features/generation/language/word-lists';
 import { applyMidSentenceCase } from '@/features/generation/terms/create-term';
-import type { Term } from '@/features/generation/terms/term';
+import { convertToPerson, type Term } from '@/features/generation/terms/term';
 import { applyGenus } from '@/features/generation/terms/term-classes';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
@@ -38,6 +41,7 @@ const PAGE_REFERENCES = [
   /^(?:z\. ?B|p\. ?e[jx])\./i, // "e.g." in German, Spanish and French
   /^\(|(?:above|below|\?)$/,
   /^(?:who|what|how) (?:is|are|do|does) | vs?\.? /i, // a question or a contrast to think about
+  /\b(?:table|slide|question) \d| &$|\beither\b(?!.* or )/i,
   /\d(?:[^,]*,\D*\d){3}/, // the figures of an example
   /: .*: .*: /,
   / (?:that|which) (?:when|if) \w+ed [^,]*$/, // cut off before its verb
@@ -46,8 +50,17 @@ const PAGE_REFERENCES = [
 /** The first step of "wind drops -> sails sag -> boat stops" describes nothing alone. */
 const CAUSAL_CHAIN = /(?:→|->).*(?:→|->)/;
 const ARTICLE_OR_GERUND_OPENING = /^(?:the|an?|\w+ing) /;
-const ARTICLE_OPENING = /^(?:the|an?) \w/i;
+const ARTICLE_OPENING = /^(?:the|an?|any) \w/i;
+const CLAUSE_OPENERS = createWordSet('how when');
+/** The commas of "habits of rigging, trimming, and steering" separate no points. */
+const CLOSED_LIST = /^[^;:—,]+(?:, [\w-]+(?: [\w-]+)?){1,3},? (?:and|or) [^;:—,]+$/;
 const CORRELATIVE_OPENING = /^the (?:more|less|\w+er) the /i;
+const SCOPE_OPENING = /^(?:in|with) (?:reference|regard|respect) to [^,]+, (?=the |an? )/i;
+/** "A skipper who ignores a mayday is not excused". */
+const SENTENCE_WITH_RELATIVE =
+  /^\w+ \w+ who (?:(?!and |but |or |that |wh)\w+ ){2,}(?:is|are|must|may|can) /;
+/** A meaning that is a statement would stand out among noun phrases. */
+const STATEMENT_OPENING = /^(?:(?!that |wh|how )[\w-]+ ){1,4}(?:is|are|has|have|must|can) /;
 const CLOSING_COLON = /[:：]$/;
 
 /** Phrases a description as a definition where its grammar allows, and otherwise as a remark. */
@@ -60,7 +73,7 @@ export function describeTerm(description: Description, vocabulary: Vocabulary): 
   return {
     term: applyGenus(term, findGenus(words)),
     clue,
-    ...askForMeaning(clue),
+    ...askForMeaning(term, clue),
     specificity: 'defining',
     score,
   };
@@ -72,13 +85,17 @@ export function describeByRemark(description: Description, vocabulary: Vocabular
 }
 
 /** Another term may happen to be what the definition says, but it does not mean it. */
-export function askForMeaning(definition: string): Pick<FactMatch, 'question' | 'frame'> {
+export function askForMeaning(
+  term: Term,
+  definition: string,
+): Pick<FactMatch, 'question' | 'frame' | 'converse'> {
   const meaning = trimFinalPunctuation(definition);
   // Without its article, a phrase reads well only as a quotation.
   const object = ARTICLE_OR_GERUND_OPENING.test(meaning) ? meaning : quoteText(meaning);
   return {
     question: `Which term means ${quoteText(meaning)}?`,
     frame: { before: '“', after: `” means ${object}.`, takesArticle: false },
+    converse: STATEMENT_OPENING.test(meaning) ? undefined : askForDefinition(term, meaning),
   };
 }
 
@@ -86,14 +103,15 @@ function parseDescription(
   { term, text, score }: Description,
   { language }: Vocabulary,
 ): ParsedDescription {
-  const clue = shortenDescription(removeRestatedSubject(text, term));
+  const clue = shortenDescription(removeRestatedSubject(text, term).replace(SCOPE_OPENING, ''));
   const isCutChain = CAUSAL_CHAIN.test(text) && !CAUSAL_CHAIN.test(clue);
   const dependsOnPage =
     isCutChain || CLOSING_COLON.test(text) || PAGE_REFERENCES.some((pattern) => pattern.test(clue));
+  const words = language.isEnglish ? simplifyWords(tagWords(clue)) : [];
   return {
-    term,
+    term: describesIndividual(words, term) ? convertToPerson(term) : term,
     text: clue,
-    words: language.isEnglish ? simplifyWords(tagWords(clue)) : [],
+    words,
     score: dependsOnPage ? score - DISQUALIFYING_PENALTY : score,
   };
 }
@@ -101,17 +119,27 @@ function parseDescription(
 function isDefinition(words: readonly Word[]): boolean {
   const text = joinWords(words);
   if (!ARTICLE_OPENING.test(text)) {
-    const isPhrase =
-      words[0]?.lowercase === 'how' || isQualifiedNounPhrase(words) || isGerundPhrase(words);
-    return isPhrase && !hasInnerPunctuation(text);
+    if (isOneOf(words[0], CLAUSE_OPENERS) || isGerundPhrase(words))
+      return !hasInnerPunctuation(text);
+    return isQualifiedNounPhrase(words) && (!hasInnerPunctuation(text) || CLOSED_LIST.test(text));
   }
 
   // "The newer version" continues the entry before it, and "the more the merrier" is a sentence.
   const isElliptical =
     words[0]?.lowercase === 'the' && readNounPhrase(words, 0)?.end === words.length;
   const isCorrelative = CORRELATIVE_OPENING.test(text);
-  const isEvent = isPastPredicate(words.slice(findMainVerbIndex(words) ?? words.length));
-  return !isElliptical && !isCorrelative && !isEvent && !hasPresentTenseVerb(words);
+  const phrase = words.slice(
+    0,
+    findWordIndex(words, 0, (word) => isOneOf(word, CLAUSE_OPENERS)),
+  );
+  const isEvent = isPastPredicate(phrase.slice(findMainVerbIndex(phrase) ?? phrase.length));
+  return (
+    !isElliptical &&
+    !isCorrelative &&
+    !isEvent &&
+    !SENTENCE_WITH_RELATIVE.test(text) &&
+    !hasPresentTenseVerb(phrase)
+  );
 }
 
 /** "Valve: A valve is a flap …" and "Valve: It is a flap …" both give "a flap …". */

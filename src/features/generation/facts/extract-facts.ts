@@ -5,10 +5,11 @@ import { isCleanText } from '@/features/generation/facts/clean-text';
 import type { Fact, FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import {
   FALLBACK_PATTERNS,
+  MENTION_PATTERNS,
   SENTENCE_PATTERNS,
   STRUCTURE_PATTERNS,
 } from '@/features/generation/facts/fact-patterns';
-import { matchPassingMention } from '@/features/generation/facts/patterns/passing-mention';
+import { isCutOff } from '@/features/generation/facts/self-contained';
 import { getSubjectWords } from '@/features/generation/language/clause';
 import type { Language } from '@/features/generation/language/detect-language';
 import {
@@ -25,6 +26,7 @@ import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 import type { QuestionSpan } from '@/types/question';
 
 const MAX_SENTENCE_LENGTH = 500;
+const STRUCTURE_MARK = /[:=–→>[]| -|- |^\d/;
 const HIGH_SCORE = 7.5;
 /** Longer notes have enough siblings for a definition, so they skip the extra search. */
 const MAX_FULLY_SEARCHED_SENTENCE_COUNT = 150;
@@ -36,7 +38,10 @@ export function extractFacts(
   sentenceCount: number,
 ): Fact[] {
   if (sentence.text === '' || sentence.text.length > MAX_SENTENCE_LENGTH) return [];
+  if (isUntaggedProse(sentence, vocabulary)) return [];
   if (isInCourseSection(sentence.node) || isDisputed(sentence.node, sentence.index)) return [];
+
+  if (isCutOff(sentence)) return [];
 
   const facts = applyPatterns(STRUCTURE_PATTERNS, sentence, vocabulary);
   // The wording of an entry's definition is not a fact of its own.
@@ -50,8 +55,18 @@ export function extractFacts(
   if (hasFewSiblings || !facts.some(isHighScoring)) {
     facts.push(...applyPatterns(FALLBACK_PATTERNS, sentence, vocabulary));
   }
-  if (hasFewSiblings) facts.push(...applyPatterns([matchPassingMention], sentence, vocabulary));
+  if (hasFewSiblings) facts.push(...applyPatterns(MENTION_PATTERNS, sentence, vocabulary));
   return facts;
+}
+
+/** Long notes leave most sentences untagged. Inside a paragraph, such a one is no entry or card either. */
+function isUntaggedProse(
+  { words, node, index, text }: NoteSentence,
+  { language }: Vocabulary,
+): boolean {
+  if (!language.isEnglish || words.length > 0 || node.kind !== 'paragraph' || index === 0)
+    return false;
+  return !STRUCTURE_MARK.test(text) && !node.sentences[index - 1]?.text.endsWith('?');
 }
 
 function isHighScoring({ score, termStems, clueStems }: Fact): boolean {

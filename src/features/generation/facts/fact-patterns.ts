@@ -4,12 +4,16 @@ import { matchAppositiveDefinition } from '@/features/generation/facts/patterns/
 import { matchAttributedDefinition } from '@/features/generation/facts/patterns/attributed-definition';
 import { matchBracketedDefinition } from '@/features/generation/facts/patterns/bracketed-definition';
 import { matchCauseAndEffect } from '@/features/generation/facts/patterns/cause-and-effect';
+import { matchClosedList } from '@/features/generation/facts/patterns/closed-list';
 import { matchClosingName } from '@/features/generation/facts/patterns/closing-name';
 import { matchClozeCard } from '@/features/generation/facts/patterns/cloze-card';
 import { matchCopularDefinition } from '@/features/generation/facts/patterns/copular-definition';
 import { matchCountedList } from '@/features/generation/facts/patterns/counted-list';
 import { matchDatedEvent } from '@/features/generation/facts/patterns/dated-event';
+import { matchDatedName } from '@/features/generation/facts/patterns/dated-name';
+import { matchDeniedClaim } from '@/features/generation/facts/patterns/denied-claim';
 import { matchEmphasizedTerm } from '@/features/generation/facts/patterns/emphasized-term';
+import { matchEventUnderYear } from '@/features/generation/facts/patterns/event-under-year';
 import { matchExplainedAdjective } from '@/features/generation/facts/patterns/explained-adjective';
 import { matchForeignYear } from '@/features/generation/facts/patterns/foreign-year';
 import { matchIdentifiedTerm } from '@/features/generation/facts/patterns/identified-term';
@@ -19,12 +23,15 @@ import { matchLinkedChange } from '@/features/generation/facts/patterns/linked-c
 import { matchNamedAfterwards } from '@/features/generation/facts/patterns/named-afterwards';
 import { matchNamedTerm } from '@/features/generation/facts/patterns/named-term';
 import { matchNestedDefinition } from '@/features/generation/facts/patterns/nested-definition';
+import { matchNextStage } from '@/features/generation/facts/patterns/next-stage';
 import { matchOpeningTerm } from '@/features/generation/facts/patterns/opening-term';
+import { matchPassingMention } from '@/features/generation/facts/patterns/passing-mention';
 import { matchPassiveAuthor } from '@/features/generation/facts/patterns/passive-author';
 import { matchPlainClaim } from '@/features/generation/facts/patterns/plain-claim';
 import { matchPredicateTerm } from '@/features/generation/facts/patterns/predicate-term';
 import { matchQuantityStatement } from '@/features/generation/facts/patterns/quantity-statement';
 import { matchQuestionAndAnswer } from '@/features/generation/facts/patterns/question-and-answer';
+import { matchRecommendedTool } from '@/features/generation/facts/patterns/recommended-tool';
 import { matchRecordField } from '@/features/generation/facts/patterns/record-field';
 import { matchRecurringSubject } from '@/features/generation/facts/patterns/recurring-subject';
 import { matchRelativeClause } from '@/features/generation/facts/patterns/relative-clause';
@@ -32,6 +39,7 @@ import { matchReversibleClaim } from '@/features/generation/facts/patterns/rever
 import { matchSecondName } from '@/features/generation/facts/patterns/second-name';
 import { matchSubjectStatement } from '@/features/generation/facts/patterns/subject-statement';
 import { matchTableCell } from '@/features/generation/facts/patterns/table-cell';
+import { matchVerdictCard } from '@/features/generation/facts/patterns/verdict-card';
 import { matchYearStatement } from '@/features/generation/facts/patterns/year-statement';
 
 /** Patterns for the layout of the notes. They work in every language. */
@@ -42,7 +50,12 @@ export const STRUCTURE_PATTERNS: readonly FactPattern[] = [
   matchRecordField,
   matchTableCell,
   matchDatedEvent,
+  matchEventUnderYear,
+  matchDatedName,
+  matchClosedList,
+  matchNextStage,
   matchQuestionAndAnswer,
+  matchVerdictCard,
   matchClozeCard,
   matchAbbreviation,
   matchCauseAndEffect,
@@ -62,6 +75,7 @@ export const SENTENCE_PATTERNS: readonly FactPattern[] = [
   matchCountedList,
   matchSecondName,
   matchPassiveAuthor,
+  matchRecommendedTool,
   matchYearStatement,
   matchQuantityStatement,
   matchForeignYear,
@@ -72,10 +86,13 @@ export const FALLBACK_PATTERNS: readonly FactPattern[] = [
   matchSubjectStatement,
   matchReversibleClaim,
   matchLinkedChange,
+  matchDeniedClaim,
   matchPlainClaim,
   matchRelativeClause,
   matchOpeningTerm,
-  matchPredicateTerm,
   matchEmphasizedTerm,
   matchRecurringSubject,
 ];
+
+/** Patterns for the other terms of a sentence, which short notes need as answers and options. */
+export const MENTION_PATTERNS: readonly FactPattern[] = [matchPredicateTerm, matchPassingMention];

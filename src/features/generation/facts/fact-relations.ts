@@ -3,6 +3,7 @@ import { intersection } from 'es-toolkit';
 import type { Fact } from '@/features/generation/facts/fact';
 
 const MAX_SHARED_CLUE_SHARE = 0.25;
+const MIN_PARALLEL_CLUE_SHARE = 0.3;
 
 /** Tells whether one pattern found both facts in one list, table or section. */
 export function areSiblings(first: Fact, second: Fact): boolean {
@@ -17,12 +18,12 @@ export function arePeers({ entry: first }: Fact, { entry: second }: Fact): boole
   return !!first && !!second && first.parent === second.parent && first.kind === second.kind;
 }
 
-/** True for two definitions of which neither shows the other's term. */
-export function areSeparateDefinitions(first: Fact, second: Fact): boolean {
+/** True for two definitions or dates of which neither shows the other's term. */
+export function haveSeparateAnswers(first: Fact, second: Fact): boolean {
   const showsTerm = ({ clueStems, termStems }: Fact, other: Fact): boolean =>
     other.termStems.every((stem) => clueStems.includes(stem) || termStems.includes(stem));
   return (
-    [first, second].every(({ specificity, entry }) => specificity === 'defining' && !entry) &&
+    [first, second].every(({ specificity, entry }) => specificity !== 'descriptive' && !entry) &&
     !showsTerm(first, second) &&
     !showsTerm(second, first)
   );
@@ -31,7 +32,7 @@ export function areSeparateDefinitions(first: Fact, second: Fact): boolean {
 /** Tells whether a round may ask both facts of one sentence. */
 export function areSeparateFacts(first: Fact, second: Fact): boolean {
   return (
-    areSeparateDefinitions(first, second) ||
+    haveSeparateAnswers(first, second) ||
     isDefinedAside(first, second) ||
     isDefinedAside(second, first)
   );
@@ -44,5 +45,15 @@ function isDefinedAside({ specificity, clueStems }: Fact, other: Fact): boolean 
     specificity === 'defining' &&
     other.claim !== undefined &&
     sharedCount <= clueStems.length * MAX_SHARED_CLUE_SHARE
+  );
+}
+
+/** Tells whether two cards ask much the same of different things, so that either answer sounds right. */
+export function areParallelCards(first: Fact, second: Fact): boolean {
+  const sharedCount = intersection(first.clueStems, second.clueStems).length;
+  const [firstWord] = first.clue.split(' ', 1);
+  return (
+    second.clue.startsWith(`${firstWord} `) &&
+    sharedCount >= first.clueStems.length * MIN_PARALLEL_CLUE_SHARE
   );
 }

@@ -21,6 +21,16 @@ export type Specificity =
 /** A statement with its term, and the term's article, cut out. */
 export type Frame = { before: string; after: string; takesArticle: boolean };
 
+/** The fact turned round: the term is shown, and `text` is one of four options. */
+export type Converse = {
+  question: string;
+  text: string;
+  /** A predicate as it would follow a subject of the other grammatical number. */
+  textForOtherNumber?: string;
+  /** Texts of one group are worded alike, and so can be options of one question. */
+  group: string;
+};
+
 export type FactMatch = {
   /** The answer. */
   term: Term;
@@ -30,6 +40,7 @@ export type FactMatch = {
   question: string | null;
   /** Without a frame, the fact gives no true/false question. */
   frame: Frame | null;
+  converse?: Converse;
   specificity: Specificity;
   /** How good a question it makes, from about 3 (passable) to 10. */
   score: number;
@@ -40,7 +51,11 @@ export type FactMatch = {
     reversal: FalseStatement | null;
     /** The statement is true unless it says "not". */
     isPredictable: boolean;
+    /** The notes give only the reversal. */
+    isAlwaysReversed?: boolean;
   };
+  /** The term is the subject of the clue, stated or understood, and not merely mentioned. */
+  isAboutTerm?: boolean;
   /** The clue tells its term from the others of its own list or table, and from nothing else. */
   isRemark?: boolean;
   /** The bullet, heading or table row that names the term. The entries beside it are its peers. */

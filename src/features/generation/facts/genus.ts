@@ -22,6 +22,11 @@ export function findGenus(words: readonly Word[]): string | undefined {
   return head.lowercase.replace(/(?<![sua])s$/, '');
 }
 
+/** Returns the last word of the opening noun phrase, as it is written. */
+export function findOpeningNoun(words: readonly Word[]): string {
+  return words[(readNounPhrase(words, 0)?.end ?? 0) - 1]?.text ?? '';
+}
+
 /** True for "a great way of …" and "an example of …", which comment on a term and define nothing. */
 export function opensWithOpinion(words: readonly Word[]): boolean {
   const headIndex = words.findIndex((word) => hasTag(word, 'NOUN', 'PROPN', 'VERB'));

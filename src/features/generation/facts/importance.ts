@@ -35,7 +35,8 @@ export function getImportance(term: Term, profile: NotesProfile): Importance {
   const canPervade = isProperName(term) ? !isFactList : !isAcronym(term.text);
   if (isPervasive && canPervade) return 'pervasive';
   if (definedKeys.has(term.key) || vocabulary.highlightedKeys.has(term.key)) return 'key';
-  if (isNotableName(term) || term.aliases.length > 0) return 'key';
+  if (profile.subtypeKeys.has(term.key) || isNotableName(term) || term.aliases.length > 0)
+    return 'key';
   if (isFactList && (isProperName(term) || findCategory(term))) return 'key';
   if (!vocabulary.language.isEnglish && isProperName(term)) return 'recurring';
 

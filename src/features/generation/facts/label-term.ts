@@ -19,11 +19,12 @@ const TITLE_WORDING =
 const TOPIC_LINK = / (?:and|&|at|by|for|from|in|on|to|with) /;
 const NAMED_RULE = /\b(?:law|principle|rule|theory) of /i;
 const NOT_A_TERM = [
-  /^(?:assuming|using|including|overview of|introduction to) /i, // a lead-in
+  /[a-z]['’]s$/, // cut off before its noun
+  /^(?:so|assuming|using|including|overview of|introduction to) /i, // a lead-in
   /[?？!,，;:：=→>]| \+ /, // part of a sentence or a formula
   /\b(?:vs|versus)\b/i, // two terms
   /^[a-z]?\d+$|(?:^| )[\u0370-\u03FF](?: |$)/i, // a variable
-  /(?:^|of )\d+ [a-z]+s\b/, // a measurement
+  /(?:^|of )\d\S* [a-z]+s\b/, // a measurement
   / (?:than|to) \d/, // a range of values
 ];
 
@@ -42,8 +43,11 @@ export function readLabelTerm(
 }
 
 /** Returns the term that the lines below `parent` are about. "Tides and currents" is a topic instead. */
-export function readParentTerm(parent: OutlineNode, vocabulary: Vocabulary): Term | null {
-  const term = readLabelTerm(parent.label, vocabulary);
+export function readParentTerm(
+  { label }: Pick<OutlineNode, 'label'>,
+  vocabulary: Vocabulary,
+): Term | null {
+  const term = readLabelTerm(label, vocabulary);
   if (!term || isProperName(term) || term.aliases.some(isAcronym)) return term;
 
   const isTopic =

@@ -4,6 +4,7 @@ import {
   DISQUALIFYING_PENALTY,
   getContextPenalty,
 } from '@/features/generation/facts/self-contained';
+import { listSubtypeKeys } from '@/features/generation/facts/term-families';
 import { splitLabel } from '@/features/generation/outline/labels';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
@@ -11,6 +12,7 @@ export type NotesProfile = {
   vocabulary: Vocabulary;
   sentenceCount: number;
   definedKeys: ReadonlySet<string>;
+  subtypeKeys: ReadonlySet<string>;
   /** Short sentences that each stand alone. The learner wrote every one down to be asked. */
   isFactList: boolean;
 };
@@ -35,6 +37,7 @@ export function createNotesProfile(
     vocabulary,
     sentenceCount: sentences.length,
     definedKeys: new Set(definitions.map((fact) => fact.term.key)),
+    subtypeKeys: listSubtypeKeys(facts, vocabulary),
     isFactList: plainFacts.length >= bodySentences.length * MIN_FACT_LIST_SHARE,
   };
 }

@@ -1,46 +1,56 @@
+import { askForDescription } from '@/features/generation/facts/converse';
 import { describeByRemark, type Description } from '@/features/generation/facts/description';
 import type { FactMatch } from '@/features/generation/facts/fact';
+import { readPropertyName } from '@/features/generation/facts/property-name';
 import { askForPairedValue } from '@/features/generation/facts/value-term';
-import { findNounLemma } from '@/features/generation/language/lexicon';
-import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import { isActivePredicate } from '@/features/generation/language/phrase-form';
 import { tagWords } from '@/features/generation/language/tag-words';
-import { countWords, isAcronym, quoteText } from '@/features/generation/language/text';
+import {
+  capitalizeText,
+  countWords,
+  isAcronym,
+  quoteText,
+} from '@/features/generation/language/text';
 import { isPluralNoun } from '@/features/generation/language/word';
 import { isAttributeLabel } from '@/features/generation/outline/labels';
 import { isUnmistakableTerm } from '@/features/generation/terms/technical-terms';
-import { isProperName, type Term } from '@/features/generation/terms/term';
-import { getHeadNoun } from '@/features/generation/terms/term-classes';
+import { isNumericTerm, isProperName, type Term } from '@/features/generation/terms/term';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const MIN_STANDALONE_WORD_COUNT = 6;
+/** The name of the property says what a brief value leaves out. */
+const NAMED_PROPERTY_BONUS = 1;
 const UNKNOWN_ATTRIBUTE_PENALTY = 1.5;
 const EXAMPLE_HEADER = /^(?:\w+ )?examples?$/i;
 const PASSIVE_HEADER = /^(?:\w+ed|found|made|best) (?:by|for|in|of|on|to|when)$/i;
 const VERB_HEADER = /^(?:answer|contain|include|involve|measure|need|produce|provide|require)s$/i;
-const PLAIN_WORDS = /^[A-Za-z -]+$/;
-const ORDINARY_CAPITAL = /\b[A-Z][a-z]/g;
+const DATE_HEADER = /year|date|when|since|born|ed$/i;
 
 /** Asks for the short value of a column or field: "What is the currency of Peru?". */
 export function askForPropertyValue(
   { subject, attribute, value }: { subject: Term; attribute: string; value: Term },
   vocabulary: Vocabulary,
 ): FactMatch {
-  const pair = askForPairedValue(value, subject.text);
-  if (attribute === '') return pair;
+  if (attribute === '') return askForPairedValue(value, subject.text);
+  const isAmount =
+    value.kind === 'year' && value.text.endsWith('00') && !DATE_HEADER.test(attribute);
+  const pair = askForPairedValue(isAmount ? { ...value, kind: 'quantity' } : value, subject.text);
 
   // A value such as "Shrinks" or "Very high" can be typed in many ways.
   const hasOneWording =
     value.kind !== 'concept' || isUnmistakableTerm(value) || isAcronym(value.text);
   const types = hasOneWording ? undefined : pair.types;
-  const match = { ...pair, clue: `${subject.text}: ${attribute}`, types, isRemark: false };
-  const name =
-    isProperName(subject) || isAcronym(subject.text) ? subject.text : quoteText(subject.text);
+  // A place has whatever the table gives it, and an amount shows what is measured.
+  const isPlainRelation = isProperName(subject) || isNumericTerm(value);
+  const property = readPropertyName(attribute, isPlainRelation, vocabulary);
+  const isUnclear = !property && vocabulary.language.isEnglish && !EXAMPLE_HEADER.test(attribute);
+  const score = isUnclear ? 0 : pair.score;
+  const match = { ...pair, clue: `${subject.text}: ${attribute}`, score, types, isRemark: false };
+  const name = formatSubject(subject);
   if (EXAMPLE_HEADER.test(attribute)) {
     return { ...match, question: `Which is an example of ${name}?`, frame: null, types: ['mcq'] };
   }
 
-  const property = formatAttribute(attribute, vocabulary);
   if (!property) {
     return {
       ...match,
@@ -49,10 +59,20 @@ export function askForPropertyValue(
       types: ['mcq'],
     };
   }
+  const phrase = `${property.phrase} ${name}`;
+  if (property.isPlural && isNumericTerm(value)) {
+    return {
+      ...match,
+      question: `How many ${attribute.toLowerCase()} ${subject.isPlural ? 'do' : 'does'} ${name} have?`,
+      frame: null,
+    };
+  }
+  if (property.isPlural)
+    return askByPredicate({ ...match, types: pair.types }, `is among ${phrase}`);
   return {
     ...match,
-    question: `What is ${property} of ${name}?`,
-    frame: { before: `${property} of ${name} is “`, after: '”.', takesArticle: false },
+    question: `What is ${phrase}?`,
+    frame: { before: `${phrase} is “`, after: '”.', takesArticle: false },
   };
 }
 
@@ -62,37 +82,44 @@ export function describeByProperty(
   attribute: string,
   vocabulary: Vocabulary,
 ): FactMatch {
-  const remark: FactMatch = { ...describeByRemark(description, vocabulary), types: ['mcq', 'tf'] };
+  const match = describeByRemark(description, vocabulary);
+  const converse = { ...askForDescription(description.term, match.clue), group: attribute };
+  const remark: FactMatch = { ...match, converse, types: ['mcq', 'tf'] };
   if (attribute === '' || isActivePredicate(tagWords(description.text))) return remark;
 
-  const value = quoteText(remark.clue);
+  const value = quoteText(capitalizeText(remark.clue));
   if (EXAMPLE_HEADER.test(attribute)) {
     const link =
       isPluralNoun(attribute) && remark.clue.includes(',') ? 'are examples' : 'is an example';
-    return { ...remark, question: `${value} ${link} of which of these?`, types: ['mcq'] };
+    return askByOpening(remark, `${value} ${link} of`);
   }
   if (PASSIVE_HEADER.test(attribute)) {
-    return askByPredicate(remark, `is ${attribute.toLowerCase()} ${value}`);
+    return askByPredicate(remark, `is ${attribute.toLowerCase()} ${quoteText(remark.clue)}`);
   }
   if (VERB_HEADER.test(attribute)) {
-    return askByPredicate(remark, `${attribute.toLowerCase()} ${value}`);
+    return askByPredicate(remark, `${attribute.toLowerCase()} ${quoteText(remark.clue)}`);
   }
-
   // A longer value speaks for itself, and reads better without its column's name.
-  if (countWords(remark.clue) >= MIN_STANDALONE_WORD_COUNT && isAttributeLabel(attribute))
-    return remark;
-
-  const property = formatAttribute(attribute, vocabulary);
-  const match = property
-    ? askByPredicate(remark, `has ${property} ${value}`)
-    : {
-        ...remark,
-        question: `Which of these has ${value} under ${quoteText(attribute)}?`,
-        frame: null,
-      };
+  const property = readPropertyName(attribute, isProperName(description.term), vocabulary);
+  const isStandalone = countWords(remark.clue) >= MIN_STANDALONE_WORD_COUNT && remark.frame;
+  if (isStandalone && (isAttributeLabel(attribute) || !property)) return remark;
+  if (property) {
+    const score = remark.score + NAMED_PROPERTY_BONUS;
+    return askByOpening({ ...remark, score }, `${value} describes ${property.phrase}`);
+  }
   return {
-    ...match,
-    score: match.score - (isAttributeLabel(attribute) ? 0 : UNKNOWN_ATTRIBUTE_PENALTY),
+    ...remark,
+    question: `Which of these has ${value} under ${quoteText(attribute)}?`,
+    frame: null,
+    score: vocabulary.language.isEnglish ? 0 : remark.score - UNKNOWN_ATTRIBUTE_PENALTY,
+  };
+}
+
+function askByOpening(remark: FactMatch, opening: string): FactMatch {
+  return {
+    ...remark,
+    question: `${opening} which of these?`,
+    frame: { before: `${opening} “`, after: '”.', takesArticle: false },
   };
 }
 
@@ -104,12 +131,6 @@ function askByPredicate(remark: FactMatch, predicate: string): FactMatch {
   };
 }
 
-/** "Boiling point" gives "the boiling point". Returns null for "Best when" and "Uses". */
-function formatAttribute(attribute: string, { language }: Vocabulary): string | null {
-  const isPlainSingular = PLAIN_WORDS.test(attribute) && !isPluralNoun(attribute);
-  const endsInNoun = isAcronym(attribute) || findNounLemma(getHeadNoun(attribute)) !== undefined;
-  if (!language.isEnglish || !isPlainSingular || !endsInNoun) return null;
-
-  const property = `the ${attribute.replace(ORDINARY_CAPITAL, (start) => start.toLowerCase())}`;
-  return isNounPhrase(tagWords(property)) ? property : null;
+function formatSubject(subject: Term): string {
+  return isProperName(subject) || isAcronym(subject.text) ? subject.text : quoteText(subject.text);
 }

@@ -1,8 +1,11 @@
 import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { measureInformation } from '@/features/generation/facts/clue-information';
+import { isEventVerb } from '@/features/generation/facts/event-verbs';
 import type { Fact } from '@/features/generation/facts/fact';
 import { getImportance, type Importance } from '@/features/generation/facts/importance';
 import type { NotesProfile } from '@/features/generation/facts/notes-profile';
+import { removeLeadingArticle } from '@/features/generation/language/articles';
+import { getPhraseKey } from '@/features/generation/language/text';
 import { isNoun, isOneOf, isPluralNoun } from '@/features/generation/language/word';
 import { ARTICLES } from '@/features/generation/language/word-lists';
 import { listYears } from '@/features/generation/terms/dates';
@@ -19,14 +22,13 @@ const IMPORTANCE_SCORES: Record<'prose' | 'factList', Record<Importance, number>
 const MIN_INFORMATION: Record<Setting, number> = { factList: 2, bullet: 3, prose: 4 };
 const MIN_CLAIM_INFORMATION = 3;
 const PENALTY_PER_MISSING_WORD = 2;
-const ANECDOTE_PENALTY = 3;
+const ANECDOTE_PENALTY = 4;
 const TELEGRAPHIC_PENALTY = 1.5;
 const EXAMPLE_OPENING = /^(?:For (?:example|instance)|(?:Now )?(?:Imagine|Suppose|Consider|Say)) /i;
 const EXAMPLE_SENTENCE_COUNT = 3;
-const ACHIEVEMENT =
-  /\b(?:argu|coin|defin|develop|discover|establish|formulat|found|hypothesi[sz]|introduc|invent|paint|propos|publish)(?:ed|es|s)\b|\b(?:wrote|led|first|showed that)\b|“|\d{4}/;
+const IDEA_OR_RECORD =
+  /\b(?:argu|believ|defin|demonstrat|formulat|hypothesi[sz])(?:ed|es)\b|\b(?:led|the first \w+|(?:showed|suggested) that)\b|“/;
 const PRICE_OR_STATISTIC = /[$£€]\d|\d%.* \d{4}/;
-const LONG_NAME = / [A-Z]\w+ [A-Z]/;
 
 /** A description is worth asking when its term matters and its clue says enough to identify it. */
 export function rateDescription(fact: Fact, profile: NotesProfile): number {
@@ -74,9 +76,13 @@ function continuesExample({ node, index }: NoteSentence): boolean {
 }
 
 /** A teacher asks what a person is known for, and not what happened to them or what things cost. */
-function isAnecdote({ term, clue, entry }: Fact): boolean {
+function isAnecdote({ term, clue, entry, sentence }: Fact): boolean {
   if (PRICE_OR_STATISTIC.test(clue)) return true;
-  return term.kind === 'person' && !entry && !ACHIEVEMENT.test(clue) && !LONG_NAME.test(clue);
+  if (term.kind !== 'person' || entry) return false;
+  return (
+    !IDEA_OR_RECORD.test(clue) &&
+    !sentence.words.some((word) => word.tag === 'VERB' && isEventVerb(word.text))
+  );
 }
 
 /** True for "Skipper sends distress signal", whose articles a question would lack too. */
@@ -84,4 +90,13 @@ function isTelegraphic({ isRemark, sentence: { words } }: Fact): boolean {
   const lastWord = words.at(-1);
   const endsInSingular = isNoun(lastWord) && !isPluralNoun(lastWord?.text ?? '');
   return !isRemark && endsInSingular && !words.some((word) => isOneOf(word, ARTICLES));
+}
+
+/** The sentence that opens a section on its subject says what matters most about it. */
+export function isTopicSentence({ term, isAboutTerm, sentence: { node, index } }: Fact): boolean {
+  const heading = node.previous?.kind === 'heading' ? node.previous : null;
+  if (!heading?.label || index > 0 || !isAboutTerm) return false;
+  return heading.label
+    .split(/ ?[()]/)
+    .some((name) => getPhraseKey(removeLeadingArticle(name)) === term.key);
 }

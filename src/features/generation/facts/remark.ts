@@ -1,5 +1,6 @@
 import { lowerFirst } from 'es-toolkit';
 
+import { askForDescription } from '@/features/generation/facts/converse';
 import type { FactMatch } from '@/features/generation/facts/fact';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
@@ -18,12 +19,14 @@ import {
 } from '@/features/generation/language/text';
 import { joinWords, type Word } from '@/features/generation/language/word';
 import { listYears } from '@/features/generation/terms/dates';
+import { CATEGORIES_BY_NAME_WORD } from '@/features/generation/terms/name-lists';
 import {
   isRareWord,
   isTechnicalTerm,
   isUnmistakableTerm,
 } from '@/features/generation/terms/technical-terms';
 import { isProperName, type Term, type TermKind } from '@/features/generation/terms/term';
+import { getHeadNoun } from '@/features/generation/terms/term-classes';
 
 export type ParsedDescription = { term: Term; text: string; words: Word[]; score: number };
 
@@ -40,14 +43,14 @@ const SEVERAL_POINTS = /[;:—]|, but |,.*,/;
 export function createRemark({ term, text, words, score }: ParsedDescription): FactMatch {
   const quotedText = quoteText(capitalizeText(text));
   const predicate = readPredicate(words, term);
-  const directQuestion = predicate && `${term.kind === 'person' ? 'Who' : 'What'} ${predicate}?`;
+  const directQuestion = predicate && `${getInterrogative(term)} ${predicate}?`;
   const isBrief = countWords(text) < MIN_FULL_REMARK_WORD_COUNT;
   const isPhrase =
     words.length === 0 ||
     directQuestion !== null ||
     (readNounPhrase(words, 0) !== null && !hasPresentTenseVerb(words));
   const hasRareWord = splitWords(term.text).some((word) => isRareWord(word) && !isAcronym(word));
-  const canBeJudged = !isBrief && (isPhrase || hasRareWord);
+  const canBeJudged = isBrief ? isPhrase && text.includes(' ') : isPhrase || hasRareWord;
   const isRecallable = hasFixedWording(term) && isPhrase && !isBrief && !SEVERAL_POINTS.test(text);
   const opening = QUESTION_OPENINGS[term.kind] ?? 'Which term matches';
   return {
@@ -57,10 +60,12 @@ export function createRemark({ term, text, words, score }: ParsedDescription): F
     frame: canBeJudged
       ? { before: `${quotedText} describes “`, after: '”.', takesArticle: false }
       : null,
+    converse: askForDescription(term, text),
     specificity: 'defining',
     score: score - (isBrief && !directQuestion ? BRIEF_REMARK_PENALTY : REMARK_PENALTY),
     types: isRecallable ? undefined : ['mcq', 'tf'],
     isRemark: true,
+    isAboutTerm: directQuestion !== null,
   };
 }
 
@@ -74,11 +79,27 @@ function hasFixedWording(term: Term): boolean {
 }
 
 /** Returns what can follow the term in a sentence: "stores bile", "is found in the liver". */
-function readPredicate(words: readonly Word[], { kind }: Term): string | null {
+function readPredicate(words: readonly Word[], term: Term): string | null {
+  const { kind } = term;
   const predicate = lowerFirst(joinWords(words));
   if (hasInnerPunctuation(predicate)) return null;
   if (kind === 'person') return isPastPredicate(words) ? predicate : null;
+  if (findNameWord(term))
+    return isPastPredicate(words) || isActivePredicate(words) ? predicate : null;
   if (kind !== 'concept') return null;
   if (isActivePredicate(words)) return predicate;
   return isPassivePredicate(words) && listYears(predicate).length === 0 ? `is ${predicate}` : null;
+}
+
+function getInterrogative(term: Term): string {
+  if (term.kind === 'person') return 'Who';
+  const nameWord = findNameWord(term);
+  return nameWord ? `Which ${nameWord}` : 'What';
+}
+
+/** "Treaty of Amiens" gives "treaty". */
+function findNameWord({ kind, text }: Term): string | undefined {
+  if (kind !== 'name') return undefined;
+  const head = getHeadNoun(text).toLowerCase();
+  return CATEGORIES_BY_NAME_WORD.has(head) && text.includes(' ') ? head : undefined;
 }

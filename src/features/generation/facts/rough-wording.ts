@@ -1,18 +1,42 @@
 import { sumBy } from 'es-toolkit';
 
+import { isMostly } from '@/features/generation/language/lexicon';
+import { isPluralNoun } from '@/features/generation/language/word';
+
 /** Marks of shorthand, which reads badly once it is lifted from the page. */
 const ROUGH_WORDINGS = [
   { pattern: /;| [-–] /, penalty: 1.5 }, // several points in one line
   { pattern: /(?:;| [-–] ).*(?:;| [-–] |, \d)/, penalty: 2 },
-  { pattern: /[a-z]{4} ?\/ ?[A-Za-z]{2}/, penalty: 1.5 }, // alternatives
+  { pattern: /[a-z]{4} ?\/ ?[A-Za-z]{2}/, penalty: 2.5 }, // alternatives
   { pattern: /\(/, penalty: 0.5 },
   { pattern: /\w{3}\. +[-a-z]|\d\(\d\)/, penalty: 4 }, // a second sentence or a citation
   { pattern: /\b[A-Z]{1,2}\d\b.*\b[A-Z]{1,2}\d\b/, penalty: 2 }, // the labels of a diagram
-  { pattern: /\b(?:the|an?) (?:of|the|and)\b|\b(\w{2,4}) \1\b/, penalty: 4 }, // a slip of the pen
-  { pattern: /\b(?:dont|doesnt|cant|isnt|it s|(?:in|of|at) (?:was|were))\b|\bw\//, penalty: 4 }, // a lost character or word
+  { pattern: /\b(?:the|an?) (?:of|the|and)\b|\b(\w{2,4}) \1\b|\bsuch as,/, penalty: 6 }, // a slip of the pen
+  {
+    pattern:
+      /\b(?:dont|doesnt|cant|isnt|it s|its (?:not|an?|the)|(?:in|of|at) (?:was|were))\b|\bw\/|\bb\/c\b|\b(?:more|less) that \d/,
+    penalty: 6,
+  }, // a lost character or word
+  {
+    pattern: /^(?:more|much,?) \w+s? |\b(?:even \w+er|the opposite effect)\b(?!.* than )/i,
+    penalty: 3,
+  }, // a comparison with nothing
   { pattern: /\bagain\b|\b(?:in|within|of|for) that \w+$/, penalty: 3 }, // a reference to an earlier line
 ];
 
+const ARTICLE_PHRASE =
+  /\ban? (?!few|dozen|\w+illion|hundred|thousand)([a-z-]+) ([a-z]+s)(?=$| that | which )/;
+const AGREEMENT_PENALTY = 6;
+
 export function getWordingPenalty(clue: string): number {
-  return sumBy(ROUGH_WORDINGS, ({ pattern, penalty }) => (pattern.test(clue) ? penalty : 0));
+  return (
+    sumBy(ROUGH_WORDINGS, ({ pattern, penalty }) => (pattern.test(clue) ? penalty : 0)) +
+    (hasPluralAfterArticle(clue) ? AGREEMENT_PENALTY : 0)
+  );
+}
+
+/** True for "a narrow channels that …". */
+function hasPluralAfterArticle(clue: string): boolean {
+  const [, modifier, noun] = ARTICLE_PHRASE.exec(clue) ?? [];
+  return !!modifier && !!noun && !isMostly(modifier, 'noun') && isPluralNoun(noun);
 }

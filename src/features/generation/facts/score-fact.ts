@@ -1,5 +1,7 @@
-import { hasAdHocLabel } from '@/features/generation/facts/ad-hoc-label';
+import { getAdHocLabelPenalty } from '@/features/generation/facts/ad-hoc-label';
 import { isCleanText } from '@/features/generation/facts/clean-text';
+import { DEFINITION_GROUP } from '@/features/generation/facts/converse';
+import { describesWholeList } from '@/features/generation/facts/entry-list';
 import type { Fact } from '@/features/generation/facts/fact';
 import { isIncidentalNumber } from '@/features/generation/facts/incidental-number';
 import type { NotesProfile } from '@/features/generation/facts/notes-profile';
@@ -15,7 +17,9 @@ const MAX_UNPENALIZED_WORD_COUNT = 20;
 const MAX_CLUE_WORD_COUNTS = { english: 32, other: 36 };
 const PENALTY_PER_EXTRA_WORD = 0.15;
 const INCIDENTAL_NUMBER_PENALTY = 4;
-const AD_HOC_LABEL_PENALTY = 6.5;
+/** A few words seldom define a term without the lines around them. */
+const MIN_FULL_DEFINITION_WORD_COUNT = 8;
+const BRIEF_DEFINITION_PENALTY = 1;
 
 /** Adjusts a pattern's score by what only the notes as a whole can show. */
 export function scoreFact(fact: Fact, profile: NotesProfile): number {
@@ -24,12 +28,19 @@ export function scoreFact(fact: Fact, profile: NotesProfile): number {
   const maxWordCount = MAX_CLUE_WORD_COUNTS[language.isEnglish ? 'english' : 'other'];
   if (fact.score <= 0 || fact.clueStems.length === 0 || wordCount > maxWordCount) return 0;
 
+  if (describesWholeList(fact)) return 0;
+
+  const isBriefDefinition =
+    !profile.isFactList &&
+    fact.converse?.group === DEFINITION_GROUP &&
+    wordCount < MIN_FULL_DEFINITION_WORD_COUNT;
   const score =
     fact.score -
     Math.max(0, wordCount - MAX_UNPENALIZED_WORD_COUNT) * PENALTY_PER_EXTRA_WORD +
     (fact.specificity === 'descriptive' ? rateDescription(fact, profile) : 0) -
     (isIncidentalNumber(fact, profile) ? INCIDENTAL_NUMBER_PENALTY : 0) -
-    (hasAdHocLabel(fact, profile.vocabulary) ? AD_HOC_LABEL_PENALTY : 0);
+    (isBriefDefinition ? BRIEF_DEFINITION_PENALTY : 0) -
+    getAdHocLabelPenalty(fact, profile.vocabulary);
   if (score < MIN_FACT_SCORE || !isCleanText(fact.clue, language)) return 0;
   return score - (language.isEnglish ? getWordingPenalty(fact.clue) : 0);
 }

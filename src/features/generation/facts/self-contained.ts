@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
+import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { isCapitalized } from '@/features/generation/language/text';
 import { canBeVerb, isGerund } from '@/features/generation/language/verb-forms';
 import {
@@ -19,6 +20,7 @@ import {
   NUMBER_WORDS,
   RELATIVE_WORDS,
 } from '@/features/generation/language/word-lists';
+import { isBodyNode } from '@/features/generation/outline/build-outline';
 
 /** Puts a fact below every threshold. Its term can still be a distractor. */
 export const DISQUALIFYING_PENALTY = 10;
@@ -29,7 +31,7 @@ const DEPENDENT_OPENERS = createWordSet(`
 `);
 const REFERENCES = createWordSet(`
   aforementioned chapter diagram discussed etc etc. exam figure former here i latter lecture let's
-  me mentioned my respectively shown slide these this
+  me mentioned my ones respectively shown slide these this
 `);
 const ORDINALS = createWordSet('final first last next other second third');
 const LIST_NOUNS = createWordSet(
@@ -56,10 +58,12 @@ const WORD_PENALTIES = [
   { wordSet: THIRD_PERSON_PRONOUNS, penalty: 0.5 },
 ];
 
+const SENTENCE_START = /^[A-Z].{40,}[a-z,]$/;
+const SENTENCE_END = /^[a-z]{2}[^:=]*\.$/;
 const NAMING_CLAUSE = /^(?:this|these) (?:\w+ )?(?:is|are) (?:called|known|referred)/;
 const TABLE_PART = /^(?:column|row)s?$/;
 const EXAMPLE_OPENER = /^(?:for|our|another)$/;
-const TIME_NOUN = /^(?:day|time|year)$/;
+const TIME_NOUN = /^(?:day|time|year)s?$/;
 const HEDGES = createWordSet(`
   can could generally if likely many may might most must often perhaps probably should some sometimes
   such typically unless usually when
@@ -166,6 +170,7 @@ function pointsBack(
 }
 
 function canBeAntecedent(word: Word, { lowercase: pronoun }: Word): boolean {
+  if (TIME_NOUN.test(word.text)) return false;
   if (/^(?:person|individual|someone|child|patient)/.test(word.text)) return true;
   if (pronoun === 'them')
     return word.tag === 'CCONJ' || (word.tag !== 'AUX' && isPluralNoun(word.text));
@@ -180,4 +185,11 @@ function canBeAntecedent(word: Word, { lowercase: pronoun }: Word): boolean {
 
 function isFiniteVerb(word: Word): boolean {
   return canBeVerb(word) && !isGerund(word);
+}
+
+/** Tells whether the sentence goes on after a blank line or a page break. */
+export function isCutOff({ text, index, node }: NoteSentence): boolean {
+  const rest = node.next?.kind === 'paragraph' ? node.next.sentences[0]?.text : undefined;
+  const isLast = index === node.sentences.length - 1;
+  return isLast && isBodyNode(node) && SENTENCE_START.test(text) && SENTENCE_END.test(rest ?? '');
 }

@@ -1,7 +1,16 @@
-import { findGenus } from '@/features/generation/facts/genus';
+import { findGenus, findOpeningNoun } from '@/features/generation/facts/genus';
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
-import { findNounLemma } from '@/features/generation/language/lexicon';
-import { hasTag, isOneOf, joinWords } from '@/features/generation/language/word';
+import { findNounLemma, listNounClasses } from '@/features/generation/language/lexicon';
+import { isCapitalized } from '@/features/generation/language/text';
+import { isPastVerb } from '@/features/generation/language/verb-forms';
+import {
+  findWordIndex,
+  hasTag,
+  isOneOf,
+  isPluralNoun,
+  joinWords,
+  type Word,
+} from '@/features/generation/language/word';
 import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
 import { OCCUPATIONS_BY_VERB, PERSONAL_VERBS } from '@/features/generation/terms/name-lists';
 import type { Term } from '@/features/generation/terms/term';
@@ -37,4 +46,12 @@ export function isPairOfAuthors(clause: Clause): boolean {
   const isPersonalVerb =
     isOneOf(clause.verb, PERSONAL_VERBS) || OCCUPATIONS_BY_VERB.has(clause.verb.text);
   return isPersonalVerb && PAIR_OF_NAMES.test(joinWords(getSubjectWords(clause)));
+}
+
+/** "Navigator who charted the coast" is one person, while "one who charts coasts" is a kind. */
+export function describesIndividual(words: readonly Word[], term: Term): boolean {
+  const verb = words[findWordIndex(words, 0, ({ text }) => text === 'who') + 1];
+  const genus = findOpeningNoun(words);
+  if (!verb || isPluralNoun(genus) || !isCapitalized(term.text)) return false;
+  return isPastVerb(verb) && listNounClasses(genus).includes('person');
 }

@@ -9,7 +9,7 @@ const PAIR_SCORE = 6.5;
 const MAX_VALUE_WORD_COUNT = 2;
 const MAX_NAMED_ANSWER_WORD_COUNT = 4;
 const EMPTY_VALUE =
-  /^(?:(?:yes|no)(?:\/(?:yes|no))?|true|false|none|n\/a|tbd|todo|[^\p{L}\p{N}]*)$/iu;
+  /^(?:(?:yes|no)(?:\/(?:yes|no))?|true|false|none|n\/a|not known|unknown|variable|varies|depends|same|tbd|todo|[^\p{L}\p{N}]*)$/iu;
 
 /** A value this short makes a better answer than a clue. */
 export function isShortValue(text: string): boolean {

@@ -1,10 +1,13 @@
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
+import { findVerbLemma } from '@/features/generation/language/lexicon';
 import { getVerbLemma } from '@/features/generation/language/tag-words';
 import { capitalizeText, trimFinalPunctuation } from '@/features/generation/language/text';
 import {
   canBeVerb,
+  getBaseForm,
   isPassiveParticiple,
   isPastTense,
+  isThirdPersonSingular,
 } from '@/features/generation/language/verb-forms';
 import {
   hasTag,
@@ -19,6 +22,8 @@ const MAX_OPENING_LENGTH = 4;
 const SINGULAR_VERBS = new Map(
   Object.entries({ are: 'is', were: 'was', have: 'has', do: 'does', "don't": 'doesn’t' }),
 );
+const PLURAL_VERBS = new Map([...SINGULAR_VERBS].map(([plural, singular]) => [singular, plural]));
+const SINGULAR_REFERENCES = createWordSet('he her his it its itself she');
 const PLURAL_REFERENCES = createWordSet('they their them themselves each together');
 
 /** "Lungs absorb oxygen" gives "What absorbs oxygen?", which hides the answer's number. */
@@ -64,6 +69,20 @@ export function invertClause(clause: Clause, end: number): string | null {
   return /[^e]ed$/.test(lemma) ? null : `did ${subjectText} ${lemma} ${rest}`.trim();
 }
 
+/** "Gills absorb oxygen" gives "absorbs oxygen". Returns null where more than the verb shows the number. */
+export function switchNumber(
+  { words, subject, verb, verbIndex }: Clause,
+  isPlural: boolean,
+): string | null {
+  const predicate = words.slice(verbIndex + 1);
+  const isComparison = isOneOf(verb, COPULAS) && predicate.some(({ text }) => text === 'than');
+  if (!isComparison && dependsOnPluralSubject(verb, predicate)) return null;
+  if (predicate.some((word) => isOneOf(word, SINGULAR_REFERENCES))) return null;
+
+  const text = isPlural ? getSingularVerb(verb) : getPluralVerb(verb);
+  return joinWords([...words.slice(subject.end, verbIndex), { ...verb, text }, ...predicate]);
+}
+
 function dependsOnPluralSubject(verb: Word, predicate: readonly Word[]): boolean {
   const hasComplement =
     isOneOf(verb, COPULAS) && !hasTag(predicate[0], 'ADP') && !isPassiveParticiple(predicate[0]);
@@ -78,10 +97,17 @@ function hasCoordinatedVerb(predicate: readonly Word[]): boolean {
   );
 }
 
-function getSingularVerb(verb: Word): string {
+export function getSingularVerb(verb: Word): string {
   const irregularForm = SINGULAR_VERBS.get(verb.lowercase);
   if (irregularForm) return irregularForm;
   if (verb.tag === 'AUX' || isPastTense(verb) || /[^s]s$/.test(verb.text)) return verb.text;
   if (/[^aeiou]y$/.test(verb.text)) return `${verb.text.slice(0, -1)}ies`;
   return /(?:s|x|z|ch|sh|o)$/.test(verb.text) ? `${verb.text}es` : `${verb.text}s`;
+}
+
+function getPluralVerb(verb: Word): string {
+  return (
+    PLURAL_VERBS.get(verb.lowercase) ??
+    (isThirdPersonSingular(verb) ? (findVerbLemma(verb.text) ?? getBaseForm(verb)) : verb.text)
+  );
 }

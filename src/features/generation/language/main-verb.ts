@@ -118,7 +118,8 @@ function canEndSubject(subject: readonly Word[]): boolean {
 }
 
 function describesNoun(word: Word, nextWord: Word | undefined): boolean {
-  if (isOneOf(word, NAMING_PARTICIPLES)) return !hasTag(nextWord, 'DET');
+  if (isOneOf(word, NAMING_PARTICIPLES))
+    return !hasTag(nextWord, 'DET') && !(word.text === 'called' && nextWord?.text === 'for');
   if (isPastTense(word) && nextWord?.text === 'by') return true;
   return (
     isOneOf(word, DESCRIBING_PARTICIPLES) &&

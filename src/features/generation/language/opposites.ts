@@ -11,11 +11,12 @@ const REVERSING_PAIRS = parsePairs(`
   positively/negatively high/low strong/weak internal/external inside/outside before/after
   inner/outer temporarily/permanently temporary/permanent absorbs/releases gains/loses
   maximum/minimum highest/lowest largest/smallest strengthens/weakens stimulates/inhibits
-  attract/repel vertical/horizontal quickly/slowly
+  attract/repel vertical/horizontal quickly/slowly greater/smaller reduce/increase
+  easier/harder wider/narrower dilates/constricts
 `);
 /** These set two clues apart, but swapping them need not make a claim false. */
 const OTHER_PAIRS = parsePairs(`
-  rises/falls greater/smaller fewer/more away/back toward/away upper/lower left/right male/female north/south
+  rises/falls fewer/more away/back toward/away upper/lower left/right male/female north/south
   east/west hot/cold input/output public/private sends/receives
 `);
 const OPPOSITE_STEM_PAIRS = [...REVERSING_PAIRS, ...OTHER_PAIRS].map((pair) => pair.map(getStem));

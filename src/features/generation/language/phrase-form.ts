@@ -20,7 +20,15 @@ export function isQualifiedNounPhrase(words: readonly Word[]): boolean {
   const qualifier = words[end];
   const isParticiple =
     isPassiveParticiple(qualifier) && hasTag(words[end + 1], 'ADP', 'PART', 'SCONJ');
-  return (isOneOf(qualifier, QUALIFIERS) || isParticiple) && !hasPresentTenseVerb(words);
+  const isPurpose = qualifier?.tag === 'PART' && hasTag(words[end + 1], 'VERB');
+  const isActivity =
+    qualifier?.tag === 'VERB' &&
+    isGerund(qualifier) &&
+    hasTag(words[end + 1], 'DET', 'NOUN', 'ADJ');
+  return (
+    (isOneOf(qualifier, QUALIFIERS) || isParticiple || isPurpose || isActivity) &&
+    !hasPresentTenseVerb(words)
+  );
 }
 
 /** True for "trading one thing for another". */
@@ -60,8 +68,18 @@ export function isPastPredicate([verb, nextWord]: readonly Word[]): boolean {
 
 /** A past form does not count, because it may be a participle: "a rock formed under heat". */
 export function hasPresentTenseVerb(words: readonly Word[]): boolean {
-  const verb = words[findMainVerbIndex(words) ?? -1];
-  return verb !== undefined && !isPastTense(verb);
+  const verbIndex = findMainVerbIndex(words) ?? -1;
+  const verb = words[verbIndex];
+  // In "the course a boat follows", the verb belongs to a clause that omits its "that".
+  const isInRelativeClause = words
+    .slice(0, Math.max(0, verbIndex))
+    .some(
+      (word, index) =>
+        isNoun(words[index - 1]) &&
+        (isOneOf(word, ARTICLES) || word.tag === 'PRON') &&
+        word.text !== 'A',
+    );
+  return verb !== undefined && !isPastTense(verb) && !isInRelativeClause;
 }
 
 export function hasRelativeClause(words: readonly Word[]): boolean {

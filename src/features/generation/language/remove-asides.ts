@@ -1,9 +1,12 @@
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
+import { isTitleCase } from '@/features/generation/language/text';
 import {
   findWordIndex,
   hasTag,
   isComma,
+  isOneOf,
+  joinWords,
   matchPhrase,
   type Word,
 } from '@/features/generation/language/word';
@@ -30,12 +33,16 @@ const CLOSING_COMMENTS = [
   ', in other words',
   '— in other words',
 ];
+const TRANSITION =
+  /^(?:to \w+ th(?:is|ese|at)|(?:as a result of|because of|in response to|after|following|during) th(?:is|ese)|at the same time|(?:\w+ ){1,3}later)\b[^\d]*$/i;
+const MAX_TRANSITION_LENGTH = 7;
 const PRONOUNS = createWordSet('it they');
+const PLACEHOLDER_OPENERS = createWordSet('another one this');
 const ASIDE_MARKS = createWordSet(', —');
 
 /** Drops an opening "Unlike a raft," and a closing ", although …". The rest holds without them. */
 export function removeConcessions(words: readonly Word[]): readonly Word[] {
-  return removeClosingComment(removeOpeningConcession(words));
+  return removeClosingComment(removeOpeningAside(words));
 }
 
 /** Drops the aside between subject and verb in "Bile, which the liver makes, digests fat". */
@@ -49,6 +56,8 @@ export function removeInterruption(words: readonly Word[], subjectStart: number)
   if (closeIndex >= words.length) return words;
 
   const subject = words.slice(subjectStart, openIndex);
+  const name = readNamingAside(subject, words.slice(openIndex + 1, closeIndex));
+  if (name) return [...words.slice(0, subjectStart), ...name, ...words.slice(closeIndex + 1)];
   if (!isNounPhrase(subject)) return words;
 
   // American style puts the aside's last comma inside its closing quote.
@@ -61,8 +70,9 @@ export function removeInterruption(words: readonly Word[], subjectStart: number)
   return resumesAtVerb ? remainingWords : words;
 }
 
-function removeOpeningConcession(words: readonly Word[]): readonly Word[] {
-  if (matchPhrase(words, 0, CONCESSION_OPENERS) === null) return words;
+function removeOpeningAside(words: readonly Word[]): readonly Word[] {
+  if (matchPhrase(words, 0, CONCESSION_OPENERS) === null && !opensWithTransition(words))
+    return words;
 
   const rest = words.slice(findWordIndex(words, 0, isComma) + 1);
   const needsAntecedent = rest.some((word) => PRONOUNS.has(word.text));
@@ -76,4 +86,20 @@ function removeClosingComment(words: readonly Word[]): readonly Word[] {
   );
   const followsVerb = end > 0 && words.slice(0, end).some((word) => hasTag(word, 'VERB', 'AUX'));
   return followsVerb ? words.slice(0, end) : words;
+}
+
+/** True for "To prevent this," and "Two years later,", which only link a sentence to the last. */
+function opensWithTransition(words: readonly Word[]): boolean {
+  const commaIndex = words.slice(0, MAX_TRANSITION_LENGTH + 1).findIndex(isComma);
+  return commaIndex > 0 && TRANSITION.test(joinWords(words.slice(0, commaIndex)));
+}
+
+/** In "Another ship, the Golden Hind, …" and "The ship, called the Golden Hind, …" the name is the subject. */
+function readNamingAside(subject: readonly Word[], aside: readonly Word[]): Word[] | null {
+  const start = isOneOf(subject[0], PLACEHOLDER_OPENERS)
+    ? 0
+    : matchPhrase(aside, 0, ['called', 'known as']);
+  if (start === null || findMainVerbIndex(subject) !== null) return null;
+  const name = aside.slice(start);
+  return isNounPhrase(name) && isTitleCase(joinWords(name)) ? name : null;
 }

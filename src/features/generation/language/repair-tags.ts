@@ -26,6 +26,7 @@ const LONG_LOWERCASE_WORD = /^[a-z]{5,}$/;
 const PARTICIPLE_OR_COMPARATIVE = /(?:ing|ed|en|er|est|ght)$/;
 const PARTICIPLE = /(?:ed|en|ing)$/;
 const DEGREE_ADVERBS = createWordSet('least less much');
+const PLACE_ADJECTIVES = createWordSet('inside outside');
 const POSSESSIVES = createWordSet('its our their your');
 
 /** Corrects tags that the lexicon or a word's neighbours rule out. The tagger errs most on rare words. */
@@ -49,6 +50,12 @@ function findTagInContext(
   nextWord: Word | undefined,
 ): PartOfSpeech | null {
   if (word.tag === 'ADV' && previousWord?.tag === 'DET' && isPlainAdjective(word)) return 'ADJ';
+  if (
+    isOneOf(word, PLACE_ADJECTIVES) &&
+    isOneOf(previousWord, ARTICLES) &&
+    hasTag(nextWord, 'ADJ', 'NOUN')
+  )
+    return 'ADJ';
   if (!OPEN_CLASS_TAGS.has(word.tag)) return null;
   if (!previousWord) return FIRST_NAMES.has(word.lowercase) ? 'PROPN' : null;
 

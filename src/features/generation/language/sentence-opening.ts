@@ -1,3 +1,4 @@
+import { isMostly } from '@/features/generation/language/lexicon';
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
 import { isActivePredicate, isGerundPhrase } from '@/features/generation/language/phrase-form';
 import { tagWords } from '@/features/generation/language/tag-words';
@@ -9,7 +10,11 @@ const CLOSING_PARTICIPLE = / [a-z]{3,}[^e]ed$/;
 
 /** True for "There are two kinds", "For each group" and "Choose the size", which name no term. */
 export function isSentenceOpening(text: string): boolean {
-  if (!text.includes(' ')) return DISCOURSE_MARKERS.includes(text.toLowerCase());
+  if (!text.includes(' '))
+    return (
+      DISCOURSE_MARKERS.includes(text.toLowerCase()) ||
+      (text.endsWith('ly') && isMostly(text, 'adverb'))
+    );
   if (CLAUSE_OPENING.test(text) || CLOSING_PARTICIPLE.test(text)) return true;
 
   const words = tagWords(text);

@@ -14,7 +14,7 @@ const MAX_CLAUSE_LENGTH = 30;
 const MIN_DETAILED_PREDICATE_LENGTH = 12;
 const MIN_TRIMMED_PREDICATE_LENGTH = 6;
 const AFTERTHOUGHT_OPENERS = createWordSet(`
-  after because especially including often particularly so such thereby usually where
+  after because especially including often particularly so such thereby usually where whether
   which while who with
 `);
 

@@ -84,8 +84,14 @@ function separatesAdjectives(words: readonly Word[], index: number): boolean {
 }
 
 function findContentStart(words: readonly Word[]): number {
+  const citationEnd =
+    words[0]?.text === '(' ? findWordIndex(words, 0, ({ text }) => text === ')') + 1 : 0;
+  if (citationEnd > 0) return citationEnd + findContentStart(words.slice(citationEnd));
+
   const commaIndex = words.findIndex(isComma);
-  if (commaIndex > 0 && isDiscourseMarker(words.slice(0, commaIndex))) return commaIndex + 1;
+  if (commaIndex > 0 && isDiscourseMarker(words.slice(0, commaIndex))) {
+    return commaIndex + 1 + findContentStart(words.slice(commaIndex + 1));
+  }
   if (opensWithOutlineLetter(words)) return 1;
   const leadInEnd = matchPhrase(words, 0, LEAD_INS) ?? 0;
   // In "The term of a lease", the first words are the subject.

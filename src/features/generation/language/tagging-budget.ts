@@ -1,7 +1,7 @@
 import { countWords } from '@/features/generation/language/text';
 
-/** Some 160 sentences, which is many more facts than the rounds on one source ask. */
-const MAX_TAGGED_LENGTH = 16_000;
+/** Some 140 sentences, which is many more facts than the rounds on one source ask. */
+const MAX_TAGGED_LENGTH = 14_000;
 const MAX_PLAIN_SENTENCE_WORD_COUNT = 16;
 /** Its multiples, taken modulo 1, fall evenly over the unit interval. */
 const GOLDEN_RATIO = 1.618034;

@@ -7,7 +7,7 @@ const WORD = /[0-9A-Za-zÀ-ÖØ-öø-\u1FFF\uAC00-\uD7AF]+|[\u3040-\u9FFF]/g;
 const UNSPACED_CHARACTER = /[\u3040-\u9FFF]/g;
 const CHARACTERS_PER_UNSPACED_WORD = 2;
 const INFLECTION = /(?<=...)(?:ing|ied|ed|ie|ae|um|on|[aeiouyаеиоуыя])$/;
-const DERIVATION = /^(?:[ai]bil|[ai]ti|ment|ness|ical|(?:i|ic|al|ar|er|or|l|iv)$)/;
+const DERIVATION = /^(?:[ai]bil|[ai]ti|e?ment|ness|ical|(?:i|ic|al|ar|er|or|l|iv)$)/;
 const MIN_SHARED_PREFIX_LENGTH = 5;
 const MIN_SHARED_PREFIX_SHARE = 0.8;
 const OWN_CASING = /^“?(?:[a-z]+[A-Z]|[α-ω]-)/;

@@ -19,7 +19,7 @@ export const FINITE_AUXILIARIES = createWordSet(`
 export const RELATIVE_WORDS = createWordSet('that which who whom whose where when whereby');
 
 export const FUNCTION_WORDS = createWordSet(`
-  a about across after all along also an and any are around as at be because been before being
+  a about across after all along also an and any are around as at be because been before being beneath
   between both but by called can could did do does during each for from had has have he her his how
   if in into is it its known may more most must no not of on one onto or other our over own per she
   should so some such than that the their them then there these they this those through throughout
@@ -77,8 +77,8 @@ export const SINGULARS_ENDING_IN_S = createWordSet(`
 
 /** Verbs that open an exercise or an aim, not a fact. */
 export const INSTRUCTION_VERBS = createWordSet(`
-  assume calculate choose compare consider define describe discuss explain identify imagine let
-  notice observe see suppose think try understand
+  assume calculate choose compare consider define describe discuss explain give identify imagine let
+  notice observe provide see suppose think try understand
 `);
 
 /** Pronouns, prepositions and irregular forms, which the lexicon does not list. */

@@ -20,8 +20,11 @@ export type OutlineNode = PageBlock & {
 };
 
 const TITLE_RANK = 1;
-const PLAIN_HEADING_RANK = 7;
+/** The rank of a line that is a heading only by its shape. */
+export const PLAIN_HEADING_RANK = 7;
 const BODY_RANK = 10;
+/** "What Moves a Boat?" is a title, while "What is Beaufort Force?" may be a card. */
+const TITLE_QUESTION = /^\w+ (?!Is|Are)[A-Z][a-z]/;
 const MAX_HEADING_WORD_COUNT = 14;
 const MIN_STATEMENT_WORD_COUNT = 5;
 /** The first heading of longer notes usually covers only their first chapter. */
@@ -122,6 +125,7 @@ function isPlainHeading({ kind, sentences }: Block): boolean {
   if (kind !== 'paragraph' || !sentence || otherSentences.length > 0) return false;
 
   const text = cleanLabel(sentence.text);
+  if (text.endsWith('?')) return isTitleCase(text) && TITLE_QUESTION.test(text);
   if (hasFinalPunctuation(sentence.text) || /[:：,;]$|[=，→]|->/.test(sentence.text)) return false;
   const isAllCapitals = /^[^a-z]*[A-Z]{6}[^a-z]*$/.test(text);
   if ((splitLabel(text) && !isAllCapitals) || /^\d{3}/.test(text)) return false;

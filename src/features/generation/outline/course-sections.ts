@@ -1,7 +1,7 @@
 import { listAncestors, type OutlineNode } from '@/features/generation/outline/build-outline';
 
 const COURSE_SECTION =
-  /^(?:about (?:me|us)|acknowledge?ments|agenda|announcements|bibliography|(?:table of )?contents|credits|course (?:admin\w*|logistics)|external links|further reading|homework|(?:\w+ )?learning (?:goals|objectives|outcomes)|office hours|references|see also)$/i;
+  /^(?:about (?:me|us)|acknowledge?ments|agenda|announcements|bibliography|challenge questions|do it now!?|(?:table of )?contents|credits|course (?:admin\w*|logistics)|external links|further reading|homework|(?:\w+ )?learning (?:goals|objectives|outcomes)|office hours|references|see also)$/i;
 
 /** Tells whether `node` is in a list about the course or its sources, and not about the subject. */
 export function isInCourseSection(node: OutlineNode): boolean {

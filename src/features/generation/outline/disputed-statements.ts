@@ -18,7 +18,9 @@ export function isDisputed(node: OutlineNode, sentenceIndex: number): boolean {
     QUESTION_MARKER.test(text) ||
     CLOSING_VERDICT.test(text) ||
     FALSE_VERDICT.test(nextSentence?.text ?? '') ||
-    [node, node.parent].some((block) => DOUBTING_TITLE.test(block?.label ?? '')) ||
+    [node, node.parent, node.parent?.parent].some((block) =>
+      DOUBTING_TITLE.test(block?.label ?? ''),
+    ) ||
     isChoice(node)
   );
 }

@@ -4,6 +4,7 @@ import {
   FUNCTION_WORDS,
   hasSingularIn,
 } from '@/features/generation/language/word-lists';
+import { UNSPACED_NUMBER } from '@/features/notes/read-lines';
 
 /** The two sides of "Term: description", "Term - description" or "Term = description". */
 export type LabelledText = { label: string; description: string };
@@ -20,7 +21,7 @@ const WEAK_SEPARATOR = /(?:—| ?(?:→|->) ?)(?<=^[\w-]+(?: [\w-]+)? ?(?:—|�
 const SEPARATOR_CHARACTER = /[:：=–—→]|-[ >]| -/;
 const NUMBERINGS = [
   /[A-Z]?\d*(?:\.\d+)+\.?/, // "2.1" and "A1.2"
-  /\d{1,2}[.)]|0\d/,
+  /\d{1,2}(?:-\d)?[.):]|0\d|[A-Z]\d{1,2}(?= [-–] )/,
   /\d(?= [A-Z]\w+ [A-Z])/, // a bare digit, before a title
   /[IVX]+\./,
   /[A-H]\.(?= [A-Z]\w+s\b)/, // a letter before a plural, which is no surname
@@ -33,6 +34,8 @@ const DEFINITION_LABEL =
   /^(?:def|defined|what|what it is)$|^(?:\w+ )?(?:definition|description|meaning)$/i;
 const NUMBERED_PART =
   /^(?:chapter|domain|lecture|lesson|module|para|part|section|slide|topic|unit|week) \d+(?: ?[:.–—-])? /i;
+const STUDY_AID =
+  /\b(?:hint|(?:spec\w*|syllabus) reference|(?:exam|memory|study) (?:aid|cue|tip|trap)|(?:knowledge|quick|self)[ -]check)s?$/i;
 const MAX_LABEL_WORD_COUNT = 8;
 const MAX_LABEL_LENGTH = 100;
 
@@ -40,15 +43,15 @@ const MAX_LABEL_LENGTH = 100;
 const ORGANIZING_WORDS = createWordSet(`
   additional admin agenda aim also analogy answer appendix article aside assignment author
   background basic bibliography bonus case caution chapter cheat comment common concept conclusion consider
-  content copyright course date day deadline def definition demo description detail diagram due eg
+  content chronology cont continued copyright course date day deadline def definition demo description detail diagram due eg
   email essay etc ex exam example exercise explanation extra fact fig figure final friday further
-  general glossary goal hint homework idea ie image important info instance instructor intro
-  introduction key lab learning lecture lesson link list main meaning midterm misc miscellaneous
-  module monday nb next note objective observation option outline overview page paragraph part
+  general glance glossary goal hint homework idea ie image important info instance instructor intro
+  introduction key lab learning lecture lesson link list main maybe meaning midterm misc miscellaneous
+  module monday nb next note objective observation option outline overview page paragraph part pdf
   point practice preface problem ps question quick quiz quote reading reason recall recap
   reference related remark remember reminder required resource result review revision rule section
   see sheet short slide solution source start step study subtitle summary syntax table tag takeaway term
-  terminology thing thursday tip title tldr todo tool topic tuesday unit update usage video
+  terminology thing thursday timeline tip title tldr todo tool topic tuesday unit update usage version video
   vocabulary warning wednesday week
 `);
 
@@ -84,7 +87,10 @@ export function isLabelShaped(text: string): boolean {
 
 /** True for "Key points", "Example 2" and "Step 3". */
 export function isOrganizingLabel(label: string): boolean {
-  return listLabelWords(label).every((word) => hasSingularIn(ORGANIZING_WORDS, word));
+  return (
+    isStudyAid(label) ||
+    listLabelWords(label).every((word) => hasSingularIn(ORGANIZING_WORDS, word))
+  );
 }
 
 /** True for "Function", "Pros" and "Key features". */
@@ -97,6 +103,7 @@ export function isAttributeLabel(label: string): boolean {
 export function cleanLabel(label: string): string {
   return label
     .replace(NUMBERING, '')
+    .replace(UNSPACED_NUMBER, '')
     .replace(NUMBERED_PART, '')
     .replace(/ ?[.:：–—-]$/, '');
 }
@@ -112,4 +119,9 @@ function isEquation(leftSide: string, separator: string): boolean {
     separator === ' = ' &&
     / [+*×/] |^\W|^.\W?$/.test(leftSide.replace(/["“”]/g, '').replace(/\p{L}/gu, 'x'))
   );
+}
+
+/** True for "Exam tip" and "Memory cue". */
+export function isStudyAid(label: string): boolean {
+  return STUDY_AID.test(label);
 }

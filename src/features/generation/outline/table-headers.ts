@@ -1,6 +1,8 @@
 import { countWords, isAcronym } from '@/features/generation/language/text';
 import type { OutlineNode } from '@/features/generation/outline/build-outline';
 import { isAttributeLabel, isOrganizingLabel } from '@/features/generation/outline/labels';
+import { isListedPerson, isListedPlace } from '@/features/generation/terms/listed-names';
+import { COUNTRY_NAMES } from '@/features/generation/terms/name-lists';
 import type { Sentence } from '@/features/notes/note-structure';
 
 /** What a cell is about, and which of its properties the cell gives. */
@@ -16,7 +18,7 @@ type TableLayout =
 
 const MAX_ROW_LABEL_WORD_COUNT = 5;
 const LIST_HEADER = /^(?:pros|advantages|benefits|strengths)$/i;
-const FIELD_NAME = /\b(?:address|date|name|number|size|time|type|unit|value)$/i;
+const FIELD_NAME = /\b(?:address|age|date|name|number|size|time|type|unit|value|year)$/i;
 /** Such a table lists the inputs of one calculation. */
 const INPUT_TABLE_HEADER = /^(?:condition|given|input|item|parameter)s? values?$/i;
 const COMPARISON = /\b(?:vs|versus|compar\w+|differences?)\b/i;
@@ -34,7 +36,7 @@ export function findCellHeaders(row: OutlineNode, column: number): CellHeaders |
   if (layout === 'termRows') return { subject: rowLabel, attribute: readAttribute(columnLabel) };
 
   if (!columnLabel || header?.pageIndex !== row.pageIndex) return null;
-  return { subject: columnLabel, attribute: layout === 'termColumns' ? rowLabel.text : '' };
+  return { subject: columnLabel, attribute: layout === 'termColumns' ? findRowLabel(row) : '' };
 }
 
 /** Markdown demands a header, so a table without one has data there. */
@@ -52,7 +54,11 @@ function getTableLayout(header: OutlineNode): TableLayout {
   if (columnLabels.some((label) => isAttributeLabel(label) || isOrganizingLabel(label))) {
     return 'termRows';
   }
-  if (hasLongRowLabel || arePeers(corner, columnLabels[0] ?? '', header.parent?.text ?? '')) {
+  if (columnLabels.length > 1 && columnLabels.every(isListedName)) return 'termColumns';
+  if (
+    (hasLongRowLabel && !FIELD_NAME.test(columnLabels[0] ?? '')) ||
+    arePeers(corner, columnLabels[0] ?? '', header.parent?.text ?? '')
+  ) {
     return 'listColumns';
   }
   const listsAttributes =
@@ -78,4 +84,13 @@ function areCompared(labels: readonly string[], title: string): boolean {
     COMPARISON.test(title) &&
     labels.every((label) => title.toLowerCase().includes(label.toLowerCase()))
   );
+}
+
+function isListedName(text: string): boolean {
+  return isListedPlace(text) || isListedPerson(text) || COUNTRY_NAMES.has(text.toLowerCase());
+}
+
+/** A row with an empty first cell continues the row above it. */
+function findRowLabel({ sentences: [cell], previous }: OutlineNode): string {
+  return cell?.text || (previous?.kind === 'tableRow' ? findRowLabel(previous) : '');
 }

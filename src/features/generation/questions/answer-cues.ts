@@ -1,16 +1,21 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import type { NotesProfile } from '@/features/generation/facts/notes-profile';
-import { containsExpansion } from '@/features/generation/language/acronyms';
+import { containsExpansion, hasInitials } from '@/features/generation/language/acronyms';
+import { findVerbLemma } from '@/features/generation/language/lexicon';
 import {
   areStemsRelated,
+  isAcronym,
   isDerivedStem,
   listContentStems,
+  splitWords,
 } from '@/features/generation/language/text';
 import type { Term } from '@/features/generation/terms/term';
 import { getHeadNoun } from '@/features/generation/terms/term-classes';
+import { containsPhrase } from '@/features/notes/find-passage';
 
 /** A longer difference is a root of its own, as in "thermal" and "thermocline". */
 const MAX_SUFFIX_LENGTH = 4;
+const PHRASAL_VERB = /\b(\w+) (back|down|off|out|over|up)\b/;
 
 /** Tells whether the clue shows every word of the answer, or of an alias, in some form. */
 export function revealsOwnAnswer(fact: Fact, { definedKeys }: NotesProfile): boolean {
@@ -21,11 +26,23 @@ export function revealsOwnAnswer(fact: Fact, { definedKeys }: NotesProfile): boo
     const isOtherTerm =
       definedKeys.has(clueStem) && !stem.startsWith(clueStem) && !clueStem.startsWith(stem);
     const hasSimilarLength = Math.abs(stem.length - clueStem.length) <= MAX_SUFFIX_LENGTH;
-    return !isOtherTerm && (hasSimilarLength || isDerivedStem(stem, clueStem));
+    return (
+      !isOtherTerm &&
+      (hasSimilarLength || isDerivedStem(stem, clueStem) || isDerivedStem(clueStem, stem))
+    );
   };
   const isShown = (stem: string): boolean =>
     fact.clueStems.some((clueStem) => isFormOf(stem, clueStem));
-  if (containsExpansion(fact.clue, fact.term.text)) return true;
+  const showsInitials = splitWords(fact.clue).some(
+    (word) => isAcronym(word) && hasInitials(fact.term.text, word),
+  );
+  if (
+    showsParts(fact) ||
+    (isAcronym(fact.term.text) && containsPhrase(fact.clue, fact.term.text)) ||
+    containsExpansion(fact.clue, fact.term.text) ||
+    (showsInitials && fact.specificity !== 'unique')
+  )
+    return true;
   return [fact.term.text, ...fact.term.aliases]
     .map(listContentStems)
     .some((stems) => stems.length > 0 && stems.every(isShown));
@@ -35,6 +52,13 @@ export function revealsOwnAnswer(fact: Fact, { definedKeys }: NotesProfile): boo
 export function revealsModifier(fact: Fact): boolean {
   const { text } = fact.term;
   return countRevealedWords(text, fact) > countRevealedWords(getHeadNoun(text), fact);
+}
+
+/** One word of three leaves enough to recall. */
+export function revealsMostOfAnswer(fact: Fact): boolean {
+  return (
+    revealsModifier(fact) && 2 * countRevealedWords(fact.term.text, fact) >= fact.termStems.length
+  );
 }
 
 /** Tells whether the clue has a word of the answer that is in none of `distractors`. */
@@ -57,6 +81,12 @@ function countRevealedWords(text: string, fact: Fact): number {
   return listContentStems(text).filter((stem) => isInClue(stem, fact)).length;
 }
 
-function isInClue(stem: string, { clueStems }: Fact): boolean {
+export function isInClue(stem: string, { clueStems }: Fact): boolean {
   return clueStems.some((other) => areStemsRelated(stem, other));
+}
+
+/** "Hauling out" gives "haulout" away. */
+function showsParts({ clue, term }: Fact): boolean {
+  const [, verb = '', particle] = PHRASAL_VERB.exec(clue) ?? [];
+  return `${findVerbLemma(verb)}${particle}` === term.text.toLowerCase().replace('-', '');
 }

@@ -5,14 +5,14 @@ const GLOSSARY = `- Spit: a ridge of sand that grows out from the shore
 - Lagoon: a shallow pool cut off from the open sea
 `;
 
-async function listPrompts(text: string) {
+async function getShownText(text: string) {
   const round = await generateRound(text, { count: 30 });
-  return round.map(({ prompt }) => prompt).join('\n');
+  return round.flatMap(({ prompt, options }) => [prompt, ...options]).join('\n');
 }
 
 describe('buildCandidate', () => {
   it('asks a cleanly written entry', async () => {
-    expect(await listPrompts(`${GLOSSARY}- Dune: a mound that forms behind a beach`)).toContain(
+    expect(await getShownText(`${GLOSSARY}- Dune: a mound that forms behind a beach`)).toContain(
       'mound',
     );
   });
@@ -24,8 +24,15 @@ describe('buildCandidate', () => {
     ['a list about the course', '# Homework\n- Fieldwork: a survey of the local beach', 'survey'],
     ['a remedy', '# Problems and solutions\n- Erosion: a row of groynes along a beach', 'groynes'],
     ['an unresolved "this"', '- Dune: a mound that keeps this sand on a beach', 'mound'],
+    ['a plural after its article', '- Dune: a sandy mounds that form behind a beach', 'mound'],
+    [
+      'its end after a blank line',
+      '\nA dune is a mound of loose sand that forms behind two or three\n\nkinds of beach.',
+      'mound',
+    ],
+    ['the parts of its answer', '- Haulout: a place for seals that are hauling out', 'seals'],
     ['a contents list', '- [Dune: a mound behind a beach](#dune)', 'mound'],
   ])('leaves out a line with %s', async (_, line, word) => {
-    expect(await listPrompts(GLOSSARY + line)).not.toContain(word);
+    expect(await getShownText(GLOSSARY + line)).not.toContain(word);
   });
 });

@@ -1,5 +1,5 @@
 import { suitsType, type Fact } from '@/features/generation/facts/fact';
-import { areSeparateDefinitions } from '@/features/generation/facts/fact-relations';
+import { haveSeparateAnswers } from '@/features/generation/facts/fact-relations';
 import type { NotesProfile } from '@/features/generation/facts/notes-profile';
 import type { IndexedNotes, Passage } from '@/features/generation/index-notes';
 import { revealsOwnAnswer } from '@/features/generation/questions/answer-cues';
@@ -25,7 +25,8 @@ const MIN_QUESTION_SCORE = 3.5;
 const MIN_DESCRIPTIVE_QUESTION_SCORE = 4;
 const MAX_SHORT_LIST_SENTENCE_COUNT = 15;
 const MAX_FACTS_PER_PASSAGE = 5;
-const RESERVE_PENALTY = 4;
+/** An option of the wrong kind spoils a question more than an easy statement does. */
+const RESERVE_PENALTIES: Record<QuestionType, number> = { mcq: 7, tf: 4, short: 5 };
 
 /** Returns the passage's best question of `type`. It depends on nothing but the notes' text. */
 export function buildCandidate(
@@ -36,7 +37,8 @@ export function buildCandidate(
   let best: Candidate | null = null;
   for (const fact of listFacts(passage, type)) {
     if (best && best.score >= fact.score + MAX_BUILDER_BONUS) break;
-    if (!fact.claim && revealsOwnAnswer(fact, index)) continue;
+    const isStatedWhole = fact.claim && !fact.isRemark;
+    if (!isStatedWhole && revealsOwnAnswer(fact, index)) continue;
 
     const candidate = BUILDERS[type](fact, index);
     if (!candidate) continue;
@@ -46,7 +48,7 @@ export function buildCandidate(
     const quality = candidate.score - getSpellingPenalty(shownText, index.vocabulary);
     if (quality <= getMinScore(fact, type, index)) continue;
 
-    const score = quality - (candidate.isReserve ? RESERVE_PENALTY : 0);
+    const score = quality - (candidate.isReserve ? RESERVE_PENALTIES[type] : 0);
     if (best && score <= best.score) continue;
 
     const pageText = pages.get(fact.span.pageIndex)?.text ?? '';
@@ -59,7 +61,7 @@ export function buildCandidate(
 function listFacts({ facts }: Passage, type: QuestionType): Fact[] {
   const suitableFacts = facts.filter((fact) => suitsType(fact, type));
   const secondDefinition =
-    type === 'short' && suitableFacts.find((fact) => areSeparateDefinitions(facts[0], fact));
+    type === 'short' && suitableFacts.find((fact) => haveSeparateAnswers(facts[0], fact));
   return secondDefinition ? [secondDefinition] : suitableFacts.slice(0, MAX_FACTS_PER_PASSAGE);
 }
 

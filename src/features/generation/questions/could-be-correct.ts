@@ -1,5 +1,6 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import { areSiblings } from '@/features/generation/facts/fact-relations';
+import { findAliasMarker } from '@/features/generation/language/aliases';
 import { hasOppositeStem } from '@/features/generation/language/opposites';
 import { containsKey, listContentStems } from '@/features/generation/language/text';
 import {
@@ -26,6 +27,7 @@ export function couldBeCorrect(fact: Fact, candidate: TermEntry, index: FactInde
 
   if (isShownInClue(fact, candidate) || areRelatedTerms(fact, candidate, index)) return true;
   if (hasOtherDefinition(fact, candidate)) return false;
+  if (candidate.facts.some((other) => isOtherNameFor(other, fact))) return true;
 
   const minSharedCount = fact.specificity === 'descriptive' ? 1 : MIN_SIGNIFICANT_STEM_COUNT;
   return (
@@ -137,4 +139,9 @@ export function hasAlternativeAnswer(fact: Fact, index: FactIndex): boolean {
   return listNearbyEntries(index, fact).some(
     (entry) => entry.facts.some(repeatsClue) && !areOverlappingTerms(fact.term, entry.fact.term),
   );
+}
+
+/** True for the card "What is another name for a gybe?". */
+function isOtherNameFor({ clue, clueStems }: Fact, { termStems }: Fact): boolean {
+  return termStems.every((stem) => clueStems.includes(stem)) && findAliasMarker(clue) >= 0;
 }

@@ -1,5 +1,7 @@
+import { haveSameBrand, isInHomogeneousList } from '@/features/generation/facts/entry-list';
 import type { Fact } from '@/features/generation/facts/fact';
-import { arePeers } from '@/features/generation/facts/fact-relations';
+import { areParallelCards, arePeers } from '@/features/generation/facts/fact-relations';
+import { WORDED_ANSWER_POOL } from '@/features/generation/facts/patterns/question-and-answer';
 import { containsKey, getStem, isAcronym } from '@/features/generation/language/text';
 import { isOrganizingLabel } from '@/features/generation/outline/labels';
 import { isRareWord } from '@/features/generation/terms/technical-terms';
@@ -13,6 +15,8 @@ import { listMentions, type Vocabulary } from '@/features/generation/terms/vocab
 
 /** The entries of a longer list, such as a glossary, have little in common. */
 const MAX_UNIFORM_LIST_LENGTH = 8;
+/** A longer word in capitals is more often a glossary's style. */
+const MAX_ACRONYM_LENGTH = 4;
 const FAMILY_ENDING_LENGTH = 4;
 /** What stands between the keys of two listed terms. A comma leaves nothing. */
 const LIST_LINKS = ['', ' and', ' or', ' and the', ' or the', ' vs', ` ${getStem('versus')}`];
@@ -33,6 +37,7 @@ export function matchKinds(
 ): KindMatch {
   const answer = fact.term;
   if (!source || isNumericTerm(answer) || answer.kind === 'modifier') return 'close';
+  if (fact.pool === WORDED_ANSWER_POOL) return areParallelCards(fact, source) ? 'close' : 'none';
   if (answer.kind === 'person' || term.kind === 'person') {
     return areBothPeople(answer, term) ? 'close' : 'none';
   }
@@ -43,7 +48,7 @@ export function matchKinds(
   const areAlike =
     fact.pool !== undefined ||
     !vocabulary.language.isEnglish ||
-    (isAcronym(answer.text) && isAcronym(term.text)) ||
+    [answer, term].every(({ text }) => isAcronym(text) && text.length <= MAX_ACRONYM_LENGTH) ||
     areListedTogether(answer, term, vocabulary);
   if (areAlike) return 'close';
   return couldFitClue(term, fact) ? 'loose' : 'none';
@@ -64,12 +69,17 @@ function areBothPeople(first: Term, second: Term): boolean {
 function areInUniformList(fact: Fact, other: Fact): boolean {
   const { entry } = fact;
   if (!entry || !arePeers(fact, other)) return false;
-  // Headings are often the topics of a chapter, unless each is one noun of the same class.
+  // Headings are often the topics of a chapter, unless they share a brand or a class.
   if (entry.kind === 'heading') {
     const areSingleWords = [fact, other].every(({ term }) => !term.text.includes(' '));
-    return areSingleWords && haveSharedClass(fact.term, other.term);
+    return (
+      haveSameBrand(fact.term.text, other.term.text) ||
+      (areSingleWords && haveSharedClass(fact.term, other.term))
+    );
   }
-  if (fact.isRemark) return true;
+  const isSameKind = fact.term.kind === other.term.kind;
+  if (fact.isRemark && isSameKind && (entry.kind === 'tableRow' || isInHomogeneousList(entry)))
+    return true;
 
   const list = entry.parent;
   const isGlossary =

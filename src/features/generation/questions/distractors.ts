@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit';
 
 import type { Fact } from '@/features/generation/facts/fact';
 import { arePeers } from '@/features/generation/facts/fact-relations';
+import { hasTrait } from '@/features/generation/language/lexicon';
 import { couldBeCorrect } from '@/features/generation/questions/could-be-correct';
 import { matchKinds, type KindMatch } from '@/features/generation/questions/distractor-kind';
 import {
@@ -35,6 +36,8 @@ type DistractorRequest = {
 
 /** Below a true sibling from the notes, above a term of another kind. */
 const SUPPLEMENTARY_SIMILARITY = 3;
+/** Above what a person or a place scores against a concept. */
+const MIN_UNRELATED_SIMILARITY = -3;
 /** A learner takes a defined or highlighted term for a possible answer more readily. */
 const KEY_TERM_BONUS = 1;
 /** Varies the choice among equals, so that a round does not repeat the same few options. */
@@ -83,28 +86,41 @@ function rankCandidates(fact: Fact, index: FactIndex): Distractor[] {
     )
     .map((entry) => {
       const sibling = entry.facts.find((other) => arePeers(fact, other)) ?? entry.fact;
-      const term = matchNumber(sibling.term, fact.term, index.vocabulary);
+      // A cell or a stage is quoted as it is.
+      const isValue = fact.pool !== undefined && fact.specificity === 'unique';
+      const term = isValue ? sibling.term : matchNumber(sibling.term, fact.term, index.vocabulary);
       const similarity =
         rateSimilarity(fact, sibling, term) +
         (entry.importance === 'key' && !index.isFactList ? KEY_TERM_BONUS : 0) +
         random() * SIMILARITY_JITTER;
       return { term, fact: sibling, similarity };
     });
-  const supplements = listSupplementaryTerms(fact, index.vocabulary, random)
+  const supplements = listSupplementaryTerms(fact, index, random)
     .filter((term) => !containsPhrase(fact.sentence.text, term.text))
     .map((term) => ({ term, fact: null, similarity: SUPPLEMENTARY_SIMILARITY }));
 
-  // A few unrelated sentences have no true siblings, and an easy question beats none.
-  const minSimilarity = index.isFactList ? -Infinity : MIN_SIBLING_SIMILARITY;
   const candidates = [...siblings, ...supplements]
-    .filter(({ similarity }) => similarity >= minSimilarity)
+    .filter(({ similarity }) => similarity >= getMinSimilarity(fact, index))
     .sort((first, second) => second.similarity - first.similarity)
     .slice(0, MAX_CANDIDATE_COUNT)
     .map((candidate) => ({
       ...candidate,
-      kindMatch: matchKinds(fact, candidate, index.vocabulary),
+      kindMatch:
+        candidate.similarity < MIN_SIBLING_SIMILARITY && !index.isFactList
+          ? 'none'
+          : matchKinds(fact, candidate, index.vocabulary),
     }));
   return sortBy(candidates, [({ kindMatch }) => KIND_MATCHES.indexOf(kindMatch)]);
+}
+
+/** Where another term is surely wrong, an easy question beats none. */
+function getMinSimilarity(
+  { specificity, isRemark, term }: Fact,
+  { isFactList }: FactIndex,
+): number {
+  if (isFactList) return -Infinity;
+  const isDefinition = specificity === 'defining' && !isRemark && term.kind === 'concept';
+  return isDefinition ? MIN_UNRELATED_SIMILARITY : MIN_SIBLING_SIMILARITY;
 }
 
 /** Notes that define "spring tide" use "tide" for a family, to which the answer may belong. */
@@ -120,18 +136,27 @@ function listBroadKeys(entries: readonly TermEntry[]): Set<string> {
 function isUsableDistractor(
   { fact: sibling, importance }: TermEntry,
   fact: Fact,
-  { isFactList, vocabulary }: FactIndex,
+  { isFactList, subtypeKeys, vocabulary }: FactIndex,
 ): boolean {
   // Whatever a part does, the subject of the notes can be said to do too.
   if (importance === 'pervasive') return fact.specificity !== 'descriptive';
 
-  // A brief description may well fit a close relative about which the notes say nothing.
+  // A brief or lone description may well fit a close relative about which the notes say nothing.
   const isRelative =
     sibling.termStems.at(-1) === fact.termStems.at(-1) && fact.term.kind === 'concept';
-  const isBriefDescription =
-    fact.specificity === 'descriptive' && fact.clueStems.length < MIN_DETAILED_CLUE_STEM_COUNT;
+  const mayFitRelative =
+    fact.specificity === 'descriptive' &&
+    (fact.clueStems.length < MIN_DETAILED_CLUE_STEM_COUNT || !subtypeKeys.has(fact.term.key));
   const isOnlyMentioned = sibling.clue === '';
-  if (isBriefDescription && isOnlyMentioned && isRelative) return false;
+  const isDescribed =
+    sibling.score > 0 || sibling.isAboutTerm || sibling.specificity !== 'descriptive';
+  if (mayFitRelative && isRelative && !isDescribed) return false;
+  // Only a definition rules out an adjective about which the notes say nothing.
+  if (isOnlyMentioned && sibling.term.kind === 'modifier') return fact.specificity === 'defining';
+  // A lone name that neither the notes nor the lexicon say anything of belongs to an example.
+  const { kind, text } = sibling.term;
+  const isUnknownName = kind === 'person' && !text.includes(' ') && !hasTrait(text, 'personName');
+  if (isUnknownName && sibling.score <= 0 && !isFactList) return false;
   if (importance === 'key' || importance === 'technical') return true;
   if (isFactList || fact.pool || sibling.term.kind !== 'concept') return true;
   return (

@@ -14,7 +14,7 @@ export type FactIndex = NotesProfile & { poolsByName: Map<string, Pool> };
 
 const MAX_FULLY_SEARCHED_TERM_COUNT = 120;
 /** In a larger pool, only this many facts before and after a fact supply its distractors. */
-const NEIGHBOR_COUNT = 30;
+const NEIGHBOR_COUNT = 20;
 
 /** Adds `fact` to its pool. Facts must be added in reading order. */
 export function addFact(index: FactIndex, fact: Fact): void {

@@ -23,4 +23,12 @@ describe('getSpellingPenalty', () => {
   ])('is higher for %s than for an unknown word', async (_, text) => {
     expect(await getPenalty(text)).toBeGreaterThan(await getPenalty('The baggywrinkle is old.'));
   });
+
+  it('takes no word of a vocabulary list for a misspelling', async () => {
+    const { vocabulary } = await analyzeText(
+      'barco = boat\nancla = anchor\npuerto = port\nmarea = tide',
+    );
+
+    expect(getSpellingPenalty('marea', vocabulary)).toBe(0);
+  });
 });

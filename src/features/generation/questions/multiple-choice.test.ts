@@ -1,4 +1,7 @@
-import { listCandidates } from '@test/generation';
+import { indexText, listCandidates } from '@test/generation';
+
+import { buildTermChoice } from '@/features/generation/questions/term-choice';
+import { explainDistractor } from '@/features/generation/questions/wording';
 
 const BOAT_PARTS = `The rudder steers the boat.
 The anchor grips the seabed.
@@ -59,7 +62,9 @@ Bore: a wave that runs up a river
 Gyre: a ring of ocean currents
 Swell: a train of long smooth crests`;
 
-    expect((await findQuestion(text, 'Bore')).options).not.toContain('Tide');
+    const { index, getFact } = await indexText(text);
+
+    expect(buildTermChoice(getFact('Bore'), index)!.question.options).not.toContain('Tide');
   });
 
   it('supplies nearby years when the notes hold no others', async () => {
@@ -74,6 +79,12 @@ Swell: a train of long smooth crests`;
     expect(options).toContain('Atlantic');
   });
 
+  it('supplies no category that the card does not ask about', async () => {
+    const text = 'Q: Which metal fills an old barometer?\nA: Mercury';
+
+    expect(await listCandidates(text, 'mcq')).toEqual([]);
+  });
+
   it('supplies nothing for a fact that an outside term might also fit', async () => {
     expect(await listCandidates('Saturn has rings of ice.', 'mcq')).toEqual([]);
   });
@@ -83,6 +94,15 @@ Swell: a train of long smooth crests`;
       option: 'Mast',
       explanation: 'On the mast, your notes say: “The mast supports the sails.”',
     });
+  });
+
+  it('leaves the marks of a cloze card out of an explanation', async () => {
+    const { getFact } = await indexText('C: The [keel] prevents sideways drift under sail.');
+    const fact = getFact('keel');
+
+    expect(explainDistractor({ ...fact, quote: fact.sentence.text })).toBe(
+      'On the keel, your notes say: “The keel prevents sideways drift under sail.”',
+    );
   });
 
   it('takes its topic from the nearest heading that does not name the answer', async () => {

@@ -2,12 +2,14 @@ import { uniq } from 'es-toolkit';
 
 import { measureInformation } from '@/features/generation/facts/clue-information';
 import type { Fact } from '@/features/generation/facts/fact';
-import { countWords } from '@/features/generation/language/text';
+import { isTopicSentence } from '@/features/generation/facts/rate-description';
+import { countWords, listContentStems } from '@/features/generation/language/text';
 import { NUMBER_WORDS } from '@/features/generation/language/word-lists';
-import { revealsModifier } from '@/features/generation/questions/answer-cues';
+import { isInClue, revealsMostOfAnswer } from '@/features/generation/questions/answer-cues';
 import type { QuestionBuilder } from '@/features/generation/questions/candidate';
 import { hasAlternativeAnswer } from '@/features/generation/questions/could-be-correct';
 import type { FactIndex } from '@/features/generation/questions/fact-index';
+import { narrowGap } from '@/features/generation/questions/narrow-gap';
 import { findTopic } from '@/features/generation/questions/topic';
 import { explainFact, formatPrompt } from '@/features/generation/questions/wording';
 import { findSurname } from '@/features/generation/terms/name-lists';
@@ -25,21 +27,28 @@ const PENALTY_PER_EXTRA_WORD = 0.5;
 const PLACE_NOUN = /^(?:mount|lake|river) | (?:ocean|river|desert)$/i;
 
 export const buildShortAnswer: QuestionBuilder = (fact, index) => {
-  const { term } = fact;
+  const narrowQuestion = narrowGap(fact, index);
+  const { term } = narrowQuestion ?? fact;
   const wordCount = countWords(term.text);
-  const prompt = formatPrompt(fact, term.article);
+  const prompt = narrowQuestion?.prompt ?? formatPrompt(fact, term.article);
   const hasOneSpelling = term.kind !== 'date' && term.kind !== 'phrase';
   if (!prompt || !hasOneSpelling || wordCount > MAX_SHORT_ANSWER_WORD_COUNT) return null;
 
-  if (!isSpecific(fact, index) || hasAlternativeAnswer(fact, index)) return null;
+  if (!(narrowQuestion || isSpecific(fact, index)) || hasAlternativeAnswer(fact, index))
+    return null;
 
   const penalty =
-    (fact.specificity === 'descriptive' || fact.isRemark ? OPEN_CLUE_PENALTY : 0) +
+    (fact.specificity === 'descriptive' || fact.isRemark || narrowQuestion
+      ? OPEN_CLUE_PENALTY
+      : 0) +
     Math.max(0, wordCount - 2) * PENALTY_PER_EXTRA_WORD;
   return {
     fact,
     score: fact.score - penalty,
-    isReserve: isOpenDescription(fact, index) || revealsModifier(fact),
+    isReserve: narrowQuestion
+      ? listContentStems(term.text).some((stem) => isInClue(stem, fact))
+      : isOpenDescription(fact, index) ||
+        (fact.specificity !== 'unique' && revealsMostOfAnswer(fact)),
     question: {
       ...fact.span,
       type: 'short',
@@ -66,7 +75,7 @@ function isSpecific(fact: Fact, index: FactIndex): boolean {
 /** In prose, a description fits more things than its own term, unless it is rich in detail. */
 function isOpenDescription(fact: Fact, index: FactIndex): boolean {
   const { specificity, term } = fact;
-  if (specificity !== 'descriptive' || index.isFactList) return false;
+  if (specificity !== 'descriptive' || index.isFactList || isTopicSentence(fact)) return false;
 
   const isNamed = term.kind === 'person' || (term.kind === 'name' && term.category !== null);
   return !isNamed && measureInformation(fact, index) < MIN_DETAILED_INFORMATION;

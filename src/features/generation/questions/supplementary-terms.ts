@@ -1,11 +1,13 @@
 import { range } from 'es-toolkit';
 
 import type { Fact } from '@/features/generation/facts/fact';
+import type { NotesProfile } from '@/features/generation/facts/notes-profile';
+import { getStem } from '@/features/generation/language/text';
 import { NUMBER_WORDS } from '@/features/generation/language/word-lists';
 import { listCategoryMembers } from '@/features/generation/terms/categories';
 import { createTerm, createTermFromLabel } from '@/features/generation/terms/create-term';
 import type { Term } from '@/features/generation/terms/term';
-import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
+import { listMentions } from '@/features/generation/terms/vocabulary';
 import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
 import { shuffleItems, type RandomSource } from '@/lib/random';
 
@@ -20,7 +22,7 @@ const MAX_PERCENTAGE = 100;
  */
 export function listSupplementaryTerms(
   fact: Fact,
-  vocabulary: Vocabulary,
+  { vocabulary, isFactList }: NotesProfile,
   random: RandomSource,
 ): Term[] {
   const { term } = fact;
@@ -30,6 +32,9 @@ export function listSupplementaryTerms(
   if (term.kind === 'year' || term.kind === 'quantity') {
     return listNearbyNumbers(term, random).map((text) => createTerm(text, vocabulary));
   }
+  // "Mercury" is a planet only where the clue speaks of one.
+  const isCategoryNamed = fact.clueStems.includes(getStem(term.category ?? ''));
+  if (!isFactList && !isCategoryNamed) return [];
   return shuffleItems(listCategoryMembers(term), random)
     .map((member) => createTermFromLabel(member, vocabulary))
     .filter((member) => listMentions(vocabulary, member.key).length === 0);

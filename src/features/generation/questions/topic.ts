@@ -2,14 +2,21 @@ import { isCleanText } from '@/features/generation/facts/clean-text';
 import type { Fact } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
 import { containsExpansion } from '@/features/generation/language/acronyms';
+import { isSentenceOpening } from '@/features/generation/language/sentence-opening';
 import {
   applyTitleCase,
   areStemsRelated,
   capitalizeText,
+  isTitleCase,
   listContentStems,
+  splitWords,
 } from '@/features/generation/language/text';
 import { INSTRUCTION_VERBS, MONTHS } from '@/features/generation/language/word-lists';
-import { listAncestors, type OutlineNode } from '@/features/generation/outline/build-outline';
+import {
+  listAncestors,
+  PLAIN_HEADING_RANK,
+  type OutlineNode,
+} from '@/features/generation/outline/build-outline';
 import { isAttributeLabel, isOrganizingLabel } from '@/features/generation/outline/labels';
 import { getSpellingPenalty } from '@/features/generation/questions/misspelling';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
@@ -19,7 +26,11 @@ import { containsPhrase } from '@/features/notes/find-passage';
 const MAX_TOPIC_LENGTH = 48;
 const ALL_CAPITALS = /^[^a-z]+ [^a-z]*[A-Z]{5}[^a-z]*$/;
 const DAY_NUMBER = /\b\d\d?\b/;
-const NOT_A_SUBJECT = /\?$|external links$|^(?:example|from|here|there)\b/i;
+const NOT_A_SUBJECT =
+  /\?| (?:is|are)$|external links$|^(?:example|from|here|there)\b|^\(|^[A-Z]{3,4} ?\d{3,4}$/i;
+
+/** Every question of a section checks the same headings. */
+const subjectLabelsByNode = new WeakMap<OutlineNode, string | null>();
 
 /** Returns the nearest heading or parent bullet that hints at none of `hiddenTerms`. */
 export function findTopic(
@@ -28,7 +39,7 @@ export function findTopic(
   vocabulary: Vocabulary,
 ): string | null {
   const topic = listAncestors(fact.sentence.node)
-    .flatMap((node) => (namesSubject(node, vocabulary) ? (node.label ?? []) : []))
+    .flatMap((node) => getSubjectLabel(node, vocabulary) ?? [])
     .find(
       (label) => label !== fact.clue && !hiddenTerms.some((term) => hintsAtTerm(label, term, fact)),
     );
@@ -36,17 +47,37 @@ export function findTopic(
   return ALL_CAPITALS.test(topic) ? applyTitleCase(topic.toLowerCase()) : capitalizeText(topic);
 }
 
-function namesSubject({ kind, label }: OutlineNode, vocabulary: Vocabulary): boolean {
+function getSubjectLabel(node: OutlineNode, vocabulary: Vocabulary): string | null {
+  if (!subjectLabelsByNode.has(node)) {
+    subjectLabelsByNode.set(node, namesSubject(node, vocabulary) ? node.label : null);
+  }
+  return subjectLabelsByNode.get(node) ?? null;
+}
+
+function namesSubject({ kind, label, level }: OutlineNode, vocabulary: Vocabulary): boolean {
   if (!label || label.length > MAX_TOPIC_LENGTH || !isCleanText(label, vocabulary.language)) {
     return false;
   }
-  const [firstWord = '', secondWord = ''] = label.toLowerCase().split(' ', 2);
-  const isLessonDate =
-    [firstWord, secondWord].some((word) => MONTHS.has(word)) && DAY_NUMBER.test(label);
-  if (INSTRUCTION_VERBS.has(firstWord) || isLessonDate || getSpellingPenalty(label, vocabulary) > 0)
+  const words = splitWords(label.toLowerCase());
+  const isLessonDate = words.some((word) => MONTHS.has(word)) && DAY_NUMBER.test(label);
+  if (
+    INSTRUCTION_VERBS.has(words[0] ?? '') ||
+    isLessonDate ||
+    getSpellingPenalty(label, vocabulary) > 0
+  )
     return false;
   if (kind !== 'heading') return readLabelTerm(label, vocabulary) !== null;
-  return !isOrganizingLabel(label) && !isAttributeLabel(label) && !NOT_A_SUBJECT.test(label);
+  const isStrayLine =
+    level === PLAIN_HEADING_RANK &&
+    vocabulary.language.isEnglish &&
+    !isTitleCase(label) &&
+    isSentenceOpening(label);
+  return (
+    !isStrayLine &&
+    !isOrganizingLabel(label) &&
+    !isAttributeLabel(label) &&
+    !NOT_A_SUBJECT.test(label)
+  );
 }
 
 /** A word of the term is no hint where the clue already shows it. */

@@ -1,27 +1,22 @@
-import type { Fact, Frame } from '@/features/generation/facts/fact';
-import { arePeers } from '@/features/generation/facts/fact-relations';
-import { describeSwap, type FalseStatement } from '@/features/generation/facts/false-statement';
+import type { Fact } from '@/features/generation/facts/fact';
+import type { NotesProfile } from '@/features/generation/facts/notes-profile';
 import { countWords } from '@/features/generation/language/text';
 import { revealsModifier } from '@/features/generation/questions/answer-cues';
 import type { QuestionBuilder } from '@/features/generation/questions/candidate';
-import { findDistractors, type Distractor } from '@/features/generation/questions/distractors';
-import type { FactIndex } from '@/features/generation/questions/fact-index';
+import { swapTerm } from '@/features/generation/questions/swap-term';
 import { findTopic } from '@/features/generation/questions/topic';
 import { explainFact, fillFrame, matchCase } from '@/features/generation/questions/wording';
-import type { Term } from '@/features/generation/terms/term';
 import { TRUE_FALSE_OPTIONS } from '@/features/questions/question-format';
 import { createRandomSource, deriveSeed } from '@/lib/random';
 
-type Swap = FalseStatement & { insertedTerm: Term };
-
 /** Over half, because some claims are only ever stated as true. */
 const FALSE_SHARE = 0.6;
-const MIN_SWAP_SIMILARITY = 3;
 const DESCRIPTIVE_PENALTY = 1.5;
 const REMARK_PENALTY = 1;
+const WORD_CUE_PENALTY = 1.5;
 /** One changed word is hard to find in a longer statement. */
 const MAX_STATEMENT_WORD_COUNT = 28;
-const WORD_CUE_PENALTY = 1.5;
+const HEDGED_OPENING = /^ *(?:can|must|often|sometimes|(?:is|are) (?:often|sometimes|in some)) /;
 
 export const buildTrueFalse: QuestionBuilder = (fact, index) => {
   const { frame, term, claim } = fact;
@@ -29,23 +24,29 @@ export const buildTrueFalse: QuestionBuilder = (fact, index) => {
 
   // A definition is stated as true only where it could also be stated as false, so both look alike.
   const swap = claim ? null : swapTerm(fact, frame, index);
-  const falseStatement = swap ?? claim?.reversal ?? null;
   const trueStatement = fillFrame(frame, term.article, matchCase(term, term));
   if (!(swap || claim) || countWords(trueStatement) > MAX_STATEMENT_WORD_COUNT) return null;
 
+  const isKeyClaim = resemblesSwap(fact, index);
+  const falseStatement = swap ?? (isKeyClaim ? null : (claim?.reversal ?? null));
+  // A clue that repeats a word of its term is plainly true of it, but not plainly false of another.
+  const hasWordCue = swap !== null && revealsModifier(fact);
   const isFalse =
-    falseStatement !== null && createRandomSource(deriveSeed(fact.quote))() < FALSE_SHARE;
+    falseStatement !== null &&
+    (hasWordCue ||
+      claim?.isAlwaysReversed ||
+      createRandomSource(deriveSeed(fact.quote))() < FALSE_SHARE);
   const [trueOption, falseOption] = TRUE_FALSE_OPTIONS;
   const answer = isFalse ? falseOption : trueOption;
-  const hasWordCue = swap !== null && revealsModifier(fact);
   const penalty =
     (swap && fact.specificity === 'descriptive' ? DESCRIPTIVE_PENALTY : 0) +
     (fact.isRemark ? REMARK_PENALTY : 0) +
     (hasWordCue ? WORD_CUE_PENALTY : 0);
+
   return {
     fact,
     score: fact.score - penalty,
-    isReserve: claim?.isPredictable ?? hasWordCue,
+    isReserve: claim !== undefined && claim.isPredictable && !isKeyClaim,
     question: {
       ...fact.span,
       type: 'tf',
@@ -61,33 +62,8 @@ export const buildTrueFalse: QuestionBuilder = (fact, index) => {
   };
 };
 
-function swapTerm(fact: Fact, frame: Frame, index: FactIndex): Swap | null {
-  const [distractor] = findDistractors(fact, index, { count: 1, mustAgreeInNumber: true });
-  if (
-    !distractor ||
-    distractor.kindMatch === 'none' ||
-    distractor.similarity < MIN_SWAP_SIMILARITY
-  ) {
-    return null;
-  }
-  if (fact.specificity === 'descriptive' && !isContrast(fact, distractor, index)) return null;
-
-  const { term } = distractor;
-  const text =
-    frame.takesArticle && term.kind === 'concept'
-      ? term.midSentenceText
-      : matchCase(term, fact.term);
-  const originalText = frame.takesArticle ? fact.term.midSentenceText : fact.term.text;
-  return {
-    text: fillFrame(frame, term.article, text),
-    change: describeSwap(originalText, text),
-    insertedTerm: term,
-  };
-}
-
-/** A description may fit several terms, unless the notes give each of a pair its own. */
-function isContrast(fact: Fact, { fact: other }: Distractor, { isFactList }: FactIndex): boolean {
-  if (isFactList || fact.term.kind === 'modifier') return true;
-  if (!other || other.score === 0) return false;
-  return arePeers(fact, other) || fact.termStems.at(-1) === other.termStems.at(-1);
+/** A firm claim about a defined term reads like the false statements that swap such terms. */
+function resemblesSwap({ claim, term, clue }: Fact, profile: NotesProfile): boolean {
+  const isKeyTerm = profile.definedKeys.has(term.key) || profile.subtypeKeys.has(term.key);
+  return claim?.isPredictable === true && isKeyTerm && !HEDGED_OPENING.test(clue);
 }

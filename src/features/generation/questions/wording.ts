@@ -1,5 +1,6 @@
 import { removeCrossReferences } from '@/features/generation/facts/clean-text';
 import type { Fact, FactMatch, Frame } from '@/features/generation/facts/fact';
+import { removeClozeMarks } from '@/features/generation/facts/patterns/cloze-card';
 import { isIndefiniteArticle } from '@/features/generation/language/articles';
 import {
   applyTitleCase,
@@ -63,7 +64,7 @@ export function explainDistractor(fact: Fact): string {
 }
 
 function cleanQuote({ quote }: Fact): string {
-  const text = removeCrossReferences(quote)
+  const text = removeCrossReferences(removeClozeMarks(quote))
     .replaceAll(FORMULA_PLACEHOLDER, '…')
     .replace(/[-=]+>/g, '→');
   return truncateText(text, MAX_QUOTE_LENGTH);

@@ -1,10 +1,12 @@
-import { maxBy, range } from 'es-toolkit';
+import { countBy, maxBy, range } from 'es-toolkit';
 
 import type { Fact } from '@/features/generation/facts/fact';
 import { areSeparateFacts } from '@/features/generation/facts/fact-relations';
+import { containsKey } from '@/features/generation/language/text';
 import type { Candidate } from '@/features/generation/questions/candidate';
 import { getRegion, type RegionLayout } from '@/features/generation/selection/rank-passages';
 import { isNumericTerm } from '@/features/generation/terms/term';
+import { TRUE_FALSE_OPTIONS } from '@/features/questions/question-format';
 import type { TimeSlicer } from '@/lib/time-slicer';
 
 const SAME_TYPE_PENALTY = { mcq: 0.45, tf: 0.8, short: 0.7 };
@@ -16,6 +18,7 @@ const SAME_REGION_PENALTY = 0.5;
 const ANSWER_LEAK_PENALTY = 3;
 const ANSWER_LEAK_SHARE = 0.5;
 const DUPLICATE_SHARE = 0.75;
+const MAX_TRUE_STATEMENT_SURPLUS = 3;
 
 type RoundRequest = {
   count: number;
@@ -33,7 +36,9 @@ export async function selectRound(
   const picks: Candidate[] = [];
   let remaining = candidates;
   await slicer.mapItems(range(count), () => {
-    const regularCandidates = remaining.filter(({ isReserve }) => !isReserve);
+    const regularCandidates = remaining.filter(
+      (candidate) => !candidate.isReserve && !isSurplusTrueStatement(candidate, picks),
+    );
     const needsReserve = regularCandidates.length === 0 && picks.length < minCount;
     const pick = maxBy(needsReserve ? remaining : regularCandidates, ({ score }) => score);
     if (!pick) return;
@@ -46,6 +51,14 @@ export async function selectRound(
       }));
   });
   return picks;
+}
+
+/** Some claims can only be stated as true, and too many of them would reward a guess. */
+function isSurplusTrueStatement({ question }: Candidate, picks: readonly Candidate[]): boolean {
+  const [trueOption, falseOption] = TRUE_FALSE_OPTIONS;
+  if (question.type !== 'tf' || question.answer !== trueOption) return false;
+  const counts = countBy(picks, (pick) => pick.question.answer);
+  return (counts[trueOption] ?? 0) - (counts[falseOption] ?? 0) >= MAX_TRUE_STATEMENT_SURPLUS;
 }
 
 /** Tells whether the two ask one fact or one typed answer, or one all but states the other. */
@@ -90,8 +103,10 @@ function getTypePenalty(question: Candidate['question'], picked: Candidate['ques
 function revealsAnswer(source: Fact, target: Fact, minShare: number): boolean {
   const isShown = (stem: string): boolean =>
     source.clueStems.includes(stem) || source.termStems.includes(stem);
+  const { key } = target.term;
   return (
     target.termStems.every(isShown) &&
+    [source.term.key, source.sentence.key].some((shownKey) => containsKey(shownKey, key)) &&
     target.clueStems.filter(isShown).length >= target.clueStems.length * minShare
   );
 }

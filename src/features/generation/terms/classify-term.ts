@@ -13,7 +13,7 @@ import { isDate, isYear } from '@/features/generation/terms/dates';
 import { isListedPerson, isListedPlace } from '@/features/generation/terms/listed-names';
 import {
   CATEGORIES_BY_NAME_WORD,
-  COUNTRY_NAME_GROUPS,
+  COUNTRY_NAMES,
   FIRST_NAMES,
   isPersonNoun,
   isRegnalName,
@@ -42,12 +42,11 @@ export type TermUsage = {
 const QUANTITY = /^([$£€]?)~?\d[\d,]{0,12}(?:\.\d{1,4})?(?:[-–]\d+)? ?([^\d\s.]{0,12})$/;
 /** A number joined to other letters names something, as "802.11n" and "3D" do. */
 const IDENTIFIER = /\d(?![kcmµnMGT]?(?:[mglsLBVWJNKx]|Hz|Pa|bps|n)$)[A-Za-z]+$|^\d{3}\.\d+[a-z]$/;
-const COUNTRY_NAMES = new Set(COUNTRY_NAME_GROUPS.flat());
 const INSTITUTION_NAME = /^(?:Congress|Parliament)$|^\d+\w\w [A-Z]| v\.? [A-Z]/;
 const LOWERCASE_NAME = /^(?:(?:battle|treaty) of|mount|lake|world war) | (?:empire|revolution)$/;
 const MEASURE_NOUN = /\b(?:capacity|density|energy|extent|mass|pressure|rate|size|speed)$/i;
 /** "voyage of Nansen" holds a name and is none. */
-const COMMON_NOUN_BEFORE_NAME = /^[a-z]{4,} .*[A-Z]/;
+const COMMON_NOUN_BEFORE_NAME = /^[a-z]{4,} .*[A-Z]|s of an? /;
 const POSSESSIVE = /['’]s$/;
 const SERIES_LETTER = /^[a-hk]\d*$/;
 

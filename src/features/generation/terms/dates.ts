@@ -7,7 +7,7 @@ const EARLY_YEAR = '(?<=\\b[Ii]n )\\d{3}(?=$|[,.])';
 const MONTH = `(?:${[...MONTHS].join('|')})\\.?`;
 const DAY = '\\d{1,2}(?:st|nd|rd|th)?';
 const FULL_DATE = `(?:${DAY} ${MONTH}|${MONTH}(?: ${DAY})?),? ${YEAR}`;
-const PERIOD = `\\d{3,4} ?[-–] ?\\d{2,4}(?: ${ERA})?|${YEAR}s`;
+const PERIOD = `\\d{3,4} ?[-–] ?\\d{2,4}(?: ${ERA})?|${YEAR}s|(?:${DAY} and )?${DAY} centur(?:y|ies)(?: ${ERA})?`;
 
 const WHOLE_YEAR = new RegExp(`^${YEAR}$`);
 const WHOLE_DATE = new RegExp(`^(?:${FULL_DATE}|${PERIOD}|${YEAR}(?:,? \\(?${MONTH}\\)?)?)$`, 'i');

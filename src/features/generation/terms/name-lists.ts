@@ -79,11 +79,22 @@ export const PLACE_NOUNS = createWordSet(`
 /** Countries that go by several names. None is offered as a supplementary distractor. */
 export const COUNTRY_NAME_GROUPS = [
   ['america', 'united states', 'us', 'usa'],
-  ['britain', 'england', 'great britain', 'scotland', 'uk', 'united kingdom', 'wales'],
+  [
+    'britain',
+    'england',
+    'great britain',
+    'northern ireland',
+    'scotland',
+    'uk',
+    'united kingdom',
+    'wales',
+  ],
   ['holland', 'netherlands'],
   ['russia', 'soviet union', 'ussr'],
   ['vatican', 'vatican city'],
 ];
+
+export const COUNTRY_NAMES = new Set(COUNTRY_NAME_GROUPS.flat());
 
 /** Names for one thing, or for a whole and its part, so that either could be the answer. */
 export const OVERLAPPING_NAME_GROUPS = [
@@ -95,11 +106,15 @@ export const OVERLAPPING_NAME_GROUPS = [
 
 const NAME_CATEGORIES = {
   event:
-    'battle coup crash crisis d-day depression massacre rebellion renaissance revolt revolution siege uprising war',
+    'battle coup crusade d-day massacre putsch rebellion renaissance revolt revolution siege uprising war',
+  crisis: 'crash crisis depression panic',
   document:
-    'act agreement amendment bill carta charter code constitution declaration doctrine pact plan proclamation treaty',
+    'accord act acts agreement amendment articles bill carta charter code compromise constitution declaration decree doctrine edict ordinance pact plan proclamation treaty',
+  meeting: 'conference convention summit',
+  army: 'army navy',
+  nation: 'empire republic',
   organization:
-    'alliance army assembly association bank board committee company congress council court empire league nations navy parliament party republic senate union',
+    'agency alliance assembly association bank board bureau commission committee company congress corporation council court department league nations parliament party senate union',
 };
 
 export const NAME_CATEGORY_NAMES = Object.keys(NAME_CATEGORIES);

@@ -9,6 +9,7 @@ import {
 } from '@/features/generation/language/text';
 import { findSurname, OVERLAPPING_NAME_GROUPS } from '@/features/generation/terms/name-lists';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
+import { getHeadNoun } from '@/features/generation/terms/term-classes';
 
 const MIN_PHRASE_OVERLAP_SHARE = 0.25;
 const NEGATING_PREFIX = /^(?:an?|ab|anti|de|dis|i[lmnr]|non ?|un)$/;
@@ -22,6 +23,10 @@ export function areOverlappingTerms(first: Term, second: Term): boolean {
   if (OVERLAPPING_NAME_GROUPS.some((group) => names.every((name) => group.includes(name))))
     return true;
   if (first.kind === 'person' && haveSameSurname(first, second)) return true;
+  if (first.kind === 'modifier') {
+    const [firstHead = '', secondHead = ''] = [first, second].map(({ key }) => getHeadNoun(key));
+    if (isNarrowerKey(firstHead, secondHead) || isNarrowerKey(secondHead, firstHead)) return true;
+  }
   if (first.kind === 'phrase') {
     const [firstStems, secondStems] = [listContentStems(first.text), listContentStems(second.text)];
     const shorterCount = Math.min(firstStems.length, secondStems.length);

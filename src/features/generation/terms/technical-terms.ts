@@ -8,6 +8,8 @@ import { getHeadNoun } from '@/features/generation/terms/term-classes';
 const DESCRIPTIVE_MODIFIER = /(?:ed|ing|like|er|est) /;
 /** Endings that science and scholarship took from Greek and Latin. */
 const LEARNED_ENDING = /...(?:ane|in|gen|[ao]se|is|yte|ism|some|ide|ule|ron|um|us|ae?|i)s?$/;
+const TECHNICAL_ADJECTIVE =
+  /^(?:(?!commonly|generally|typically|usually)\w+ly )?(?!important|different)[\w-]{4,}(?:ic|ous|[ai]ble|ant|ent|ile|lar|ist|oid|ive)$/;
 const PLAIN_WORDS = /^[A-Za-z][a-z ]+$/;
 const MIN_RARE_WORD_LENGTH = 4;
 
@@ -23,6 +25,11 @@ export function isUnmistakableTerm({ text }: Term): boolean {
   const head = getHeadNoun(text);
   const isLearnedWord = isRareWord(head) && (!isKnownWord(head) || LEARNED_ENDING.test(head));
   return isLearnedWord && !DESCRIPTIVE_MODIFIER.test(text) && PLAIN_WORDS.test(text);
+}
+
+/** An everyday adjective such as "hard" has too many synonyms to be an answer. */
+export function isTechnicalAdjective(text: string): boolean {
+  return TECHNICAL_ADJECTIVE.test(text);
 }
 
 export function isRareWord(word: string): boolean {

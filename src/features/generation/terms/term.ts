@@ -42,3 +42,7 @@ export function isNumericTerm({ kind }: Term): boolean {
 export function isProperName({ kind }: Pick<Term, 'kind'>): boolean {
   return kind === 'person' || kind === 'place' || kind === 'name';
 }
+
+export function convertToPerson(term: Term): Term {
+  return { ...term, kind: 'person', midSentenceText: term.text, isPlural: false };
+}

@@ -46,12 +46,14 @@ const VAGUE_NAME_OPENERS = createWordSet('different figure many most other some 
 const VAGUE_PHRASES = [
   /^[a-z] | [k-z]$|^[a-z]+ [XYZ]$/, // with a variable
   /\b\d{3}0s$/, // a decade
-  /^(?:especial|extreme|fair|high|particular|relative|slight)ly /, // a degree
+  /^(?:especial|extreme|fair|high|particular|relative|slight)ly /i, // a degree
   / (?:example|information|way|thing|kind|reason)s?$/,
   /(?:logist|scientist|economist|physicist|chemist|researcher|historian|scholar)s$/i,
 ];
 const NUMBERED_PART = /^(?:example|step|chapter|section|page|study|image|slide|case) \d/i;
-const EXAMPLE_NAME = /^(?:bank|company|country|firm|person|plant|point|student) [a-z]$/i;
+const EXAMPLE_NAME =
+  /^(?:bank|company|country|firm|person|plant|point|student) [a-z]$|^(?:[ad]?sw|pc|r|srv)\d$/i;
+const SHORTENED_NAME = /^(?:Act|Agreement|Amendment|Bill|Committee|Company|Plan|Treaty|War)$/;
 const WORD_FRAGMENT = /^(?:.$|['’])/;
 const NAMED_RULE = /^(?:law|theory|principle) of |['’]s (?:\w+ )?(?:law|theory|theorem)/i;
 const POSSESSIVE_PHRASE = / of (?:the|an?) |['’]s /;
@@ -61,7 +63,8 @@ export function isVagueTerm(term: Term): boolean {
   const { text } = term;
   const [firstWord = '', secondWord] = text.toLowerCase().split(' ');
   if (WORD_FRAGMENT.test(text) || NUMBERED_PART.test(text) || EXAMPLE_NAME.test(text)) return true;
-  if (isProperName(term)) return MONTHS.has(firstWord) || VAGUE_NAME_OPENERS.has(firstWord);
+  if (isProperName(term))
+    return SHORTENED_NAME.test(text) || MONTHS.has(firstWord) || VAGUE_NAME_OPENERS.has(firstWord);
   if (VAGUE_MODIFIERS.has(firstWord) || NUMBER_WORDS.includes(firstWord)) return true;
   if (VAGUE_PHRASES.some((pattern) => pattern.test(text))) return true;
   if ((isSizedTerm(text) || isRankedPhrase(text)) && !isTitleCase(text)) return true;

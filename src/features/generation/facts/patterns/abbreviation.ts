@@ -4,11 +4,13 @@ import { getPhraseKey } from '@/features/generation/language/text';
 import { createTerm } from '@/features/generation/terms/create-term';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
+export const ABBREVIATION_POOL = 'abbreviations';
+
 const SCORE = 6;
 const PASSING_SCORE = 4.6;
 const MIN_ACRONYM_LENGTH = 3;
 
-/** "random access memory (RAM)". The initials would give a multiple-choice answer away. */
+/** "random access memory (RAM)". */
 export const matchAbbreviation: FactPattern = ({ text }, vocabulary) =>
   listAbbreviations(text).map(({ acronym, expansion }): FactMatch => ({
     term: { ...createTerm(expansion, vocabulary, { isLabel: true }), kind: 'concept', aliases: [] },
@@ -17,8 +19,7 @@ export const matchAbbreviation: FactPattern = ({ text }, vocabulary) =>
     frame: null,
     specificity: 'unique',
     score: isInUse(acronym, vocabulary) ? SCORE : PASSING_SCORE,
-    types: ['short'],
-    pool: 'abbreviations',
+    pool: ABBREVIATION_POOL,
   }));
 
 /** Two letters are often the writer's own shorthand. */

@@ -24,9 +24,13 @@ import {
 import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
 import { isProperName, type Term } from '@/features/generation/terms/term';
+import { isBackReference } from '@/features/generation/terms/vague-terms';
 
 const SCORE = 7.5;
-const COMMENT_NOUNS = createWordSet('change decision fact move part phrase result sign step');
+const COMMENT_NOUNS = createWordSet(
+  'change characteristic decision fact move part phrase result sign step',
+);
+const STATISTIC = /\d{3}/;
 const LIST_OPENERS = createWordSet(': —');
 
 /** "Rain feeds the aquifer, a layer of rock that holds water", also with ", which is …". */
@@ -46,7 +50,8 @@ export const matchAppositiveDefinition: FactPattern = ({ text, words, clauses },
 
     const termWords = words.slice(phrase.range.start, phrase.range.end);
     const term = createTermFromWords(termWords, vocabulary, findGenus(apposition.words));
-    if (isComment(apposition.words, term)) return [];
+    const isKnownThing = isBackReference(term) && !vocabulary.highlightedKeys.has(term.key);
+    if (isKnownThing || isComment(apposition.words, term)) return [];
 
     const score = SCORE - getContextPenalty(apposition.words);
     return describeTerm({ term, text: joinWords(apposition.words), score }, vocabulary);
@@ -72,6 +77,7 @@ function askInSentence(
 function isComment(words: readonly Word[], term: Term): boolean {
   if (opensWithOpinion(words) || (term.kind === 'place' && !isUniqueDescription(words)))
     return true;
+  if (term.kind === 'concept' && words.some(({ text }) => STATISTIC.test(text))) return true;
   if (!isIndefiniteArticle(words[0]?.text) || hasRelativeClause(words)) return false;
   return isProperName(term) || COMMENT_NOUNS.has(findGenus(words) ?? '');
 }

@@ -15,7 +15,7 @@ export const matchClozeCard: FactPattern = (sentence, vocabulary) => {
   if (!sentence.text.includes('[')) return [];
 
   const card = sentence.text.replace(CARD_MARKER, '');
-  const text = card.replace(BRACKETED_GAP, '$1');
+  const text = removeClozeMarks(card);
   if (countWords(text) < MIN_WORD_COUNT) return [];
 
   const words = vocabulary.language.isEnglish ? tagWords(text) : [];
@@ -35,3 +35,7 @@ export const matchClozeCard: FactPattern = (sentence, vocabulary) => {
     };
   });
 };
+
+export function removeClozeMarks(text: string): string {
+  return text.replace(CARD_MARKER, '').replace(BRACKETED_GAP, '$1');
+}

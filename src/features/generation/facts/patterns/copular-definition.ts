@@ -1,4 +1,5 @@
 import { cutWords } from '@/features/generation/facts/cloze';
+import { askForDefinition } from '@/features/generation/facts/converse';
 import { readDefinition } from '@/features/generation/facts/definition';
 import { askForMeaning } from '@/features/generation/facts/description';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
@@ -62,13 +63,16 @@ function askForTerm(term: Term, clause: Clause, definition: Word[]): FactMatch |
   const match: FactMatch = {
     term,
     ...cutWords(words, clause.subject),
+    converse: isRole ? undefined : askForDefinition(term, joinWords(definition)),
     specificity: isRole ? 'descriptive' : 'defining',
     score: (isRole ? ROLE_SCORE : SCORE) - getContextPenalty(words),
     types: isBrief ? ['mcq', 'tf'] : undefined,
   };
   const isMeaning =
     term.kind === 'concept' && clause.subject.start === 0 && !isRole && !isPastCopula(clause.verb);
-  return isMeaning ? { ...match, ...askForMeaning(formatDefinition(definition, term)) } : match;
+  return isMeaning
+    ? { ...match, ...askForMeaning(term, formatDefinition(definition, term)) }
+    : match;
 }
 
 /** "The cargo was a load of tea" is about one cargo. */

@@ -38,4 +38,22 @@ describe('matchDatedEvent', () => {
   it('does not read the end of a range as the date of its start', async () => {
     expect(await applyPattern(matchDatedEvent, 'Open from 1851 - 1936')).toEqual([]);
   });
+
+  it.each([
+    [
+      'the year field of a record',
+      '## Opening of the Kiel Canal\n- Year: 1895',
+      '“Opening of the Kiel Canal” – in which year?',
+      '1895',
+    ],
+  ])('reads %s', async (_, text, prompt, answer) => {
+    expect(await applyPattern(matchDatedEvent, text)).toContainEqual([prompt, answer]);
+  });
+
+  it.each([
+    ['a lasting state', '1921: The port struggles to pay its debts'],
+    ['an event with no subject', '1953: Reduced from nine berths to four'],
+  ])('finds no fact in %s', async (_, text) => {
+    expect(await applyPattern(matchDatedEvent, text)).toEqual([]);
+  });
 });

@@ -1,6 +1,8 @@
 import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { shortenDescription } from '@/features/generation/facts/clean-text';
+import { isEventVerb } from '@/features/generation/facts/event-verbs';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import { isCommonWord } from '@/features/generation/language/lexicon';
 import {
   capitalizeText,
   countWords,
@@ -19,6 +21,8 @@ import { isAlwaysCapitalized, type Vocabulary } from '@/features/generation/term
 const SCORE = 8;
 /** "Local elections", or the title of a stretch of years, may fit other dates too. */
 const BRIEF_EVENT_PENALTY = 2.5;
+const LASTING_STATE = /\b(?:continues|deepens|grows|recovers|remains|struggles|worsens|would)\b/i;
+const SUBJECTLESS_OPENING = /^(?:\w+ed (?:from|to|by|in)|lost|won) /i;
 const MAX_TREND_WORD_COUNT = 6;
 const MIN_EVENT_WORD_COUNT = 2;
 const LEADING_YEAR =
@@ -27,6 +31,7 @@ const LEADING_YEAR =
 /** Alone, "1500 men sailed" is a count; among other such lines it starts with a year. */
 const BARE_YEAR = /^(\d{4}) (?!and |to |or )(\p{L}.*)/u;
 
+const DATE_LABEL = /^(?:date|when|year)$/i;
 const NUMBER_LABEL = /\b(?:code|count|default|id|number|port|size|total|value)\b/i;
 
 /** In "Open from 1851 - 1936", the dash joins a range, not an event and its date. */
@@ -55,7 +60,13 @@ export const matchDatedEvent: FactPattern = (sentence, vocabulary) => {
   const isSectionTitle = node.children.length > 0 && isTitleCase(event);
   const isTrend = term.text.endsWith('0s') && countWords(event) <= MAX_TREND_WORD_COUNT;
   const isGeneric = countWords(event) === MIN_EVENT_WORD_COUNT && !isTitleCase(event);
-  const isVague = (isSectionTitle || isTrend) && !containsName(event, vocabulary);
+  const isVague =
+    LASTING_STATE.test(event) ||
+    ((isSectionTitle ||
+      isTrend ||
+      (isGeneric && splitWords(event).every((word) => isCommonWord(word) && !isEventVerb(word))) ||
+      SUBJECTLESS_OPENING.test(event)) &&
+      !containsName(event, vocabulary));
   return [
     {
       ...askForDate(term, event),
@@ -72,6 +83,9 @@ function readEntry({ node, index, text }: NoteSentence): Entry | null {
   }
 
   const parts = splitLabel(text.replace(SPACED_RANGE, '$1$2$3'));
+  if (parts && DATE_LABEL.test(parts.label) && node.parent?.label) {
+    return orderEntry(node.parent.label, parts.description);
+  }
   const isInTimeline = [node.previous, node.next].some((entry) =>
     BARE_YEAR.test(entry?.text ?? ''),
   );
@@ -88,7 +102,7 @@ function orderEntry(first: string, second: string): Entry | null {
   return isDate(second) && namesEvent ? { date: second, event: first } : null;
 }
 
-function askForDate(term: Term, event: string): Omit<FactMatch, 'score'> {
+export function askForDate(term: Term, event: string): Omit<FactMatch, 'score'> {
   const quotedEvent = quoteText(capitalizeText(event));
   return {
     term,
@@ -99,6 +113,6 @@ function askForDate(term: Term, event: string): Omit<FactMatch, 'score'> {
   };
 }
 
-function containsName(event: string, vocabulary: Vocabulary): boolean {
+export function containsName(event: string, vocabulary: Vocabulary): boolean {
   return splitWords(event).some((word) => isAcronym(word) || isAlwaysCapitalized(vocabulary, word));
 }

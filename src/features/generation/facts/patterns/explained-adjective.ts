@@ -10,6 +10,7 @@ import {
 } from '@/features/generation/language/word';
 import { COPULAS } from '@/features/generation/language/word-lists';
 import { createTerm } from '@/features/generation/terms/create-term';
+import { isTechnicalAdjective } from '@/features/generation/terms/technical-terms';
 
 const SCORE = 7.5;
 const MEANING_LINKS = [
@@ -21,9 +22,6 @@ const MEANING_LINKS = [
   ': they',
   ': it',
 ];
-/** An everyday adjective such as "hard" has too many synonyms to be an answer. */
-const TECHNICAL_ADJECTIVE =
-  /^(?:\w+ly )?(?!important|different)[\w-]{4,}(?:ic|ous|[ai]ble|ant|ent|ile|lar|ist|oid|ive)$/;
 
 /** "Cork is buoyant, meaning that it floats", also with a dash or a colon before "it". */
 export const matchExplainedAdjective: FactPattern = ({ words }, vocabulary) => {
@@ -32,7 +30,7 @@ export const matchExplainedAdjective: FactPattern = ({ words }, vocabulary) => {
   if (matchPhrase(words, end, MEANING_LINKS) === null) return [];
 
   const adjective = joinWords(words.slice(start, end));
-  if (!TECHNICAL_ADJECTIVE.test(adjective)) return [];
+  if (!isTechnicalAdjective(adjective)) return [];
 
   return [
     {

@@ -1,6 +1,7 @@
 import { lowerFirst } from 'es-toolkit';
 
 import { cutWords } from '@/features/generation/facts/cloze';
+import { askForDefinition } from '@/features/generation/facts/converse';
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { findGenus, opensWithOpinion } from '@/features/generation/facts/genus';
 import { getContextPenalty, isHedgedOrNegated } from '@/features/generation/facts/self-contained';
@@ -46,6 +47,7 @@ export const matchIdentifiedTerm: FactPattern = ({ words, clauses }, vocabulary)
       question: subject.startsWith('the ')
         ? `${interrogative} ${words[copulaIndex]?.text} ${subject}?`
         : null,
+      converse: isUnique ? undefined : askForDefinition(term, subject),
       specificity: isUnique ? 'unique' : 'defining',
       score: SCORE - getContextPenalty(words),
     },

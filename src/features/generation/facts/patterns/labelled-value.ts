@@ -31,7 +31,9 @@ export const matchLabelledValue: FactPattern = ({ node, index }, vocabulary) => 
   }
 
   const heading = listAncestors(node).find(({ kind }) => kind === 'heading');
-  return [{ ...askForPairedValue(term, pair.label), pool: `values under ${heading?.text}` }];
+  // In a later section of the notes, only the other options show what relation is meant.
+  const types = node.parent?.previous ? (['mcq'] as const) : (['mcq', 'tf'] as const);
+  return [{ ...askForPairedValue(term, pair.label), types, pool: `values under ${heading?.text}` }];
 };
 
 function readPair(node: OutlineNode | null | undefined): LabelledText | null {

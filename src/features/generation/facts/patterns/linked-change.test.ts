@@ -12,6 +12,14 @@ describe('matchLinkedChange', () => {
       'The longer the hull, the higher the hull speed.',
       'The longer the hull, the lower the hull speed.',
     ],
+    [
+      'Higher winds increase the drift, because the hull is pushed.',
+      'Higher winds decrease the drift.',
+    ],
+    [
+      'If the wind drops, the leeway will decrease.',
+      'If the wind drops, the leeway will increase.',
+    ],
   ])('reverses the effect in %j', async (text, expectedReversal) => {
     const [match] = await listMatches(matchLinkedChange, text);
 

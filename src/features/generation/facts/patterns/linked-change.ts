@@ -1,26 +1,35 @@
+import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactPattern } from '@/features/generation/facts/fact';
-import { isUnqualifiedClaim, reverseClaim } from '@/features/generation/facts/false-statement';
+import {
+  isUnqualifiedClaim,
+  reverseClaim,
+  takeMainClaim,
+} from '@/features/generation/facts/false-statement';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import { listTermPhrases } from '@/features/generation/facts/term-phrases';
+import { getSubjectWords } from '@/features/generation/language/clause';
+import { isPastVerb } from '@/features/generation/language/verb-forms';
 import { isComma, isOneOf, joinWords, type Word } from '@/features/generation/language/word';
 import { createWordSet } from '@/features/generation/language/word-lists';
 
 const SCORE = 7;
-const COMPARATIVE_OPENING = /^the (?:more|less|\w+er) (?:the|an?) /i;
-const CHANGE_VERB = /^(?:(?:in|de)crease|rise|fall|drop|grow)s?$/;
-const CONDITION_OPENERS = createWordSet('as when');
+const COMPARATIVE_OPENING = /^the (?:more|less|\w+er) /i;
+const CHANGE_VERB = /^(?:(?:in|de)crease|rise|fall|drop|grow|decline)s?$/;
+const CHANGED_SUBJECT =
+  /^(?:an? )?(?:(?:increase|decrease|rise|fall|drop) in|(?:in|de)creas(?:ed|ing)|higher|lower|greater|larger|smaller|more|less) /i;
+const CONDITION_OPENERS = createWordSet('as if when');
 
-/** One quantity that follows another: "As depth increases, light decreases", "The deeper …, the colder …". */
-export const matchLinkedChange: FactPattern = ({ words }, vocabulary) => {
-  const commaIndex = words.findIndex(isComma);
-  if (commaIndex < 0 || !statesChange(words.slice(0, commaIndex))) return [];
+/** One quantity that follows another: "As depth increases, light decreases", "Higher winds increase drift". */
+export const matchLinkedChange: FactPattern = (sentence, vocabulary) => {
+  const effectStart = findEffectStart(sentence);
+  if (effectStart === null) return [];
 
-  const effect = words.slice(commaIndex + 1);
-  const reversal = isUnqualifiedClaim(effect) ? reverseClaim(words, commaIndex + 1) : null;
-  const [quantity] = listTermPhrases(words, commaIndex + 1, vocabulary);
-  if (!reversal || !quantity) return [];
-
+  const words = takeMainClaim(sentence.words, effectStart);
+  const effect = words.slice(effectStart);
+  const reversal = isUnqualifiedClaim(effect) ? reverseClaim(words, effectStart) : null;
+  const [quantity] = listTermPhrases(words, 0, vocabulary);
+  if (!reversal || !quantity || /\d/.test(reversal.text)) return [];
   return [
     {
       term: quantity.term,
@@ -34,7 +43,19 @@ export const matchLinkedChange: FactPattern = ({ words }, vocabulary) => {
   ];
 };
 
-function statesChange(words: readonly Word[]): boolean {
+/** Returns where the effect starts, if the words before it state a change. */
+function findEffectStart({ words, clauses: [clause] }: NoteSentence): number | null {
+  if (clause && isPastVerb(clause.verb)) return null;
+  const commaIndex = words.findIndex(isComma);
+  if (commaIndex > 0 && statesChange(words.slice(0, commaIndex), words[commaIndex + 1]))
+    return commaIndex + 1;
+  const isWholeOpening = clause?.words[0]?.text === words[0]?.text;
+  const hasChangedSubject =
+    clause && isWholeOpening && CHANGED_SUBJECT.test(`${joinWords(getSubjectWords(clause))} `);
+  return hasChangedSubject ? clause.verbIndex : null;
+}
+
+function statesChange(words: readonly Word[], nextWord: Word | undefined): boolean {
   if (isOneOf(words[0], CONDITION_OPENERS)) return CHANGE_VERB.test(words.at(-1)?.text ?? '');
-  return COMPARATIVE_OPENING.test(joinWords(words));
+  return COMPARATIVE_OPENING.test(joinWords(words)) && nextWord?.text === 'the';
 }

@@ -2,6 +2,7 @@ import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import { listTermPhrases } from '@/features/generation/facts/term-phrases';
+import { readGivenName } from '@/features/generation/language/given-name';
 import { simplifyWords } from '@/features/generation/language/simplify-words';
 import { tagWords } from '@/features/generation/language/tag-words';
 import { hasTag, joinWords, type Word } from '@/features/generation/language/word';
@@ -15,10 +16,13 @@ const FULL_STOP: Word = { text: '.', lowercase: '.', tag: 'PUNCT', hasLeadingSpa
 const NAMING_CUE = /^th[ie]s| call th/i;
 
 /** A sentence that the next one names: "Light bends in water. This is called refraction." */
-export const matchNamedAfterwards: FactPattern = ({ text, node, index, words }, vocabulary) => {
+export const matchNamedAfterwards: FactPattern = (
+  { text, node, index, words: sentenceWords },
+  vocabulary,
+) => {
   if (!NAMING_CUE.test(text)) return [];
 
-  const simplifiedText = joinWords(words);
+  const simplifiedText = joinWords(sentenceWords);
   const opening = PASSIVE_OPENING.exec(simplifiedText) ?? ACTIVE_OPENING.exec(simplifiedText);
   const previousNode =
     node.previous?.pageIndex === node.pageIndex && node.previous.kind !== 'heading'
@@ -28,10 +32,10 @@ export const matchNamedAfterwards: FactPattern = ({ text, node, index, words }, 
   if (!opening || !description) return [];
 
   const nameStart = opening[0].split(' ').length;
+  const { words = [] } = readGivenName(sentenceWords, nameStart) ?? {};
   const [name] = listTermPhrases(words, nameStart, vocabulary);
   if (name?.range.start !== nameStart) return [];
-
-  const isCutShort = hasTag(words[name.range.end], 'CCONJ', 'ADP', 'ADJ', 'VERB');
+  const isCutShort = hasTag(words[name.range.end], 'ADP', 'ADJ', 'VERB');
   if (isCutShort) return [];
 
   const context = [...simplifyWords(tagWords(description.text)), FULL_STOP];

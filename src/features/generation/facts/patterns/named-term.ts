@@ -1,4 +1,5 @@
 import { cutWords } from '@/features/generation/facts/cloze';
+import { askForDefinition } from '@/features/generation/facts/converse';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { findGenus } from '@/features/generation/facts/genus';
 import { getContextPenalty, isDeniedAt } from '@/features/generation/facts/self-contained';
@@ -16,6 +17,7 @@ import {
 import { COPULAS } from '@/features/generation/language/word-lists';
 import { applyMidSentenceCase, createTermFromWords } from '@/features/generation/terms/create-term';
 import { isUnmistakableTerm } from '@/features/generation/terms/technical-terms';
+import type { Term } from '@/features/generation/terms/term';
 import { applyGenus } from '@/features/generation/terms/term-classes';
 import {
   isGenericNoun,
@@ -41,7 +43,13 @@ const NAMING_PATTERN = new RegExp(NAMING_PHRASES.join('|'));
 const MIN_INFORMATIVE_LENGTH = 9;
 const MAX_QUESTION_SUBJECT_LENGTH = 16;
 const BARE_SUBJECT_TAGS = /^DET (?:ADJ )+NOUN AUX$/;
-const UNSPECIFIED_SUBJECT = /^(?:each \w+|(?:the )?process) is$/i;
+const UNSPECIFIED_SUBJECTS = [
+  /^(?:each \w+|(?:the )?process) is$/i,
+  /^the (?:\w+,$|\d)/i, // a thing or an amount from an earlier sentence
+  /^the (?:first|second|last) (?:half|part) of the [a-z -]+ is$/i,
+  /^the (?:\w+ )?most \w+ \w+ is$/i, // a ranking within nothing
+  / what (?:is|are)$|, now$/,
+];
 const MIN_SELF_DESCRIBED_WORD_COUNT = 3;
 
 /** "A baby kangaroo is called a joey", "Leaves have pores called stomata". */
@@ -97,7 +105,7 @@ function matchNameAt(
   return {
     term: isAdjective ? { ...term, kind: 'modifier' } : term,
     ...cutWords(keptWords, name),
-    question: isPlainNaming && !isAdjective ? askForName(description, vocabulary) : null,
+    ...(isPlainNaming && !isAdjective && askForName(term, description, vocabulary)),
     specificity: 'defining',
     score: isElliptical(description) ? 0 : SCORE - getContextPenalty(keptWords),
   };
@@ -129,7 +137,7 @@ function isElliptical(description: readonly Word[]): boolean {
   const opensWithThe = description[0]?.lowercase === 'the';
   return (
     (opensWithThe && BARE_SUBJECT_TAGS.test(tags.join(' '))) ||
-    UNSPECIFIED_SUBJECT.test(joinWords(description))
+    UNSPECIFIED_SUBJECTS.some((pattern) => pattern.test(joinWords(description)))
   );
 }
 
@@ -142,7 +150,11 @@ function canEndAtName(description: readonly Word[], nextWord: Word | undefined):
 }
 
 /** Turns "A baby kangaroo is" into "What is a baby kangaroo called?". */
-function askForName(description: readonly Word[], vocabulary: Vocabulary): string | null {
+function askForName(
+  term: Term,
+  description: readonly Word[],
+  vocabulary: Vocabulary,
+): Pick<FactMatch, 'question' | 'converse'> | null {
   const copulaIndex = description.findLastIndex((word) => word.tag !== 'ADV');
   const copula = description[copulaIndex];
   const subject = description.slice(0, copulaIndex);
@@ -155,7 +167,9 @@ function askForName(description: readonly Word[], vocabulary: Vocabulary): strin
 
   const midSentenceText = applyMidSentenceCase(joinWords(subject), vocabulary);
   const isSecondName = description.at(-1)?.text === 'also';
-  return isSecondName
-    ? `What is another name for ${midSentenceText}?`
-    : `What ${copula.text} ${midSentenceText} called?`;
+  if (isSecondName) return { question: `What is another name for ${midSentenceText}?` };
+  return {
+    question: `What ${copula.text} ${midSentenceText} called?`,
+    converse: askForDefinition(term, midSentenceText),
+  };
 }

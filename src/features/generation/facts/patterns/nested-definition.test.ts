@@ -49,4 +49,39 @@ describe('matchNestedDefinition', () => {
       ['Which term means “rope used to raise a sail”?', 'Halyard'],
     ]);
   });
+
+  it.each([
+    [
+      'a definition after an alias',
+      '## Drogue\n- Also known as a sea brake\n- A cone of cloth that slows a boat in a storm',
+      'Which term means “a cone of cloth that slows a boat in a storm”?',
+      'Drogue',
+    ],
+    [
+      'a definition that opens a paragraph',
+      '## Drogue\nA cone of cloth that slows a boat. It trails astern.',
+      'Which term means “a cone of cloth that slows a boat”?',
+      'Drogue',
+    ],
+    [
+      'the definition of a plural',
+      '- battens\n  - strips of wood that stiffen the edge of a sail\n  - e.g. ash',
+      'Which term means “strips of wood that stiffen the edge of a sail”?',
+      'battens',
+    ],
+    [
+      'a list of functions',
+      'Functions of the keel:\n- Prevents sideways drift',
+      'What prevents sideways drift?',
+      'keel',
+    ],
+    [
+      'what a law did',
+      'Provisions of the Harbour Act:\n- Created a board of pilots',
+      'Which act created a board of pilots?',
+      'Harbour Act',
+    ],
+  ])('reads %s', async (_, text, prompt, answer) => {
+    expect(await applyPattern(matchNestedDefinition, text)).toContainEqual([prompt, answer]);
+  });
 });

@@ -1,8 +1,10 @@
 import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { describeByRemark, describeTerm } from '@/features/generation/facts/description';
-import type { FactPattern } from '@/features/generation/facts/fact';
+import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import { findOpeningNoun, opensWithOpinion } from '@/features/generation/facts/genus';
 import { readParentTerm } from '@/features/generation/facts/label-term';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
+import { findAliasMarker } from '@/features/generation/language/aliases';
 import { hasLeadingArticle } from '@/features/generation/language/articles';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
@@ -10,6 +12,7 @@ import {
   isActivePredicate,
   isPassivePredicate,
   isPastPredicate,
+  isQualifiedNounPhrase,
 } from '@/features/generation/language/phrase-form';
 import { countWords, splitWords } from '@/features/generation/language/text';
 import { hasTag, isOneOf, isPluralNoun, type Word } from '@/features/generation/language/word';
@@ -17,13 +20,20 @@ import { ARTICLES } from '@/features/generation/language/word-lists';
 import { isBodyNode, type OutlineNode } from '@/features/generation/outline/build-outline';
 import { isDefinitionLabel, splitLabel } from '@/features/generation/outline/labels';
 import { isTechnicalTerm } from '@/features/generation/terms/technical-terms';
+import { isProperName } from '@/features/generation/terms/term';
+import { getHeadNoun } from '@/features/generation/terms/term-classes';
 
 const DEFINITION_SCORE = 8;
-const PROPERTY_SCORE = 6.5;
+const PROPERTY_SCORE = 7;
+/** The first line says what sets a term apart; later ones may hold for its peers too. */
+const DETAIL_PENALTY = 1;
 const MIN_WORD_COUNT = 3;
 const MIN_SUMMARY_LENGTH = 5;
+const MIN_FULL_DEFINITION_LENGTH = 6;
 const MAX_CONTEXT_PENALTY = 2;
 const DEFINITION_OPENING = /^(?:it|this|that) (?:means|refers to|is (?:the|an?)) /i;
+const PROPERTY_LIST_TITLE =
+  /^(?:key |main )?(?:characteristic|feature|function|propert(?:y|ie)|provision|role|term)s? of /i;
 const PRONOUN_SUBJECT = /^it (?!is|was|has|does)(?=\w+s )/i;
 const SIMPLE_EQUATION = /^[^=]{1,20} = [^=]{1,20}$/;
 const INDEFINITE_OPENING = /^an? /i;
@@ -37,10 +47,15 @@ export const matchNestedDefinition: FactPattern = (sentence, vocabulary) => {
 
   const definition = readDefinitionText(sentence);
   const text = definition ?? sentence.text.replace(PRONOUN_SUBJECT, '');
-  if (countWords(text) < MIN_WORD_COUNT) return [];
+  if (countWords(text) < MIN_WORD_COUNT || findAliasMarker(text) === 0) return [];
 
   const isAboutParent = definition !== null || isProperty(sentence) || isSummary(sentence);
-  const term = isAboutParent ? readParentTerm(parent, vocabulary) : null;
+  // Below "Functions of the keel", a line without a subject is said of the keel.
+  const label =
+    definition === null && isProperty(sentence)
+      ? parent.label?.replace(PROPERTY_LIST_TITLE, '')
+      : parent.label;
+  const term = isAboutParent && label ? readParentTerm({ label }, vocabulary) : null;
   if (!term) return [];
 
   const source = {
@@ -54,16 +69,22 @@ export const matchNestedDefinition: FactPattern = (sentence, vocabulary) => {
   if (definition && (isMarked || isTechnicalTerm(term) || isInGlossary(parent)))
     return [{ ...describeTerm({ term, text, score: DEFINITION_SCORE }, vocabulary), ...source }];
 
-  const remark = describeByRemark({ term, text, score: PROPERTY_SCORE }, vocabulary);
-  return [{ ...remark, ...source, specificity: 'descriptive', types: ['mcq', 'tf'] }];
+  const score = PROPERTY_SCORE - (isFirstLine(node) ? 0 : DETAIL_PENALTY);
+  const remark = describeByRemark({ term, text, score }, vocabulary);
+  return [{ ...remark, ...source, specificity: 'descriptive', types: listTypes(remark, node) }];
 };
+
+function listTypes({ isAboutTerm, term, types }: FactMatch, node: OutlineNode): FactMatch['types'] {
+  if (isAboutTerm && isProperName(term)) return types;
+  return isFirstLine(node) ? ['mcq', 'tf'] : ['mcq'];
+}
 
 function readDefinitionText(sentence: NoteSentence): string | null {
   const { text, node, words } = sentence;
   const parts = splitLabel(text);
   if (parts) return isDefinitionLabel(parts.label) ? parts.description : null;
   if (!isFirstLine(node)) return null;
-  if (DEFINITION_OPENING.test(text)) return text;
+  if (DEFINITION_OPENING.test(text) || isFullDefinition(sentence)) return text;
   if (node.children.length > 0) return null;
 
   const { parent } = node;
@@ -72,6 +93,16 @@ function readDefinitionText(sentence: NoteSentence): string | null {
   const isNounFragment =
     isFragment(sentence) && opensLikeDefinition(words) && !startsEnumeration(node);
   return isOnlyLine || isNounFragment ? text : null;
+}
+
+/** A long noun phrase in the number of the term above it defines that term, whatever follows. */
+function isFullDefinition({ node, words, clauses }: NoteSentence): boolean {
+  if (clauses.length > 0 || words.length < MIN_FULL_DEFINITION_LENGTH) return false;
+  if (!isQualifiedNounPhrase(words) || opensWithOpinion(words)) return false;
+  if (!isPluralNoun(getHeadNoun(node.parent?.label ?? '')))
+    return isOneOf(words[0], ARTICLES) || node.parent?.children.length === 1;
+  // Below a plural term, a singular line is one of its members.
+  return isPluralNoun(findOpeningNoun(words)) && hasRelativeClause(words);
 }
 
 /** "Stores bile" and "Found in the liver" are said of the parent; "Store it" is an instruction. */
@@ -114,7 +145,12 @@ function startsEnumeration({ parent, next }: OutlineNode): boolean {
 }
 
 function isFirstLine({ parent, previous }: OutlineNode): boolean {
-  return parent !== null && previous === parent && !splitLabel(parent.text)?.description;
+  const followsAlias = previous?.previous === parent && findAliasMarker(previous.text) === 0;
+  return (
+    parent !== null &&
+    (previous === parent || followsAlias) &&
+    !splitLabel(parent.text)?.description
+  );
 }
 
 function isFragment({ node, words, clauses }: NoteSentence): boolean {

@@ -8,7 +8,7 @@ const SCORE = 6;
 /** A sentence that opens with the term it describes: "In meiosis, one cell divides twice". */
 export const matchOpeningTerm: FactPattern = ({ clauses }, vocabulary) =>
   clauses.flatMap(({ words, subject }): FactMatch[] => {
-    if (!/^(?:in|during)$/.test(words[0]?.lowercase ?? '') || isHedgedOrNegated(words)) return [];
+    if (!/^(?:in|during)$/.test(words[0]?.lowercase ?? '')) return [];
 
     const commaIndex = subject.start - 1;
     const [phrase] = listTermPhrases(words.slice(0, commaIndex), 1, vocabulary);
@@ -20,8 +20,16 @@ export const matchOpeningTerm: FactPattern = ({ clauses }, vocabulary) =>
       return [];
     }
 
+    const types = isHedgedOrNegated(words) ? (['mcq', 'short'] as const) : undefined;
     const score = SCORE - getContextPenalty(words);
     return [
-      { term: phrase.term, ...cutWords(words, phrase.range), specificity: 'descriptive', score },
+      {
+        term: phrase.term,
+        ...cutWords(words, phrase.range),
+        specificity: 'descriptive',
+        isAboutTerm: true,
+        score,
+        types,
+      },
     ];
   });

@@ -13,22 +13,13 @@ import {
   isPastVerb,
   isThirdPersonSingular,
 } from '@/features/generation/language/verb-forms';
-import {
-  formatSentence,
-  hasTag,
-  isOneOf,
-  joinWords,
-  type Word,
-} from '@/features/generation/language/word';
+import { formatSentence, hasTag, isOneOf, type Word } from '@/features/generation/language/word';
 import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
 import type { Term } from '@/features/generation/terms/term';
 import { isEstablishedTerm } from '@/features/generation/terms/vague-terms';
 
 const SCORE = 4.8;
-/** A true statement with "not" keeps that word from marking the false ones. */
-const DENIAL_SCORE = 6.5;
-const DENYING_PREDICATE = /^(?:(?:is|are|do|does) not|(?:is|are|do|does)n['’]t|cannot|\w+s no) /;
 const NEGATED_AUXILIARIES = new Map(
   Object.entries({ is: 'is not', are: 'are not', can: 'cannot' }),
 );
@@ -37,21 +28,20 @@ const UNCERTAIN_AUXILIARIES = createWordSet('could may might should will would')
 /** A general claim about a term, to be judged true or false: "A keel resists sideways drift". */
 export const matchPlainClaim: FactPattern = ({ clauses }, vocabulary) =>
   clauses.flatMap((clause): FactMatch[] => {
-    const { words, subject, verbIndex } = clause;
+    const { words, subject } = clause;
     if (subject.start > 0 || !isNounPhrase(getSubjectWords(clause))) return [];
 
     const term = createTermFromWords(getSubjectWords(clause), vocabulary);
     if (!isEstablishedTerm(term, vocabulary) || !isWorthJudging(clause, term)) return [];
 
-    const isDenial = DENYING_PREDICATE.test(joinWords(words.slice(verbIndex)));
     return [
       {
         term,
         ...cutWords(words, subject),
         specificity: 'descriptive',
-        score: (isDenial ? DENIAL_SCORE : SCORE) - getContextPenalty(words),
+        score: SCORE - getContextPenalty(words),
         types: ['tf'],
-        claim: { reversal: negateClaim(clause, term), isPredictable: !isDenial },
+        claim: { reversal: negateClaim(clause, term), isPredictable: true },
       },
     ];
   });

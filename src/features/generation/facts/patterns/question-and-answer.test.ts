@@ -69,4 +69,42 @@ describe('matchQuestionAndAnswer', () => {
 
     expect(matches.map(({ term }) => term.text)).toEqual(expectedAnswers);
   });
+
+  it.each([
+    [
+      'a sentence to complete',
+      'Q: A young eel is called an\nA: Elver',
+      'A young eel is called an _____.',
+      'Elver',
+    ],
+    [
+      'a gap of dashes',
+      'Q: A ------ raises the sail.\nA: Halyard',
+      'A _____ raises the sail.',
+      'Halyard',
+    ],
+    [
+      'a row of a spreadsheet',
+      'Which knot makes a fixed loop?\tBowline',
+      'Which knot makes a fixed loop?',
+      'Bowline',
+    ],
+    [
+      'a tagged card',
+      'Which side is port? #card\nLeft\n\nWhich light is green? #card\nStarboard',
+      'Which side is port?',
+      'Left',
+    ],
+  ])('reads %s', async (_, text, prompt, answer) => {
+    expect(await applyPattern(matchQuestionAndAnswer, text)).toContainEqual([prompt, answer]);
+  });
+
+  it.each([
+    ['a truth value', 'Q1: A ketch has one mast.\nAnswer: 0'],
+    ['the first of several answers', 'Q: What are the parts of a sail?\nA: Luff'],
+    ['one of many answers', 'Q: Name one seabird\nA: Gannet'],
+    ['half of an answer', 'Q: Which rig is faster and why?\nA: Sloop'],
+  ])('finds no fact in %s', async (_, text) => {
+    expect(await applyPattern(matchQuestionAndAnswer, text)).toEqual([]);
+  });
 });

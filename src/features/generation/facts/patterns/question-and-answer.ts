@@ -1,25 +1,26 @@
-import { findTermToDefine, readCard, type Card } from '@/features/generation/facts/card';
+import {
+  findTermToDefine,
+  formatFront,
+  readCard,
+  type Card,
+} from '@/features/generation/facts/card';
 import { describeTerm } from '@/features/generation/facts/description';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
 import { readValueTerm } from '@/features/generation/facts/value-term';
-import {
-  capitalizeText,
-  countWords,
-  isTitleCase,
-  trimFinalPunctuation,
-} from '@/features/generation/language/text';
-import type { Term } from '@/features/generation/terms/term';
+import { findNounLemma, hasTrait } from '@/features/generation/language/lexicon';
+import { countWords, trimFinalPunctuation } from '@/features/generation/language/text';
+import { convertToPerson, type Term } from '@/features/generation/terms/term';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
+import { CLOZE_GAP } from '@/features/questions/question-format';
 
 /** Whole sentences that answer different questions, and so are easily told apart. */
 export const WORDED_ANSWER_POOL = 'worded answers';
 
 const SCORE = 9;
 const LONG_ANSWER_SCORE = 6;
-const MAX_ANSWER_WORD_COUNT = 14;
+const MAX_ANSWER_WORD_COUNT = 18;
 const MIN_DEFINITION_WORD_COUNT = 4;
-const ASKS_ABOUT_RELATION = / (?:of|for|between|in) /;
 const ASKS_ABOUT_ACRONYM = /stand for|abbreviation|short for/i;
 const ASKS_FOR_REASON = /^(?:why|how (?!m))|argument|reason/i;
 const LIST = /^(?:[^,]{1,25}, ){2}/;
@@ -28,7 +29,13 @@ const ELABORATED_ANSWER =
   /^((?:[^\s,]+ ){0,3}[^\s,]+)(?:, (?:which|who|because) |(?: ?— ?| [-–] )(?! ?[$£€]?\d)).{20,}/;
 const LEADING_PREPOSITION = /^(?:in|at|on|from) /i;
 const OPEN_QUESTION = /\b(?:what|which|who|whom|when|where|why|how)\b/i;
-const DEPENDS_ON_PAGE = /\b(?:it|they|them|this|these|you|we want|following|above)\b/i;
+const DEPENDS_ON_PAGE =
+  /\b(?:it|they|them|this|these|you|we want|following|above|excerpt|(?:table|figure) \d|is (?:more|less|higher|lower)(?!.* (?:than|or) ))\b/i;
+const ASKS_FOR_ANY = /^(?:give|name|state) (?:an?|one) /i;
+const SECOND_QUESTION = / and (?:why|how|what)\b/;
+const ASKS_FOR_SEVERAL = /^what (?:are|were) the (?:\w+ ){0,2}\w+s (?:of|in|for) (?!.*called)/i;
+/** How some exports mark a statement true or false. */
+const TRUTH_VALUE = /^[01]$/;
 
 const ASKS_FOR_PERSON = /^who /i;
 
@@ -45,10 +52,7 @@ export const matchQuestionAndAnswer: FactPattern = (sentence, vocabulary) => {
 /** A long definition is a poor answer, so the card is turned round. */
 function askForTerm({ front, back, isTermCard }: Card, vocabulary: Vocabulary): FactMatch | null {
   const label = isTermCard ? front : findTermToDefine(front);
-  const isDefinition =
-    countWords(back) >= MIN_DEFINITION_WORD_COUNT &&
-    !(ASKS_ABOUT_RELATION.test(label ?? '') && !isTitleCase(label ?? '')) &&
-    !LIST.test(back);
+  const isDefinition = countWords(back) >= MIN_DEFINITION_WORD_COUNT && !LIST.test(back);
   const term = isTermCard || isDefinition ? readLabelTerm(label, vocabulary) : null;
   return term && describeTerm({ term, text: back, score: SCORE }, vocabulary);
 }
@@ -58,18 +62,21 @@ function askForAnswer(
   vocabulary: Vocabulary,
 ): FactMatch | null {
   const term = readAnswer(back, vocabulary);
-  const isOpen = OPEN_QUESTION.test(front) || hasFrontMarker;
+  const question = formatFront(front);
+  const isOpen = OPEN_QUESTION.test(front) || question.includes(CLOZE_GAP) || hasFrontMarker;
   if (!term || !isOpen || DEPENDS_ON_PAGE.test(front) || back.endsWith(':')) return null;
+
+  if (!answersFront(term, front)) return null;
 
   const isLongAnswer = term.kind === 'phrase' || ASKS_FOR_REASON.test(front);
   const longAnswerPool = LIST.test(back) ? 'listed answers' : WORDED_ANSWER_POOL;
   return {
     term:
-      ASKS_FOR_PERSON.test(front) && !isLongAnswer
-        ? { ...term, kind: 'person', midSentenceText: term.text }
+      ASKS_FOR_PERSON.test(front) && !isLongAnswer && !namesPeople(term)
+        ? convertToPerson(term)
         : term,
-    clue: front,
-    question: capitalizeText(front.endsWith('?') ? front : `${trimFinalPunctuation(front)}?`),
+    clue: front.replace(/_+/g, ''),
+    question,
     frame: null,
     specificity: 'unique',
     // Initials would give a multiple-choice answer away.
@@ -89,4 +96,22 @@ function readAnswer(fullBack: string, vocabulary: Vocabulary): Term | null {
     : null;
   if (!bareTerm || bareTerm.kind === 'phrase') return readValueTerm(back, vocabulary);
   return { ...bareTerm, aliases: [...bareTerm.aliases, trimFinalPunctuation(back)] };
+}
+
+/** False where the back was read only in part, or is not the only answer. */
+function answersFront({ text, kind, isPlural }: Term, front: string): boolean {
+  if (TRUTH_VALUE.test(text)) return front.endsWith('?') || OPEN_QUESTION.test(front);
+  if (ASKS_FOR_ANY.test(front)) return false;
+  if (kind === 'phrase' || text.includes(' and ')) return true;
+  return !SECOND_QUESTION.test(front) && (isPlural || !ASKS_FOR_SEVERAL.test(front));
+}
+
+/** True for "Vikings", but not for "Hawkins". */
+function namesPeople({ isPlural, text }: Term): boolean {
+  return (
+    isPlural &&
+    !text.includes(' ') &&
+    findNounLemma(text) !== undefined &&
+    !hasTrait(text, 'personName')
+  );
 }

@@ -9,7 +9,7 @@ describe('matchRecordField', () => {
     [
       'a longer value',
       'Weakness: little grip at low speed',
-      'Which of these has the weakness “little grip at low speed”?',
+      '“Little grip at low speed” describes the weakness of which of these?',
       'Rudder',
     ],
   ])('asks about %s', async (_, field, prompt, answer) => {

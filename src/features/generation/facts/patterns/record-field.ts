@@ -4,6 +4,7 @@ import { askForPropertyValue, describeByProperty } from '@/features/generation/f
 import { isShortValue, readValueTerm } from '@/features/generation/facts/value-term';
 import { isBodyNode } from '@/features/generation/outline/build-outline';
 import { isOrganizingLabel, splitLabel } from '@/features/generation/outline/labels';
+import { isDate } from '@/features/generation/terms/dates';
 
 const SCORE = 7;
 /** An instruction or a comparison is no property of the term above it. */
@@ -24,7 +25,7 @@ export const matchRecordField: FactPattern = ({ node, index, text }, vocabulary)
   const hasSeveralValues = parent.children.some(
     (other) => other !== node && other.label === node.label,
   );
-  if (!subject || !value || hasSeveralValues) return [];
+  if (!subject || !value || isDate(value.text) || hasSeveralValues) return [];
 
   const source = {
     entry: parent,

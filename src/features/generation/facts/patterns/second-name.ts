@@ -1,5 +1,6 @@
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { listTermPhrases } from '@/features/generation/facts/term-phrases';
+import { findAliasMarker } from '@/features/generation/language/aliases';
 import { isPluralNoun } from '@/features/generation/language/word';
 import { createTerm } from '@/features/generation/terms/create-term';
 import { isTechnicalTerm } from '@/features/generation/terms/technical-terms';
@@ -7,7 +8,6 @@ import { isVagueTerm } from '@/features/generation/terms/vague-terms';
 import { listMentions } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 6.5;
-const EXPLICIT_ALIAS_MARKER = /also (?:called|known|termed)|\baka\b/;
 
 /** A synonym in an aside: "The trachea, also called the windpipe, …". */
 export const matchSecondName: FactPattern = ({ text, words }, vocabulary) => {
@@ -23,7 +23,7 @@ export const matchSecondName: FactPattern = ({ text, words }, vocabulary) => {
     if (!secondName || isVagueTerm(secondName) || isAmbiguous) return [];
 
     // In "a meeting, or summit," the "or" may offer a choice and no synonym.
-    const isExplicit = EXPLICIT_ALIAS_MARKER.test(text);
+    const isExplicit = findAliasMarker(text) >= 0;
     const isGloss = term.text.includes(' ') && listMentions(vocabulary, secondName.key).length > 1;
     if (!(isExplicit || isGloss) || !isTechnicalTerm(secondName)) return [];
 

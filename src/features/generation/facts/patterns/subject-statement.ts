@@ -1,4 +1,5 @@
 import { cutWords } from '@/features/generation/facts/cloze';
+import { askForPredicate } from '@/features/generation/facts/converse';
 import type { FactMatch, FactPattern, Specificity } from '@/features/generation/facts/fact';
 import {
   getContextPenalty,
@@ -15,6 +16,7 @@ import { getSubjectWords, type Clause } from '@/features/generation/language/cla
 import { askForSubject } from '@/features/generation/language/direct-question';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
+  canBeVerb,
   isPassiveParticiple,
   isPastTense,
   isPastVerb,
@@ -52,6 +54,7 @@ export const matchSubjectStatement: FactPattern = ({ clauses }, vocabulary) =>
     if (isBareDenial(clause) || isPastState(clause) || SECOND_SUBJECT.test(joinWords(words)))
       return [];
 
+    if (hasVerblessComplement(clause)) return [];
     const specificity = getSpecificity(clause, term);
     const isHedged =
       specificity === 'descriptive' &&
@@ -67,7 +70,9 @@ export const matchSubjectStatement: FactPattern = ({ clauses }, vocabulary) =>
         term,
         ...cutWords(words, clause.subject),
         question: buildDirectQuestion(clause, term, specificity),
+        converse: askForPredicate(clause, term),
         specificity,
+        isAboutTerm: true,
         score: SCORES[specificity] - penalty,
         types: isHedged || isClassification ? ['mcq'] : listTypes(words, specificity),
       },
@@ -77,7 +82,8 @@ export const matchSubjectStatement: FactPattern = ({ clauses }, vocabulary) =>
 /** A negated statement can stay true of another term, and seldom singles out its own. */
 function listTypes(words: readonly Word[], specificity: Specificity): FactMatch['types'] {
   if (!isNegated(words)) return undefined;
-  return specificity === 'defining' ? ['mcq', 'short'] : ['mcq'];
+  const identifiesTerm = specificity === 'defining' || words.some(({ text }) => text === 'no');
+  return identifiesTerm ? ['mcq', 'short'] : ['mcq'];
 }
 
 function getSpecificity(clause: Clause, term: Term): Specificity {
@@ -140,4 +146,9 @@ function lacksAuxiliary({ words, verb, verbIndex }: Clause): boolean {
     isOneOf(words[verbIndex + 1], PASSIVE_LINKS) &&
     !isOneOf(verb, ACTIVE_LINKED_VERBS)
   );
+}
+
+/** True for "Reefing means that a smaller sail", which is ungrammatical. */
+function hasVerblessComplement({ words, verbIndex }: Clause): boolean {
+  return words[verbIndex + 1]?.text === 'that' && !words.slice(verbIndex + 2).some(canBeVerb);
 }

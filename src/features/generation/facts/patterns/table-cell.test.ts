@@ -18,8 +18,8 @@ describe('matchTableCell', () => {
     ],
     [
       'a column of a comparison',
-      '| | Sloop | Ketch |\n|---|---|---|\n| Rig | One tall mast | Two shorter masts |',
-      'Which of these has the rig “Two shorter masts”?',
+      '| | Sloop | Ketch |\n|---|---|---|\n| Structure | One tall mast | Two shorter masts |',
+      '“Two shorter masts” describes the structure of which of these?',
       'Ketch',
     ],
     [
@@ -57,6 +57,18 @@ describe('matchTableCell', () => {
     expect(await applyPattern(matchTableCell, text)).toEqual([]);
   });
 
+  it('never falsifies a later item of three lists, which may hold for all of them', async () => {
+    const matches = await listMatches(
+      matchTableCell,
+      `| Sloop | Ketch | Schooner |
+|---|---|---|
+| Carries one tall mast near the middle | Carries a mizzen mast aft | Carries a short foremast forward |
+| Points very close to the wind | Balances well under a reduced sail | Reaches quickly in the trade winds |`,
+    );
+
+    expect(matches.at(-1)).toMatchObject({ types: ['tf'], claim: { reversal: null } });
+  });
+
   it('asks for a figure of a technical term', async () => {
     const matches = await applyPattern(
       matchTableCell,
@@ -65,4 +77,22 @@ describe('matchTableCell', () => {
 
     expect(matches).toEqual([['What is the mass of “Bowsprit”?', '40 kg']]);
   });
+
+  it.each([
+    [
+      'columns that name places',
+      '| Title | Wales | Norway |\n|---|---|---|\n| Chief port | Milford | Bergen |',
+      'What is the chief port of Norway?',
+      'Bergen',
+    ],
+  ])('reads %s', async (_, text, prompt, answer) => {
+    expect(await applyPattern(matchTableCell, text)).toContainEqual([prompt, answer]);
+  });
+
+  it.each([['a calculation', '| Load | Mass |\n|---|---|\n| Ballast | 900 |\n| Total | 1400 |']])(
+    'finds no fact in %s',
+    async (_, text) => {
+      expect(await applyPattern(matchTableCell, text)).toEqual([]);
+    },
+  );
 });

@@ -1,12 +1,13 @@
 import { compact } from 'es-toolkit';
 
+import { hasSeveralPoints } from '@/features/generation/facts/clean-text';
 import { describeTerm } from '@/features/generation/facts/description';
-import type { FactPattern } from '@/features/generation/facts/fact';
+import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
 import { askForPropertyValue, describeByProperty } from '@/features/generation/facts/property';
 import { isShortValue, readValueTerm } from '@/features/generation/facts/value-term';
 import { listAncestors, type OutlineNode } from '@/features/generation/outline/build-outline';
-import { isDefinitionLabel } from '@/features/generation/outline/labels';
+import { isDefinitionLabel, isStudyAid } from '@/features/generation/outline/labels';
 import { findCellHeaders } from '@/features/generation/outline/table-headers';
 import { isTechnicalTerm } from '@/features/generation/terms/technical-terms';
 import type { Term } from '@/features/generation/terms/term';
@@ -17,17 +18,23 @@ const COMMENT_HEADER = /^(?:comments?|notes?|remarks?)$/i;
 const BULLET = /(?:^|\.? )[-•] (?=[A-Z])/;
 const EXAMPLE_SECTION = /\b(?:calculation|example|exercise|scenario|worked)s?\b/i;
 const OPENING_BULLET = /^[-•] /;
+const TOTAL_LABEL = /\b(?:balance|sum|total)s?$/i;
+const TRUE_STATEMENT_ONLY: Partial<FactMatch> = {
+  types: ['tf'],
+  claim: { reversal: null, isPredictable: false },
+};
 const AMOUNT = /^[$£€]?\d[\d,.]*(?: ?\S{1,4})?$/;
 
 /** A table cell, whether the table lists its terms down the side or across the top. */
 export const matchTableCell: FactPattern = ({ node, index, text }, vocabulary) => {
   const headers = node.kind === 'tableRow' ? findCellHeaders(node, index) : null;
   const subject = readLabelTerm(headers?.subject.text, vocabulary);
-  const value = subject && readValueTerm(text, vocabulary);
+  const value = subject && readValueTerm(text.replace(OPENING_BULLET, ''), vocabulary);
   if (!headers || !subject || !value || isExampleFigure(node, subject, value)) return [];
 
   const { attribute } = headers;
-  if (COMMENT_HEADER.test(attribute) && node.sentences.length > 2) return [];
+  if ((COMMENT_HEADER.test(attribute) || isStudyAid(attribute)) && node.sentences.length > 2)
+    return [];
 
   const isAboutRow = headers.subject === node.sentences[0];
   const isDefinition = isDefinitionLabel(attribute) || (isAboutRow && node.sentences.length === 2);
@@ -38,7 +45,7 @@ export const matchTableCell: FactPattern = ({ node, index, text }, vocabulary) =
     quote: `${subject.text} – ${description}`,
   };
 
-  if ((isAboutRow || attribute !== '') && isShortValue(text)) {
+  if ((isAboutRow || attribute !== '') && isShortValue(text) && !text.includes('. ')) {
     const match = askForPropertyValue({ subject, attribute, value }, vocabulary);
     return [{ ...match, ...source, pool: `column ${attribute} of ${node.parent?.text}` }];
   }
@@ -57,14 +64,31 @@ export const matchTableCell: FactPattern = ({ node, index, text }, vocabulary) =
     ),
     ...source,
     pool: 'table terms',
+    // One of several points may hold for the other terms too, where the table leaves it unsaid.
+    ...(hasSeveralPoints(text) && { types: ['mcq'] }),
+    ...(attribute === '' && isLaterListItem(node) && TRUE_STATEMENT_ONLY),
   }));
 };
 
 /** The mass of a proton is a fact, while the mass of the "front seats" belongs to one calculation. */
 function isExampleFigure(row: OutlineNode, subject: Term, value: Term): boolean {
-  if (!AMOUNT.test(value.text) || value.kind === 'year') return false;
+  if (!AMOUNT.test(value.text)) return false;
+  if (isInCalculation(row)) return true;
+  if (value.kind === 'year') return false;
 
-  const isEveryday = subject.kind === 'concept' && !subject.category && !isTechnicalTerm(subject);
+  const isRowLabel = row.sentences[0]?.text.includes(subject.text);
+  const isEveryday =
+    isRowLabel && subject.kind === 'concept' && !subject.category && !isTechnicalTerm(subject);
   const heading = listAncestors(row).find(({ kind }) => kind === 'heading');
   return isEveryday || EXAMPLE_SECTION.test(heading?.text ?? '');
+}
+
+/** A table that ends in a total is a calculation. */
+function isInCalculation({ parent }: OutlineNode): boolean {
+  return TOTAL_LABEL.test(parent?.children.at(-1)?.sentences[0]?.text ?? '');
+}
+
+/** Two columns set their terms against each other. With more, only the first row tells them apart. */
+function isLaterListItem({ sentences, previous, parent }: OutlineNode): boolean {
+  return sentences.length > 2 && previous !== parent;
 }

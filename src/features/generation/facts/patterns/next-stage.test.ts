@@ -1,0 +1,45 @@
+import { applyPattern } from '@test/generation';
+
+import { matchNextStage } from '@/features/generation/facts/patterns/next-stage';
+
+describe('matchNextStage', () => {
+  it.each([
+    [
+      'the next stage',
+      '## Stages of a launch\n1. Rigging\n2. Floating\n3. Trimming',
+      'In “Stages of a launch”, what comes right after “Rigging”?',
+      'Floating',
+    ],
+    [
+      'the first step of a numbered process',
+      '## Launch procedure\n1. Rigging\n2. Floating\n3. Trimming',
+      'In “Launch procedure”, what comes first?',
+      'Rigging',
+    ],
+    [
+      'an instruction',
+      '## How to reef\n1. Ease the halyard\n2. Pull down the tack\n3. Tie off the points',
+      'In “How to reef”, what comes right after “Ease the halyard”?',
+      'Pull down the tack',
+    ],
+    [
+      'steps below a plain title',
+      '## Man overboard\nStep 1: Shout to the crew\nStep 2: Throw the buoy\nStep 3: Turn the boat',
+      'In “Man overboard”, what comes first?',
+      'Shout to the crew',
+    ],
+  ])('asks about %s', async (_, text, prompt, answer) => {
+    expect(await applyPattern(matchNextStage, text)).toContainEqual([prompt, answer]);
+  });
+
+  it.each([
+    ['a process in no stated order', '## Launch procedure\n- Rigging\n- Floating\n- Trimming'],
+    ['a numbered list of other things', '## Deck skills\n1. Rigging\n2. Floating\n3. Trimming'],
+    [
+      'a title that only ends in a sequence word',
+      '## Towns on the border\n1. Berwick\n2. Kelso\n3. Gretna',
+    ],
+  ])('ignores %s', async (_, text) => {
+    expect(await applyPattern(matchNextStage, text)).toEqual([]);
+  });
+});

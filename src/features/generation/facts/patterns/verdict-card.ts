@@ -1,0 +1,46 @@
+import { readCard } from '@/features/generation/facts/card';
+import type { FactPattern } from '@/features/generation/facts/fact';
+import { getContextPenalty } from '@/features/generation/facts/self-contained';
+import { tagWords } from '@/features/generation/language/tag-words';
+import {
+  capitalizeText,
+  quoteText,
+  trimFinalPunctuation,
+} from '@/features/generation/language/text';
+import { createPhraseTerm } from '@/features/generation/terms/create-term';
+
+const SCORE = 7.5;
+const VERDICT = /^(true|false|yes|no)(?:$|[.,:;!]| [-–—(])/i;
+const TRUE_OR_FALSE =
+  /^(?:true ?(?:or|\/) ?false|T\/F)[:?,.]? | \(?(?:true ?(?:or|\/) ?false|T\/F)\)?\??$/i;
+const CLOSED_QUESTION = /^(?:are|can|did|do|does|has|have|is|must|should|was|were|will) .*\?$/i;
+
+/** The learner's own card with "True", "False", "Yes" or "No" on its back. */
+export const matchVerdictCard: FactPattern = (sentence, vocabulary) => {
+  const card = readCard(sentence);
+  const verdict = card && VERDICT.exec(card.back)?.[1]?.toLowerCase();
+  if (!card || !verdict) return [];
+
+  const front = capitalizeText(trimFinalPunctuation(card.front.replace(TRUE_OR_FALSE, '')));
+  const isQuestion = CLOSED_QUESTION.test(front);
+  if (front.endsWith('?') && !isQuestion) return [];
+
+  const statement = isQuestion ? `The answer to ${quoteText(front)} is yes` : front;
+  const isFalse = verdict === 'false' || verdict === 'no';
+  const reversal = isFalse ? { text: `${statement}.`, change: 'Your own card denies this.' } : null;
+  return [
+    {
+      term: createPhraseTerm(statement, vocabulary),
+      clue: `${statement}.`,
+      question: null,
+      frame: { before: '', after: '.', takesArticle: false },
+      specificity: 'unique',
+      score: SCORE - getContextPenalty(tagWords(front)),
+      types: ['tf'],
+      claim: { reversal, isPredictable: false, isAlwaysReversed: isFalse },
+      pool: 'verdicts',
+      relatedSpan: card.frontSentence,
+      quote: `${card.front} – ${card.back}`,
+    },
+  ];
+};

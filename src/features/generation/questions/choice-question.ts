@@ -1,0 +1,33 @@
+import type { Fact } from '@/features/generation/facts/fact';
+import { explainFact } from '@/features/generation/questions/wording';
+import { createRandomSource, deriveSeed, shuffleItems } from '@/lib/random';
+import type { QuestionDraft } from '@/types/question';
+
+type Choice = {
+  topic: string | null;
+  prompt: string;
+  answer: string;
+  /** `explanation` is null for an option that the notes say nothing about. */
+  wrongOptions: { option: string; explanation: string | null }[];
+};
+
+export function createChoiceQuestion(
+  fact: Fact,
+  { topic, prompt, answer, wrongOptions }: Choice,
+): QuestionDraft {
+  const options = [answer, ...wrongOptions.map(({ option }) => option)];
+  return {
+    ...fact.span,
+    type: 'mcq',
+    topic,
+    prompt,
+    options: shuffleItems(options, createRandomSource(deriveSeed(prompt))),
+    answer,
+    acceptedAnswers: [answer],
+    explanation: explainFact(fact),
+    optionExplanations: wrongOptions.flatMap(({ option, explanation }) =>
+      explanation ? { option, explanation } : [],
+    ),
+    generator: 'ruleBased',
+  };
+}

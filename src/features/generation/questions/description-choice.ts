@@ -1,0 +1,53 @@
+import { uniq } from 'es-toolkit';
+
+import type { Fact } from '@/features/generation/facts/fact';
+import { quoteText } from '@/features/generation/language/text';
+import { isInClue } from '@/features/generation/questions/answer-cues';
+import type { QuestionBuilder } from '@/features/generation/questions/candidate';
+import { createChoiceQuestion } from '@/features/generation/questions/choice-question';
+import {
+  canBeOption,
+  findOtherDescriptions,
+  getOptionText,
+  listEchoedStems,
+} from '@/features/generation/questions/other-descriptions';
+import { findTopic } from '@/features/generation/questions/topic';
+import { createPhraseTerm } from '@/features/generation/terms/create-term';
+import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
+
+/** Shows the term, and offers what the notes say of it and of three other terms. */
+export const buildDescriptionChoice: QuestionBuilder = (fact, index) => {
+  if (!canBeOption(fact, index)) return null;
+  const distractors = findOtherDescriptions(fact, index);
+  if (distractors.length < MCQ_OPTION_COUNT - 1 || isAnswerOutlier(fact, distractors)) return null;
+
+  const prompt = fact.converse.question;
+  const answer = getOptionText(fact, fact);
+  return {
+    fact,
+    score: fact.score,
+    isReserve: false,
+    question: createChoiceQuestion(fact, {
+      topic: findTopic(
+        { ...fact, clueStems: fact.termStems },
+        [fact.term, createPhraseTerm(answer, index.vocabulary)],
+        index.vocabulary,
+      ),
+      prompt,
+      answer,
+      wrongOptions: distractors.map((other) => ({
+        option: getOptionText(fact, other),
+        explanation: `Your choice describes ${quoteText(other.term.midSentenceText)}.`,
+      })),
+    }),
+  };
+};
+
+/** Tells whether only the right option repeats a word of the term, or opens unlike all the others. */
+function isAnswerOutlier(fact: Fact, distractors: readonly Fact[]): boolean {
+  const hasOwnEcho = listEchoedStems(fact, fact).some((stem) =>
+    distractors.every((distractor) => !isInClue(stem, distractor)),
+  );
+  const otherOpenings = uniq(distractors.map(({ clueStems }) => clueStems[0]));
+  return hasOwnEcho || (otherOpenings.length === 1 && otherOpenings[0] !== fact.clueStems[0]);
+}

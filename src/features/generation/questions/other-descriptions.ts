@@ -1,0 +1,127 @@
+import { intersection, sortBy } from 'es-toolkit';
+
+import { PREDICATE_GROUP } from '@/features/generation/facts/converse';
+import type { Converse, Fact } from '@/features/generation/facts/fact';
+import { arePeers } from '@/features/generation/facts/fact-relations';
+import { hasOppositeStem } from '@/features/generation/language/opposites';
+import { capitalizeText, countWords } from '@/features/generation/language/text';
+import { isInClue, revealsOwnAnswer } from '@/features/generation/questions/answer-cues';
+import { couldBeCorrect } from '@/features/generation/questions/could-be-correct';
+import {
+  findEntry,
+  listNearbyEntries,
+  type FactIndex,
+} from '@/features/generation/questions/fact-index';
+import { getSpellingPenalty } from '@/features/generation/questions/misspelling';
+import { rateSimilarity } from '@/features/generation/questions/similarity';
+import { areOverlappingTerms } from '@/features/generation/terms/overlapping-terms';
+import { isProperName } from '@/features/generation/terms/term';
+import { haveSharedClass } from '@/features/generation/terms/term-classes';
+import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
+
+export type DescribedFact = Fact & { converse: Converse };
+
+/** A rough line spoils every question that offers it, so an option must be fit to ask itself. */
+const MIN_OPTION_SCORE = 6.5;
+const MIN_OPTION_WORD_COUNT = 4;
+const MAX_OPTION_WORD_COUNT = 24;
+const MIN_LENGTH_RATIO = 0.4;
+const CLASSIFICATION = /^is an? /;
+const ROUGH_MARK = /[;/]|\d[.,]\d|\)$/;
+const LENGTH_WEIGHT = 4;
+const ECHO_WEIGHT = 3;
+const MAX_CHECKED_COUNT = 14;
+
+export function canBeOption(fact: Fact, index: FactIndex): fact is DescribedFact {
+  // In prose, what is said of one term too often holds for another.
+  if (fact.converse?.group === PREDICATE_GROUP) return index.isFactList && fact.score > 0;
+  if (!fact.converse || fact.score < MIN_OPTION_SCORE) return false;
+  const wordCount = countWords(fact.converse.text);
+  return (
+    wordCount >= MIN_OPTION_WORD_COUNT &&
+    wordCount <= MAX_OPTION_WORD_COUNT &&
+    !ROUGH_MARK.test(fact.converse.text) &&
+    !revealsOwnAnswer(fact, index) &&
+    getSpellingPenalty(fact.converse.text, index.vocabulary) === 0
+  );
+}
+
+/** Returns up to three descriptions of other terms, like that of `fact` but untrue of its term. */
+export function findOtherDescriptions(fact: DescribedFact, index: FactIndex): DescribedFact[] {
+  const isInSameGroup = (other: Fact): other is DescribedFact =>
+    other.converse?.group === fact.converse.group && other.score > 0;
+  const candidates = listNearbyEntries(index, fact).flatMap(
+    ({ facts }) => facts.filter(isInSameGroup).find((other) => isComparable(fact, other)) ?? [],
+  );
+  const rankedCandidates = sortBy(
+    candidates.map((other) => ({ other, rating: rateOption(fact, other) })),
+    [({ rating }) => -rating],
+  );
+
+  const descriptions: DescribedFact[] = [];
+  for (const { other } of rankedCandidates.slice(0, MAX_CHECKED_COUNT)) {
+    if (canBeOption(other, index) && !couldDescribeBoth(fact, other, index))
+      descriptions.push(other);
+    if (descriptions.length === MCQ_OPTION_COUNT - 1) break;
+  }
+  return descriptions;
+}
+
+/** Returns the description of `other`, worded to follow the term of `fact`. */
+export function getOptionText(fact: DescribedFact, other: DescribedFact): string {
+  const { text, textForOtherNumber = text } = other.converse;
+  return capitalizeText(needsOtherNumber(fact, other) ? textForOtherNumber : text);
+}
+
+function needsOtherNumber({ converse, term }: DescribedFact, other: Fact): boolean {
+  return converse.group === PREDICATE_GROUP && term.isPlural !== other.term.isPlural;
+}
+
+function isComparable(fact: DescribedFact, other: DescribedFact): boolean {
+  if (fact.converse.group === PREDICATE_GROUP) {
+    const canFollowTerm = !needsOtherNumber(fact, other) || !!other.converse.textForOtherNumber;
+    return canFollowTerm && !mayShareProperties(fact, other);
+  }
+  // A remark means little outside its own list.
+  const isInContext = !fact.isRemark || isProperName(fact.term) || arePeers(fact, other);
+  return isInContext && getLengthRatio(fact, other) >= MIN_LENGTH_RATIO;
+}
+
+/** What one animal does, another may do too, but none is both "a reptile" and "a mammal". */
+function mayShareProperties(first: DescribedFact, second: DescribedFact): boolean {
+  const areExclusive =
+    [first, second].every(({ converse }) => CLASSIFICATION.test(converse.text)) ||
+    hasOppositeStem(first.clueStems, second.clueStems);
+  const isSameCategory =
+    first.term.category !== null && first.term.category === second.term.category;
+  return !areExclusive && (isSameCategory || haveSharedClass(first.term, second.term));
+}
+
+function rateOption(fact: DescribedFact, other: DescribedFact): number {
+  const echoCount = intersection(listEchoedStems(fact, fact), listEchoedStems(fact, other)).length;
+  return (
+    rateSimilarity(fact, other, other.term) +
+    getLengthRatio(fact, other) * LENGTH_WEIGHT +
+    echoCount * ECHO_WEIGHT
+  );
+}
+
+function getLengthRatio(first: DescribedFact, second: DescribedFact): number {
+  const lengths = [first, second].map(({ converse }) => converse.text.length);
+  return Math.min(...lengths) / Math.max(...lengths);
+}
+
+function couldDescribeBoth(fact: DescribedFact, other: DescribedFact, index: FactIndex): boolean {
+  const fitsClue = (clueFact: Fact, { term }: Fact): boolean => {
+    const entry = findEntry(index, clueFact, term.key);
+    return entry !== undefined && couldBeCorrect(clueFact, entry, index);
+  };
+  return (
+    areOverlappingTerms(fact.term, other.term) || fitsClue(other, fact) || fitsClue(fact, other)
+  );
+}
+
+/** Lists the stems of the term of `fact` that the description of `other` repeats. */
+export function listEchoedStems({ termStems }: Fact, other: Fact): string[] {
+  return termStems.filter((stem) => isInClue(stem, other));
+}

@@ -1,0 +1,148 @@
+import type { Fact } from '@/features/generation/facts/fact';
+import { getImportance } from '@/features/generation/facts/importance';
+import { capitalizeText, containsKey, listContentStems } from '@/features/generation/language/text';
+import { echoesOnlyAnswer, revealsDistinction } from '@/features/generation/questions/answer-cues';
+import { MAX_BUILDER_BONUS, type Candidate } from '@/features/generation/questions/candidate';
+import { createChoiceQuestion } from '@/features/generation/questions/choice-question';
+import { findDistractors, type Distractor } from '@/features/generation/questions/distractors';
+import type { FactIndex } from '@/features/generation/questions/fact-index';
+import { findTopic } from '@/features/generation/questions/topic';
+import {
+  addArticle,
+  explainDistractor,
+  formatPrompt,
+  matchCase,
+  neutralizeArticle,
+} from '@/features/generation/questions/wording';
+import { applyMidSentenceCase } from '@/features/generation/terms/create-term';
+import { findSurname } from '@/features/generation/terms/name-lists';
+import type { Term } from '@/features/generation/terms/term';
+import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
+
+const DISTRACTOR_COUNT = MCQ_OPTION_COUNT - 1;
+const GOOD_SIMILARITY = 3;
+const SCORE_PER_SIMILARITY = 0.3;
+const LOOSE_DISTRACTOR_PENALTY = 1;
+/** A weak clue among poor options is not worth asking even to fill a round. */
+const MIN_RESERVE_DESCRIPTION_SCORE = 5;
+const MAX_LOOSE_DISTRACTOR_COUNT = 1;
+/** Where the notes do not describe the options in turn, another may fit a description too. */
+const LONE_DESCRIPTION_PENALTY = 1.5;
+const PLURAL_QUESTION = /^What (?:are|were) /;
+const SUBJECT_POSITION = /(?:^|, )$/;
+const NUMBERLESS_VERB = /^ (?:can|\w+ed) /;
+
+/** Shows the clue, and offers four terms. */
+export function buildTermChoice(
+  fact: Fact,
+  index: FactIndex,
+): (Candidate & { hasCloseOptions: boolean }) | null {
+  const distractors = findDistractors(fact, index, {
+    count: DISTRACTOR_COUNT,
+    mustAgreeInNumber: showsNumber(fact),
+  });
+  const wrongTerms = distractors.map(({ term }) => term);
+  if (wrongTerms.length < DISTRACTOR_COUNT || revealsDistinction(fact, wrongTerms)) return null;
+
+  // Notes about one thing are full of its kinds and parts, which its clue may fit too.
+  const isPervasive =
+    fact.term.kind === 'concept' && getImportance(fact.term, index) === 'pervasive';
+  const hasCloseOptions = distractors.every(({ kindMatch }) => kindMatch === 'close');
+  if (isPervasive && !hasCloseOptions && !index.isFactList) return null;
+
+  // Where the options need different articles, each brings its own into the gap.
+  const hasOwnArticles = !fact.question && wrongTerms.some((term) => !fitsArticle(term, fact.term));
+  const isSurnameAnswer =
+    fact.term.kind === 'person' && index.vocabulary.surnames.has(fact.term.text.toLowerCase());
+  const formatOption = (term: Term): string => {
+    if (isSurnameAnswer && term.kind === 'person')
+      return capitalizeText(findSurname(term.text) ?? term.midSentenceText);
+    const text = hasOwnArticles ? term.midSentenceText : matchCase(term, fact.term);
+    return capitalizeText(addArticle(hasOwnArticles ? term.article : '', text));
+  };
+  const question = formatPrompt(fact, hasOwnArticles ? '' : fact.term.article);
+  if (!question) return null;
+  const prompt = isTypedDescription(fact, index)
+    ? `According to your notes, ${applyMidSentenceCase(question, index.vocabulary)}`
+    : question;
+
+  const isLoneDescription =
+    fact.specificity === 'descriptive' &&
+    !fact.entry &&
+    !index.isFactList &&
+    !index.subtypeKeys.has(fact.term.key) &&
+    fact.term.kind === 'concept';
+  const isReserve = isAnswerOutlier(fact, distractors);
+  if (isReserve && isLoneDescription && fact.score < MIN_RESERVE_DESCRIPTION_SCORE) return null;
+
+  const answer = formatOption(fact.term);
+  return {
+    fact,
+    score:
+      fact.score +
+      rateDistractors(distractors) -
+      (isLoneDescription && !isReserve ? LONE_DESCRIPTION_PENALTY : 0),
+    isReserve,
+    hasCloseOptions,
+    question: createChoiceQuestion(fact, {
+      topic: findTopic(fact, [fact.term], index.vocabulary),
+      prompt,
+      answer,
+      wrongOptions: distractors.map(({ term, fact: source }) => ({
+        option: formatOption(term),
+        explanation: source && explainDistractor(source),
+      })),
+    }),
+  };
+}
+
+/** Tells whether the prompt's grammar shows if the answer is singular or plural. */
+function showsNumber({ question, frame }: Fact): boolean {
+  if (question) return PLURAL_QUESTION.test(question);
+  const isSubjectGap = SUBJECT_POSITION.test(frame?.before ?? '');
+  return isSubjectGap && !NUMBERLESS_VERB.test(frame?.after ?? '');
+}
+
+function fitsArticle(term: Term, answer: Term): boolean {
+  if (term.kind === 'modifier') return true;
+  if (term.kind === 'concept') {
+    const areBothCountable = term.isPlural
+      ? answer.isPlural
+      : term.article !== '' && answer.article !== '';
+    if (answer.article === 'the' || areBothCountable) return true;
+  }
+  return neutralizeArticle(term.article) === neutralizeArticle(answer.article);
+}
+
+function rateDistractors(distractors: readonly Distractor[]): number {
+  const lowestSimilarity = Math.min(...distractors.map(({ similarity }) => similarity));
+  const looseCount = distractors.filter(({ kindMatch }) => kindMatch === 'loose').length;
+  return (
+    Math.min((lowestSimilarity - GOOD_SIMILARITY) * SCORE_PER_SIMILARITY, MAX_BUILDER_BONUS) -
+    looseCount * LOOSE_DISTRACTOR_PENALTY
+  );
+}
+
+/** Tells whether its kind, its grammar, or a word that it has or lacks, singles out the answer. */
+function isAnswerOutlier(fact: Fact, distractors: readonly Distractor[]): boolean {
+  const terms = distractors.map(({ term }) => term);
+  const lacksSharedStem = listContentStems(terms[0]?.text ?? '').some(
+    (stem) => !fact.termStems.includes(stem) && terms.every(({ key }) => containsKey(key, stem)),
+  );
+  const hasOwnArticle = !fact.question && !terms.some((term) => fitsArticle(term, fact.term));
+  const hasOwnNumber =
+    !fact.isRemark && terms.every(({ isPlural }) => isPlural !== fact.term.isPlural);
+  return (
+    lacksSharedStem ||
+    hasOwnArticle ||
+    hasOwnNumber ||
+    echoesOnlyAnswer(fact, terms) ||
+    distractors.some(({ kindMatch }) => kindMatch === 'none') ||
+    distractors.filter(({ kindMatch }) => kindMatch === 'loose').length > MAX_LOOSE_DISTRACTOR_COUNT
+  );
+}
+
+/** "Owls hunt at night" does not say that the other animals of the list do not. */
+export function isTypedDescription({ specificity }: Fact, { isFactList }: FactIndex): boolean {
+  return isFactList && specificity === 'descriptive';
+}
