@@ -30,6 +30,18 @@ describe('Quiz', () => {
     expect(screen.getByLabelText('blank make most of the cell’s ATP.')).toBeOnTheScreen();
   });
 
+  it('does not repeat a long answer that the explanation quotes', async () => {
+    const answer = 'The sideways drift of a boat under sail';
+    await openQuiz({
+      options: [answer, 'A knot', 'A rope', 'A sail'],
+      answer,
+      acceptedAnswers: [answer],
+      explanation: `Your notes say: “Leeway: ${answer}.”`,
+    });
+    await submitOption('A knot');
+    expect(await screen.findByText(/^Your notes say/)).toBeOnTheScreen();
+  });
+
   it('dismisses the keyboard before it asks about closing', async () => {
     await openQuiz(SHORT_ANSWER);
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
