@@ -11,6 +11,8 @@ const NON_PROSE_PATTERNS = [
   /^ *\[[^\]\n]{1,40}\]:.*(?:\n *\S.*){0,10}/gm, // link targets and footnotes
   /^ *(?:!!!|:::|\{%).*/gm, // directives
   /#(?<=^#|[.?] #)[a-z][\w/-]+(?: +#[\w/-]+){0,20}(?= *$)/gm, // tags
+  /^#(?:separator|html|tags|columns|deck|notetype|\w+ column):.*/gm, // the headers of an Anki export
+  /^(?:[\w-]+ )?(?:Basic|Cloze)(?: \([\w ]+\))?\t(?=.*\t)/gm, // its note types
   /^(?:\?\??|Question:|Answer:)(?= *$)/gm, // what divides the sides of a flashcard
   /\\(?<=[*_]\\)(?= ?$)/gm, // a hard line break after an emphasised term
   /^[ \t]*(?:[-*+•]|\d+\.) +\[[^\]]{1,200}\]\(#[^)\s]*\) *$/gm, // entries of a contents list

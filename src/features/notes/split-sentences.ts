@@ -12,8 +12,10 @@ const ABBREVIATION =
 const SHORT_MONTH = /\b(?:Jan|Feb|Mar|Apr|Aug|Sept?|Oct|Nov|Dec)\.$/;
 const INITIALS = /(?:^|[\s(])(?:\p{L}\.){2,}$/u;
 const SINGLE_INITIAL = /(?:^|\p{Lu}[\p{Ll}.]+ |by )\p{Lu}\.$/u;
-/** As in "E. coli". */
-const GENUS_INITIAL = /(?<![\w°])[A-Z]\.$/;
+/** As in "E. coli" and "H. G. Wells". */
+const LONE_CAPITAL = /(?<![\w°])[A-Z]\.$/;
+/** These end a sentence only before a capital. */
+const OPEN_ENDING = /(?:\b(?:etc|dept|ft|govt|lb|max|min|no|oz|sq|temp)\.|\. ?\.|["”’')])$/;
 const LETTER_LABEL = /\b(?:vitamin|type|group|class|hepatitis|plan) .\.$/i;
 const ABBREVIATION_WINDOW_LENGTH = 16;
 const MAX_SENTENCE_LENGTH = 350;
@@ -48,15 +50,17 @@ export function isRunOn({ text }: Sentence): boolean {
 function isSentenceEnd(text: string, { start, end }: TextRange): boolean {
   const ending = text.slice(Math.max(start, end - ABBREVIATION_WINDOW_LENGTH), end);
   const tail = ending.replace(/\s+/g, ' ').trimStart();
+  const rest = text.slice(end, end + ABBREVIATION_WINDOW_LENGTH);
   if (ABBREVIATION.test(tail) || INITIALS.test(tail)) return false;
   // A month ends no sentence that it opens, and none before its day or year.
-  const isBeforeNumber = /^\s+\d/.test(text.slice(end, end + 2));
+  const isBeforeNumber = /^\s+\d/.test(rest);
   if (SHORT_MONTH.test(tail) && (isBeforeNumber || !tail.includes(' '))) return false;
   if (SINGLE_INITIAL.test(tail) && !LETTER_LABEL.test(tail)) return false;
 
-  const continuesInLowercase = /^\s+[a-z(]/.test(text.slice(end, end + 8));
-  if (continuesInLowercase && GENUS_INITIAL.test(tail) && !LETTER_LABEL.test(tail)) return false;
-  return !(continuesInLowercase && /(?:etc\.|\.\.|["”’')])$/.test(tail));
+  const continuesInLowercase = /^\s+[a-z(]/.test(rest);
+  const isInitial = LONE_CAPITAL.test(tail) && !LETTER_LABEL.test(tail);
+  if (isInitial && (continuesInLowercase || /^\s+[A-Z]\./.test(rest))) return false;
+  return !/^\s+\./.test(rest) && !(continuesInLowercase && OPEN_ENDING.test(tail));
 }
 
 function createSentence(

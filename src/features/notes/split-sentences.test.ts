@@ -1,0 +1,11 @@
+import { splitSentences } from '@/features/notes/split-sentences';
+
+describe('splitSentences', () => {
+  it.each([
+    ['spaced initials', 'The crew admired H. W. Tilman for years.'],
+    ['a short unit', 'The lake covers 40 sq. miles of moor.'],
+    ['a spaced ellipsis', 'The log reads “we drift . . . and wait” twice.'],
+  ])('does not split at %s', (_, text) => {
+    expect(splitSentences(text, 0)).toMatchObject([{ text }]);
+  });
+});
