@@ -25,6 +25,9 @@ const TERM_MARKER = /^(?:T|Term|Concept)\b/i;
 const QUESTION = /\?$|^define |^(?:what|when|where|who) (?:is|are|was|were|did) [^.:]+$|___/i;
 const ASKS_FOR_DEFINITION =
   /^(?:who (?:is|was|were)|what(?: is| are| was| were|['’]s| does(?=.* mean\?))|define:?) (?:the definition of |meant by )?(.+?)(?: mean)?[?.]?$/i;
+/** "Halyard?" asks what a halyard is. */
+const BARE_TERM_QUESTION =
+  /^(?!(?:wh\w+|how|is|are|was|were|do|does|did|can) )((?:[\w-]+ ){0,2}[\w-]{4,})\?$/i;
 const OWN_GAP = /_{3,}|-{4,}|\.{4,}/;
 const UNFINISHED_ENDING =
   / (?:about|an?|are|as|by|called|from|in|into|is|of|termed|the|to|was|were)$/;
@@ -58,7 +61,7 @@ export function readCard({ node, index, text }: NoteSentence): Card | null {
 
 /** "What is a halyard?" gives "halyard", but "What is the use of a halyard?" nothing. */
 export function findTermToDefine(front: string): string | undefined {
-  const phrase = ASKS_FOR_DEFINITION.exec(front)?.[1];
+  const phrase = (ASKS_FOR_DEFINITION.exec(front) ?? BARE_TERM_QUESTION.exec(front))?.[1];
   const isRelation = phrase && RELATION.test(phrase) && !isTitleCase(phrase);
   return phrase && !isRelation ? removeLeadingArticle(phrase) : undefined;
 }
@@ -70,7 +73,12 @@ function isInQuestionList(answerNode: OutlineNode, answerIndex: number): boolean
     answerIndex === 0 &&
     (answerNode.parent?.children.length ?? 0) > 1 &&
     !answerNode.next?.text.includes('?');
-  if (answerNode.kind === 'tableRow') return answerIndex === 1 && answerNode.sentences.length === 2;
+  if (answerNode.kind === 'tableRow') {
+    // Further cells answer the same question for other columns or, without a header, add hints.
+    const comparesColumns =
+      answerNode.sentences.length > 2 && answerNode.parent?.kind === 'tableHeader';
+    return answerIndex === 1 && !comparesColumns;
+  }
   if (!isBodyNode(answerNode) || isFirstOfSeveral) return false;
 
   const previousQuestionNode =

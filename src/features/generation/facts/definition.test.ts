@@ -22,6 +22,11 @@ describe('readDefinition', () => {
       'A cleat is a metal horn for mooring ropes and is found on deck.',
       'a metal horn for mooring ropes',
     ],
+    ['Flotsam is anything that floats from a wreck.', 'anything that floats from a wreck'],
+    [
+      'A bowline is an example of a knot that makes a fixed loop.',
+      'a knot that makes a fixed loop',
+    ],
   ])('reads %j', (sentence, expectedText) => {
     expect(readDefinitionText(sentence)).toBe(expectedText);
   });

@@ -1,5 +1,6 @@
 import { opensWithOpinion } from '@/features/generation/facts/genus';
 import { isDeniedAt } from '@/features/generation/facts/self-contained';
+import { isIndefiniteArticle } from '@/features/generation/language/articles';
 import type { Clause } from '@/features/generation/language/clause';
 import {
   readCoordinatedNounPhrase,
@@ -37,7 +38,7 @@ const DEFINING_VERBS = [
 ];
 const CLAUSE_OPENERS = createWordSet('how what when where');
 const GENUS_DETERMINERS = createWordSet('any our');
-const PRONOUN_GENUS = /^(?:one|those) (?:that|which|who|in which|where)/;
+const PRONOUN_GENUS = /^(?:one|those|(?:any|some)(?:one|thing)) (?:that|which|who|in which|where)/;
 /** "A gland" says what kind of thing it is; only "a gland that makes tears" says which. */
 const MIN_INDEFINITE_LENGTH = 6;
 const MIN_DEFINITE_LENGTH = 4;
@@ -54,7 +55,7 @@ export function readDefinition({ words, verb, verbIndex }: Clause): Word[] | nul
 
   const start = verbEnd ?? verbIndex + 1;
   const end = findWordIndex(words, start, (_, index) => startsSecondPredicate(words, index));
-  const definition = words.slice(start, end);
+  const definition = removeExampleLink(words.slice(start, end));
   if (verbEnd === null) return isDefining(definition) ? definition : null;
 
   const isConsequence = isOneOf(definition[0], CONSEQUENCE_OPENERS);
@@ -64,10 +65,10 @@ export function readDefinition({ words, verb, verbIndex }: Clause): Word[] | nul
 function isDefining(definition: readonly Word[]): boolean {
   const [firstWord] = definition;
   const minLength = firstWord?.text === 'the' ? MIN_DEFINITE_LENGTH : MIN_INDEFINITE_LENGTH;
-  if (definition.length < minLength) return false;
-
   const text = joinWords(definition);
-  if (isOneOf(firstWord, CLAUSE_OPENERS) || PRONOUN_GENUS.test(text)) return true;
+  if (PRONOUN_GENUS.test(text)) return definition.length > MIN_DEFINITE_LENGTH;
+  if (definition.length < minLength) return false;
+  if (isOneOf(firstWord, CLAUSE_OPENERS)) return true;
 
   const genus =
     readGenusList(definition) ?? readCoordinatedNounPhrase(definition, findGenusStart(definition));
@@ -110,4 +111,10 @@ function readGenusList(definition: readonly Word[]): WordRange | null {
   return isList && hasTag(definition[conjunctionIndex], 'CCONJ')
     ? readNounPhrase(definition, conjunctionIndex + 1)
     : null;
+}
+
+/** "An example of a knot that cannot slip" defines as "a knot that cannot slip" does. */
+function removeExampleLink(words: Word[]): Word[] {
+  const start = hasRelativeClause(words) ? matchPhrase(words, 0, ['an example of']) : null;
+  return start !== null && isIndefiniteArticle(words[start]?.text) ? words.slice(start) : words;
 }

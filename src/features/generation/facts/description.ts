@@ -37,7 +37,7 @@ const PRONOUN_OR_SYMBOL = /^(?:|it|they|this|that|these|[, ]*\w,)$/i;
 const PAGE_REFERENCES = [
   /\b(?:as follows|the following|figure|see \w+|same as|another (?:word|name)|link to|these)\b/i,
   /\b(?:at|on|of|to|in|for|with) that\b|\bthis\b/i,
-  /^(?:e\.?g|i\.e|ex|for example|this|also|and|or|but|yes|(?:al)?though|try|he|she)\b/i,
+  /^(?:e\.?g|i\.e|ex|for example|including|such as|this|also|and|or|but|yes|(?:al)?though|try|he|she)\b/i,
   /^(?:z\. ?B|p\. ?e[jx])\./i, // "e.g." in German, Spanish and French
   /^\(|(?:above|below|\?)$/,
   /^(?:who|what|how) (?:is|are|do|does) | vs?\.? /i, // a question or a contrast to think about

@@ -3,6 +3,7 @@ import { findNounLemma } from '@/features/generation/language/lexicon';
 import { getStem, isContentWord, splitWords } from '@/features/generation/language/text';
 import { isPluralNoun } from '@/features/generation/language/word';
 import type { OutlineNode } from '@/features/generation/outline/build-outline';
+import { COURT_CASE } from '@/features/generation/terms/classify-term';
 import { getHeadNoun } from '@/features/generation/terms/term-classes';
 
 /** The peers that are looked at on each side of an entry. */
@@ -11,7 +12,6 @@ const COMPARING_TITLE = /\b(?:vs|versus|between)\b/i;
 const FAMILY_ENDING_LENGTH = 4;
 const BRAND = /^[A-Z]\w+ (?=[A-Z])/;
 const PURPOSE_OPENING = /^used (?:for|in|to) /i;
-const COURT_CASE = / v\.? /;
 
 /** Returns `entry` with its nearest peers, in reading order. */
 export function listEntryWithNeighbors(entry: OutlineNode): OutlineNode[] {

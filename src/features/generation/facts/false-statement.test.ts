@@ -17,4 +17,8 @@ describe('reverseClaim', () => {
   it('leaves a part that comes with its opposite', () => {
     expect(reverseSentence('A battery has a positive terminal.')).toBeUndefined();
   });
+
+  it('leaves a word that only bounds a count', () => {
+    expect(reverseSentence('Varnish hardens after two days.')).toBeUndefined();
+  });
 });

@@ -68,7 +68,7 @@ export function reverseClaim(words: readonly Word[], start: number): FalseStatem
   const nextText = words[index + 1]?.text ?? '';
   // A word inside a further clause, or before a count, does not carry the claim.
   const isSubordinate = hasRelativeClause(words.slice(start, index));
-  if (isSubordinate || (nextText === 'than' && hasTag(words[index + 2], 'NUM'))) return null;
+  if (isSubordinate || hasTag(words[index + (nextText === 'than' ? 2 : 1)], 'NUM')) return null;
   if (word.text === 'greater' && !COMPARISON_LINKS.has(nextText)) return null;
   const namesPairedPart = isOneOf(word, PAIRED_PART_WORDS) && nextText !== 'charge';
   if (namesPairedPart && words.slice(start, index).some(({ text }) => POSSESSION_VERB.test(text)))

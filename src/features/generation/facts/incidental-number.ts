@@ -28,7 +28,9 @@ export function isIncidentalNumber(
 
   const subject = getSubjectWords(clause);
   if (term.kind === 'quantity') {
-    const isProperty = isOneOf(clause.verb, PROPERTY_VERBS) && !PRICE.test(term.text);
+    const countsSubject = subject.some(({ text }) => text === term.text);
+    const isProperty =
+      isOneOf(clause.verb, PROPERTY_VERBS) && !PRICE.test(term.text) && !countsSubject;
     return !isProperty || !mentionsKeyTerm(subject, profile);
   }
 

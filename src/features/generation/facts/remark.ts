@@ -25,7 +25,7 @@ import {
   isTechnicalTerm,
   isUnmistakableTerm,
 } from '@/features/generation/terms/technical-terms';
-import { isProperName, type Term, type TermKind } from '@/features/generation/terms/term';
+import { isProperName, type Term } from '@/features/generation/terms/term';
 import { getHeadNoun } from '@/features/generation/terms/term-classes';
 
 export type ParsedDescription = { term: Term; text: string; words: Word[]; score: number };
@@ -33,10 +33,6 @@ export type ParsedDescription = { term: Term; text: string; words: Word[]; score
 const MIN_FULL_REMARK_WORD_COUNT = 6;
 const REMARK_PENALTY = 1;
 const BRIEF_REMARK_PENALTY = 2;
-const QUESTION_OPENINGS: Partial<Record<TermKind, string>> = {
-  person: 'Which person matches',
-  place: 'Which place matches',
-};
 const SEVERAL_POINTS = /[;:—]|, but |,.*,/;
 
 /** Phrases what the notes say of a term without defining it: "Heeling: the boat leans over". */
@@ -52,7 +48,7 @@ export function createRemark({ term, text, words, score }: ParsedDescription): F
   const hasRareWord = splitWords(term.text).some((word) => isRareWord(word) && !isAcronym(word));
   const canBeJudged = isBrief ? isPhrase && text.includes(' ') : isPhrase || hasRareWord;
   const isRecallable = hasFixedWording(term) && isPhrase && !isBrief && !SEVERAL_POINTS.test(text);
-  const opening = QUESTION_OPENINGS[term.kind] ?? 'Which term matches';
+  const opening = `Which ${term.kind === 'person' ? 'person' : 'term'} matches`;
   return {
     term,
     clue: text,

@@ -41,7 +41,7 @@ const BACK_REFERENCES = createWordSet('answer half other remaining resulting sam
 const POSITION_WORDS = createWordSet('above below earlier following previous');
 const DEMONSTRATIVES = createWordSet('that those such');
 const READER_PRONOUNS = createWordSet("we we'll we're we've you you'll you're you've");
-const PRONOUNS = createWordSet('he her him his it she their them they');
+const PRONOUNS = createWordSet('he her him his it its she their them they');
 const THIRD_PERSON_PRONOUNS = createWordSet('it they them');
 /** Words that place a sentence in a story or an argument that a question does not show. */
 const SEQUENCE_WORDS = createWordSet(`
@@ -62,6 +62,7 @@ const SENTENCE_START = /^[A-Z].{40,}[a-z,]$/;
 const SENTENCE_END = /^[a-z]{2}[^:=]*\.$/;
 const NAMING_CLAUSE = /^(?:this|these) (?:\w+ )?(?:is|are) (?:called|known|referred)/;
 const TABLE_PART = /^(?:column|row)s?$/;
+const EXAMPLE_NOUNS = createWordSet('example examples instance');
 const EXAMPLE_OPENER = /^(?:for|our|another)$/;
 const TIME_NOUN = /^(?:day|time|year)s?$/;
 const HEDGES = createWordSet(`
@@ -142,7 +143,7 @@ function refersOutside(word: Word, index: number, words: readonly Word[]): boole
     if (isComma(previousWord) && !words.slice(0, index).some(isFiniteVerb)) return true;
     return !words.slice(0, index).some((earlierWord) => canBeAntecedent(earlierWord, word));
   }
-  if (word.lowercase === 'example' || word.lowercase === 'instance') {
+  if (isOneOf(word, EXAMPLE_NOUNS)) {
     return EXAMPLE_OPENER.test(previousWord?.lowercase ?? '');
   }
   if (TABLE_PART.test(word.text))
@@ -179,7 +180,7 @@ function canBeAntecedent(word: Word, { lowercase: pronoun }: Word): boolean {
   return (
     isCapitalized(word.text) ||
     word.tag === 'PROPN' ||
-    (pronoun === 'it' && !isPluralNoun(word.text))
+    (pronoun.startsWith('it') && !isPluralNoun(word.text))
   );
 }
 

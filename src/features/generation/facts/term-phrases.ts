@@ -1,7 +1,13 @@
 import { isCommonWord } from '@/features/generation/language/lexicon';
 import { readExtendedNounPhrase, readNounPhrase } from '@/features/generation/language/noun-phrase';
 import { countWords } from '@/features/generation/language/text';
-import { isNoun, isOneOf, type Word, type WordRange } from '@/features/generation/language/word';
+import {
+  isNoun,
+  isOneOf,
+  matchPhrase,
+  type Word,
+  type WordRange,
+} from '@/features/generation/language/word';
 import { createWordSet } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
 import { isRareWord, isTechnicalTerm } from '@/features/generation/terms/technical-terms';
@@ -14,6 +20,11 @@ export type TermPhrase = { term: Term; range: WordRange };
 
 const EXAMPLE_MARKERS = createWordSet('include includes including like such e.g. example examples');
 const PLACE_PREPOSITIONS = createWordSet('across at in near on');
+const IDENTITY_LINKS = [', which is', ', which are'];
+/** "The concept of leeway" is leeway itself. */
+const INTRODUCING_NOUNS = createWordSet(
+  'concept doctrine field idea notion phenomenon practice process sense',
+);
 const KIND_NOUN = /^(?:form|kind|type)s?$/;
 
 /** Lists the terms from `start` on. An "of" phrase stays whole where it is a term of its own. */
@@ -50,8 +61,17 @@ export function isExample({ range }: TermPhrase, words: readonly Word[]): boolea
 export function isPartOfLongerPhrase({ term, range }: TermPhrase, words: readonly Word[]): boolean {
   const [head, link] = [words[range.start - 2], words[range.start - 1]];
   if (!head || !isNoun(head) || link?.tag !== 'ADP') return false;
-  if (link.text !== 'of')
-    return term.kind === 'concept' && !isRareWord(getHeadNoun(term.text)) && link.text !== 'as';
+  if (link.text !== 'of') {
+    const isNamedKind =
+      term.text.includes(' ') && matchPhrase(words, range.end, IDENTITY_LINKS) !== null;
+    return (
+      term.kind === 'concept' &&
+      !isRareWord(getHeadNoun(term.text)) &&
+      link.text !== 'as' &&
+      !isNamedKind
+    );
+  }
+  if (isOneOf(head, INTRODUCING_NOUNS) && term.article === '') return false;
 
   const isRarer = term.text.includes(' ') || isTechnicalTerm(term);
   return !isRarer || !isCommonWord(head.text) || KIND_NOUN.test(head.text);

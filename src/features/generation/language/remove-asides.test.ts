@@ -14,6 +14,12 @@ describe('removeConcessions', () => {
     },
   );
 
+  it('drops an apposition before the subject', () => {
+    const words = parseWords('Another useful knot, the bowline makes a loop');
+
+    expect(joinWords(removeConcessions(words))).toBe('the bowline makes a loop');
+  });
+
   it.each([
     ['the antecedent of a pronoun', 'Although a raft floats, it has no keel'],
     ['the source of a claim', 'The sea has an edge, according to legend'],

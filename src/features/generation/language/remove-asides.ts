@@ -71,8 +71,11 @@ export function removeInterruption(words: readonly Word[], subjectStart: number)
 }
 
 function removeOpeningAside(words: readonly Word[]): readonly Word[] {
-  if (matchPhrase(words, 0, CONCESSION_OPENERS) === null && !opensWithTransition(words))
-    return words;
+  const hasAside =
+    matchPhrase(words, 0, CONCESSION_OPENERS) !== null ||
+    opensWithTransition(words) ||
+    opensWithApposition(words);
+  if (!hasAside) return words;
 
   const rest = words.slice(findWordIndex(words, 0, isComma) + 1);
   const needsAntecedent = rest.some((word) => PRONOUNS.has(word.text));
@@ -92,6 +95,18 @@ function removeClosingComment(words: readonly Word[]): readonly Word[] {
 function opensWithTransition(words: readonly Word[]): boolean {
   const commaIndex = words.slice(0, MAX_TRANSITION_LENGTH + 1).findIndex(isComma);
   return commaIndex > 0 && TRANSITION.test(joinWords(words.slice(0, commaIndex)));
+}
+
+/** True for "Another useful knot, the bowline makes a loop". */
+function opensWithApposition(words: readonly Word[]): boolean {
+  if (words[0]?.lowercase !== 'another') return false;
+
+  const commaIndex = findWordIndex(words, 0, isComma);
+  const rest = words.slice(commaIndex + 1);
+  return (
+    isNounPhrase(words.slice(1, commaIndex)) &&
+    isNounPhrase(rest.slice(0, findMainVerbIndex(rest) ?? 0))
+  );
 }
 
 /** In "Another ship, the Golden Hind, …" and "The ship, called the Golden Hind, …" the name is the subject. */

@@ -16,6 +16,7 @@ import {
   DISCOURSE_MARKERS,
 } from '@/features/generation/language/word-lists';
 import { isPersonNoun, PERSONAL_TITLES } from '@/features/generation/terms/name-lists';
+import { FORMULA_PLACEHOLDER } from '@/features/notes/strip-markup';
 
 /** "Eventually" and "most notably" add nothing to a fact, while a hedge such as "usually" does. */
 const SENTENCE_ADVERB = /^(?:more |most )?(?!usually|generally|typically|possibly)[a-z]{5,}ly$/;
@@ -33,7 +34,9 @@ const LEAD_INS = [
   'however',
 ];
 const ALIAS_MARKERS = ['also called', 'also known as', 'also termed', 'aka', 'or'];
-const CONNECTIVES = createWordSet('actually also certainly duly nonetheless therefore thus');
+const CONNECTIVES = createWordSet(
+  'actually also certainly duly nonetheless so-called therefore thus',
+);
 const MAX_MARKER_WORD_COUNT = 4;
 const MAX_ALIAS_WORD_COUNT = 4;
 const OUTLINE_LETTER = /^[A-H]\.$/;
@@ -67,7 +70,12 @@ export function simplifyWords(words: readonly Word[]): Word[] {
     index = aside?.end ?? index + 1;
   }
   while (isOneOf(simplifiedWords.at(-1), FINAL_MARKS)) simplifiedWords.pop();
-  return simplifiedWords;
+  // A formula after a colon repeats what the sentence has said in words.
+  const endsInFormula =
+    simplifiedWords.at(-1)?.text === FORMULA_PLACEHOLDER &&
+    simplifiedWords.at(-2)?.text === ':' &&
+    !hasTag(simplifiedWords.at(-3), 'ADP', 'AUX', 'SCONJ', 'VERB');
+  return endsInFormula ? simplifiedWords.slice(0, -2) : simplifiedWords;
 }
 
 type Aside = { end: number; alias?: string };

@@ -141,7 +141,10 @@ function convertToHeading(block: PageBlock, canBeTitle: boolean): PageBlock {
 /** A table of three or more columns has a header even when no rule underlines it. */
 function createTableHeader(block: PageBlock, previousNode: OutlineNode | undefined): PageBlock {
   const startsTable = block.kind === 'tableRow' && !(previousNode && isTableBlock(previousNode));
-  return startsTable && block.sentences.length > 2 ? { ...block, kind: 'tableHeader' } : block;
+  const isCard = block.sentences[0]?.text.endsWith('?');
+  return startsTable && block.sentences.length > 2 && !isCard
+    ? { ...block, kind: 'tableHeader' }
+    : block;
 }
 
 function canContain(parent: OutlineNode, child: OutlineNode): boolean {

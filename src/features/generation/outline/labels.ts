@@ -35,7 +35,7 @@ const DEFINITION_LABEL =
 const NUMBERED_PART =
   /^(?:chapter|domain|lecture|lesson|module|para|part|section|slide|topic|unit|week) \d+(?: ?[:.–—-])? /i;
 const STUDY_AID =
-  /\b(?:hint|(?:spec\w*|syllabus) reference|(?:exam|memory|study) (?:aid|cue|tip|trap)|(?:knowledge|quick|self)[ -]check)s?$/i;
+  /\b(?:hint|(?:spec\w*|syllabus) reference|(?:exam|memory|study) (?:aid|cue|tip)|mnemonic|pitfall|(?:common|exam|test) (?:mistake|trap)|(?:knowledge|quick|self)[ -]check)s?$/i;
 const MAX_LABEL_WORD_COUNT = 8;
 const MAX_LABEL_LENGTH = 100;
 
@@ -60,9 +60,9 @@ const ATTRIBUTE_WORDS = createWordSet(`
   action advantage adverse aetiology antidote application argument aspect attribute basis benefit
   case cause characteristic class clinical complication component con consequence context
   contraindication criteria criterion criticism diagnosis difference disadvantage dose drawback
-  effect etiology evaluation evidence factor failure feature finding focus function habitat impact
-  implication importance indication investigation issue limitation location mechanism method origin
-  outcome parameter perspective pro procedure process prognosis property provision purpose role side
+  effect etiology evaluation evidence examination factor failure feature finding focus function habitat impact
+  implication importance indication investigation issue limitation location management mechanism method origin
+  outcome parameter perspective presentation prevention pro procedure process prognosis property provision purpose role side
   sign significance similarity strength structure success symptom toxicity treatment type use
   weakness
 `);

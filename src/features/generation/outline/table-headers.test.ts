@@ -27,6 +27,16 @@ describe('findCellHeaders', () => {
       ['Ketch', 'Masts'],
     ],
     ['separate lists', '| Pros | Cons |\n|-|-|\n| Cheap | Slow |', ['Cons', '']],
+    [
+      'lists of what is and is not allowed',
+      '| Allowed | Banned |\n|-|-|\n| Rowing | Trawling |',
+      ['Banned', ''],
+    ],
+    [
+      'the sides of flashcards',
+      '| Front | Back |\n|-|-|\n| Keel | a fin |',
+      ['Keel', 'Definition'],
+    ],
   ])('reads a table with %s', async (_, text, expectedHeaders) => {
     expect(await findLastCellHeaders(text)).toEqual(expectedHeaders);
   });
@@ -34,6 +44,10 @@ describe('findCellHeaders', () => {
   it.each([
     ['the inputs of a calculation', '| Input | Value |\n|-|-|\n| Wind | 12 knots |'],
     ['a row with a missing cell', '| Boat | Masts | Crew |\n|-|-|-|\n| Ketch | four |'],
+    [
+      'the hint of a flashcard',
+      '| Front | Back | Trick |\n|-|-|-|\n| Keel | a fin | rhymes with heel |',
+    ],
   ])('finds none for %s', async (_, text) => {
     expect(await findLastCellHeaders(text)).toBeNull();
   });

@@ -17,10 +17,12 @@ type TableLayout =
   | 'listColumns';
 
 const MAX_ROW_LABEL_WORD_COUNT = 5;
-const LIST_HEADER = /^(?:pros|advantages|benefits|strengths)$/i;
+const LIST_HEADER = /^(?:pros|advantages|allowed|benefits|do|do'?s|for|permitted|strengths)$/i;
 const FIELD_NAME = /\b(?:address|age|date|name|number|size|time|type|unit|value|year)$/i;
 /** Such a table lists the inputs of one calculation. */
 const INPUT_TABLE_HEADER = /^(?:condition|given|input|item|parameter)s? values?$/i;
+/** The further columns of exported flashcards hold hints and tags. */
+const CARD_TABLE_HEADER = /^front back\b/i;
 const COMPARISON = /\b(?:vs|versus|compar\w+|differences?)\b/i;
 const EXCLUSIVE_HEADER = /^only /i;
 const ASIDE = / ?\(.*\)/;
@@ -33,6 +35,8 @@ export function findCellHeaders(row: OutlineNode, column: number): CellHeaders |
   if (!rowLabel || (column === 0 && layout !== 'listColumns')) return null;
   if (header && header.sentences.length !== row.sentences.length) return null;
   if (INPUT_TABLE_HEADER.test(header?.text ?? '')) return null;
+  if (CARD_TABLE_HEADER.test(header?.text ?? ''))
+    return column === 1 ? { subject: rowLabel, attribute: 'Definition' } : null;
   if (layout === 'termRows') return { subject: rowLabel, attribute: readAttribute(columnLabel) };
 
   if (!columnLabel || header?.pageIndex !== row.pageIndex) return null;

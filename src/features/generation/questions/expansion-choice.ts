@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit';
 
 import type { Fact } from '@/features/generation/facts/fact';
-import { isMostly } from '@/features/generation/language/lexicon';
+import { findNounLemma, isMostly } from '@/features/generation/language/lexicon';
 import {
   areStemsRelated,
   capitalizeText,
@@ -15,9 +15,7 @@ import { findTopic } from '@/features/generation/questions/topic';
 import { isSpecificWord } from '@/features/generation/terms/vague-terms';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
-/** Typing an expansion tests more than picking it. */
-const RECOGNITION_PENALTY = 0.5;
-const INFLECTED_ENDING = /(?:[^s]s|ing|ght)$/;
+const INFLECTED_ENDING = /(?:[^s]s|ed|ing|ght|ever)$/;
 const PLAIN_WORD = /^[A-Za-z][a-z]{3,}$/;
 
 /**
@@ -40,8 +38,9 @@ export const buildExpansionChoice: QuestionBuilder = (fact, { vocabulary }) => {
   ]);
   return {
     fact,
-    score: fact.score - RECOGNITION_PENALTY,
-    isReserve: false,
+    score: fact.score,
+    // A made-up expansion is often easy to spot, so a mixed round has the learner type it.
+    isReserve: true,
     question: createChoiceQuestion(fact, {
       topic: findTopic(fact, [fact.term], vocabulary),
       prompt: fact.question,
@@ -55,6 +54,8 @@ export const buildExpansionChoice: QuestionBuilder = (fact, { vocabulary }) => {
 function findSubstitute(word: string, { termStems }: Fact, vocabulary: Vocabulary): string | null {
   if (!PLAIN_WORD.test(word) || !isContentWord(word)) return null;
   const partOfSpeech = isMostly(word, 'adjective') ? 'adjective' : 'noun';
+  if (partOfSpeech === 'noun' && !findNounLemma(word)) return null;
+
   const initial = word.charAt(0).toLowerCase();
   const candidates = [...vocabulary.words].filter(
     (other) =>

@@ -26,8 +26,12 @@ import { containsPhrase } from '@/features/notes/find-passage';
 const MAX_TOPIC_LENGTH = 48;
 const ALL_CAPITALS = /^[^a-z]+ [^a-z]*[A-Z]{5}[^a-z]*$/;
 const DAY_NUMBER = /\b\d\d?\b/;
-const NOT_A_SUBJECT =
-  /\?| (?:is|are)$|external links$|^(?:example|from|here|there)\b|^\(|^[A-Z]{3,4} ?\d{3,4}$/i;
+const NON_SUBJECTS = [
+  /\?| (?:is|are)$|^(?:example|from|here|there)\b|^\(/i, // a part of a sentence
+  /external links$/i,
+  /^[A-Z]{3,4} ?\d{3,4}$/i, // a course code
+  /\.(?:docx?|md|pdf|pptx?|txt)$/i,
+];
 
 /** Every question of a section checks the same headings. */
 const subjectLabelsByNode = new WeakMap<OutlineNode, string | null>();
@@ -76,7 +80,7 @@ function namesSubject({ kind, label, level }: OutlineNode, vocabulary: Vocabular
     !isStrayLine &&
     !isOrganizingLabel(label) &&
     !isAttributeLabel(label) &&
-    !NOT_A_SUBJECT.test(label)
+    !NON_SUBJECTS.some((pattern) => pattern.test(label))
   );
 }
 

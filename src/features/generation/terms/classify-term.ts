@@ -42,11 +42,13 @@ export type TermUsage = {
 const QUANTITY = /^([$£€]?)~?\d[\d,]{0,12}(?:\.\d{1,4})?(?:[-–]\d+)? ?([^\d\s.]{0,12})$/;
 /** A number joined to other letters names something, as "802.11n" and "3D" do. */
 const IDENTIFIER = /\d(?![kcmµnMGT]?(?:[mglsLBVWJNKx]|Hz|Pa|bps|n)$)[A-Za-z]+$|^\d{3}\.\d+[a-z]$/;
-const INSTITUTION_NAME = /^(?:Congress|Parliament)$|^\d+\w\w [A-Z]| v\.? [A-Z]/;
+export const COURT_CASE = / v\.? [A-Z]/;
+const INSTITUTION_NAME = /^(?:Congress|Parliament)$|^\d+\w\w [A-Z]/;
 const LOWERCASE_NAME = /^(?:(?:battle|treaty) of|mount|lake|world war) | (?:empire|revolution)$/;
 const MEASURE_NOUN = /\b(?:capacity|density|energy|extent|mass|pressure|rate|size|speed)$/i;
 /** "voyage of Nansen" holds a name and is none. */
 const COMMON_NOUN_BEFORE_NAME = /^[a-z]{4,} .*[A-Z]|s of an? /;
+const INITIALS_AND_SURNAME = /^(?!U\. ?[KNS]\.)(?:[A-Z]\. ?){2,3} ?[A-Z][a-z]/;
 const POSSESSIVE = /['’]s$/;
 const SERIES_LETTER = /^[a-hk]\d*$/;
 
@@ -87,6 +89,7 @@ function classifyPerson(
     words.length > 1 && (FIRST_NAMES.has(firstWord) || PERSONAL_TITLES.has(firstWord));
   const isPerson =
     isFullName ||
+    INITIALS_AND_SURNAME.test(text) ||
     isRegnalName(text) ||
     WELL_KNOWN_SURNAMES.has(lastWord) ||
     ((isLabel || words.length > 1) && isListedPerson(text)) ||
@@ -94,6 +97,7 @@ function classifyPerson(
     (isPersonNoun(genus) && !(words.length === 1 && isPluralNoun(firstWord)));
   const namesSomethingElse =
     isOffice(words) ||
+    COURT_CASE.test(text) ||
     COMMON_NOUN_BEFORE_NAME.test(text) ||
     words.some((word) => POSSESSIVE.test(word)) ||
     words.slice(isFullName ? 1 : 0).some((word) => CATEGORIES_BY_NAME_WORD.has(word));
@@ -141,12 +145,13 @@ function isName(text: string, usage: TermUsage, vocabulary: Vocabulary): boolean
 
 /** True for "Treaty of Rome" and, in notes typed without capitals, for "lake victoria". */
 function hasNameForm(text: string, { capitalizedWords }: Vocabulary): boolean {
-  if (INSTITUTION_NAME.test(text)) return true;
+  if (INSTITUTION_NAME.test(text) || COURT_CASE.test(text)) return true;
   if (isTitleCase(text)) return text.toLowerCase().split(' ').some(findNameCategory);
   return capitalizedWords.size === 0 && LOWERCASE_NAME.test(text);
 }
 
 function classifyName(text: string, { article, genus }: TermUsage): Classification {
+  if (COURT_CASE.test(text)) return { kind: 'name', category: 'case' };
   if (!article && isOnlyPerson(listNounClasses(genus ?? '')))
     return { kind: 'person', category: null };
 

@@ -1,10 +1,11 @@
 import { intersection } from 'es-toolkit';
 import { distance } from 'fastest-levenshtein';
 
-import { hasInitials } from '@/features/generation/language/acronyms';
+import { containsExpansion, hasInitials } from '@/features/generation/language/acronyms';
 import {
   areStemsRelated,
   getPhraseKey,
+  isAcronym,
   listContentStems,
 } from '@/features/generation/language/text';
 import { findSurname, OVERLAPPING_NAME_GROUPS } from '@/features/generation/terms/name-lists';
@@ -18,6 +19,9 @@ const NEGATING_PREFIX = /^(?:an?|ab|anti|de|dis|i[lmnr]|non ?|un)$/;
 export function areOverlappingTerms(first: Term, second: Term): boolean {
   if (isNumericTerm(first)) return first.key === second.key;
   if (hasInitials(first.text, second.text) || hasInitials(second.text, first.text)) return true;
+
+  if (isShortenedName(first.text, second.text) || isShortenedName(second.text, first.text))
+    return true;
 
   const names = [first.text.toLowerCase(), second.text.toLowerCase()];
   if (OVERLAPPING_NAME_GROUPS.some((group) => names.every((name) => group.includes(name))))
@@ -54,6 +58,17 @@ function isNarrowerKey(key: string, broaderKey: string): boolean {
 
   const isCompoundOfOneWord = stems.length > 1 && broaderStems.length === 1;
   return isCompoundOfOneWord && stems.some((stem) => areStemsRelated(stem, broaderKey));
+}
+
+/** "RYA Rules" shortens "Royal Yachting Association Rules". */
+function isShortenedName(name: string, fullName: string): boolean {
+  const [acronym = '', ...otherWords] = name.split(' ');
+  return (
+    otherWords.length > 0 &&
+    isAcronym(acronym) &&
+    fullName.endsWith(otherWords.join(' ')) &&
+    containsExpansion(fullName, acronym)
+  );
 }
 
 /** Allows for a slip in spelling. */

@@ -11,6 +11,9 @@ describe('isVagueTerm', () => {
     ['fairly calm sea', true],
     ['harvest moon', false],
     ['large intestine', false],
+    ['only exception', true],
+    ['fixed amount', true],
+    ['order of magnitude', false],
   ])('for %j is %s', async (text, expected) => {
     const { vocabulary } = await analyzeText(text);
 

@@ -15,7 +15,7 @@ import { listMentions, type Vocabulary } from '@/features/generation/terms/vocab
 
 const MAX_TERM_WORD_COUNT = 6;
 const RANKED_PHRASE =
-  /^(?:first|second|third|last|top|original|\w+[^r]est) (?!law|amendment|world)/i;
+  /^(?:first|second|third|last|only|top|original|\w+[^r]est) (?!law|amendment|world)/i;
 const DEGREE_PHRASE = /^(?:large|small|tiny|huge|giant) /i;
 
 /** Nouns that name nothing on their own. */
@@ -23,7 +23,7 @@ const GENERIC_NOUNS = createWordSet(`
   ability action activity adult advantage aim amount animal answer approach area aspect author basis
   benefit body bottom case category cause center centre change chapter choice component concept
   condition content country course day detail difference direction disadvantage effect end event
-  example fact factor feature field figure focus form goal group high human idea individual information
+  example exception fact factor feature field figure focus form goal group high human idea individual information
   instance issue item job key kind lecture level life list location lot low majority material method
   model name need number object one option order organism other outcome page part people period
   person piece place plant point possibility presence problem process purpose question reason rest
@@ -39,6 +39,7 @@ const VAGUE_MODIFIERS = createWordSet(`
   larger latter less little main major many more most much my neither new next no other others our overall
   own particular possible previous remaining resulting same several similar single some such that
   their these this those typical usual various what whole wide your adjacent multiple numerous
+  accepted bigger dominating familiar smaller
 `);
 
 const VAGUE_NAME_OPENERS = createWordSet('different figure many most other some table');
@@ -46,8 +47,9 @@ const VAGUE_NAME_OPENERS = createWordSet('different figure many most other some 
 const VAGUE_PHRASES = [
   /^[a-z] | [k-z]$|^[a-z]+ [XYZ]$/, // with a variable
   /\b\d{3}0s$/, // a decade
+  /\bword ['‘"“]/, // a word that is only quoted
   /^(?:especial|extreme|fair|high|particular|relative|slight)ly /i, // a degree
-  / (?:example|information|way|thing|kind|reason)s?$/,
+  / (?:amount|example|information|way|thing|kind|reason)s?$/,
   /(?:logist|scientist|economist|physicist|chemist|researcher|historian|scholar)s$/i,
 ];
 const NUMBERED_PART = /^(?:example|step|chapter|section|page|study|image|slide|case) \d/i;
@@ -68,7 +70,7 @@ export function isVagueTerm(term: Term): boolean {
   if (VAGUE_MODIFIERS.has(firstWord) || NUMBER_WORDS.includes(firstWord)) return true;
   if (VAGUE_PHRASES.some((pattern) => pattern.test(text))) return true;
   if ((isSizedTerm(text) || isRankedPhrase(text)) && !isTitleCase(text)) return true;
-  return isGenericNoun(firstWord) && (!secondWord || secondWord === 'of');
+  return isGenericNoun(firstWord) && (!secondWord || (secondWord === 'of' && !findNounLemma(text)));
 }
 
 export function isSpecificWord(word: string): boolean {

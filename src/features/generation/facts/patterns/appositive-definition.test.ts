@@ -16,6 +16,18 @@ describe('matchAppositiveDefinition', () => {
       'Which term means “small animals that secrete limestone”?',
       'polyps',
     ],
+    [
+      'the object of a gerund',
+      'The yard has a furnace for casting gunmetal, an alloy of copper and zinc.',
+      'Which term means “an alloy of copper and zinc”?',
+      'gunmetal',
+    ],
+    [
+      'the term after "the concept of"',
+      'Pilots rely on the concept of leeway, the angle between heading and track.',
+      'Which term means “the angle between heading and track”?',
+      'leeway',
+    ],
   ])('asks about %s', async (_, text, prompt, answer) => {
     expect(await applyPattern(matchAppositiveDefinition, text)).toContainEqual([prompt, answer]);
   });
@@ -29,6 +41,10 @@ describe('matchAppositiveDefinition', () => {
     [
       'a class that many names belong to',
       'The ferry calls at Lerwick, a town in the Northern Isles.',
+    ],
+    [
+      'a term that the sentence rules out',
+      'The rule makes the skipper, not the harbour pilot, the holder of final authority.',
     ],
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchAppositiveDefinition, text)).toEqual([]);

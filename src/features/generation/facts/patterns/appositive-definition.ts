@@ -31,6 +31,7 @@ const COMMENT_NOUNS = createWordSet(
   'change characteristic decision fact move part phrase result sign step',
 );
 const STATISTIC = /\d{3}/;
+const GERUND_LINKS = createWordSet('by for');
 const LIST_OPENERS = createWordSet(': —');
 
 /** "Rain feeds the aquifer, a layer of rock that holds water", also with ", which is …". */
@@ -48,7 +49,13 @@ export const matchAppositiveDefinition: FactPattern = ({ text, words, clauses },
     if (!apposition || !belongsToPhrase(apposition, phrase, words)) return [];
     if (apposition.isClause) return askInSentence(phrase, apposition, words);
 
-    const termWords = words.slice(phrase.range.start, phrase.range.end);
+    const { start, end } = phrase.range;
+    // In "for casting bronze, an alloy …", the first word is a verb.
+    const opensWithVerb =
+      end - start > 1 &&
+      isOneOf(words[start - 1], GERUND_LINKS) &&
+      !!words[start]?.text.endsWith('ing');
+    const termWords = words.slice(opensWithVerb ? start + 1 : start, end);
     const term = createTermFromWords(termWords, vocabulary, findGenus(apposition.words));
     const isKnownThing = isBackReference(term) && !vocabulary.highlightedKeys.has(term.key);
     if (isKnownThing || isComment(apposition.words, term)) return [];
@@ -95,6 +102,7 @@ function belongsToPhrase(
   const isListMember =
     isExample(phrase, words) ||
     isOneOf(previousWord, LIST_OPENERS) ||
+    previousWord?.text === 'not' ||
     (isComma(previousWord) && !(hasOpeningPhrase && firstCommaIndex === range.start - 1)) ||
     (previousWord?.tag === 'CCONJ' && !isComma(words[range.start - 2]));
   const endsOpeningPhrase = hasOpeningPhrase && firstCommaIndex === range.end;

@@ -22,6 +22,18 @@ describe('matchCopularDefinition', () => {
       'Which term means “a point of land by the sea”?',
       'cape',
     ],
+    [
+      'a repeated term with "to"',
+      'Aids to navigation are marks that guide a ship into port. Learn the aids to navigation.',
+      'Which term means “marks that guide a ship into port”?',
+      'Aids to navigation',
+    ],
+    [
+      'a definition that ends in its formula',
+      'Displacement is the weight of the water that a hull pushes aside: $W = \\rho g V$',
+      'Which term means “the weight of the water that a hull pushes aside”?',
+      'Displacement',
+    ],
   ])('asks about %s', async (_, text, prompt, answer) => {
     expect(await applyPattern(matchCopularDefinition, text)).toContainEqual([prompt, answer]);
   });

@@ -16,7 +16,7 @@ import { createTermFromWords } from '@/features/generation/terms/create-term';
 import type { Term } from '@/features/generation/terms/term';
 import { getHeadNoun } from '@/features/generation/terms/term-classes';
 import { isBackReference, isEstablishedTerm } from '@/features/generation/terms/vague-terms';
-import type { Vocabulary } from '@/features/generation/terms/vocabulary';
+import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 8.5;
 const ROLE_SCORE = 5.5;
@@ -26,7 +26,7 @@ const BROAD_GENUS_NOUNS = createWordSet('approach means method technique way');
 /** These say what a thing is to something else: "the source of …", "the result of …". */
 const ROLE_NOUNS = createWordSet(`
   assumption attempt basis cause characteristic component consequence example factor feature focus
-  foundation hallmark key opposite part reason result sign solution source stuff
+  foundation hallmark key opposite part reason result sign solution source stuff theme
 `);
 /** A superlative further on describes something else than the term. */
 const RANKED_OPENING_LENGTH = 5;
@@ -39,7 +39,7 @@ export const matchCopularDefinition: FactPattern = ({ clauses }, vocabulary) =>
   clauses.flatMap((clause) => {
     const subject = getSubjectWords(clause);
     const definition = readDefinition(clause);
-    if (!definition || !isNounPhrase(subject)) return [];
+    if (!definition || !(isNounPhrase(subject) || isLinkedTerm(subject, vocabulary))) return [];
     if (isUniqueDescription(definition.slice(0, RANKED_OPENING_LENGTH))) return [];
 
     const term = createTermFromWords(subject, vocabulary, findGenus(definition));
@@ -73,6 +73,12 @@ function askForTerm(term: Term, clause: Clause, definition: Word[]): FactMatch |
   return isMeaning
     ? { ...match, ...askForMeaning(term, formatDefinition(definition, term)) }
     : match;
+}
+
+/** True for "right to roam", where the notes repeat it. */
+function isLinkedTerm(words: readonly Word[], vocabulary: Vocabulary): boolean {
+  if (words.at(-2)?.text !== 'to' || !isNounPhrase(words.slice(0, -2))) return false;
+  return listMentions(vocabulary, createTermFromWords(words, vocabulary).key).length > 1;
 }
 
 /** "The cargo was a load of tea" is about one cargo. */

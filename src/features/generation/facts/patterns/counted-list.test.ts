@@ -32,4 +32,10 @@ describe('matchCountedList', () => {
 
     expect(matches).toEqual([]);
   });
+
+  it('ignores the people of an example', async () => {
+    const text = 'Two sailors, Ann and Ben, approach a lock.';
+
+    expect(await applyPattern(matchCountedList, text)).toEqual([]);
+  });
 });

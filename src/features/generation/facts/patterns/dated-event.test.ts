@@ -46,6 +46,12 @@ describe('matchDatedEvent', () => {
       '“Opening of the Kiel Canal” – in which year?',
       '1895',
     ],
+    [
+      'a label that ends in a preposition',
+      'Kiel Canal opened in: 1895',
+      '“Kiel Canal opened” – in which year?',
+      '1895',
+    ],
   ])('reads %s', async (_, text, prompt, answer) => {
     expect(await applyPattern(matchDatedEvent, text)).toContainEqual([prompt, answer]);
   });

@@ -31,6 +31,7 @@ const LEADING_YEAR =
 /** Alone, "1500 men sailed" is a count; among other such lines it starts with a year. */
 const BARE_YEAR = /^(\d{4}) (?!and |to |or )(\p{L}.*)/u;
 
+const CLOSING_PREPOSITION = / (?:in|on)$/;
 const DATE_LABEL = /^(?:date|when|year)$/i;
 const NUMBER_LABEL = /\b(?:code|count|default|id|number|port|size|total|value)\b/i;
 
@@ -99,7 +100,9 @@ function orderEntry(first: string, second: string): Entry | null {
   if (isDate(first)) return { date: first, event: second };
   const namesEvent =
     !isOrganizingLabel(first) && !NUMBER_LABEL.test(first) && !RANGE_START.test(first);
-  return isDate(second) && namesEvent ? { date: second, event: first } : null;
+  return isDate(second) && namesEvent
+    ? { date: second, event: first.replace(CLOSING_PREPOSITION, '') }
+    : null;
 }
 
 export function askForDate(term: Term, event: string): Omit<FactMatch, 'score'> {

@@ -20,4 +20,10 @@ describe('matchEmphasizedTerm', () => {
 
     expect(matches).toEqual([]);
   });
+
+  it('ignores stress on a subject with its verb', async () => {
+    const text = 'As a front nears, its **pressure drops** and the wind backs.';
+
+    expect(await applyPattern(matchEmphasizedTerm, text)).toEqual([]);
+  });
 });

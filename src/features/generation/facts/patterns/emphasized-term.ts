@@ -42,11 +42,16 @@ function isStatement(sentence: NoteSentence, { language }: Vocabulary): boolean 
 }
 
 /** Emphasis on a verb, a stop word or a long phrase stresses it and marks no term. */
-function isStress(phrase: string, { words }: NoteSentence, { language }: Vocabulary): boolean {
+function isStress(
+  phrase: string,
+  { words, clauses }: NoteSentence,
+  { language }: Vocabulary,
+): boolean {
   const parts = phrase.split(' ');
   if (!language.isEnglish) return language.stopWords.has(parts[0]?.toLowerCase() ?? '');
 
   if (parts.filter((part) => !isCapitalized(part)).length > MAX_LOWERCASE_WORD_COUNT) return true;
+  if (clauses.some(({ verb }) => parts.includes(verb.text))) return true;
 
   const [firstWord, lastWord] = [parts[0], parts.at(-1)].map((part) =>
     words.find((word) => word.text === part),

@@ -5,7 +5,11 @@ import {
   isShortValue,
   readValueTerm,
 } from '@/features/generation/facts/value-term';
-import { listAncestors, type OutlineNode } from '@/features/generation/outline/build-outline';
+import {
+  isBodyNode,
+  listAncestors,
+  type OutlineNode,
+} from '@/features/generation/outline/build-outline';
 import {
   isAttributeLabel,
   isOrganizingLabel,
@@ -38,7 +42,7 @@ export const matchLabelledValue: FactPattern = ({ node, index }, vocabulary) => 
 
 function readPair(node: OutlineNode | null | undefined): LabelledText | null {
   const [sentence] = node?.sentences ?? [];
-  const pair = sentence && node?.kind !== 'heading' ? splitLabel(sentence.text) : null;
+  const pair = sentence && node && isBodyNode(node) ? splitLabel(sentence.text) : null;
   if (!pair || pair.description === '' || !isShortValue(pair.description)) return null;
   const isTermLabel = !isOrganizingLabel(pair.label) && !isAttributeLabel(pair.label);
   return isTermLabel && !isDate(pair.label) && !isDate(pair.description) ? pair : null;

@@ -29,6 +29,7 @@ describe('matchLinkedChange', () => {
   it.each([
     ['a hedged effect', 'As the depth increases, the salinity may increase.'],
     ['an opening that states no change', 'As the ship turns, the wake is longer.'],
+    ['a fragment before a reason', 'Less stable because the ballast is lighter.'],
   ])('ignores %s', async (_, text) => {
     expect(await listMatches(matchLinkedChange, text)).toEqual([]);
   });

@@ -51,7 +51,10 @@ function findEffectStart({ words, clauses: [clause] }: NoteSentence): number | n
     return commaIndex + 1;
   const isWholeOpening = clause?.words[0]?.text === words[0]?.text;
   const hasChangedSubject =
-    clause && isWholeOpening && CHANGED_SUBJECT.test(`${joinWords(getSubjectWords(clause))} `);
+    clause &&
+    isWholeOpening &&
+    !getSubjectWords(clause).some(({ tag }) => tag === 'SCONJ') &&
+    CHANGED_SUBJECT.test(`${joinWords(getSubjectWords(clause))} `);
   return hasChangedSubject ? clause.verbIndex : null;
 }
 

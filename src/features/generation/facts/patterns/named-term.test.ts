@@ -53,6 +53,31 @@ describe('matchNamedTerm', () => {
       'Wires hold the mast upright, and these are called _____.',
       'shrouds',
     ],
+    [
+      'Some canoes are steadied by a second hull called an ama.',
+      'Some canoes are steadied by a second hull called a(n) _____.',
+      'ama',
+    ],
+    [
+      'The left side of a ship is called as port.',
+      'What is the left side of a ship called?',
+      'port',
+    ],
+    [
+      'A boat will lean away from a strong wind, and this motion is known as heeling.',
+      'A boat will lean away from a strong wind, and this motion is known as _____.',
+      'heeling',
+    ],
+    [
+      'This interval, when the tidal stream stops flowing, is called slack water.',
+      'The interval, when the tidal stream stops flowing, is called _____.',
+      'slack water',
+    ],
+    [
+      'Rain and spray leave the deck of a ship through holes, called scuppers, cut into the bulwarks.',
+      'Rain and spray leave the deck of a ship through holes, called _____, cut into the bulwarks.',
+      'scuppers',
+    ],
   ])('reads the name in %j', async (text, prompt, answer) => {
     expect(await applyPattern(matchNamedTerm, text)).toEqual([[prompt, answer]]);
   });
@@ -62,6 +87,7 @@ describe('matchNamedTerm', () => {
     'A porpoise is often wrongly called a dolphin.',
     'This type of rope is called a halyard.',
     'The voyage of the clipper is described as a success.',
+    'The flooded region is called a lagoon.',
   ])('finds no name in %j', async (text) => {
     expect(await applyPattern(matchNamedTerm, text)).toEqual([]);
   });

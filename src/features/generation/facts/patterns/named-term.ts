@@ -5,6 +5,7 @@ import { findGenus } from '@/features/generation/facts/genus';
 import { getContextPenalty, isDeniedAt } from '@/features/generation/facts/self-contained';
 import { readGivenName } from '@/features/generation/language/given-name';
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
+import { readNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
   hasTag,
   isComma,
@@ -14,7 +15,7 @@ import {
   matchPhrase,
   type Word,
 } from '@/features/generation/language/word';
-import { COPULAS } from '@/features/generation/language/word-lists';
+import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
 import { applyMidSentenceCase, createTermFromWords } from '@/features/generation/terms/create-term';
 import { isUnmistakableTerm } from '@/features/generation/terms/technical-terms';
 import type { Term } from '@/features/generation/terms/term';
@@ -29,6 +30,7 @@ import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 const SCORE = 8.5;
 const NAMING_PHRASES = [
   'called its',
+  'called as',
   'called',
   'termed',
   'known as its',
@@ -42,15 +44,19 @@ const NAMING_PHRASES = [
 const NAMING_PATTERN = new RegExp(NAMING_PHRASES.join('|'));
 const MIN_INFORMATIVE_LENGTH = 9;
 const MAX_QUESTION_SUBJECT_LENGTH = 16;
-const BARE_SUBJECT_TAGS = /^DET (?:ADJ )+NOUN AUX$/;
+const BARE_SUBJECT_TAGS = /^DET (?:ADJ |VERB )+NOUN AUX$/;
 const UNSPECIFIED_SUBJECTS = [
   /^(?:each \w+|(?:the )?process) is$/i,
   /^the (?:\w+,$|\d)/i, // a thing or an amount from an earlier sentence
   /^the (?:first|second|last) (?:half|part) of the [a-z -]+ is$/i,
   /^the (?:\w+ )?most \w+ \w+ is$/i, // a ranking within nothing
-  / what (?:is|are)$|, now$/,
+  /^(?:\S+ ){0,10}what (?:is|are)$|, now$/,
 ];
 const MIN_SELF_DESCRIBED_WORD_COUNT = 3;
+/** A clause that opens with one of these names what the clause before it described. */
+const DEMONSTRATIVES = createWordSet('this these');
+const QUANTIFIERS = createWordSet('most some');
+const EXPLAINING_LINKS = [', in which', ', when', ', where'];
 
 /** "A baby kangaroo is called a joey", "Leaves have pores called stomata". */
 export const matchNamedTerm: FactPattern = ({ text, words, clauses }, vocabulary) => {
@@ -60,7 +66,10 @@ export const matchNamedTerm: FactPattern = ({ text, words, clauses }, vocabulary
   // A clause has lost its asides, and with them the name in "The rope, called a sheet, sets the sail".
   const namingClauses = clauses
     .map((clause) => clause.words)
-    .filter((clauseWords) => hasNamingPhrase(joinWords(clauseWords)));
+    .filter(
+      (clauseWords) =>
+        hasNamingPhrase(joinWords(clauseWords)) && !isOneOf(clauseWords[0], DEMONSTRATIVES),
+    );
   return (namingClauses.length > 0 ? namingClauses : [words]).flatMap((statement) =>
     statement.flatMap((_, index) => matchNameAt(statement, index, vocabulary) ?? []),
   );
@@ -97,7 +106,9 @@ function matchNameAt(
   const isOpinion = words[cueIndex]?.text === 'described' && !isUnmistakableTerm(term);
   if (isVague || isCutShort || isOpinion || isActiveVoice(description)) return null;
 
-  const keptWords = canEndAtName(description, words[name.end]) ? words.slice(0, name.end) : words;
+  const keptWords = canEndAtName(description, words.slice(name.end))
+    ? words.slice(0, name.end)
+    : words;
   const isPlainNaming = keptWords.length === name.end && words[cueIndex]?.text !== 'said';
   const isAdjective =
     term.article === '' &&
@@ -107,23 +118,30 @@ function matchNameAt(
     ...cutWords(keptWords, name),
     ...(isPlainNaming && !isAdjective && askForName(term, description, vocabulary)),
     specificity: 'defining',
-    score: isElliptical(description) ? 0 : SCORE - getContextPenalty(keptWords),
+    score: isElliptical(description) ? 0 : SCORE - getContextPenalty(removeQuantifier(keptWords)),
   };
 }
 
 /** "This mixing of fresh and salt water" says what it is, and so needs no sentence before it. */
 function replaceDemonstrative(statement: readonly Word[], cueIndex: number): readonly Word[] {
   const [firstWord, head, link] = statement;
-  if (firstWord?.lowercase !== 'this' || !head || link?.text !== 'of') return statement;
+  if (firstWord?.lowercase !== 'this') return statement;
 
   const specificWords = statement
     .slice(1, cueIndex)
     .filter((word) => word.tag !== 'ADV' && isSpecificWord(word.lowercase));
-  const isSelfDescribed =
-    specificWords[0] === head && specificWords.length >= MIN_SELF_DESCRIBED_WORD_COUNT;
+  const hasExplanation =
+    (link?.text === 'of' && specificWords[0] === head) ||
+    matchPhrase(statement, 2, EXPLAINING_LINKS) !== null;
+  const isSelfDescribed = hasExplanation && specificWords.length >= MIN_SELF_DESCRIBED_WORD_COUNT;
   return isSelfDescribed
     ? [{ ...firstWord, text: 'The', lowercase: 'the' }, ...statement.slice(1)]
     : statement;
+}
+
+/** "Some boats have a second hull called an ama" needs no other sentence, unlike "Some have …". */
+function removeQuantifier(words: readonly Word[]): readonly Word[] {
+  return isOneOf(words[0], QUANTIFIERS) && readNounPhrase(words, 1) ? words.slice(1) : words;
 }
 
 /** In "Nansen called the ship a miracle", what follows "called" is not the name. */
@@ -142,11 +160,17 @@ function isElliptical(description: readonly Word[]): boolean {
 }
 
 /** What follows the name is dropped, unless the description is incomplete or too thin without it. */
-function canEndAtName(description: readonly Word[], nextWord: Word | undefined): boolean {
+function canEndAtName(
+  description: readonly Word[],
+  [nextWord, wordAfterNext]: readonly Word[],
+): boolean {
   const hasVerb =
     description.some((word) => word.tag === 'AUX') || findMainVerbIndex(description) !== null;
   const isInformative = !isNoun(description.at(-1)) || description.length >= MIN_INFORMATIVE_LENGTH;
-  return hasVerb && isInformative && hasTag(nextWord, 'PUNCT', 'CCONJ');
+  // In "… holes, called scuppers, cut into the deck", the description goes on after the name.
+  const isInterrupted =
+    isComma(description.at(-1)) && isComma(nextWord) && hasTag(wordAfterNext, 'VERB', 'ADP');
+  return hasVerb && isInformative && !isInterrupted && hasTag(nextWord, 'PUNCT', 'CCONJ');
 }
 
 /** Turns "A baby kangaroo is" into "What is a baby kangaroo called?". */

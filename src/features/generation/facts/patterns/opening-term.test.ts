@@ -14,4 +14,12 @@ describe('matchOpeningTerm', () => {
 
     expect(matches).toEqual([]);
   });
+
+  it('asks about a term after "According to"', async () => {
+    const text = 'According to equilibrium theory, the Moon raises two tidal bulges.';
+
+    expect(await applyPattern(matchOpeningTerm, text)).toEqual([
+      ['According to _____, the Moon raises two tidal bulges.', 'equilibrium theory'],
+    ]);
+  });
 });

@@ -2,18 +2,21 @@ import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { getContextPenalty, isHedgedOrNegated } from '@/features/generation/facts/self-contained';
 import { listTermPhrases } from '@/features/generation/facts/term-phrases';
+import { matchPhrase } from '@/features/generation/language/word';
 
 const SCORE = 6;
+const OPENERS = ['in', 'during', 'under', 'according to'];
 
 /** A sentence that opens with the term it describes: "In meiosis, one cell divides twice". */
 export const matchOpeningTerm: FactPattern = ({ clauses }, vocabulary) =>
   clauses.flatMap(({ words, subject }): FactMatch[] => {
-    if (!/^(?:in|during)$/.test(words[0]?.lowercase ?? '')) return [];
+    const start = matchPhrase(words, 0, OPENERS);
+    if (start === null) return [];
 
     const commaIndex = subject.start - 1;
-    const [phrase] = listTermPhrases(words.slice(0, commaIndex), 1, vocabulary);
+    const [phrase] = listTermPhrases(words.slice(0, commaIndex), start, vocabulary);
     if (
-      phrase?.range.start !== 1 ||
+      phrase?.range.start !== start ||
       phrase.range.end !== commaIndex ||
       phrase.term.kind !== 'concept'
     ) {

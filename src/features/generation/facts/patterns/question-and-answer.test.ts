@@ -107,4 +107,12 @@ describe('matchQuestionAndAnswer', () => {
   ])('finds no fact in %s', async (_, text) => {
     expect(await applyPattern(matchQuestionAndAnswer, text)).toEqual([]);
   });
+
+  it('reads an Anki row with a note type, a bare term and a hint', async () => {
+    const text = '#notetype column:1\nBasic\tHalyard?\tA rope that hoists a sail\tThink of hauling';
+
+    expect(await applyPattern(matchQuestionAndAnswer, text)).toEqual([
+      ['Which term means “a rope that hoists a sail”?', 'Halyard'],
+    ]);
+  });
 });

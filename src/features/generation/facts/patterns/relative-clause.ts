@@ -10,6 +10,7 @@ import {
   findWordIndex,
   hasTag,
   isComma,
+  isNoun,
   isOneOf,
   joinWords,
   matchPhrase,
@@ -21,13 +22,15 @@ import type { Term } from '@/features/generation/terms/term';
 
 const SCORE = 6;
 const MIN_CLAUSE_LENGTH = 5;
+/** A subject, a verb and an object. */
+const MIN_SETTING_LENGTH = 3;
 const SETTING_LINKS = [', in which', ', where', ', whereby', ', wherein', '— where'];
 /** After these verbs, "which" usually stands for the whole sentence before it. */
 const CONSEQUENCE_VERB =
   /^(?:allow|cause|enable|explain|give|help|impl|increase|lead|make|mean|reduce|result|suggest)/;
-const RELATIVE_LINK = /[,—] ?(?:in which|which|where)/;
+const RELATIVE_LINK = /[,—] ?(?:in which|which|where|who)/;
 /** With one of these, the clause cannot be lifted from its sentence. */
-const DEPENDENT_WORDS = createWordSet(', even he her him his she');
+const DEPENDENT_WORDS = createWordSet(', even he her him his she whose');
 const EPONYM = /^[A-Z]\w+ (?:cycle|effect|method|paradox|principle|process)$/;
 
 /** A term with a clause that explains it: "…on the keel, which stops sideways drift". */
@@ -38,7 +41,9 @@ export const matchRelativeClause: FactPattern = ({ text, words }, vocabulary) =>
     const isLoneTerm =
       !isPartOfLongerPhrase({ term, range }, words) && !hasTag(words[range.start - 1], 'CCONJ');
     const settingStart = matchPhrase(words, range.end, SETTING_LINKS);
-    const start = settingStart ?? matchPhrase(words, range.end, [', which']);
+    const start =
+      settingStart ??
+      matchPhrase(words, range.end, term.isPlural ? [', which', ', who'] : [', which']);
     if (start === null || !isLoneTerm) return [];
 
     const clause = words.slice(
@@ -47,7 +52,8 @@ export const matchRelativeClause: FactPattern = ({ text, words }, vocabulary) =>
     );
     const isSetting = settingStart !== null;
     const isExplanation = isSetting ? term.kind === 'concept' : isPredicateOf(clause, term);
-    if (!isExplanation || clause.length < MIN_CLAUSE_LENGTH) return [];
+    const minLength = isSetting && isNoun(clause.at(-1)) ? MIN_SETTING_LENGTH : MIN_CLAUSE_LENGTH;
+    if (!isExplanation || clause.length < minLength) return [];
     if (clause.some((word) => isOneOf(word, DEPENDENT_WORDS))) return [];
 
     const clue = joinWords(clause);

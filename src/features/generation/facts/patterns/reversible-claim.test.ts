@@ -28,6 +28,7 @@ describe('matchReversibleClaim', () => {
     ['a hedge', 'Cork is usually lighter than water.'],
     ['a negation', 'Cork is not lighter than air.'],
     ['two words to reverse', 'Ballast increases stability and decreases speed.'],
+    ['nothing to compare with', 'Fog causes a more serious delay.'],
   ])('ignores a claim with %s', async (_, text) => {
     expect(await listReversals(text)).toEqual([]);
   });

@@ -14,7 +14,7 @@ import { isEstablishedTerm } from '@/features/generation/terms/vague-terms';
 
 const SCORE = 6.5;
 /** "Cork is more buoyant" leaves unsaid what it is compared with. */
-const OPEN_COMPARISON = / (?:is|are) (?:an? )?(?:more|less) (?!.* (?:than|in|at|for|with) )/;
+const OPEN_COMPARISON = / (?:is|are|an?|\w+ing) (?:more|less) (?!.* (?:than|in|at|for|with) )/;
 
 /** A claim that one word turns into its opposite: "Cork is lighter than water". */
 export const matchReversibleClaim: FactPattern = ({ clauses }, vocabulary) =>

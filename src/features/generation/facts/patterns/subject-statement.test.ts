@@ -65,4 +65,17 @@ describe('matchSubjectStatement', () => {
 
     expect(matches).toMatchObject([{ specificity }]);
   });
+
+  it('ranks a passive without its auxiliary below the full sentence', async () => {
+    const [shorthand] = await listMatches(
+      matchSubjectStatement,
+      'John Byng executed on his own deck.',
+    );
+    const [sentence] = await listMatches(
+      matchSubjectStatement,
+      'John Byng was executed on his own deck.',
+    );
+
+    expect(shorthand!.score).toBeLessThan(sentence!.score);
+  });
 });

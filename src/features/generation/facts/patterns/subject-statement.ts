@@ -21,7 +21,7 @@ import {
   isPastTense,
   isPastVerb,
 } from '@/features/generation/language/verb-forms';
-import { isNoun, isOneOf, joinWords, type Word } from '@/features/generation/language/word';
+import { hasTag, isNoun, isOneOf, joinWords, type Word } from '@/features/generation/language/word';
 import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
 import type { Term } from '@/features/generation/terms/term';
@@ -40,6 +40,9 @@ const DEFINING_PREDICATE =
 const SECOND_SUBJECT = / and (?:the|an?|both) (?:(?!that|which|who)\w+ )+(?:is|are|was|were|must) /;
 const PAST_STATE = /^(?:was|were|had) (?!an? |the )[a-z ]+$/;
 const PASSIVE_LINKS = createWordSet('as between into to');
+const TRANSITIVE_EVENT_VERBS = createWordSet(
+  'appointed arrested assassinated born crowned defeated elected executed exiled founded killed',
+);
 const ACTIVE_LINKED_VERBS = createWordSet('led served');
 
 /** A plain sentence, asked for its subject: "Bees pollinate flowers". */
@@ -141,10 +144,10 @@ function isNarrative({ verb }: Clause, { kind }: Term): boolean {
 
 /** True for a passive in shorthand: "Treaty signed between …". */
 function lacksAuxiliary({ words, verb, verbIndex }: Clause): boolean {
+  const nextWord = words[verbIndex + 1];
+  if (isOneOf(verb, TRANSITIVE_EVENT_VERBS)) return hasTag(nextWord, 'ADP');
   return (
-    isPastTense(verb) &&
-    isOneOf(words[verbIndex + 1], PASSIVE_LINKS) &&
-    !isOneOf(verb, ACTIVE_LINKED_VERBS)
+    isPastTense(verb) && isOneOf(nextWord, PASSIVE_LINKS) && !isOneOf(verb, ACTIVE_LINKED_VERBS)
   );
 }
 

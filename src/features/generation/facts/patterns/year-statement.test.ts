@@ -61,4 +61,10 @@ describe('matchYearStatement', () => {
 
     expect(await applyPattern(matchYearStatement, text)).toEqual([]);
   });
+
+  it('ignores a sentence that says only that a dated act was passed', async () => {
+    expect(await applyPattern(matchYearStatement, 'The Harbour Act of 1847 was passed.')).toEqual(
+      [],
+    );
+  });
 });

@@ -15,6 +15,8 @@ const STATISTIC = /^as of | (?:was|were) \d|[$£€]\d|\d(?:%| percent| times| \
 const TIME_PREPOSITIONS = createWordSet('in of until from to year');
 const YEAR_PARTS = createWordSet('early late');
 const LAST_WORD_AND_DAY = /([a-z]+)(?: \d{1,2}\w{0,2})?,? $/;
+/** "The Act of 1707 was passed" says only that it exists. */
+const BARE_ENACTMENT = /^ was (?:enacted|passed|signed)(?! (?:by|in|to)\b)/;
 const TIME_OPENING = /^in (.+?),?$/i;
 
 /** A sentence that dates an event: "The Berlin Wall fell in 1989". */
@@ -31,6 +33,7 @@ export const matchYearStatement: FactPattern = (sentence, vocabulary) => {
 
     return listYears(text)
       .filter((year) => followsTimeWord(text.slice(0, year.index)))
+      .filter((year) => !BARE_ENACTMENT.test(text.slice(year.index + year.text.length)))
       .map((year): FactMatch => {
         const question = askForYear(clause, year.text);
         return {

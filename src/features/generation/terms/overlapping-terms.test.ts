@@ -1,0 +1,18 @@
+import { analyzeText } from '@test/generation';
+
+import { createTerm } from '@/features/generation/terms/create-term';
+import { areOverlappingTerms } from '@/features/generation/terms/overlapping-terms';
+
+describe('areOverlappingTerms', () => {
+  it.each([
+    ['anchor', 'sea anchor', true],
+    ['RYA Rules', 'Royal Yachting Association Rules', true],
+    ['spring tide', 'neap tide', false],
+  ])('for %j and %j is %s', async (first, second, expected) => {
+    const { vocabulary } = await analyzeText(`${first}, ${second}`);
+
+    expect(areOverlappingTerms(createTerm(first, vocabulary), createTerm(second, vocabulary))).toBe(
+      expected,
+    );
+  });
+});
