@@ -3,7 +3,7 @@ import { countWords, trimFinalPunctuation } from '@/features/generation/language
 import { FORMULA_PLACEHOLDER } from '@/features/notes/strip-markup';
 
 const NOISE_PATTERNS = [
-  /[{}<>|\\^*#@~[\]_]|==|\w\(\)|https?:|www\.|\.\.\.|…/, // code or markup
+  /[{}<>|\\^*#@~[\]_]|==| --- |\w\(\)|https?:|www\.|\.\.\.|…/, // code or markup
   /[\u0300-\u036F\u2190-\u22FF\uE000-\uF8FF\uFFFD©±†‡]|\uD835/, // mathematics or misread symbols
   /= -?\d[\d.]|\)\/\(|×(?! ?\w)/, // a calculation
   /[a-z]- (?!and|or|to)[a-z]|[a-z]{2}\d\.\d|[a-z]{4}\.,/, // a broken word

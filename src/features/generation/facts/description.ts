@@ -55,7 +55,8 @@ const CLAUSE_OPENERS = createWordSet('how when');
 /** The commas of "habits of rigging, trimming, and steering" separate no points. */
 const CLOSED_LIST = /^[^;:—,]+(?:, [\w-]+(?: [\w-]+)?){1,3},? (?:and|or) [^;:—,]+$/;
 const CORRELATIVE_OPENING = /^the (?:more|less|\w+er) the /i;
-const SCOPE_OPENING = /^(?:in|with) (?:reference|regard|respect) to [^,]+, (?=the |an? )/i;
+const LEAD_IN =
+  /^(?:(?:in|with) (?:reference|regard|respect) to [^,]+,|(?:the|a) term (?:used )?for) (?=the |an? |any )/i;
 /** "A skipper who ignores a mayday is not excused". */
 const SENTENCE_WITH_RELATIVE =
   /^\w+ \w+ who (?:(?!and |but |or |that |wh)\w+ ){2,}(?:is|are|must|may|can) /;
@@ -103,7 +104,7 @@ function parseDescription(
   { term, text, score }: Description,
   { language }: Vocabulary,
 ): ParsedDescription {
-  const clue = shortenDescription(removeRestatedSubject(text, term).replace(SCOPE_OPENING, ''));
+  const clue = shortenDescription(removeRestatedSubject(text, term).replace(LEAD_IN, ''));
   const isCutChain = CAUSAL_CHAIN.test(text) && !CAUSAL_CHAIN.test(clue);
   const dependsOnPage =
     isCutChain || CLOSING_COLON.test(text) || PAGE_REFERENCES.some((pattern) => pattern.test(clue));

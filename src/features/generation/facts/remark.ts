@@ -5,6 +5,7 @@ import type { FactMatch } from '@/features/generation/facts/fact';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
   hasPresentTenseVerb,
+  hasRelativeClause,
   isActivePredicate,
   isPassivePredicate,
   isPastPredicate,
@@ -14,6 +15,7 @@ import {
   countWords,
   hasInnerPunctuation,
   isAcronym,
+  isTitleCase,
   quoteText,
   splitWords,
 } from '@/features/generation/language/text';
@@ -46,7 +48,15 @@ export function createRemark({ term, text, words, score }: ParsedDescription): F
     directQuestion !== null ||
     (readNounPhrase(words, 0) !== null && !hasPresentTenseVerb(words));
   const hasRareWord = splitWords(term.text).some((word) => isRareWord(word) && !isAcronym(word));
-  const canBeJudged = isBrief ? isPhrase && text.includes(' ') : isPhrase || hasRareWord;
+  // A statement below a person's name is more often what they said than what they are.
+  const isStatementByPerson =
+    term.kind === 'person' &&
+    !predicate &&
+    words.some(({ tag }) => tag === 'AUX') &&
+    !hasRelativeClause(words);
+  const canBeJudged =
+    !isStatementByPerson && (isBrief ? isPhrase && text.includes(' ') : isPhrase || hasRareWord);
+  const link = isTitleCase(text) ? 'goes with' : 'describes';
   const isRecallable = hasFixedWording(term) && isPhrase && !isBrief && !SEVERAL_POINTS.test(text);
   const opening = `Which ${term.kind === 'person' ? 'person' : 'term'} matches`;
   return {
@@ -54,7 +64,7 @@ export function createRemark({ term, text, words, score }: ParsedDescription): F
     clue: text,
     question: directQuestion ?? `${opening} ${quotedText}?`,
     frame: canBeJudged
-      ? { before: `${quotedText} describes “`, after: '”.', takesArticle: false }
+      ? { before: `${quotedText} ${link} “`, after: '”.', takesArticle: false }
       : null,
     converse: askForDescription(term, text),
     specificity: 'defining',

@@ -1,7 +1,11 @@
 import { findGenus, findOpeningNoun } from '@/features/generation/facts/genus';
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
-import { findNounLemma, listNounClasses } from '@/features/generation/language/lexicon';
-import { isCapitalized } from '@/features/generation/language/text';
+import {
+  findNounLemma,
+  isKnownWord,
+  listNounClasses,
+} from '@/features/generation/language/lexicon';
+import { isCapitalized, isTitleCase } from '@/features/generation/language/text';
 import { isPastVerb } from '@/features/generation/language/verb-forms';
 import {
   findWordIndex,
@@ -14,6 +18,7 @@ import {
 import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
 import { OCCUPATIONS_BY_VERB, PERSONAL_VERBS } from '@/features/generation/terms/name-lists';
 import type { Term } from '@/features/generation/terms/term';
+import { getHeadNoun } from '@/features/generation/terms/term-classes';
 
 const INDEFINITE_OBJECT = /^(?:that|an?|many|[a-z]+s)$/;
 const PERSONAL_PARTICIPLES = createWordSet('assassinated born crowned elected');
@@ -50,8 +55,16 @@ export function isPairOfAuthors(clause: Clause): boolean {
 
 /** "Navigator who charted the coast" is one person, while "one who charts coasts" is a kind. */
 export function describesIndividual(words: readonly Word[], term: Term): boolean {
-  const verb = words[findWordIndex(words, 0, ({ text }) => text === 'who') + 1];
   const genus = findOpeningNoun(words);
-  if (!verb || isPluralNoun(genus) || !isCapitalized(term.text)) return false;
-  return isPastVerb(verb) && listNounClasses(genus).includes('person');
+  if (
+    isPluralNoun(genus) ||
+    !isCapitalized(term.text) ||
+    !listNounClasses(genus).includes('person')
+  )
+    return false;
+
+  const verb = words[findWordIndex(words, 0, ({ text }) => text === 'who') + 1];
+  const hasUnknownSurname =
+    term.text.includes(' ') && isTitleCase(term.text) && !isKnownWord(getHeadNoun(term.text));
+  return (verb !== undefined && isPastVerb(verb)) || hasUnknownSurname;
 }

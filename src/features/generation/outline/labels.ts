@@ -34,6 +34,7 @@ const DEFINITION_LABEL =
   /^(?:def|defined|what|what it is)$|^(?:\w+ )?(?:definition|description|meaning)$/i;
 const NUMBERED_PART =
   /^(?:chapter|domain|lecture|lesson|module|para|part|section|slide|topic|unit|week) \d+(?: ?[:.–—-])? /i;
+const COURSE_CODE = /^(?!HTTP|IEEE|NIST)[A-Z]{4,5} ?\d{3,4}(?::| [-–])? (?=[A-Z][a-z])/;
 const STUDY_AID =
   /\b(?:hint|(?:spec\w*|syllabus) reference|(?:exam|memory|study) (?:aid|cue|tip)|mnemonic|pitfall|(?:common|exam|test) (?:mistake|trap)|(?:knowledge|quick|self)[ -]check)s?$/i;
 const MAX_LABEL_WORD_COUNT = 8;
@@ -105,6 +106,7 @@ export function cleanLabel(label: string): string {
     .replace(NUMBERING, '')
     .replace(UNSPACED_NUMBER, '')
     .replace(NUMBERED_PART, '')
+    .replace(COURSE_CODE, '')
     .replace(/ ?[.:：–—-]$/, '');
 }
 

@@ -8,6 +8,7 @@ describe('areOverlappingTerms', () => {
     ['anchor', 'sea anchor', true],
     ['RYA Rules', 'Royal Yachting Association Rules', true],
     ['spring tide', 'neap tide', false],
+    ['1880-87', '1887-1895', true],
   ])('for %j and %j is %s', async (first, second, expected) => {
     const { vocabulary } = await analyzeText(`${first}, ${second}`);
 

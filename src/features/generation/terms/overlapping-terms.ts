@@ -17,7 +17,8 @@ const NEGATING_PREFIX = /^(?:an?|ab|anti|de|dis|i[lmnr]|non ?|un)$/;
 
 /** True for aliases, and for a broader and a narrower term: "cell" and "nerve cell". */
 export function areOverlappingTerms(first: Term, second: Term): boolean {
-  if (isNumericTerm(first)) return first.key === second.key;
+  if (isNumericTerm(first))
+    return first.key === second.key || endsAtStartOf(first, second) || endsAtStartOf(second, first);
   if (hasInitials(first.text, second.text) || hasInitials(second.text, first.text)) return true;
 
   if (isShortenedName(first.text, second.text) || isShortenedName(second.text, first.text))
@@ -58,6 +59,12 @@ function isNarrowerKey(key: string, broaderKey: string): boolean {
 
   const isCompoundOfOneWord = stems.length > 1 && broaderStems.length === 1;
   return isCompoundOfOneWord && stems.some((stem) => areStemsRelated(stem, broaderKey));
+}
+
+/** An event of 1649 falls in both "1642-1649" and "1649-1653". */
+function endsAtStartOf(period: Term, nextPeriod: Term): boolean {
+  const lastYear = /^\d{4}[-–](\d{2}|\d{4})$/.exec(period.text)?.[1];
+  return lastYear !== undefined && nextPeriod.text.slice(0, 4).endsWith(lastYear);
 }
 
 /** "RYA Rules" shortens "Royal Yachting Association Rules". */

@@ -28,6 +28,12 @@ describe('matchAppositiveDefinition', () => {
       'Which term means “the angle between heading and track”?',
       'leeway',
     ],
+    [
+      'a meaning after "the term for"',
+      'The beach is strewn with jetsam, the term for any cargo that a crew throws overboard.',
+      'Which term means “any cargo that a crew throws overboard”?',
+      'jetsam',
+    ],
   ])('asks about %s', async (_, text, prompt, answer) => {
     expect(await applyPattern(matchAppositiveDefinition, text)).toContainEqual([prompt, answer]);
   });
@@ -45,6 +51,10 @@ describe('matchAppositiveDefinition', () => {
     [
       'a term that the sentence rules out',
       'The rule makes the skipper, not the harbour pilot, the holder of final authority.',
+    ],
+    [
+      'a part of what is described',
+      'Ships sheltered in western Gotland, the largest island of the Baltic.',
     ],
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchAppositiveDefinition, text)).toEqual([]);

@@ -31,6 +31,8 @@ const COMMENT_NOUNS = createWordSet(
   'change characteristic decision fact move part phrase result sign step',
 );
 const STATISTIC = /\d{3}/;
+/** What follows "northern Norway" may describe all of Norway. */
+const NARROWED_NAME = /^[a-z]+ [A-Z][a-z]/;
 const GERUND_LINKS = createWordSet('by for');
 const LIST_OPENERS = createWordSet(': —');
 
@@ -58,7 +60,8 @@ export const matchAppositiveDefinition: FactPattern = ({ text, words, clauses },
     const termWords = words.slice(opensWithVerb ? start + 1 : start, end);
     const term = createTermFromWords(termWords, vocabulary, findGenus(apposition.words));
     const isKnownThing = isBackReference(term) && !vocabulary.highlightedKeys.has(term.key);
-    if (isKnownThing || isComment(apposition.words, term)) return [];
+    if (isKnownThing || NARROWED_NAME.test(term.text) || isComment(apposition.words, term))
+      return [];
 
     const score = SCORE - getContextPenalty(apposition.words);
     return describeTerm({ term, text: joinWords(apposition.words), score }, vocabulary);

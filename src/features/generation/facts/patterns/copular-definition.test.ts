@@ -1,4 +1,4 @@
-import { applyPattern } from '@test/generation';
+import { applyPattern, listMatches } from '@test/generation';
 
 import { matchCopularDefinition } from '@/features/generation/facts/patterns/copular-definition';
 
@@ -45,5 +45,14 @@ describe('matchCopularDefinition', () => {
     ['an unresolved pronoun', 'It is the tidal mouth of a river.'],
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchCopularDefinition, text)).toEqual([]);
+  });
+
+  it('takes what a people were for a description that may fit others', async () => {
+    const text =
+      'Trade made the Phoenicians rich. The Phoenicians were traders who sailed far from home.';
+
+    expect(await listMatches(matchCopularDefinition, text)).toMatchObject([
+      { specificity: 'descriptive' },
+    ]);
   });
 });

@@ -13,7 +13,7 @@ import { hasRelativeClause } from '@/features/generation/language/phrase-form';
 import { joinWords, takeWordsThrough, type Word } from '@/features/generation/language/word';
 import { createWordSet } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
-import type { Term } from '@/features/generation/terms/term';
+import { isProperName, type Term } from '@/features/generation/terms/term';
 import { getHeadNoun } from '@/features/generation/terms/term-classes';
 import { isBackReference, isEstablishedTerm } from '@/features/generation/terms/vague-terms';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
@@ -59,6 +59,7 @@ function askForTerm(term: Term, clause: Clause, definition: Word[]): FactMatch |
   const isRole =
     (ROLE_NOUNS.has(genus) && !isRestricted) ||
     isBackReference(term) ||
+    (clause.verb.text === 'were' && isProperName(term) && definition[0]?.text !== 'the') ||
     clause.subject.start > MAX_OPENING_LENGTH;
   const match: FactMatch = {
     term,

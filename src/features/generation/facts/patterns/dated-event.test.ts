@@ -52,6 +52,12 @@ describe('matchDatedEvent', () => {
       '“Kiel Canal opened” – in which year?',
       '1895',
     ],
+    [
+      'a range of years as a period',
+      '1887-95: Work on the Kiel Canal begins',
+      '“Work on the Kiel Canal begins” – in which period?',
+      '1887-95',
+    ],
   ])('reads %s', async (_, text, prompt, answer) => {
     expect(await applyPattern(matchDatedEvent, text)).toContainEqual([prompt, answer]);
   });

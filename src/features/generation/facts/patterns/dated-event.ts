@@ -40,6 +40,7 @@ const RANGE_START = /\b\d{4}$/;
 
 type Entry = { date: string; event: string };
 
+const YEAR_RANGE = /^\d{3,4}[-–]\d{1,4}(?![-–\d])/;
 const SPACED_RANGE = /^(\d{3,4}) ([-–]) (\d{3,4})/;
 
 /** A line of a timeline: "1066 - Battle of Hastings", "Magna Carta: 1215" or a dated table row. */
@@ -110,10 +111,15 @@ export function askForDate(term: Term, event: string): Omit<FactMatch, 'score'> 
   return {
     term,
     clue: event,
-    question: `${quotedEvent} – ${term.kind === 'year' ? 'in which year' : 'when'}?`,
+    question: `${quotedEvent} – ${getInterrogative(term)}?`,
     frame: { before: `${quotedEvent} dates to `, after: '.', takesArticle: false },
     specificity: 'unique',
   };
+}
+
+function getInterrogative({ kind, text }: Term): string {
+  if (kind === 'year') return 'in which year';
+  return YEAR_RANGE.test(text) ? 'in which period' : 'when';
 }
 
 export function containsName(event: string, vocabulary: Vocabulary): boolean {

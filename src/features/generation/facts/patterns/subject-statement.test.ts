@@ -78,4 +78,12 @@ describe('matchSubjectStatement', () => {
 
     expect(shorthand!.score).toBeLessThan(sentence!.score);
   });
+
+  it('asks for the term, and not for any event, that "occurs when"', async () => {
+    const text = 'Cavitation occurs when a propeller boils the water.';
+
+    expect(await applyPattern(matchSubjectStatement, text)).toEqual([
+      ['Which term names what occurs when a propeller boils the water?', 'Cavitation'],
+    ]);
+  });
 });

@@ -34,6 +34,7 @@ const NARRATIVE_PENALTY = 1.5;
 const SHORTHAND_PENALTY = 3;
 const PREDICATE_START_LENGTH = 6;
 const STATE_VERBS = createWordSet('is are was were has have had became');
+const OCCURRENCE_VERBS = createWordSet('happens occurs');
 const DEFINING_PREDICATE =
   /^(?:(?:occurs?|happens?|arises?|forms?|(?:is|are) formed) when|(?:states|holds|says|means) that|describes how) /;
 /** Two clauses that could not be told apart: "… and the other end is tied". */
@@ -131,6 +132,9 @@ function buildDirectQuestion(
   if (specificity !== 'unique' && (hasComplement(clause) || kind === 'place' || kind === 'name'))
     return null;
   if (clause.verb.text === 'means') return null;
+  // Many things happen "when the wind drops", but one term names it.
+  if (specificity === 'defining' && isOneOf(clause.verb, OCCURRENCE_VERBS))
+    return `Which term names what ${joinWords(clause.words.slice(clause.verbIndex))}?`;
   // What acted in the past may be a people or an organisation, which "What" does not fit.
   if (kind !== 'person' && isPastTense(clause.verb)) return null;
   const isPerson = kind === 'person' || (isOnlyPerson(classes) && (isPlural || article !== ''));
