@@ -14,7 +14,8 @@ const NON_PROSE_PATTERNS = [
   /^#(?:separator|html|tags|columns|deck|notetype|\w+ column):.*/gm, // the headers of an Anki export
   /^(?:[\w-]+ )?(?:Basic|Cloze)(?: \([\w ]+\))?\t(?=.*\t)/gm, // its note types
   /^(?:\?\??|Question:|Answer:)(?= *$)/gm, // what divides the sides of a flashcard
-  /\\(?<=[*_]\\)(?= ?$)/gm, // a hard line break after an emphasised term
+  /\\(?<!\\\\)(?= ?$)/gm, // a hard line break
+  / (?<=[.?] )[(_*]?p[gp]?\. ?\d{1,4}(?:[-–]\d{1,4})?[)_*]?(?= *$)/gm, // a page reference
   /^[ \t]*(?:[-*+•]|\d+\.) +\[[^\]]{1,200}\]\(#[^)\s]*\) *$/gm, // entries of a contents list
 ];
 

@@ -101,6 +101,7 @@ describe('parseBlocks', () => {
     ['a closing tag', 'Reef early. #sailing #safety'],
     ['an emoji short code', ':warning: Reef early.'],
     ['a closing address', 'Reef early. https://example.com/reefing'],
+    ['a hard line break', 'Reef early. \\'],
     ['a footnote mark', 'Reef early.†'],
     ['half of a highlight', '**==Reef early.**'],
   ])('leaves out %s', (_, text) => {

@@ -8,4 +8,8 @@ describe('splitSentences', () => {
   ])('does not split at %s', (_, text) => {
     expect(splitSentences(text, 0)).toMatchObject([{ text }]);
   });
+
+  it('does not split at initials that open an emphasis', () => {
+    expect(splitSentences('_H.W. Tilman_ sailed south.', 0)).toHaveLength(1);
+  });
 });

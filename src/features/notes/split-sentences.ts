@@ -49,7 +49,7 @@ export function isRunOn({ text }: Sentence): boolean {
 
 function isSentenceEnd(text: string, { start, end }: TextRange): boolean {
   const ending = text.slice(Math.max(start, end - ABBREVIATION_WINDOW_LENGTH), end);
-  const tail = ending.replace(/\s+/g, ' ').trimStart();
+  const tail = ending.replaceAll(MARKUP_FILLER, '').replace(/\s+/g, ' ').trimStart();
   const rest = text.slice(end, end + ABBREVIATION_WINDOW_LENGTH);
   if (ABBREVIATION.test(tail) || INITIALS.test(tail)) return false;
   // A month ends no sentence that it opens, and none before its day or year.
