@@ -18,7 +18,7 @@ const EXAMPLE_ASIDE = / ?\((?:e\.?g|i\.e|ex\b|for example)[^)]*\)/gi;
 const OPEN_ENDING = /,? etc[.…]*$|(?<=.{15}) \([^()]{25,}\)\.?$/;
 const CONSEQUENCE = /(?: ?(?:→|⇒|[-=]+>)|, i\.e\.).*/;
 /** A table cell can hold several sentences or bullets. */
-const FURTHER_POINTS = /(?<=.{12}[\w)]{3})(?:\. +[-•A-Z]| [-•] [A-Z]).*/;
+const FURTHER_POINTS = /(?<=.{12}[\w)]{3})(?<!Mrs|Prof)(?:\. +[-•A-Z]| [-•] [A-Z]).*/;
 const ELABORATION =
   /[;:] | [-–] | ?—|, (?:which|including|also|either|such as|so|(?<! not .*)but|where|while|because|usually|e\.g|\w+ed (?:in|by))\b| \([^()]*\)(?=$|[,.;])/;
 /** The cut fell inside an aside, before the verb that follows it. */

@@ -32,4 +32,13 @@ describe('describeTerm', () => {
 
     expect(frame?.before).toBe('“Cutty Sark” goes with “');
   });
+
+  it('does not end a description at a title', async () => {
+    const { clue } = await describeLabel(
+      'Mary Vandermolen',
+      'a lighthouse keeper like Mrs. Darling',
+    );
+
+    expect(clue).toBe('a lighthouse keeper like Mrs. Darling');
+  });
 });

@@ -56,7 +56,7 @@ const CLAUSE_OPENERS = createWordSet('how when');
 const CLOSED_LIST = /^[^;:—,]+(?:, [\w-]+(?: [\w-]+)?){1,3},? (?:and|or) [^;:—,]+$/;
 const CORRELATIVE_OPENING = /^the (?:more|less|\w+er) the /i;
 const LEAD_IN =
-  /^(?:(?:in|with) (?:reference|regard|respect) to [^,]+,|(?:the|a) term (?:used )?for) (?=the |an? |any )/i;
+  /^that is, |^(?:(?:in|with) (?:reference|regard|respect) to [^,]+,|(?:the|a) term (?:used )?for) (?=the |an? |any )/i;
 /** "A skipper who ignores a mayday is not excused". */
 const SENTENCE_WITH_RELATIVE =
   /^\w+ \w+ who (?:(?!and |but |or |that |wh)\w+ ){2,}(?:is|are|must|may|can) /;

@@ -5,6 +5,8 @@ import type { Sentence } from '@/features/notes/note-structure';
 
 const MAX_TITLE_WORD_COUNT = 12;
 const LEAD_IN = /^(?:there are|these are|here are|what are) (?:the )?/i;
+const SEQUENCE_TITLE =
+  /\b(?:cycle|lifecycle|method|order|phases|procedure|process|sequence|stages|steps)\b|^how to /i;
 const CLOSING_WORDS = /(?: (?:are|include|as follows)){0,2}[:?.]?$/;
 
 /** Returns the title of the list that `node` is an item of, and the sentence that holds it. */
@@ -18,4 +20,8 @@ export function readListTitle({
   if (!sentence || countWords(sentence.text) > MAX_TITLE_WORD_COUNT) return null;
   const text = cleanLabel(sentence.text).replace(LEAD_IN, '').replace(CLOSING_WORDS, '');
   return { text: capitalizeText(text), sentence };
+}
+
+export function isSequenceTitle(title: string): boolean {
+  return SEQUENCE_TITLE.test(title);
 }

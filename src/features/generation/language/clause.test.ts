@@ -13,6 +13,10 @@ describe('parseClauses', () => {
     ['Currents explain why Norway and Iceland are mild.', ['Currents']],
     ['For this reason, ships carry ballast.', ['ships']],
     ['The keel, then, is a fin.', ['The keel']],
+    [
+      'In a calm, the sails hang loose, whereas in a gale, the hull is pressed down.',
+      ['the sails', 'the hull'],
+    ],
   ])('finds the subjects of %j', (sentence, expectedSubjects) => {
     expect(listSubjects(sentence)).toEqual(expectedSubjects);
   });

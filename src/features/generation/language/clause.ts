@@ -21,6 +21,7 @@ import { createWordSet, MONTHS, RELATIVE_WORDS } from '@/features/generation/lan
 export type Clause = { words: Word[]; subject: WordRange; verb: Word; verbIndex: number };
 
 const CLAUSE_JOINERS = createWordSet('and but while whereas');
+const CONTRAST_JOINERS = createWordSet('while whereas');
 const OPENING_WORDS = createWordSet('according although because if once since when whereas while');
 const GERUND_COMPOUND_HEADS = createWordSet('agent capital class memory point rate system systems');
 const SUBORDINATORS = createWordSet('as both how like so what whether why');
@@ -58,7 +59,11 @@ function findSecondClauseStart(words: readonly Word[], index: number): number | 
   if (word?.text === ';') return isComma(words[index + 1]) ? index + 2 : index + 1;
   if (index < MIN_CLAUSE_LENGTH || !(isComma(word) || isOneOf(word, CLAUSE_JOINERS))) return null;
   if (isComma(word) && isOneOf(words[index + 1], CLAUSE_JOINERS)) {
-    const rest = words.slice(index + 2);
+    // A contrast may open with its own phrase: "…, whereas in a gale, the hull heels".
+    const openingLength = isOneOf(words[index + 1], CONTRAST_JOINERS)
+      ? findSubjectStart(words.slice(index + 2))
+      : 0;
+    const rest = words.slice(index + 2 + openingLength);
     const endsList = words
       .slice(Math.max(0, index - MAX_LIST_ITEM_LENGTH - 1), index)
       .some(isComma);

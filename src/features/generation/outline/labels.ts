@@ -36,7 +36,7 @@ const NUMBERED_PART =
   /^(?:chapter|domain|lecture|lesson|module|para|part|section|slide|topic|unit|week) \d+(?: ?[:.–—-])? /i;
 const COURSE_CODE = /^(?!HTTP|IEEE|NIST)[A-Z]{4,5} ?\d{3,4}(?::| [-–])? (?=[A-Z][a-z])/;
 const STUDY_AID =
-  /\b(?:hint|(?:spec\w*|syllabus) reference|(?:exam|memory|study) (?:aid|cue|tip)|mnemonic|pitfall|(?:common|exam|test) (?:mistake|trap)|(?:knowledge|quick|self)[ -]check)s?$/i;
+  /\b(?:hint|(?:spec\w*|syllabus) reference|(?:exam|memory|study) (?:aid|cue|hook|tip)|mnemonic|pitfall|(?:common|exam|test) (?:mistake|trap)|(?:knowledge|quick|self)[ -]check)s?$/i;
 const MAX_LABEL_WORD_COUNT = 8;
 const MAX_LABEL_LENGTH = 100;
 
@@ -48,7 +48,7 @@ const ORGANIZING_WORDS = createWordSet(`
   email essay etc ex exam example exercise explanation extra fact fig figure final friday further
   general glance glossary goal hint homework idea ie image important info instance instructor intro
   introduction key lab learning lecture lesson link list main maybe meaning midterm misc miscellaneous
-  module monday nb next note objective observation option outline overview page paragraph part pdf
+  module monday my nb next note objective observation option outline overview page paragraph part pdf
   point practice preface problem ps question quick quiz quote reading reason recall recap
   reference related remark remember reminder required resource result review revision rule section
   see sheet short slide solution source start step study subtitle summary syntax table tag takeaway term

@@ -48,4 +48,14 @@ describe('echoesOnlyAnswer', () => {
 
     expect(echoesOnlyAnswer(getFact('Storm sail'), [getFact(option).term])).toBe(expected);
   });
+
+  it('counts the noun after "Which"', async () => {
+    const { getFact } = await indexText(
+      '- Harbour Ordinance: established a scale of mooring fees\n- Pilotage Act: required a licence for every pilot',
+    );
+
+    expect(echoesOnlyAnswer(getFact('Harbour Ordinance'), [getFact('Pilotage Act').term])).toBe(
+      true,
+    );
+  });
 });

@@ -4,6 +4,7 @@ import { containsExpansion, hasInitials } from '@/features/generation/language/a
 import { findVerbLemma } from '@/features/generation/language/lexicon';
 import {
   areStemsRelated,
+  getStem,
   isAcronym,
   isDerivedStem,
   listContentStems,
@@ -61,9 +62,12 @@ export function revealsMostOfAnswer(fact: Fact): boolean {
   );
 }
 
-/** Tells whether the clue has a word of the answer that is in none of `distractors`. */
+/** Tells whether the prompt has a word of the answer that is in none of `distractors`. */
 export function echoesOnlyAnswer(fact: Fact, distractors: readonly Term[]): boolean {
-  return listDistinctiveStems(fact, distractors).some((stem) => isInClue(stem, fact));
+  const askedNoun = /^Which (\w+)/.exec(fact.question ?? '')?.[1] ?? '';
+  return listDistinctiveStems(fact, distractors).some(
+    (stem) => isInClue(stem, fact) || stem === getStem(askedNoun),
+  );
 }
 
 /** Tells whether the clue shows every word that sets the answer apart from `distractors`. */

@@ -28,7 +28,7 @@ import { isBackReference } from '@/features/generation/terms/vague-terms';
 
 const SCORE = 7.5;
 const COMMENT_NOUNS = createWordSet(
-  'change characteristic decision fact move part phrase result sign step',
+  'change characteristic decision fact move name part phrase result sign step',
 );
 const STATISTIC = /\d{3}/;
 /** What follows "northern Norway" may describe all of Norway. */

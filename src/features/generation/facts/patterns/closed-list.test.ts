@@ -28,4 +28,10 @@ describe('matchClosedList', () => {
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchClosedList, text)).toEqual([]);
   });
+
+  it('ignores numbered stages, whose order is asked instead', async () => {
+    const text = '## Stages of a launch\n1. Rigging\n2. Floating\n3. Boarding';
+
+    expect(await applyPattern(matchClosedList, text)).toEqual([]);
+  });
 });

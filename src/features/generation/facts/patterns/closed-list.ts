@@ -1,6 +1,6 @@
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
-import { readListTitle } from '@/features/generation/facts/list-title';
+import { isSequenceTitle, readListTitle } from '@/features/generation/facts/list-title';
 import { countWords, splitWords } from '@/features/generation/language/text';
 import { isPluralNoun } from '@/features/generation/language/word';
 import { NUMBER_WORDS } from '@/features/generation/language/word-lists';
@@ -22,6 +22,8 @@ export const matchClosedList: FactPattern = ({ node, index }, vocabulary) => {
   const isLastItem = index === 0 && siblings.at(-1) === node;
   const title = isLastItem && vocabulary.language.isEnglish ? readListTitle(node) : null;
   if (!title || !isComplete(title.text, siblings.length)) return [];
+  // The list would answer the questions on its order.
+  if (node.isNumbered && isSequenceTitle(title.text)) return [];
 
   const items = siblings
     .flatMap(({ label }) => readLabelTerm(label, vocabulary) ?? [])

@@ -26,7 +26,7 @@ const BROAD_GENUS_NOUNS = createWordSet('approach means method technique way');
 /** These say what a thing is to something else: "the source of …", "the result of …". */
 const ROLE_NOUNS = createWordSet(`
   assumption attempt basis cause characteristic component consequence example factor feature focus
-  foundation hallmark key opposite part reason result sign solution source stuff theme
+  foundation hallmark key name opposite part reason result sign solution source stuff theme
 `);
 /** A superlative further on describes something else than the term. */
 const RANKED_OPENING_LENGTH = 5;

@@ -42,4 +42,11 @@ describe('matchNextStage', () => {
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchNextStage, text)).toEqual([]);
   });
+
+  it('finds no order in a list of reasons', async () => {
+    const text =
+      'Why is a log useful?\n1. Record the weather\n2. Measure the distance\n3. Prove the route';
+
+    expect(await applyPattern(matchNextStage, text)).toEqual([]);
+  });
 });

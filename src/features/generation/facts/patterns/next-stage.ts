@@ -1,6 +1,6 @@
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
-import { readListTitle } from '@/features/generation/facts/list-title';
+import { isSequenceTitle, readListTitle } from '@/features/generation/facts/list-title';
 import { hasTrait } from '@/features/generation/language/lexicon';
 import {
   countWords,
@@ -19,8 +19,6 @@ const SCORE = 6.5;
 const MIN_STAGE_COUNT = 3;
 const MAX_BLOCK_COUNT = 15;
 const MAX_STAGE_WORD_COUNT = 12;
-const SEQUENCE_TITLE =
-  /\b(?:cycle|lifecycle|method|order|phases|procedure|process|sequence|stages|steps)\b|^how to /i;
 
 /** A numbered list whose title shows it to be in order: "Stages of a launch", "1. Rigging", "2. Floating". */
 export const matchNextStage: FactPattern = ({ node, index }, vocabulary) => {
@@ -29,7 +27,7 @@ export const matchNextStage: FactPattern = ({ node, index }, vocabulary) => {
   const siblings = blocks.filter(({ kind }) => kind !== 'heading');
   const title = siblings.length >= MIN_STAGE_COUNT ? readListTitle(node) : null;
   if (!title?.text.includes(' ')) return [];
-  if (!SEQUENCE_TITLE.test(title.text) && !isProcedure(title.text, siblings)) return [];
+  if (!isSequenceTitle(title.text) && !isProcedure(title.text, siblings)) return [];
 
   const stages = siblings.flatMap((sibling) => readStage(sibling, vocabulary) ?? []);
   const position = siblings.indexOf(node);
@@ -70,11 +68,12 @@ function readStage(
   );
 }
 
-/** Instructions below a singular title. Below a plural one they are tips or rules, in no order. */
+/** Instructions below a singular title. Tips, rules and reasons come in no order. */
 function isProcedure(title: string, items: readonly OutlineNode[]): boolean {
   const isInstruction = ({ text }: OutlineNode): boolean =>
     text.includes(' ') && !splitLabel(text) && hasTrait(splitWords(text)[0] ?? '', 'verb');
   return (
+    !title.startsWith('Why ') &&
     !splitWords(title).some((word) => isPluralNoun(word) || isAttributeLabel(word)) &&
     items.every(isInstruction)
   );

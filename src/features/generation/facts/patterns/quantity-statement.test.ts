@@ -16,4 +16,8 @@ describe('matchQuantityStatement', () => {
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchQuantityStatement, text)).toEqual([]);
   });
+
+  it('ignores a step of a calculation', async () => {
+    expect(await applyPattern(matchQuantityStatement, 'Real tonnage in 2019 is 175.')).toEqual([]);
+  });
 });

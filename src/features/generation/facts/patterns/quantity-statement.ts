@@ -5,6 +5,7 @@ import { getStem } from '@/features/generation/language/text';
 import { hasTag, isOneOf, isPluralNoun, type Word } from '@/features/generation/language/word';
 import { createWordSet, MONTHS } from '@/features/generation/language/word-lists';
 import { createTerm } from '@/features/generation/terms/create-term';
+import { isYear } from '@/features/generation/terms/dates';
 import type { Term } from '@/features/generation/terms/term';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
@@ -15,7 +16,7 @@ const MAX_NUMBER_COUNT = 2;
 const APPROXIMATIONS = createWordSet('about almost approximately around nearly roughly to');
 const BOUNDS = createWordSet('above below between from least most over than under');
 /** How many kinds there are matters less than what they are. */
-const KIND_NOUN = /^(?:kinds|sorts|types|ways)$/;
+const KIND_NOUN = /^(?:forms|kinds|meanings|sorts|types|ways)$/;
 const PRECISE_PERCENTAGE = /\.\d+%/;
 const PRONOUN_OR_CODE = /^(?:one|1|0\d*)$/i;
 
@@ -24,7 +25,15 @@ export const matchQuantityStatement: FactPattern = ({ clauses }, vocabulary) =>
   clauses.flatMap(({ words, verbIndex }) => {
     const numbers = words.filter((word) => word.tag === 'NUM' && !word.text.endsWith('illion'));
     const listsItsItems = words.some((word) => word.text === ':');
-    if (words.length > MAX_CLAUSE_LENGTH || numbers.length > MAX_NUMBER_COUNT || listsItsItems) {
+    // "Output in 2019 is 175" is a step of a calculation.
+    const isDatedFigure =
+      isYear(words[verbIndex - 1]?.text ?? '') && words[verbIndex]?.text === 'is';
+    if (
+      words.length > MAX_CLAUSE_LENGTH ||
+      numbers.length > MAX_NUMBER_COUNT ||
+      listsItsItems ||
+      isDatedFigure
+    ) {
       return [];
     }
 

@@ -115,4 +115,12 @@ describe('matchQuestionAndAnswer', () => {
       ['Which term means “a rope that hoists a sail”?', 'Halyard'],
     ]);
   });
+
+  it('passes over a page reference between a question and its answer', async () => {
+    const text = 'Q: Which rope hoists a sail? _pg. 11_\nA: Halyard';
+
+    expect(await applyPattern(matchQuestionAndAnswer, text)).toEqual([
+      ['Which rope hoists a sail?', 'Halyard'],
+    ]);
+  });
 });

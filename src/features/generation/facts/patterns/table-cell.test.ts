@@ -53,6 +53,7 @@ describe('matchTableCell', () => {
   it.each([
     ['of an everyday thing', '| Load | Mass |\n|---|---|\n| Food boxes | 40 kg |'],
     ['in a worked example', '# Worked example\n\n| Load | Mass |\n|---|---|\n| Bowsprit | 40 kg |'],
+    ['that is an exact price', '| Part | Cost |\n|---|---|\n| Bowsprit | $40.00 |'],
   ])('ignores a figure %s', async (_, text) => {
     expect(await applyPattern(matchTableCell, text)).toEqual([]);
   });

@@ -23,6 +23,7 @@ const TRUE_STATEMENT_ONLY: Partial<FactMatch> = {
   types: ['tf'],
   claim: { reversal: null, isPredictable: false },
 };
+const EXACT_PRICE = /^[$£€].*\.\d\d$/;
 const AMOUNT = /^[$£€]?\d[\d,.]*(?: ?\S{1,4})?$/;
 
 /** A table cell, whether the table lists its terms down the side or across the top. */
@@ -73,7 +74,7 @@ export const matchTableCell: FactPattern = ({ node, index, text }, vocabulary) =
 /** The mass of a proton is a fact, while the mass of the "front seats" belongs to one calculation. */
 function isExampleFigure(row: OutlineNode, subject: Term, value: Term): boolean {
   if (!AMOUNT.test(value.text)) return false;
-  if (isInCalculation(row)) return true;
+  if (isInCalculation(row) || EXACT_PRICE.test(value.text)) return true;
   if (value.kind === 'year') return false;
 
   const isRowLabel = row.sentences[0]?.text.includes(subject.text);
