@@ -62,8 +62,8 @@ const ATTRIBUTE_WORDS = createWordSet(`
   case cause characteristic class clinical complication component con consequence context
   contraindication criteria criterion criticism diagnosis difference disadvantage dose drawback
   effect etiology evaluation evidence examination factor failure feature finding focus function habitat impact
-  implication importance indication investigation issue limitation location management mechanism method origin
-  outcome parameter perspective presentation prevention pro procedure process prognosis property provision purpose role side
+  implication importance indication investigation issue limitation location mechanism method origin
+  outcome parameter perspective pro procedure process prognosis property provision purpose role side
   sign significance similarity strength structure success symptom toxicity treatment type use
   weakness
 `);
