@@ -45,10 +45,15 @@ function listNeighbors(entry: OutlineNode, direction: 'previous' | 'next'): Outl
 
 function areNamedAlike(first: string, second: string): boolean {
   return (
-    first.slice(-FAMILY_ENDING_LENGTH) === second.slice(-FAMILY_ENDING_LENGTH) ||
+    haveSameEnding(first, second) ||
     haveSameBrand(first, second) ||
     [first, second].every((name) => COURT_CASE.test(name))
   );
+}
+
+/** True for "barometer" and "anemometer". */
+export function haveSameEnding(first: string, second: string): boolean {
+  return first.slice(-FAMILY_ENDING_LENGTH) === second.slice(-FAMILY_ENDING_LENGTH);
 }
 
 /** True for "Garmin Quatix" and "Garmin Striker". */

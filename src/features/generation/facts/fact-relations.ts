@@ -18,6 +18,11 @@ export function arePeers({ entry: first }: Fact, { entry: second }: Fact): boole
   return !!first && !!second && first.parent === second.parent && first.kind === second.kind;
 }
 
+/** True for facts about "spring tide" and "neap tide". */
+export function haveSameHead(first: Fact, second: Fact): boolean {
+  return first.termStems.at(-1) === second.termStems.at(-1);
+}
+
 /** True for two definitions or dates of which neither shows the other's term. */
 export function haveSeparateAnswers(first: Fact, second: Fact): boolean {
   const showsTerm = ({ clueStems, termStems }: Fact, other: Fact): boolean =>

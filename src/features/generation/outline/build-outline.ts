@@ -70,6 +70,10 @@ export function listAncestors(node: OutlineNode): OutlineNode[] {
   return ancestors;
 }
 
+export function findNearestHeading(node: OutlineNode): OutlineNode | undefined {
+  return listAncestors(node).find(({ kind }) => kind === 'heading');
+}
+
 export function isBodyNode({ kind }: OutlineNode): boolean {
   return kind === 'paragraph' || kind === 'listItem';
 }

@@ -81,7 +81,7 @@ function listDistinctiveStems({ termStems }: Fact, distractors: readonly Term[])
   return termStems.filter((stem) => !sharedStems.includes(stem));
 }
 
-function countRevealedWords(text: string, fact: Fact): number {
+export function countRevealedWords(text: string, fact: Fact): number {
   return listContentStems(text).filter((stem) => isInClue(stem, fact)).length;
 }
 

@@ -1,4 +1,8 @@
-import { haveSameBrand, isInHomogeneousList } from '@/features/generation/facts/entry-list';
+import {
+  haveSameBrand,
+  haveSameEnding,
+  isInHomogeneousList,
+} from '@/features/generation/facts/entry-list';
 import type { Fact } from '@/features/generation/facts/fact';
 import { areParallelCards, arePeers } from '@/features/generation/facts/fact-relations';
 import { WORDED_ANSWER_POOL } from '@/features/generation/facts/patterns/question-and-answer';
@@ -17,7 +21,6 @@ import { listMentions, type Vocabulary } from '@/features/generation/terms/vocab
 const MAX_UNIFORM_LIST_LENGTH = 8;
 /** A longer word in capitals is more often a glossary's style. */
 const MAX_ACRONYM_LENGTH = 4;
-const FAMILY_ENDING_LENGTH = 4;
 /** What stands between the keys of two listed terms. A comma leaves nothing. */
 const LIST_LINKS = ['', ' and', ' or', ' and the', ' or the', ' vs', ` ${getStem('versus')}`];
 
@@ -95,11 +98,9 @@ function areOneFamily(first: Term, second: Term): boolean {
   if (hasNarrowCategory && first.category === second.category) return true;
 
   const [firstHead = '', secondHead = ''] = [first, second].map(({ text }) => getHeadNoun(text));
-  const hasSameEnding =
-    firstHead.slice(-FAMILY_ENDING_LENGTH) === secondHead.slice(-FAMILY_ENDING_LENGTH);
   return (
     getStem(firstHead) === getStem(secondHead) ||
-    (hasSameEnding && isRareWord(firstHead) && isRareWord(secondHead))
+    (haveSameEnding(firstHead, secondHead) && isRareWord(firstHead) && isRareWord(secondHead))
   );
 }
 

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 
 import type { Fact } from '@/features/generation/facts/fact';
-import { arePeers } from '@/features/generation/facts/fact-relations';
+import { arePeers, haveSameHead } from '@/features/generation/facts/fact-relations';
 import { hasTrait } from '@/features/generation/language/lexicon';
 import { couldBeCorrect } from '@/features/generation/questions/could-be-correct';
 import { matchKinds, type KindMatch } from '@/features/generation/questions/distractor-kind';
@@ -142,8 +142,7 @@ function isUsableDistractor(
   if (importance === 'pervasive') return fact.specificity !== 'descriptive';
 
   // A brief or lone description may well fit a close relative about which the notes say nothing.
-  const isRelative =
-    sibling.termStems.at(-1) === fact.termStems.at(-1) && fact.term.kind === 'concept';
+  const isRelative = haveSameHead(sibling, fact) && fact.term.kind === 'concept';
   const mayFitRelative =
     fact.specificity === 'descriptive' &&
     (fact.clueStems.length < MIN_DETAILED_CLUE_STEM_COUNT || !subtypeKeys.has(fact.term.key));

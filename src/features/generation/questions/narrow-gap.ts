@@ -1,9 +1,12 @@
 import type { Fact, Frame } from '@/features/generation/facts/fact';
 import type { NotesProfile } from '@/features/generation/facts/notes-profile';
 import { splitCompound } from '@/features/generation/facts/term-families';
-import { isContentWord, listContentStems } from '@/features/generation/language/text';
+import { isContentWord } from '@/features/generation/language/text';
 import { createWordSet } from '@/features/generation/language/word-lists';
-import { isInClue, revealsMostOfAnswer } from '@/features/generation/questions/answer-cues';
+import {
+  countRevealedWords,
+  revealsMostOfAnswer,
+} from '@/features/generation/questions/answer-cues';
 import { fillFrame, neutralizeArticle } from '@/features/generation/questions/wording';
 import { isRareWord } from '@/features/generation/terms/technical-terms';
 import type { Term } from '@/features/generation/terms/term';
@@ -49,9 +52,7 @@ function askForUnseenWords(fact: Fact, frame: Frame): NarrowQuestion | null {
     return null;
   const unseenWords = term.midSentenceText
     .split(' ')
-    .filter(
-      (word) => isContentWord(word) && !listContentStems(word).some((stem) => isInClue(stem, fact)),
-    );
+    .filter((word) => isContentWord(word) && countRevealedWords(word, fact) === 0);
   const part = unseenWords.join(' ');
   const isWorthRecalling = unseenWords.some(isRareWord);
   return isWorthRecalling && term.midSentenceText.includes(part)

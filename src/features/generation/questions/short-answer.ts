@@ -3,9 +3,12 @@ import { uniq } from 'es-toolkit';
 import { measureInformation } from '@/features/generation/facts/clue-information';
 import type { Fact } from '@/features/generation/facts/fact';
 import { isTopicSentence } from '@/features/generation/facts/rate-description';
-import { countWords, listContentStems } from '@/features/generation/language/text';
+import { countWords } from '@/features/generation/language/text';
 import { NUMBER_WORDS } from '@/features/generation/language/word-lists';
-import { isInClue, revealsMostOfAnswer } from '@/features/generation/questions/answer-cues';
+import {
+  countRevealedWords,
+  revealsMostOfAnswer,
+} from '@/features/generation/questions/answer-cues';
 import type { QuestionBuilder } from '@/features/generation/questions/candidate';
 import { hasAlternativeAnswer } from '@/features/generation/questions/could-be-correct';
 import type { FactIndex } from '@/features/generation/questions/fact-index';
@@ -46,7 +49,7 @@ export const buildShortAnswer: QuestionBuilder = (fact, index) => {
     fact,
     score: fact.score - penalty,
     isReserve: narrowQuestion
-      ? listContentStems(term.text).some((stem) => isInClue(stem, fact))
+      ? countRevealedWords(term.text, fact) > 0
       : isOpenDescription(fact, index) ||
         (fact.specificity !== 'unique' && revealsMostOfAnswer(fact)),
     question: {

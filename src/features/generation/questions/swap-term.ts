@@ -1,7 +1,7 @@
 import { intersection } from 'es-toolkit';
 
 import type { Fact, Frame } from '@/features/generation/facts/fact';
-import { arePeers } from '@/features/generation/facts/fact-relations';
+import { arePeers, haveSameHead } from '@/features/generation/facts/fact-relations';
 import { describeSwap, type FalseStatement } from '@/features/generation/facts/false-statement';
 import { getIndefiniteArticle, isIndefiniteArticle } from '@/features/generation/language/articles';
 import { hasOppositeStem } from '@/features/generation/language/opposites';
@@ -71,12 +71,11 @@ function isContradicted(
       isFactList || other.specificity !== 'descriptive' || arePeers(fact, other);
     return isDefinedOtherwise && !mayBeSynonyms(fact, other);
   }
-  const haveSameHead = fact.termStems.at(-1) === other.termStems.at(-1);
   return (
     other.score > 0 &&
     (arePeers(fact, other) ||
       fact.sentence === other.sentence ||
-      haveSameHead ||
+      haveSameHead(fact, other) ||
       hasOppositeStem(fact.clueStems, other.clueStems))
   );
 }
@@ -86,7 +85,7 @@ function mayBeSynonyms(first: Fact, second: Fact): boolean {
   const sharedCount = intersection(first.clueStems, second.clueStems).length;
   const areContrasted =
     first.clueStems[0] === second.clueStems[0] ||
-    first.termStems.at(-1) === second.termStems.at(-1) ||
+    haveSameHead(first, second) ||
     arePeers(first, second) ||
     hasOppositeStem(first.clueStems, second.clueStems);
   return sharedCount >= MIN_SYNONYM_STEM_COUNT && !areContrasted;

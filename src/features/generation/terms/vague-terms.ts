@@ -11,7 +11,7 @@ import { findCategory } from '@/features/generation/terms/categories';
 import { isRareWord } from '@/features/generation/terms/technical-terms';
 import { isProperName, type Term } from '@/features/generation/terms/term';
 import { getHeadNoun } from '@/features/generation/terms/term-classes';
-import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
+import { isRepeatedPhrase, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const MAX_TERM_WORD_COUNT = 6;
 const RANKED_PHRASE =
@@ -91,7 +91,7 @@ export function isEstablishedTerm(term: Term, vocabulary: Vocabulary): boolean {
     return true;
   }
   if (POSSESSIVE_PHRASE.test(term.text)) return false;
-  return !term.text.includes(' of ') || listMentions(vocabulary, term.key).length > 1;
+  return !term.text.includes(' of ') || isRepeatedPhrase(vocabulary, term.key);
 }
 
 /** "The line" refers back to a term that was named in full earlier, unlike "the heart". */

@@ -114,6 +114,11 @@ export function listMentions({ mentionsByKey }: Vocabulary, key: string): Mentio
   return mentions;
 }
 
+/** Tells whether more than one sentence contains the phrase with this key. */
+export function isRepeatedPhrase(vocabulary: Vocabulary, key: string): boolean {
+  return listMentions(vocabulary, key).length > 1;
+}
+
 /** Tells a name from a word that is capitalised only because it starts a sentence. */
 export function isAlwaysCapitalized(vocabulary: Vocabulary, word: string): boolean {
   return vocabulary.capitalizedWords.has(word) && !occursInLowercase(vocabulary, word);

@@ -2,7 +2,7 @@ import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { listAbbreviations } from '@/features/generation/language/acronyms';
 import { getPhraseKey } from '@/features/generation/language/text';
 import { createTerm } from '@/features/generation/terms/create-term';
-import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
+import { isRepeatedPhrase, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
 export const ABBREVIATION_POOL = 'abbreviations';
 
@@ -25,7 +25,6 @@ export const matchAbbreviation: FactPattern = ({ text }, vocabulary) =>
 /** Two letters are often the writer's own shorthand. */
 function isInUse(acronym: string, vocabulary: Vocabulary): boolean {
   return (
-    acronym.length >= MIN_ACRONYM_LENGTH &&
-    listMentions(vocabulary, getPhraseKey(acronym)).length > 1
+    acronym.length >= MIN_ACRONYM_LENGTH && isRepeatedPhrase(vocabulary, getPhraseKey(acronym))
   );
 }

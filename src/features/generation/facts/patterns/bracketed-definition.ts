@@ -10,7 +10,7 @@ import { tagWords } from '@/features/generation/language/tag-words';
 import { hasTag, type Word } from '@/features/generation/language/word';
 import { isTechnicalTerm } from '@/features/generation/terms/technical-terms';
 import type { Term } from '@/features/generation/terms/term';
-import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
+import { isRepeatedPhrase, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 7;
 /** Four words or more, with no digit or comma, which would make it a citation or a list. */
@@ -48,8 +48,7 @@ function findDefinedTerm(
   if (!phrase || words[phrase.range.start - 1]?.text === 'of') return null;
 
   // After an everyday word, brackets more often comment than define.
-  const isTerm =
-    isTechnicalTerm(phrase.term) || listMentions(vocabulary, phrase.term.key).length > 1;
+  const isTerm = isTechnicalTerm(phrase.term) || isRepeatedPhrase(vocabulary, phrase.term.key);
   return isTerm ? phrase.term : null;
 }
 

@@ -16,7 +16,7 @@ import { createTermFromWords } from '@/features/generation/terms/create-term';
 import { isProperName, type Term } from '@/features/generation/terms/term';
 import { getHeadNoun } from '@/features/generation/terms/term-classes';
 import { isBackReference, isEstablishedTerm } from '@/features/generation/terms/vague-terms';
-import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
+import { isRepeatedPhrase, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 8.5;
 const ROLE_SCORE = 5.5;
@@ -79,7 +79,7 @@ function askForTerm(term: Term, clause: Clause, definition: Word[]): FactMatch |
 /** True for "right to roam", where the notes repeat it. */
 function isLinkedTerm(words: readonly Word[], vocabulary: Vocabulary): boolean {
   if (words.at(-2)?.text !== 'to' || !isNounPhrase(words.slice(0, -2))) return false;
-  return listMentions(vocabulary, createTermFromWords(words, vocabulary).key).length > 1;
+  return isRepeatedPhrase(vocabulary, createTermFromWords(words, vocabulary).key);
 }
 
 /** "The cargo was a load of tea" is about one cargo. */

@@ -1,17 +1,12 @@
-import { cutWords } from '@/features/generation/facts/cloze';
+import { createClaimMatch, readClaimSubject } from '@/features/generation/facts/claim';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import {
   isUnqualifiedClaim,
   type FalseStatement,
 } from '@/features/generation/facts/false-statement';
-import {
-  getContextPenalty,
-  isHedgedOrNegated,
-  isNegated,
-} from '@/features/generation/facts/self-contained';
+import { isHedgedOrNegated, isNegated } from '@/features/generation/facts/self-contained';
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
 import { getSingularVerb } from '@/features/generation/language/direct-question';
-import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import { hasRelativeClause } from '@/features/generation/language/phrase-form';
 import { isPastVerb, isThirdPersonSingular } from '@/features/generation/language/verb-forms';
 import {
@@ -23,8 +18,6 @@ import {
   type Word,
 } from '@/features/generation/language/word';
 import { createWordSet } from '@/features/generation/language/word-lists';
-import { createTermFromWords } from '@/features/generation/terms/create-term';
-import { isEstablishedTerm } from '@/features/generation/terms/vague-terms';
 
 const SCORE = 6.5;
 const DENIALS = [
@@ -46,24 +39,14 @@ const NEGATIVE_CONTEXT_WORDS = createWordSet(
 /** What a term is not or does not do: "A keel does not add speed". Without "not", it is surely false. */
 export const matchDeniedClaim: FactPattern = ({ clauses }, vocabulary) =>
   clauses.flatMap((clause): FactMatch[] => {
-    const subject = getSubjectWords(clause);
-    const denial =
-      clause.subject.start === 0 && isNegated(clause.words) ? findDenial(clause) : null;
-    if (!denial || !isNounPhrase(subject)) return [];
-    const term = createTermFromWords(subject, vocabulary);
-    if (term.kind === 'person' || !isEstablishedTerm(term, vocabulary)) return [];
+    const denial = isNegated(clause.words) ? findDenial(clause) : null;
+    const term = denial && readClaimSubject(clause, vocabulary);
+    if (!denial || !term || term.kind === 'person') return [];
 
+    const subject = getSubjectWords(clause);
     const words = [...subject, ...denial];
-    return [
-      {
-        term,
-        ...cutWords(words, clause.subject),
-        specificity: 'descriptive',
-        score: SCORE - getContextPenalty(words),
-        types: ['tf'],
-        claim: { reversal: affirmClaim(subject, denial), isPredictable: false },
-      },
-    ];
+    const claim = { reversal: affirmClaim(subject, denial), isPredictable: false };
+    return [createClaimMatch(clause, { term, words, score: SCORE, claim })];
   });
 
 /** Returns the negated predicate, which may be the second: "… is light and does not rust". */

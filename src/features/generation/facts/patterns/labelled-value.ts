@@ -6,8 +6,8 @@ import {
   readValueTerm,
 } from '@/features/generation/facts/value-term';
 import {
+  findNearestHeading,
   isBodyNode,
-  listAncestors,
   type OutlineNode,
 } from '@/features/generation/outline/build-outline';
 import {
@@ -34,7 +34,7 @@ export const matchLabelledValue: FactPattern = ({ node, index }, vocabulary) => 
     return [];
   }
 
-  const heading = listAncestors(node).find(({ kind }) => kind === 'heading');
+  const heading = findNearestHeading(node);
   // In a later section of the notes, only the other options show what relation is meant.
   const types = node.parent?.previous ? (['mcq'] as const) : (['mcq', 'tf'] as const);
   return [{ ...askForPairedValue(term, pair.label), types, pool: `values under ${heading?.text}` }];

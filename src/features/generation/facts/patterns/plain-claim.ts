@@ -1,11 +1,10 @@
-import { cutWords } from '@/features/generation/facts/cloze';
+import { createClaimMatch, readClaimSubject } from '@/features/generation/facts/claim';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import type { FalseStatement } from '@/features/generation/facts/false-statement';
 import { opensWithOpinion } from '@/features/generation/facts/genus';
-import { getContextPenalty, isHedgedOrNegated } from '@/features/generation/facts/self-contained';
-import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
+import { isHedgedOrNegated } from '@/features/generation/facts/self-contained';
+import type { Clause } from '@/features/generation/language/clause';
 import { findVerbLemma } from '@/features/generation/language/lexicon';
-import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import { isAcronym } from '@/features/generation/language/text';
 import {
   isPassiveParticiple,
@@ -15,9 +14,7 @@ import {
 } from '@/features/generation/language/verb-forms';
 import { formatSentence, hasTag, isOneOf, type Word } from '@/features/generation/language/word';
 import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
-import { createTermFromWords } from '@/features/generation/terms/create-term';
 import type { Term } from '@/features/generation/terms/term';
-import { isEstablishedTerm } from '@/features/generation/terms/vague-terms';
 
 const SCORE = 4.8;
 const NEGATED_AUXILIARIES = new Map(
@@ -28,22 +25,11 @@ const UNCERTAIN_AUXILIARIES = createWordSet('could may might should will would')
 /** A general claim about a term, to be judged true or false: "A keel resists sideways drift". */
 export const matchPlainClaim: FactPattern = ({ clauses }, vocabulary) =>
   clauses.flatMap((clause): FactMatch[] => {
-    const { words, subject } = clause;
-    if (subject.start > 0 || !isNounPhrase(getSubjectWords(clause))) return [];
+    const term = readClaimSubject(clause, vocabulary);
+    if (!term || !isWorthJudging(clause, term)) return [];
 
-    const term = createTermFromWords(getSubjectWords(clause), vocabulary);
-    if (!isEstablishedTerm(term, vocabulary) || !isWorthJudging(clause, term)) return [];
-
-    return [
-      {
-        term,
-        ...cutWords(words, subject),
-        specificity: 'descriptive',
-        score: SCORE - getContextPenalty(words),
-        types: ['tf'],
-        claim: { reversal: negateClaim(clause, term), isPredictable: true },
-      },
-    ];
+    const claim = { reversal: negateClaim(clause, term), isPredictable: true };
+    return [createClaimMatch(clause, { term, words: clause.words, score: SCORE, claim })];
   });
 
 /** False for a possibility, an opinion, and the past of anything but a treaty, a body or the like. */

@@ -5,7 +5,7 @@ import { isPluralNoun } from '@/features/generation/language/word';
 import { createTerm } from '@/features/generation/terms/create-term';
 import { isTechnicalTerm } from '@/features/generation/terms/technical-terms';
 import { isVagueTerm } from '@/features/generation/terms/vague-terms';
-import { listMentions } from '@/features/generation/terms/vocabulary';
+import { isRepeatedPhrase } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 6.5;
 
@@ -24,7 +24,7 @@ export const matchSecondName: FactPattern = ({ text, words }, vocabulary) => {
 
     // In "a meeting, or summit," the "or" may offer a choice and no synonym.
     const isExplicit = findAliasMarker(text) >= 0;
-    const isGloss = term.text.includes(' ') && listMentions(vocabulary, secondName.key).length > 1;
+    const isGloss = term.text.includes(' ') && isRepeatedPhrase(vocabulary, secondName.key);
     if (!(isExplicit || isGloss) || !isTechnicalTerm(secondName)) return [];
 
     const firstName = `${term.article} ${term.midSentenceText}`.trim();

@@ -6,7 +6,7 @@ import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
 import { askForPropertyValue, describeByProperty } from '@/features/generation/facts/property';
 import { isShortValue, readValueTerm } from '@/features/generation/facts/value-term';
-import { listAncestors, type OutlineNode } from '@/features/generation/outline/build-outline';
+import { findNearestHeading, type OutlineNode } from '@/features/generation/outline/build-outline';
 import { isDefinitionLabel, isStudyAid } from '@/features/generation/outline/labels';
 import { findCellHeaders } from '@/features/generation/outline/table-headers';
 import { isTechnicalTerm } from '@/features/generation/terms/technical-terms';
@@ -80,8 +80,7 @@ function isExampleFigure(row: OutlineNode, subject: Term, value: Term): boolean 
   const isRowLabel = row.sentences[0]?.text.includes(subject.text);
   const isEveryday =
     isRowLabel && subject.kind === 'concept' && !subject.category && !isTechnicalTerm(subject);
-  const heading = listAncestors(row).find(({ kind }) => kind === 'heading');
-  return isEveryday || EXAMPLE_SECTION.test(heading?.text ?? '');
+  return isEveryday || EXAMPLE_SECTION.test(findNearestHeading(row)?.text ?? '');
 }
 
 /** A table that ends in a total is a calculation. */
