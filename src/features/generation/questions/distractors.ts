@@ -99,8 +99,9 @@ function rankCandidates(fact: Fact, index: FactIndex): Distractor[] {
     .filter((term) => !containsPhrase(fact.sentence.text, term.text))
     .map((term) => ({ term, fact: null, similarity: SUPPLEMENTARY_SIMILARITY }));
 
+  const minSimilarity = getMinSimilarity(fact, index);
   const candidates = [...siblings, ...supplements]
-    .filter(({ similarity }) => similarity >= getMinSimilarity(fact, index))
+    .filter(({ similarity }) => similarity >= minSimilarity)
     .sort((first, second) => second.similarity - first.similarity)
     .slice(0, MAX_CANDIDATE_COUNT)
     .map((candidate) => ({

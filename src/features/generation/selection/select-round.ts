@@ -1,4 +1,4 @@
-import { countBy, maxBy, range } from 'es-toolkit';
+import { maxBy, partition, range } from 'es-toolkit';
 
 import type { Fact } from '@/features/generation/facts/fact';
 import { areSeparateFacts } from '@/features/generation/facts/fact-relations';
@@ -18,6 +18,7 @@ const SAME_REGION_PENALTY = 0.5;
 const ANSWER_LEAK_PENALTY = 3;
 const ANSWER_LEAK_SHARE = 0.5;
 const DUPLICATE_SHARE = 0.75;
+/** Some claims can only be stated as true, and too many of them would reward a guess. */
 const MAX_TRUE_STATEMENT_SURPLUS = 3;
 
 type RoundRequest = {
@@ -36,8 +37,9 @@ export async function selectRound(
   const picks: Candidate[] = [];
   let remaining = candidates;
   await slicer.mapItems(range(count), () => {
+    const allowsTrueStatement = countTrueStatementSurplus(picks) < MAX_TRUE_STATEMENT_SURPLUS;
     const regularCandidates = remaining.filter(
-      (candidate) => !candidate.isReserve && !isSurplusTrueStatement(candidate, picks),
+      (candidate) => !candidate.isReserve && (allowsTrueStatement || !isTrueStatement(candidate)),
     );
     const needsReserve = regularCandidates.length === 0 && picks.length < minCount;
     const pick = maxBy(needsReserve ? remaining : regularCandidates, ({ score }) => score);
@@ -53,12 +55,15 @@ export async function selectRound(
   return picks;
 }
 
-/** Some claims can only be stated as true, and too many of them would reward a guess. */
-function isSurplusTrueStatement({ question }: Candidate, picks: readonly Candidate[]): boolean {
-  const [trueOption, falseOption] = TRUE_FALSE_OPTIONS;
-  if (question.type !== 'tf' || question.answer !== trueOption) return false;
-  const counts = countBy(picks, (pick) => pick.question.answer);
-  return (counts[trueOption] ?? 0) - (counts[falseOption] ?? 0) >= MAX_TRUE_STATEMENT_SURPLUS;
+function countTrueStatementSurplus(picks: readonly Candidate[]): number {
+  const statements = picks.filter(({ question }) => question.type === 'tf');
+  const [trueStatements, falseStatements] = partition(statements, isTrueStatement);
+  return trueStatements.length - falseStatements.length;
+}
+
+function isTrueStatement({ question }: Candidate): boolean {
+  const [trueOption] = TRUE_FALSE_OPTIONS;
+  return question.type === 'tf' && question.answer === trueOption;
 }
 
 /** Tells whether the two ask one fact or one typed answer, or one all but states the other. */
