@@ -15,7 +15,8 @@ export function measureInformation({ clue, clueStems }: Fact, profile: NotesProf
 
   return sumBy(uniq(splitWords(clue).filter(isContentWord)), (word) => {
     if (!isSpecificWord(word.toLowerCase())) return VAGUE_WORD_WEIGHT;
-    const isTelling = isRareWord(word) || isAcronym(word) || profile.definedKeys.has(getStem(word));
-    return isTelling ? 1 : EVERYDAY_WORD_WEIGHT;
+    const isInformative =
+      isRareWord(word) || isAcronym(word) || profile.definedKeys.has(getStem(word));
+    return isInformative ? 1 : EVERYDAY_WORD_WEIGHT;
   });
 }

@@ -11,7 +11,7 @@ const ROUGH_WORDINGS = [
   { pattern: /\(/, penalty: 0.5 },
   { pattern: /\w{3}\. +[-a-z]|\d\(\d\)/, penalty: 4 }, // a second sentence or a citation
   { pattern: /\b[A-Z]{1,2}\d\b.*\b[A-Z]{1,2}\d\b/, penalty: 2 }, // the labels of a diagram
-  { pattern: /\b(?:the|an?) (?:of|the|and)\b|\b(\w{2,4}) \1\b|\bsuch as,/, penalty: 6 }, // a slip of the pen
+  { pattern: /\b(?:the|an?) (?:of|the|and)\b|\b(\w{2,4}) \1\b|\bsuch as,/, penalty: 6 }, // a typing error
   {
     pattern:
       /\b(?:dont|doesnt|cant|isnt|it s|its (?:not|an?|the)|(?:in|of|at) (?:was|were))\b|\bw\/|\bb\/c\b|\b(?:more|less) that \d/,

@@ -151,12 +151,12 @@ function refersOutside(word: Word, index: number, words: readonly Word[]): boole
   if (POSITION_WORDS.has(word.lowercase)) {
     return hasTag(previousWord, 'DET') || !hasTag(nextWord, 'DET', 'NUM', 'NOUN');
   }
-  if (DEMONSTRATIVES.has(word.lowercase)) return pointsBack(word, previousWord, nextWord);
+  if (DEMONSTRATIVES.has(word.lowercase)) return refersToEarlierText(word, previousWord, nextWord);
   return REFERENCES.has(word.lowercase);
 }
 
 /** True for "that year", "in that case" and "such boats", but not for "those who sail". */
-function pointsBack(
+function refersToEarlierText(
   demonstrative: Word,
   previousWord: Word | undefined,
   nextWord: Word | undefined,

@@ -1,7 +1,7 @@
 import { indexText } from '@test/generation';
 
 import {
-  echoesOnlyAnswer,
+  overlapsOnlyAnswer,
   revealsModifier,
   revealsOwnAnswer,
 } from '@/features/generation/questions/answer-cues';
@@ -39,14 +39,14 @@ describe('revealsModifier', () => {
   });
 });
 
-describe('echoesOnlyAnswer', () => {
+describe('overlapsOnlyAnswer', () => {
   it.each([
     [true, 'lacks', 'Anchorage'],
     [false, 'shares', 'Storm anchor'],
-  ])('is %s when the distractor %s the echoed word', async (expected, _, option) => {
+  ])('is %s when the distractor %s the word in the clue', async (expected, _, option) => {
     const { getFact } = await indexText(NOTES);
 
-    expect(echoesOnlyAnswer(getFact('Storm sail'), [getFact(option).term])).toBe(expected);
+    expect(overlapsOnlyAnswer(getFact('Storm sail'), [getFact(option).term])).toBe(expected);
   });
 
   it('counts the noun after "Which"', async () => {
@@ -54,7 +54,7 @@ describe('echoesOnlyAnswer', () => {
       '- Harbour Ordinance: established a scale of mooring fees\n- Pilotage Act: required a licence for every pilot',
     );
 
-    expect(echoesOnlyAnswer(getFact('Harbour Ordinance'), [getFact('Pilotage Act').term])).toBe(
+    expect(overlapsOnlyAnswer(getFact('Harbour Ordinance'), [getFact('Pilotage Act').term])).toBe(
       true,
     );
   });

@@ -63,7 +63,7 @@ export function revealsMostOfAnswer(fact: Fact): boolean {
 }
 
 /** Tells whether the prompt has a word of the answer that is in none of `distractors`. */
-export function echoesOnlyAnswer(fact: Fact, distractors: readonly Term[]): boolean {
+export function overlapsOnlyAnswer(fact: Fact, distractors: readonly Term[]): boolean {
   const askedNoun = /^Which (\w+)/.exec(fact.question ?? '')?.[1] ?? '';
   return listDistinctiveStems(fact, distractors).some(
     (stem) => isInClue(stem, fact) || stem === getStem(askedNoun),

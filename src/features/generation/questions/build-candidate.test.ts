@@ -19,7 +19,7 @@ describe('buildCandidate', () => {
 
   it.each([
     ['a misspelt word', '- Dune: a mound that forms behnid a beach', 'mound'],
-    ['a slip of the pen', '- Dune: mound at the of back, seen at at low tide; grassy', 'mound'],
+    ['a typing error', '- Dune: mound at the of back, seen at at low tide; grassy', 'mound'],
     ['an event that has two dates', '1850: The pier burns down\n1902: The pier burns down', 'pier'],
     ['a list about the course', '# Homework\n- Fieldwork: a survey of the local beach', 'survey'],
     ['a remedy', '# Problems and solutions\n- Erosion: a row of groynes along a beach', 'groynes'],

@@ -9,7 +9,7 @@ import {
   canBeOption,
   findOtherDescriptions,
   getOptionText,
-  listEchoedStems,
+  listOverlappingStems,
 } from '@/features/generation/questions/other-descriptions';
 import { findTopic } from '@/features/generation/questions/topic';
 import { createPhraseTerm } from '@/features/generation/terms/create-term';
@@ -45,9 +45,9 @@ export const buildDescriptionChoice: QuestionBuilder = (fact, index) => {
 
 /** Tells whether only the right option repeats a word of the term, or opens unlike all the others. */
 function isAnswerOutlier(fact: Fact, distractors: readonly Fact[]): boolean {
-  const hasOwnEcho = listEchoedStems(fact, fact).some((stem) =>
+  const hasUniqueOverlap = listOverlappingStems(fact, fact).some((stem) =>
     distractors.every((distractor) => !isInClue(stem, distractor)),
   );
   const otherOpenings = uniq(distractors.map(({ clueStems }) => clueStems[0]));
-  return hasOwnEcho || (otherOpenings.length === 1 && otherOpenings[0] !== fact.clueStems[0]);
+  return hasUniqueOverlap || (otherOpenings.length === 1 && otherOpenings[0] !== fact.clueStems[0]);
 }

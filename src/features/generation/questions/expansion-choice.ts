@@ -15,7 +15,8 @@ import { findTopic } from '@/features/generation/questions/topic';
 import { isSpecificWord } from '@/features/generation/terms/vague-terms';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
-const INFLECTED_ENDING = /(?:[^s]s|ed|ing|ght|ever)$/;
+/** Inflected forms and words such as "whatever", which would not fit an expansion. */
+const EXCLUDED_ENDING = /(?:[^s]s|ed|ing|ght|ever)$/;
 const PLAIN_WORD = /^[A-Za-z][a-z]{3,}$/;
 
 /**
@@ -62,7 +63,7 @@ function findSubstitute(word: string, { termStems }: Fact, vocabulary: Vocabular
       other[0] === initial &&
       PLAIN_WORD.test(other) &&
       isMostly(other, partOfSpeech) &&
-      !INFLECTED_ENDING.test(other) &&
+      !EXCLUDED_ENDING.test(other) &&
       isSpecificWord(other) &&
       !termStems.some((stem) => areStemsRelated(stem, getStem(other))),
   );

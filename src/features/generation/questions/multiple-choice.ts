@@ -2,7 +2,10 @@ import { ABBREVIATION_POOL } from '@/features/generation/facts/patterns/abbrevia
 import type { QuestionBuilder } from '@/features/generation/questions/candidate';
 import { buildDescriptionChoice } from '@/features/generation/questions/description-choice';
 import { buildExpansionChoice } from '@/features/generation/questions/expansion-choice';
-import { buildTermChoice, isTypedDescription } from '@/features/generation/questions/term-choice';
+import {
+  buildTermChoice,
+  isFactListDescription,
+} from '@/features/generation/questions/term-choice';
 
 /** Terms are quicker to read, so descriptions are offered only where they are clearly better. */
 const DESCRIPTION_CHOICE_PENALTY = 0.5;
@@ -12,7 +15,7 @@ export const buildMultipleChoice: QuestionBuilder = (fact, index) => {
   if (fact.pool === ABBREVIATION_POOL) return buildExpansionChoice(fact, index);
 
   const termChoice = buildTermChoice(fact, index);
-  if (termChoice?.hasCloseOptions && !termChoice.isReserve && !isTypedDescription(fact, index))
+  if (termChoice?.hasCloseOptions && !termChoice.isReserve && !isFactListDescription(fact, index))
     return termChoice;
 
   const descriptionChoice = buildDescriptionChoice(fact, index);

@@ -29,7 +29,7 @@ const MIN_LENGTH_RATIO = 0.4;
 const CLASSIFICATION = /^is an? /;
 const ROUGH_MARK = /[;/]|\d[.,]\d|\)$/;
 const LENGTH_WEIGHT = 4;
-const ECHO_WEIGHT = 3;
+const OVERLAP_WEIGHT = 3;
 const MAX_CHECKED_COUNT = 14;
 
 export function canBeOption(fact: Fact, index: FactIndex): fact is DescribedFact {
@@ -98,11 +98,14 @@ function mayShareProperties(first: DescribedFact, second: DescribedFact): boolea
 }
 
 function rateOption(fact: DescribedFact, other: DescribedFact): number {
-  const echoCount = intersection(listEchoedStems(fact, fact), listEchoedStems(fact, other)).length;
+  const overlapCount = intersection(
+    listOverlappingStems(fact, fact),
+    listOverlappingStems(fact, other),
+  ).length;
   return (
     rateSimilarity(fact, other, other.term) +
     getLengthRatio(fact, other) * LENGTH_WEIGHT +
-    echoCount * ECHO_WEIGHT
+    overlapCount * OVERLAP_WEIGHT
   );
 }
 
@@ -122,6 +125,6 @@ function couldDescribeBoth(fact: DescribedFact, other: DescribedFact, index: Fac
 }
 
 /** Lists the stems of the term of `fact` that the description of `other` repeats. */
-export function listEchoedStems({ termStems }: Fact, other: Fact): string[] {
+export function listOverlappingStems({ termStems }: Fact, other: Fact): string[] {
   return termStems.filter((stem) => isInClue(stem, other));
 }

@@ -25,7 +25,7 @@ describe('swapTerm', () => {
     expect(await getSwap(text, 'hawser')).toBeNull();
   });
 
-  it('does not take the silence of a list of facts for a denial', async () => {
+  it('does not insert a term where a list of facts does not contradict the result', async () => {
     const text = 'Gannets dive for fish.\nPuffins nest in burrows.\nTerns migrate to Antarctica.';
 
     expect(await getSwap(text, 'Gannets')).toBeNull();

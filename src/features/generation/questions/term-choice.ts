@@ -1,7 +1,10 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import { getImportance } from '@/features/generation/facts/importance';
 import { capitalizeText, containsKey, listContentStems } from '@/features/generation/language/text';
-import { echoesOnlyAnswer, revealsDistinction } from '@/features/generation/questions/answer-cues';
+import {
+  overlapsOnlyAnswer,
+  revealsDistinction,
+} from '@/features/generation/questions/answer-cues';
 import { MAX_BUILDER_BONUS, type Candidate } from '@/features/generation/questions/candidate';
 import { createChoiceQuestion } from '@/features/generation/questions/choice-question';
 import { findDistractors, type Distractor } from '@/features/generation/questions/distractors';
@@ -62,7 +65,7 @@ export function buildTermChoice(
   };
   const question = formatPrompt(fact, hasOwnArticles ? '' : fact.term.article);
   if (!question) return null;
-  const prompt = isTypedDescription(fact, index)
+  const prompt = isFactListDescription(fact, index)
     ? `According to your notes, ${applyMidSentenceCase(question, index.vocabulary)}`
     : question;
 
@@ -136,13 +139,13 @@ function isAnswerOutlier(fact: Fact, distractors: readonly Distractor[]): boolea
     lacksSharedStem ||
     hasOwnArticle ||
     hasOwnNumber ||
-    echoesOnlyAnswer(fact, terms) ||
+    overlapsOnlyAnswer(fact, terms) ||
     distractors.some(({ kindMatch }) => kindMatch === 'none') ||
     distractors.filter(({ kindMatch }) => kindMatch === 'loose').length > MAX_LOOSE_DISTRACTOR_COUNT
   );
 }
 
 /** "Owls hunt at night" does not say that the other animals of the list do not. */
-export function isTypedDescription({ specificity }: Fact, { isFactList }: FactIndex): boolean {
+export function isFactListDescription({ specificity }: Fact, { isFactList }: FactIndex): boolean {
   return isFactList && specificity === 'descriptive';
 }

@@ -71,13 +71,13 @@ function namesSubject({ kind, label, level }: OutlineNode, vocabulary: Vocabular
   )
     return false;
   if (kind !== 'heading') return readLabelTerm(label, vocabulary) !== null;
-  const isStrayLine =
+  const isSentenceFragment =
     level === PLAIN_HEADING_RANK &&
     vocabulary.language.isEnglish &&
     !isTitleCase(label) &&
     isSentenceOpening(label);
   return (
-    !isStrayLine &&
+    !isSentenceFragment &&
     !isOrganizingLabel(label) &&
     !isAttributeLabel(label) &&
     !NON_SUBJECTS.some((pattern) => pattern.test(label))

@@ -47,7 +47,7 @@ describe('matchCopularDefinition', () => {
     expect(await applyPattern(matchCopularDefinition, text)).toEqual([]);
   });
 
-  it('takes what a people were for a description that may fit others', async () => {
+  it('rates a past-tense sentence about a people as descriptive', async () => {
     const text =
       'Trade made the Phoenicians rich. The Phoenicians were traders who sailed far from home.';
 

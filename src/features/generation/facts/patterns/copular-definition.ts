@@ -43,7 +43,8 @@ export const matchCopularDefinition: FactPattern = ({ clauses }, vocabulary) =>
     if (isUniqueDescription(definition.slice(0, RANKED_OPENING_LENGTH))) return [];
 
     const term = createTermFromWords(subject, vocabulary, findGenus(definition));
-    if (!isEstablishedTerm(term, vocabulary) || isPartOfStory(clause, term, vocabulary)) return [];
+    if (!isEstablishedTerm(term, vocabulary) || isNarrativeSubject(clause, term, vocabulary))
+      return [];
     return askForTerm(term, clause, definition) ?? [];
   });
 
@@ -83,7 +84,11 @@ function isLinkedTerm(words: readonly Word[], vocabulary: Vocabulary): boolean {
 }
 
 /** "The cargo was a load of tea" is about one cargo. */
-function isPartOfStory({ verb }: Clause, term: Term, { capitalizedWords }: Vocabulary): boolean {
+function isNarrativeSubject(
+  { verb }: Clause,
+  term: Term,
+  { capitalizedWords }: Vocabulary,
+): boolean {
   const isCommonNoun = LOWERCASE_WORD.test(term.text) && capitalizedWords.size > 0;
   return isPastCopula(verb) && term.article === 'the' && isCommonNoun;
 }

@@ -108,9 +108,14 @@ describe('matchQuestionAndAnswer', () => {
     expect(await applyPattern(matchQuestionAndAnswer, text)).toEqual([]);
   });
 
-  it('reads an Anki row with a note type, a bare term and a hint', async () => {
-    const text = '#notetype column:1\nBasic\tHalyard?\tA rope that hoists a sail\tThink of hauling';
-
+  it.each([
+    ['two cells', 'Halyard?\tA rope that hoists a sail'],
+    ['a row with a hint', 'Halyard?\tA rope that hoists a sail\tThink of hauling'],
+    [
+      'an Anki export',
+      '#notetype column:1\nBasic\tHalyard?\tA rope that hoists a sail\tThink of hauling',
+    ],
+  ])('asks for the bare term of a card in %s', async (_, text) => {
     expect(await applyPattern(matchQuestionAndAnswer, text)).toEqual([
       ['Which term means “a rope that hoists a sail”?', 'Halyard'],
     ]);
