@@ -1,9 +1,14 @@
 const FENCED_CODE = /^[ \t]*(```|~~~)[^`\n]*\n[^]*?^[ \t]*\1/gm;
+const FENCE_LINE = /^[ \t]*(?:```|~~~).*/gm;
+const MARKDOWN_FENCE = /^\s*(?:```|~~~)(?:markdown|md)\s/;
+const PLAIN_FENCE = /^\s*(?:```|~~~)(?:text|txt)?\s*\n/;
+const CODE_MARK = /[{}<$#\\|_]|(?<!-)>|\w\(|\w=|;\s*$/m;
+const LINKING_WORD = / (?:an?|and|for|in|is|of|that|the|to) /g;
+const MAX_LENGTH_PER_LINKING_WORD = 80;
 
+const SPECIAL_SPACE = /[\uFEFF\u00A0\u202F\r]/g;
 const NON_PROSE_PATTERNS = [
-  /[\uFEFF\u00A0\u202F\r]/g,
   /^ ?(?:---|\+\+\+) *\n[\w-]+ ?[:=][^]{0,3000}?\n(?:---|\+\+\+)/g, // front matter
-  FENCED_CODE,
   /<(pre|figure|script|style)\b[^]{0,5000}?<\/\1>/g,
   /<!--[^]{0,5000}?-->|%%[^]{0,5000}?%%/g,
   /\$\$[^$]{1,2000}\$\$/g,
@@ -17,17 +22,40 @@ const NON_PROSE_PATTERNS = [
   /\\(?<!\\\\)(?= ?$)/gm, // a hard line break
   / (?<=[.?] )[(_*]?p[gp]?\. ?\d{1,4}(?:[-–]\d{1,4})?[)_*]?(?= *$)/gm, // a page reference
   /^[ \t]*(?:[-*+•]|\d+\.) +\[[^\]]{1,200}\]\(#[^)\s]*\) *$/gm, // entries of a contents list
+  /^ *\[[^\]\n]{1,200}\]\([^)\s]*\) *$/gm, // a link to another page
+  /^ *Study online at \S+/gm, // the page header of a Quizlet printout
 ];
 
 /** Replaces code, front matter and other non-prose with spaces. Every offset stays valid. */
 export function maskNonProse(pageText: string): string {
+  const textWithoutCode = pageText
+    .replace(SPECIAL_SPACE, ' ')
+    .replace(FENCED_CODE, (block) =>
+      holdsProse(block) ? block.replace(FENCE_LINE, maskText) : maskText(block),
+    );
   return NON_PROSE_PATTERNS.reduce(
-    (text, pattern) => text.replace(pattern, (match) => match.replace(/[^\n]/g, ' ')),
-    pageText,
+    (text, pattern) => text.replace(pattern, maskText),
+    textWithoutCode,
   );
 }
 
 /** Replaces the whitespace in code fences, so that a search for a break passes over them. */
 export function maskBreaksInCode(text: string): string {
   return text.replace(FENCED_CODE, (code) => code.replace(/\s/g, '_'));
+}
+
+/** Some learners put their notes in a fence to keep the line breaks. */
+function holdsProse(fencedBlock: string): boolean {
+  if (MARKDOWN_FENCE.test(fencedBlock)) return true;
+
+  const linkingWordCount = fencedBlock.match(LINKING_WORD)?.length ?? 0;
+  return (
+    PLAIN_FENCE.test(fencedBlock) &&
+    !CODE_MARK.test(fencedBlock) &&
+    fencedBlock.length <= linkingWordCount * MAX_LENGTH_PER_LINKING_WORD
+  );
+}
+
+function maskText(text: string): string {
+  return text.replace(/[^\n]/g, ' ');
 }

@@ -39,6 +39,8 @@ describe('parseBlocks', () => {
     ['a contents list', '- [Tides](#tides)\n2. [Waves](#waves)\n\nTides turn.'],
     ['a block identifier', 'Tides turn. ^a1b2c3'],
     ['misread citation marks', 'Tides turn.["?I]'],
+    ['a line that is only a link', '[Go home](../index.md)\nTides turn.'],
+    ['the fence around Markdown', '```md\nTides turn.\n```'],
   ])('drops %s', (_, text) => {
     expect(listSentences(text)).toEqual(['Tides turn.']);
   });
@@ -106,5 +108,15 @@ describe('parseBlocks', () => {
     ['half of a highlight', '**==Reef early.**'],
   ])('leaves out %s', (_, text) => {
     expect(listSentences(text)).toEqual(['Reef early.']);
+  });
+
+  it('reads prose in a fence with no language', () => {
+    expect(listSentences('```\nKeel: the spine of a hull\n```')).toEqual([
+      'Keel: the spine of a hull',
+    ]);
+  });
+
+  it('skips code in a fence with no language', () => {
+    expect(listSentences('```\nfor sail in sails: hoist(sail)\n```')).toEqual([]);
   });
 });

@@ -1,4 +1,4 @@
-import { isCommaSeparated, isTableRow } from '@/features/notes/table-rows';
+import { isCsv, isTableRow } from '@/features/notes/table-rows';
 
 type LineKind = 'blank' | 'rule' | 'heading' | 'listItem' | 'tableRow' | 'text';
 
@@ -19,7 +19,7 @@ export type Line = {
 const TAB_WIDTH = 4;
 const RULE = /^[-=_*|:+ ]{3,}$/;
 const HEADING_MARKER = /^(#{1,6})(?:\s+|(?=\p{Lu}\p{Ll}))/u;
-const SYMBOL_BULLET = /^[•◦▪▫■□●○◆◇‣⁃∙·►▶▸➢➤❖✓✔☐\uE000-\uF8FF]\s*/;
+const SYMBOL_BULLET = /^[↪↳•◦▪▫■□●○◆◇‣⁃∙·►▶▸➢➤❖✓✔☐\uE000-\uF8FF]\s*/;
 const TYPED_BULLET = /^(?:[-*+–—→⇒:]|[-=]>)\s+(?:\[[ x]\] )?|^-(?=\p{L}{2})/u;
 /** What text recognition and symbol fonts make of a bullet. */
 const MISREAD_BULLET = /^[eor¢«»°®©]\s+(?=\p{Lu})/u;
@@ -42,12 +42,12 @@ const BULLETS = [
 /** Classifies each line of `text` by its marker alone. */
 export function readLines(text: string): Line[] {
   const bullets = PRECEDING_NUMERAL.test(text) ? [...BULLETS, AMBIGUOUS_NUMERAL] : BULLETS;
-  const isCsv = isCommaSeparated(text);
+  const hasCsvRows = isCsv(text);
   let lineStart = 0;
   return text.split('\n').map((rawLine) => {
     const line = readLine(rawLine.trimEnd(), lineStart, bullets);
     lineStart += rawLine.length + 1;
-    return isCsv && line.kind === 'text' ? { ...line, kind: 'tableRow' } : line;
+    return hasCsvRows && line.kind === 'text' ? { ...line, kind: 'tableRow' } : line;
   });
 }
 

@@ -5,6 +5,8 @@ describe('splitSentences', () => {
     ['spaced initials', 'The crew admired H. W. Tilman for years.'],
     ['a short unit', 'The lake covers 40 sq. miles of moor.'],
     ['a spaced ellipsis', 'The log reads “we drift . . . and wait” twice.'],
+    ['an approximate year', 'The cog appeared c. 1150 in Frisia.'],
+    ['a company name', 'Hull Works Inc. built the yacht.'],
   ])('does not split at %s', (_, text) => {
     expect(splitSentences(text, 0)).toMatchObject([{ text }]);
   });

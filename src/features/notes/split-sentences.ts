@@ -6,16 +6,20 @@ import {
   type MaskedMarkup,
 } from '@/features/notes/strip-markup';
 
-const SENTENCE_END = /[.!?]["”’')\u2060]{0,12}(?=\s)|[。！？]|(?<=[a-z]{3})\.(?=[A-Z][a-z]+ )/g;
+const SENTENCE_END =
+  /[.!?]["”’')\u2060]{0,12}(?=\s)|\?(?=: )|[。！？]|(?<=[a-z]{3})\.(?=[A-Z][a-z]+ )/g;
 const ABBREVIATION =
   /\b(?:e\.g|i\.e|eg|ie|vs?|cf|ca|al|approx|fig|dr|mrs?|ms|prof|st|mt|jr|excl|incl|esp|ggf|bzw)\.$/i;
 const SHORT_MONTH = /\b(?:Jan|Feb|Mar|Apr|Aug|Sept?|Oct|Nov|Dec)\.$/;
+/** As in "c. 1500" and "ch. 8". */
+const NUMBER_PREFIX = /\b(?:[bcdr]|[Cc]h|pp?|Art|No|Sec)\.$/;
 const INITIALS = /(?:^|[\s(])(?:\p{L}\.){2,}$/u;
 const SINGLE_INITIAL = /(?:^|\p{Lu}[\p{Ll}.]+ |by )\p{Lu}\.$/u;
 /** As in "E. coli" and "H. G. Wells". */
 const LONE_CAPITAL = /(?<![\w°])[A-Z]\.$/;
 /** These end a sentence only before a capital. */
-const OPEN_ENDING = /(?:\b(?:etc|dept|ft|govt|lb|max|min|no|oz|sq|temp)\.|\. ?\.|["”’')])$/;
+const OPEN_ENDING =
+  /(?:\b(?:etc|Corp|Inc|Ltd|dept|ft|govt|lb|max|min|no|oz|sq|temp)\.|\. ?\.|["”’')])$/;
 const LETTER_LABEL = /\b(?:vitamin|type|group|class|hepatitis|plan) .\.$/i;
 const ABBREVIATION_WINDOW_LENGTH = 16;
 const MAX_SENTENCE_LENGTH = 350;
@@ -55,6 +59,7 @@ function isSentenceEnd(text: string, { start, end }: TextRange): boolean {
   // A month ends no sentence that it opens, and none before its day or year.
   const isBeforeNumber = /^\s+\d/.test(rest);
   if (SHORT_MONTH.test(tail) && (isBeforeNumber || !tail.includes(' '))) return false;
+  if (isBeforeNumber && NUMBER_PREFIX.test(tail)) return false;
   if (SINGLE_INITIAL.test(tail) && !LETTER_LABEL.test(tail)) return false;
 
   const continuesInLowercase = /^\s+[a-z(]/.test(rest);

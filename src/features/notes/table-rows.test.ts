@@ -1,5 +1,5 @@
 import { parseBlocks } from '@/features/notes/parse-blocks';
-import { isCommaSeparated } from '@/features/notes/table-rows';
+import { isCsv } from '@/features/notes/table-rows';
 
 const CSV = `front,back
 Halyard,A rope that raises a sail
@@ -26,6 +26,12 @@ describe('table rows', () => {
     ['prose', 'Ropes stretch, fray and rot.\n'],
     ['thousands', 'The ship carried 1,200 tonnes.\n'],
   ])('does not take the commas of %s for separators', (_, line) => {
-    expect(isCommaSeparated(line.repeat(5))).toBe(false);
+    expect(isCsv(line.repeat(5))).toBe(false);
+  });
+
+  it('reads the cells of a semicolon-separated export', () => {
+    const [row] = parseBlocks('Halyard;A rope, often of wire\nCleat;A fitting\nBoom;A spar');
+
+    expect(row?.sentences.map(({ text }) => text)).toEqual(['Halyard', 'A rope, often of wire']);
   });
 });

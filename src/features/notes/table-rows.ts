@@ -2,9 +2,11 @@ import type { Sentence } from '@/features/notes/note-structure';
 import { readAsSentence } from '@/features/notes/split-sentences';
 import { MARKUP_FILLER } from '@/features/notes/strip-markup';
 
-/** Prose has a space after a comma, and a number has digits around it. */
-const CSV_ROW = /^(?:".*"|[^,]*[^,\d]),(?! )|^\d+,[A-Z"]/;
-const CSV_CELL = /(?<=^|,)(?:"((?:[^"]|"")*)"|[^,]*)/g;
+/** Prose has a space after a comma or a semicolon, and a number has digits around it. */
+const CSV_FORMATS = [
+  { row: /^(?:".*"|[^;]+);(?! |$)/, cell: /(?<=^|;)(?:"((?:[^"]|"")*)"|[^;]*)/g },
+  { row: /^(?:".*"|[^,]*[^,\d]),(?! )|^\d+,[A-Z"]/, cell: /(?<=^|,)(?:"((?:[^"]|"")*)"|[^,]*)/g },
+];
 const MIN_CSV_ROW_COUNT = 3;
 const MIN_CSV_ROW_SHARE = 0.8;
 
@@ -13,10 +15,10 @@ export function isTableRow(text: string): boolean {
   return text.startsWith('|') || text.includes(' | ') || /[^\s:.]\t/.test(text);
 }
 
-/** True for the export of a flashcard app: "front,back" on nearly every line. */
-export function isCommaSeparated(text: string): boolean {
+/** True for the export of a flashcard app: "front,back" or "front;back" on nearly every line. */
+export function isCsv(text: string): boolean {
   const lines = text.split('\n').filter((line) => line.trim() !== '');
-  const rowCount = lines.filter((line) => CSV_ROW.test(line)).length;
+  const rowCount = lines.filter((line) => CSV_FORMATS.some(({ row }) => row.test(line))).length;
   return rowCount >= Math.max(MIN_CSV_ROW_COUNT, lines.length * MIN_CSV_ROW_SHARE);
 }
 
@@ -35,7 +37,10 @@ export function readCells(row: string, pageOffset: number): Sentence[] {
 }
 
 function readCsvCells(row: string, pageOffset: number): Sentence[] {
-  return [...row.matchAll(CSV_CELL)].map(({ 0: source, 1: quotedText, index }) =>
+  const format = CSV_FORMATS.find((candidate) => candidate.row.test(row));
+  if (!format) return [readAsSentence(row, pageOffset)];
+
+  return [...row.matchAll(format.cell)].map(({ 0: source, 1: quotedText, index }) =>
     quotedText === undefined
       ? readAsSentence(source, pageOffset + index)
       : readAsSentence(quotedText.replaceAll('""', `"${MARKUP_FILLER}`), pageOffset + index + 1),

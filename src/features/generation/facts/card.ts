@@ -19,7 +19,7 @@ export type Card = {
 };
 
 const FRONT_MARKER = /^(?:Q\d*|Question ?\d*|T|Term|Concept|Front) ?[:.)-] ?/i;
-const BACK_MARKER = /^(?:A\d*|Ans|Answer ?\d*|D|Definition|Back) ?[:.)-] ?|^[-–—=] /i;
+const BACK_MARKER = /^(?:A\d*|Ans|Answer ?\d*|D|Definition|Back) ?[:.)-] ?|^[-–—=:] /i;
 const LIST_NUMBER = /^(?:\w+: )?1\.$/;
 const TERM_MARKER = /^(?:T|Term|Concept)\b/i;
 const QUESTION = /\?$|^define |^(?:what|when|where|who) (?:is|are|was|were|did) [^.:]+$|___/i;

@@ -28,6 +28,12 @@ describe('matchQuestionAndAnswer', () => {
       'Where is ballast kept?',
       'keel',
     ],
+    [
+      'a printout with a colon after each question',
+      '1. Which side is port?: Left\n2. Which light is green?: Starboard',
+      'Which side is port?',
+      'Left',
+    ],
   ])('asks about %s', async (_, text, prompt, answer) => {
     expect(await applyPattern(matchQuestionAndAnswer, text)).toContainEqual([prompt, answer]);
   });
