@@ -23,7 +23,7 @@ export function readClaimSubject(clause: Clause, vocabulary: Vocabulary): Term |
   return isEstablishedTerm(term, vocabulary) ? term : null;
 }
 
-/** Creates the true/false fact of a claim about the subject of a clause. */
+/** Creates the fact of a claim about the subject of a clause. */
 export function createClaimMatch(
   { subject }: Clause,
   { term, words, score, claim }: Claim,
@@ -33,7 +33,7 @@ export function createClaimMatch(
     ...cutWords(words, subject),
     specificity: 'descriptive',
     score: score - getContextPenalty(words),
-    types: ['tf'],
+    types: ['mcq', 'tf'],
     claim,
   };
 }

@@ -10,9 +10,13 @@ type Cloze = Pick<FactMatch, 'clue' | 'frame' | 'question'>;
 
 /** Cuts `gap` out of an English clause. */
 export function cutWords(words: readonly Word[], gap: WordRange): Cloze {
-  const text = joinWords(words);
-  const end = joinWords(words.slice(0, gap.end)).length;
-  return cutText(text, { start: end - joinWords(words.slice(gap.start, gap.end)).length, end });
+  return cutText(joinWords(words), findTextRange(words, gap));
+}
+
+/** Returns where the words of `range` are in `joinWords(words)`. */
+export function findTextRange(words: readonly Word[], range: WordRange): TextRange {
+  const end = joinWords(words.slice(0, range.end)).length;
+  return { start: end - joinWords(words.slice(range.start, range.end)).length, end };
 }
 
 /** Cuts `gap` out of a sentence in any language. */

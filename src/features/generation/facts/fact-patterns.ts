@@ -7,6 +7,7 @@ import { matchCauseAndEffect } from '@/features/generation/facts/patterns/cause-
 import { matchClosedList } from '@/features/generation/facts/patterns/closed-list';
 import { matchClosingName } from '@/features/generation/facts/patterns/closing-name';
 import { matchClozeCard } from '@/features/generation/facts/patterns/cloze-card';
+import { matchContrastedAdjective } from '@/features/generation/facts/patterns/contrasted-adjective';
 import { matchCopularDefinition } from '@/features/generation/facts/patterns/copular-definition';
 import { matchCountedList } from '@/features/generation/facts/patterns/counted-list';
 import { matchDatedEvent } from '@/features/generation/facts/patterns/dated-event';
@@ -20,6 +21,7 @@ import { matchIdentifiedTerm } from '@/features/generation/facts/patterns/identi
 import { matchLabelledDefinition } from '@/features/generation/facts/patterns/labelled-definition';
 import { matchLabelledValue } from '@/features/generation/facts/patterns/labelled-value';
 import { matchLinkedChange } from '@/features/generation/facts/patterns/linked-change';
+import { matchListMember } from '@/features/generation/facts/patterns/list-member';
 import { matchNamedAfterwards } from '@/features/generation/facts/patterns/named-afterwards';
 import { matchNamedTerm } from '@/features/generation/facts/patterns/named-term';
 import { matchNestedDefinition } from '@/features/generation/facts/patterns/nested-definition';
@@ -31,12 +33,14 @@ import { matchPlainClaim } from '@/features/generation/facts/patterns/plain-clai
 import { matchPredicateTerm } from '@/features/generation/facts/patterns/predicate-term';
 import { matchQuantityStatement } from '@/features/generation/facts/patterns/quantity-statement';
 import { matchQuestionAndAnswer } from '@/features/generation/facts/patterns/question-and-answer';
+import { matchQuotedTerm } from '@/features/generation/facts/patterns/quoted-term';
 import { matchRecommendedTool } from '@/features/generation/facts/patterns/recommended-tool';
 import { matchRecordField } from '@/features/generation/facts/patterns/record-field';
 import { matchRecurringSubject } from '@/features/generation/facts/patterns/recurring-subject';
 import { matchRelativeClause } from '@/features/generation/facts/patterns/relative-clause';
 import { matchReversibleClaim } from '@/features/generation/facts/patterns/reversible-claim';
 import { matchSecondName } from '@/features/generation/facts/patterns/second-name';
+import { matchShorthandChange } from '@/features/generation/facts/patterns/shorthand-change';
 import { matchSubjectStatement } from '@/features/generation/facts/patterns/subject-statement';
 import { matchTableCell } from '@/features/generation/facts/patterns/table-cell';
 import { matchVerdictCard } from '@/features/generation/facts/patterns/verdict-card';
@@ -53,12 +57,14 @@ export const STRUCTURE_PATTERNS: readonly FactPattern[] = [
   matchEventUnderYear,
   matchDatedName,
   matchClosedList,
+  matchListMember,
   matchNextStage,
   matchQuestionAndAnswer,
   matchVerdictCard,
   matchClozeCard,
   matchAbbreviation,
   matchCauseAndEffect,
+  matchShorthandChange,
 ];
 
 /** Patterns for sentences that define or identify something, or give a number. */
@@ -91,6 +97,8 @@ export const FALLBACK_PATTERNS: readonly FactPattern[] = [
   matchRelativeClause,
   matchOpeningTerm,
   matchEmphasizedTerm,
+  matchQuotedTerm,
+  matchContrastedAdjective,
   matchRecurringSubject,
 ];
 

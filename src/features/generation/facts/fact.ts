@@ -31,6 +31,9 @@ export type Converse = {
   group: string;
 };
 
+/** A question whose options are all the outcomes that there are, and so need no other terms. */
+export type ClosedChoice = { prompt: string; answer: string; wrongOptions: string[] };
+
 export type FactMatch = {
   /** The answer. */
   term: Term;
@@ -53,6 +56,8 @@ export type FactMatch = {
     isPredictable: boolean;
     /** The notes give only the reversal. */
     isAlwaysReversed?: boolean;
+    /** Without it, the claim gives no multiple-choice question. */
+    choice?: ClosedChoice;
   };
   /** The term is the subject of the clue, stated or understood, and not merely mentioned. */
   isAboutTerm?: boolean;

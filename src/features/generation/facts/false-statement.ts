@@ -1,16 +1,10 @@
 import { isHedgedOrNegated } from '@/features/generation/facts/self-contained';
-import { getIndefiniteArticle, isIndefiniteArticle } from '@/features/generation/language/articles';
-import { findOpposite } from '@/features/generation/language/opposites';
-import { hasRelativeClause } from '@/features/generation/language/phrase-form';
 import { quoteText } from '@/features/generation/language/text';
 import { isGerund } from '@/features/generation/language/verb-forms';
 import {
   findWordIndex,
-  formatSentence,
-  hasTag,
   isComma,
   isOneOf,
-  isPluralNoun,
   matchPhrase,
   type Word,
 } from '@/features/generation/language/word';
@@ -39,13 +33,6 @@ const CLAIM_ENDINGS = [
   'and has',
 ];
 const MIN_CLAIM_LENGTH = 3;
-/** Before a noun, the opposite of "greater" is as often "less" as "smaller". */
-const COMPARISON_LINKS = createWordSet('its than the their');
-const POSSESSION_VERB = /^(?:has|have|had|(?:contain|include|consist)(?:s|e?d)?)$/;
-/** What has "a positive terminal" or "an inner wall" usually has its opposite too. */
-const PAIRED_PART_WORDS = createWordSet(`
-  external horizontal inner inside internal maximum minimum negative outer outside positive vertical
-`);
 
 export function describeSwap(originalText: string, insertedText: string): string {
   return `It’s ${quoteText(originalText)}, not ${quoteText(insertedText)}.`;
@@ -57,34 +44,6 @@ export function isUnqualifiedClaim(words: readonly Word[]): boolean {
     !isHedgedOrNegated(words) &&
     !words.some((word) => word.tag === 'PUNCT' || isOneOf(word, QUALIFYING_WORDS))
   );
-}
-
-/** Swaps the only word from `start` on that has an opposite. Returns null where none or several do. */
-export function reverseClaim(words: readonly Word[], start: number): FalseStatement | null {
-  const [word, ...otherWords] = words.slice(start).filter(({ text }) => findOpposite(text));
-  if (!word || otherWords.length > 0) return null;
-
-  const index = words.indexOf(word);
-  const nextText = words[index + 1]?.text ?? '';
-  // A word inside a further clause, or before a count, does not carry the claim.
-  const isSubordinate = hasRelativeClause(words.slice(start, index));
-  if (isSubordinate || hasTag(words[index + (nextText === 'than' ? 2 : 1)], 'NUM')) return null;
-  if (word.text === 'greater' && !COMPARISON_LINKS.has(nextText)) return null;
-  const namesPairedPart = isOneOf(word, PAIRED_PART_WORDS) && nextText !== 'charge';
-  if (namesPairedPart && words.slice(start, index).some(({ text }) => POSSESSION_VERB.test(text)))
-    return null;
-
-  const opposite =
-    word.text === 'more' && isPluralNoun(nextText) ? 'fewer' : (findOpposite(word.text) ?? '');
-  const statement = words.map((other, otherIndex) => {
-    if (otherIndex === index) return { ...other, text: opposite };
-    const isItsArticle = otherIndex === index - 1 && isIndefiniteArticle(other.text);
-    return isItsArticle ? { ...other, text: getIndefiniteArticle(opposite) } : other;
-  });
-  return {
-    text: formatSentence(statement),
-    change: describeSwap(word.text, opposite),
-  };
 }
 
 /** Drops a reason or a further claim that follows `start`. What precedes it holds alone. */

@@ -3,6 +3,7 @@ import { describeByRemark, type Description } from '@/features/generation/facts/
 import type { FactMatch } from '@/features/generation/facts/fact';
 import { readPropertyName } from '@/features/generation/facts/property-name';
 import { askForPairedValue } from '@/features/generation/facts/value-term';
+import { isMostly } from '@/features/generation/language/lexicon';
 import { isActivePredicate } from '@/features/generation/language/phrase-form';
 import { tagWords } from '@/features/generation/language/tag-words';
 import {
@@ -15,7 +16,9 @@ import { isPluralNoun } from '@/features/generation/language/word';
 import { isAttributeLabel } from '@/features/generation/outline/labels';
 import { isUnmistakableTerm } from '@/features/generation/terms/technical-terms';
 import { isNumericTerm, isProperName, type Term } from '@/features/generation/terms/term';
+import { getHeadNoun } from '@/features/generation/terms/term-classes';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
+import type { QuestionType } from '@/types/question';
 
 const MIN_STANDALONE_WORD_COUNT = 6;
 /** The name of the property says what a brief value leaves out. */
@@ -39,7 +42,7 @@ export function askForPropertyValue(
   // A value such as "Shrinks" or "Very high" can be typed in many ways.
   const hasOneWording =
     value.kind !== 'concept' || isUnmistakableTerm(value) || isAcronym(value.text);
-  const types = hasOneWording ? undefined : pair.types;
+  const types = hasOneWording ? undefined : listLooseValueTypes(value);
   // A place has whatever the table gives it, and an amount shows what is measured.
   const isPlainRelation = isProperName(subject) || isNumericTerm(value);
   const property = readPropertyName(attribute, isPlainRelation, vocabulary);
@@ -133,4 +136,9 @@ function askByPredicate(remark: FactMatch, predicate: string): FactMatch {
 
 function formatSubject(subject: Term): string {
   return isProperName(subject) || isAcronym(subject.text) ? subject.text : quoteText(subject.text);
+}
+
+/** "Large" does not contradict "unlimited", so a degree makes no false statement. */
+function listLooseValueTypes(value: Term): QuestionType[] {
+  return isMostly(getHeadNoun(value.text), 'adjective') ? ['mcq'] : ['mcq', 'tf'];
 }

@@ -135,7 +135,7 @@ function refersOutside(word: Word, index: number, words: readonly Word[]): boole
     return !NAMING_CLAUSE.test(joinWords(words.slice(index)));
   }
   if (word.lowercase === 'i') return !isNoun(previousWord);
-  if (word.text === ':' || word.text === 'e.g.') {
+  if (word.text === ':' || word.text.startsWith('e.g')) {
     return nextWord === undefined || isCapitalized(nextWord.text);
   }
   if (PRONOUNS.has(word.lowercase)) {

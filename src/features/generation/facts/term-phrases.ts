@@ -9,6 +9,7 @@ import {
   type WordRange,
 } from '@/features/generation/language/word';
 import { createWordSet } from '@/features/generation/language/word-lists';
+import { isAttributeLabel } from '@/features/generation/outline/labels';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
 import { isRareWord, isTechnicalTerm } from '@/features/generation/terms/technical-terms';
 import type { Term, TermKind } from '@/features/generation/terms/term';
@@ -74,7 +75,9 @@ export function isPartOfLongerPhrase({ term, range }: TermPhrase, words: readonl
   if (isOneOf(head, INTRODUCING_NOUNS) && term.article === '') return false;
 
   const isRarer = term.text.includes(' ') || isTechnicalTerm(term);
-  return !isRarer || !isCommonWord(head.text) || KIND_NOUN.test(head.text);
+  return (
+    !isRarer || !isCommonWord(head.text) || KIND_NOUN.test(head.text) || isAttributeLabel(head.text)
+  );
 }
 
 /** The preposition before an unknown name shows what it names: "in Tromsø", "by Fridtjof Nansen". */

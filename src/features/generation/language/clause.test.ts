@@ -17,6 +17,10 @@ describe('parseClauses', () => {
       'In a calm, the sails hang loose, whereas in a gale, the hull is pressed down.',
       ['the sails', 'the hull'],
     ],
+    [
+      'All of the tight gaps between planks and frames are sealed.',
+      ['All of the tight gaps between planks and frames'],
+    ],
   ])('finds the subjects of %j', (sentence, expectedSubjects) => {
     expect(listSubjects(sentence)).toEqual(expectedSubjects);
   });

@@ -33,6 +33,10 @@ describe('trimTrailingClause', () => {
       'the verb of a reported claim',
       'shows that the tall mast of the yacht, which is hollow, can bend',
     ],
+    [
+      'the main clause after "that while"',
+      'shows that while the tall mast can bend a little, which is normal, the boom cannot',
+    ],
   ])('keeps %s', (_, predicate) => {
     expect(trimPredicate(predicate)).toBe(predicate);
   });

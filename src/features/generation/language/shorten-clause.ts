@@ -35,9 +35,11 @@ export function trimTrailingClause(predicate: readonly Word[], precedingWordCoun
   // After "that", the rest may hold the verb that completes the claim.
   const keptWords = predicate.slice(0, end);
   const claimIndex = keptWords.findLastIndex((word) => word.text === 'that');
-  const isClaimComplete = keptWords
-    .slice(claimIndex + 1)
-    .some((word, index) => (index === 0 ? canBeVerb(word) : hasTag(word, 'VERB', 'AUX')));
+  const isClaimComplete =
+    !hasTag(keptWords[claimIndex + 1], 'SCONJ') &&
+    keptWords
+      .slice(claimIndex + 1)
+      .some((word, index) => (index === 0 ? canBeVerb(word) : hasTag(word, 'VERB', 'AUX')));
   return claimIndex < 0 || isClaimComplete ? keptWords : [...predicate];
 }
 

@@ -1,5 +1,6 @@
 import { countWords, getPhraseKey, isTitleCase } from '@/features/generation/language/text';
 import { cleanLabel, isLabelShaped, splitLabel } from '@/features/generation/outline/labels';
+import { isDate } from '@/features/generation/terms/dates';
 import { hasFinalPunctuation } from '@/features/notes/join-wrapped-lines';
 import { isTableBlock, type Block } from '@/features/notes/note-structure';
 import type { TimeSlicer } from '@/lib/time-slicer';
@@ -78,12 +79,18 @@ export function isBodyNode({ kind }: OutlineNode): boolean {
   return kind === 'paragraph' || kind === 'listItem';
 }
 
-/** True for the answer to a question, and for a long line among others with no full stop. */
-function continuesText({ sentences: [sentence] }: Block, previousNode?: OutlineNode): boolean {
+/** True for the answer to a question, for a line indented below a date, and for a long line among others with no full stop. */
+function continuesText(
+  { level, sentences: [sentence] }: Block,
+  previousNode?: OutlineNode,
+): boolean {
   const text = sentence?.text ?? '';
   const followsOpenLine = previousNode?.kind === 'paragraph' && /\w$/.test(previousNode.text);
   return (
     isQuestionNode(previousNode) ||
+    [previousNode, previousNode?.parent].some(
+      (node) => node && isDate(node.text) && level > node.level,
+    ) ||
     (followsOpenLine && countWords(text) >= MIN_STATEMENT_WORD_COUNT && !isTitleCase(text))
   );
 }

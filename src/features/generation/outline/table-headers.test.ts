@@ -37,6 +37,7 @@ describe('findCellHeaders', () => {
       '| Front | Back |\n|-|-|\n| Keel | a fin |',
       ['Keel', 'Definition'],
     ],
+    ['two kinds side by side', '| Sloop | Ketch |\n|-|-|\n| one mast | two masts |', ['Ketch', '']],
   ])('reads a table with %s', async (_, text, expectedHeaders) => {
     expect(await findLastCellHeaders(text)).toEqual(expectedHeaders);
   });
@@ -50,5 +51,11 @@ describe('findCellHeaders', () => {
     ],
   ])('finds none for %s', async (_, text) => {
     expect(await findLastCellHeaders(text)).toBeNull();
+  });
+
+  it('leaves out a column whose cells answer its header', async () => {
+    expect(
+      await findLastCellHeaders('| Who | Why they sail |\n|-|-|\n| Racers | To win a cup |'),
+    ).toBeNull();
   });
 });

@@ -1,8 +1,13 @@
-import { countWords, isAcronym } from '@/features/generation/language/text';
+import { uniq } from 'es-toolkit';
+
+import { isCommonWord, isKnownWord } from '@/features/generation/language/lexicon';
+import { countWords, getStem, isAcronym, isCapitalized } from '@/features/generation/language/text';
+import { isPluralNoun } from '@/features/generation/language/word';
 import type { OutlineNode } from '@/features/generation/outline/build-outline';
 import { isAttributeLabel, isOrganizingLabel } from '@/features/generation/outline/labels';
 import { isListedPerson, isListedPlace } from '@/features/generation/terms/listed-names';
 import { COUNTRY_NAMES } from '@/features/generation/terms/name-lists';
+import { getHeadNoun } from '@/features/generation/terms/term-classes';
 import type { Sentence } from '@/features/notes/note-structure';
 
 /** What a cell is about, and which of its properties the cell gives. */
@@ -23,6 +28,8 @@ const FIELD_NAME = /\b(?:address|age|date|name|number|size|time|type|unit|value|
 const INPUT_TABLE_HEADER = /^(?:condition|given|input|item|parameter)s? values?$/i;
 /** The further columns of exported flashcards hold hints and tags. */
 const CARD_TABLE_HEADER = /^front back\b/i;
+/** The cells below such a header complete it, and say little without it. */
+const PROMPTING_HEADER = /^why |(?:…|\.\.\.)$/i;
 const COMPARISON = /\b(?:vs|versus|compar\w+|differences?)\b/i;
 const EXCLUSIVE_HEADER = /^only /i;
 const ASIDE = / ?\(.*\)/;
@@ -35,6 +42,7 @@ export function findCellHeaders(row: OutlineNode, column: number): CellHeaders |
   if (!rowLabel || (column === 0 && layout !== 'listColumns')) return null;
   if (header && header.sentences.length !== row.sentences.length) return null;
   if (INPUT_TABLE_HEADER.test(header?.text ?? '')) return null;
+  if (PROMPTING_HEADER.test(columnLabel?.text ?? '')) return null;
   if (CARD_TABLE_HEADER.test(header?.text ?? ''))
     return column === 1 ? { subject: rowLabel, attribute: 'Definition' } : null;
   if (layout === 'termRows') return { subject: rowLabel, attribute: readAttribute(columnLabel) };
@@ -76,10 +84,20 @@ function getTableLayout(header: OutlineNode): TableLayout {
 /** "RAM" and "ROM", "Plant cell" and "Animal cell", or any two that the title compares. */
 function arePeers(first: string, second: string, title: string): boolean {
   if (first === '') return false;
+
+  const heads = [first, second].map((header) => getHeadNoun(header.replace(ASIDE, '')));
   return (
-    [first, second].every(isAcronym) ||
-    (first.split(' ').at(-1) === second.split(' ').at(-1) && !FIELD_NAME.test(first)) ||
+    heads.every(isSpecificName) ||
+    (uniq(heads.map(getStem)).length === 1 && !FIELD_NAME.test(first)) ||
     areCompared([first, second], title)
+  );
+}
+
+/** True for "RAM" and "Ketch", but not for "Rig" or "Ketches", which head a column of such things. */
+function isSpecificName(word: string): boolean {
+  return (
+    isAcronym(word) ||
+    (isCapitalized(word) && isKnownWord(word) && !isCommonWord(word) && !isPluralNoun(word))
   );
 }
 

@@ -3,12 +3,14 @@ import { explainFact } from '@/features/generation/questions/wording';
 import { createRandomSource, deriveSeed, shuffleItems } from '@/lib/random';
 import type { QuestionDraft } from '@/types/question';
 
+/** `explanation` is null for an option that the notes say nothing about. */
+export type WrongOption = { option: string; explanation: string | null };
+
 type Choice = {
   topic: string | null;
   prompt: string;
   answer: string;
-  /** `explanation` is null for an option that the notes say nothing about. */
-  wrongOptions: { option: string; explanation: string | null }[];
+  wrongOptions: WrongOption[];
 };
 
 export function createChoiceQuestion(

@@ -59,7 +59,7 @@ function isPlausible(
 }
 
 /** Tells whether the notes say something else of the other term, and are not merely silent. */
-function isContradicted(
+export function isContradicted(
   fact: Fact,
   { fact: other }: Distractor,
   { isFactList }: FactIndex,

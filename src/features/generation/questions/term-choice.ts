@@ -1,25 +1,18 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import { getImportance } from '@/features/generation/facts/importance';
-import { capitalizeText, containsKey, listContentStems } from '@/features/generation/language/text';
+import { containsKey, listContentStems } from '@/features/generation/language/text';
 import {
   overlapsOnlyAnswer,
   revealsDistinction,
 } from '@/features/generation/questions/answer-cues';
 import { MAX_BUILDER_BONUS, type Candidate } from '@/features/generation/questions/candidate';
-import { createChoiceQuestion } from '@/features/generation/questions/choice-question';
 import { findDistractors, type Distractor } from '@/features/generation/questions/distractors';
 import type { FactIndex } from '@/features/generation/questions/fact-index';
-import { findTopic } from '@/features/generation/questions/topic';
 import {
-  addArticle,
-  explainDistractor,
-  formatPrompt,
-  matchCase,
-  neutralizeArticle,
-} from '@/features/generation/questions/wording';
-import { applyMidSentenceCase } from '@/features/generation/terms/create-term';
-import { findSurname } from '@/features/generation/terms/name-lists';
-import type { Term } from '@/features/generation/terms/term';
+  createTermQuestion,
+  fitsArticle,
+  showsNumber,
+} from '@/features/generation/questions/term-question';
 import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
 
 const DISTRACTOR_COUNT = MCQ_OPTION_COUNT - 1;
@@ -31,9 +24,6 @@ const MIN_RESERVE_DESCRIPTION_SCORE = 5;
 const MAX_LOOSE_DISTRACTOR_COUNT = 1;
 /** Where the notes do not describe the options in turn, another may fit a description too. */
 const LONE_DESCRIPTION_PENALTY = 1.5;
-const PLURAL_QUESTION = /^What (?:are|were) /;
-const SUBJECT_POSITION = /(?:^|, )$/;
-const NUMBERLESS_VERB = /^ (?:can|\w+ed) /;
 
 /** Shows the clue, and offers four terms. */
 export function buildTermChoice(
@@ -53,22 +43,6 @@ export function buildTermChoice(
   const hasCloseOptions = distractors.every(({ kindMatch }) => kindMatch === 'close');
   if (isPervasive && !hasCloseOptions && !index.isFactList) return null;
 
-  // Where the options need different articles, each brings its own into the gap.
-  const hasOwnArticles = !fact.question && wrongTerms.some((term) => !fitsArticle(term, fact.term));
-  const isSurnameAnswer =
-    fact.term.kind === 'person' && index.vocabulary.surnames.has(fact.term.text.toLowerCase());
-  const formatOption = (term: Term): string => {
-    if (isSurnameAnswer && term.kind === 'person')
-      return capitalizeText(findSurname(term.text) ?? term.midSentenceText);
-    const text = hasOwnArticles ? term.midSentenceText : matchCase(term, fact.term);
-    return capitalizeText(addArticle(hasOwnArticles ? term.article : '', text));
-  };
-  const question = formatPrompt(fact, hasOwnArticles ? '' : fact.term.article);
-  if (!question) return null;
-  const prompt = isFactListDescription(fact, index)
-    ? `According to your notes, ${applyMidSentenceCase(question, index.vocabulary)}`
-    : question;
-
   const isLoneDescription =
     fact.specificity === 'descriptive' &&
     !fact.entry &&
@@ -78,7 +52,6 @@ export function buildTermChoice(
   const isReserve = isAnswerOutlier(fact, distractors);
   if (isReserve && isLoneDescription && fact.score < MIN_RESERVE_DESCRIPTION_SCORE) return null;
 
-  const answer = formatOption(fact.term);
   return {
     fact,
     score:
@@ -87,34 +60,8 @@ export function buildTermChoice(
       (isLoneDescription && !isReserve ? LONE_DESCRIPTION_PENALTY : 0),
     isReserve,
     hasCloseOptions,
-    question: createChoiceQuestion(fact, {
-      topic: findTopic(fact, [fact.term], index.vocabulary),
-      prompt,
-      answer,
-      wrongOptions: distractors.map(({ term, fact: source }) => ({
-        option: formatOption(term),
-        explanation: source && explainDistractor(source),
-      })),
-    }),
+    question: createTermQuestion(fact, distractors, index),
   };
-}
-
-/** Tells whether the prompt's grammar shows if the answer is singular or plural. */
-function showsNumber({ question, frame }: Fact): boolean {
-  if (question) return PLURAL_QUESTION.test(question);
-  const isSubjectGap = SUBJECT_POSITION.test(frame?.before ?? '');
-  return isSubjectGap && !NUMBERLESS_VERB.test(frame?.after ?? '');
-}
-
-function fitsArticle(term: Term, answer: Term): boolean {
-  if (term.kind === 'modifier') return true;
-  if (term.kind === 'concept') {
-    const areBothCountable = term.isPlural
-      ? answer.isPlural
-      : term.article !== '' && answer.article !== '';
-    if (answer.article === 'the' || areBothCountable) return true;
-  }
-  return neutralizeArticle(term.article) === neutralizeArticle(answer.article);
 }
 
 function rateDistractors(distractors: readonly Distractor[]): number {
@@ -143,9 +90,4 @@ function isAnswerOutlier(fact: Fact, distractors: readonly Distractor[]): boolea
     distractors.some(({ kindMatch }) => kindMatch === 'none') ||
     distractors.filter(({ kindMatch }) => kindMatch === 'loose').length > MAX_LOOSE_DISTRACTOR_COUNT
   );
-}
-
-/** "Owls hunt at night" does not say that the other animals of the list do not. */
-export function isFactListDescription({ specificity }: Fact, { isFactList }: FactIndex): boolean {
-  return isFactList && specificity === 'descriptive';
 }

@@ -6,6 +6,7 @@ describe('findTopic', () => {
     ['Halyards', null],
     ['rigging-week-two.md', null],
     ['My Notes', null],
+    ['Back to top', null],
   ])('turns the heading %j into %j', async (heading, expectedTopic) => {
     const [question] = await listCandidates(
       `# ${heading}\nA halyard is a rope that hoists a sail up the mast of a boat.`,

@@ -2,11 +2,14 @@ import { isCleanText } from '@/features/generation/facts/clean-text';
 import type { Fact } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
 import { containsExpansion } from '@/features/generation/language/acronyms';
+import { isCommonWord } from '@/features/generation/language/lexicon';
 import { isSentenceOpening } from '@/features/generation/language/sentence-opening';
 import {
   applyTitleCase,
   areStemsRelated,
   capitalizeText,
+  getStem,
+  isContentWord,
   isTitleCase,
   listContentStems,
   splitWords,
@@ -20,7 +23,7 @@ import {
 import { isAttributeLabel, isOrganizingLabel } from '@/features/generation/outline/labels';
 import { getSpellingPenalty } from '@/features/generation/questions/misspelling';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
-import type { Vocabulary } from '@/features/generation/terms/vocabulary';
+import { isRepeatedPhrase, type Vocabulary } from '@/features/generation/terms/vocabulary';
 import { containsPhrase } from '@/features/notes/find-passage';
 
 const MAX_TOPIC_LENGTH = 48;
@@ -78,6 +81,7 @@ function namesSubject({ kind, label, level }: OutlineNode, vocabulary: Vocabular
     isSentenceOpening(label);
   return (
     !isSentenceFragment &&
+    (words.length === 1 || words.some((word) => isSubjectWord(word, vocabulary))) &&
     !isOrganizingLabel(label) &&
     !isAttributeLabel(label) &&
     !NON_SUBJECTS.some((pattern) => pattern.test(label))
@@ -100,4 +104,14 @@ function hintsAtTerm(label: string, term: Term, { clueStems }: Fact): boolean {
   return names
     .flatMap(listContentStems)
     .some((stem) => isShownBy(labelStems, stem) && !isShownBy(clueStems, stem));
+}
+
+/** A heading such as "Back to top" has no word that is rare or that the notes use again. */
+function isSubjectWord(word: string, vocabulary: Vocabulary): boolean {
+  if (!isContentWord(word) || isOrganizingLabel(word)) return false;
+  return (
+    !vocabulary.language.isEnglish ||
+    !isCommonWord(word) ||
+    isRepeatedPhrase(vocabulary, getStem(word))
+  );
 }

@@ -38,7 +38,10 @@ export function neutralizeArticle(article: string): string {
 }
 
 /** Returns the fact's direct question, or else its cloze with `article` before the gap. */
-export function formatPrompt({ question, frame }: FactMatch, article: string): string | null {
+export function formatPrompt(
+  { question, frame }: Pick<FactMatch, 'question' | 'frame'>,
+  article: string,
+): string | null {
   return question ?? (frame && fillFrame(frame, neutralizeArticle(article), CLOZE_GAP));
 }
 

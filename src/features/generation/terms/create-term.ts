@@ -1,6 +1,11 @@
 import { hasInitials } from '@/features/generation/language/acronyms';
 import { isCommonWord, isMostly } from '@/features/generation/language/lexicon';
-import { applyTitleCase, getPhraseKey, isAcronym } from '@/features/generation/language/text';
+import {
+  applyTitleCase,
+  getPhraseKey,
+  isAcronym,
+  isTitleCase,
+} from '@/features/generation/language/text';
 import { isOneOf, isPluralNoun, joinWords, type Word } from '@/features/generation/language/word';
 import { ARTICLES, FUNCTION_WORDS, MONTHS } from '@/features/generation/language/word-lists';
 import { classifyTerm, type TermUsage } from '@/features/generation/terms/classify-term';
@@ -16,6 +21,7 @@ import {
 /** The brackets of "O(n)" and "f(x)" hold an argument, not an aside. */
 const BRACKETED_ASIDE = / ?(?<!\b[A-Za-z])[(（]((?:[^()）]|\([^()]*\))*)[)）]/g;
 const PLAUSIBLE_ALIAS = /^[^,.\d]{2,40}$/;
+const GLOSS = / (?:the|an?|you|it) /;
 const ORDINARY_CAPITALIZED_WORD = /(?<![^ -])[A-ZÀ-ÞА-Я][a-zß-ÿа-я]+(?![^ -])/g;
 const ARTICLE_AND_NAME = /^(?:(the) (?=..))?["“‘]?(.+?)(?:["”]|(?<!s)’)?$/i;
 /** In "Lifting / retractable keel", the two names share their last word. */
@@ -113,7 +119,12 @@ function isAlias(text: string): boolean {
   const isQualifier =
     (FUNCTION_WORDS.has(firstWord) && text.includes(' ')) ||
     (isMostly(text, 'adjective') && isCommonWord(text));
-  return PLAUSIBLE_ALIAS.test(text) && !MONTHS.has(firstWord) && !isQualifier;
+  return (
+    PLAUSIBLE_ALIAS.test(text) &&
+    !MONTHS.has(firstWord) &&
+    !isQualifier &&
+    (isTitleCase(text) || !GLOSS.test(text))
+  );
 }
 
 function splitAlternatives(label: string): string[] {

@@ -40,4 +40,8 @@ describe('matchNumber', () => {
   it('leaves a common noun plural where the notes have no singular', async () => {
     expect(await inflectPhrase('resources', 'a sail')).toBe('resources');
   });
+
+  it('leaves a fixed compound that only looks plural', async () => {
+    expect(await inflectPhrase('the vena cava', 'the aorta')).toBe('vena cava');
+  });
 });

@@ -18,6 +18,8 @@ export function matchNumber(term: Term, model: Term, vocabulary: Vocabulary): Te
 
   const head = getHeadNoun(term.text);
   if (LINKED_PHRASE.test(term.text) || !INFLECTABLE_HEAD.test(head)) return term;
+  // "Vena cava" only looks like a Latin plural.
+  if (term.isPlural && head !== term.text && hasTrait(term.text, 'noun')) return term;
 
   const inflectedHead = model.isPlural
     ? findPlural(term, vocabulary)

@@ -59,4 +59,10 @@ describe('matchAppositiveDefinition', () => {
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchAppositiveDefinition, text)).toEqual([]);
   });
+
+  it('does not take the role of a term for its meaning', async () => {
+    const text = 'Gales show another role of ballast—the damping of a sudden roll.';
+
+    expect(await applyPattern(matchAppositiveDefinition, text)).toEqual([]);
+  });
 });

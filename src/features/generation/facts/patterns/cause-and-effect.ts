@@ -1,6 +1,7 @@
 import type { FactPattern } from '@/features/generation/facts/fact';
+import { hasArrow, splitAtArrows } from '@/features/generation/language/arrows';
 import { isKnownVerb, tagWords } from '@/features/generation/language/tag-words';
-import { countWords, quoteText, trimFinalPunctuation } from '@/features/generation/language/text';
+import { countWords, quoteText } from '@/features/generation/language/text';
 import { isBodyNode } from '@/features/generation/outline/build-outline';
 import { applyMidSentenceCase, createPhraseTerm } from '@/features/generation/terms/create-term';
 
@@ -10,15 +11,13 @@ const MAX_WORD_COUNT = 9;
 const COMPARATIVE = /^(?:more|less|fewer|higher|lower|faster|slower|bigger|larger|smaller) /i;
 /** "Frayed ropes -> replace them" is a step of a procedure, not a consequence. */
 const INSTRUCTION = /^\w+[^s] (?:it|them)$/;
-const ARROW = / ?(?:→|⇒|[-=]+>) ?/;
-const ARROW_HEAD = /[→⇒>]/;
 const LABEL_OR_FORMULA_MARK = /[:=+(]/;
 
 /** Shorthand for a consequence: "warm water -> less oxygen", "ban trawling → protect the seabed". */
 export const matchCauseAndEffect: FactPattern = ({ node, text }, vocabulary) => {
-  if (!isBodyNode(node) || !ARROW_HEAD.test(text)) return [];
+  if (!isBodyNode(node) || !hasArrow(text)) return [];
 
-  const [cause = '', effect = ''] = text.split(ARROW, 2).map(trimFinalPunctuation);
+  const [cause = '', effect = ''] = splitAtArrows(text);
   if (!isConsequence(cause, effect)) return [];
 
   return [

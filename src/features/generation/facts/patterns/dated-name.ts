@@ -1,7 +1,7 @@
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { isPluralNoun } from '@/features/generation/language/word';
-import { createWordSet } from '@/features/generation/language/word-lists';
 import { createTerm, createYearTerm } from '@/features/generation/terms/create-term';
+import { DATED_CATEGORIES } from '@/features/generation/terms/name-lists';
 
 const SCORE = 6.5;
 const NAME = /\b(?:[A-Z][a-z][\w’'-]* (?:of (?:the )?)?){1,5}[A-Z][\w’'-]+/;
@@ -13,7 +13,6 @@ const POSSESSIVE_OPENING = /^\w+['’]s /;
 const OPENING_WORD = /^(?:The|In|After|Before|During|Under|Following) (?:the )?/;
 /** After "and", the capitals may be only the end of a longer name. */
 const NAME_LINK = /\b[A-Z]\w*,? (?:and|&|for(?: the)?) $|[a-z]–$/;
-const DATED_CATEGORIES = createWordSet('crisis document event meeting');
 
 /** A name that comes with its year: "the Harbour Act of 1847", "Battle of Trafalgar (1805)". */
 export const matchDatedName: FactPattern = ({ text }, vocabulary) => {

@@ -16,6 +16,18 @@ describe('matchEventUnderYear', () => {
       '“Titanic sinks off Newfoundland” – in which year?',
       '1912',
     ],
+    [
+      'a day before a comma',
+      '## 1912\n- April 15, Titanic sinks off Newfoundland',
+      '“Titanic sinks off Newfoundland” – in which year?',
+      '1912',
+    ],
+    [
+      'a line indented below a year',
+      '1805\n\tNelson wins at Trafalgar\n1807\n\tFulton builds a steamer',
+      '“Nelson wins at Trafalgar” – in which year?',
+      '1805',
+    ],
   ])('asks about %s', async (_, text, prompt, answer) => {
     expect(await applyPattern(matchEventUnderYear, text)).toContainEqual([prompt, answer]);
   });

@@ -20,6 +20,7 @@ describe('matchPlainClaim', () => {
     ['a negation', 'A raft does not have a keel.'],
     ['a hedge', 'Fenders protect most hulls.'],
     ['two claims', 'Fenders protect the hull and cushion the quay.'],
+    ['a claim with "without"', 'Rafts float without a keel.'],
   ])('never changes %s', async (_, text) => {
     expect(await listReversals(text)).toEqual([null]);
   });

@@ -48,7 +48,9 @@ function negateClaim(
   term: Term,
 ): FalseStatement | null {
   const predicate = words.slice(verbIndex + 1);
-  const isSingleClaim = !predicate.some((word) => hasTag(word, 'PUNCT', 'CCONJ', 'ADV', 'SCONJ'));
+  const isSingleClaim = !predicate.some(
+    (word) => hasTag(word, 'PUNCT', 'CCONJ', 'ADV', 'SCONJ') || word.text === 'without',
+  );
   const negatedVerb = negateVerb(verb, predicate[0], term);
   if (!negatedVerb || !isSingleClaim || subject.end < verbIndex || isHedgedOrNegated(predicate)) {
     return null;

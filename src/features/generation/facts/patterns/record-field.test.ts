@@ -1,4 +1,4 @@
-import { applyPattern } from '@test/generation';
+import { applyPattern, listMatches } from '@test/generation';
 
 import { matchRecordField } from '@/features/generation/facts/patterns/record-field';
 
@@ -20,5 +20,11 @@ describe('matchRecordField', () => {
 
   it('ignores a label that is a term of its own', async () => {
     expect(await applyPattern(matchRecordField, '## Rudder\n- Tiller: its handle')).toEqual([]);
+  });
+
+  it('makes no statement of a degree, which another degree need not contradict', async () => {
+    const [match] = await listMatches(matchRecordField, '## Rudder\n- Importance: great');
+
+    expect(match?.types).toEqual(['mcq']);
   });
 });

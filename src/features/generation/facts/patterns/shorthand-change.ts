@@ -1,0 +1,56 @@
+import { lowerFirst } from 'es-toolkit';
+
+import type { FactPattern } from '@/features/generation/facts/fact';
+import { describeSwap } from '@/features/generation/facts/false-statement';
+import { splitAtArrows } from '@/features/generation/language/arrows';
+import { findNounLemma } from '@/features/generation/language/lexicon';
+import { findOpposite } from '@/features/generation/language/opposites';
+import { capitalizeText } from '@/features/generation/language/text';
+import { isPluralNoun } from '@/features/generation/language/word';
+import { isBodyNode } from '@/features/generation/outline/build-outline';
+import { createPhraseTerm } from '@/features/generation/terms/create-term';
+import { getHeadNoun } from '@/features/generation/terms/term-classes';
+import { CLOZE_GAP } from '@/features/questions/question-format';
+
+const SCORE = 6.5;
+const DEGREE =
+  '(?:high|low|more|less|(?:bigg|fast|high|larg|long|low|short|slow|small|strong|weak)er)';
+const CAUSE = new RegExp(`(?:^|[,:] )(${DEGREE}(?: [\\w-]+){1,3})$`, 'i');
+const EFFECT = new RegExp(`^(${DEGREE}) ([\\w-]+(?: [\\w-]+){0,2})$`, 'i');
+const OTHER_DEGREES = ['the same', 'no'];
+
+/** One quantity that follows another, with arrows: "more sail -> more heel -> less comfort". */
+export const matchShorthandChange: FactPattern = ({ node, text }, vocabulary) => {
+  const [firstStep = '', ...laterSteps] = isBodyNode(node) ? splitAtArrows(text) : [];
+  const [effect, degree = '', quantity] =
+    laterSteps.map((step) => EFFECT.exec(step)).findLast(Boolean) ?? [];
+  const cause = effect && CAUSE.exec(firstStep)?.[1];
+  const opposite = findOpposite(degree.toLowerCase());
+  if (!effect || !cause || !opposite || !findNounLemma(getHeadNoun(effect))) return [];
+
+  const opening = `${capitalizeText(cause)} ${isPluralNoun(getHeadNoun(cause)) ? 'lead' : 'leads'} to `;
+  return [
+    {
+      term: createPhraseTerm(lowerFirst(effect), vocabulary),
+      clue: `${cause} ${quantity}`,
+      question: null,
+      frame: { before: opening, after: '.', takesArticle: false },
+      specificity: 'unique',
+      score: SCORE,
+      types: ['mcq', 'tf'],
+      claim: {
+        reversal: {
+          text: `${opening}${opposite} ${quantity}.`,
+          change: describeSwap(degree, opposite),
+        },
+        isPredictable: false,
+        choice: {
+          prompt: `${opening}${CLOZE_GAP}.`,
+          answer: effect,
+          wrongOptions: [opposite, ...OTHER_DEGREES].map((other) => `${other} ${quantity}`),
+        },
+      },
+      pool: 'linked changes',
+    },
+  ];
+};

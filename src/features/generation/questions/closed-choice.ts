@@ -1,0 +1,26 @@
+import { capitalizeText } from '@/features/generation/language/text';
+import type { QuestionBuilder } from '@/features/generation/questions/candidate';
+import { createChoiceQuestion } from '@/features/generation/questions/choice-question';
+import { findTopic } from '@/features/generation/questions/topic';
+import { createPhraseTerm } from '@/features/generation/terms/create-term';
+
+/** Offers the outcomes that the fact's claim lists. */
+export const buildClosedChoice: QuestionBuilder = (fact, { vocabulary }) => {
+  const choice = fact.claim?.choice;
+  if (!choice) return null;
+
+  return {
+    fact,
+    score: fact.score,
+    isReserve: false,
+    question: createChoiceQuestion(fact, {
+      topic: findTopic(fact, [createPhraseTerm(choice.answer, vocabulary)], vocabulary),
+      prompt: choice.prompt,
+      answer: capitalizeText(choice.answer),
+      wrongOptions: choice.wrongOptions.map((option) => ({
+        option: capitalizeText(option),
+        explanation: null,
+      })),
+    }),
+  };
+};

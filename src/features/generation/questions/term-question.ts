@@ -1,0 +1,100 @@
+import type { Fact } from '@/features/generation/facts/fact';
+import { listPairOptions } from '@/features/generation/language/pair-options';
+import { capitalizeText } from '@/features/generation/language/text';
+import {
+  createChoiceQuestion,
+  type WrongOption,
+} from '@/features/generation/questions/choice-question';
+import type { Distractor } from '@/features/generation/questions/distractors';
+import type { FactIndex } from '@/features/generation/questions/fact-index';
+import { findTopic } from '@/features/generation/questions/topic';
+import {
+  addArticle,
+  explainDistractor,
+  formatPrompt,
+  matchCase,
+  neutralizeArticle,
+} from '@/features/generation/questions/wording';
+import { applyMidSentenceCase } from '@/features/generation/terms/create-term';
+import { findSurname } from '@/features/generation/terms/name-lists';
+import type { Term } from '@/features/generation/terms/term';
+import type { QuestionDraft } from '@/types/question';
+
+const PLURAL_QUESTION = /^What (?:are|were) /;
+const SUBJECT_POSITION = /(?:^|, )$/;
+const NUMBERLESS_VERB = /^ (?:can|\w+ed) /;
+
+/** Words a multiple-choice question that offers the fact's term and one to three `distractors`. */
+export function createTermQuestion(
+  fact: Fact,
+  distractors: readonly Distractor[],
+  index: FactIndex,
+): QuestionDraft {
+  const { vocabulary } = index;
+  // Where the options need different articles, each brings its own into the gap.
+  const hasOwnArticles =
+    !fact.question && distractors.some(({ term }) => !fitsArticle(term, fact.term));
+  const isSurnameAnswer =
+    fact.term.kind === 'person' && vocabulary.surnames.has(fact.term.text.toLowerCase());
+  const formatOption = (term: Term): string => {
+    if (isSurnameAnswer && term.kind === 'person')
+      return capitalizeText(findSurname(term.text) ?? term.midSentenceText);
+    const text = hasOwnArticles ? term.midSentenceText : matchCase(term, fact.term);
+    return capitalizeText(addArticle(hasOwnArticles ? term.article : '', text));
+  };
+  const question = formatPrompt(fact, hasOwnArticles ? '' : fact.term.article) ?? '';
+
+  return createChoiceQuestion(fact, {
+    topic: findTopic(fact, [fact.term], vocabulary),
+    prompt: isFactListDescription(fact, index)
+      ? `According to your notes, ${applyMidSentenceCase(question, vocabulary)}`
+      : question,
+    answer: formatOption(fact.term),
+    wrongOptions: [
+      ...distractors.map(({ term, fact: source }) => ({
+        option: formatOption(term),
+        explanation: source && explainDistractor(source),
+      })),
+      ...listCollectiveOptions(fact.term, distractors),
+    ],
+  });
+}
+
+/** Fills up two or three terms with the options that speak of them all. */
+function listCollectiveOptions(answer: Term, distractors: readonly Distractor[]): WrongOption[] {
+  const [other, secondOther, thirdOther] = distractors;
+  if (!other || thirdOther) return [];
+  if (secondOther) return [{ option: 'None of these', explanation: null }];
+
+  const [both, neither] = listPairOptions(answer.midSentenceText, other.term.midSentenceText);
+  return [
+    {
+      option: both,
+      explanation: other.fact && explainDistractor(other.fact),
+    },
+    { option: neither, explanation: null },
+  ];
+}
+
+/** Tells whether the prompt's grammar shows if the answer is singular or plural. */
+export function showsNumber({ question, frame }: Fact): boolean {
+  if (question) return PLURAL_QUESTION.test(question);
+  const isSubjectGap = SUBJECT_POSITION.test(frame?.before ?? '');
+  return isSubjectGap && !NUMBERLESS_VERB.test(frame?.after ?? '');
+}
+
+export function fitsArticle(term: Term, answer: Term): boolean {
+  if (term.kind === 'modifier') return true;
+  if (term.kind === 'concept') {
+    const areBothCountable = term.isPlural
+      ? answer.isPlural
+      : term.article !== '' && answer.article !== '';
+    if (answer.article === 'the' || areBothCountable) return true;
+  }
+  return neutralizeArticle(term.article) === neutralizeArticle(answer.article);
+}
+
+/** "Owls hunt at night" does not say that the other animals of the list do not. */
+export function isFactListDescription({ specificity }: Fact, { isFactList }: FactIndex): boolean {
+  return isFactList && specificity === 'descriptive';
+}
