@@ -1,5 +1,6 @@
 import { parseClauses, type Clause } from '@/features/generation/language/clause';
 import { detectLanguage, type Language } from '@/features/generation/language/detect-language';
+import { lacksSubject } from '@/features/generation/language/phrase-form';
 import { resolveSubjectPronoun } from '@/features/generation/language/resolve-pronoun';
 import { simplifyWords } from '@/features/generation/language/simplify-words';
 import { splitRunOn } from '@/features/generation/language/split-run-on';
@@ -134,7 +135,7 @@ function parseGrammar(
   node: OutlineNode,
   previous: NoteSentence | undefined,
 ): Pick<NoteSentence, 'clauses' | 'antecedent'> {
-  const clauses = parseClauses(words);
+  const clauses = node.kind === 'listItem' && lacksSubject(words) ? [] : parseClauses(words);
   const [firstClause] = clauses;
   const isContinuation =
     previous?.node.pageIndex === node.pageIndex && previous.node.level <= node.level;

@@ -24,6 +24,7 @@ const NON_PROSE_PATTERNS = [
   /^[ \t]*(?:[-*+•]|\d+\.) +\[[^\]]{1,200}\]\(#[^)\s]*\) *$/gm, // entries of a contents list
   /^ *\[[^\]\n]{1,200}\]\([^)\s]*\) *$/gm, // a link to another page
   /^ *Study online at \S+/gm, // the page header of a Quizlet printout
+  /^[ \t]*(?:alias|background-color|card-[\w-]+|collapsed|deck|id|logseq\.[\w-]+|tags|title):: .*/gm, // Logseq's properties
 ];
 
 /** Replaces code, front matter and other non-prose with spaces. Every offset stays valid. */

@@ -13,8 +13,8 @@ export type Block = {
   kind: BlockKind;
   /** The rank of a heading, where 1 is the highest; otherwise the indentation in columns. */
   level: number;
-  /** Set for the items of an ordered list. */
-  isNumbered?: boolean;
+  /** The bullet, number, letter or tick box of a list item. */
+  marker?: string;
   /** In a table, one entry per cell, empty cells included. */
   sentences: Sentence[];
 };

@@ -41,6 +41,7 @@ describe('parseBlocks', () => {
     ['misread citation marks', 'Tides turn.["?I]'],
     ['a line that is only a link', '[Go home](../index.md)\nTides turn.'],
     ['the fence around Markdown', '```md\nTides turn.\n```'],
+    ['the properties of a Logseq block', 'collapsed:: true\nTides turn.'],
   ])('drops %s', (_, text) => {
     expect(listSentences(text)).toEqual(['Tides turn.']);
   });

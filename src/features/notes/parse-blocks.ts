@@ -67,7 +67,7 @@ function createBlock(line: Line, nextLine: Line | undefined): Block | null {
       return {
         kind,
         level,
-        isNumbered: /\d/.test(line.marker),
+        marker: line.marker.trim(),
         sentences: splitSentences(content, start),
       };
     case 'text':

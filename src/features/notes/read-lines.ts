@@ -23,13 +23,17 @@ const SYMBOL_BULLET = /^[↪↳•◦▪▫■□●○◆◇‣⁃∙·►▶�
 const TYPED_BULLET = /^(?:[-*+–—→⇒:]|[-=]>)\s+(?:\[[ x]\] )?|^-(?=\p{L}{2})/u;
 /** What text recognition and symbol fonts make of a bullet. */
 const MISREAD_BULLET = /^[eor¢«»°®©]\s+(?=\p{Lu})/u;
-const NUMBERED_BULLET = /^(?:\(?(?:\d{1,3}|[a-z]|[ivx]{2,4})\)|(?:\d{1,3}|[a-i]|[ivx]{2,4})\.)\s+/;
+const NUMBERED_BULLET =
+  /^(?:\(?(?:\d{1,3}|[a-z]|[ivx]{2,4})\.?\)|(?:\d{1,3}|[a-i]|[ivx]{2,4})\.)\s+/;
 /** "v." is a numeral only in a list that has reached "iv.". Elsewhere it continues "Smith v. Jones". */
 const AMBIGUOUS_NUMERAL = /^[vx]\.\s+/;
 const PRECEDING_NUMERAL = /^[ \t]*i[vx]\. /m;
 
 export const UNSPACED_NUMBER = /^\d{1,2}\.(?=[A-Z][A-Za-z]{2})/;
 const STEP_NUMBER = /^Step \d{1,2}[:.)] +/;
+/** As a bullet, "A." could be an initial, unless the lines below go on with "B." and "C.". */
+const CAPITAL_LETTER = /^\(?[A-F][.)]\s+/;
+const LETTERED_LIST = /^[ \t]*\(?A[.)] .*\n\s{0,9}\(?B[.)] .*\n\s{0,9}\(?C[.)] /m;
 const BULLETS = [
   SYMBOL_BULLET,
   TYPED_BULLET,
@@ -41,7 +45,11 @@ const BULLETS = [
 
 /** Classifies each line of `text` by its marker alone. */
 export function readLines(text: string): Line[] {
-  const bullets = PRECEDING_NUMERAL.test(text) ? [...BULLETS, AMBIGUOUS_NUMERAL] : BULLETS;
+  const bullets = [
+    ...BULLETS,
+    ...(PRECEDING_NUMERAL.test(text) ? [AMBIGUOUS_NUMERAL] : []),
+    ...(LETTERED_LIST.test(text) ? [CAPITAL_LETTER] : []),
+  ];
   const hasCsvRows = isCsv(text);
   let lineStart = 0;
   return text.split('\n').map((rawLine) => {

@@ -19,7 +19,7 @@ const SINGLE_INITIAL = /(?:^|\p{Lu}[\p{Ll}.]+ |by )\p{Lu}\.$/u;
 const LONE_CAPITAL = /(?<![\w°])[A-Z]\.$/;
 /** These end a sentence only before a capital. */
 const OPEN_ENDING =
-  /(?:\b(?:etc|Corp|Inc|Ltd|dept|ft|govt|lb|max|min|no|oz|sq|temp)\.|\. ?\.|["”’')])$/;
+  /(?:\b(?:etc|Corp|Inc|Ltd|Sec|dept|est|ft|govt|lb|max|min|no|oz|sq|temp)\.|\. ?\.|["”’')])$/;
 const LETTER_LABEL = /\b(?:vitamin|type|group|class|hepatitis|plan) .\.$/i;
 const ABBREVIATION_WINDOW_LENGTH = 16;
 const MAX_SENTENCE_LENGTH = 350;

@@ -34,4 +34,8 @@ describe('table rows', () => {
 
     expect(row?.sentences.map(({ text }) => text)).toEqual(['Halyard', 'A rope, often of wire']);
   });
+
+  it('reads cells with no space around their bar', () => {
+    expect(parseBlocks('1805|Trafalgar')[0]?.sentences).toHaveLength(2);
+  });
 });

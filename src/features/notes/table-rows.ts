@@ -12,7 +12,7 @@ const MIN_CSV_ROW_SHARE = 0.8;
 
 /** Spreadsheets and flashcard apps copy their cells with tabs between them. */
 export function isTableRow(text: string): boolean {
-  return text.startsWith('|') || text.includes(' | ') || /[^\s:.]\t/.test(text);
+  return text.startsWith('|') || / \| |^[^|$`[(]+\w\|[^|]/.test(text) || /[^\s:.]\t/.test(text);
 }
 
 /** True for the export of a flashcard app: "front,back" or "front;back" on nearly every line. */

@@ -17,6 +17,7 @@ describe('getAdHocLabelPenalty', () => {
   it.each([
     ['a list whose title names a family', `## Points of sail\n${ENTRIES}`],
     ['a heading that is the subject of its bullet', '## Ballast\n- Keeps the boat upright'],
+    ['a dictionary word in bold', '## The crossing\n- **Reach**: the wind comes from the side'],
   ])('is zero for %s', async (_, text) => {
     expect(await getPenalty(text)).toBe(0);
   });

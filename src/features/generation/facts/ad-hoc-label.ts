@@ -3,6 +3,7 @@ import {
   listEntryWithNeighbors,
 } from '@/features/generation/facts/entry-list';
 import type { Fact } from '@/features/generation/facts/fact';
+import { findNounLemma } from '@/features/generation/language/lexicon';
 import { isBodyNode, type OutlineNode } from '@/features/generation/outline/build-outline';
 import { splitLabel } from '@/features/generation/outline/labels';
 import { isUnmistakableTerm } from '@/features/generation/terms/technical-terms';
@@ -14,14 +15,16 @@ const PENALTIES = { loneLabel: 6.5, sectionTitle: 4, mixedList: 3.5 };
 
 /** "Bad luck: storms hit twice" labels a thought. A term recurs, or stands among others of its kind. */
 export function getAdHocLabelPenalty(
-  { entry, isRemark, isAboutTerm, term }: Fact,
+  { entry, isRemark, isAboutTerm, term, sentence }: Fact,
   vocabulary: Vocabulary,
 ): number {
   if (!entry || !isRemark || isTableBlock(entry) || !vocabulary.language.isEnglish) return 0;
   const isTermByItsForm = term.kind === 'concept' ? isUnmistakableTerm(term) : term.kind === 'name';
   // Only a thing can be the understood subject of "Keeps the boat upright".
   const isSubject = isAboutTerm && (entry.kind === 'heading' || isAmongEntries(entry));
-  if (isTermByItsForm || isSubject) return 0;
+  const isMarkedTerm =
+    sentence.emphases[0]?.start === 0 && sentence.node === entry && !!findNounLemma(term.text);
+  if (isTermByItsForm || isMarkedTerm || isSubject) return 0;
 
   const isMentionedOnce = listMentions(vocabulary, term.key).length === 1;
   if (isBodyNode(entry) && term.kind === 'concept' && isMentionedOnce && !isAmongEntries(entry)) {

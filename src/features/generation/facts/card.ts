@@ -22,16 +22,17 @@ const FRONT_MARKER = /^(?:Q\d*|Question ?\d*|T|Term|Concept|Front) ?[:.)-] ?/i;
 const BACK_MARKER = /^(?:A\d*|Ans|Answer ?\d*|D|Definition|Back) ?[:.)-] ?|^[-–—=:] /i;
 const LIST_NUMBER = /^(?:\w+: )?1\.$/;
 const TERM_MARKER = /^(?:T|Term|Concept)\b/i;
-const QUESTION = /\?$|^define |^(?:what|when|where|who) (?:is|are|was|were|did) [^.:]+$|___/i;
+const QUESTION =
+  /\?$|^(?:define|explain) |^(?:what|when|where|who) (?:is|are|was|were|did) [^.:]+$|___/i;
 const ASKS_FOR_DEFINITION =
-  /^(?:who (?:is|was|were)|what(?: is| are| was| were|['’]s| does(?=.* mean\?))|define:?) (?:the definition of |meant by )?(.+?)(?: mean)?[?.]?$/i;
+  /^(?:who (?:is|was|were)|what(?: is| are| was| were|['’]s| does(?=.* mean\?))|(?:define|describe|explain):?) (?:the definition of |meant by )?(.+?)(?: mean)?[?.]?$/i;
 /** "Halyard?" asks what a halyard is. */
 const BARE_TERM_QUESTION =
   /^(?!(?:wh\w+|how|is|are|was|were|do|does|did|can) )((?:[\w-]+ ){0,2}[\w-]{4,})\?$/i;
 const OWN_GAP = /_{3,}|-{4,}|\.{4,}/;
 const UNFINISHED_ENDING =
   / (?:about|an?|are|as|by|called|from|in|into|is|of|termed|the|to|was|were)$/;
-const INTERROGATIVE_OPENING = /(?:^|, )(?:what|which|who|when|where|why|how)\b/i;
+const INTERROGATIVE_OPENING = /(?:^|, |^\w+ )(?:what|which|who|when|where|why|how)\b/i;
 const IMPERATIVE_OPENING = /^(?:Give|List|Name|State) (?!of )/;
 const RELATION = /^(?:the|some|\w+s) (?:.* )?of | of (?:the|an?) | (?:for|between|in) /;
 
@@ -49,7 +50,7 @@ export function readCard({ node, index, text }: NoteSentence): Card | null {
     return null;
   }
 
-  const front = frontSentence.text.replace(FRONT_MARKER, '');
+  const front = removeFrontMarker(frontSentence.text);
   return {
     front,
     back: text.replace(BACK_MARKER, ''),
@@ -101,9 +102,13 @@ function isVocabularyWord(front: string): boolean {
 
 /** Words the front as a question or, where it is a sentence to complete, as a cloze. */
 export function formatFront(front: string): string {
-  const text = capitalizeText(trimFinalPunctuation(front).replace(/\?$/, ''));
+  const text = capitalizeText(trimFinalPunctuation(front).replace(/\?+$/, ''));
   if (OWN_GAP.test(text)) return `${text.replace(OWN_GAP, CLOZE_GAP)}.`;
   if (IMPERATIVE_OPENING.test(text)) return `${text}.`;
   const isUnfinished = UNFINISHED_ENDING.test(text) && !INTERROGATIVE_OPENING.test(text);
   return isUnfinished ? `${text} ${CLOZE_GAP}.` : `${text}?`;
+}
+
+export function removeFrontMarker(text: string): string {
+  return text.replace(FRONT_MARKER, '');
 }

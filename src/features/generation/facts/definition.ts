@@ -31,6 +31,8 @@ const DEFINING_VERBS = [
   'refer to',
   'is used to describe',
   'is the term for',
+  'is the term used to describe',
+  'is a term used to describe',
   'is the term given to',
   'is a term referring to',
   'denotes',
@@ -59,7 +61,7 @@ export function readDefinition({ words, verb, verbIndex }: Clause): Word[] | nul
   if (verbEnd === null) return isDefining(definition) ? definition : null;
 
   const isConsequence = isOneOf(definition[0], CONSEQUENCE_OPENERS);
-  return definition.length > 0 && !isConsequence ? definition : null;
+  return definition.length > 1 && !isConsequence ? definition : null;
 }
 
 function isDefining(definition: readonly Word[]): boolean {

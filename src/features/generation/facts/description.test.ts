@@ -30,7 +30,7 @@ describe('describeTerm', () => {
   it('does not say that a name describes a term', async () => {
     const { frame } = await describeLabel('Clipper', 'Cutty Sark');
 
-    expect(frame?.before).toBe('“Cutty Sark” goes with “');
+    expect(frame).toBeNull();
   });
 
   it('does not end a description at a title', async () => {

@@ -1,10 +1,11 @@
-import { shortenDescription } from '@/features/generation/facts/clean-text';
+import { hasSeveralPoints, shortenDescription } from '@/features/generation/facts/clean-text';
 import { askForDefinition } from '@/features/generation/facts/converse';
 import type { FactMatch } from '@/features/generation/facts/fact';
 import { findGenus } from '@/features/generation/facts/genus';
 import { createRemark, type ParsedDescription } from '@/features/generation/facts/remark';
 import { DISQUALIFYING_PENALTY } from '@/features/generation/facts/self-contained';
 import { describesIndividual } from '@/features/generation/facts/subject-kind';
+import { hasArrow } from '@/features/generation/language/arrows';
 import { removeLeadingArticle } from '@/features/generation/language/articles';
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
@@ -17,6 +18,7 @@ import {
 import { simplifyWords } from '@/features/generation/language/simplify-words';
 import { tagWords } from '@/features/generation/language/tag-words';
 import {
+  countWords,
   getPhraseKey,
   hasInnerPunctuation,
   quoteText,
@@ -37,9 +39,9 @@ const PRONOUN_OR_SYMBOL = /^(?:|it|they|this|that|these|[, ]*\w,)$/i;
 const PAGE_REFERENCES = [
   /\b(?:as follows|the following|figure|see \w+|same as|another (?:word|name)|link to|these)\b/i,
   /\b(?:at|on|of|to|in|for|with) that\b|\bthis\b/i,
-  /^(?:e\.?g|i\.e|ex|for example|including|such as|this|also|and|or|but|yes|(?:al)?though|try|he|she)\b/i,
+  /^(?:e\.?g|i\.e|ex|for example|including|such as|this|also|and|or|but|yes|(?:al)?though|try|think|he|she)\b/i,
   /^(?:z\. ?B|p\. ?e[jx])\./i, // "e.g." in German, Spanish and French
-  /^\(|(?:above|below|\?)$/,
+  /^\(|(?:above|below|as well|\?)$/,
   /^(?:who|what|how) (?:is|are|do|does) | vs?\.? /i, // a question or a contrast to think about
   /\b(?:table|slide|question) \d| &$|\beither\b(?!.* or )/i,
   /\d(?:[^,]*,\D*\d){3}/, // the figures of an example
@@ -49,8 +51,10 @@ const PAGE_REFERENCES = [
 ];
 /** The first step of "wind drops -> sails sag -> boat stops" describes nothing alone. */
 const CAUSAL_CHAIN = /(?:→|->).*(?:→|->)/;
+const CUT_SHORT_PENALTY = 3;
+const MAX_CUT_SHORT_WORD_COUNT = 8;
 const ARTICLE_OR_GERUND_OPENING = /^(?:the|an?|\w+ing) /;
-const ARTICLE_OPENING = /^(?:the|an?|any) \w/i;
+const ARTICLE_OPENING = /^(?:the|an?|any|some(?:one|thing)) \w/i;
 const CLAUSE_OPENERS = createWordSet('how when');
 /** The commas of "habits of rigging, trimming, and steering" separate no points. */
 const CLOSED_LIST = /^[^;:—,]+(?:, [\w-]+(?: [\w-]+)?){1,3},? (?:and|or) [^;:—,]+$/;
@@ -113,8 +117,16 @@ function parseDescription(
     term: describesIndividual(words, term) ? convertToPerson(term) : term,
     text: clue,
     words,
-    score: dependsOnPage ? score - DISQUALIFYING_PENALTY : score,
+    score:
+      score -
+      (dependsOnPage ? DISQUALIFYING_PENALTY : 0) -
+      (isCutShort(text, clue) ? CUT_SHORT_PENALTY : 0),
   };
+}
+
+/** The first words of "more sail -> the hull heels" or of "Rare. Found in fjords" miss the point. */
+function isCutShort(text: string, clue: string): boolean {
+  return (hasArrow(text) || hasSeveralPoints(text)) && countWords(clue) <= MAX_CUT_SHORT_WORD_COUNT;
 }
 
 function isDefinition(words: readonly Word[]): boolean {

@@ -24,22 +24,37 @@ const OTHER_OUTCOMES = {
   },
 };
 
-/** Asks which way a claim's verb of change goes: "As depth increases, light _____". */
+const OTHER_COMPARATIVES = ['more constant', 'more variable'];
+
+/** Asks which way the effect from `start` on goes: "As depth increases, light _____". */
 export function askForDirection(words: readonly Word[], start: number): ClosedChoice | undefined {
-  const index = findWordIndex(words, start, ({ text }) => CHANGE_VERB.test(text));
-  const [previousWord, verb, nextWord] = words.slice(index - 1);
-  const opposite = verb && findOpposite(verb.text);
-  if (!opposite || !isNoun(previousWord)) return undefined;
+  const isCorrelative = words[start]?.text === 'the' && words[0]?.lowercase === 'the';
+  const index = isCorrelative
+    ? start + 1
+    : findWordIndex(words, start, ({ text }) => CHANGE_VERB.test(text));
+  const answer = words[index]?.text ?? '';
+  const opposite = findOpposite(answer);
+  const otherOutcomes =
+    isCorrelative && answer.endsWith('er') ? OTHER_COMPARATIVES : listOtherChanges(words, index);
+  if (!opposite || !otherOutcomes) return undefined;
 
-  const hasObject = hasTag(nextWord, 'DET', 'ADJ', 'NOUN', 'PROPN', 'PRON');
-  if (nextWord && !hasObject && nextWord.text !== 'with') return undefined;
-
-  const outcomes = OTHER_OUTCOMES[hasObject ? 'withObject' : 'withoutObject'];
   return {
     prompt: formatSentence(
-      words.map((word) => (word === verb ? { ...word, text: CLOZE_GAP } : word)),
+      words.map((word, wordIndex) => (wordIndex === index ? { ...word, text: CLOZE_GAP } : word)),
     ),
-    answer: verb.text,
-    wrongOptions: [opposite, ...outcomes[isThirdPersonSingular(verb) ? 'singular' : 'plural']],
+    answer,
+    wrongOptions: [opposite, ...otherOutcomes],
   };
+}
+
+/** Returns what else can take the position of the verb at `index`, or null where it is no plain verb. */
+function listOtherChanges(words: readonly Word[], index: number): string[] | null {
+  const [previousWord, verb, nextWord] = words.slice(index - 1);
+  const hasObject = hasTag(nextWord, 'DET', 'ADJ', 'NOUN', 'PROPN', 'PRON');
+  if (!verb || !isNoun(previousWord) || (nextWord && !hasObject && nextWord.text !== 'with'))
+    return null;
+
+  return OTHER_OUTCOMES[hasObject ? 'withObject' : 'withoutObject'][
+    isThirdPersonSingular(verb) ? 'singular' : 'plural'
+  ];
 }

@@ -4,7 +4,9 @@ import { matchAppositiveDefinition } from '@/features/generation/facts/patterns/
 import { matchAttributedDefinition } from '@/features/generation/facts/patterns/attributed-definition';
 import { matchBracketedDefinition } from '@/features/generation/facts/patterns/bracketed-definition';
 import { matchCauseAndEffect } from '@/features/generation/facts/patterns/cause-and-effect';
+import { matchChoiceCard } from '@/features/generation/facts/patterns/choice-card';
 import { matchClosedList } from '@/features/generation/facts/patterns/closed-list';
+import { matchClosingLabel } from '@/features/generation/facts/patterns/closing-label';
 import { matchClosingName } from '@/features/generation/facts/patterns/closing-name';
 import { matchClozeCard } from '@/features/generation/facts/patterns/cloze-card';
 import { matchContrastedAdjective } from '@/features/generation/facts/patterns/contrasted-adjective';
@@ -50,6 +52,7 @@ import { matchYearStatement } from '@/features/generation/facts/patterns/year-st
 export const STRUCTURE_PATTERNS: readonly FactPattern[] = [
   matchLabelledDefinition,
   matchLabelledValue,
+  matchClosingLabel,
   matchNestedDefinition,
   matchRecordField,
   matchTableCell,
@@ -61,6 +64,7 @@ export const STRUCTURE_PATTERNS: readonly FactPattern[] = [
   matchNextStage,
   matchQuestionAndAnswer,
   matchVerdictCard,
+  matchChoiceCard,
   matchClozeCard,
   matchAbbreviation,
   matchCauseAndEffect,

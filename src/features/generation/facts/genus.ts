@@ -7,8 +7,8 @@ import { createWordSet } from '@/features/generation/language/word-lists';
 
 const GENUS_PREFIX = /^(?:type|kind|form|sort)s?$/;
 const OPINION_WORDS = createWordSet(`
-  another bad best better common crucial different diverse easier easy essential excellent good great
-  ideal important key major one perfect popular powerful special useful valuable very vital
+  another bad best better common convenient critical crucial different diverse easier easy essential excellent good great
+  ideal important key major one perfect popular powerful safe special useful valuable very vital
 `);
 const COMMENT_HEADS = createWordSet('bit example examples one');
 
@@ -19,7 +19,7 @@ export function findGenus(words: readonly Word[]): string | undefined {
   const head = phrase && phraseWords[phrase.end - 1];
   if (!head) return undefined;
   if (GENUS_PREFIX.test(head.lowercase)) return findGenus(words.slice(words.indexOf(head) + 2));
-  return head.lowercase.replace(/(?<![sua])s$/, '');
+  return head.lowercase.replace(/(?<![suai])s$/, '');
 }
 
 /** Returns the last word of the opening noun phrase, as it is written. */

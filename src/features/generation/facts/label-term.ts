@@ -1,6 +1,7 @@
 import { findNounLemma } from '@/features/generation/language/lexicon';
 import { isSentenceOpening } from '@/features/generation/language/sentence-opening';
 import { countWords, getPhraseKey, isAcronym } from '@/features/generation/language/text';
+import { INSTRUCTION_VERBS, MONTHS } from '@/features/generation/language/word-lists';
 import type { OutlineNode } from '@/features/generation/outline/build-outline';
 import {
   cleanLabel,
@@ -21,6 +22,8 @@ const NAMED_RULE = /\b(?:law|principle|rule|theory) of /i;
 const NOT_A_TERM = [
   /[a-z]['’]s$/, // cut off before its noun
   /^(?:so|assuming|using|including|overview of|introduction to) /i, // a lead-in
+  /^(?:examples?|(?:reason|difference|pattern)s? (?:for|between|in)) | (?:(?:dis)?advantages|examples)$/i, // a title
+  /^(?:age|day|year) \d+$|\d\w? BCE?$/i, // a time
   /[?？!,，;:：=→>]| \+ /, // part of a sentence or a formula
   /\b(?:vs|versus)\b/i, // two terms
   /^[a-z]?\d+$|(?:^| )[\u0370-\u03FF](?: |$)/i, // a variable
@@ -39,6 +42,10 @@ export function readLabelTerm(
   const term = createTermFromLabel(name, vocabulary);
   if (countWords(term.text) > MAX_TERM_WORD_COUNT || isNumericTerm(term)) return null;
   if (NOT_A_TERM.some((pattern) => pattern.test(term.text)) || isVagueTerm(term)) return null;
+
+  const [firstWord = ''] = term.text.toLowerCase().split(' ', 1);
+  const isDayOrMonth = MONTHS.has(firstWord) && !/ \D/.test(term.text);
+  if (isDayOrMonth || (INSTRUCTION_VERBS.has(firstWord) && term.text.includes(' '))) return null;
   return vocabulary.language.isEnglish && isSentenceOpening(term.text) ? null : term;
 }
 

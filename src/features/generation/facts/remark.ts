@@ -55,8 +55,9 @@ export function createRemark({ term, text, words, score }: ParsedDescription): F
     words.some(({ tag }) => tag === 'AUX') &&
     !hasRelativeClause(words);
   const canBeJudged =
-    !isStatementByPerson && (isBrief ? isPhrase && text.includes(' ') : isPhrase || hasRareWord);
-  const link = isTitleCase(text) ? 'goes with' : 'describes';
+    !isStatementByPerson &&
+    !isTitleCase(text) &&
+    (isBrief ? isPhrase && text.includes(' ') : isPhrase || hasRareWord);
   const isRecallable = hasFixedWording(term) && isPhrase && !isBrief && !SEVERAL_POINTS.test(text);
   const opening = `Which ${term.kind === 'person' ? 'person' : 'term'} matches`;
   return {
@@ -64,7 +65,7 @@ export function createRemark({ term, text, words, score }: ParsedDescription): F
     clue: text,
     question: directQuestion ?? `${opening} ${quotedText}?`,
     frame: canBeJudged
-      ? { before: `${quotedText} ${link} “`, after: '”.', takesArticle: false }
+      ? { before: `${quotedText} describes “`, after: '”.', takesArticle: false }
       : null,
     converse: askForDescription(term, text),
     specificity: 'defining',

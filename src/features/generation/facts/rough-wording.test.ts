@@ -9,6 +9,8 @@ describe('getWordingPenalty', () => {
     ['a doubled word', 'holds the the mast'],
     ['a lost apostrophe', 'doesnt stretch under load'],
     ['a reference to an earlier line', 'the deepest berth in that harbour'],
+    ['a repeated phrase', 'holds the holds the mast'],
+    ['a plus sign for "and"', 'holds mast + boom'],
   ])('penalises %s', (_, clue) => {
     expect(getWordingPenalty(clue)).toBeGreaterThan(0);
   });

@@ -5,9 +5,9 @@ import { isPluralNoun } from '@/features/generation/language/word';
 
 /** Marks of shorthand, which reads badly once it is lifted from the page. */
 const ROUGH_WORDINGS = [
-  { pattern: /;| [-–] /, penalty: 1.5 }, // several points in one line
+  { pattern: /;| (?:--?|–) /, penalty: 1.5 }, // several points in one line
   { pattern: /(?:;| [-–] ).*(?:;| [-–] |, \d)/, penalty: 2 },
-  { pattern: /[a-z]{4} ?\/ ?[A-Za-z]{2}/, penalty: 2.5 }, // alternatives
+  { pattern: /[a-z]{4} ?\/ ?[A-Za-z]{2}/, penalty: 1 }, // alternatives
   { pattern: /\(/, penalty: 0.5 },
   { pattern: /\w{3}\. +[-a-z]|\d\(\d\)/, penalty: 4 }, // a second sentence or a citation
   { pattern: /\b[A-Z]{1,2}\d\b.*\b[A-Z]{1,2}\d\b/, penalty: 2 }, // the labels of a diagram
@@ -22,6 +22,12 @@ const ROUGH_WORDINGS = [
     penalty: 3,
   }, // a comparison with nothing
   { pattern: /\bagain\b|\b(?:in|within|of|for) that \w+$/, penalty: 3 }, // a reference to an earlier line
+  {
+    pattern:
+      /\b(\w+ \w+) \1\b|\b(\w{5,})\2|[a-z]{3}\.[A-Za-z]{3}|\w=\w|\ban (?:who|the)\b|\w['’]s of /,
+    penalty: 4,
+  }, // a slip in editing
+  { pattern: /[a-z]{3} \+ [a-z]{3}|\b(?:govt|ppl|btwn|usu)\b/, penalty: 2 }, // abbreviations
 ];
 
 const ARTICLE_PHRASE =

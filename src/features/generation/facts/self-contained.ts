@@ -1,8 +1,14 @@
 import { sumBy } from 'es-toolkit';
 
 import type { NoteSentence } from '@/features/generation/analyze-notes';
+import { findVerbLemma } from '@/features/generation/language/lexicon';
+import { hasCommaSplice } from '@/features/generation/language/phrase-form';
 import { isCapitalized } from '@/features/generation/language/text';
-import { canBeVerb, isGerund } from '@/features/generation/language/verb-forms';
+import {
+  canBeVerb,
+  isGerund,
+  isThirdPersonSingular,
+} from '@/features/generation/language/verb-forms';
 import {
   hasTag,
   isComma,
@@ -10,6 +16,7 @@ import {
   isOneOf,
   isPluralNoun,
   joinWords,
+  matchPhrase,
   type Word,
 } from '@/features/generation/language/word';
 import {
@@ -33,6 +40,9 @@ const REFERENCES = createWordSet(`
   aforementioned chapter diagram discussed etc etc. exam figure former here i latter lecture let's
   me mentioned my ones respectively shown slide these this
 `);
+const CLAUSE_OPENERS = createWordSet('if where which');
+const UNPAIRED_CORRELATIVE = /\beither\b(?! side| end|.* or )|\bnot only\b(?!.* but )/;
+const ELLIPTICAL_PHRASES = ['does so', 'do so', 'did so', 'doing so', 'as we'];
 const ORDINALS = createWordSet('final first last next other second third');
 const LIST_NOUNS = createWordSet(
   'approach kind method one part reason stage step technique type way',
@@ -58,6 +68,7 @@ const WORD_PENALTIES = [
   { wordSet: THIRD_PERSON_PRONOUNS, penalty: 0.5 },
 ];
 
+const COMMA_SPLICE_PENALTY = 3;
 const SENTENCE_START = /^[A-Z].{40,}[a-z,]$/;
 const SENTENCE_END = /^[a-z]{2}[^:=]*\.$/;
 const NAMING_CLAUSE = /^(?:this|these) (?:\w+ )?(?:is|are) (?:called|known|referred)/;
@@ -80,14 +91,25 @@ export function getContextPenalty(words: readonly Word[]): number {
   // "… so the formula is" goes on in something that a question cannot show.
   const isUnfinished = isOneOf(words.at(-1), COPULAS) && !words.some((word) => word.text === 'how');
   // "… joins the two halves" does not say which.
-  const endsInKnownSet =
-    words.at(-3)?.text === 'the' && NUMBER_WORDS.includes(words.at(-2)?.text ?? '');
-  if (isUnfinished || endsInKnownSet || hasDependentOpening(words) || words.some(refersOutside)) {
+  const endsInKnownSet = [-3, -2].some(
+    (index) =>
+      words.at(index)?.text === 'the' && NUMBER_WORDS.includes(words.at(index + 1)?.text ?? ''),
+  );
+  if (
+    isUnfinished ||
+    endsMidClause(words) ||
+    endsInKnownSet ||
+    hasDependentOpening(words) ||
+    words.some(refersOutside)
+  ) {
     return DISQUALIFYING_PENALTY;
   }
 
-  return sumBy(WORD_PENALTIES, ({ wordSet, penalty }) =>
-    words.some((word) => isOneOf(word, wordSet)) ? penalty : 0,
+  return (
+    (hasCommaSplice(words) ? COMMA_SPLICE_PENALTY : 0) +
+    sumBy(WORD_PENALTIES, ({ wordSet, penalty }) =>
+      words.some((word) => isOneOf(word, wordSet)) ? penalty : 0,
+    )
   );
 }
 
@@ -113,6 +135,23 @@ export function isDeniedAt(words: readonly Word[], index: number): boolean {
   return isNegated(modifiers) || modifiers.some((word) => isOneOf(word, ERROR_ADVERBS));
 }
 
+/** True for "… if a sudden squall" and for an "either" with no "or". */
+function endsMidClause(words: readonly Word[]): boolean {
+  const hasCorrelative = words.some(({ text }) => text === 'either' || text === 'only');
+  if (hasCorrelative && UNPAIRED_CORRELATIVE.test(joinWords(words))) return true;
+
+  const openerIndex = words.findLastIndex((word) => isOneOf(word, CLAUSE_OPENERS));
+  if (openerIndex < 0) return false;
+
+  const rest = words.slice(openerIndex + 1);
+  return (
+    isNoun(rest.at(-1)) &&
+    !rest.some(
+      (word) => isFiniteVerb(word) || (isThirdPersonSingular(word) && findVerbLemma(word.text)),
+    )
+  );
+}
+
 function hasDependentOpening([first, second, third, fourth]: readonly Word[]): boolean {
   const continuesList =
     isOneOf(second, ORDINALS) &&
@@ -132,10 +171,18 @@ function refersOutside(word: Word, index: number, words: readonly Word[]): boole
   const nextWord = words[index + 1];
   // In "If the wind drops, this is called a lull", "this" is the first half of the sentence.
   if ((word.text === 'this' || word.text === 'these') && hasTag(previousWord, 'PUNCT', 'CCONJ')) {
-    return !NAMING_CLAUSE.test(joinWords(words.slice(index)));
+    return (
+      !NAMING_CLAUSE.test(joinWords(words.slice(index))) || !words.slice(0, index).some(canBeVerb)
+    );
   }
+  if (matchPhrase(words, index, ELLIPTICAL_PHRASES) !== null) return true;
+  if (
+    !nextWord &&
+    (word.text === 'instead' || (word.text === 'well' && previousWord?.text === 'as'))
+  )
+    return true;
   if (word.lowercase === 'i') return !isNoun(previousWord);
-  if (word.text === ':' || word.text.startsWith('e.g')) {
+  if (word.text === ':' || word.lowercase.startsWith('e.g')) {
     return nextWord === undefined || isCapitalized(nextWord.text);
   }
   if (PRONOUNS.has(word.lowercase)) {

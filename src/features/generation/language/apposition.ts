@@ -37,7 +37,7 @@ const CLOSING_MARKS = createWordSet(', — ;');
 const EXAMPLE_MARKERS = createWordSet('like such');
 const ITEM_OPENERS = createWordSet('a an or');
 const LAST_ITEM_LINKS = [', and', ', or', 'and', 'or'];
-const LAST_ITEM_OPENERS = createWordSet('her his its the their');
+const LAST_ITEM_OPENERS = createWordSet('her his its the their then');
 
 /** Reads what follows the comma, dash or colon at `markIndex`: "a layer of rock that holds water". */
 export function readApposition(sentence: readonly Word[], markIndex: number): Apposition | null {
@@ -86,7 +86,7 @@ function continuesAsList(rest: readonly Word[], words: readonly Word[]): boolean
   const isBeforeLastItem = rest[1]?.text === 'and' && !hasRelativeClause(words);
   const item = rest.slice(isBeforeLastItem ? 2 : 1);
   if (hasTag(item[0], 'NOUN', 'PROPN', 'ADJ') || isOneOf(item[0], ITEM_OPENERS)) return true;
-  return isBeforeLastItem && isOneOf(item[0], LAST_ITEM_OPENERS);
+  return isBeforeLastItem && (isOneOf(item[0], LAST_ITEM_OPENERS) || hasTag(item[0], 'ADP'));
 }
 
 /** Accepts "a layer of rock" and "cells that …", which say more than a bare noun phrase. */

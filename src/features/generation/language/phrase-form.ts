@@ -1,3 +1,4 @@
+import { findNounLemma, findVerbLemma } from '@/features/generation/language/lexicon';
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
 import { readCoordinatedNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
@@ -8,7 +9,7 @@ import {
   isPastTense,
   isThirdPersonSingular,
 } from '@/features/generation/language/verb-forms';
-import { hasTag, isNoun, isOneOf, type Word } from '@/features/generation/language/word';
+import { hasTag, isComma, isNoun, isOneOf, type Word } from '@/features/generation/language/word';
 import { ARTICLES, createWordSet, RELATIVE_WORDS } from '@/features/generation/language/word-lists';
 
 const QUALIFIERS = createWordSet('between of per that where which who');
@@ -84,4 +85,29 @@ export function hasPresentTenseVerb(words: readonly Word[]): boolean {
 
 export function hasRelativeClause(words: readonly Word[]): boolean {
   return words.some((word) => isOneOf(word, RELATIVE_WORDS));
+}
+
+/** True for "Prevents hull damage in a swell", where "damage" could pass for the verb. */
+export function lacksSubject([firstWord, ...otherWords]: readonly Word[]): boolean {
+  if (!firstWord || otherWords.some((word) => word.tag === 'AUX')) return false;
+
+  const isOnlyVerb = findVerbLemma(firstWord.text) && !findNounLemma(firstWord.text);
+  return (
+    !!isOnlyVerb &&
+    (isThirdPersonSingular(firstWord) || (isPastTense(firstWord) && otherWords.some(isComma)))
+  );
+}
+
+/** True for "The keel is heavy, it is made of lead". */
+export function hasCommaSplice(words: readonly Word[]): boolean {
+  const commaIndex = words.findIndex(isComma);
+  if (commaIndex < 0 || !hasTag(words[0], 'DET', 'ADJ', 'NOUN', 'PROPN')) return false;
+
+  const rest = words.slice(commaIndex + 1);
+  return (
+    hasTag(rest[0], 'DET', 'PRON') &&
+    !isOneOf(rest[0], RELATIVE_WORDS) &&
+    findMainVerbIndex(words) !== null &&
+    hasTag(rest[findMainVerbIndex(rest) ?? -1], 'AUX')
+  );
 }

@@ -37,6 +37,10 @@ describe('trimTrailingClause', () => {
       'the main clause after "that while"',
       'shows that while the tall mast can bend a little, which is normal, the boom cannot',
     ],
+    [
+      'the words after an example',
+      'leaves a narrow gap that allows small boats, such as dinghies, to pass',
+    ],
   ])('keeps %s', (_, predicate) => {
     expect(trimPredicate(predicate)).toBe(predicate);
   });

@@ -5,6 +5,7 @@ import {
   isComma,
   isNoun,
   isOneOf,
+  matchPhrase,
   type Word,
 } from '@/features/generation/language/word';
 import { createWordSet } from '@/features/generation/language/word-lists';
@@ -18,6 +19,13 @@ const AFTERTHOUGHT_OPENERS = createWordSet(`
   which while who with
 `);
 
+const AFTERTHOUGHT_PHRASES = [
+  'as well as',
+  'for example',
+  'in order to',
+  'rather than',
+  'regardless of',
+];
 const DASHES = createWordSet('- – —');
 /** A clause with one of these needs its second half. */
 const UNFINISHED_MARKERS = createWordSet('between both either if not');
@@ -67,17 +75,30 @@ function startsAfterthought(words: readonly Word[], index: number): boolean {
   if (!isComma(word) || !nextWord || words.some((entry) => entry.text === 'only')) return false;
   // In "not a hull, but a raft", the second half is the point.
   if (nextWord.text === 'but') return !words.slice(0, index).some(({ text }) => text === 'not');
-  if (isOneOf(nextWord, AFTERTHOUGHT_OPENERS)) return true;
+  if (nextWord.text === 'such' && resumesAfterAside(words.slice(index + 1))) return false;
+  if (
+    isOneOf(nextWord, AFTERTHOUGHT_OPENERS) ||
+    matchPhrase(words, index + 1, AFTERTHOUGHT_PHRASES) !== null
+  )
+    return true;
 
   const startsParticiple =
     nextWord.text.endsWith('ing') && hasTag(wordAfterNext, 'DET', 'PRON', 'ADP', 'ADV');
   return startsParticiple && words.findIndex(isComma) === index;
 }
 
+/** True for "such as a gale, to pass", whose last words complete the clause before the aside. */
+function resumesAfterAside(words: readonly Word[]): boolean {
+  return words.some(
+    (word, index) =>
+      isComma(words[index - 1]) && hasTag(word, 'VERB', 'AUX', 'PART') && !isGerund(word),
+  );
+}
+
 /** True at the "and" of "… and then sailed home", or at the comma before it. */
 function startsSecondAction(words: readonly Word[], index: number): boolean {
   const conjunctionIndex = isComma(words[index]) ? index + 1 : index;
-  if (!hasTag(words[conjunctionIndex], 'CCONJ') || hasTag(words[index - 1], 'VERB', 'ADJ'))
+  if (!hasTag(words[conjunctionIndex], 'CCONJ') || hasTag(words[index - 1], 'VERB', 'ADJ', 'PUNCT'))
     return false;
 
   const verb = words.slice(conjunctionIndex + 1).find((word) => word.tag !== 'ADV');

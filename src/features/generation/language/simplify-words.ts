@@ -1,6 +1,7 @@
 import { hasTrait } from '@/features/generation/language/lexicon';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import { isAcronym, isCapitalized } from '@/features/generation/language/text';
+import { canBeVerb } from '@/features/generation/language/verb-forms';
 import {
   findWordIndex,
   hasTag,
@@ -9,6 +10,7 @@ import {
   joinWords,
   matchPhrase,
   type Word,
+  type WordRange,
 } from '@/features/generation/language/word';
 import {
   ARTICLES,
@@ -26,7 +28,6 @@ const LEAD_INS = [
   'remember that',
   'note :',
   'remember :',
-  'the term',
   'and',
   'but',
   'yet',
@@ -35,7 +36,7 @@ const LEAD_INS = [
 ];
 const ALIAS_MARKERS = ['also called', 'also known as', 'also termed', 'aka', 'or'];
 const CONNECTIVES = createWordSet(
-  'actually also certainly duly nonetheless so-called therefore thus',
+  'actually also certainly duly finally nonetheless so-called therefore thus',
 );
 const MAX_MARKER_WORD_COUNT = 4;
 const MAX_ALIAS_WORD_COUNT = 4;
@@ -49,6 +50,7 @@ export function simplifyWords(words: readonly Word[]): Word[] {
   let index = findContentStart(words);
   for (let word = words[index]; word; word = words[index]) {
     const aside =
+      readTermMarker(words, index) ??
       readBracketedAside(words, index) ??
       readCommaAside(words, index) ??
       readOccupation(words, index);
@@ -101,9 +103,14 @@ function findContentStart(words: readonly Word[]): number {
     return commaIndex + 1 + findContentStart(words.slice(commaIndex + 1));
   }
   if (opensWithOutlineLetter(words)) return 1;
-  const leadInEnd = matchPhrase(words, 0, LEAD_INS) ?? 0;
-  // In "The term of a lease", the first words are the subject.
-  return words[leadInEnd]?.text === 'of' ? 0 : leadInEnd;
+  return matchPhrase(words, 0, LEAD_INS) ?? 0;
+}
+
+/** Reads "the term" before a term that opens a clause, but not in "The term of a lease". */
+function readTermMarker(words: readonly Word[], start: number): Aside | null {
+  const opensClause = !hasTag(words[start - 1], 'ADP', 'AUX', 'VERB');
+  const end = opensClause ? matchPhrase(words, start, ['the term']) : null;
+  return end === null || hasTag(words[end], 'ADP') ? null : { end };
 }
 
 /** True for "C. Rigging is …", but not for "C. Darwin was …". */
@@ -148,13 +155,23 @@ function readCommaAside(words: readonly Word[], start: number): Aside | null {
   if (isDiscourseMarker(aside) || joinWords(aside) === 'then') return { end };
 
   const aliasStart = matchPhrase(words, start + 1, ALIAS_MARKERS);
-  const endsList = words.slice(Math.max(0, start - MAX_ALIAS_WORD_COUNT), start).some(isComma);
-  if (aliasStart === null || endsList) return null;
+  if (aliasStart === null || isListItem(words, { start, end })) return null;
 
   const alias = readAlias(words.slice(aliasStart, closeIndex));
   const closesOpeningPhrase = words[0]?.tag === 'ADP' && words.findIndex(isComma) === start;
   const keepsComma = closesOpeningPhrase || words[end]?.lowercase === 'which';
   return alias ? { end: keepsComma ? closeIndex : end, alias } : null;
+}
+
+/** After an earlier comma, ", or …" may offer an item of a list and no alias. */
+function isListItem(words: readonly Word[], { start, end }: WordRange): boolean {
+  const nearbyIndex = Math.max(0, start - MAX_ALIAS_WORD_COUNT);
+  const closesList =
+    words[start + 1]?.text === 'or' && ['.', 'or'].includes(words[end]?.text ?? '.');
+  const listStart = closesList
+    ? Math.min(nearbyIndex, findWordIndex(words, 0, canBeVerb))
+    : nearbyIndex;
+  return words.slice(listStart, start).some(isComma);
 }
 
 /** Reads "the Polish chemist" before "Marie Curie", so that the name stands alone. */

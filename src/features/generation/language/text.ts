@@ -6,8 +6,10 @@ import { FUNCTION_WORDS } from '@/features/generation/language/word-lists';
 const WORD = /[0-9A-Za-zÀ-ÖØ-öø-\u1FFF\uAC00-\uD7AF]+|[\u3040-\u9FFF]/g;
 const UNSPACED_CHARACTER = /[\u3040-\u9FFF]/g;
 const CHARACTERS_PER_UNSPACED_WORD = 2;
-const INFLECTION = /(?<=...)(?:ing|ied|ed|ie|ae|um|on|[aeiouyаеиоуыя])$/;
-const DERIVATION = /^(?:[ai]bil|[ai]ti|e?ment|ness|ical|(?:i|ic|al|ar|er|or|l|iv)$)/;
+const INFLECTION =
+  /(?<=...)(?:(?<=([bgmnpt]))\1(?:ing|ed)|ing|ied|ed|ie|ae|um|on|[aeiouyаеиоуыя])$/;
+const DERIVATION =
+  /^(?:[ai]bil|[ai]ti|e?ment|ness|ical|ership|(?:i|ic|it|al|ar|ag|er|or|ur|l|iv|dom|out)$)/;
 const MIN_SHARED_PREFIX_LENGTH = 5;
 const MIN_SHARED_PREFIX_SHARE = 0.8;
 const OWN_CASING = /^“?(?:[a-z]+[A-Z]|[α-ω]-)/;

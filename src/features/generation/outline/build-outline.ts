@@ -171,3 +171,7 @@ function getRank({ kind, level }: Block): number {
   // A list belongs to the paragraph that introduces it, also at the same indentation.
   return BODY_RANK + 2 * level + (kind === 'listItem' ? 1 : 0);
 }
+
+export function isNumberedItem({ marker = '' }: Block): boolean {
+  return /\d/.test(marker);
+}

@@ -1,4 +1,5 @@
 import { isBodyNode, type OutlineNode } from '@/features/generation/outline/build-outline';
+import { readChoiceList } from '@/features/generation/outline/choice-list';
 
 const DOUBTING_TITLE =
   /^(?:common )?(?:myths?|misconceptions?|wrong|incorrect|false)$|\btrue ?(?:or|\/) ?false\b|^T\/F$/i;
@@ -11,6 +12,9 @@ const CLOSING_VERDICT = /[-–—(→>] ?(?:false|incorrect|wrong|myth)\)?\.?$/i
 /** Tells whether the notes quote a statement in order to test or refute it, and do not assert it. */
 export function isDisputed(node: OutlineNode, sentenceIndex: number): boolean {
   if (!isBodyNode(node)) return false;
+
+  const choiceList = readChoiceList(node);
+  if (choiceList) return !choiceList.rightChoices.includes(node);
 
   const text = node.sentences[sentenceIndex]?.text ?? '';
   const nextSentence = node.sentences[sentenceIndex + 1] ?? node.next?.sentences[0];

@@ -44,10 +44,10 @@ const MAX_LABEL_LENGTH = 100;
 const ORGANIZING_WORDS = createWordSet(`
   additional admin agenda aim also analogy answer appendix article aside assignment author
   background basic bibliography bonus case caution chapter cheat comment common concept conclusion consider
-  content chronology cont continued copyright course date day deadline def definition demo description detail diagram due eg
+  content chronology cont continued copyright course created date day deadline def definition demo description detail diagram due eg
   email essay etc ex exam example exercise explanation extra fact fig figure final flashcard friday further
   general glance glossary goal hint homework idea ie image important info instance instructor intro
-  introduction key lab learning lecture lesson link list main maybe meaning midterm misc miscellaneous
+  introduction key lab learning lecture lesson link list main maybe meaning midterm misc miscellaneous modified
   module monday my nb next note objective observation option outline overview page paragraph part pdf
   point practice preface problem ps question quick quiz quote reading reason recall recap
   reference related remark remember reminder required resource result review revision rule section

@@ -38,6 +38,17 @@ describe('findCellHeaders', () => {
       ['Keel', 'Definition'],
     ],
     ['two kinds side by side', '| Sloop | Ketch |\n|-|-|\n| one mast | two masts |', ['Ketch', '']],
+    [
+      'a first column that groups the rows',
+      '| Fleet | Boat | Crew |\n|-|-|-|\n| Race | Laser | one |\n| Race | Etchells | three |',
+      ['Etchells', 'Crew'],
+    ],
+    [
+      'two tables side by side',
+      '| Term | Meaning | Opposite | Meaning |\n|-|-|-|-|\n| Port | left | Starboard | right |',
+      ['Starboard', 'Meaning'],
+    ],
+    ['lists of comparisons', '| Wood | Steel |\n|-|-|\n| More upkeep | Rusts |', ['Steel', '']],
   ])('reads a table with %s', async (_, text, expectedHeaders) => {
     expect(await findLastCellHeaders(text)).toEqual(expectedHeaders);
   });

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { range, uniq } from 'es-toolkit';
 
 import { isCommonWord, isKnownWord } from '@/features/generation/language/lexicon';
 import { countWords, getStem, isAcronym, isCapitalized } from '@/features/generation/language/text';
@@ -22,6 +22,8 @@ type TableLayout =
   | 'listColumns';
 
 const MAX_ROW_LABEL_WORD_COUNT = 5;
+const SAMPLE_ROW_COUNT = 8;
+const MIN_DISTINCT_SHARE = 0.7;
 const LIST_HEADER = /^(?:pros|advantages|allowed|benefits|do|do'?s|for|permitted|strengths)$/i;
 const FIELD_NAME = /\b(?:address|age|date|name|number|size|time|type|unit|value|year)$/i;
 /** Such a table lists the inputs of one calculation. */
@@ -31,6 +33,7 @@ const CARD_TABLE_HEADER = /^front back\b/i;
 /** The cells below such a header complete it, and say little without it. */
 const PROMPTING_HEADER = /^why |(?:…|\.\.\.)$/i;
 const COMPARISON = /\b(?:vs|versus|compar\w+|differences?)\b/i;
+const COMPARATIVE_OPENING = /^(?:more|less|fewer|faster|slower|higher|larger|smaller)\b/i;
 const EXCLUSIVE_HEADER = /^only /i;
 const ASIDE = / ?\(.*\)/;
 
@@ -45,10 +48,28 @@ export function findCellHeaders(row: OutlineNode, column: number): CellHeaders |
   if (PROMPTING_HEADER.test(columnLabel?.text ?? '')) return null;
   if (CARD_TABLE_HEADER.test(header?.text ?? ''))
     return column === 1 ? { subject: rowLabel, attribute: 'Definition' } : null;
-  if (layout === 'termRows') return { subject: rowLabel, attribute: readAttribute(columnLabel) };
+  if (layout === 'termRows') {
+    const subjectColumn = header ? findSubjectColumn(header, column) : 0;
+    const subject = row.sentences[subjectColumn];
+    return subject && subjectColumn !== column
+      ? { subject, attribute: readAttribute(columnLabel) }
+      : null;
+  }
 
   if (!columnLabel || header?.pageIndex !== row.pageIndex) return null;
   return { subject: columnLabel, attribute: layout === 'termColumns' ? findRowLabel(row) : '' };
+}
+
+/** The first columns may only group the rows, and two tables may stand side by side. */
+function findSubjectColumn({ sentences: labels, children }: OutlineNode, column: number): number {
+  const isDoubleTable = labels.length === 4 && labels[1]?.text === labels[3]?.text;
+  if (isDoubleTable) return column < 2 ? 0 : 2;
+
+  const rows = children.slice(0, SAMPLE_ROW_COUNT);
+  const getDistinctShare = (candidate: number): number =>
+    uniq(rows.map(({ sentences }) => sentences[candidate]?.text)).length / rows.length;
+  if (getDistinctShare(0) >= MIN_DISTINCT_SHARE) return 0;
+  return range(column).find((candidate) => getDistinctShare(candidate) === 1) ?? column;
 }
 
 /** Markdown demands a header, so a table without one has data there. */
@@ -61,7 +82,11 @@ function getTableLayout(header: OutlineNode): TableLayout {
   const [corner = '', ...columnLabels] = header.sentences.map((cell) => cell.text);
   const firstRowLabel = header.children[0]?.sentences[0]?.text ?? '';
   const hasLongRowLabel = countWords(firstRowLabel.replace(ASIDE, '')) > MAX_ROW_LABEL_WORD_COUNT;
-  if (LIST_HEADER.test(corner) || columnLabels.some((label) => EXCLUSIVE_HEADER.test(label)))
+  if (
+    LIST_HEADER.test(corner) ||
+    COMPARATIVE_OPENING.test(firstRowLabel) ||
+    columnLabels.some((label) => EXCLUSIVE_HEADER.test(label))
+  )
     return 'listColumns';
   if (columnLabels.some((label) => isAttributeLabel(label) || isOrganizingLabel(label))) {
     return 'termRows';

@@ -40,7 +40,7 @@ export function revealsOwnAnswer(fact: Fact, { definedKeys }: NotesProfile): boo
   if (
     showsParts(fact) ||
     (isAcronym(fact.term.text) && containsPhrase(fact.clue, fact.term.text)) ||
-    containsExpansion(fact.clue, fact.term.text) ||
+    containsExpansion(fact.clue, fact.term.text.replace('-', '')) ||
     (showsInitials && fact.specificity !== 'unique')
   )
     return true;

@@ -35,4 +35,14 @@ describe('buildClosedChoice', () => {
 
     expect(choices.map(([, answer]) => answer)).not.toContain('Increase');
   });
+
+  it('offers comparatives for the second half of a correlative', async () => {
+    expect(await listChoices('The longer the hull, the higher the hull speed.')).toEqual([
+      [
+        'The longer the hull, the _____ the hull speed.',
+        'Higher',
+        ['Lower', 'More constant', 'More variable'],
+      ],
+    ]);
+  });
 });

@@ -1,13 +1,13 @@
+import type { Fact } from '@/features/generation/facts/fact';
 import { overlapsOnlyAnswer } from '@/features/generation/questions/answer-cues';
 import type { QuestionBuilder } from '@/features/generation/questions/candidate';
-import { findDistractors } from '@/features/generation/questions/distractors';
+import { findDistractors, isTrueSibling } from '@/features/generation/questions/distractors';
 import { isContradicted } from '@/features/generation/questions/swap-term';
 import { createTermQuestion, showsNumber } from '@/features/generation/questions/term-question';
 import { isNumericTerm } from '@/features/generation/terms/term';
 import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
 
 const MAX_DISTRACTOR_COUNT = 2;
-const MIN_SIMILARITY = 4;
 /** A guess among fewer terms is more often right. */
 const PENALTY_PER_MISSING_TERM = 1;
 
@@ -21,13 +21,11 @@ export const buildContrastChoice: QuestionBuilder = (fact, index) => {
     count: MAX_DISTRACTOR_COUNT,
     mustAgreeInNumber: showsNumber(fact),
   }).filter(
-    (distractor) =>
-      distractor.kindMatch === 'close' &&
-      distractor.similarity >= MIN_SIMILARITY &&
-      isContradicted(fact, distractor, index),
+    (distractor) => isTrueSibling(fact, distractor) && isContradicted(fact, distractor, index),
   );
   const terms = distractors.map(({ term }) => term);
-  if (terms.length === 0 || overlapsOnlyAnswer(fact, terms)) return null;
+  const minCount = canBePair(fact) ? 1 : MAX_DISTRACTOR_COUNT;
+  if (terms.length < minCount || overlapsOnlyAnswer(fact, terms)) return null;
 
   return {
     fact,
@@ -36,3 +34,9 @@ export const buildContrastChoice: QuestionBuilder = (fact, index) => {
     question: createTermQuestion(fact, distractors, index),
   };
 };
+
+/** "Both" must be surely wrong, and must read as an answer, which it does not after "a(n)". */
+function canBePair({ specificity, entry, term, question }: Fact): boolean {
+  const isExclusive = specificity !== 'descriptive' || !!entry || term.kind === 'modifier';
+  return isExclusive && (!!question || term.article === '');
+}

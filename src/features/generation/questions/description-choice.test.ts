@@ -70,4 +70,11 @@ describe('buildDescriptionChoice', () => {
 
     expect(question?.options).not.toContain('Nest on cliffs');
   });
+
+  it('is not built where the right option is much the longest', async () => {
+    const line =
+      'Fetch: the length of open water over which a steady wind has blown before it reaches a coast';
+
+    expect(await buildQuestion(GLOSSARY + line, 'Fetch')).toBeUndefined();
+  });
 });

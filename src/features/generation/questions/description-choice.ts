@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 
-import type { Fact } from '@/features/generation/facts/fact';
+import { PREDICATE_GROUP } from '@/features/generation/facts/converse';
 import { quoteText } from '@/features/generation/language/text';
 import { isInClue } from '@/features/generation/questions/answer-cues';
 import type { QuestionBuilder } from '@/features/generation/questions/candidate';
@@ -10,10 +10,15 @@ import {
   findOtherDescriptions,
   getOptionText,
   listOverlappingStems,
+  type DescribedFact,
 } from '@/features/generation/questions/other-descriptions';
 import { findTopic } from '@/features/generation/questions/topic';
 import { createPhraseTerm } from '@/features/generation/terms/create-term';
 import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
+
+/** Terms are quicker to read. */
+const PENALTY = 0.5;
+const MAX_LENGTH_RATIO = 1.15;
 
 /** Shows the term, and offers what the notes say of it and of three other terms. */
 export const buildDescriptionChoice: QuestionBuilder = (fact, index) => {
@@ -25,7 +30,7 @@ export const buildDescriptionChoice: QuestionBuilder = (fact, index) => {
   const answer = getOptionText(fact, fact);
   return {
     fact,
-    score: fact.score,
+    score: fact.score - PENALTY,
     isReserve: false,
     question: createChoiceQuestion(fact, {
       topic: findTopic(
@@ -43,11 +48,18 @@ export const buildDescriptionChoice: QuestionBuilder = (fact, index) => {
   };
 };
 
-/** Tells whether only the right option repeats a word of the term, or opens unlike all the others. */
-function isAnswerOutlier(fact: Fact, distractors: readonly Fact[]): boolean {
+/** Tells whether only the right option repeats a word of the term, is clearly the longest, or opens unlike all the others. */
+function isAnswerOutlier(fact: DescribedFact, distractors: readonly DescribedFact[]): boolean {
   const hasUniqueOverlap = listOverlappingStems(fact, fact).some((stem) =>
     distractors.every((distractor) => !isInClue(stem, distractor)),
   );
   const otherOpenings = uniq(distractors.map(({ clueStems }) => clueStems[0]));
-  return hasUniqueOverlap || (otherOpenings.length === 1 && otherOpenings[0] !== fact.clueStems[0]);
+  const isLongest = distractors.every(
+    ({ converse }) => fact.converse.text.length > converse.text.length * MAX_LENGTH_RATIO,
+  );
+  return (
+    hasUniqueOverlap ||
+    (isLongest && fact.converse.group !== PREDICATE_GROUP) ||
+    (otherOpenings.length === 1 && otherOpenings[0] !== fact.clueStems[0])
+  );
 }

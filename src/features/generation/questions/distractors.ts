@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit';
 
 import type { Fact } from '@/features/generation/facts/fact';
 import { arePeers, haveSameHead } from '@/features/generation/facts/fact-relations';
+import { MIN_FACT_SCORE } from '@/features/generation/facts/score-fact';
 import { hasTrait } from '@/features/generation/language/lexicon';
 import { couldBeCorrect } from '@/features/generation/questions/could-be-correct';
 import { matchKinds, type KindMatch } from '@/features/generation/questions/distractor-kind';
@@ -13,9 +14,11 @@ import {
 } from '@/features/generation/questions/fact-index';
 import { MIN_SIBLING_SIMILARITY, rateSimilarity } from '@/features/generation/questions/similarity';
 import { listSupplementaryTerms } from '@/features/generation/questions/supplementary-terms';
+import { findCategory } from '@/features/generation/terms/categories';
 import { matchNumber } from '@/features/generation/terms/inflect-term';
 import { areOverlappingTerms } from '@/features/generation/terms/overlapping-terms';
 import type { Term } from '@/features/generation/terms/term';
+import { getHeadNoun } from '@/features/generation/terms/term-classes';
 import { listMentions } from '@/features/generation/terms/vocabulary';
 import { containsPhrase } from '@/features/notes/find-passage';
 import { createRandomSource, deriveSeed } from '@/lib/random';
@@ -47,11 +50,30 @@ const SIMILARITY_JITTER = 0.5;
 const MIN_PLAIN_TERM_MENTION_COUNT = 3;
 const MIN_DETAILED_CLUE_STEM_COUNT = 7;
 
+const MIN_TRUE_SIBLING_SIMILARITY = 4.5;
 const MAX_CANDIDATE_COUNT = 14;
 const KIND_MATCHES: KindMatch[] = ['close', 'loose', 'none'];
 
 /** Multiple choice and true/false share one ranking. */
 const rankingsByFact = new WeakMap<Fact, Distractor[]>();
+
+/** Tells whether the notes treat a distractor as they treat the answer, and do not merely mention it. */
+export function isTrueSibling(
+  { term: answer }: Fact,
+  { term, fact, similarity, kindMatch }: Distractor,
+): boolean {
+  if (kindMatch !== 'close') return false;
+  if (
+    !fact ||
+    answer.kind !== 'concept' ||
+    findCategory(term) ||
+    fact.termStems.at(-1) === getHeadNoun(answer.key)
+  )
+    return true;
+
+  const isDescribed = fact.score >= MIN_FACT_SCORE || !!fact.pool || !!fact.entry;
+  return isDescribed && similarity >= MIN_TRUE_SIBLING_SIMILARITY;
+}
 
 /** Returns up to `count` terms that are like the answer and that the notes show to be wrong. */
 export function findDistractors(

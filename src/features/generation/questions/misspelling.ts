@@ -21,12 +21,12 @@ const MIN_LONG_WORD_LENGTH = 8;
 const MAX_TYPO_MENTION_COUNT = 2;
 /** The tagger learnt its vocabulary from the web, and lists these. */
 const FREQUENT_TYPOS = createWordSet(
-  'adn alot atleast becuase hte recieve seperate taht teh thier wich',
+  'adn alot atleast becuase eh fo hte ot recieve seperate taht teh tha thier wich',
 );
 const SAMPLE_WORD_COUNT = 100;
 const MIN_FOREIGN_WORD_SHARE = 0.25;
 const MIN_FOREIGN_WORD_COUNT = 4;
-const PENALTIES = { unknownWord: 2, misspeltWord: 6 };
+const PENALTIES = { unknownWord: 2.5, misspeltWord: 6 };
 const PREFIX =
   /^(?:anti|hyper|inter|intra|micro|multi|non|over|poly|post|semi|sub|trans|under)(?=.{5})/i;
 

@@ -7,10 +7,7 @@ import { buildExpansionChoice } from '@/features/generation/questions/expansion-
 import { buildTermChoice } from '@/features/generation/questions/term-choice';
 import { isFactListDescription } from '@/features/generation/questions/term-question';
 
-/** Terms are quicker to read, so descriptions are offered only where they are clearly better. */
-const DESCRIPTION_CHOICE_PENALTY = 0.5;
-
-/** Offers terms where the notes have three more of the answer's kind, and otherwise descriptions. */
+/** Offers four terms of one kind or else, in this order, four descriptions, fewer terms, or looser terms. */
 export const buildMultipleChoice: QuestionBuilder = (fact, index) => {
   if (fact.claim) return buildClosedChoice(fact, index);
   if (fact.pool === ABBREVIATION_POOL) return buildExpansionChoice(fact, index);
@@ -19,11 +16,9 @@ export const buildMultipleChoice: QuestionBuilder = (fact, index) => {
   if (termChoice?.hasCloseOptions && !termChoice.isReserve && !isFactListDescription(fact, index))
     return termChoice;
 
-  const descriptionChoice = buildDescriptionChoice(fact, index);
-  if (descriptionChoice)
-    return { ...descriptionChoice, score: descriptionChoice.score - DESCRIPTION_CHOICE_PENALTY };
-
-  return termChoice && !termChoice.isReserve
-    ? termChoice
-    : (buildContrastChoice(fact, index) ?? termChoice);
+  return (
+    buildDescriptionChoice(fact, index) ??
+    (index.isFactList ? null : buildContrastChoice(fact, index)) ??
+    termChoice
+  );
 };

@@ -71,7 +71,7 @@ function relatesTerms(
   const areAdjacent = [`${term.key} ${other.key}`, `${other.key} ${term.key}`].some((pair) =>
     containsKey(stemText, pair),
   );
-  if (areAdjacent && text.includes('(')) return true;
+  if ((areAdjacent || containsKey(stemText, `or ${other.key}`)) && text.includes('(')) return true;
 
   return KIND_STEMS.some((stem) => containsKey(stemText, `${stem} of ${other.key}`));
 }

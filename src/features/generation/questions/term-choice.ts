@@ -1,4 +1,5 @@
 import type { Fact } from '@/features/generation/facts/fact';
+import { arePeers } from '@/features/generation/facts/fact-relations';
 import { getImportance } from '@/features/generation/facts/importance';
 import { containsKey, listContentStems } from '@/features/generation/language/text';
 import {
@@ -6,13 +7,18 @@ import {
   revealsDistinction,
 } from '@/features/generation/questions/answer-cues';
 import { MAX_BUILDER_BONUS, type Candidate } from '@/features/generation/questions/candidate';
-import { findDistractors, type Distractor } from '@/features/generation/questions/distractors';
+import {
+  findDistractors,
+  isTrueSibling,
+  type Distractor,
+} from '@/features/generation/questions/distractors';
 import type { FactIndex } from '@/features/generation/questions/fact-index';
 import {
   createTermQuestion,
   fitsArticle,
   showsNumber,
 } from '@/features/generation/questions/term-question';
+import type { Term } from '@/features/generation/terms/term';
 import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
 
 const DISTRACTOR_COUNT = MCQ_OPTION_COUNT - 1;
@@ -40,7 +46,9 @@ export function buildTermChoice(
   // Notes about one thing are full of its kinds and parts, which its clue may fit too.
   const isPervasive =
     fact.term.kind === 'concept' && getImportance(fact.term, index) === 'pervasive';
-  const hasCloseOptions = distractors.every(({ kindMatch }) => kindMatch === 'close');
+  const hasCloseOptions =
+    distractors.every((distractor) => isTrueSibling(fact, distractor)) &&
+    !hasOddOption(fact, wrongTerms);
   if (isPervasive && !hasCloseOptions && !index.isFactList) return null;
 
   const isLoneDescription =
@@ -50,7 +58,7 @@ export function buildTermChoice(
     !index.subtypeKeys.has(fact.term.key) &&
     fact.term.kind === 'concept';
   const isReserve = isAnswerOutlier(fact, distractors);
-  if (isReserve && isLoneDescription && fact.score < MIN_RESERVE_DESCRIPTION_SCORE) return null;
+  if (isReserve && !index.isFactList && !canBeReserve(fact, distractors)) return null;
 
   return {
     fact,
@@ -62,6 +70,19 @@ export function buildTermChoice(
     hasCloseOptions,
     question: createTermQuestion(fact, distractors, index),
   };
+}
+
+/** Among options from elsewhere in the notes, only a full clue to a concept still tests something. */
+function canBeReserve(fact: Fact, distractors: readonly Distractor[]): boolean {
+  const { isRemark, term, specificity, score } = fact;
+  if (isRemark) return distractors.every(({ fact: other }) => other && arePeers(fact, other));
+  if (specificity !== 'descriptive') return true;
+  return term.kind === 'concept' && score >= MIN_RESERVE_DESCRIPTION_SCORE;
+}
+
+/** True for "spring tide" with "neap tide", "ebb tide" and "swell". */
+function hasOddOption({ termStems }: Fact, wrongTerms: readonly Term[]): boolean {
+  return wrongTerms.filter(({ key }) => !key.endsWith(` ${termStems.at(-1)}`)).length === 1;
 }
 
 function rateDistractors(distractors: readonly Distractor[]): number {
@@ -88,6 +109,7 @@ function isAnswerOutlier(fact: Fact, distractors: readonly Distractor[]): boolea
     hasOwnNumber ||
     overlapsOnlyAnswer(fact, terms) ||
     distractors.some(({ kindMatch }) => kindMatch === 'none') ||
-    distractors.filter(({ kindMatch }) => kindMatch === 'loose').length > MAX_LOOSE_DISTRACTOR_COUNT
+    distractors.filter((distractor) => !isTrueSibling(fact, distractor)).length >
+      MAX_LOOSE_DISTRACTOR_COUNT
   );
 }

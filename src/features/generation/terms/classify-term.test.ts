@@ -6,6 +6,7 @@ describe('classifyTerm', () => {
   it.each([
     ['Gibbons v. Ogden', { kind: 'name', category: 'case' }],
     ['R.T.M. Quarrendon', { kind: 'person' }],
+    ['Nansen', { kind: 'person' }],
   ])('classifies %j', async (text, expectedClassification) => {
     const { vocabulary } = await analyzeText(text);
 

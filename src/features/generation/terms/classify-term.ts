@@ -79,7 +79,7 @@ function classifyNumber(text: string): Classification | null {
 
 function classifyPerson(
   text: string,
-  { article, genus = '', isLabel }: TermUsage,
+  { article, genus = '' }: TermUsage,
   vocabulary: Vocabulary,
 ): Classification | null {
   const words = text.toLowerCase().split(' ');
@@ -92,7 +92,7 @@ function classifyPerson(
     INITIALS_AND_SURNAME.test(text) ||
     isRegnalName(text) ||
     WELL_KNOWN_SURNAMES.has(lastWord) ||
-    ((isLabel || words.length > 1) && isListedPerson(text)) ||
+    (isListedPerson(text) && (words.length > 1 || genus === '')) ||
     (vocabulary.surnames.has(lastWord) && !occursInLowercase(vocabulary, lastWord)) ||
     (isPersonNoun(genus) && !(words.length === 1 && isPluralNoun(firstWord)));
   const namesSomethingElse =

@@ -16,6 +16,12 @@ const YEAR_IN_TEXT = new RegExp(
   'g',
 );
 
+const BRACKETED_YEAR = /^[[(](\d{3,4})[\])]/;
+const MONTH_OPENING = new RegExp(
+  `^(?:${DAY} ${MONTH}|${MONTH} \\d{1,2}|${MONTH}(?: ${DAY})?(?=[:,]| [-–]|(?<=\\.) ))(?:[:,]| [-–])? `,
+  'i',
+);
+
 export function isYear(text: string): boolean {
   return WHOLE_YEAR.test(text);
 }
@@ -28,4 +34,14 @@ export function isDate(text: string): boolean {
 /** Finds the years that stand alone; the ends of a range and decades are left out. */
 export function listYears(text: string): { text: string; index: number }[] {
   return [...text.matchAll(YEAR_IN_TEXT)].map((match) => ({ text: match[0], index: match.index }));
+}
+
+/** Drops the brackets around a year that opens `text`: "[1805] …". */
+export function removeYearBrackets(text: string): string {
+  return text.replace(BRACKETED_YEAR, '$1');
+}
+
+/** Drops the month and day that open an event of a known year: "Oct. 21: …". */
+export function removeOpeningMonth(text: string): string {
+  return text.replace(MONTH_OPENING, '');
 }

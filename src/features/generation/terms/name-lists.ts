@@ -120,7 +120,7 @@ const NAME_CATEGORIES = {
 export const NAME_CATEGORY_NAMES = Object.keys(NAME_CATEGORIES);
 
 /** What is remembered with its year. */
-export const DATED_CATEGORIES = createWordSet('crisis document event meeting');
+export const DATED_CATEGORIES = createWordSet('case crisis document event meeting');
 
 /** Maps a word of a name to what the name denotes: "Treaty" to "document". */
 export const CATEGORIES_BY_NAME_WORD = new Map(

@@ -9,6 +9,9 @@ describe('areOverlappingTerms', () => {
     ['RYA Rules', 'Royal Yachting Association Rules', true],
     ['spring tide', 'neap tide', false],
     ['1880-87', '1887-1895', true],
+    ['Magellan strait', 'Magelan strait', true],
+    ['1914-18', '1916-1920', true],
+    ['1914-18', '1939-45', false],
   ])('for %j and %j is %s', async (first, second, expected) => {
     const { vocabulary } = await analyzeText(`${first}, ${second}`);
 

@@ -13,12 +13,16 @@ import { isNumericTerm, type Term } from '@/features/generation/terms/term';
 import { getHeadNoun } from '@/features/generation/terms/term-classes';
 
 const MIN_PHRASE_OVERLAP_SHARE = 0.25;
+const YEAR_RANGE = /^(\d{4})[-–](\d{2}|\d{4})$/;
+const DOUBLED_LETTER = /([a-z])\1/g;
 const NEGATING_PREFIX = /^(?:an?|ab|anti|de|dis|i[lmnr]|non ?|un)$/;
 
 /** True for aliases, and for a broader and a narrower term: "cell" and "nerve cell". */
 export function areOverlappingTerms(first: Term, second: Term): boolean {
   if (isNumericTerm(first))
-    return first.key === second.key || endsAtStartOf(first, second) || endsAtStartOf(second, first);
+    return (
+      first.key === second.key || containsStartOf(first, second) || containsStartOf(second, first)
+    );
   if (hasInitials(first.text, second.text) || hasInitials(second.text, first.text)) return true;
 
   if (isShortenedName(first.text, second.text) || isShortenedName(second.text, first.text))
@@ -27,6 +31,7 @@ export function areOverlappingTerms(first: Term, second: Term): boolean {
   const names = [first.text.toLowerCase(), second.text.toLowerCase()];
   if (OVERLAPPING_NAME_GROUPS.some((group) => names.every((name) => group.includes(name))))
     return true;
+  if (haveSameSpelling(first, second)) return true;
   if (first.kind === 'person' && haveSameSurname(first, second)) return true;
   if (first.kind === 'modifier') {
     const [firstHead = '', secondHead = ''] = [first, second].map(({ key }) => getHeadNoun(key));
@@ -61,10 +66,14 @@ function isNarrowerKey(key: string, broaderKey: string): boolean {
   return isCompoundOfOneWord && stems.some((stem) => areStemsRelated(stem, broaderKey));
 }
 
-/** An event of 1649 falls in both "1642-1649" and "1649-1653". */
-function endsAtStartOf(period: Term, nextPeriod: Term): boolean {
-  const lastYear = /^\d{4}[-–](\d{2}|\d{4})$/.exec(period.text)?.[1];
-  return lastYear !== undefined && nextPeriod.text.slice(0, 4).endsWith(lastYear);
+/** An event of 1649 falls in both "1642-1649" and "1649-1653", and one of "1650-1652" in the latter too. */
+function containsStartOf(period: Term, otherPeriod: Term): boolean {
+  const [, firstYear, lastDigits] = YEAR_RANGE.exec(period.text) ?? [];
+  if (!firstYear || !lastDigits) return false;
+
+  const lastYear = firstYear.slice(0, -lastDigits.length) + lastDigits;
+  const otherYear = otherPeriod.text.slice(0, 4);
+  return firstYear <= otherYear && otherYear <= lastYear;
 }
 
 /** "RYA Rules" shortens "Royal Yachting Association Rules". */
@@ -82,4 +91,9 @@ function isShortenedName(name: string, fullName: string): boolean {
 function haveSameSurname(first: Term, second: Term): boolean {
   const [firstSurname, secondSurname] = [findSurname(first.text), findSurname(second.text)];
   return !!firstSurname && !!secondSurname && distance(firstSurname, secondSurname) <= 1;
+}
+
+/** Allows for a doubled letter: "Magellan" and "Magelan". */
+function haveSameSpelling(first: Term, second: Term): boolean {
+  return first.text.replace(DOUBLED_LETTER, '$1') === second.text.replace(DOUBLED_LETTER, '$1');
 }

@@ -36,7 +36,7 @@ const GENERIC_NOUNS = createWordSet(`
 const VAGUE_MODIFIERS = createWordSet(`
   actual additional all another any bad best better big both certain corresponding different each
   either entire every few fewer following former further given good great greater her higher his important its
-  larger latter less little main major many more most much my neither new next no other others our overall
+  larger latter less lesser little main major many more most much my neither new next no other others our overall
   own particular possible previous remaining resulting same several similar single some such that
   their these this those typical usual various what whole wide your adjacent multiple numerous
   accepted bigger dominating familiar smaller
@@ -56,6 +56,7 @@ const NUMBERED_PART = /^(?:example|step|chapter|section|page|study|image|slide|c
 const EXAMPLE_NAME =
   /^(?:bank|company|country|firm|person|plant|point|student) [a-z]$|^(?:[ad]?sw|pc|r|srv)\d$/i;
 const SHORTENED_NAME = /^(?:Act|Agreement|Amendment|Bill|Committee|Company|Plan|Treaty|War)$/;
+const SHORTENED_RULE = /^(?:doctrine|hypothesis|law|principle|theory)$/;
 const WORD_FRAGMENT = /^(?:.$|['’])/;
 const NAMED_RULE = /^(?:law|theory|principle) of |['’]s (?:\w+ )?(?:law|theory|theorem)/i;
 const POSSESSIVE_PHRASE = / of (?:the|an?) |['’]s /;
@@ -67,6 +68,7 @@ export function isVagueTerm(term: Term): boolean {
   if (WORD_FRAGMENT.test(text) || NUMBERED_PART.test(text) || EXAMPLE_NAME.test(text)) return true;
   if (isProperName(term))
     return SHORTENED_NAME.test(text) || MONTHS.has(firstWord) || VAGUE_NAME_OPENERS.has(firstWord);
+  if (term.article === 'the' && SHORTENED_RULE.test(text)) return true;
   if (VAGUE_MODIFIERS.has(firstWord) || NUMBER_WORDS.includes(firstWord)) return true;
   if (VAGUE_PHRASES.some((pattern) => pattern.test(text))) return true;
   if ((isSizedTerm(text) || isRankedPhrase(text)) && !isTitleCase(text)) return true;

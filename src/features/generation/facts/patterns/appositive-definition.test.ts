@@ -56,6 +56,15 @@ describe('matchAppositiveDefinition', () => {
       'a part of what is described',
       'Ships sheltered in western Gotland, the largest island of the Baltic.',
     ],
+    ['an idiom', 'The sea is, by nature, a harsh place that tests a crew.'],
+    [
+      'an apposition with its own name',
+      'Sand is lifted into coastal circulation, a process called tidal scouring.',
+    ],
+    [
+      'a list of stops',
+      'Fuel runs to the primary filter, the lift pump of the engine, and finally to the injectors.',
+    ],
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchAppositiveDefinition, text)).toEqual([]);
   });

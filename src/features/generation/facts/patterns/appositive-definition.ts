@@ -23,8 +23,10 @@ import {
 } from '@/features/generation/language/word';
 import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
+import { isTechnicalTerm } from '@/features/generation/terms/technical-terms';
 import { isProperName, type Term } from '@/features/generation/terms/term';
 import { isBackReference } from '@/features/generation/terms/vague-terms';
+import { isRepeatedPhrase, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 7.5;
 const COMMENT_NOUNS = createWordSet(
@@ -34,6 +36,7 @@ const STATISTIC = /\d{3}/;
 /** What follows "northern Norway" may describe all of Norway. */
 const NARROWED_NAME = /^[a-z]+ [A-Z][a-z]/;
 const GERUND_LINKS = createWordSet('by for');
+const REFERRING_WORDS = createWordSet('not these this');
 const LIST_OPENERS = createWordSet(': —');
 
 /** "Rain feeds the aquifer, a layer of rock that holds water", also with ", which is …". */
@@ -60,7 +63,12 @@ export const matchAppositiveDefinition: FactPattern = ({ text, words, clauses },
     const termWords = words.slice(opensWithVerb ? start + 1 : start, end);
     const term = createTermFromWords(termWords, vocabulary, findGenus(apposition.words));
     const isKnownThing = isBackReference(term) && !vocabulary.highlightedKeys.has(term.key);
-    if (isKnownThing || NARROWED_NAME.test(term.text) || isComment(apposition.words, term))
+    if (
+      isKnownThing ||
+      !isWorthDefining(term, vocabulary) ||
+      NARROWED_NAME.test(term.text) ||
+      isComment(apposition.words, term)
+    )
       return [];
 
     const score = SCORE - getContextPenalty(apposition.words);
@@ -83,10 +91,22 @@ function askInSentence(
   };
 }
 
+/** "By nature, a harsh place" and "to some extent, the wind" explain no term. */
+function isWorthDefining(term: Term, vocabulary: Vocabulary): boolean {
+  return (
+    term.text.includes(' ') ||
+    isProperName(term) ||
+    isTechnicalTerm(term) ||
+    isRepeatedPhrase(vocabulary, term.key)
+  );
+}
+
 /** "An island off Wales" fits many names, and "a part of the plan" sums up the whole clause. */
 function isComment(words: readonly Word[], term: Term): boolean {
   if (opensWithOpinion(words) || (term.kind === 'place' && !isUniqueDescription(words)))
     return true;
+  // "A process called scouring" has a name of its own.
+  if (words.some(({ text }) => text === 'called' || text === 'termed')) return true;
   if (term.kind === 'concept' && words.some(({ text }) => STATISTIC.test(text))) return true;
   if (!isIndefiniteArticle(words[0]?.text) || hasRelativeClause(words)) return false;
   return isProperName(term) || COMMENT_NOUNS.has(findGenus(words) ?? '');
@@ -105,7 +125,7 @@ function belongsToPhrase(
   const isListMember =
     isExample(phrase, words) ||
     isOneOf(previousWord, LIST_OPENERS) ||
-    previousWord?.text === 'not' ||
+    isOneOf(previousWord, REFERRING_WORDS) ||
     (isComma(previousWord) && !(hasOpeningPhrase && firstCommaIndex === range.start - 1)) ||
     (previousWord?.tag === 'CCONJ' && !isComma(words[range.start - 2]));
   const endsOpeningPhrase = hasOpeningPhrase && firstCommaIndex === range.end;

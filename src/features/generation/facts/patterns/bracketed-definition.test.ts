@@ -29,4 +29,13 @@ describe('matchBracketedDefinition', () => {
 
     expect(await applyPattern(matchBracketedDefinition, text)).toEqual([]);
   });
+
+  it('ignores a bracket that only classifies its term', async () => {
+    expect(
+      await applyPattern(
+        matchBracketedDefinition,
+        'The crew set a spinnaker (a type of light sail).',
+      ),
+    ).toEqual([]);
+  });
 });

@@ -4,6 +4,7 @@ import { isSequenceTitle, readListTitle } from '@/features/generation/facts/list
 import { countWords, splitWords } from '@/features/generation/language/text';
 import { isPluralNoun } from '@/features/generation/language/word';
 import { NUMBER_WORDS } from '@/features/generation/language/word-lists';
+import { isNumberedItem } from '@/features/generation/outline/build-outline';
 import type { Term } from '@/features/generation/terms/term';
 import { CLOZE_GAP } from '@/features/questions/question-format';
 
@@ -23,7 +24,7 @@ export const matchClosedList: FactPattern = ({ node, index }, vocabulary) => {
   const title = isLastItem && vocabulary.language.isEnglish ? readListTitle(node) : null;
   if (!title || !isComplete(title.text, siblings.length)) return [];
   // The list would answer the questions on its order.
-  if (node.isNumbered && isSequenceTitle(title.text)) return [];
+  if (isNumberedItem(node) && isSequenceTitle(title.text)) return [];
 
   const items = siblings
     .flatMap(({ label }) => readLabelTerm(label, vocabulary) ?? [])

@@ -28,4 +28,8 @@ describe('matchClozeCard', () => {
 
     expect(matches).toEqual([]);
   });
+
+  it('ignores a gap for a function word', async () => {
+    expect(await applyPattern(matchClozeCard, 'A raft does [not] have a keel.')).toEqual([]);
+  });
 });

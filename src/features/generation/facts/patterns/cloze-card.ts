@@ -2,7 +2,7 @@ import { cutTerm } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import { tagWords } from '@/features/generation/language/tag-words';
-import { countWords } from '@/features/generation/language/text';
+import { countWords, isContentWord } from '@/features/generation/language/text';
 import { createTerm } from '@/features/generation/terms/create-term';
 
 const SCORE = 6.5;
@@ -19,21 +19,23 @@ export const matchClozeCard: FactPattern = (sentence, vocabulary) => {
   if (countWords(text) < MIN_WORD_COUNT) return [];
 
   const words = vocabulary.language.isEnglish ? tagWords(text) : [];
-  return [...card.matchAll(BRACKETED_GAP)].map(({ 1: gap = '', index }): FactMatch => {
-    const start = card.slice(0, index).replace(BRACKETED_GAP, '$1').length;
-    const cloze = cutTerm(
-      createTerm(gap, vocabulary),
-      { start, end: start + gap.length },
-      { text, words },
-    );
-    return {
-      ...cloze,
-      specificity: 'unique',
-      score: SCORE - getContextPenalty(words),
-      quote: text,
-      types: ['mcq', 'short'],
-    };
-  });
+  return [...card.matchAll(BRACKETED_GAP)]
+    .filter(([, gap = '']) => isContentWord(gap))
+    .map(({ 1: gap = '', index }): FactMatch => {
+      const start = card.slice(0, index).replace(BRACKETED_GAP, '$1').length;
+      const cloze = cutTerm(
+        createTerm(gap, vocabulary),
+        { start, end: start + gap.length },
+        { text, words },
+      );
+      return {
+        ...cloze,
+        specificity: 'unique',
+        score: SCORE - getContextPenalty(words),
+        quote: text,
+        types: ['mcq', 'short'],
+      };
+    });
 };
 
 export function removeClozeMarks(text: string): string {

@@ -4,11 +4,12 @@ import { takeMainClaim } from '@/features/generation/facts/false-statement';
 import { getContextPenalty, isNegated } from '@/features/generation/facts/self-contained';
 import { findExclusiveAdjective } from '@/features/generation/language/opposites';
 import { listPairOptions } from '@/features/generation/language/pair-options';
+import { getPhraseKey } from '@/features/generation/language/text';
 import { findWordIndex, joinWords } from '@/features/generation/language/word';
 import { formatPrompt } from '@/features/generation/questions/wording';
 import { createTerm } from '@/features/generation/terms/create-term';
 import { isRareWord } from '@/features/generation/terms/technical-terms';
-import { occursInLowercase } from '@/features/generation/terms/vocabulary';
+import { listMentions } from '@/features/generation/terms/vocabulary';
 import { containsPhrase } from '@/features/notes/find-passage';
 
 const SCORE = 6;
@@ -26,7 +27,8 @@ export const matchContrastedAdjective: FactPattern = ({ clauses }, vocabulary) =
     const opposite = findExclusiveAdjective(adjective);
     // What is said of "aerobic bacteria" may hold for anaerobic ones too.
     const isInSubject = start >= subject.start && start < subject.end;
-    if (!opposite || isInSubject || !occursInLowercase(vocabulary, opposite)) return [];
+    if (!opposite || isInSubject || listMentions(vocabulary, getPhraseKey(opposite)).length === 0)
+      return [];
 
     const words = takeMainClaim(clauseWords, verbIndex);
     if (start >= words.length || words.length < MIN_CLAUSE_LENGTH || isNegated(words)) return [];

@@ -34,6 +34,12 @@ describe('matchCopularDefinition', () => {
       'Which term means “the weight of the water that a hull pushes aside”?',
       'Displacement',
     ],
+    [
+      'a term that the sentence calls one',
+      'In sailing, the term leeway refers to the sideways drift of a boat.',
+      'In sailing, _____ refers to the sideways drift of a boat.',
+      'leeway',
+    ],
   ])('asks about %s', async (_, text, prompt, answer) => {
     expect(await applyPattern(matchCopularDefinition, text)).toContainEqual([prompt, answer]);
   });
@@ -43,6 +49,8 @@ describe('matchCopularDefinition', () => {
     ['a description that fits many things', 'Salting is a method of preserving fresh fish.'],
     ['a mere classification', 'A tern is a bird.'],
     ['an unresolved pronoun', 'It is the tidal mouth of a river.'],
+    ['the meaning of a word root', 'The root word means ships.'],
+    ['a judgement', 'Pilots are a critical link in the chain of port safety.'],
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchCopularDefinition, text)).toEqual([]);
   });

@@ -10,7 +10,13 @@ import { getIndefiniteArticle, isIndefiniteArticle } from '@/features/generation
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import { hasRelativeClause } from '@/features/generation/language/phrase-form';
-import { joinWords, takeWordsThrough, type Word } from '@/features/generation/language/word';
+import {
+  findWordIndex,
+  isComma,
+  joinWords,
+  takeWordsThrough,
+  type Word,
+} from '@/features/generation/language/word';
 import { createWordSet } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
 import { isProperName, type Term } from '@/features/generation/terms/term';
@@ -25,8 +31,9 @@ const MIN_RECALLABLE_LENGTH = 9;
 const BROAD_GENUS_NOUNS = createWordSet('approach means method technique way');
 /** These say what a thing is to something else: "the source of …", "the result of …". */
 const ROLE_NOUNS = createWordSet(`
-  assumption attempt basis cause characteristic component consequence example factor feature focus
-  foundation hallmark key name opposite part reason result sign solution source stuff theme
+  assumption attempt backbone basis block cause characteristic complication component consequence core
+  cornerstone example factor feature focus
+  foundation hallmark key link name opposite part reason result sign solution source stuff subset theme
 `);
 /** A superlative further on describes something else than the term. */
 const RANKED_OPENING_LENGTH = 5;
@@ -50,7 +57,9 @@ export const matchCopularDefinition: FactPattern = ({ clauses }, vocabulary) =>
 
 function askForTerm(term: Term, clause: Clause, definition: Word[]): FactMatch | null {
   const genus = findGenus(definition) ?? '';
-  const isRestricted = hasRelativeClause(definition);
+  const firstPhrase = definition.slice(0, findWordIndex(definition, 0, isComma));
+  const isRestricted =
+    hasRelativeClause(firstPhrase) || firstPhrase.some(({ text }) => text === 'used');
   const isBrief =
     isIndefiniteArticle(definition[0]?.text) && definition.length < MIN_RECALLABLE_LENGTH;
   // Many things are "a method of storing food".

@@ -58,6 +58,18 @@ describe('matchDatedEvent', () => {
       '“Work on the Kiel Canal begins” – in which period?',
       '1887-95',
     ],
+    [
+      'a year in brackets, and a month',
+      '[1805] Oct: Nelson wins at Trafalgar',
+      '“Nelson wins at Trafalgar” – in which year?',
+      '1805',
+    ],
+    [
+      'the first of several events',
+      '1805: Nelson wins at Trafalgar; Pitt falls ill',
+      '“Nelson wins at Trafalgar” – in which year?',
+      '1805',
+    ],
   ])('reads %s', async (_, text, prompt, answer) => {
     expect(await applyPattern(matchDatedEvent, text)).toContainEqual([prompt, answer]);
   });
@@ -65,6 +77,7 @@ describe('matchDatedEvent', () => {
   it.each([
     ['a lasting state', '1921: The port struggles to pay its debts'],
     ['an event with no subject', '1953: Reduced from nine berths to four'],
+    ['a comment on the year', '1805: A decisive year'],
   ])('finds no fact in %s', async (_, text) => {
     expect(await applyPattern(matchDatedEvent, text)).toEqual([]);
   });

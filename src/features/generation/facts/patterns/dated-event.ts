@@ -14,7 +14,12 @@ import {
 } from '@/features/generation/language/text';
 import { isOrganizingLabel, splitLabel } from '@/features/generation/outline/labels';
 import { createTerm } from '@/features/generation/terms/create-term';
-import { isDate, listYears } from '@/features/generation/terms/dates';
+import {
+  isDate,
+  listYears,
+  removeOpeningMonth,
+  removeYearBrackets,
+} from '@/features/generation/terms/dates';
 import type { Term } from '@/features/generation/terms/term';
 import { isAlwaysCapitalized, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
@@ -22,7 +27,8 @@ const SCORE = 8;
 /** "Local elections", or the title of a stretch of years, may fit other dates too. */
 const BRIEF_EVENT_PENALTY = 2.5;
 const LASTING_STATE = /\b(?:continues|deepens|grows|recovers|remains|struggles|worsens|would)\b/i;
-const SUBJECTLESS_OPENING = /^(?:\w+ed (?:from|to|by|in)|lost|won) /i;
+const SUBJECTLESS_OPENING =
+  /^(?:\w+ed (?:after|at|from|to|by|in)|lost|won) |^an? \w+ (?:year|period)$/i;
 const MAX_TREND_WORD_COUNT = 6;
 const MIN_EVENT_WORD_COUNT = 2;
 const LEADING_YEAR =
@@ -31,6 +37,7 @@ const LEADING_YEAR =
 /** Alone, "1500 men sailed" is a count; among other such lines it starts with a year. */
 const BARE_YEAR = /^(\d{4}) (?!and |to |or )(\p{L}.*)/u;
 
+const FURTHER_EVENTS = /(?<=.{20}) ?; .*/;
 const CLOSING_PREPOSITION = / (?:in|on)$/;
 const DATE_LABEL = /^(?:date|when|year)$/i;
 const NUMBER_LABEL = /\b(?:code|count|default|id|number|port|size|total|value)\b/i;
@@ -48,7 +55,9 @@ export const matchDatedEvent: FactPattern = (sentence, vocabulary) => {
   if (!/\d/.test(sentence.node.kind === 'tableRow' ? sentence.node.text : sentence.text)) return [];
 
   const entry = readEntry(sentence);
-  const event = shortenDescription(entry?.event ?? '');
+  const event = shortenDescription(
+    removeOpeningMonth(entry?.event ?? '').replace(FURTHER_EVENTS, ''),
+  );
   if (!entry || (countWords(event) < MIN_EVENT_WORD_COUNT && !event.includes('-'))) return [];
 
   const { node } = sentence;
@@ -79,7 +88,8 @@ export const matchDatedEvent: FactPattern = (sentence, vocabulary) => {
   ];
 };
 
-function readEntry({ node, index, text }: NoteSentence): Entry | null {
+function readEntry({ node, index, text: line }: NoteSentence): Entry | null {
+  const text = removeYearBrackets(line);
   if (node.kind === 'tableRow') {
     return index === 1 ? orderEntry(node.sentences[0]?.text ?? '', text) : null;
   }

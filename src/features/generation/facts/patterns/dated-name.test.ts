@@ -16,6 +16,12 @@ describe('matchDatedName', () => {
       'Which year does the Battle of Trafalgar date from?',
       '1805',
     ],
+    [
+      'a court case as a title',
+      '## Gibbons v. Ogden (1824)',
+      'Which year does Gibbons v. Ogden date from?',
+      '1824',
+    ],
   ])('asks about %s', async (_, text, prompt, answer) => {
     expect(await applyPattern(matchDatedName, text)).toContainEqual([prompt, answer]);
   });
@@ -24,6 +30,7 @@ describe('matchDatedName', () => {
     ['a citation', 'Drift was first measured by Fridtjof Nansen (1897).'],
     ['a year that is the name', 'Trade fell in the Panic of 1857.'],
     ['the end of a longer name', 'It passed the Piers and Small Harbours Act of 1861.'],
+    ['a cited court case', 'Ferries were freed, as in Gibbons v. Ogden (1824).'],
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchDatedName, text)).toEqual([]);
   });

@@ -4,7 +4,7 @@ import { createTerm, createYearTerm } from '@/features/generation/terms/create-t
 import { DATED_CATEGORIES } from '@/features/generation/terms/name-lists';
 
 const SCORE = 6.5;
-const NAME = /\b(?:[A-Z][a-z][\w’'-]* (?:of (?:the )?)?){1,5}[A-Z][\w’'-]+/;
+const NAME = /\b(?:[A-Z][a-z][\w’'-]* (?:of (?:the )?|v\.? )?){1,5}[A-Z][\w’'-]+/;
 const NAME_AND_YEAR = new RegExp(
   `(${NAME.source})(?: of (\\d{4})\\b(?![–-])| \\((\\d{4})\\))`,
   'g',
@@ -22,8 +22,14 @@ export const matchDatedName: FactPattern = ({ text }, vocabulary) => {
     const name = createTerm(phrase.replace(OPENING_WORD, ''), vocabulary, { article: 'the' });
     const isWholeName = name.text.includes(' ') && !NAME_LINK.test(text.slice(0, match.index));
     if (!isWholeName || !DATED_CATEGORIES.has(name.category ?? '')) return [];
+    // Inside a sentence, the year of a court case is only a part of its citation.
+    if (name.category === 'case' && match.index > 0) return [];
+
     const isPlural = name.isPlural && isPluralNoun(name.text);
-    const subject = POSSESSIVE_OPENING.test(name.text) ? name.text : `the ${name.text}`;
+    const subject =
+      POSSESSIVE_OPENING.test(name.text) || name.category === 'case'
+        ? name.text
+        : `the ${name.text}`;
     return [
       {
         term: createYearTerm(yearAfterOf ?? yearInBrackets ?? '', vocabulary),

@@ -28,6 +28,12 @@ describe('matchEventUnderYear', () => {
       '“Nelson wins at Trafalgar” – in which year?',
       '1805',
     ],
+    [
+      'a named event before the common era',
+      '- 480 BCE:\n  - Battle of Salamis in Greece',
+      '“Battle of Salamis in Greece” – in which year?',
+      '480 BCE',
+    ],
   ])('asks about %s', async (_, text, prompt, answer) => {
     expect(await applyPattern(matchEventUnderYear, text)).toContainEqual([prompt, answer]);
   });

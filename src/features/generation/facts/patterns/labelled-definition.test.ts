@@ -70,6 +70,9 @@ describe('matchLabelledDefinition', () => {
       'Drogue: a canvas cone that when towed behind a boat',
     ],
     ['a range of values', 'Greater than 7: the water is alkaline'],
+    ['a month', '- Mar: the crew of the ship is paid off'],
+    ['a title', '- Reason for delay: the loss of both anchors'],
+    ['an age', '- Age 14: the first voyage to the Baltic'],
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchLabelledDefinition, text)).toEqual([]);
   });

@@ -35,8 +35,11 @@ export const matchLabelledValue: FactPattern = ({ node, index }, vocabulary) => 
   }
 
   const heading = findNearestHeading(node);
-  // In a later section of the notes, only the other options show what relation is meant.
-  const types = node.parent?.previous ? (['mcq'] as const) : (['mcq', 'tf'] as const);
+  // Unless the notes are all pairs, only the other options show what relation is meant.
+  const types =
+    node.parent?.previous || !readPair(heading?.children.at(-1) ?? node)
+      ? (['mcq'] as const)
+      : (['mcq', 'tf'] as const);
   return [{ ...askForPairedValue(term, pair.label), types, pool: `values under ${heading?.text}` }];
 };
 

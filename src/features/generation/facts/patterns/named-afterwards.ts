@@ -29,7 +29,7 @@ export const matchNamedAfterwards: FactPattern = (
       ? node.previous
       : null;
   const description = node.sentences[index - 1] ?? previousNode?.sentences.at(-1);
-  if (!opening || !description) return [];
+  if (!opening || !description || description.text.endsWith('?')) return [];
 
   const nameStart = opening[0].split(' ').length;
   const { words = [] } = readGivenName(sentenceWords, nameStart) ?? {};

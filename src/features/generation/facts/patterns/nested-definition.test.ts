@@ -81,6 +81,12 @@ describe('matchNestedDefinition', () => {
       'Which act created a board of pilots?',
       'Harbour Act',
     ],
+    [
+      'a definition that opens with a pronoun',
+      '## Fender\n- Something that cushions a hull at the quay\n- Hang it low',
+      'Which term means “something that cushions a hull at the quay”?',
+      'Fender',
+    ],
   ])('reads %s', async (_, text, prompt, answer) => {
     expect(await applyPattern(matchNestedDefinition, text)).toContainEqual([prompt, answer]);
   });

@@ -31,7 +31,8 @@ const MIN_WORD_COUNT = 3;
 const MIN_SUMMARY_LENGTH = 5;
 const MIN_FULL_DEFINITION_LENGTH = 6;
 const MAX_CONTEXT_PENALTY = 2;
-const DEFINITION_OPENING = /^(?:it|this|that) (?:means|refers to|is (?:the|an?)) /i;
+const DEFINITION_OPENING =
+  /^(?:(?:it|this|that) (?:means|refers to|is (?:the|an?))|some(?:one|thing) (?:that|who)|the (?:process|study) of) /i;
 const PROPERTY_LIST_TITLE =
   /^(?:key |main )?(?:characteristic|feature|function|propert(?:y|ie)|provision|role|term)s? of /i;
 const PRONOUN_SUBJECT = /^it (?!is|was|has|does)(?=\w+s )/i;

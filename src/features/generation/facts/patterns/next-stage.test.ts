@@ -18,15 +18,9 @@ describe('matchNextStage', () => {
     ],
     [
       'an instruction',
-      '## How to reef\n1. Ease the halyard\n2. Pull down the tack\n3. Tie off the points',
-      'In “How to reef”, what comes right after “Ease the halyard”?',
+      '## Steps of reefing\n1. Ease the halyard\n2. Pull down the tack\n3. Tie off the points',
+      'In “Steps of reefing”, what comes right after “Ease the halyard”?',
       'Pull down the tack',
-    ],
-    [
-      'steps below a plain title',
-      '## Man overboard\nStep 1: Shout to the crew\nStep 2: Throw the buoy\nStep 3: Turn the boat',
-      'In “Man overboard”, what comes first?',
-      'Shout to the crew',
     ],
   ])('asks about %s', async (_, text, prompt, answer) => {
     expect(await applyPattern(matchNextStage, text)).toContainEqual([prompt, answer]);
@@ -38,6 +32,10 @@ describe('matchNextStage', () => {
     [
       'a title that only ends in a sequence word',
       '## Towns on the border\n1. Berwick\n2. Kelso\n3. Gretna',
+    ],
+    [
+      'instructions whose title states no order',
+      '## Winter storage\n1. Drain the engine\n2. Wash the sails\n3. Cover the deck',
     ],
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchNextStage, text)).toEqual([]);

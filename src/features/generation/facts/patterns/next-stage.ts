@@ -1,16 +1,8 @@
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
 import { isSequenceTitle, readListTitle } from '@/features/generation/facts/list-title';
-import { hasTrait } from '@/features/generation/language/lexicon';
-import {
-  countWords,
-  quoteText,
-  splitWords,
-  trimFinalPunctuation,
-} from '@/features/generation/language/text';
-import { isPluralNoun } from '@/features/generation/language/word';
-import type { OutlineNode } from '@/features/generation/outline/build-outline';
-import { isAttributeLabel, splitLabel } from '@/features/generation/outline/labels';
+import { countWords, quoteText, trimFinalPunctuation } from '@/features/generation/language/text';
+import { isNumberedItem, type OutlineNode } from '@/features/generation/outline/build-outline';
 import { createPhraseTerm } from '@/features/generation/terms/create-term';
 import type { Term } from '@/features/generation/terms/term';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
@@ -23,13 +15,14 @@ const MAX_STAGE_WORD_COUNT = 12;
 /** A numbered list whose title shows it to be in order: "Stages of a launch", "1. Rigging", "2. Floating". */
 export const matchNextStage: FactPattern = ({ node, index }, vocabulary) => {
   const blocks = node.parent?.children ?? [];
-  if (!node.isNumbered || index > 0 || blocks.length > MAX_BLOCK_COUNT) return [];
+  if (!isNumberedItem(node) || index > 0 || blocks.length > MAX_BLOCK_COUNT) return [];
   const siblings = blocks.filter(({ kind }) => kind !== 'heading');
   const title = siblings.length >= MIN_STAGE_COUNT ? readListTitle(node) : null;
-  if (!title?.text.includes(' ')) return [];
-  if (!isSequenceTitle(title.text) && !isProcedure(title.text, siblings)) return [];
+  if (!title?.text.includes(' ') || !isSequenceTitle(title.text)) return [];
 
-  const stages = siblings.flatMap((sibling) => readStage(sibling, vocabulary) ?? []);
+  const stages = siblings
+    .filter(isNumberedItem)
+    .flatMap((sibling) => readStage(sibling, vocabulary) ?? []);
   const position = siblings.indexOf(node);
   const [previousStage, term] = [stages[position - 1], stages[position]];
   if (!term || stages.length < siblings.length) return [];
@@ -57,24 +50,12 @@ export const matchNextStage: FactPattern = ({ node, index }, vocabulary) => {
 
 /** A stage is a term, or a whole instruction. */
 function readStage(
-  { isNumbered, label, sentences: [sentence] }: OutlineNode,
+  { label, sentences: [sentence] }: OutlineNode,
   vocabulary: Vocabulary,
 ): Term | null {
   const text = trimFinalPunctuation(sentence?.text ?? '');
-  if (!isNumbered) return null;
   return (
     readLabelTerm(label, vocabulary) ??
     (countWords(text) <= MAX_STAGE_WORD_COUNT ? createPhraseTerm(text, vocabulary) : null)
-  );
-}
-
-/** Instructions below a singular title. Tips, rules and reasons come in no order. */
-function isProcedure(title: string, items: readonly OutlineNode[]): boolean {
-  const isInstruction = ({ text }: OutlineNode): boolean =>
-    text.includes(' ') && !splitLabel(text) && hasTrait(splitWords(text)[0] ?? '', 'verb');
-  return (
-    !title.startsWith('Why ') &&
-    !splitWords(title).some((word) => isPluralNoun(word) || isAttributeLabel(word)) &&
-    items.every(isInstruction)
   );
 }

@@ -20,6 +20,8 @@ const SCORE = 4.8;
 const NEGATED_AUXILIARIES = new Map(
   Object.entries({ is: 'is not', are: 'are not', can: 'cannot' }),
 );
+/** A "not" before one of these is hard to read, or jars with the clause that follows. */
+const UNNEGATABLE_WORDS = createWordSet('which without');
 const UNCERTAIN_AUXILIARIES = createWordSet('could may might should will would');
 
 /** A general claim about a term, to be judged true or false: "A keel resists sideways drift". */
@@ -49,7 +51,7 @@ function negateClaim(
 ): FalseStatement | null {
   const predicate = words.slice(verbIndex + 1);
   const isSingleClaim = !predicate.some(
-    (word) => hasTag(word, 'PUNCT', 'CCONJ', 'ADV', 'SCONJ') || word.text === 'without',
+    (word) => hasTag(word, 'PUNCT', 'CCONJ', 'ADV', 'SCONJ') || isOneOf(word, UNNEGATABLE_WORDS),
   );
   const negatedVerb = negateVerb(verb, predicate[0], term);
   if (!negatedVerb || !isSingleClaim || subject.end < verbIndex || isHedgedOrNegated(predicate)) {

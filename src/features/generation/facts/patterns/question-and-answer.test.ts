@@ -101,6 +101,7 @@ describe('matchQuestionAndAnswer', () => {
       'Which side is port?',
       'Left',
     ],
+    ['a doubled question mark', 'Q: Which side is port??\nA: Left', 'Which side is port?', 'Left'],
   ])('reads %s', async (_, text, prompt, answer) => {
     expect(await applyPattern(matchQuestionAndAnswer, text)).toContainEqual([prompt, answer]);
   });
@@ -110,6 +111,7 @@ describe('matchQuestionAndAnswer', () => {
     ['the first of several answers', 'Q: What are the parts of a sail?\nA: Luff'],
     ['one of many answers', 'Q: Name one seabird\nA: Gannet'],
     ['half of an answer', 'Q: Which rig is faster and why?\nA: Sloop'],
+    ['a card with several right answers', 'Q: What are some knots?\nA: Bowline'],
   ])('finds no fact in %s', async (_, text) => {
     expect(await applyPattern(matchQuestionAndAnswer, text)).toEqual([]);
   });

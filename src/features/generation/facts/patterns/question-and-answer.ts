@@ -4,6 +4,7 @@ import {
   readCard,
   type Card,
 } from '@/features/generation/facts/card';
+import { hasSeveralPoints } from '@/features/generation/facts/clean-text';
 import { describeTerm } from '@/features/generation/facts/description';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
@@ -31,7 +32,7 @@ const LEADING_PREPOSITION = /^(?:in|at|on|from) /i;
 const OPEN_QUESTION = /\b(?:what|which|who|whom|when|where|why|how)\b/i;
 const DEPENDS_ON_PAGE =
   /\b(?:it|they|them|this|these|you|we want|following|above|excerpt|(?:table|figure) \d|is (?:more|less|higher|lower)(?!.* (?:than|or) ))\b/i;
-const ASKS_FOR_ANY = /^(?:give|name|state) (?:an?|one) /i;
+const ASKS_FOR_ANY = /^(?:give|name|state) (?:an?|one) |^what (?:are some|is an example) /i;
 const SECOND_QUESTION = / and (?:why|how|what)\b/;
 const ASKS_FOR_SEVERAL = /^what (?:are|were) the (?:\w+ ){0,2}\w+s (?:of|in|for) (?!.*called)/i;
 /** How some exports mark a statement true or false. */
@@ -64,7 +65,14 @@ function askForAnswer(
   const term = readAnswer(back, vocabulary);
   const question = formatFront(front);
   const isOpen = OPEN_QUESTION.test(front) || question.includes(CLOZE_GAP) || hasFrontMarker;
-  if (!term || !isOpen || DEPENDS_ON_PAGE.test(front) || back.endsWith(':')) return null;
+  if (
+    !term ||
+    !isOpen ||
+    DEPENDS_ON_PAGE.test(front) ||
+    back.endsWith(':') ||
+    hasSeveralPoints(back)
+  )
+    return null;
 
   if (!answersFront(term, front)) return null;
 

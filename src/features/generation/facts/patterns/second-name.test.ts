@@ -17,4 +17,11 @@ describe('matchSecondName', () => {
 
     expect(matches).toEqual([]);
   });
+
+  it('does not take an item of a list for a synonym', async () => {
+    const text =
+      'A painter is tied to a bollard on the nearest quay, to a stern mooring line, or a spinnaker pole, or to a ring. A spinnaker pole is light.';
+
+    expect(await applyPattern(matchSecondName, text)).toEqual([]);
+  });
 });

@@ -42,6 +42,7 @@ describe('matchSubjectStatement', () => {
     ['an exercise', 'Suppose gills absorb oxygen from air.'],
     ['a denial that fits many subjects', 'Penguins cannot fly.'],
     ['a sentence that a formula completes', 'Hull speed depends on length, so the limit is'],
+    ['a bullet that opens with its verb', '- Prevents hull damage in a heavy swell'],
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchSubjectStatement, text)).toEqual([]);
   });

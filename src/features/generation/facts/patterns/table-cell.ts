@@ -37,7 +37,7 @@ export const matchTableCell: FactPattern = ({ node, index, text }, vocabulary) =
   if ((COMMENT_HEADER.test(attribute) || isStudyAid(attribute)) && node.sentences.length > 2)
     return [];
 
-  const isAboutRow = headers.subject === node.sentences[0];
+  const isAboutRow = node.sentences.includes(headers.subject);
   const isDefinition = isDefinitionLabel(attribute) || (isAboutRow && node.sentences.length === 2);
   const description = isDefinition || attribute === '' ? text : `${attribute}: ${text}`;
   const source = {

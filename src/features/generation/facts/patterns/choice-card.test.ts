@@ -1,0 +1,46 @@
+import { applyPattern, generateRound, listCandidates } from '@test/generation';
+
+import { matchChoiceCard } from '@/features/generation/facts/patterns/choice-card';
+
+const TICKED_CARD =
+  '### Which rope raises a sail?\n- [ ] Sheet\n- [x] Halyard\n- [ ] Painter\n- [ ] Warp';
+
+describe('matchChoiceCard', () => {
+  it.each([
+    ['a tick', TICKED_CARD],
+    [
+      'an answer line',
+      '1. Which rope raises a sail?\nA) Sheet\nB) Halyard\nC) Painter\nD) Warp\nAnswer: B',
+    ],
+    [
+      'an answer line in lowercase',
+      'Q1: Which rope raises a sail?\na. Sheet\nb. Halyard\nc. Painter\nd. Warp\nCorrect answer: b',
+    ],
+  ])('keeps the question and options of a card with %s', async (_, text) => {
+    const [question] = await listCandidates(text, 'mcq');
+
+    expect({ ...question, options: question?.options.sort() }).toMatchObject({
+      prompt: 'Which rope raises a sail?',
+      answer: 'Halyard',
+      options: ['Halyard', 'Painter', 'Sheet', 'Warp'],
+    });
+  });
+
+  it.each([
+    ['several right options', TICKED_CARD.replace('[ ]', '[x]')],
+    ['a key that refers to the other options', TICKED_CARD.replace('Halyard', 'All of the above')],
+    [
+      'no question, which is a checklist',
+      TICKED_CARD.replace('Which rope raises a sail?', 'To buy'),
+    ],
+  ])('ignores a list with %s', async (_, text) => {
+    expect(await applyPattern(matchChoiceCard, text)).toEqual([]);
+  });
+
+  it('takes no fact from a wrong option', async () => {
+    const text =
+      'What is a halyard?\n- [ ] A halyard is a spar that holds the foot of a sail.\n- [x] A rope';
+
+    expect(await generateRound(text)).toEqual([]);
+  });
+});

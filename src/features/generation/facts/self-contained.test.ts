@@ -1,0 +1,29 @@
+import { parseWords } from '@test/generation';
+
+import {
+  DISQUALIFYING_PENALTY,
+  getContextPenalty,
+} from '@/features/generation/facts/self-contained';
+
+describe('getContextPenalty', () => {
+  it.each([
+    ['a clause with no verb', 'The crew reefs at once if a sudden squall'],
+    ['an "either" with no "or"', 'The anchor lies either on the bow'],
+    ['a "not only" with no "but"', 'A keel not only stops drift'],
+    ['"does so"', 'A keel does so by its depth'],
+    ['a closing "instead"', 'Racers carry a daggerboard instead'],
+    ['a known set', 'The ketch is the slowest of the three'],
+  ])('disqualifies %s', (_, text) => {
+    expect(getContextPenalty(parseWords(text))).toBe(DISQUALIFYING_PENALTY);
+  });
+
+  it('penalises two clauses joined by a comma', () => {
+    expect(getContextPenalty(parseWords('The keel is heavy, the mast is light'))).toBeGreaterThan(
+      0,
+    );
+  });
+
+  it('is zero for a sentence with a complete condition', () => {
+    expect(getContextPenalty(parseWords('The crew reefs if a squall hits the boat'))).toBe(0);
+  });
+});

@@ -1,0 +1,50 @@
+import type { OutlineNode } from '@/features/generation/outline/build-outline';
+
+const LETTER_MARKER = /^\(?([A-Fa-f])[.)]/;
+const ANSWER_LINE = /^(?:correct )?(?:answer|ans)(?: is)? ?[:.-]? \(?([a-f])(?:$|[.):])/i;
+const MAX_CHOICE_COUNT = 6;
+
+/** The options below a question of a question bank. */
+export type ChoiceList = {
+  question: OutlineNode;
+  choices: OutlineNode[];
+  rightChoices: OutlineNode[];
+};
+
+/** Returns the list that `node` is an option of, where ticks or an "Answer: B" line give its key. */
+export function readChoiceList(node: OutlineNode): ChoiceList | null {
+  if (!isChoiceLine(node)) return null;
+
+  const choices = [
+    ...listAdjacentChoices(node, 'previous').reverse(),
+    node,
+    ...listAdjacentChoices(node, 'next'),
+  ];
+  const question = choices[0]?.previous;
+  const letter = ANSWER_LINE.exec(choices.at(-1)?.next?.text ?? '')?.[1]?.toLowerCase();
+  const rightChoices = choices.filter(
+    ({ marker = '' }) =>
+      marker.endsWith('[x]') ||
+      (letter && LETTER_MARKER.exec(marker)?.[1]?.toLowerCase() === letter),
+  );
+  const isKeyed =
+    letter !== undefined ||
+    (rightChoices.length > 0 && /\?|\b(?:choose|select)\b/i.test(question?.text ?? ''));
+  return question && isKeyed ? { question, choices, rightChoices } : null;
+}
+
+function isChoiceLine({ marker = '' }: OutlineNode): boolean {
+  return marker.endsWith(']') || LETTER_MARKER.test(marker);
+}
+
+function listAdjacentChoices(node: OutlineNode, direction: 'previous' | 'next'): OutlineNode[] {
+  const choices: OutlineNode[] = [];
+  for (
+    let other = node[direction];
+    other && isChoiceLine(other) && choices.length < MAX_CHOICE_COUNT;
+    other = other[direction]
+  ) {
+    choices.push(other);
+  }
+  return choices;
+}
