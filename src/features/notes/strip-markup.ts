@@ -57,7 +57,7 @@ const REWRITES: [RegExp, (content: string) => string][] = [
   [/( ?[†‡]|【\d[^】]{0,80}】)/g, () => ''], // footnote marks
   [/( https?:\/\/\S{1,300})$/g, () => ''],
   [/(<\/?(?:b|strong|mark)>)/g, () => '**'],
-  [/(?<=[\w)'’])( ?<br ?\/?>)(?= ?(?:<br|[-•] |[A-Z][a-z]))/g, () => '. '], // the next point in a table cell
+  [/(?<=[\w)'’])( {0,3}<br ?\/?>)(?= ?(?:<br|[-•] |[A-Z]\w))/g, () => '. '], // the next point in a table cell
   [/(<br ?\/?>)/g, () => ' '],
   [/(\.)(?<=\w\w\.)(?=\S{0,9}["?®])[^\sa-km-z*]{2,14}[\])!](?= [A-Z]|$)/g, (stop) => stop], // misread citation marks
   [/(\.)\[\d{1,3}(?= [A-Z])/g, (stop) => stop], // a citation mark whose bracket was read as a digit

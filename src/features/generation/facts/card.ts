@@ -23,7 +23,7 @@ const BACK_MARKER = /^(?:A\d*|Ans|Answer ?\d*|D|Definition|Back) ?[:.)-] ?|^[-â€
 const LIST_NUMBER = /^(?:\w+: )?1\.$/;
 const TERM_MARKER = /^(?:T|Term|Concept)\b/i;
 const QUESTION =
-  /\?$|^(?:define|explain) |^(?:what|when|where|who) (?:is|are|was|were|did) [^.:]+$|___/i;
+  /\?$|^(?:define|explain) |^(?:what|when|where|who) (?:is|are|was|were|did) [^.:]+$|___(?!.*: \w)/i;
 const ASKS_FOR_DEFINITION =
   /^(?:who (?:is|was|were)|what(?: is| are| was| were|['â€™]s| does(?=.* mean\?))|(?:define|describe|explain):?) (?:the definition of |meant by )?(.+?)(?: mean)?[?.]?$/i;
 /** "Halyard?" asks what a halyard is. */

@@ -13,7 +13,8 @@ const QUOTED_SYMBOL = /['‘][<>#@*]['’]/g;
 const NON_LATIN_SCRIPT = /[\u0400-\u1DFF\u3040-\uD7AF]/;
 const STRAY_LETTER = /(?:^| )[b-hj-z](?= |$)/g;
 const MAX_STRAY_LETTER_COUNT = 2;
-const CROSS_REFERENCE = / ?\((?:see |Fig|Table|[A-Z][^()]{2,40}, \d{4})[^()]{0,40}\)/g;
+const CROSS_REFERENCE =
+  / ?\((?:see |Fig|Table|(?:Chapter|Lesson|Slide|pp?\.|pg\.?) ?\d|[A-Z][^()]{2,40}, \d{4})[^()]{0,40}\)/g;
 const EXAMPLE_ASIDE = / ?\((?:e\.?g|i\.e|ex\b|for example)[^)]*\)/gi;
 const OPEN_ENDING = /,? etc[.…]*$|(?<=.{15}) ?\([^()]{25,}\)\.?$/;
 const CONSEQUENCE = /(?: ?(?:→|⇒|[-=]+>)|, i\.e\.).*/;

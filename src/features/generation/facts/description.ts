@@ -11,6 +11,7 @@ import { findMainVerbIndex } from '@/features/generation/language/main-verb';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
   hasPresentTenseVerb,
+  isActivePredicate,
   isGerundPhrase,
   isPastPredicate,
   isQualifiedNounPhrase,
@@ -40,6 +41,7 @@ const PAGE_REFERENCES = [
   /\b(?:as follows|the following|figure|see \w+|same as|another (?:word|name)|link to|these)\b/i,
   /\b(?:at|on|of|to|in|for|with) that\b|\bthis\b/i,
   /^(?:e\.?g|i\.e|ex|for example|including|such as|this|also|and|or|but|yes|(?:al)?though|try|think|he|she)\b/i,
+  /^(?:(?:the )?same (?!.* (?:as|but|different|with) )|meaning that )/i,
   /^(?:z\. ?B|p\. ?e[jx])\./i, // "e.g." in German, Spanish and French
   /^\(|(?:above|below|as well|\?)$/,
   /^(?:who|what|how) (?:is|are|do|does) | vs?\.? /i, // a question or a contrast to think about
@@ -132,6 +134,7 @@ function isCutShort(text: string, clue: string): boolean {
 function isDefinition(words: readonly Word[]): boolean {
   const text = joinWords(words);
   if (!ARTICLE_OPENING.test(text)) {
+    if (isActivePredicate(words)) return false;
     if (isOneOf(words[0], CLAUSE_OPENERS) || isGerundPhrase(words))
       return !hasInnerPunctuation(text);
     return isQualifiedNounPhrase(words) && (!hasInnerPunctuation(text) || CLOSED_LIST.test(text));

@@ -10,7 +10,7 @@ const OPINION_WORDS = createWordSet(`
   another bad best better common convenient critical crucial different diverse easier easy essential excellent good great
   ideal important key major one perfect popular powerful safe special useful valuable very vital
 `);
-const COMMENT_HEADS = createWordSet('bit example examples one');
+const COMMENT_HEADS = createWordSet('bit example examples one topic');
 
 /** Returns the noun that says what kind of thing is described: "gland" in "a small gland that …". */
 export function findGenus(words: readonly Word[]): string | undefined {

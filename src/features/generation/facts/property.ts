@@ -25,6 +25,7 @@ const MIN_STANDALONE_WORD_COUNT = 6;
 const NAMED_PROPERTY_BONUS = 1;
 const UNKNOWN_ATTRIBUTE_PENALTY = 1.5;
 const EXAMPLE_HEADER = /^(?:\w+ )?examples?$/i;
+const SUMMARY_HEADER = /^(?:(?:key|main) (?:fact|idea|point)s?|details|summary)$/i;
 const PASSIVE_HEADER = /^(?:\w+ed|found|made|best) (?:by|for|in|of|on|to|when)$/i;
 const VERB_HEADER = /^(?:answer|contain|include|involve|measure|need|produce|provide|require)s$/i;
 const DATE_HEADER = /year|date|when|since|born|ed$/i;
@@ -88,7 +89,12 @@ export function describeByProperty(
   const match = describeByRemark(description, vocabulary);
   const converse = { ...askForDescription(description.term, match.clue), group: attribute };
   const remark: FactMatch = { ...match, converse, types: ['mcq', 'tf'] };
-  if (attribute === '' || isActivePredicate(tagWords(description.text))) return remark;
+  if (
+    attribute === '' ||
+    SUMMARY_HEADER.test(attribute) ||
+    isActivePredicate(tagWords(description.text))
+  )
+    return remark;
 
   const value = quoteText(capitalizeText(remark.clue));
   if (EXAMPLE_HEADER.test(attribute)) {

@@ -11,6 +11,8 @@ describe('getWordingPenalty', () => {
     ['a reference to an earlier line', 'the deepest berth in that harbour'],
     ['a repeated phrase', 'holds the holds the mast'],
     ['a plus sign for "and"', 'holds mast + boom'],
+    ['a plural verb after a singular', 'a rope that have two strands'],
+    ['a singular verb after a plural', 'ropes that contains two strands'],
   ])('penalises %s', (_, clue) => {
     expect(getWordingPenalty(clue)).toBeGreaterThan(0);
   });

@@ -7,6 +7,7 @@ import { isIncidentalNumber } from '@/features/generation/facts/incidental-numbe
 import type { NotesProfile } from '@/features/generation/facts/notes-profile';
 import { rateDescription } from '@/features/generation/facts/rate-description';
 import { getWordingPenalty } from '@/features/generation/facts/rough-wording';
+import { isCommonWord, isMostly } from '@/features/generation/language/lexicon';
 import { countWords } from '@/features/generation/language/text';
 
 /** A fact that scores less is never asked. */
@@ -20,6 +21,8 @@ const INCIDENTAL_NUMBER_PENALTY = 4;
 /** A few words seldom define a term without the lines around them. */
 const MIN_FULL_DEFINITION_WORD_COUNT = 8;
 const BRIEF_DEFINITION_PENALTY = 1;
+
+const BARE_ADJECTIVE_PENALTY = 2.5;
 
 /** Adjusts a pattern's score by what only the notes as a whole can show. */
 export function scoreFact(fact: Fact, profile: NotesProfile): number {
@@ -40,7 +43,13 @@ export function scoreFact(fact: Fact, profile: NotesProfile): number {
     (fact.specificity === 'descriptive' ? rateDescription(fact, profile) : 0) -
     (isIncidentalNumber(fact, profile) ? INCIDENTAL_NUMBER_PENALTY : 0) -
     (isBriefDefinition ? BRIEF_DEFINITION_PENALTY : 0) -
+    (isBareAdjectiveLabel(fact) ? BARE_ADJECTIVE_PENALTY : 0) -
     getAdHocLabelPenalty(fact, profile.vocabulary);
   if (score < MIN_FACT_SCORE || !isCleanText(fact.clue, language)) return 0;
   return score - (language.isEnglish ? getWordingPenalty(fact.clue) : 0);
+}
+
+/** A label such as "Mild" or "Primary" leaves its noun to the page. */
+function isBareAdjectiveLabel({ entry, term: { text } }: Fact): boolean {
+  return !!entry && isMostly(text, 'adjective') && isCommonWord(text);
 }

@@ -13,6 +13,7 @@ describe('getContextPenalty', () => {
     ['"does so"', 'A keel does so by its depth'],
     ['a closing "instead"', 'Racers carry a daggerboard instead'],
     ['a known set', 'The ketch is the slowest of the three'],
+    ['a sentence that is cut off', 'A leak starts in a part of the hull that'],
   ])('disqualifies %s', (_, text) => {
     expect(getContextPenalty(parseWords(text))).toBe(DISQUALIFYING_PENALTY);
   });

@@ -20,7 +20,6 @@ import {
   type Word,
 } from '@/features/generation/language/word';
 import {
-  COPULAS,
   createWordSet,
   INSTRUCTION_VERBS,
   MONTHS,
@@ -40,6 +39,7 @@ const REFERENCES = createWordSet(`
   aforementioned chapter diagram discussed etc etc. exam figure former here i latter lecture let's
   me mentioned my ones respectively shown slide these this
 `);
+const UNFINISHED_ENDINGS = createWordSet('is are was were that the');
 const CLAUSE_OPENERS = createWordSet('if where which');
 const UNPAIRED_CORRELATIVE = /\beither\b(?! side| end|.* or )|\bnot only\b(?!.* but )/;
 const ELLIPTICAL_PHRASES = ['does so', 'do so', 'did so', 'doing so', 'as we'];
@@ -89,7 +89,8 @@ const ERROR_ADVERBS = createWordSet('erroneously falsely incorrectly mistakenly 
 /** Returns how much `words` lose when they are read without the page around them. */
 export function getContextPenalty(words: readonly Word[]): number {
   // "… so the formula is" goes on in something that a question cannot show.
-  const isUnfinished = isOneOf(words.at(-1), COPULAS) && !words.some((word) => word.text === 'how');
+  const isUnfinished =
+    isOneOf(words.at(-1), UNFINISHED_ENDINGS) && !words.some((word) => word.text === 'how');
   // "… joins the two halves" does not say which.
   const endsInKnownSet = [-3, -2].some(
     (index) =>

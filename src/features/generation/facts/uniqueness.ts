@@ -10,9 +10,14 @@ const NOT_SUPERLATIVES = createWordSet(
 const NOT_ONE_THING =
   /\b(?:one of|example|most (?:part|important|interesting|obvious|useful|valuable))\b/i;
 
+/** "The second type" is second only on the page. */
+const ORDER_OF_MENTION =
+  /\b(?:first|second|third|fourth|fifth|last|final) (?:category|factor|kind|reason|type|way)\b/i;
+
 /** Tells whether `words` single out one thing: "the largest moon", "the capital of Peru". */
 export function isUniqueDescription(words: readonly Word[]): boolean {
-  if (NOT_ONE_THING.test(joinWords(words))) return false;
+  const text = joinWords(words);
+  if (NOT_ONE_THING.test(text) || ORDER_OF_MENTION.test(text)) return false;
 
   return words.some((word, index) => {
     const isDefinite = words.slice(Math.max(0, index - 2), index).some(isDefiniteMarker);

@@ -100,8 +100,9 @@ function readQualifiedNounPhrase(words: Word[], endsSentence: boolean): Appositi
   const isPlural = isPluralNoun(words[genus.end - 1]?.text ?? '');
   // A bare plural could be the next item of a list, but no list ends without "and" or "or".
   const endsList = words.slice(0, genus.end).some(({ tag }) => tag === 'CCONJ');
-  const isMarked =
-    isOneOf(words[0], ARTICLES) ||
-    (isPlural && !endsList && (endsSentence || isOneOf(qualifier, RELATIVE_WORDS)));
+  const isDescribed =
+    isOneOf(qualifier, RELATIVE_WORDS) ||
+    (endsSentence && qualifier.tag !== 'PART' && !isOneOf(qualifier, EXAMPLE_MARKERS));
+  const isMarked = isOneOf(words[0], ARTICLES) || (isPlural && !endsList && isDescribed);
   return isMarked ? { words, isPlural, isClause: false } : null;
 }

@@ -125,8 +125,13 @@ function findSubjectStart(words: readonly Word[]): number {
   return openingLength + (isComplete ? findSubjectStart(words.slice(openingLength)) : 0);
 }
 
+/** True for "In a gale, …" and "When the wind drops, …". */
+export function hasOpeningPhrase([firstWord]: readonly Word[]): boolean {
+  return hasTag(firstWord, 'ADP', 'SCONJ') || isOneOf(firstWord, OPENING_WORDS);
+}
+
 function getOpeningLength(words: readonly Word[]): number {
-  if (hasTag(words[0], 'ADP', 'SCONJ') || isOneOf(words[0], OPENING_WORDS)) {
+  if (hasOpeningPhrase(words)) {
     const yearIndex = words
       .slice(0, MAX_DATED_OPENING_LENGTH)
       .findIndex((word) => YEAR.test(word.text));

@@ -22,6 +22,7 @@ import {
   ARTICLES,
   createWordSet,
   FINITE_AUXILIARIES,
+  INVARIANT_PLURALS,
   RELATIVE_WORDS,
 } from '@/features/generation/language/word-lists';
 
@@ -33,9 +34,6 @@ const DESCRIBING_PARTICIPLES = createWordSet(`
 `);
 const NAMING_PARTICIPLES = createWordSet('called known termed');
 const VERBS_BEFORE_OF = createWordSet('consist consisted consists died dispose disposes');
-const INVARIANT_PLURALS = createWordSet(
-  'aircraft data deer fish media police salmon sheep species',
-);
 const LINK_WORDS = createWordSet('as how so what why');
 const ADJECTIVE_ENDING = /(?:al|ic|ive|ous|ar|an)$/;
 const SURE_ADJECTIVE_ENDING = /...(?:ic|ous)$/;

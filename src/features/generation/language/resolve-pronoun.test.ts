@@ -28,4 +28,10 @@ describe('resolveSubjectPronoun', () => {
   ])('leaves %s', (_, previousSentence, sentence) => {
     expect(resolveSentence(previousSentence, sentence)).toBeNull();
   });
+
+  it('leaves an "it" that stands for the rest of its own sentence', () => {
+    expect(
+      resolveSentence('The lookout is a sailor.', 'It is the duty of the mate to keep the log.'),
+    ).toBeNull();
+  });
 });

@@ -10,6 +10,9 @@ const NAME = /^(?!The |An? )[A-Z]\S*(?: [A-Z]\S*)*$/;
 const OTHER_PERSON = /\b(?!(?:the|an?|in|at|of|from) )[a-z]+,? [A-Z]/;
 /** After a longer sentence, a pronoun may as well refer to something in its predicate. */
 const MAX_ACTION_CLAUSE_LENGTH = 12;
+/** The "it" of "It is the duty of the mate to …" stands for what follows. */
+const EXTRAPOSITION =
+  /^it is (?:.*\b(?:duty|job|responsibility|role|task)\b.* to|\w+(?<!ed|lar|al) (?:for \w+ to|to|that)) /i;
 const SUBJECT_PRONOUNS = createWordSet('he it she they');
 
 /** Replaces a pronoun that is the subject of `clause` with the previous subject, where that is safe. */
@@ -18,6 +21,7 @@ export function resolveSubjectPronoun(clause: Clause, previousClause: Clause): C
   if (!SUBJECT_PRONOUNS.has(pronoun) || !refersToSubject(pronoun, previousClause)) return null;
 
   const { words, subject, verbIndex } = clause;
+  if (EXTRAPOSITION.test(joinWords(words.slice(subject.start)))) return null;
   const opening = words.slice(0, subject.start);
   // A noun in an opening phrase may be what the pronoun means, but a date is not.
   if (opening.some((word) => isNoun(word) && !isOneOf(word, MONTHS))) return null;

@@ -1,3 +1,4 @@
+import { isIndefiniteArticle } from '@/features/generation/language/articles';
 import { hasTrait } from '@/features/generation/language/lexicon';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import { isAcronym, isCapitalized } from '@/features/generation/language/text';
@@ -179,7 +180,13 @@ function readOccupation(words: readonly Word[], start: number): Aside | null {
   const isPhraseWord = (word: Word | undefined, index: number): boolean =>
     hasTag(word, 'DET', 'ADJ', 'NOUN', 'PROPN') ||
     (word?.text === 'and' && isPersonNoun(words[index - 1]?.text ?? ''));
-  if (!isPhraseWord(words[start], start) || isPhraseWord(words[start - 1], start - 1)) return null;
+  const previousWord = words[start - 1];
+  if (
+    !isPhraseWord(words[start], start) ||
+    isPhraseWord(previousWord, start - 1) ||
+    previousWord?.tag === 'PRON'
+  )
+    return null;
 
   const phrase = words.slice(
     start,
@@ -196,6 +203,10 @@ function readOccupation(words: readonly Word[], start: number): Aside | null {
 
 function readAlias(words: readonly Word[]): string | undefined {
   const aliasWords = isOneOf(words[0], ARTICLES) ? words.slice(1) : words;
-  const isName = aliasWords.length <= MAX_ALIAS_WORD_COUNT && isNounPhrase(aliasWords);
+  // "The loss of a mast" describes something else, and is no name.
+  const isName =
+    aliasWords.length <= MAX_ALIAS_WORD_COUNT &&
+    isNounPhrase(aliasWords) &&
+    !aliasWords.some(({ text }) => isIndefiniteArticle(text));
   return isName ? joinWords(aliasWords) : undefined;
 }

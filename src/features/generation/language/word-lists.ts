@@ -70,6 +70,10 @@ export const IRREGULAR_PLURALS = createWordSet(`
   ganglia geese men mice mitochondria nuclei people phenomena stimuli stomata teeth villi women
 `);
 
+export const INVARIANT_PLURALS = createWordSet(
+  'aircraft data deer fish media police salmon sheep species',
+);
+
 export const SINGULARS_ENDING_IN_S = createWordSet(`
   atlas bias canvas chaos cosmos diabetes gas herpes lens mars measles news pancreas
   rabies series species

@@ -1,4 +1,5 @@
 import type { OutlineNode } from '@/features/generation/outline/build-outline';
+import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
 
 const LETTER_MARKER = /^\(?([A-Fa-f])[.)]/;
 const ANSWER_LINE = /^(?:correct )?(?:answer|ans)(?: is)? ?[:.-]? \(?([a-f])(?:$|[.):])/i;
@@ -11,7 +12,7 @@ export type ChoiceList = {
   rightChoices: OutlineNode[];
 };
 
-/** Returns the list that `node` is an option of, where ticks or an "Answer: B" line give its key. */
+/** Returns the list that `node` is an option of, with the key that ticks or an "Answer: B" line give. */
 export function readChoiceList(node: OutlineNode): ChoiceList | null {
   if (!isChoiceLine(node)) return null;
 
@@ -30,7 +31,11 @@ export function readChoiceList(node: OutlineNode): ChoiceList | null {
   const isKeyed =
     letter !== undefined ||
     (rightChoices.length > 0 && /\?|\b(?:choose|select)\b/i.test(question?.text ?? ''));
-  return question && isKeyed ? { question, choices, rightChoices } : null;
+  const isLetteredQuiz =
+    choices.length >= MCQ_OPTION_COUNT &&
+    LETTER_MARKER.test(node.marker ?? '') &&
+    question?.text.endsWith('?');
+  return question && (isKeyed || isLetteredQuiz) ? { question, choices, rightChoices } : null;
 }
 
 function isChoiceLine({ marker = '' }: OutlineNode): boolean {

@@ -16,6 +16,10 @@ describe('isDisputed', () => {
     ['a list of misconceptions', `# Common misconceptions\n- ${STATEMENT}.`],
     ['a true-or-false exercise', `# True or false\n- ${STATEMENT}.`],
     ['an option', `Which of the following is true?\na) ${STATEMENT}.\nb) Eels fly.`],
+    [
+      'a lettered option with no key',
+      `What keeps a boat upright?\n\nA) ${STATEMENT}\nB) Its flag\nC) Its name\nD) Its paint`,
+    ],
   ])('keeps %s from being asked as a fact', async (_, text) => {
     expect(await listCandidates(text, 'short')).toEqual([]);
   });

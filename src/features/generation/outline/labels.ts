@@ -24,7 +24,7 @@ const NUMBERINGS = [
   /\d{1,2}(?:-\d)?[.):]|0\d|[A-Z]\d{1,2}(?= [-–] )/,
   /\d(?= [A-Z]\w+ [A-Z])/, // a bare digit, before a title
   /[IVX]+\./,
-  /[A-H]\.(?= [A-Z]\w+s\b)/, // a letter before a plural, which is no surname
+  /[A-H]\.(?= [A-Z]\w+(?:s\b| \w))/, // a letter before a plural or a phrase, which is no surname
   /[-–]/,
 ];
 const NUMBERING = new RegExp(
@@ -43,23 +43,22 @@ const MAX_LABEL_LENGTH = 100;
 /** Words that organise notes and name nothing in the subject. */
 const ORGANIZING_WORDS = createWordSet(`
   additional admin agenda aim also analogy answer appendix article aside assignment author
-  background basic bibliography bonus case caution chapter cheat comment common concept conclusion consider
-  content chronology cont continued copyright course created date day deadline def definition demo description detail diagram due eg
+  background basic bibliography bonus case caution chapter cheat column comment common concept conclusion consider
+  content chronology cont continued copyright course created date day deadline def definition demo description detail diagram due educational eg
   email essay etc ex exam example exercise explanation extra fact fig figure final flashcard friday further
   general glance glossary goal hint homework idea ie image important info instance instructor intro
-  introduction key lab learning lecture lesson link list main maybe meaning midterm misc miscellaneous modified
+  introduction key lab last learning lecture lesson link list main maybe meaning midterm misc miscellaneous modified
   module monday my nb next note objective observation option outline overview page paragraph part pdf
   point practice preface problem ps question quick quiz quote reading reason recall recap
   reference related remark remember reminder required resource result review revision rule section
   see sheet short slide solution source start step study subtitle summary syntax table tag takeaway term
-  terminology thing thursday timeline tip title tldr todo tool topic tuesday unit update usage version video
+  terminology thing thursday timeline tip title tldr todo tool topic tuesday unit update updated usage version video
   vocabulary warning wednesday week
 `);
 
 /** Labels of the properties that notes list under a term. */
 const ATTRIBUTE_WORDS = createWordSet(`
-  action advantage adverse aetiology antidote application argument aspect attribute basis benefit
-  case cause characteristic class clinical complication component con consequence context
+  action advantage adverse aetiology antidote application argument aspect attribute basis benefit calculation case cause characteristic class clinical complication component con consequence context
   contraindication criteria criterion criticism diagnosis difference disadvantage dose drawback
   effect etiology evaluation evidence examination factor failure feature finding focus function habitat impact
   implication importance indication investigation issue limitation location mechanism method origin

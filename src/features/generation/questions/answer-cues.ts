@@ -39,6 +39,7 @@ export function revealsOwnAnswer(fact: Fact, { definedKeys }: NotesProfile): boo
   );
   if (
     showsParts(fact) ||
+    showsYear(fact) ||
     (isAcronym(fact.term.text) && containsPhrase(fact.clue, fact.term.text)) ||
     containsExpansion(fact.clue, fact.term.text.replace('-', '')) ||
     (showsInitials && fact.specificity !== 'unique')
@@ -93,4 +94,11 @@ export function isInClue(stem: string, { clueStems }: Fact): boolean {
 function showsParts({ clue, term }: Fact): boolean {
   const [, verb = '', particle] = PHRASAL_VERB.exec(clue) ?? [];
   return `${findVerbLemma(verb)}${particle}` === term.text.toLowerCase().replace('-', '');
+}
+
+/** "1805" gives "1805 CE" away. */
+function showsYear({ term, termStems, clueStems }: Fact): boolean {
+  return (
+    term.kind === 'year' && termStems.some((stem) => /^\d/.test(stem) && clueStems.includes(stem))
+  );
 }

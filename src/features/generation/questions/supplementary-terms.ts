@@ -49,9 +49,7 @@ function listNearbyNumbers(term: Term, random: RandomSource): string[] {
     ? Number(digits.replaceAll(',', ''))
     : NUMBER_WORDS.indexOf(term.text.toLowerCase());
   const step =
-    term.kind === 'year'
-      ? (shuffleItems(YEAR_STEPS, random)[0] ?? 1)
-      : getStep(value, decimals.length);
+    term.kind === 'year' ? getYearStep(term, value, random) : getStep(value, decimals.length);
   const maxValue = getMaxValue(term, value);
   const lowerCount = Math.floor(random() * MCQ_OPTION_COUNT);
   const offsets = [
@@ -74,6 +72,13 @@ function listNearbyNumbers(term: Term, random: RandomSource): string[] {
         digits.includes(',') ? text.replace(/\B(?=(\d{3})+\b)/g, ',') : text,
       );
     });
+}
+
+/** A round year of antiquity is approximate, so a few years more or less would not be wrong. */
+function getYearStep({ category }: Term, year: number, random: RandomSource): number {
+  const isBeforeCommonEra = /^bc/i.test(category ?? '');
+  if (isBeforeCommonEra && year % 50 === 0) return year % 100 === 0 ? getStep(year, 0) : 100;
+  return shuffleItems(YEAR_STEPS, random)[0] ?? 1;
 }
 
 /** About a fifth of the value, and as round as the value itself. */

@@ -7,7 +7,12 @@ import {
   isTitleCase,
 } from '@/features/generation/language/text';
 import { isOneOf, isPluralNoun, joinWords, type Word } from '@/features/generation/language/word';
-import { ARTICLES, FUNCTION_WORDS, MONTHS } from '@/features/generation/language/word-lists';
+import {
+  ARTICLES,
+  createWordSet,
+  FUNCTION_WORDS,
+  MONTHS,
+} from '@/features/generation/language/word-lists';
 import { classifyTerm, type TermUsage } from '@/features/generation/terms/classify-term';
 import { isListedPerson, isListedPlace } from '@/features/generation/terms/listed-names';
 import { isProperName, type Term } from '@/features/generation/terms/term';
@@ -21,6 +26,7 @@ import {
 /** The brackets of "O(n)" and "f(x)" hold an argument, not an aside. */
 const BRACKETED_ASIDE = / ?(?<!\b[A-Za-z])[(（]((?:[^()）]|\([^()]*\))*)[)）]/g;
 const PLAUSIBLE_ALIAS = /^[^,.\d]{2,40}$/;
+const CONTRAST_OPENERS = createWordSet('cf compare opposite see unlike versus vs');
 const GLOSS = / (?:the|an?|you|it) /;
 const ORDINARY_CAPITALIZED_WORD = /(?<![^ -])[A-ZÀ-ÞА-Я][a-zß-ÿа-я]+(?![^ -])/g;
 const ARTICLE_AND_NAME = /^(?:(the) (?=..))?["“‘]?(.+?)(?:["”]|(?<!s)’)?$/i;
@@ -113,10 +119,11 @@ export function applyMidSentenceCase(text: string, vocabulary: Vocabulary): stri
   );
 }
 
-/** False for a qualifier: "(general)", "(of a boat)", "(May)". */
+/** False for a qualifier: "(general)", "(of a boat)", "(vs gybing)", "(May)". */
 function isAlias(text: string): boolean {
   const [firstWord = ''] = text.toLowerCase().split(' ', 1);
   const isQualifier =
+    CONTRAST_OPENERS.has(firstWord) ||
     (FUNCTION_WORDS.has(firstWord) && text.includes(' ')) ||
     (isMostly(text, 'adjective') && isCommonWord(text));
   return (

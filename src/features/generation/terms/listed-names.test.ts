@@ -5,7 +5,7 @@ describe('isListedPerson', () => {
     expect(isListedPerson(text)).toBe(true);
   });
 
-  it.each(['Hotel Nansen', 'Cook', 'nansen', 'Lisbon'])('is false for %j', (text) => {
+  it.each(['Hotel Nansen', 'Cook', 'B. Tidal', 'nansen', 'Lisbon'])('is false for %j', (text) => {
     expect(isListedPerson(text)).toBe(false);
   });
 });

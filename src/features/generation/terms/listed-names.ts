@@ -5,6 +5,7 @@ import {
   isMostly,
 } from '@/features/generation/language/lexicon';
 import type { Trait } from '@/features/generation/language/lexicon-format';
+import { getHeadNoun } from '@/features/generation/terms/term-classes';
 
 const NAME_WITH_INITIAL = /^(?:\w+ )?(?:[A-Z]\. ?)+[A-Z][a-z]+$/;
 /** Up to three words, each capitalised or a particle. */
@@ -18,7 +19,7 @@ export function isListedPerson(text: string): boolean {
   const words = text.toLowerCase().split(' ');
   const canBeName = (word: string): boolean => !findNounLemma(word) || hasTrait(word, 'personName');
   return (
-    NAME_WITH_INITIAL.test(text) ||
+    (NAME_WITH_INITIAL.test(text) && !isMostly(getHeadNoun(text), 'adjective')) ||
     (words.some((word) => isOnlyName(word, 'personName')) &&
       (words.every(canBeName) || SURNAME_PARTICLE.test(text)))
   );

@@ -15,7 +15,7 @@ import { isRepeatedPhrase, type Vocabulary } from '@/features/generation/terms/v
 
 const MAX_TERM_WORD_COUNT = 6;
 const RANKED_PHRASE =
-  /^(?:first|second|third|last|only|top|original|\w+[^r]est) (?!law|amendment|world)/i;
+  /^(?:first|second|third|fourth|fifth|last|only|top|original|\w+[^r]est) (?!law|amendment|world)/i;
 const DEGREE_PHRASE = /^(?:large|small|tiny|huge|giant) /i;
 
 /** Nouns that name nothing on their own. */
@@ -39,12 +39,13 @@ const VAGUE_MODIFIERS = createWordSet(`
   larger latter less lesser little main major many more most much my neither new next no other others our overall
   own particular possible previous remaining resulting same several similar single some such that
   their these this those typical usual various what whole wide your adjacent multiple numerous
-  accepted bigger dominating familiar smaller
+  accepted bigger dominating familiar nearby smaller
 `);
 
 const VAGUE_NAME_OPENERS = createWordSet('different figure many most other some table');
 
 const VAGUE_PHRASES = [
+  /^(?:first|last)$/i, // a position in a list
   /^[a-z] | [k-z]$|^[a-z]+ [XYZ]$/, // with a variable
   /\b\d{3}0s$/, // a decade
   /\bword ['‘"“]/, // a word that is only quoted

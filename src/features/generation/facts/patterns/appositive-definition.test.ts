@@ -65,6 +65,18 @@ describe('matchAppositiveDefinition', () => {
       'a list of stops',
       'Fuel runs to the primary filter, the lift pump of the engine, and finally to the injectors.',
     ],
+    [
+      'the subject after an opening clause',
+      'When the pump drives water into the manifold, the first pipe that fills is the drain itself.',
+    ],
+    [
+      'a comment on the whole clause',
+      'The law let officers search any ship suspected of barratry, a level of control seldom seen at sea.',
+    ],
+    [
+      'an alternative with its examples',
+      'No crew should enter by other hatchways, or unmarked routes such as vents and cargo doors.',
+    ],
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchAppositiveDefinition, text)).toEqual([]);
   });

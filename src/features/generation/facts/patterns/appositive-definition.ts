@@ -12,9 +12,9 @@ import {
 import { isUniqueDescription } from '@/features/generation/facts/uniqueness';
 import { readApposition, type Apposition } from '@/features/generation/language/apposition';
 import { isIndefiniteArticle } from '@/features/generation/language/articles';
+import { hasOpeningPhrase } from '@/features/generation/language/clause';
 import { hasRelativeClause } from '@/features/generation/language/phrase-form';
 import {
-  hasTag,
   isComma,
   isOneOf,
   joinWords,
@@ -29,9 +29,11 @@ import { isBackReference } from '@/features/generation/terms/vague-terms';
 import { isRepeatedPhrase, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 7.5;
-const COMMENT_NOUNS = createWordSet(
-  'change characteristic decision fact move name part phrase result sign step',
-);
+/** These sum up the whole clause before them. */
+const COMMENT_NOUNS = createWordSet(`
+  achievement change characteristic decision degree departure development fact feat finding gesture
+  level move name outcome part phrase reminder result shift sign step trend victory
+`);
 const STATISTIC = /\d{3}/;
 /** What follows "northern Norway" may describe all of Norway. */
 const NARROWED_NAME = /^[a-z]+ [A-Z][a-z]/;
@@ -120,19 +122,19 @@ function belongsToPhrase(
 ): boolean {
   const { term, range } = phrase;
   const previousWord = words[range.start - 1];
-  const firstCommaIndex = words.findIndex(isComma);
-  const hasOpeningPhrase = hasTag(words[0], 'ADP', 'SCONJ');
+  const openingEnd = hasOpeningPhrase(words) ? words.findIndex(isComma) : null;
+
   const isListMember =
     isExample(phrase, words) ||
     isOneOf(previousWord, LIST_OPENERS) ||
     isOneOf(previousWord, REFERRING_WORDS) ||
-    (isComma(previousWord) && !(hasOpeningPhrase && firstCommaIndex === range.start - 1)) ||
+    (isComma(previousWord) && openingEnd !== range.start - 1) ||
     (previousWord?.tag === 'CCONJ' && !isComma(words[range.start - 2]));
-  const endsOpeningPhrase = hasOpeningPhrase && firstCommaIndex === range.end;
+
   return (
     (isPlural ?? term.isPlural) === term.isPlural &&
     !isListMember &&
-    !endsOpeningPhrase &&
+    openingEnd !== range.end &&
     !isPartOfLongerPhrase(phrase, words)
   );
 }

@@ -38,4 +38,21 @@ describe('matchBracketedDefinition', () => {
       ),
     ).toEqual([]);
   });
+
+  it.each([
+    [
+      'an example of a plural term',
+      'Every yacht must carry pyrotechnic signals (a flare for use at night).',
+    ],
+    [
+      'a person as the example of a thing',
+      'The law punishes barratry (a deckhand selling the cargo for his own gain).',
+    ],
+    [
+      'a gloss of a whole range',
+      'The rule covers the metals magnesium through manganese (the first part of the galvanic series).',
+    ],
+  ])('ignores %s', async (_, text) => {
+    expect(await applyPattern(matchBracketedDefinition, text)).toEqual([]);
+  });
 });

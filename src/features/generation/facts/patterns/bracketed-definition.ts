@@ -1,15 +1,20 @@
 import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { describeTerm } from '@/features/generation/facts/description';
 import type { FactPattern } from '@/features/generation/facts/fact';
+import { findOpeningNoun } from '@/features/generation/facts/genus';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
 import { listTermPhrases } from '@/features/generation/facts/term-phrases';
+import { isIndefiniteArticle } from '@/features/generation/language/articles';
+import { listNounClasses } from '@/features/generation/language/lexicon';
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
 import { isQualifiedNounPhrase } from '@/features/generation/language/phrase-form';
 import { tagWords } from '@/features/generation/language/tag-words';
-import { hasTag, type Word } from '@/features/generation/language/word';
+import { hasTag, isOneOf, type Word } from '@/features/generation/language/word';
+import { createWordSet } from '@/features/generation/language/word-lists';
 import { isTechnicalTerm } from '@/features/generation/terms/technical-terms';
 import type { Term } from '@/features/generation/terms/term';
+import { isOnlyPerson } from '@/features/generation/terms/term-classes';
 import { isRepeatedPhrase, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 7;
@@ -20,6 +25,9 @@ const ASIDE_OPENING =
 
 /** A clause that carries the sentence on: "they drift (so they need an anchor)". */
 const CLAUSE_OPENING = /^(?:so|and|but|because|since|(?:al)?though|unless|if|it|they|we|you) /;
+
+/** After one of these, the brackets explain a longer phrase or an earlier sentence. */
+const INNER_LINKS = createWordSet('of these this through');
 
 /** A term with its meaning in brackets: "loess (silt that the wind has laid down)". */
 export const matchBracketedDefinition: FactPattern = (sentence, vocabulary) => {
@@ -40,13 +48,19 @@ function findDefinedTerm(
 ): Term | null {
   const emphasis = emphases.find(({ end }) => end === index);
   if (emphasis) return readLabelTerm(text.slice(emphasis.start, emphasis.end), vocabulary);
-  if (words.length === 0 || !isGloss(tagWords(definition))) return null;
+  const gloss = words.length > 0 ? tagWords(definition) : [];
+  if (!isGloss(gloss)) return null;
 
   const precedingText = text.slice(0, index);
   const phrase = listTermPhrases(words, 0, vocabulary).find(({ term }) =>
     precedingText.endsWith(term.text),
   );
-  if (!phrase || words[phrase.range.start - 1]?.text === 'of') return null;
+  if (
+    !phrase ||
+    isOneOf(words[phrase.range.start - 1], INNER_LINKS) ||
+    !canExplain(gloss, phrase.term)
+  )
+    return null;
 
   // After an everyday word, brackets more often comment than define.
   const isTerm = isTechnicalTerm(phrase.term) || isRepeatedPhrase(vocabulary, phrase.term.key);
@@ -60,4 +74,11 @@ function isGloss(words: readonly Word[]): boolean {
     isQualifiedNounPhrase(words) ||
     (hasTag(nextWord, 'ADP', 'PART') && findMainVerbIndex(words) === null)
   );
+}
+
+/** In "distress signals (a flare at night)" and "mutiny (a deckhand refusing orders)", the brackets give an example. */
+function canExplain(gloss: readonly Word[], { isPlural, kind, classes }: Term): boolean {
+  if (!isIndefiniteArticle(gloss[0]?.text)) return true;
+  const namesPerson = isOnlyPerson(listNounClasses(findOpeningNoun(gloss)));
+  return !isPlural && (!namesPerson || kind !== 'concept' || classes.includes('person'));
 }

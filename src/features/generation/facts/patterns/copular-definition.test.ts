@@ -51,6 +51,8 @@ describe('matchCopularDefinition', () => {
     ['an unresolved pronoun', 'It is the tidal mouth of a river.'],
     ['the meaning of a word root', 'The root word means ships.'],
     ['a judgement', 'Pilots are a critical link in the chain of port safety.'],
+    ['a direction', 'The frames are perpendicular to the line of the keel.'],
+    ['the last item of a list', 'Last is the inner skin that is made of thin plywood.'],
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchCopularDefinition, text)).toEqual([]);
   });

@@ -81,4 +81,27 @@ describe('matchDatedEvent', () => {
   ])('finds no fact in %s', async (_, text) => {
     expect(await applyPattern(matchDatedEvent, text)).toEqual([]);
   });
+
+  it.each([
+    ['a count before a capital', '- 5000 Dutch Sailors'],
+    ['an event with no subject', '1893 - Sailed to Siberia for research'],
+    ['a bare name', '1603 - James I'],
+    ['an event that is cut off', '1858 - First telegram is sent over the'],
+  ])('asks nothing about %s', async (_, text) => {
+    expect(await applyPattern(matchDatedEvent, text)).toEqual([]);
+  });
+
+  it('asks about an event with no subject below the name of its person', async () => {
+    const text = '# Fridtjof Nansen\n1893 - Sailed to Siberia for research';
+
+    expect(await applyPattern(matchDatedEvent, text)).toEqual([
+      ['“Sailed to Siberia for research” – in which year?', '1893'],
+    ]);
+  });
+
+  it('keeps the era of a year with no dash after it', async () => {
+    expect(await applyPattern(matchDatedEvent, '- 480 BC Battle of Salamis')).toEqual([
+      ['“Battle of Salamis” – in which year?', '480 BC'],
+    ]);
+  });
 });

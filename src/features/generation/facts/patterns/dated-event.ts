@@ -1,15 +1,11 @@
 import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { shortenDescription } from '@/features/generation/facts/clean-text';
-import { isEventVerb } from '@/features/generation/facts/event-verbs';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
-import { isCommonWord } from '@/features/generation/language/lexicon';
+import { getEventPenalty } from '@/features/generation/facts/vague-event';
 import {
   capitalizeText,
   countWords,
-  isAcronym,
-  isTitleCase,
   quoteText,
-  splitWords,
   trimFinalPunctuation,
 } from '@/features/generation/language/text';
 import { isOrganizingLabel, splitLabel } from '@/features/generation/outline/labels';
@@ -21,21 +17,14 @@ import {
   removeYearBrackets,
 } from '@/features/generation/terms/dates';
 import type { Term } from '@/features/generation/terms/term';
-import { isAlwaysCapitalized, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 8;
-/** "Local elections", or the title of a stretch of years, may fit other dates too. */
-const BRIEF_EVENT_PENALTY = 2.5;
-const LASTING_STATE = /\b(?:continues|deepens|grows|recovers|remains|struggles|worsens|would)\b/i;
-const SUBJECTLESS_OPENING =
-  /^(?:\w+ed (?:after|at|from|to|by|in)|lost|won) |^an? \w+ (?:year|period)$/i;
-const MAX_TREND_WORD_COUNT = 6;
 const MIN_EVENT_WORD_COUNT = 2;
 const LEADING_YEAR =
-  /^(\d{4}(?= [A-Z])|\d{3,4}(?= ?(?:год|г\.|年|년)))(?: ?\p{Ll}+\.?|年|년)?[ ,，:–—-]+(.+)/u;
+  /^(\d{1,4} (?:BCE?|CE|AD)(?= [A-Z])|(?:1\d|20)\d\d(?= [A-Z])|\d{3,4}(?= ?(?:год|г\.|年|년)))(?: ?\p{Ll}+\.?|年|년)?[ ,，:–—-]+(.+)/u;
 
 /** Alone, "1500 men sailed" is a count; among other such lines it starts with a year. */
-const BARE_YEAR = /^(\d{4}) (?!and |to |or )(\p{L}.*)/u;
+const BARE_YEAR = /^((?:1\d|20)\d\d) (?!and |to |or )(\p{L}.*)/u;
 
 const FURTHER_EVENTS = /(?<=.{20}) ?; .*/;
 const CLOSING_PREPOSITION = / (?:in|on)$/;
@@ -68,20 +57,10 @@ export const matchDatedEvent: FactPattern = (sentence, vocabulary) => {
   );
   const date = createTerm(year && !isYearShared ? year.text : entry.date, vocabulary);
   const term: Term = date.kind === 'quantity' ? { ...date, kind: 'year' } : date;
-  const isSectionTitle = node.children.length > 0 && isTitleCase(event);
-  const isTrend = term.text.endsWith('0s') && countWords(event) <= MAX_TREND_WORD_COUNT;
-  const isGeneric = countWords(event) === MIN_EVENT_WORD_COUNT && !isTitleCase(event);
-  const isVague =
-    LASTING_STATE.test(event) ||
-    ((isSectionTitle ||
-      isTrend ||
-      (isGeneric && splitWords(event).every((word) => isCommonWord(word) && !isEventVerb(word))) ||
-      SUBJECTLESS_OPENING.test(event)) &&
-      !containsName(event, vocabulary));
   return [
     {
       ...askForDate(term, event),
-      score: isVague ? 0 : SCORE - (isSectionTitle || isGeneric ? BRIEF_EVENT_PENALTY : 0),
+      score: SCORE - getEventPenalty(event, { date: term, node }, vocabulary),
       relatedSpan: node.kind === 'tableRow' ? node.sentences[0] : undefined,
       quote: `${entry.date}: ${event}`,
     },
@@ -130,8 +109,4 @@ export function askForDate(term: Term, event: string): Omit<FactMatch, 'score'> 
 function getInterrogative({ kind, text }: Term): string {
   if (kind === 'year') return 'in which year';
   return YEAR_RANGE.test(text) ? 'in which period' : 'when';
-}
-
-export function containsName(event: string, vocabulary: Vocabulary): boolean {
-  return splitWords(event).some((word) => isAcronym(word) || isAlwaysCapitalized(vocabulary, word));
 }

@@ -29,4 +29,8 @@ describe('matchDeniedClaim', () => {
 
     expect(await listMatches(matchDeniedClaim, text)).toEqual([]);
   });
+
+  it('ignores a sentence that only leads over to the next', async () => {
+    expect(await listMatches(matchDeniedClaim, 'A keel is not just dead weight.')).toEqual([]);
+  });
 });

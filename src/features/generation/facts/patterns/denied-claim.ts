@@ -14,6 +14,7 @@ import {
   formatSentence,
   hasTag,
   isOneOf,
+  joinWords,
   matchPhrase,
   type Word,
 } from '@/features/generation/language/word';
@@ -36,12 +37,15 @@ const NEGATIVE_CONTEXT_WORDS = createWordSet(
   'all always any anymore anything ever just like much necessarily nor yet',
 );
 
+/** "A keel is not just a weight" only leads over to the next sentence. */
+const TRANSITION = /n(?:o|['’])t (?:just|merely|simply|(?:the )?only) /;
+
 /** What a term is not or does not do: "A keel does not add speed". Without "not", it is surely false. */
 export const matchDeniedClaim: FactPattern = ({ clauses }, vocabulary) =>
   clauses.flatMap((clause): FactMatch[] => {
     const denial = isNegated(clause.words) ? findDenial(clause) : null;
     const term = denial && readClaimSubject(clause, vocabulary);
-    if (!denial || !term || term.kind === 'person') return [];
+    if (!denial || !term || term.kind === 'person' || TRANSITION.test(joinWords(denial))) return [];
 
     const subject = getSubjectWords(clause);
     const words = [...subject, ...denial];

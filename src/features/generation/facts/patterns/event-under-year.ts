@@ -1,8 +1,9 @@
 import { shortenDescription } from '@/features/generation/facts/clean-text';
 import { isEventVerb } from '@/features/generation/facts/event-verbs';
 import type { FactPattern } from '@/features/generation/facts/fact';
-import { askForDate, containsName } from '@/features/generation/facts/patterns/dated-event';
+import { askForDate } from '@/features/generation/facts/patterns/dated-event';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
+import { containsName } from '@/features/generation/facts/vague-event';
 import { isTitleCase, splitWords } from '@/features/generation/language/text';
 import type { OutlineNode } from '@/features/generation/outline/build-outline';
 import { createYearTerm } from '@/features/generation/terms/create-term';

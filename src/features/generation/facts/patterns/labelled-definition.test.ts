@@ -1,4 +1,4 @@
-import { applyPattern } from '@test/generation';
+import { applyPattern, listMatches } from '@test/generation';
 
 import { matchLabelledDefinition } from '@/features/generation/facts/patterns/labelled-definition';
 
@@ -75,5 +75,14 @@ describe('matchLabelledDefinition', () => {
     ['an age', '- Age 14: the first voyage to the Baltic'],
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchLabelledDefinition, text)).toEqual([]);
+  });
+
+  it('does not accept a contrasted term as an answer', async () => {
+    const [match] = await listMatches(
+      matchLabelledDefinition,
+      '- Tacking (vs gybing): turning the bow through the wind',
+    );
+
+    expect(match?.term.aliases).toEqual([]);
   });
 });

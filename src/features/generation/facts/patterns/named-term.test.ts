@@ -1,4 +1,4 @@
-import { applyPattern } from '@test/generation';
+import { applyPattern, listMatches } from '@test/generation';
 
 import { matchNamedTerm } from '@/features/generation/facts/patterns/named-term';
 
@@ -90,5 +90,23 @@ describe('matchNamedTerm', () => {
     'The flooded region is called a lagoon.',
   ])('finds no name in %j', async (text) => {
     expect(await applyPattern(matchNamedTerm, text)).toEqual([]);
+  });
+
+  it('does not take the verb after a name for a part of it', async () => {
+    const text =
+      'A thin blade of steel called the centreboard drops down from the middle of the hull.';
+
+    expect(await applyPattern(matchNamedTerm, text)).not.toContainEqual([
+      expect.any(String),
+      'centreboard drops',
+    ]);
+  });
+
+  it('keeps a second alternative that has a name of its own', async () => {
+    const text =
+      'A wreck can follow the flooding of a hull, known as foundering, or the loss of a mast, also known as dismasting.';
+    const matches = await listMatches(matchNamedTerm, text);
+
+    expect(matches[0]?.term).toMatchObject({ text: 'foundering', aliases: [] });
   });
 });

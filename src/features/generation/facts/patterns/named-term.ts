@@ -6,6 +6,7 @@ import { getContextPenalty, isDeniedAt } from '@/features/generation/facts/self-
 import { readGivenName } from '@/features/generation/language/given-name';
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
+import { canBeVerb } from '@/features/generation/language/verb-forms';
 import {
   hasTag,
   isComma,
@@ -14,6 +15,7 @@ import {
   joinWords,
   matchPhrase,
   type Word,
+  type WordRange,
 } from '@/features/generation/language/word';
 import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
 import { applyMidSentenceCase, createTermFromWords } from '@/features/generation/terms/create-term';
@@ -104,7 +106,14 @@ function matchNameAt(
     isVagueTerm(term) && !(isGenericNoun(term.text) && words[name.end]?.text !== 'of');
   // "Described as a triumph" gives an opinion and no name.
   const isOpinion = words[cueIndex]?.text === 'described' && !isUnmistakableTerm(term);
-  if (isVague || isCutShort || isOpinion || isActiveVoice(description)) return null;
+  if (
+    isVague ||
+    isCutShort ||
+    isOpinion ||
+    isActiveVoice(description) ||
+    includesMainVerb(name, words)
+  )
+    return null;
 
   const keptWords = canEndAtName(description, words.slice(name.end))
     ? words.slice(0, name.end)
@@ -147,6 +156,12 @@ function removeQuantifier(words: readonly Word[]): readonly Word[] {
 /** In "Nansen called the ship a miracle", what follows "called" is not the name. */
 function isActiveVoice(description: readonly Word[]): boolean {
   return hasTag(description.at(-1), 'PRON', 'PROPN') && findMainVerbIndex(description) === null;
+}
+
+/** The tagger takes the verb of "A fin called the keel drops down" for a part of the name. */
+function includesMainVerb({ start, end }: WordRange, words: readonly Word[]): boolean {
+  const otherWords = [...words.slice(0, start - 1), ...words.slice(end)];
+  return isNoun(words[end - 2]) && canBeVerb(words[end - 1]) && !otherWords.some(canBeVerb);
 }
 
 /** "The wider end is called …" does not say of what. */

@@ -13,6 +13,7 @@ describe('matchQuantityStatement', () => {
     ['a bound', 'The reef holds more than 400 species.'],
     ['a day of the month', 'The ship sailed on 10 April.'],
     ['the start of a change', 'The fare rises from 4 pounds.'],
+    ['a part of a name', 'Cadets are trained on Seven Seas vessels.'],
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchQuantityStatement, text)).toEqual([]);
   });

@@ -1,7 +1,7 @@
 import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { getContextPenalty, isHedgedOrNegated } from '@/features/generation/facts/self-contained';
-import { getStem } from '@/features/generation/language/text';
+import { getStem, isCapitalized } from '@/features/generation/language/text';
 import { hasTag, isOneOf, isPluralNoun, type Word } from '@/features/generation/language/word';
 import { createWordSet, MONTHS } from '@/features/generation/language/word-lists';
 import { createTerm } from '@/features/generation/terms/create-term';
@@ -16,7 +16,7 @@ const MAX_NUMBER_COUNT = 2;
 const APPROXIMATIONS = createWordSet('about almost approximately around nearly roughly to');
 const BOUNDS = createWordSet('above below between from least most over than under');
 /** How many kinds there are matters less than what they are. */
-const KIND_NOUN = /^(?:forms|kinds|meanings|sorts|types|ways)$/;
+const KIND_NOUN = /^(?:(?:dis)?advantages|benefits|forms|kinds|meanings|reasons|sorts|types|ways)$/;
 const PRECISE_PERCENTAGE = /\.\d+%/;
 const PRONOUN_OR_CODE = /^(?:one|1|0\d*)$/i;
 
@@ -70,11 +70,12 @@ function readQuantity(number: Word, words: readonly Word[], vocabulary: Vocabula
   return { ...term, kind: 'quantity', category: term.category || getStem(unit) };
 }
 
-/** False for "one of", "the two halves", "14 July", "pins 1 and 2" and "more than 50". */
+/** False for "one of", "the two halves", "14 July", "Seven Seas", "pins 1 and 2" and "more than 50". */
 function isExactAmount(number: Word, words: readonly Word[]): boolean {
   const index = words.indexOf(number);
   const [previousWord, nextWord] = [words[index - 1], words[index + 1]];
-  if (!previousWord || PRONOUN_OR_CODE.test(number.text)) return false;
+  if (!previousWord || PRONOUN_OR_CODE.test(number.text) || isCapitalized(number.text))
+    return false;
 
   const isDay = isOneOf(previousWord, MONTHS) || isOneOf(nextWord, MONTHS);
   const isOneOfSeveral =

@@ -136,4 +136,20 @@ describe('matchQuestionAndAnswer', () => {
       ['Which rope hoists a sail?', 'Halyard'],
     ]);
   });
+
+  it.each(['Covered above', 'Not provided', 'None of them', 'Describe the steps'])(
+    'does not take %j for an answer',
+    async (back) => {
+      expect(
+        await applyPattern(matchQuestionAndAnswer, `Q: Which knot makes a fixed loop?\nA: ${back}`),
+      ).toEqual([]);
+    },
+  );
+
+  it('does not take the next line for the answer to a gap that has its own', async () => {
+    const text =
+      '- A _____ makes a fixed loop: Bowline\n- Ropes are coiled clockwise\n- A _____ stops a rope: Figure eight';
+
+    expect(await applyPattern(matchQuestionAndAnswer, text)).toEqual([]);
+  });
 });

@@ -32,12 +32,15 @@ const LEADING_PREPOSITION = /^(?:in|at|on|from) /i;
 const OPEN_QUESTION = /\b(?:what|which|who|whom|when|where|why|how)\b/i;
 const DEPENDS_ON_PAGE =
   /\b(?:it|they|them|this|these|you|we want|following|above|excerpt|(?:table|figure) \d|is (?:more|less|higher|lower)(?!.* (?:than|or) ))\b/i;
-const ASKS_FOR_ANY = /^(?:give|name|state) (?:an?|one) |^what (?:are some|is an example) /i;
+const ASKS_FOR_ANY = /^(?:give|name|state) (?:an?|one) |^what (?:are some|is an example|is one) /i;
 const SECOND_QUESTION = / and (?:why|how|what)\b/;
 const ASKS_FOR_SEVERAL = /^what (?:are|were) the (?:\w+ ){0,2}\w+s (?:of|in|for) (?!.*called)/i;
 /** How some exports mark a statement true or false. */
 const TRUTH_VALUE = /^[01]$/;
 
+/** A back that refers to an answer elsewhere, or goes on with the question. */
+const NON_ANSWER =
+  /\b(?:above|below|of (?:them|these))$|^(?:describe|explain|see|same as|skip(?:ped)?|idk|not (?:covered|given|provided|sure))\b/i;
 const ASKS_FOR_PERSON = /^who /i;
 
 /** The learner's own card: "Q: … A: …", "Term: … Definition: …" or a question and the next line. */
@@ -109,7 +112,7 @@ function readAnswer(fullBack: string, vocabulary: Vocabulary): Term | null {
 /** False where the back was read only in part, or is not the only answer. */
 function answersFront({ text, kind, isPlural }: Term, front: string): boolean {
   if (TRUTH_VALUE.test(text)) return front.endsWith('?') || OPEN_QUESTION.test(front);
-  if (ASKS_FOR_ANY.test(front)) return false;
+  if (ASKS_FOR_ANY.test(front) || NON_ANSWER.test(text)) return false;
   if (kind === 'phrase' || text.includes(' and ')) return true;
   return !SECOND_QUESTION.test(front) && (isPlural || !ASKS_FOR_SEVERAL.test(front));
 }

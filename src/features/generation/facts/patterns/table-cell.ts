@@ -14,7 +14,7 @@ import type { Term } from '@/features/generation/terms/term';
 
 const DEFINITION_SCORE = 8.5;
 const PROPERTY_SCORE = 7;
-const COMMENT_HEADER = /^(?:comments?|notes?|remarks?)$/i;
+const COMMENT_HEADER = /^(?:comments?|deck|difficulty|notes?|remarks?|tags?)$/i;
 const BULLET = /(?:^|\.? )[-•] (?=[A-Z])/;
 const EXAMPLE_SECTION = /\b(?:calculation|example|exercise|scenario|worked)s?\b/i;
 const OPENING_BULLET = /^[-•] /;

@@ -67,4 +67,10 @@ describe('matchYearStatement', () => {
       [],
     );
   });
+
+  it('ignores the first of two years', async () => {
+    expect(
+      await applyPattern(matchYearStatement, 'Cook mapped New Zealand in 1769 and 1770.'),
+    ).toEqual([]);
+  });
 });

@@ -17,6 +17,7 @@ const YEAR_PARTS = createWordSet('early late');
 const LAST_WORD_AND_DAY = /([a-z]+)(?: \d{1,2}\w{0,2})?,? $/;
 /** "The Act of 1707 was passed" says only that it exists. */
 const BARE_ENACTMENT = /^ was (?:enacted|passed|signed)(?! (?:by|in|to)\b)/;
+const SECOND_YEAR = /^ (?:and|or) \d{4}/;
 const TIME_OPENING = /^in (.+?),?$/i;
 
 /** A sentence that dates an event: "The Berlin Wall fell in 1989". */
@@ -33,7 +34,7 @@ export const matchYearStatement: FactPattern = (sentence, vocabulary) => {
 
     return listYears(text)
       .filter((year) => followsTimeWord(text.slice(0, year.index)))
-      .filter((year) => !BARE_ENACTMENT.test(text.slice(year.index + year.text.length)))
+      .filter((year) => canFollowYear(text.slice(year.index + year.text.length)))
       .map((year): FactMatch => {
         const question = askForYear(clause, year.text);
         return {
@@ -50,6 +51,10 @@ export const matchYearStatement: FactPattern = (sentence, vocabulary) => {
 function followsTimeWord(precedingText: string): boolean {
   const previousWord = LAST_WORD_AND_DAY.exec(precedingText.toLowerCase())?.[1] ?? '';
   return TIME_PREPOSITIONS.has(previousWord) || MONTHS.has(previousWord);
+}
+
+function canFollowYear(text: string): boolean {
+  return !BARE_ENACTMENT.test(text) && !SECOND_YEAR.test(text);
 }
 
 /** Asks directly when "in <year>" opens or closes the clause. */

@@ -1,0 +1,54 @@
+import { isEventVerb } from '@/features/generation/facts/event-verbs';
+import { readLabelTerm } from '@/features/generation/facts/label-term';
+import { DISQUALIFYING_PENALTY } from '@/features/generation/facts/self-contained';
+import { isCommonWord } from '@/features/generation/language/lexicon';
+import {
+  countWords,
+  isAcronym,
+  isTitleCase,
+  splitWords,
+} from '@/features/generation/language/text';
+import { findNearestHeading, type OutlineNode } from '@/features/generation/outline/build-outline';
+import { isRegnalName } from '@/features/generation/terms/name-lists';
+import type { Term } from '@/features/generation/terms/term';
+import { isAlwaysCapitalized, type Vocabulary } from '@/features/generation/terms/vocabulary';
+
+/** "Local elections", or the title of a stretch of years, may fit other dates too. */
+const BRIEF_EVENT_PENALTY = 2.5;
+const MAX_TREND_WORD_COUNT = 6;
+const NOT_AN_EVENT = [
+  /\b(?:continues|deepens|grows|recovers|remains|struggles|worsens|would)\b/i, // a lasting state
+  /^an? \w+ (?:year|period)$/i,
+  / (?:an?|and|of|the)$/, // cut off
+];
+const SUBJECTLESS_OPENING = /^(?:\w+[^e]ed (?:after|an?|at|by|from|his|her|in|the|to)|lost|won) /i;
+
+/** Returns how much a timeline's entry loses for not saying what happened, or to whom. */
+export function getEventPenalty(
+  event: string,
+  { date, node }: { date: Term; node: OutlineNode },
+  vocabulary: Vocabulary,
+): number {
+  if (NOT_AN_EVENT.some((pattern) => pattern.test(event))) return DISQUALIFYING_PENALTY;
+  if (SUBJECTLESS_OPENING.test(event) && !isInBiography(node, vocabulary))
+    return DISQUALIFYING_PENALTY;
+  if (date.kind === 'year' && isRegnalName(event)) return DISQUALIFYING_PENALTY;
+
+  const isSectionTitle = node.children.length > 0 && isTitleCase(event);
+  const isTrend = date.text.endsWith('0s') && countWords(event) <= MAX_TREND_WORD_COUNT;
+  const isBrief = countWords(event) === 2 && !isTitleCase(event);
+  const isGeneric =
+    isBrief && splitWords(event).every((word) => isCommonWord(word) && !isEventVerb(word));
+  if ((isSectionTitle || isTrend || isGeneric) && !containsName(event, vocabulary))
+    return DISQUALIFYING_PENALTY;
+  return isSectionTitle || isBrief ? BRIEF_EVENT_PENALTY : 0;
+}
+
+export function containsName(event: string, vocabulary: Vocabulary): boolean {
+  return splitWords(event).some((word) => isAcronym(word) || isAlwaysCapitalized(vocabulary, word));
+}
+
+/** The question's topic then shows whose life it is. */
+function isInBiography(node: OutlineNode, vocabulary: Vocabulary): boolean {
+  return readLabelTerm(findNearestHeading(node)?.label, vocabulary)?.kind === 'person';
+}
