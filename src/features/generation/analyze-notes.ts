@@ -6,7 +6,7 @@ import { simplifyWords } from '@/features/generation/language/simplify-words';
 import { splitRunOn } from '@/features/generation/language/split-run-on';
 import { tagWords } from '@/features/generation/language/tag-words';
 import { selectSentencesToTag } from '@/features/generation/language/tagging-budget';
-import { isTitleCase, joinStems, splitWords } from '@/features/generation/language/text';
+import { isTitleCase } from '@/features/generation/language/text';
 import type { Word } from '@/features/generation/language/word';
 import {
   buildOutline,
@@ -18,6 +18,7 @@ import { splitLabel } from '@/features/generation/outline/labels';
 import { removePageFooters } from '@/features/generation/outline/remove-page-footers';
 import {
   addSentence,
+  addWords,
   createVocabulary,
   type Vocabulary,
 } from '@/features/generation/terms/vocabulary';
@@ -90,10 +91,10 @@ export async function analyzeNotes(
   await slicer.mapItems(entries, (entry, position) => {
     const words = taggedEntries.has(entry) ? simplifyWords(tagWords(removeLabel(entry.text))) : [];
     const grammar = parseGrammar(words, entry.node, sentences.at(-1));
-    const tokens = splitWords(entry.text);
-    const sentence = { ...entry, ...grammar, position, words, key: joinStems(tokens) };
+    const stems = addWords(vocabulary, entry.text);
+    const sentence = { ...entry, ...grammar, position, words, key: stems.join(' ') };
     sentences.push(sentence);
-    addSentence(vocabulary, sentence, tokens);
+    addSentence(vocabulary, sentence, stems);
     onProgress?.(position / entries.length);
   });
   return { pages, sentences, vocabulary };

@@ -7,24 +7,29 @@ const LINKING_WORD = / (?:an?|and|for|in|is|of|that|the|to) /g;
 const MAX_LENGTH_PER_LINKING_WORD = 80;
 
 const SPECIAL_SPACE = /[\uFEFF\u00A0\u202F\r]/g;
+/** Each is matched from the start of a line. */
+const NON_PROSE_LINES = [
+  / *\[[^\]\n]{1,40}\]:.*(?:\n *\S.*){0,10}/, // link targets and footnotes
+  / *(?:!!!|:::|\{%).*/, // directives
+  /#(?:separator|html|tags|columns|deck|notetype|\w+ column):.*/, // the headers of an Anki export
+  /(?:[\w-]+ )?(?:Basic|Cloze)(?: \([\w ]+\))?\t(?=.*\t)/, // its note types
+  /(?:\?\??|Question:|Answer:)(?= *$)/, // what divides the sides of a flashcard
+  /[ \t]*(?:[-*+•]|\d+\.) +\[[^\]]{1,200}\]\(#[^)\s]*\) *$/, // entries of a contents list
+  / *\[[^\]\n]{1,200}\]\([^)\s]*\) *$/, // a link to another page
+  / *Study online at \S+/, // the page header of a Quizlet printout
+  /[ \t]*(?:alias|background-color|card-[\w-]+|collapsed|deck|id|logseq\.[\w-]+|tags|title):: .*/, // Logseq's properties
+];
+
 const NON_PROSE_PATTERNS = [
   /^ ?(?:---|\+\+\+) *\n[\w-]+ ?[:=][^]{0,3000}?\n(?:---|\+\+\+)/g, // front matter
   /<(pre|figure|script|style)\b[^]{0,5000}?<\/\1>/g,
   /<!--[^]{0,5000}?-->|%%[^]{0,5000}?%%/g,
   /\$\$[^$]{1,2000}\$\$/g,
   /^[ \t]*>[> ]*(?:\[!\w+\][+-]?)?/gm, // quote and callout markers
-  /^ *\[[^\]\n]{1,40}\]:.*(?:\n *\S.*){0,10}/gm, // link targets and footnotes
-  /^ *(?:!!!|:::|\{%).*/gm, // directives
+  new RegExp(`^(?:${NON_PROSE_LINES.map(({ source }) => source).join('|')})`, 'gm'),
   /#(?<=^#|[.?] #)[a-z][\w/-]+(?: +#[\w/-]+){0,20}(?= *$)/gm, // tags
-  /^#(?:separator|html|tags|columns|deck|notetype|\w+ column):.*/gm, // the headers of an Anki export
-  /^(?:[\w-]+ )?(?:Basic|Cloze)(?: \([\w ]+\))?\t(?=.*\t)/gm, // its note types
-  /^(?:\?\??|Question:|Answer:)(?= *$)/gm, // what divides the sides of a flashcard
   /\\(?<!\\\\)(?= ?$)/gm, // a hard line break
   / (?<=[.?] )[(_*]?p[gp]?\. ?\d{1,4}(?:[-–]\d{1,4})?[)_*]?(?= *$)/gm, // a page reference
-  /^[ \t]*(?:[-*+•]|\d+\.) +\[[^\]]{1,200}\]\(#[^)\s]*\) *$/gm, // entries of a contents list
-  /^ *\[[^\]\n]{1,200}\]\([^)\s]*\) *$/gm, // a link to another page
-  /^ *Study online at \S+/gm, // the page header of a Quizlet printout
-  /^[ \t]*(?:alias|background-color|card-[\w-]+|collapsed|deck|id|logseq\.[\w-]+|tags|title):: .*/gm, // Logseq's properties
 ];
 
 /** Replaces code, front matter and other non-prose with spaces. Every offset stays valid. */

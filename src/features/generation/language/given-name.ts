@@ -13,6 +13,8 @@ import {
 } from '@/features/generation/language/word';
 import { ARTICLES } from '@/features/generation/language/word-lists';
 
+/** The rest of "… called the fore, main, and mizzen masts". */
+const FURTHER_NAMES = /^(?:, (?!wh)[\w-]+(?: [\w-]+){0,2}){1,4},? (?:and|or) (?!is |are )/;
 const QUOTE = /^["“”‘]$/;
 
 /** Reads the name after "called", and returns it with `statement` made ready for its gap. */
@@ -27,7 +29,9 @@ export function readGivenName(
 
   const isOneOfSeveral =
     hasTag(words[name.end], 'CCONJ') && !hasTag(words[name.end + 1], 'AUX', 'VERB');
-  return isOneOfSeveral ? null : { words, name };
+  return isOneOfSeveral || FURTHER_NAMES.test(joinWords(words.slice(name.end)))
+    ? null
+    : { words, name };
 }
 
 /** "Angle of attack" is one name, but in "the stem of the boat" only "stem" is. */

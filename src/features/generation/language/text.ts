@@ -34,12 +34,7 @@ export const getStem = memoize((word: string): string => {
 
 /** Returns a key that ignores case and inflection. */
 export function getPhraseKey(phrase: string): string {
-  return joinStems(splitWords(phrase));
-}
-
-/** Returns the `getPhraseKey` of a phrase that is already split. */
-export function joinStems(words: readonly string[]): string {
-  return words.map(getStem).join(' ');
+  return splitWords(phrase).map(getStem).join(' ');
 }
 
 export function containsKey(outerKey: string, innerKey: string): boolean {

@@ -58,7 +58,7 @@ function findSubstitute(word: string, { termStems }: Fact, vocabulary: Vocabular
   if (partOfSpeech === 'noun' && !findNounLemma(word)) return null;
 
   const initial = word.charAt(0).toLowerCase();
-  const candidates = [...vocabulary.words].filter(
+  const candidates = [...vocabulary.stemsByWord.keys()].filter(
     (other) =>
       other[0] === initial &&
       PLAIN_WORD.test(other) &&

@@ -12,7 +12,9 @@ type Pool = { entriesByKey: Map<string, TermEntry>; facts: Fact[]; entries: Term
 
 export type FactIndex = NotesProfile & { poolsByName: Map<string, Pool> };
 
-const MAX_FULLY_SEARCHED_TERM_COUNT = 120;
+/** Longer notes have several chapters, and the terms of another chapter make poor distractors. */
+const MAX_SHORT_NOTES_SENTENCE_COUNT = 400;
+const MAX_FULLY_SEARCHED_TERM_COUNTS = { shortNotes: 120, longNotes: 40 };
 /** In a larger pool, only this many facts before and after a fact supply its distractors. */
 const NEIGHBOR_COUNT = 20;
 
@@ -41,7 +43,8 @@ export function findEntry(index: FactIndex, fact: Fact, key: string): TermEntry 
 export function listNearbyEntries(index: FactIndex, fact: Fact): TermEntry[] {
   const { facts, entries, entriesByKey } = getPool(index, fact);
   const isOtherEntry = (entry: TermEntry): boolean => entry.fact.term.key !== fact.term.key;
-  if (entriesByKey.size <= MAX_FULLY_SEARCHED_TERM_COUNT) {
+  const isLong = index.sentenceCount > MAX_SHORT_NOTES_SENTENCE_COUNT;
+  if (entriesByKey.size <= MAX_FULLY_SEARCHED_TERM_COUNTS[isLong ? 'longNotes' : 'shortNotes']) {
     return [...entriesByKey.values()].filter(isOtherEntry);
   }
   const position = facts.indexOf(fact);

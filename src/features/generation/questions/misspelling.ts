@@ -53,7 +53,7 @@ function isBilingual(vocabulary: Vocabulary): boolean {
   const knownResult = bilingualVocabularies.get(vocabulary);
   if (knownResult !== undefined) return knownResult;
 
-  const sample = [...vocabulary.words]
+  const sample = [...vocabulary.stemsByWord.keys()]
     .slice(0, SAMPLE_WORD_COUNT)
     .filter((word) => ORDINARY_WORD.test(word) && isContentWord(word));
   const result =
@@ -76,10 +76,10 @@ function getWordPenalty(word: string, vocabulary: Vocabulary): number {
   return isPlainWord ? PENALTIES.unknownWord : 0;
 }
 
-function isMisspelt(word: string, { words }: Vocabulary): boolean {
+function isMisspelt(word: string, { stemsByWord }: Vocabulary): boolean {
   return listEdits(word.toLowerCase()).some(
     (edit) =>
-      words.has(edit) ||
+      stemsByWord.has(edit) ||
       isInTaggerVocabulary(edit) ||
       (isCapitalized(word) && isInTaggerVocabulary(word.charAt(0) + edit.slice(1))),
   );

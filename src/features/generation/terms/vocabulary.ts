@@ -5,6 +5,7 @@ import type { Language } from '@/features/generation/language/detect-language';
 import { findNounLemma, hasTrait } from '@/features/generation/language/lexicon';
 import {
   getPhraseKey,
+  getStem,
   isCapitalized,
   isTitleCase,
   splitWords,
@@ -39,7 +40,8 @@ type PositionedSentence = Sentence & {
 /** How the notes as a whole use their words. Phrases are keyed by `getPhraseKey`. */
 export type Vocabulary = {
   language: Language;
-  words: Set<string>;
+  /** Holds every word as it is written. */
+  stemsByWord: Map<string, string>;
   /** Words with a capital that their position does not explain. */
   capitalizedWords: Set<string>;
   surnames: Set<string>;
@@ -58,12 +60,13 @@ const QUOTED_PHRASE = /["“‘][a-z][a-z-]+(?: [a-z-]+){1,3}[,.]?["”’]/g;
 const CITED_AUTHOR =
   /\b([A-Z][a-z]+)(?: et al\b| \((?:19|20)\d\d\)(?= [a-z]+(?:s|ed) |:| [-–] [a-z"“]))/g;
 const OPENING_NAME = /^([A-Z][a-z]+) ([A-Z][a-z]+)(?! [A-Z])\b/;
+const INNER_CAPITAL = / [A-ZÀ-ÞА-Я]/;
 const CAPITALS_AFTER_LOWERCASE_WORD = / ([a-zß-ÿа-я\d]+),?((?: [A-ZÀ-ÞА-Я][^ ,]*)+)/g;
 
 export function createVocabulary(language: Language): Vocabulary {
   return {
     language,
-    words: new Set(),
+    stemsByWord: new Map(),
     capitalizedWords: new Set(),
     surnames: new Set(),
     highlightedKeys: new Set(),
@@ -73,16 +76,27 @@ export function createVocabulary(language: Language): Vocabulary {
   };
 }
 
-/** `tokens` are the `splitWords` of the sentence's text. */
+/** Records the words of `text`, and returns their stems. */
+export function addWords({ stemsByWord }: Vocabulary, text: string): string[] {
+  const addWord = (word: string): string => {
+    const stem = getStem(word);
+    stemsByWord.set(word, stem);
+    return stem;
+  };
+  return splitWords(text).map((word) => stemsByWord.get(word) ?? addWord(word));
+}
+
+/** `stems` are what `addWords` returned for the sentence's text. */
 export function addSentence(
   vocabulary: Vocabulary,
   sentence: PositionedSentence,
-  tokens: readonly string[],
+  stems: string[],
 ): void {
   const { text, node, emphases } = sentence;
-  addMention(vocabulary, sentence);
-  for (const token of tokens) vocabulary.words.add(token);
-  if (node.kind !== 'heading' && !isTitleCase(text)) addCapitalizedWords(vocabulary, text);
+  addMention(vocabulary, sentence, stems);
+
+  if (node.kind !== 'heading' && INNER_CAPITAL.test(text) && !isTitleCase(text))
+    addCapitalizedWords(vocabulary, text);
 
   const highlights = emphases.map(({ start, end }) => text.slice(start, end));
   highlights.push(...(text.match(QUOTED_PHRASE) ?? []));
@@ -124,22 +138,22 @@ export function isAlwaysCapitalized(vocabulary: Vocabulary, word: string): boole
   return vocabulary.capitalizedWords.has(word) && !occursInLowercase(vocabulary, word);
 }
 
-export function occursInLowercase({ words }: Vocabulary, word: string): boolean {
-  return words.has(word.toLowerCase());
+export function occursInLowercase({ stemsByWord }: Vocabulary, word: string): boolean {
+  return stemsByWord.has(word.toLowerCase());
 }
 
 function addMention(
   { mentionsByKey }: Vocabulary,
   { key, position, text, node, index }: PositionedSentence,
+  stems: string[],
 ): void {
-  const stems = key.split(' ');
   const header = node.parent?.kind === 'tableHeader' ? node.parent.sentences[index] : undefined;
   const columnKey = header ? getPhraseKey(header.text) : null;
   const mention = { position, text, stems, stemText: ` ${key} `, columnKey };
-  for (const stem of new Set(stems)) {
+  for (const stem of stems) {
     const mentions = mentionsByKey.get(stem);
-    if (mentions) mentions.push(mention);
-    else mentionsByKey.set(stem, [mention]);
+    if (!mentions) mentionsByKey.set(stem, [mention]);
+    else if (mentions[mentions.length - 1] !== mention) mentions.push(mention);
   }
 }
 

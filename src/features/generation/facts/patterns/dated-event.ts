@@ -21,10 +21,10 @@ import type { Term } from '@/features/generation/terms/term';
 const SCORE = 8;
 const MIN_EVENT_WORD_COUNT = 2;
 const LEADING_YEAR =
-  /^(\d{1,4} (?:BCE?|CE|AD)(?= [A-Z])|(?:1\d|20)\d\d(?= [A-Z])|\d{3,4}(?= ?(?:год|г\.|年|년)))(?: ?\p{Ll}+\.?|年|년)?[ ,，:–—-]+(.+)/u;
+  /^(\d{1,4} (?:BCE?|CE|AD)(?= [A-Z])|(?:1\d|20)\d\d(?= (?!BC|CE|AD)[A-Z])|\d{3,4}(?= ?(?:год|г\.|年|년)))(?: ?\p{Ll}+\.?|年|년)?[ ,，:–—-]+(.+)/u;
 
 /** Alone, "1500 men sailed" is a count; among other such lines it starts with a year. */
-const BARE_YEAR = /^((?:1\d|20)\d\d) (?!and |to |or )(\p{L}.*)/u;
+const BARE_YEAR = /^((?:1\d|20)\d\d) (?!and |to |or |BC|CE|AD)(\p{L}.*)/u;
 
 const FURTHER_EVENTS = /(?<=.{20}) ?; .*/;
 const CLOSING_PREPOSITION = / (?:in|on)$/;

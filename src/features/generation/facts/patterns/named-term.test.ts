@@ -109,4 +109,18 @@ describe('matchNamedTerm', () => {
 
     expect(matches[0]?.term).toMatchObject({ text: 'foundering', aliases: [] });
   });
+
+  it('does not ask for the first of several names', async () => {
+    const text = 'A barque has three masts on its deck, called the fore, main, and mizzen masts.';
+
+    expect(await applyPattern(matchNamedTerm, text)).toEqual([]);
+  });
+
+  it('keeps the main clause that follows a name', async () => {
+    const text = 'If there is a loss of grip on the water, called cavitation, the boat slows down.';
+
+    expect(await applyPattern(matchNamedTerm, text)).toEqual([
+      ['If there is a loss of grip on the water, called _____, the boat slows down.', 'cavitation'],
+    ]);
+  });
 });

@@ -3,6 +3,7 @@ import { askForDefinition } from '@/features/generation/facts/converse';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { findGenus } from '@/features/generation/facts/genus';
 import { getContextPenalty, isDeniedAt } from '@/features/generation/facts/self-contained';
+import { hasOpeningPhrase } from '@/features/generation/language/clause';
 import { readGivenName } from '@/features/generation/language/given-name';
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
@@ -43,6 +44,7 @@ const NAMING_PHRASES = [
   'said to have',
   'said to be',
 ];
+const NAMING_VERBS = new Set(NAMING_PHRASES.flatMap((phrase) => phrase.split(' ', 1)));
 const NAMING_PATTERN = new RegExp(NAMING_PHRASES.join('|'));
 const MIN_INFORMATIVE_LENGTH = 9;
 const MAX_QUESTION_SUBJECT_LENGTH = 16;
@@ -73,7 +75,10 @@ export const matchNamedTerm: FactPattern = ({ text, words, clauses }, vocabulary
         hasNamingPhrase(joinWords(clauseWords)) && !isOneOf(clauseWords[0], DEMONSTRATIVES),
     );
   return (namingClauses.length > 0 ? namingClauses : [words]).flatMap((statement) =>
-    statement.flatMap((_, index) => matchNameAt(statement, index, vocabulary) ?? []),
+    statement.flatMap(
+      (word, index) =>
+        (isOneOf(word, NAMING_VERBS) && matchNameAt(statement, index, vocabulary)) || [],
+    ),
   );
 };
 
@@ -185,7 +190,23 @@ function canEndAtName(
   // In "… holes, called scuppers, cut into the deck", the description goes on after the name.
   const isInterrupted =
     isComma(description.at(-1)) && isComma(nextWord) && hasTag(wordAfterNext, 'VERB', 'ADP');
-  return hasVerb && isInformative && !isInterrupted && hasTag(nextWord, 'PUNCT', 'CCONJ');
+  return (
+    hasVerb &&
+    isInformative &&
+    !isInterrupted &&
+    !isSubordinateClause(description) &&
+    hasTag(nextWord, 'PUNCT', 'CCONJ')
+  );
+}
+
+/** True for "If the hull fills, in a process", whose main clause follows the name. */
+function isSubordinateClause(description: readonly Word[]): boolean {
+  const commaIndex = description.findIndex(isComma);
+  return (
+    hasOpeningPhrase(description) &&
+    commaIndex > 0 &&
+    !description.slice(commaIndex).some(canBeVerb)
+  );
 }
 
 /** Turns "A baby kangaroo is" into "What is a baby kangaroo called?". */
