@@ -9,6 +9,7 @@ import { rateDescription } from '@/features/generation/facts/rate-description';
 import { getWordingPenalty } from '@/features/generation/facts/rough-wording';
 import { isCommonWord, isMostly } from '@/features/generation/language/lexicon';
 import { countWords } from '@/features/generation/language/text';
+import { isAssumption } from '@/features/generation/outline/disputed-statements';
 
 /** A fact that scores less is never asked. */
 export const MIN_FACT_SCORE = 3;
@@ -31,7 +32,7 @@ export function scoreFact(fact: Fact, profile: NotesProfile): number {
   const maxWordCount = MAX_CLUE_WORD_COUNTS[language.isEnglish ? 'english' : 'other'];
   if (fact.score <= 0 || fact.clueStems.length === 0 || wordCount > maxWordCount) return 0;
 
-  if (describesWholeList(fact)) return 0;
+  if (describesWholeList(fact) || (fact.claim && isAssumption(fact.sentence.node))) return 0;
 
   const isBriefDefinition =
     !profile.isFactList &&

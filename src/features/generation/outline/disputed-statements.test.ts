@@ -23,4 +23,16 @@ describe('isDisputed', () => {
   ])('keeps %s from being asked as a fact', async (_, text) => {
     expect(await listCandidates(text, 'short')).toEqual([]);
   });
+
+  it.each([
+    ['assumptions', 0],
+    ['findings', 1],
+  ])('states an item of a list of %s as true %i times', async (title, expectedCount) => {
+    const text = `The model has these ${title}:\n- Sea water has a constant density at every depth of the ocean\n- Sea water is salty`;
+    const statements = await listCandidates(text, 'tf');
+
+    expect(statements.filter(({ prompt }) => prompt.includes('density'))).toHaveLength(
+      expectedCount,
+    );
+  });
 });

@@ -4,6 +4,8 @@ import { readChoiceList } from '@/features/generation/outline/choice-list';
 const DOUBTING_TITLE =
   /^(?:common )?(?:myths?|misconceptions?|wrong|incorrect|false)$|\btrue ?(?:or|\/) ?false\b|^T\/F$/i;
 const CHOICE_QUESTION = /\bwhich (?:one )?of (?:the following|these)\b/i;
+const ASSUMPTIONS_TITLE = /\bassumptions\b/i;
+const MAX_ASSUMPTION_COUNT = 10;
 const QUESTION_MARKER = /^(?:Q|Question) ?\d* ?[:.)] /;
 const FALSE_VERDICT =
   /^(?:(?:A\d*|Ans|Answer) ?[:.)-] ?)?(?:false|incorrect|wrong)(?:$|[.,:;!]| [-–—(])/i;
@@ -26,6 +28,18 @@ export function isDisputed(node: OutlineNode, sentenceIndex: number): boolean {
       DOUBTING_TITLE.test(block?.label ?? ''),
     ) ||
     isChoice(node)
+  );
+}
+
+/** Tells whether `node` is in a list of assumptions, which hold only within their model. */
+export function isAssumption(node: OutlineNode): boolean {
+  if (node.kind !== 'listItem') return false;
+  let leadIn = node.previous;
+  for (let count = 1; count < MAX_ASSUMPTION_COUNT && leadIn?.kind === 'listItem'; count += 1) {
+    leadIn = leadIn.previous;
+  }
+  return [node.parent, leadIn].some((title) =>
+    ASSUMPTIONS_TITLE.test(title?.sentences[0]?.text ?? ''),
   );
 }
 

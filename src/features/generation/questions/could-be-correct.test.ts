@@ -52,6 +52,12 @@ describe('couldBeCorrect', () => {
       'Seabirds',
       'Puffins',
     ],
+    [
+      'the name of a numbered series',
+      'The strait area lies between England and France.\n\nA sea area covers a part of the coast.\n\nWight is sea area nine.',
+      'strait area',
+      'sea area',
+    ],
   ])('is true for %s', async (_, text, answer, option) => {
     expect(await checkOption(text, answer, option)).toBe(true);
   });

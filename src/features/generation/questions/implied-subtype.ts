@@ -1,6 +1,7 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import { removeLeadingArticle } from '@/features/generation/language/articles';
 import { containsKey, getPhraseKey, getStem } from '@/features/generation/language/text';
+import { NUMBER_WORDS } from '@/features/generation/language/word-lists';
 import { listAncestors } from '@/features/generation/outline/build-outline';
 import type { Term } from '@/features/generation/terms/term';
 import { getHeadNoun } from '@/features/generation/terms/term-classes';
@@ -8,6 +9,8 @@ import { isGenericNoun } from '@/features/generation/terms/vague-terms';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
 export const KIND_STEMS = ['type', 'kind', 'form', 'class'].map(getStem);
+
+const NUMBER_STEMS = new Set(NUMBER_WORDS.map(getStem));
 
 /** Tells whether wording or layout suggests that the term of `fact` is a kind of `broaderTerm`. */
 export function isImpliedSubtype(fact: Fact, broaderTerm: Term): boolean {
@@ -58,10 +61,14 @@ function isUnderJointHeading({ term, sentence, score }: Fact, broaderTerm: Term)
   );
 }
 
-/** Where the notes speak of "types of sailing boat", any other boat may be one of them. */
+/** Where the notes speak of "types of sailing boat" or of "sailing boat three", any other boat may be one of them. */
 export function isFamilyAndMember(first: Term, second: Term, vocabulary: Vocabulary): boolean {
   const hasKinds = ({ key }: Term): boolean =>
-    KIND_STEMS.some((stem) => listMentions(vocabulary, `${stem} of ${key}`).length > 0);
+    KIND_STEMS.some((stem) => listMentions(vocabulary, `${stem} of ${key}`).length > 0) ||
+    listMentions(vocabulary, key).some(
+      ({ stems, stemText }) =>
+        NUMBER_STEMS.has(stems.at(-1) ?? '') && stemText.endsWith(` ${key} ${stems.at(-1)} `),
+    );
   const hasSameHead = getStem(getHeadNoun(first.text)) === getStem(getHeadNoun(second.text));
   return hasSameHead && hasKinds(first) !== hasKinds(second);
 }

@@ -10,6 +10,7 @@ import {
 import { fillFrame, neutralizeArticle } from '@/features/generation/questions/wording';
 import { isRareWord } from '@/features/generation/terms/technical-terms';
 import type { Term } from '@/features/generation/terms/term';
+import { getHeadNoun } from '@/features/generation/terms/term-classes';
 import { CLOZE_GAP } from '@/features/questions/question-format';
 
 type NarrowQuestion = { prompt: string; term: Term };
@@ -25,7 +26,7 @@ export function narrowGap(fact: Fact, profile: NotesProfile): NarrowQuestion | n
   if (!fact.frame || fact.isRemark) return null;
   return fact.specificity === 'descriptive'
     ? askForSubtype(fact, fact.frame, profile)
-    : askForUnseenWords(fact, fact.frame);
+    : askForUnseenWords(fact, fact.frame, profile);
 }
 
 /** Many things "come twice a month", but only one kind of tide, so the prompt names the family. */
@@ -46,7 +47,11 @@ function askForSubtype(
 }
 
 /** A definition of "tidal bore" that says "tide" is still a fair clue to "bore". */
-function askForUnseenWords(fact: Fact, frame: Frame): NarrowQuestion | null {
+function askForUnseenWords(
+  fact: Fact,
+  frame: Frame,
+  { subtypeKeys }: NotesProfile,
+): NarrowQuestion | null {
   const { term } = fact;
   if (term.kind !== 'concept' || fact.specificity !== 'defining' || !revealsMostOfAnswer(fact))
     return null;
@@ -54,7 +59,8 @@ function askForUnseenWords(fact: Fact, frame: Frame): NarrowQuestion | null {
     .split(' ')
     .filter((word) => isContentWord(word) && countRevealedWords(word, fact) === 0);
   const part = unseenWords.join(' ');
-  const isWorthRecalling = unseenWords.some(isRareWord);
+  const isFamilyName = subtypeKeys.has(term.key) && part === getHeadNoun(term.midSentenceText);
+  const isWorthRecalling = unseenWords.some(isRareWord) && !isFamilyName;
   return isWorthRecalling && term.midSentenceText.includes(part)
     ? cutPart(term, part, frame)
     : null;
