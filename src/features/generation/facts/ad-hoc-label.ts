@@ -15,10 +15,11 @@ const PENALTIES = { loneLabel: 6.5, sectionTitle: 4, mixedList: 3.5 };
 
 /** "Bad luck: storms hit twice" labels a thought. A term recurs, or stands among others of its kind. */
 export function getAdHocLabelPenalty(
-  { entry, isRemark, isAboutTerm, term, sentence }: Fact,
+  { entry, isRemark, isAboutTerm, term, sentence, claim }: Fact,
   vocabulary: Vocabulary,
 ): number {
-  if (!entry || !isRemark || isTableBlock(entry) || !vocabulary.language.isEnglish) return 0;
+  if (!entry || !isRemark || claim || isTableBlock(entry) || !vocabulary.language.isEnglish)
+    return 0;
   const isTermByItsForm = term.kind === 'concept' ? isUnmistakableTerm(term) : term.kind === 'name';
   // Only a thing can be the understood subject of "Keeps the boat upright".
   const isSubject = isAboutTerm && (entry.kind === 'heading' || isAmongEntries(entry));

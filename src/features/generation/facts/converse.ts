@@ -1,4 +1,4 @@
-import type { Converse } from '@/features/generation/facts/fact';
+import type { Converse, Fact } from '@/features/generation/facts/fact';
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
 import { switchNumber } from '@/features/generation/language/direct-question';
 import { capitalizeText, quoteText } from '@/features/generation/language/text';
@@ -8,6 +8,8 @@ import { CLOZE_GAP } from '@/features/questions/question-format';
 
 export const DEFINITION_GROUP = 'definitions';
 export const PREDICATE_GROUP = 'predicates';
+
+const CLASSIFICATION = /^is an? /;
 
 /** Asks which of four noun phrases is the meaning of `term`. */
 export function askForDefinition(term: Term, definition: string): Converse {
@@ -39,4 +41,9 @@ export function askForPredicate(clause: Clause, { isPlural }: Term): Converse | 
     textForOtherNumber: switchNumber(clause, isPlural) ?? undefined,
     group: PREDICATE_GROUP,
   };
+}
+
+/** True for "A sloop is a yacht". */
+export function isClassification({ converse }: Fact): boolean {
+  return converse?.group === PREDICATE_GROUP && CLASSIFICATION.test(converse.text);
 }

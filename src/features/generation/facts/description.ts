@@ -112,8 +112,7 @@ function parseDescription(
 ): ParsedDescription {
   const clue = shortenDescription(removeRestatedSubject(text, term).replace(LEAD_IN, ''));
   const isCutChain = CAUSAL_CHAIN.test(text) && !CAUSAL_CHAIN.test(clue);
-  const dependsOnPage =
-    isCutChain || CLOSING_COLON.test(text) || PAGE_REFERENCES.some((pattern) => pattern.test(clue));
+  const dependsOnPage = isCutChain || CLOSING_COLON.test(text) || refersToPage(clue);
   const words = language.isEnglish ? simplifyWords(tagWords(clue)) : [];
   return {
     term: describesIndividual(words, term) ? convertToPerson(term) : term,
@@ -124,6 +123,10 @@ function parseDescription(
       (dependsOnPage ? DISQUALIFYING_PENALTY : 0) -
       (isCutShort(text, clue) ? CUT_SHORT_PENALTY : 0),
   };
+}
+
+export function refersToPage(text: string): boolean {
+  return PAGE_REFERENCES.some((pattern) => pattern.test(text));
 }
 
 /** The first words of "more sail -> the hull heels" or of "Rare. Found in fjords" miss the point. */

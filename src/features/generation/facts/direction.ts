@@ -1,5 +1,5 @@
 import type { ClosedChoice } from '@/features/generation/facts/fact';
-import { findOpposite } from '@/features/generation/language/opposites';
+import { findOpposite, findOppositeVerb } from '@/features/generation/language/opposites';
 import { isThirdPersonSingular } from '@/features/generation/language/verb-forms';
 import {
   findWordIndex,
@@ -33,7 +33,7 @@ export function askForDirection(words: readonly Word[], start: number): ClosedCh
     ? start + 1
     : findWordIndex(words, start, ({ text }) => CHANGE_VERB.test(text));
   const answer = words[index]?.text ?? '';
-  const opposite = findOpposite(answer);
+  const opposite = isCorrelative ? findOpposite(answer) : findOppositeVerb(answer);
   const otherOutcomes =
     isCorrelative && answer.endsWith('er') ? OTHER_COMPARATIVES : listOtherChanges(words, index);
   if (!opposite || !otherOutcomes) return undefined;

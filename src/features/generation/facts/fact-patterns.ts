@@ -9,6 +9,8 @@ import { matchClosedList } from '@/features/generation/facts/patterns/closed-lis
 import { matchClosingLabel } from '@/features/generation/facts/patterns/closing-label';
 import { matchClosingName } from '@/features/generation/facts/patterns/closing-name';
 import { matchClozeCard } from '@/features/generation/facts/patterns/cloze-card';
+import { matchComparedBullet } from '@/features/generation/facts/patterns/compared-bullet';
+import { matchComparedCell } from '@/features/generation/facts/patterns/compared-cell';
 import { matchContrastedAdjective } from '@/features/generation/facts/patterns/contrasted-adjective';
 import { matchCopularDefinition } from '@/features/generation/facts/patterns/copular-definition';
 import { matchCountedList } from '@/features/generation/facts/patterns/counted-list';
@@ -56,6 +58,8 @@ export const STRUCTURE_PATTERNS: readonly FactPattern[] = [
   matchNestedDefinition,
   matchRecordField,
   matchTableCell,
+  matchComparedCell,
+  matchComparedBullet,
   matchDatedEvent,
   matchEventUnderYear,
   matchDatedName,

@@ -31,8 +31,17 @@ export type Converse = {
   group: string;
 };
 
+/** What a comparison says of one of its terms. */
+export type ComparedPoint = { term: Term; text: string };
+
 /** A question whose options are all the outcomes that there are, and so need no other terms. */
-export type ClosedChoice = { prompt: string; answer: string; wrongOptions: string[] };
+export type ClosedChoice = {
+  prompt: string;
+  answer: string;
+  wrongOptions: string[];
+  /** What the notes say of the terms among `wrongOptions`. */
+  counterparts?: ComparedPoint[];
+};
 
 export type FactMatch = {
   /** The answer. */

@@ -1,11 +1,16 @@
 import { exchangeEndpoints } from '@/features/generation/facts/exchange-endpoints';
 import { describeSwap, type FalseStatement } from '@/features/generation/facts/false-statement';
 import { getIndefiniteArticle, isIndefiniteArticle } from '@/features/generation/language/articles';
-import { findExclusiveAdjective, findOpposite } from '@/features/generation/language/opposites';
+import {
+  findExclusiveAdjective,
+  findOpposite,
+  findOppositeVerb,
+} from '@/features/generation/language/opposites';
 import { hasRelativeClause } from '@/features/generation/language/phrase-form';
 import {
   formatSentence,
   hasTag,
+  isNoun,
   isOneOf,
   isPluralNoun,
   joinWords,
@@ -40,7 +45,8 @@ export function reverseClaim(
 /** Finds the first word that has an opposite, unless the claim uses it twice or uses both. */
 function findReversibleWord(words: readonly Word[], start: number): Replacement | null {
   const [word, ...otherWords] = words.slice(start).filter(({ text }) => findOpposite(text));
-  const opposite = word && findOpposite(word.text);
+  const isVerb = word?.tag === 'VERB' || (word === words[start] && isNoun(words[start - 1]));
+  const opposite = word && (isVerb ? findOppositeVerb : findOpposite)(word.text);
   if (!opposite || otherWords.some(({ text }) => text === opposite || text === word.text))
     return null;
 

@@ -13,6 +13,7 @@ describe('getWordingPenalty', () => {
     ['a plus sign for "and"', 'holds mast + boom'],
     ['a plural verb after a singular', 'a rope that have two strands'],
     ['a singular verb after a plural', 'ropes that contains two strands'],
+    ['two remarks joined by a slash', 'holds the mast / check it often'],
   ])('penalises %s', (_, clue) => {
     expect(getWordingPenalty(clue)).toBeGreaterThan(0);
   });

@@ -10,6 +10,7 @@ const ROUGH_WORDINGS = [
   { pattern: /;| (?:--?|–) /, penalty: 1.5 }, // several points in one line
   { pattern: /(?:;| [-–] ).*(?:;| [-–] |, \d)/, penalty: 2 },
   { pattern: /[a-z]{4} ?\/ ?[A-Za-z]{2}/, penalty: 1 }, // alternatives
+  { pattern: /\w \w+ \/ \w+ \w|[a-z]\/\w+ed (?:by|from|in|to) /, penalty: 2 }, // two remarks in one
   { pattern: /\(/, penalty: 0.5 },
   { pattern: /\w{3}\. +[-a-z]|\d\(\d\)/, penalty: 4 }, // a second sentence or a citation
   { pattern: /\b[A-Z]{1,2}\d\b.*\b[A-Z]{1,2}\d\b/, penalty: 2 }, // the labels of a diagram

@@ -6,7 +6,7 @@ import {
   listNounClasses,
 } from '@/features/generation/language/lexicon';
 import { isCapitalized, isTitleCase } from '@/features/generation/language/text';
-import { isPastVerb } from '@/features/generation/language/verb-forms';
+import { isPastVerb, isThirdPersonSingular } from '@/features/generation/language/verb-forms';
 import {
   findWordIndex,
   hasTag,
@@ -15,7 +15,11 @@ import {
   joinWords,
   type Word,
 } from '@/features/generation/language/word';
-import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
+import {
+  COPULAS,
+  createWordSet,
+  INVARIANT_PLURALS,
+} from '@/features/generation/language/word-lists';
 import { OCCUPATIONS_BY_VERB, PERSONAL_VERBS } from '@/features/generation/terms/name-lists';
 import type { Term } from '@/features/generation/terms/term';
 import { getHeadNoun } from '@/features/generation/terms/term-classes';
@@ -67,4 +71,13 @@ export function describesIndividual(words: readonly Word[], term: Term): boolean
   const hasUnknownSurname =
     term.text.includes(' ') && isTitleCase(term.text) && !isKnownWord(getHeadNoun(term.text));
   return (verb !== undefined && isPastVerb(verb)) || hasUnknownSurname;
+}
+
+/** Only its verb shows "fish" to be a plural. */
+export function applyVerbNumber(subject: Term, verb: Word): Term {
+  const isPlural =
+    INVARIANT_PLURALS.has(getHeadNoun(subject.text).toLowerCase()) &&
+    !isThirdPersonSingular(verb) &&
+    !isPastVerb(verb);
+  return isPlural ? { ...subject, isPlural } : subject;
 }

@@ -36,7 +36,7 @@ const EXCLUSIVE_PAIRS = parsePairs(`
 `);
 /** These set two clues apart, but swapping them need not make a claim false. */
 const OTHER_PAIRS = parsePairs(`
-  fewer/more away/back toward/away upper/lower left/right male/female north/south
+  fewer/more large/small long/short thick/thin away/back toward/away upper/lower left/right male/female north/south
   east/west hot/cold input/output public/private sends/receives
 `);
 const OPPOSITE_PREFIXES = parsePairs('hyper/hypo intra/extra intra/inter endo/exo homo/hetero');
@@ -47,6 +47,11 @@ const OPPOSITE_STEM_PAIRS = [...REVERSING_PAIRS, ...EXCLUSIVE_PAIRS, ...OTHER_PA
 export const findOpposite = memoize((word: string): string | undefined =>
   findCounterpart(REVERSING_PAIRS, word),
 );
+
+/** The opposite of "lower" is "higher", except where it is a verb. */
+export function findOppositeVerb(verb: string): string | undefined {
+  return findCounterpart([['raise', 'lower']], verb) ?? findOpposite(verb);
+}
 
 /** Returns the adjective that rules out `word`: "insoluble" for "soluble", "exothermic" for "endothermic". */
 export const findExclusiveAdjective = memoize(

@@ -1,8 +1,11 @@
+import { trimFinalPunctuation } from '@/features/generation/language/text';
 import type { OutlineNode } from '@/features/generation/outline/build-outline';
 import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
 
 const LETTER_MARKER = /^\(?([A-Fa-f])[.)]/;
-const ANSWER_LINE = /^(?:correct )?(?:answer|ans)(?: is)? ?[:.-]? \(?([a-f])(?:$|[.):])/i;
+const ANSWER_LINE = /^(?:correct )?(?:answer|ans)(?: is)? ?[:.-]? (.+)/i;
+const ANSWER_LETTER = /^\(?([a-f])(?:$|[.):])/i;
+const KEY_MARK = / ?(?:\*|[([](?:correct|answer|correct answer)[)\]])$/i;
 const MAX_CHOICE_COUNT = 6;
 
 /** The options below a question of a question bank. */
@@ -12,7 +15,7 @@ export type ChoiceList = {
   rightChoices: OutlineNode[];
 };
 
-/** Returns the list that `node` is an option of, with the key that ticks or an "Answer: B" line give. */
+/** Returns the list that `node` is an option of, with the key that a mark or an "Answer: B" line give. */
 export function readChoiceList(node: OutlineNode): ChoiceList | null {
   if (!isChoiceLine(node)) return null;
 
@@ -22,20 +25,37 @@ export function readChoiceList(node: OutlineNode): ChoiceList | null {
     ...listAdjacentChoices(node, 'next'),
   ];
   const question = choices[0]?.previous;
-  const letter = ANSWER_LINE.exec(choices.at(-1)?.next?.text ?? '')?.[1]?.toLowerCase();
+  const answer = ANSWER_LINE.exec(choices.at(-1)?.next?.text ?? '')?.[1];
   const rightChoices = choices.filter(
-    ({ marker = '' }) =>
-      marker.endsWith('[x]') ||
-      (letter && LETTER_MARKER.exec(marker)?.[1]?.toLowerCase() === letter),
+    (choice) => isMarkedChoice(choice) || (answer && isNamedBy(choice, answer)),
   );
   const isKeyed =
-    letter !== undefined ||
+    answer !== undefined ||
     (rightChoices.length > 0 && /\?|\b(?:choose|select)\b/i.test(question?.text ?? ''));
   const isLetteredQuiz =
     choices.length >= MCQ_OPTION_COUNT &&
     LETTER_MARKER.test(node.marker ?? '') &&
     question?.text.endsWith('?');
   return question && (isKeyed || isLetteredQuiz) ? { question, choices, rightChoices } : null;
+}
+
+/** Returns the option without the mark that shows it to be right. */
+export function getChoiceText({ text }: OutlineNode): string {
+  return trimFinalPunctuation(text.replace(KEY_MARK, ''));
+}
+
+function isMarkedChoice({ marker = '', text }: OutlineNode): boolean {
+  return marker.endsWith('[x]') || KEY_MARK.test(text);
+}
+
+/** Where the options are letters themselves, `answer` may name two of them. */
+function isNamedBy({ marker = '', text }: OutlineNode, answer: string): boolean {
+  const letter = ANSWER_LETTER.exec(answer)?.[1]?.toLowerCase();
+  const hasLetter = !!letter && LETTER_MARKER.exec(marker)?.[1]?.toLowerCase() === letter;
+  return (
+    hasLetter ||
+    trimFinalPunctuation(text).toLowerCase() === trimFinalPunctuation(answer).toLowerCase()
+  );
 }
 
 function isChoiceLine({ marker = '' }: OutlineNode): boolean {

@@ -2,6 +2,7 @@ import { capitalizeText } from '@/features/generation/language/text';
 import type { QuestionBuilder } from '@/features/generation/questions/candidate';
 import { createChoiceQuestion } from '@/features/generation/questions/choice-question';
 import { findTopic } from '@/features/generation/questions/topic';
+import { explainTerm } from '@/features/generation/questions/wording';
 import { createPhraseTerm } from '@/features/generation/terms/create-term';
 
 /** Offers the outcomes that the fact's claim lists. */
@@ -17,10 +18,13 @@ export const buildClosedChoice: QuestionBuilder = (fact, { vocabulary }) => {
       topic: findTopic(fact, [createPhraseTerm(choice.answer, vocabulary)], vocabulary),
       prompt: choice.prompt,
       answer: capitalizeText(choice.answer),
-      wrongOptions: choice.wrongOptions.map((option) => ({
-        option: capitalizeText(option),
-        explanation: null,
-      })),
+      wrongOptions: choice.wrongOptions.map((option) => {
+        const quote = choice.counterparts?.find(({ term }) => term.text === option)?.text;
+        return {
+          option: capitalizeText(option),
+          explanation: quote ? explainTerm(option, quote) : null,
+        };
+      }),
     }),
   };
 };

@@ -24,7 +24,8 @@ export const buildContrastChoice: QuestionBuilder = (fact, index) => {
     (distractor) => isTrueSibling(fact, distractor) && isContradicted(fact, distractor, index),
   );
   const terms = distractors.map(({ term }) => term);
-  const minCount = canBePair(fact) ? 1 : MAX_DISTRACTOR_COUNT;
+  const hasList = [fact.term, ...terms].some(({ text }) => /,| and /.test(text));
+  const minCount = canBePair(fact) && !hasList ? 1 : MAX_DISTRACTOR_COUNT;
   if (terms.length < minCount || overlapsOnlyAnswer(fact, terms)) return null;
 
   return {

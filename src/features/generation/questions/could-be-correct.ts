@@ -1,3 +1,4 @@
+import { isClassification } from '@/features/generation/facts/converse';
 import type { Fact } from '@/features/generation/facts/fact';
 import { areSiblings } from '@/features/generation/facts/fact-relations';
 import { findAliasMarker } from '@/features/generation/language/aliases';
@@ -10,6 +11,7 @@ import {
 } from '@/features/generation/questions/fact-index';
 import { areRelatedTerms, listOtherMentions } from '@/features/generation/questions/related-terms';
 import { areOverlappingTerms, listTermKeys } from '@/features/generation/terms/overlapping-terms';
+import { haveSharedClass } from '@/features/generation/terms/term-classes';
 import { containsPhrase } from '@/features/notes/find-passage';
 
 /** The share of a clue that the notes must also say of another term for that term to fit it. */
@@ -27,6 +29,7 @@ export function couldBeCorrect(fact: Fact, candidate: TermEntry, index: FactInde
 
   if (isShownInClue(fact, candidate) || areRelatedTerms(fact, candidate, index)) return true;
   if (hasOtherDefinition(fact, candidate)) return false;
+  if (mayBeInSameClass(fact, candidate)) return true;
   if (candidate.facts.some((other) => isOtherNameFor(other, fact))) return true;
 
   const minSharedCount = fact.specificity === 'descriptive' ? 1 : MIN_SIGNIFICANT_STEM_COUNT;
@@ -53,6 +56,13 @@ function hasOtherDefinition(fact: Fact, { facts }: TermEntry): boolean {
     isDefinition(fact) &&
     definitions.length > 0 &&
     definitions.every((other) => addsTo(fact, other) && addsTo(other, fact))
+  );
+}
+
+/** "A sloop is a yacht" holds for a ketch too, unless the notes put the ketch in another class. */
+function mayBeInSameClass(fact: Fact, { fact: { term }, facts }: TermEntry): boolean {
+  return (
+    isClassification(fact) && haveSharedClass(fact.term, term) && !facts.some(isClassification)
   );
 }
 

@@ -77,4 +77,22 @@ describe('buildDescriptionChoice', () => {
 
     expect(await buildQuestion(GLOSSARY + line, 'Fetch')).toBeUndefined();
   });
+
+  it('offers what only another member of the category is known for', async () => {
+    const text = [
+      'Japan is made up of islands.',
+      'Russia spans eleven time zones.',
+      'Canada has the longest coastline.',
+      'Brazil is the largest country in South America.',
+      'Iceland has many volcanoes.',
+    ].join('\n');
+    const questions = await listCandidates(text, 'mcq');
+
+    expect(questions.find(({ prompt }) => prompt === 'Japan _____.')?.options.toSorted()).toEqual([
+      'Has the longest coastline',
+      'Is made up of islands',
+      'Is the largest country in South America',
+      'Spans eleven time zones',
+    ]);
+  });
 });

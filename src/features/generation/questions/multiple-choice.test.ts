@@ -119,4 +119,11 @@ Swell: a train of long smooth crests`;
 
     expect(options.sort()).toEqual(['Anchor', 'Ballast', 'Mast', 'Rudder']);
   });
+
+  it.each([
+    ['Which planet has rings?', 0],
+    ['Which planet is known as the Ringed Planet?', 1],
+  ])('for the card %j makes %i questions with built-in options', async (front, expectedCount) => {
+    expect(await listCandidates(`Q: ${front}\nA: Saturn`, 'mcq')).toHaveLength(expectedCount);
+  });
 });

@@ -1,10 +1,11 @@
-import { intersection, sortBy } from 'es-toolkit';
+import { intersection, sortBy, without } from 'es-toolkit';
 
-import { PREDICATE_GROUP } from '@/features/generation/facts/converse';
+import { isClassification, PREDICATE_GROUP } from '@/features/generation/facts/converse';
 import type { Converse, Fact } from '@/features/generation/facts/fact';
 import { arePeers } from '@/features/generation/facts/fact-relations';
 import { hasOppositeStem } from '@/features/generation/language/opposites';
-import { capitalizeText, countWords } from '@/features/generation/language/text';
+import { capitalizeText, countWords, splitWords } from '@/features/generation/language/text';
+import { NUMBER_WORDS } from '@/features/generation/language/word-lists';
 import { isInClue, revealsOwnAnswer } from '@/features/generation/questions/answer-cues';
 import { couldBeCorrect } from '@/features/generation/questions/could-be-correct';
 import {
@@ -26,7 +27,7 @@ const MIN_OPTION_SCORE = 6.5;
 const MIN_OPTION_WORD_COUNT = 4;
 const MAX_OPTION_WORD_COUNT = 24;
 const MIN_LENGTH_RATIO = 0.4;
-const CLASSIFICATION = /^is an? /;
+const UNCOMMON_COUNTS = without(NUMBER_WORDS, 'one', 'two', 'four');
 const ROUGH_MARK = /[;/]|\d[.,]\d|\)$/;
 const LENGTH_WEIGHT = 4;
 const OVERLAP_WEIGHT = 3;
@@ -90,11 +91,20 @@ function isComparable(fact: DescribedFact, other: DescribedFact): boolean {
 /** What one animal does, another may do too, but none is both "a reptile" and "a mammal". */
 function mayShareProperties(first: DescribedFact, second: DescribedFact): boolean {
   const areExclusive =
-    [first, second].every(({ converse }) => CLASSIFICATION.test(converse.text)) ||
-    hasOppositeStem(first.clueStems, second.clueStems);
+    [first, second].every(isClassification) ||
+    hasOppositeStem(first.clueStems, second.clueStems) ||
+    isDistinctive(second);
   const isSameCategory =
     first.term.category !== null && first.term.category === second.term.category;
   return !areExclusive && (isSameCategory || haveSharedClass(first.term, second.term));
+}
+
+/** "Has eight legs" and "is the longest river" are true of few things, unlike "breathes air". */
+function isDistinctive({ specificity, converse }: DescribedFact): boolean {
+  return (
+    specificity === 'unique' ||
+    splitWords(converse.text).some((word) => UNCOMMON_COUNTS.includes(word))
+  );
 }
 
 function rateOption(fact: DescribedFact, other: DescribedFact): number {

@@ -2,6 +2,9 @@ import { range } from 'es-toolkit';
 
 import type { Fact } from '@/features/generation/facts/fact';
 import type { NotesProfile } from '@/features/generation/facts/notes-profile';
+import { matchQuestionAndAnswer } from '@/features/generation/facts/patterns/question-and-answer';
+import { isUniqueDescription } from '@/features/generation/facts/uniqueness';
+import { tagWords } from '@/features/generation/language/tag-words';
 import { getStem } from '@/features/generation/language/text';
 import { NUMBER_WORDS } from '@/features/generation/language/word-lists';
 import { listCategoryMembers } from '@/features/generation/terms/categories';
@@ -12,6 +15,7 @@ import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
 import { shuffleItems, type RandomSource } from '@/lib/random';
 
 const NUMBER = /\d[\d,]*(?:\.(\d+))?/;
+const NAMING_QUESTION = /\b(?:called|known as|named|most|least)\b|\b(?:is|the) \w+est\b/;
 const YEAR_STEPS = [2, 3, 4, 6];
 const RECENT_YEAR = 2005;
 const MAX_PERCENTAGE = 100;
@@ -34,10 +38,19 @@ export function listSupplementaryTerms(
   }
   // "Mercury" is a planet only where the clue speaks of one.
   const isCategoryNamed = fact.clueStems.includes(getStem(term.category ?? ''));
-  if (!isFactList && !isCategoryNamed) return [];
+  if ((!isFactList && !isCategoryNamed) || isOpenCard(fact)) return [];
   return shuffleItems(listCategoryMembers(term), random)
     .map((member) => createTermFromLabel(member, vocabulary))
     .filter((member) => listMentions(vocabulary, member.key).length === 0);
+}
+
+/** "Which planet has rings?" has more answers than the one on its card. */
+function isOpenCard({ pattern, clue }: Fact): boolean {
+  return (
+    pattern === matchQuestionAndAnswer &&
+    !NAMING_QUESTION.test(clue) &&
+    !isUniqueDescription(tagWords(clue))
+  );
 }
 
 /** Returns evenly spaced numbers, among which the answer is as likely to be an end as a middle. */

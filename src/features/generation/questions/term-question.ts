@@ -1,5 +1,5 @@
 import type { Fact } from '@/features/generation/facts/fact';
-import { listPairOptions } from '@/features/generation/language/pair-options';
+import { listCollectiveOptions } from '@/features/generation/language/collective-options';
 import { capitalizeText } from '@/features/generation/language/text';
 import {
   createChoiceQuestion,
@@ -55,25 +55,21 @@ export function createTermQuestion(
         option: formatOption(term),
         explanation: source && explainDistractor(source),
       })),
-      ...listCollectiveOptions(fact.term, distractors),
+      ...explainCollectiveOptions(fact.term, distractors),
     ],
   });
 }
 
-/** Fills up two or three terms with the options that speak of them all. */
-function listCollectiveOptions(answer: Term, distractors: readonly Distractor[]): WrongOption[] {
-  const [other, secondOther, thirdOther] = distractors;
-  if (!other || thirdOther) return [];
-  if (secondOther) return [{ option: 'None of these', explanation: null }];
-
-  const [both, neither] = listPairOptions(answer.midSentenceText, other.term.midSentenceText);
-  return [
-    {
-      option: both,
-      explanation: other.fact && explainDistractor(other.fact),
-    },
-    { option: neither, explanation: null },
-  ];
+/** What the notes say of the other term shows why "Both" is wrong. */
+function explainCollectiveOptions(answer: Term, distractors: readonly Distractor[]): WrongOption[] {
+  const terms = [answer, ...distractors.map(({ term }) => term)];
+  const otherFact = distractors[0]?.fact;
+  return listCollectiveOptions(terms.map(({ midSentenceText }) => midSentenceText)).map(
+    (option) => ({
+      option,
+      explanation: otherFact && option.startsWith('Both ') ? explainDistractor(otherFact) : null,
+    }),
+  );
 }
 
 /** Tells whether the prompt's grammar shows if the answer is singular or plural. */

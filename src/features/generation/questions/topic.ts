@@ -39,17 +39,20 @@ const NON_SUBJECTS = [
 /** Every question of a section checks the same headings. */
 const subjectLabelsByNode = new WeakMap<OutlineNode, string | null>();
 
-/** Returns the nearest heading or parent bullet that hints at none of `hiddenTerms`. */
+/** Returns the nearest heading or parent bullet that hints at none of `hiddenTerms`, nor at a compared term. */
 export function findTopic(
   fact: Fact,
   hiddenTerms: readonly Term[],
   vocabulary: Vocabulary,
 ): string | null {
+  const counterparts = fact.claim?.choice?.counterparts;
+  const terms = [
+    ...hiddenTerms,
+    ...(counterparts ? [fact, ...counterparts].map(({ term }) => term) : []),
+  ];
   const topic = listAncestors(fact.sentence.node)
     .flatMap((node) => getSubjectLabel(node, vocabulary) ?? [])
-    .find(
-      (label) => label !== fact.clue && !hiddenTerms.some((term) => hintsAtTerm(label, term, fact)),
-    );
+    .find((label) => label !== fact.clue && !terms.some((term) => hintsAtTerm(label, term, fact)));
   if (!topic) return null;
   return ALL_CAPITALS.test(topic) ? applyTitleCase(topic.toLowerCase()) : capitalizeText(topic);
 }

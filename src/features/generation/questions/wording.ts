@@ -61,9 +61,13 @@ export function explainFact(fact: Fact): string {
 
 export function explainDistractor(fact: Fact): string {
   const { article, midSentenceText, kind } = fact.term;
-  const quote = quoteText(cleanQuote(fact));
-  if (kind === 'phrase') return `That belongs elsewhere in your notes: ${quote}`;
-  return `On ${addArticle(article, midSentenceText)}, your notes say: ${quote}`;
+  const quote = cleanQuote(fact);
+  if (kind === 'phrase') return `That belongs elsewhere in your notes: ${quoteText(quote)}`;
+  return explainTerm(addArticle(article, midSentenceText), quote);
+}
+
+export function explainTerm(name: string, quote: string): string {
+  return `On ${name}, your notes say: ${quoteText(quote)}`;
 }
 
 function cleanQuote({ quote }: Fact): string {

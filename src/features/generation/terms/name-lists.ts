@@ -46,10 +46,10 @@ export const OCCUPATIONS_BY_VERB = new Map(
 );
 
 const PERSON_NOUNS = createWordSet(`
-  artist astronaut astronomer author biologist chancellor chemist composer dictator economist
-  emperor explorer father founder god goddess inventor king lawyer leader man mathematician minister
+  artist astronaut astronomer author biologist brother chancellor chemist composer cousin daughter dictator economist
+  emperor explorer father founder god goddess husband inventor king lawyer leader man mathematician minister
   monarch mother painter person pharaoh philosopher physicist playwright poet president psychologist
-  queen ruler scientist wife woman writer
+  queen ruler scientist sister son uncle wife woman writer
 `);
 const OCCUPATION_ENDING = /...(?:[cglmnrtv]ist|ician)$/;
 

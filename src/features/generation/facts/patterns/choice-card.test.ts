@@ -43,4 +43,22 @@ describe('matchChoiceCard', () => {
 
     expect(await generateRound(text)).toEqual([]);
   });
+
+  it.each([
+    ['written out', 'b) Ketch', 'Answer: Ketch'],
+    ['starred', 'b) Ketch *', ''],
+    ['noted in brackets', 'b) Ketch (correct)', ''],
+  ])('reads a key that is %s', async (_, option, answerLine) => {
+    const text = `Which rig has two masts?\na) Sloop\n${option}\nc) Cutter\nd) Catboat\n${answerLine}`;
+
+    expect(await applyPattern(matchChoiceCard, text)).toEqual([
+      ['Which rig has two masts?', 'Ketch'],
+    ]);
+  });
+
+  it('ignores a key that is the letter of one option and the text of another', async () => {
+    const text = 'Which flag means yes?\na) C\nb) D\nc) N\nd) K\nAnswer: C';
+
+    expect(await applyPattern(matchChoiceCard, text)).toEqual([]);
+  });
 });

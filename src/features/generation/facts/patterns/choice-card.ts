@@ -1,7 +1,6 @@
 import { removeFrontMarker } from '@/features/generation/facts/card';
 import type { FactPattern } from '@/features/generation/facts/fact';
-import { trimFinalPunctuation } from '@/features/generation/language/text';
-import { readChoiceList } from '@/features/generation/outline/choice-list';
+import { getChoiceText, readChoiceList } from '@/features/generation/outline/choice-list';
 import { cleanLabel } from '@/features/generation/outline/labels';
 import { createPhraseTerm } from '@/features/generation/terms/create-term';
 import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
@@ -10,16 +9,16 @@ const SCORE = 9;
 /** The app shuffles the options. */
 const POSITION_REFERENCE = /\b(?:above|below)\b|\b[A-D] (?:and|&) [A-D]\b/;
 
-/** The learner's own multiple-choice question, with its key ticked or given as "Answer: B". */
+/** The learner's own multiple-choice question, with its key marked or given as "Answer: B". */
 export const matchChoiceCard: FactPattern = ({ node, index }, vocabulary) => {
   const list = index === node.sentences.length - 1 ? readChoiceList(node) : null;
   if (list?.rightChoices.length !== 1 || list.rightChoices[0] !== node) return [];
 
   const { question, choices } = list;
-  const answer = trimFinalPunctuation(node.text);
+  const answer = getChoiceText(node);
   const wrongOptions = choices
     .filter((choice) => choice !== node && !POSITION_REFERENCE.test(choice.text))
-    .map(({ text }) => trimFinalPunctuation(text))
+    .map(getChoiceText)
     .slice(0, MCQ_OPTION_COUNT - 1);
   if (question.pageIndex !== node.pageIndex || POSITION_REFERENCE.test(answer)) return [];
 

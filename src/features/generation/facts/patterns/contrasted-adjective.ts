@@ -2,8 +2,8 @@ import { cutTerm, findTextRange } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { takeMainClaim } from '@/features/generation/facts/false-statement';
 import { getContextPenalty, isNegated } from '@/features/generation/facts/self-contained';
+import { listCollectiveOptions } from '@/features/generation/language/collective-options';
 import { findExclusiveAdjective } from '@/features/generation/language/opposites';
-import { listPairOptions } from '@/features/generation/language/pair-options';
 import { getPhraseKey } from '@/features/generation/language/text';
 import { findWordIndex, joinWords } from '@/features/generation/language/word';
 import { formatPrompt } from '@/features/generation/questions/wording';
@@ -41,7 +41,7 @@ export const matchContrastedAdjective: FactPattern = ({ clauses }, vocabulary) =
     const prompt = formatPrompt(cloze, cloze.term.article);
     if (!prompt || containsPhrase(prompt, opposite)) return [];
 
-    const wrongOptions = [opposite, ...listPairOptions(adjective, opposite)];
+    const wrongOptions = [opposite, ...listCollectiveOptions([adjective, opposite])];
     return [
       {
         ...cloze,

@@ -17,4 +17,13 @@ describe('matchLabelledValue', () => {
 
     expect(matches).toEqual([]);
   });
+
+  it('reads pairs that an arrow joins', async () => {
+    const text = 'lack of fresh fruit -> scurvy\nsalt spray -> rust\ntoo much sail -> capsize';
+
+    expect(await applyPattern(matchLabelledValue, text)).toContainEqual([
+      'What goes with “lack of fresh fruit”?',
+      'scurvy',
+    ]);
+  });
 });

@@ -5,6 +5,7 @@ import {
   isShortValue,
   readValueTerm,
 } from '@/features/generation/facts/value-term';
+import { splitAtArrows } from '@/features/generation/language/arrows';
 import {
   findNearestHeading,
   isBodyNode,
@@ -12,6 +13,7 @@ import {
 } from '@/features/generation/outline/build-outline';
 import {
   isAttributeLabel,
+  isLabelShaped,
   isOrganizingLabel,
   splitLabel,
   type LabelledText,
@@ -45,10 +47,20 @@ export const matchLabelledValue: FactPattern = ({ node, index }, vocabulary) => 
 
 function readPair(node: OutlineNode | null | undefined): LabelledText | null {
   const [sentence] = node?.sentences ?? [];
-  const pair = sentence && node && isBodyNode(node) ? splitLabel(sentence.text) : null;
+  const pair =
+    sentence && node && isBodyNode(node)
+      ? (splitLabel(sentence.text) ?? splitAtOnlyArrow(sentence.text))
+      : null;
   if (!pair || pair.description === '' || !isShortValue(pair.description)) return null;
   const isTermLabel = !isOrganizingLabel(pair.label) && !isAttributeLabel(pair.label);
   return isTermLabel && !isDate(pair.label) && !isDate(pair.description) ? pair : null;
+}
+
+function splitAtOnlyArrow(text: string): LabelledText | null {
+  const [label, description, ...laterSteps] = splitAtArrows(text);
+  return label && description && laterSteps.length === 0 && isLabelShaped(label)
+    ? { label, description }
+    : null;
 }
 
 function countAdjacentPairs(node: OutlineNode): number {

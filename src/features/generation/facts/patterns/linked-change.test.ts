@@ -33,4 +33,13 @@ describe('matchLinkedChange', () => {
   ])('ignores %s', async (_, text) => {
     expect(await listMatches(matchLinkedChange, text)).toEqual([]);
   });
+
+  it('reads an effect whose subject ends in a participle', async () => {
+    const [match] = await listMatches(
+      matchLinkedChange,
+      'When the fare rises, the tonnage carried falls.',
+    );
+
+    expect(match?.claim?.reversal?.text).toBe('When the fare rises, the tonnage carried rises.');
+  });
 });

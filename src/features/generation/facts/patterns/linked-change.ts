@@ -51,10 +51,10 @@ export const matchLinkedChange: FactPattern = (sentence, vocabulary) => {
 
 /** Returns where the effect starts, if the words before it state a change. */
 function findEffectStart({ words, clauses: [clause] }: NoteSentence): number | null {
-  if (clause && isPastVerb(clause.verb)) return null;
   const commaIndex = words.findIndex(isComma);
   if (commaIndex > 0 && statesChange(words.slice(0, commaIndex), words[commaIndex + 1]))
     return commaIndex + 1;
+  if (clause && isPastVerb(clause.verb)) return null;
   if (
     clause?.subject.start === 0 &&
     findClosingChange(words) < words.length &&

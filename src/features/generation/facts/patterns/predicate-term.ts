@@ -6,6 +6,7 @@ import {
   listTermPhrases,
   type TermPhrase,
 } from '@/features/generation/facts/term-phrases';
+import { canBeVerb } from '@/features/generation/language/verb-forms';
 import { hasTag, isComma, type Word } from '@/features/generation/language/word';
 
 const SCORE = 3.7;
@@ -40,5 +41,7 @@ function isWholePhrase({ range }: TermPhrase, words: readonly Word[]): boolean {
   const previousWord = words[range.start - 1];
   const startsPhrase =
     hasTag(previousWord, 'VERB', 'AUX', 'ADP', 'PART', 'CCONJ') || isComma(previousWord);
-  return startsPhrase && !hasTag(words[range.end], 'NUM', 'ADJ', 'NOUN');
+  const mayBeSecondVerb =
+    previousWord?.tag === 'CCONJ' && canBeVerb(words[range.start]) && range.end < words.length;
+  return startsPhrase && !mayBeSecondVerb && !hasTag(words[range.end], 'NUM', 'ADJ', 'NOUN');
 }

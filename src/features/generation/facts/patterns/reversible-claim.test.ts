@@ -32,4 +32,10 @@ describe('matchReversibleClaim', () => {
   ])('ignores a claim with %s', async (_, text) => {
     expect(await listReversals(text)).toEqual([]);
   });
+
+  it('reverses the verb "lower" with a verb', async () => {
+    const [match] = await listMatches(matchReversibleClaim, 'Bilge keels lower rolling speeds.');
+
+    expect(match?.claim?.reversal?.text).toBe('Bilge keels raise rolling speeds.');
+  });
 });

@@ -18,4 +18,13 @@ describe('matchShorthandChange', () => {
   ])('ignores %s', async (_, text) => {
     expect(await listMatches(matchShorthandChange, text)).toEqual([]);
   });
+
+  it.each([
+    ['↑ wind → ↓ comfort', 'Higher wind leads to higher comfort.'],
+    ['reefing → speed ↓', 'Reefing leads to higher speed.'],
+  ])('reads the vertical arrows of %j', async (text, expectedReversal) => {
+    const [match] = await listMatches(matchShorthandChange, `- ${text}`);
+
+    expect(match?.claim?.reversal?.text).toBe(expectedReversal);
+  });
 });

@@ -2,6 +2,7 @@ import { lowerFirst } from 'es-toolkit';
 
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { describeSwap } from '@/features/generation/facts/false-statement';
+import { readLabelTerm } from '@/features/generation/facts/label-term';
 import { splitAtArrows } from '@/features/generation/language/arrows';
 import { findNounLemma } from '@/features/generation/language/lexicon';
 import { findOpposite } from '@/features/generation/language/opposites';
@@ -17,14 +18,18 @@ const DEGREE =
   '(?:high|low|more|less|(?:bigg|fast|high|larg|long|low|short|slow|small|strong|weak)er)';
 const CAUSE = new RegExp(`(?:^|[,:] )(${DEGREE}(?: [\\w-]+){1,3})$`, 'i');
 const EFFECT = new RegExp(`^(${DEGREE}) ([\\w-]+(?: [\\w-]+){0,2})$`, 'i');
+const VERTICAL_ARROW = /^([↑↓]) ?(.+)|^(.+?) ?([↑↓])$/;
 const OTHER_DEGREES = ['the same', 'no'];
 
 /** One quantity that follows another, with arrows: "more sail -> more heel -> less comfort". */
 export const matchShorthandChange: FactPattern = ({ node, text }, vocabulary) => {
-  const [firstStep = '', ...laterSteps] = isBodyNode(node) ? splitAtArrows(text) : [];
+  const [firstStep = '', ...laterSteps] = isBodyNode(node)
+    ? splitAtArrows(text).map(spellOutArrow)
+    : [];
   const [effect, degree = '', quantity] =
     laterSteps.map((step) => EFFECT.exec(step)).findLast(Boolean) ?? [];
-  const cause = effect && CAUSE.exec(firstStep)?.[1];
+  const isNamedCause = /[↑↓]/.test(text) && !!readLabelTerm(firstStep, vocabulary);
+  const cause = effect && (isNamedCause ? firstStep : CAUSE.exec(firstStep)?.[1]);
   const opposite = findOpposite(degree.toLowerCase());
   if (!effect || !cause || !opposite || !findNounLemma(getHeadNoun(effect))) return [];
 
@@ -54,3 +59,8 @@ export const matchShorthandChange: FactPattern = ({ node, text }, vocabulary) =>
     },
   ];
 };
+
+/** "↑ speed" and "speed ↑" give "higher speed". */
+function spellOutArrow(step: string): string {
+  return step.replace(VERTICAL_ARROW, `${step.includes('↑') ? 'higher' : 'lower'} $2$3`);
+}

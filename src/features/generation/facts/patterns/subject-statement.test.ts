@@ -87,4 +87,17 @@ describe('matchSubjectStatement', () => {
       ['Which term names what occurs when a propeller boils the water?', 'Cavitation'],
     ]);
   });
+
+  it.each([
+    'Warm water rises and cold water sinks.',
+    'A ketch carries a mizzen, and so does a yawl.',
+  ])('ignores the two clauses of %j', async (text) => {
+    expect(await applyPattern(matchSubjectStatement, text)).toEqual([]);
+  });
+
+  it('hides the number of a plural that looks like a singular', async () => {
+    expect(await applyPattern(matchSubjectStatement, 'Salmon have pink flesh.')).toEqual([
+      ['What has pink flesh?', 'Salmon'],
+    ]);
+  });
 });

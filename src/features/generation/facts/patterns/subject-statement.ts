@@ -7,6 +7,7 @@ import {
   isNegated,
 } from '@/features/generation/facts/self-contained';
 import {
+  applyVerbNumber,
   inferSubjectGenus,
   isPairOfAuthors,
   namesAuthor,
@@ -38,7 +39,8 @@ const OCCURRENCE_VERBS = createWordSet('happens occurs');
 const DEFINING_PREDICATE =
   /^(?:(?:occurs?|happens?|arises?|forms?|(?:is|are) formed) when|(?:states|holds|says|means) that|describes how) /;
 /** Two clauses that could not be told apart: "… and the other end is tied". */
-const SECOND_SUBJECT = / and (?:the|an?|both) (?:(?!that|which|who)\w+ )+(?:is|are|was|were|must) /;
+const SECOND_SUBJECT =
+  / and (?:the|an?|both) (?:(?!that|which|who)\w+ )+(?:is|are|was|were|must) | and (?:so|neither) (?:is|are|do|does) /;
 const PAST_STATE = /^(?:was|were|had) (?!an? |the )[a-z ]+$/;
 const PASSIVE_LINKS = createWordSet('as between into to');
 const TRANSITIVE_EVENT_VERBS = createWordSet(
@@ -53,12 +55,15 @@ export const matchSubjectStatement: FactPattern = ({ clauses }, vocabulary) =>
     const subject = getSubjectWords(clause);
     if (!isNounPhrase(subject) && !isPairOfAuthors(clause)) return [];
 
-    const term = createTermFromWords(subject, vocabulary, inferSubjectGenus(clause));
+    const term = applyVerbNumber(
+      createTermFromWords(subject, vocabulary, inferSubjectGenus(clause)),
+      clause.verb,
+    );
     if (!isEstablishedTerm(term, vocabulary)) return [];
     if (isBareDenial(clause) || isPastState(clause) || SECOND_SUBJECT.test(joinWords(words)))
       return [];
 
-    if (hasVerblessComplement(clause)) return [];
+    if (hasVerblessComplement(clause) || hasSecondIntransitiveClause(clause)) return [];
     const specificity = getSpecificity(clause, term);
     const isHedged =
       specificity === 'descriptive' &&
@@ -158,4 +163,13 @@ function lacksAuxiliary({ words, verb, verbIndex }: Clause): boolean {
 /** True for "Reefing means that a smaller sail", which is ungrammatical. */
 function hasVerblessComplement({ words, verbIndex }: Clause): boolean {
   return words[verbIndex + 1]?.text === 'that' && !words.slice(verbIndex + 2).some(canBeVerb);
+}
+
+/** True for "Cork floats and wet oak sinks". */
+function hasSecondIntransitiveClause({ words, verbIndex }: Clause): boolean {
+  return (
+    hasTag(words[verbIndex + 1], 'CCONJ') &&
+    hasTag(words[verbIndex + 2], 'DET', 'ADJ', 'NOUN') &&
+    canBeVerb(words.at(-1))
+  );
 }

@@ -1,0 +1,56 @@
+import { hasSeveralPoints, shortenDescription } from '@/features/generation/facts/clean-text';
+import {
+  askForComparedTerm,
+  differsFrom,
+  MAX_COMPARED_TERM_COUNT,
+} from '@/features/generation/facts/comparison';
+import type { FactPattern } from '@/features/generation/facts/fact';
+import { readLabelTerm } from '@/features/generation/facts/label-term';
+import { isMostly } from '@/features/generation/language/lexicon';
+import { splitWords } from '@/features/generation/language/text';
+import { isStudyAid } from '@/features/generation/outline/labels';
+import { findCellHeaders } from '@/features/generation/outline/table-headers';
+
+const UNDECIDED_VALUE =
+  /^(?:both|depends|either|n\/a|same|similar|some(?:times)?|unknown|varies)\b/i;
+
+/** A cell of a table with the compared terms across its top: "Masts: two" below "Ketch". */
+export const matchComparedCell: FactPattern = ({ node, index, text }, vocabulary) => {
+  const cells = node.sentences;
+  const isComparisonRow = node.kind === 'tableRow' && cells.length <= MAX_COMPARED_TERM_COUNT + 1;
+  const headers =
+    isComparisonRow && vocabulary.language.isEnglish ? findCellHeaders(node, index) : null;
+  if (!headers?.attribute || cells.includes(headers.subject)) return [];
+  if (!namesProperty(headers.attribute) || hasSeveralPoints(text)) return [];
+
+  const value = shortenDescription(text);
+  const otherCells = cells.filter((_, column) => column > 0 && column !== index);
+  const isDistinct = otherCells.every(
+    (cell) => isDecided(cell.text) && differsFrom(value, cell.text),
+  );
+  const term =
+    isDecided(value) && isDistinct ? readLabelTerm(headers.subject.text, vocabulary) : null;
+  if (!term) return [];
+
+  const label = headers.attribute.replace(/[:?]$/, '');
+  const counterparts = otherCells.flatMap((cell) => {
+    const otherTerm = readLabelTerm(node.parent?.sentences[cells.indexOf(cell)]?.text, vocabulary);
+    return otherTerm ? { term: otherTerm, text: `${label}: ${cell.text}` } : [];
+  });
+  return askForComparedTerm({
+    term,
+    text: `${label}: ${value}`,
+    counterparts,
+    entry: node,
+    termSentence: headers.subject,
+  });
+};
+
+/** A row labelled "Open" or "Coastal" is itself one of the compared things. */
+function namesProperty(rowLabel: string): boolean {
+  return !isStudyAid(rowLabel) && !isMostly(rowLabel, 'adjective');
+}
+
+function isDecided(value: string): boolean {
+  return splitWords(value).length > 0 && !UNDECIDED_VALUE.test(value);
+}
