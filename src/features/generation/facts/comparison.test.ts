@@ -11,7 +11,7 @@ describe('askForComparedTerm', () => {
   it('offers the two terms, both and neither', async () => {
     const question = await findCrewQuestion('mcq');
 
-    expect(question?.options.toSorted()).toEqual([
+    expect(question?.options.slice().sort()).toEqual([
       'Barge',
       'Both barge and sloop',
       'Neither barge nor sloop',

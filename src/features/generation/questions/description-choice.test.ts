@@ -88,7 +88,12 @@ describe('buildDescriptionChoice', () => {
     ].join('\n');
     const questions = await listCandidates(text, 'mcq');
 
-    expect(questions.find(({ prompt }) => prompt === 'Japan _____.')?.options.toSorted()).toEqual([
+    expect(
+      questions
+        .find(({ prompt }) => prompt === 'Japan _____.')
+        ?.options.slice()
+        .sort(),
+    ).toEqual([
       'Has the longest coastline',
       'Is made up of islands',
       'Is the largest country in South America',
