@@ -6,7 +6,7 @@ import type { Fact } from '@/features/generation/facts/fact';
 import { findNounLemma } from '@/features/generation/language/lexicon';
 import { isBodyNode, type OutlineNode } from '@/features/generation/outline/build-outline';
 import { splitLabel } from '@/features/generation/outline/labels';
-import { isUnmistakableTerm } from '@/features/generation/terms/technical-terms';
+import { isListedCompound, isUnmistakableTerm } from '@/features/generation/terms/technical-terms';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 import { isTableBlock } from '@/features/notes/note-structure';
 
@@ -20,7 +20,10 @@ export function getAdHocLabelPenalty(
 ): number {
   if (!entry || !isRemark || claim || isTableBlock(entry) || !vocabulary.language.isEnglish)
     return 0;
-  const isTermByItsForm = term.kind === 'concept' ? isUnmistakableTerm(term) : term.kind === 'name';
+  const isTermByItsForm =
+    term.kind === 'concept'
+      ? isUnmistakableTerm(term) || isListedCompound(term.text)
+      : term.kind === 'name';
   // Only a thing can be the understood subject of "Keeps the boat upright".
   const isSubject = isAboutTerm && (entry.kind === 'heading' || isAmongEntries(entry));
   const isMarkedTerm =

@@ -2,12 +2,13 @@ import type { Fact } from '@/features/generation/facts/fact';
 import { findNounLemma } from '@/features/generation/language/lexicon';
 import { getStem, isContentWord, splitWords } from '@/features/generation/language/text';
 import { isPluralNoun } from '@/features/generation/language/word';
-import type { OutlineNode } from '@/features/generation/outline/build-outline';
+import { isBodyNode, type OutlineNode } from '@/features/generation/outline/build-outline';
 import { COURT_CASE } from '@/features/generation/terms/classify-term';
 import { getHeadNoun } from '@/features/generation/terms/term-classes';
 
 /** The peers that are looked at on each side of an entry. */
 const NEIGHBOR_COUNT = 3;
+const MIN_PARALLEL_ENTRY_COUNT = 3;
 const COMPARING_TITLE = /\b(?:vs|versus|between)\b/i;
 const FAMILY_ENDING_LENGTH = 4;
 const BRAND = /^[A-Z]\w+ (?=[A-Z])/;
@@ -29,6 +30,15 @@ export function isInHomogeneousList(entry: OutlineNode): boolean {
   return listEntryWithNeighbors(entry).some(
     (peer) => peer !== entry && areNamedAlike(peer.label ?? '', entry.label ?? ''),
   );
+}
+
+/** Tells whether `entry` is one of three or more lines that each name a term and have bullets of their own. */
+export function isInParallelList(entry: OutlineNode | null): boolean {
+  if (!entry || !isBodyNode(entry)) return false;
+  const entries = listEntryWithNeighbors(entry).filter(
+    ({ label, children }) => label && children.length > 0,
+  );
+  return entries.length >= MIN_PARALLEL_ENTRY_COUNT;
 }
 
 function listNeighbors(entry: OutlineNode, direction: 'previous' | 'next'): OutlineNode[] {

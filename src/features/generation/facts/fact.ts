@@ -72,6 +72,8 @@ export type FactMatch = {
   isAboutTerm?: boolean;
   /** The clue tells its term from the others of its own list or table, and from nothing else. */
   isRemark?: boolean;
+  /** The clue is the first thing said of an entry, and so sets it apart from its peers in a few words. */
+  isRole?: boolean;
   /** The bullet, heading or table row that names the term. The entries beside it are its peers. */
   entry?: OutlineNode;
   /** Facts of a pool take their distractors only from each other. */

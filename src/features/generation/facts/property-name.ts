@@ -3,7 +3,7 @@ import { tagWords } from '@/features/generation/language/tag-words';
 import { isAcronym } from '@/features/generation/language/text';
 import { isPluralNoun } from '@/features/generation/language/word';
 import { createWordSet, hasSingularIn } from '@/features/generation/language/word-lists';
-import { isAttributeLabel } from '@/features/generation/outline/labels';
+import { isAttributeLabel, isDefinitionLabel } from '@/features/generation/outline/labels';
 import { getHeadNoun } from '@/features/generation/terms/term-classes';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
@@ -25,7 +25,7 @@ const OWNED_NOUNS = createWordSet(`
 `);
 /** What a table pairs a thing with. */
 const PAIRED_NOUNS = createWordSet(`
-  command condition disease disorder drug event hormone layer medication organ organism person protocol service
+  command condition deficiency disease disorder drug event hormone layer medication organ organism person protocol reagent service
   test tool
 `);
 
@@ -48,4 +48,9 @@ export function readPropertyName(
   const name = `the ${attribute.replace(ORDINARY_CAPITAL, (start) => start.toLowerCase())}`;
   if (!isNounPhrase(tagWords(name))) return null;
   return { phrase: `${name} ${isOwned ? 'of' : 'linked to'}`, isPlural: isPluralNoun(head) };
+}
+
+/** "Masts?" and "two" give "Masts: two". A definition needs no label. */
+export function formatField(attribute: string, value: string): string {
+  return isDefinitionLabel(attribute) ? value : `${attribute.replace(/[:?]$/, '')}: ${value}`;
 }

@@ -21,6 +21,7 @@ const IMPORTANCE_SCORES: Record<'prose' | 'factList', Record<Importance, number>
 /** How much a clue must say, in the units of `measureInformation`. */
 const MIN_INFORMATION: Record<Setting, number> = { factList: 2, bullet: 3, prose: 4 };
 const MIN_CLAIM_INFORMATION = 3;
+const MIN_ROLE_INFORMATION = 1.25;
 const PENALTY_PER_MISSING_WORD = 2;
 const ANECDOTE_PENALTY = 4;
 const TELEGRAPHIC_PENALTY = 1.5;
@@ -38,6 +39,7 @@ export function rateDescription(fact: Fact, profile: NotesProfile): number {
   const minInformation = Math.min(
     MIN_INFORMATION[setting],
     fact.claim ? MIN_CLAIM_INFORMATION : Infinity,
+    fact.isRole ? MIN_ROLE_INFORMATION : Infinity,
   );
   const missingInformation = minInformation - measureInformation(fact, profile);
   const scores = IMPORTANCE_SCORES[profile.isFactList ? 'factList' : 'prose'];

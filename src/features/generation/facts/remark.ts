@@ -2,13 +2,16 @@ import { lowerFirst } from 'es-toolkit';
 
 import { askForDescription } from '@/features/generation/facts/converse';
 import type { FactMatch } from '@/features/generation/facts/fact';
+import { singularizePredicate } from '@/features/generation/language/direct-question';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
   hasPresentTenseVerb,
   hasRelativeClause,
   isActivePredicate,
+  isAuxiliaryPredicate,
   isPassivePredicate,
   isPastPredicate,
+  isPluralPredicate,
 } from '@/features/generation/language/phrase-form';
 import {
   capitalizeText,
@@ -94,7 +97,8 @@ function readPredicate(words: readonly Word[], term: Term): string | null {
   if (findNameWord(term))
     return isPastPredicate(words) || isActivePredicate(words) ? predicate : null;
   if (kind !== 'concept') return null;
-  if (isActivePredicate(words)) return predicate;
+  if (isActivePredicate(words) || isAuxiliaryPredicate(words)) return predicate;
+  if (term.isPlural && isPluralPredicate(words)) return singularizePredicate(words);
   return isPassivePredicate(words) && listYears(predicate).length === 0 ? `is ${predicate}` : null;
 }
 

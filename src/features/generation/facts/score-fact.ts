@@ -52,6 +52,7 @@ export function scoreFact(fact: Fact, profile: NotesProfile): number {
 }
 
 /** A label such as "Mild" or "Primary" leaves its noun to the page. */
-function isBareAdjectiveLabel({ entry, term: { text } }: Fact): boolean {
-  return !!entry && isMostly(text, 'adjective') && isCommonWord(text);
+function isBareAdjectiveLabel(fact: Fact): boolean {
+  const labels = fact.entry ? [fact, ...(fact.claim?.choice?.counterparts ?? [])] : [];
+  return labels.some(({ term: { text } }) => isMostly(text, 'adjective') && isCommonWord(text));
 }

@@ -14,6 +14,7 @@ describe('getContextPenalty', () => {
     ['a closing "instead"', 'Racers carry a daggerboard instead'],
     ['a known set', 'The ketch is the slowest of the three'],
     ['a sentence that is cut off', 'A leak starts in a part of the hull that'],
+    ['an object that is named elsewhere', 'Harrison completed it in 1759'],
   ])('disqualifies %s', (_, text) => {
     expect(getContextPenalty(parseWords(text))).toBe(DISQUALIFYING_PENALTY);
   });
@@ -26,5 +27,9 @@ describe('getContextPenalty', () => {
 
   it('is zero for a sentence with a complete condition', () => {
     expect(getContextPenalty(parseWords('The crew reefs if a squall hits the boat'))).toBe(0);
+  });
+
+  it('accepts "ones" after the noun that it stands for', () => {
+    expect(getContextPenalty(parseWords('Large waves overtake small ones'))).toBe(0);
   });
 });

@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit';
 
 import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { findVerbLemma } from '@/features/generation/language/lexicon';
+import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import { hasCommaSplice } from '@/features/generation/language/phrase-form';
 import { isCapitalized } from '@/features/generation/language/text';
 import {
@@ -37,7 +38,7 @@ const DEPENDENT_OPENERS = createWordSet(`
 `);
 const REFERENCES = createWordSet(`
   aforementioned chapter diagram discussed etc etc. exam figure former here i latter lecture let's
-  me mentioned my ones respectively shown slide these this
+  me mentioned my respectively shown slide these this
 `);
 const UNFINISHED_ENDINGS = createWordSet('is are was were that the');
 const CLAUSE_OPENERS = createWordSet('if where which');
@@ -52,6 +53,7 @@ const POSITION_WORDS = createWordSet('above below earlier following previous');
 const DEMONSTRATIVES = createWordSet('that those such');
 const READER_PRONOUNS = createWordSet("we we'll we're we've you you'll you're you've");
 const PRONOUNS = createWordSet('he her him his it its she their them they');
+const OBJECT_PRONOUNS = createWordSet('him it them');
 const THIRD_PERSON_PRONOUNS = createWordSet('it they them');
 /** Words that place a sentence in a story or an argument that a question does not show. */
 const SEQUENCE_WORDS = createWordSet(`
@@ -186,7 +188,10 @@ function refersOutside(word: Word, index: number, words: readonly Word[]): boole
   if (word.text === ':' || word.lowercase.startsWith('e.g')) {
     return nextWord === undefined || isCapitalized(nextWord.text);
   }
+  if (word.text === 'ones')
+    return !words.slice(0, index).some((other) => isNoun(other) && isPluralNoun(other.text));
   if (PRONOUNS.has(word.lowercase)) {
+    if (isFirstObject(words, index)) return true;
     // After "While similar to rafts,", "they" is not the rafts.
     if (isComma(previousWord) && !words.slice(0, index).some(isFiniteVerb)) return true;
     return !words.slice(0, index).some((earlierWord) => canBeAntecedent(earlierWord, word));
@@ -216,6 +221,16 @@ function refersToEarlierText(
     );
   }
   return !hasTag(nextWord, 'ADP', 'SCONJ', 'VERB') && !isOneOf(nextWord, RELATIVE_WORDS);
+}
+
+/** In "Harrison built it", the pronoun cannot be the subject, and no other noun precedes it. */
+function isFirstObject(words: readonly Word[], index: number): boolean {
+  const verbIndex = words.findIndex(({ tag }) => tag === 'VERB');
+  const isObject =
+    isOneOf(words[index], OBJECT_PRONOUNS) &&
+    index === verbIndex + 1 &&
+    !hasTag(words[index + 1], 'ADJ', 'ADV', 'AUX', 'VERB');
+  return isObject && isNounPhrase(words.slice(0, verbIndex));
 }
 
 function canBeAntecedent(word: Word, { lowercase: pronoun }: Word): boolean {

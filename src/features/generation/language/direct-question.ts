@@ -83,6 +83,15 @@ export function switchNumber(
   return joinWords([...words.slice(subject.end, verbIndex), { ...verb, text }, ...predicate]);
 }
 
+/** "Absorb oxygen" gives "absorbs oxygen". Returns null where more than the verb shows the number. */
+export function singularizePredicate([verb, ...rest]: readonly Word[]): string | null {
+  if (!verb || dependsOnPluralSubject(verb, rest)) return null;
+  return joinWords([
+    { ...verb, text: getSingularVerb({ ...verb, text: verb.lowercase }) },
+    ...rest,
+  ]);
+}
+
 function dependsOnPluralSubject(verb: Word, predicate: readonly Word[]): boolean {
   const hasComplement =
     isOneOf(verb, COPULAS) && !hasTag(predicate[0], 'ADP') && !isPassiveParticiple(predicate[0]);

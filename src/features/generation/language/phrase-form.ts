@@ -1,4 +1,4 @@
-import { findNounLemma, findVerbLemma } from '@/features/generation/language/lexicon';
+import { findNounLemma, findVerbLemma, isMostly } from '@/features/generation/language/lexicon';
 import { findMainVerbIndex } from '@/features/generation/language/main-verb';
 import { readCoordinatedNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
@@ -13,6 +13,7 @@ import { hasTag, isComma, isNoun, isOneOf, type Word } from '@/features/generati
 import { ARTICLES, createWordSet, RELATIVE_WORDS } from '@/features/generation/language/word-lists';
 
 const QUALIFIERS = createWordSet('between of per that where which who');
+const PREDICATE_AUXILIARIES = createWordSet('can has');
 const NOUN_QUALIFIER = /^(?:of|that|which)$/;
 
 /** True for "a layer of rock" and "cells that divide", which say more than a bare noun phrase. */
@@ -54,6 +55,28 @@ export function isActivePredicate(words: readonly Word[]): boolean {
     !precedesQualifier &&
     !hasTag(words[findMainVerbIndex(words) ?? -1], 'AUX')
   );
+}
+
+/** True for "store bile" and "have a keel", which a plural subject can precede. */
+export function isPluralPredicate(words: readonly Word[]): boolean {
+  const [verb, nextWord] = words;
+  if (
+    !verb ||
+    findVerbLemma(verb.text) !== verb.lowercase ||
+    isPastTense(verb) ||
+    nextWord?.text === 'of'
+  )
+    return false;
+  return (
+    isMostly(verb.text, 'verb') &&
+    hasTag(nextWord, 'DET', 'ADJ', 'NOUN', 'PROPN', 'NUM', 'ADP') &&
+    !words.slice(1).some((word) => hasTag(word, 'AUX') || word.text.startsWith('you'))
+  );
+}
+
+/** True for "has a keel" and "can carry coal". */
+export function isAuxiliaryPredicate([verb, nextWord]: readonly Word[]): boolean {
+  return isOneOf(verb, PREDICATE_AUXILIARIES) && nextWord !== undefined && nextWord.tag !== 'PRON';
 }
 
 /** True for "found in the liver" and "used to steer". */

@@ -56,6 +56,8 @@ function findTagInContext(
     hasTag(nextWord, 'ADJ', 'NOUN')
   )
     return 'ADJ';
+  // The tagger reads "from high to low" as an infinitive.
+  if (word.text === 'low' && word.tag === 'VERB') return 'ADJ';
   if (!OPEN_CLASS_TAGS.has(word.tag)) return null;
   if (!previousWord) return FIRST_NAMES.has(word.lowercase) ? 'PROPN' : null;
 

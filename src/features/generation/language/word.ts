@@ -21,8 +21,8 @@ export type Word = {
 /** The words from `start` up to but excluding `end`. */
 export type WordRange = { start: number; end: number };
 
-const LATIN_PLURAL_ENDING = /[ai]$/;
-const REGULAR_PLURAL_ENDING = /(?<![sui'’]|ic)s$/;
+const AMBIGUOUS_ENDING = /(?:[ai]|ics)$/;
+const REGULAR_PLURAL_ENDING = /(?<![sui'’])s$/;
 
 export function joinWords(words: readonly Word[]): string {
   return words
@@ -59,8 +59,8 @@ export const isPluralNoun = memoize((noun: string): boolean => {
   if (isAcronym(noun)) return noun.endsWith('s');
   const lowercaseNoun = noun.toLowerCase();
   if (IRREGULAR_PLURALS.has(lowercaseNoun) || lowercaseNoun.endsWith('ae')) return true;
-  // "Septa" and "alveoli" are listed only under their singulars.
-  if (LATIN_PLURAL_ENDING.test(lowercaseNoun))
+  // "Septa" and "antibiotics" are listed only under their singulars, unlike "physics".
+  if (AMBIGUOUS_ENDING.test(lowercaseNoun))
     return listTraits(lowercaseNoun).length === 0 && !!findNounLemma(noun);
   return REGULAR_PLURAL_ENDING.test(lowercaseNoun) && !SINGULARS_ENDING_IN_S.has(lowercaseNoun);
 });

@@ -46,7 +46,7 @@ const ORGANIZING_WORDS = createWordSet(`
   background basic bibliography bonus case caution chapter cheat column comment common concept conclusion consider
   content chronology cont continued copyright course created date day deadline def definition demo description detail diagram due educational eg
   email essay etc ex exam example exercise explanation extra fact fig figure final flashcard friday further
-  general glance glossary goal hint homework idea ie image important info instance instructor intro
+  general glance glossary goal hint homework idea ie image important include info instance instructor intro
   introduction key lab last learning lecture lesson link list main maybe meaning midterm misc miscellaneous modified
   module monday my nb next note objective observation option outline overview page paragraph part pdf
   point practice preface problem ps question quick quiz quote reading reason recall recap
@@ -59,7 +59,7 @@ const ORGANIZING_WORDS = createWordSet(`
 /** Labels of the properties that notes list under a term. */
 const ATTRIBUTE_WORDS = createWordSet(`
   action advantage adverse aetiology antidote application argument aspect attribute basis benefit calculation case cause characteristic class clinical complication component con consequence context
-  contraindication criteria criterion criticism diagnosis difference disadvantage dose drawback
+  contraindication criteria criterion criticism default diagnosis difference disadvantage dose drawback
   effect etiology evaluation evidence examination factor failure feature finding focus function habitat impact
   implication importance indication investigation issue limitation location mechanism method origin
   outcome parameter perspective pro procedure process prognosis property provision purpose role side

@@ -1,4 +1,5 @@
 import { capitalizeText } from '@/features/generation/language/text';
+import { overlapsOnlyAnswer } from '@/features/generation/questions/answer-cues';
 import type { QuestionBuilder } from '@/features/generation/questions/candidate';
 import { createChoiceQuestion } from '@/features/generation/questions/choice-question';
 import { findTopic } from '@/features/generation/questions/topic';
@@ -9,6 +10,8 @@ import { createPhraseTerm } from '@/features/generation/terms/create-term';
 export const buildClosedChoice: QuestionBuilder = (fact, { vocabulary }) => {
   const choice = fact.claim?.choice;
   if (!choice) return null;
+  const otherTerms = choice.counterparts?.map(({ term }) => term);
+  if (otherTerms && overlapsOnlyAnswer(fact, otherTerms)) return null;
 
   return {
     fact,

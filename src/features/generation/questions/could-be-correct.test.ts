@@ -67,4 +67,11 @@ describe('couldBeCorrect', () => {
       false,
     );
   });
+
+  it('is false for an entry whose first bullet gives another role', async () => {
+    const text =
+      '- Halyard\n  - Raises sails\n- Sheet\n  - Adjusts sails\n- Downhaul\n  - Lowers sails';
+
+    expect(await checkOption(text, 'Halyard', 'Downhaul')).toBe(false);
+  });
 });

@@ -1,6 +1,8 @@
+import { difference } from 'es-toolkit';
+
 import { isClassification } from '@/features/generation/facts/converse';
 import type { Fact } from '@/features/generation/facts/fact';
-import { areSiblings } from '@/features/generation/facts/fact-relations';
+import { arePeers, areSiblings } from '@/features/generation/facts/fact-relations';
 import { findAliasMarker } from '@/features/generation/language/aliases';
 import { hasOppositeStem } from '@/features/generation/language/opposites';
 import { containsKey, listContentStems } from '@/features/generation/language/text';
@@ -28,7 +30,7 @@ export function couldBeCorrect(fact: Fact, candidate: TermEntry, index: FactInde
   if (isContrastedEntry(fact, candidate)) return false;
 
   if (isShownInClue(fact, candidate) || areRelatedTerms(fact, candidate, index)) return true;
-  if (hasOtherDefinition(fact, candidate)) return false;
+  if (hasOtherDefinition(fact, candidate) || hasOtherRole(fact, candidate)) return false;
   if (mayBeInSameClass(fact, candidate)) return true;
   if (candidate.facts.some((other) => isOtherNameFor(other, fact))) return true;
 
@@ -49,14 +51,25 @@ export function couldBeCorrect(fact: Fact, candidate: TermEntry, index: FactInde
 function hasOtherDefinition(fact: Fact, { facts }: TermEntry): boolean {
   const isDefinition = ({ specificity, isRemark, score }: Fact): boolean =>
     specificity === 'defining' && !isRemark && score > 0;
-  const addsTo = (first: Fact, second: Fact): boolean =>
-    first.clueStems.some((stem) => !second.clueStems.includes(stem));
+
   const definitions = facts.filter(isDefinition);
   return (
     isDefinition(fact) &&
     definitions.length > 0 &&
-    definitions.every((other) => addsTo(fact, other) && addsTo(other, fact))
+    definitions.every((other) => haveDifferentClues(fact, other))
   );
+}
+
+/** "Raises sails" and "trims sails" set two entries of a list apart, although they share a word. */
+function hasOtherRole(fact: Fact, { facts }: TermEntry): boolean {
+  return (
+    !!fact.isRole &&
+    facts.every((other) => other.isRole && arePeers(fact, other) && haveDifferentClues(fact, other))
+  );
+}
+
+function haveDifferentClues({ clueStems: first }: Fact, { clueStems: second }: Fact): boolean {
+  return difference(first, second).length > 0 && difference(second, first).length > 0;
 }
 
 /** "A sloop is a yacht" holds for a ketch too, unless the notes put the ketch in another class. */

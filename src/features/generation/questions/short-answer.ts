@@ -27,6 +27,8 @@ const MIN_SPECIFIC_WORD_COUNT = 3;
 const MIN_DEFINITION_INFORMATION = 1.75;
 const MIN_DETAILED_INFORMATION = 6;
 const PENALTY_PER_EXTRA_WORD = 0.5;
+/** Without such a title, the surname names the husband. */
+const SPOUSE_TITLE = /^(?:Lady|Madame|Mrs\.?) \S+$/;
 const PLACE_NOUN = /^(?:mount|lake|river) | (?:ocean|river|desert)$/i;
 
 export const buildShortAnswer: QuestionBuilder = (fact, index) => {
@@ -88,7 +90,7 @@ function listOtherSpellings({ kind, text }: Term): string[] {
   switch (kind) {
     case 'person':
       if (text.includes(' and ')) return [text.split(' and ').reverse().join(' and ')];
-      return [findSurname(text) ?? text];
+      return SPOUSE_TITLE.test(text) ? [] : [findSurname(text) ?? text];
     case 'place':
       return [text.replace(PLACE_NOUN, '')];
     case 'quantity': {

@@ -1,9 +1,10 @@
 import { hasInitials } from '@/features/generation/language/acronyms';
-import { isCommonWord, isMostly } from '@/features/generation/language/lexicon';
+import { isCommonWord, isKnownWord, isMostly } from '@/features/generation/language/lexicon';
 import {
   applyTitleCase,
   getPhraseKey,
   isAcronym,
+  isContentWord,
   isTitleCase,
 } from '@/features/generation/language/text';
 import { isOneOf, isPluralNoun, joinWords, type Word } from '@/features/generation/language/word';
@@ -27,6 +28,7 @@ import {
 const BRACKETED_ASIDE = / ?(?<!\b[A-Za-z])[(（]((?:[^()）]|\([^()]*\))*)[)）]/g;
 const PLAUSIBLE_ALIAS = /^[^,.\d]{2,40}$/;
 const CONTRAST_OPENERS = createWordSet('cf compare opposite see unlike versus vs');
+const OPENING_NAME = /^([A-Z][a-z]+) [A-Z][a-z]/;
 const GLOSS = / (?:the|an?|you|it) /;
 const ORDINARY_CAPITALIZED_WORD = /(?<![^ -])[A-ZÀ-ÞА-Я][a-zß-ÿа-я]+(?![^ -])/g;
 const ARTICLE_AND_NAME = /^(?:(the) (?=..))?["“‘]?(.+?)(?:["”]|(?<!s)’)?$/i;
@@ -114,6 +116,8 @@ export function createPhraseTerm(text: string, vocabulary: Vocabulary): Term {
 
 /** Lowercases the first word of `text`, unless the notes use it as a name. */
 export function applyMidSentenceCase(text: string, vocabulary: Vocabulary): string {
+  const [, firstWord] = OPENING_NAME.exec(text) ?? [];
+  if (firstWord && isContentWord(firstWord) && !isKnownWord(firstWord)) return text;
   return text.replace(/^\S+/, (word) =>
     ARTICLES.has(word.toLowerCase()) ? word.toLowerCase() : lowercaseCommonWords(word, vocabulary),
   );

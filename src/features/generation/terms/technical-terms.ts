@@ -41,6 +41,6 @@ export function isRareWord(word: string): boolean {
   );
 }
 
-function isListedCompound(text: string): boolean {
+export function isListedCompound(text: string): boolean {
   return text.includes(' ') && findNounLemma(text) !== undefined;
 }

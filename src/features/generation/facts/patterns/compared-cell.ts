@@ -6,13 +6,14 @@ import {
 } from '@/features/generation/facts/comparison';
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
+import { formatField } from '@/features/generation/facts/property-name';
 import { isMostly } from '@/features/generation/language/lexicon';
 import { splitWords } from '@/features/generation/language/text';
 import { isStudyAid } from '@/features/generation/outline/labels';
 import { findCellHeaders } from '@/features/generation/outline/table-headers';
 
 const UNDECIDED_VALUE =
-  /^(?:both|depends|either|n\/a|same|similar|some(?:times)?|unknown|varies)\b/i;
+  /^(?:both|depends|either|n\/a|not applicable|same|similar|some(?:times)?|unknown|varies)\b/i;
 
 /** A cell of a table with the compared terms across its top: "Masts: two" below "Ketch". */
 export const matchComparedCell: FactPattern = ({ node, index, text }, vocabulary) => {
@@ -32,23 +33,22 @@ export const matchComparedCell: FactPattern = ({ node, index, text }, vocabulary
     isDecided(value) && isDistinct ? readLabelTerm(headers.subject.text, vocabulary) : null;
   if (!term) return [];
 
-  const label = headers.attribute.replace(/[:?]$/, '');
   const counterparts = otherCells.flatMap((cell) => {
     const otherTerm = readLabelTerm(node.parent?.sentences[cells.indexOf(cell)]?.text, vocabulary);
-    return otherTerm ? { term: otherTerm, text: `${label}: ${cell.text}` } : [];
+    return otherTerm ? { term: otherTerm, text: formatField(headers.attribute, cell.text) } : [];
   });
   return askForComparedTerm({
     term,
-    text: `${label}: ${value}`,
+    text: formatField(headers.attribute, value),
     counterparts,
     entry: node,
     termSentence: headers.subject,
   });
 };
 
-/** A row labelled "Open" or "Coastal" is itself one of the compared things. */
+/** A row labelled "Coastal" or "Boat 1" is itself one of the compared things. */
 function namesProperty(rowLabel: string): boolean {
-  return !isStudyAid(rowLabel) && !isMostly(rowLabel, 'adjective');
+  return !isStudyAid(rowLabel) && !isMostly(rowLabel, 'adjective') && !/\d/.test(rowLabel);
 }
 
 function isDecided(value: string): boolean {

@@ -20,6 +20,7 @@ import {
 } from '@/features/generation/language/word';
 import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
 import { applyMidSentenceCase, createTermFromWords } from '@/features/generation/terms/create-term';
+import { isPersonNoun } from '@/features/generation/terms/name-lists';
 import { isUnmistakableTerm } from '@/features/generation/terms/technical-terms';
 import type { Term } from '@/features/generation/terms/term';
 import { applyGenus } from '@/features/generation/terms/term-classes';
@@ -105,7 +106,9 @@ function matchNameAt(
     createTermFromWords(words.slice(name.start, name.end), vocabulary),
     genus,
   );
-  const isCutShort = hasTag(words[name.end], 'ADP', 'PART') && term.text.endsWith('ing');
+  const isCutShort =
+    hasTag(words[name.end], 'ADP', 'PART') &&
+    (term.text.endsWith('ing') || isPersonNoun(term.text));
   // Being given as a name makes a term even of "a set".
   const isVague =
     isVagueTerm(term) && !(isGenericNoun(term.text) && words[name.end]?.text !== 'of');

@@ -90,4 +90,25 @@ describe('matchNestedDefinition', () => {
   ])('reads %s', async (_, text, prompt, answer) => {
     expect(await applyPattern(matchNestedDefinition, text)).toContainEqual([prompt, answer]);
   });
+
+  it.each([
+    ['a brief predicate', 'Rudder', 'Controls direction', 'What controls direction?'],
+    ['a plural predicate', 'Halyards', 'raise sails', 'What raises sails?'],
+    ['an ability', 'Drogue', 'can slow a boat', 'What can slow a boat?'],
+    ['a site', 'Galley', 'site of cooking', 'Which term matches “Site of cooking”?'],
+  ])('reads %s below one of several entries', async (_, label, line, prompt) => {
+    const text = `- Keel\n  - stops drift\n- Anchor\n  - holds the boat\n- ${label}\n  - ${line}\n  - old`;
+
+    expect(await applyPattern(matchNestedDefinition, text)).toContainEqual([prompt, label]);
+  });
+
+  it('reads a definition without an article below one of several entries', async () => {
+    const text =
+      '- Advection\n  - movement of air from high to low pressure\n  - varies\n- Swell\n  - long waves\n- Tide\n  - daily';
+
+    expect(await applyPattern(matchNestedDefinition, text)).toContainEqual([
+      'Which term means “movement of air from high to low pressure”?',
+      'Advection',
+    ]);
+  });
 });

@@ -1,5 +1,6 @@
 import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { describeByRemark, describeTerm } from '@/features/generation/facts/description';
+import { isInParallelList } from '@/features/generation/facts/entry-list';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { findOpeningNoun, opensWithOpinion } from '@/features/generation/facts/genus';
 import { readParentTerm } from '@/features/generation/facts/label-term';
@@ -10,8 +11,10 @@ import { readNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
   hasRelativeClause,
   isActivePredicate,
+  isAuxiliaryPredicate,
   isPassivePredicate,
   isPastPredicate,
+  isPluralPredicate,
   isQualifiedNounPhrase,
 } from '@/features/generation/language/phrase-form';
 import { countWords, splitWords } from '@/features/generation/language/text';
@@ -35,6 +38,7 @@ const DEFINITION_OPENING =
   /^(?:(?:it|this|that) (?:means|refers to|is (?:the|an?))|some(?:one|thing) (?:that|who)|the (?:process|study) of) /i;
 const PROPERTY_LIST_TITLE =
   /^(?:key |main )?(?:characteristic|feature|function|propert(?:y|ie)|provision|role|term)s? of /i;
+const ROLE_OPENING = /^(?:(?:the )?site of|responsible for|where) /i;
 const PRONOUN_SUBJECT = /^it (?!is|was|has|does)(?=\w+s )/i;
 const SIMPLE_EQUATION = /^[^=]{1,20} = [^=]{1,20}$/;
 const INDEFINITE_OPENING = /^an? /i;
@@ -48,9 +52,11 @@ export const matchNestedDefinition: FactPattern = (sentence, vocabulary) => {
 
   const definition = readDefinitionText(sentence);
   const text = definition ?? sentence.text.replace(PRONOUN_SUBJECT, '');
-  if (countWords(text) < MIN_WORD_COUNT || findAliasMarker(text) === 0) return [];
+  const isRole = isRoleInList(sentence);
+  if ((countWords(text) < MIN_WORD_COUNT && !isRole) || findAliasMarker(text) === 0) return [];
 
-  const isAboutParent = definition !== null || isProperty(sentence) || isSummary(sentence);
+  const isAboutParent =
+    definition !== null || isRole || isProperty(sentence) || isSummary(sentence);
   // Below "Functions of the keel", a line without a subject is said of the keel.
   const label =
     definition === null && isProperty(sentence)
@@ -72,7 +78,9 @@ export const matchNestedDefinition: FactPattern = (sentence, vocabulary) => {
 
   const score = PROPERTY_SCORE - (isFirstLine(node) ? 0 : DETAIL_PENALTY);
   const remark = describeByRemark({ term, text, score }, vocabulary);
-  return [{ ...remark, ...source, specificity: 'descriptive', types: listTypes(remark, node) }];
+  return [
+    { ...remark, ...source, specificity: 'descriptive', isRole, types: listTypes(remark, node) },
+  ];
 };
 
 function listTypes({ isAboutTerm, term, types }: FactMatch, node: OutlineNode): FactMatch['types'] {
@@ -101,7 +109,13 @@ function isFullDefinition({ node, words, clauses }: NoteSentence): boolean {
   if (clauses.length > 0 || words.length < MIN_FULL_DEFINITION_LENGTH) return false;
   if (!isQualifiedNounPhrase(words) || opensWithOpinion(words)) return false;
   if (!isPluralNoun(getHeadNoun(node.parent?.label ?? '')))
-    return isOneOf(words[0], ARTICLES) || node.parent?.children.length === 1;
+    return (
+      isOneOf(words[0], ARTICLES) ||
+      node.parent?.children.length === 1 ||
+      (words[1]?.text === 'of' &&
+        !isPluralNoun(findOpeningNoun(words)) &&
+        isInParallelList(node.parent))
+    );
   // Below a plural term, a singular line is one of its members.
   return isPluralNoun(findOpeningNoun(words)) && hasRelativeClause(words);
 }
@@ -115,6 +129,24 @@ function isProperty(sentence: NoteSentence): boolean {
     return node.kind === 'listItem' ? clauses[0]?.verbIndex !== 1 : isFragment(sentence);
   }
   return node.kind === 'listItem' && PRONOUN_SUBJECT.test(text) && isFirstLine(node);
+}
+
+/** Among three or more entries with bullets, each first bullet says what its entry is for: "steers the boat". */
+function isRoleInList({ node, text, words }: NoteSentence): boolean {
+  if (
+    node.kind !== 'listItem' ||
+    !isFirstLine(node) ||
+    node.children.length > 0 ||
+    splitLabel(text)
+  )
+    return false;
+  const isPlural = isPluralNoun(getHeadNoun(node.parent?.label ?? ''));
+  const statesRole =
+    ROLE_OPENING.test(text) ||
+    isActivePredicate(words) ||
+    isAuxiliaryPredicate(words) ||
+    (isPlural && isPluralPredicate(words));
+  return statesRole && isInParallelList(node.parent);
 }
 
 /** Below a singular term, the first line sums it up; below a plural one, it is often a member. */

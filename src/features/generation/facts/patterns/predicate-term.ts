@@ -43,5 +43,10 @@ function isWholePhrase({ range }: TermPhrase, words: readonly Word[]): boolean {
     hasTag(previousWord, 'VERB', 'AUX', 'ADP', 'PART', 'CCONJ') || isComma(previousWord);
   const mayBeSecondVerb =
     previousWord?.tag === 'CCONJ' && canBeVerb(words[range.start]) && range.end < words.length;
-  return startsPhrase && !mayBeSecondVerb && !hasTag(words[range.end], 'NUM', 'ADJ', 'NOUN');
+  return (
+    startsPhrase &&
+    !mayBeSecondVerb &&
+    words[range.end]?.text !== 'of' &&
+    !hasTag(words[range.end], 'NUM', 'ADJ', 'NOUN')
+  );
 }

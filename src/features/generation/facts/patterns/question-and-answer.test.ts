@@ -152,4 +152,17 @@ describe('matchQuestionAndAnswer', () => {
 
     expect(await applyPattern(matchQuestionAndAnswer, text)).toEqual([]);
   });
+
+  it.each(['And on a ketch?', 'What did he build?'])('ignores the follow-up %j', async (front) => {
+    expect(await applyPattern(matchQuestionAndAnswer, `Q: ${front}\nA: A mizzen`)).toEqual([]);
+  });
+
+  it('keeps the preposition that opens a title', async () => {
+    const [match] = await listMatches(
+      matchQuestionAndAnswer,
+      'Q: What did Archimedes write?\nA: On Floating Bodies',
+    );
+
+    expect(match?.term.text).toBe('On Floating Bodies');
+  });
 });

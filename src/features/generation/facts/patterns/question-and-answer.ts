@@ -31,7 +31,7 @@ const ELABORATED_ANSWER =
 const LEADING_PREPOSITION = /^(?:in|at|on|from) /i;
 const OPEN_QUESTION = /\b(?:what|which|who|whom|when|where|why|how)\b/i;
 const DEPENDS_ON_PAGE =
-  /\b(?:it|they|them|this|these|you|we want|following|above|excerpt|(?:table|figure) \d|is (?:more|less|higher|lower)(?!.* (?:than|or) ))\b/i;
+  /^(?:and|but|what about) |^\w+ \w+ s?he |\b(?:it|they|them|this|these|you|we want|following|above|excerpt|(?:table|figure) \d|is (?:more|less|higher|lower)(?!.* (?:than|or) ))\b/i;
 const ASKS_FOR_ANY = /^(?:give|name|state) (?:an?|one) |^what (?:are some|is an example|is one) /i;
 const SECOND_QUESTION = / and (?:why|how|what)\b/;
 const ASKS_FOR_SEVERAL = /^what (?:are|were) the (?:\w+ ){0,2}\w+s (?:of|in|for) (?!.*called)/i;
@@ -41,6 +41,7 @@ const TRUTH_VALUE = /^[01]$/;
 /** A back that refers to an answer elsewhere, or goes on with the question. */
 const NON_ANSWER =
   /\b(?:above|below|of (?:them|these))$|^(?:describe|explain|see|same as|skip(?:ped)?|idk|not (?:covered|given|provided|sure))\b/i;
+const ASKS_FOR_TITLE = /^(?:what|which) (?!year).*\b(?:book|essay|novel|publish|title|write)\b/i;
 const ASKS_FOR_PERSON = /^who /i;
 
 /** The learner's own card: "Q: … A: …", "Term: … Definition: …" or a question and the next line. */
@@ -65,7 +66,7 @@ function askForAnswer(
   { front, back, hasFrontMarker }: Card,
   vocabulary: Vocabulary,
 ): FactMatch | null {
-  const term = readAnswer(back, vocabulary);
+  const term = readAnswer(front, back, vocabulary);
   const question = formatFront(front);
   const isOpen = OPEN_QUESTION.test(front) || question.includes(CLOZE_GAP) || hasFrontMarker;
   if (
@@ -98,13 +99,14 @@ function askForAnswer(
 }
 
 /** To "Where …?", both "In the liver" and "liver" are right. */
-function readAnswer(fullBack: string, vocabulary: Vocabulary): Term | null {
+function readAnswer(front: string, fullBack: string, vocabulary: Vocabulary): Term | null {
   const back = fullBack.replace(ELABORATED_ANSWER, '$1');
   if (countWords(back) > MAX_ANSWER_WORD_COUNT) return null;
 
-  const bareTerm = LEADING_PREPOSITION.test(back)
-    ? readValueTerm(back.replace(LEADING_PREPOSITION, ''), vocabulary)
-    : null;
+  const bareTerm =
+    LEADING_PREPOSITION.test(back) && !ASKS_FOR_TITLE.test(front)
+      ? readValueTerm(back.replace(LEADING_PREPOSITION, ''), vocabulary)
+      : null;
   if (!bareTerm || bareTerm.kind === 'phrase') return readValueTerm(back, vocabulary);
   return { ...bareTerm, aliases: [...bareTerm.aliases, trimFinalPunctuation(back)] };
 }

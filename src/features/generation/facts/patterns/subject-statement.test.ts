@@ -100,4 +100,19 @@ describe('matchSubjectStatement', () => {
       ['What has pink flesh?', 'Salmon'],
     ]);
   });
+
+  it('leaves the reason out of a question with one answer', async () => {
+    expect(
+      await applyPattern(
+        matchSubjectStatement,
+        'Teak is the toughest timber because its oils resist rot.',
+      ),
+    ).toEqual([['What is the toughest timber?', 'Teak']]);
+  });
+
+  it('reads a plural in "ics"', async () => {
+    expect(
+      await applyPattern(matchSubjectStatement, 'Antiseptics kill germs on the skin.'),
+    ).toEqual([['What kills germs on the skin?', 'Antiseptics']]);
+  });
 });

@@ -1,6 +1,7 @@
 import { cutWords } from '@/features/generation/facts/cloze';
 import { askForPredicate } from '@/features/generation/facts/converse';
 import type { FactMatch, FactPattern, Specificity } from '@/features/generation/facts/fact';
+import { takeMainClaim } from '@/features/generation/facts/false-statement';
 import {
   getContextPenalty,
   isHedgedOrNegated,
@@ -22,7 +23,14 @@ import {
   isPastTense,
   isPastVerb,
 } from '@/features/generation/language/verb-forms';
-import { hasTag, isNoun, isOneOf, joinWords, type Word } from '@/features/generation/language/word';
+import {
+  hasTag,
+  isComma,
+  isNoun,
+  isOneOf,
+  joinWords,
+  type Word,
+} from '@/features/generation/language/word';
 import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
 import type { Term } from '@/features/generation/terms/term';
@@ -37,7 +45,7 @@ const PREDICATE_START_LENGTH = 6;
 const STATE_VERBS = createWordSet('is are was were has have had became');
 const OCCURRENCE_VERBS = createWordSet('happens occurs');
 const DEFINING_PREDICATE =
-  /^(?:(?:occurs?|happens?|arises?|forms?|(?:is|are) formed) when|(?:states|holds|says|means) that|describes how) /;
+  /^(?:(?:occurs?|happens?|arises?|exists?|forms?|(?:is|are) formed) when|(?:states|holds|says|means) that|describes how) /;
 /** Two clauses that could not be told apart: "… and the other end is tied". */
 const SECOND_SUBJECT =
   / and (?:the|an?|both) (?:(?!that|which|who)\w+ )+(?:is|are|was|were|must) | and (?:so|neither) (?:is|are|do|does) /;
@@ -143,7 +151,16 @@ function buildDirectQuestion(
   // What acted in the past may be a people or an organisation, which "What" does not fit.
   if (kind !== 'person' && isPastTense(clause.verb)) return null;
   const isPerson = kind === 'person' || (isOnlyPerson(classes) && (isPlural || article !== ''));
-  return askForSubject(clause, { interrogative: isPerson ? 'Who' : 'What', isPlural });
+  // The reason in "… is the tallest mast because …" is no part of the question.
+  const mainClaim = takeMainClaim(clause.words, clause.verbIndex);
+  const words =
+    specificity === 'unique' && !mainClaim.slice(clause.verbIndex).some(isComma)
+      ? mainClaim
+      : clause.words;
+  return askForSubject(
+    { ...clause, words: [...words] },
+    { interrogative: isPerson ? 'Who' : 'What', isPlural },
+  );
 }
 
 /** "Miners needed a larger strike" tells a story; "Darwin proposed …" is a fact to learn. */
