@@ -1,7 +1,7 @@
 import { opensWithOpinion } from '@/features/generation/facts/genus';
-import { isDeniedAt } from '@/features/generation/facts/self-contained';
 import { isIndefiniteArticle } from '@/features/generation/language/articles';
 import type { Clause } from '@/features/generation/language/clause';
+import { isDeniedAt } from '@/features/generation/language/negation';
 import {
   readCoordinatedNounPhrase,
   readNounPhrase,

@@ -1,4 +1,4 @@
-import { isHedgedOrNegated } from '@/features/generation/facts/self-contained';
+import { isHedgedOrNegated } from '@/features/generation/language/negation';
 import { quoteText } from '@/features/generation/language/text';
 import { isGerund } from '@/features/generation/language/verb-forms';
 import {

@@ -43,3 +43,7 @@ export function isAmbiguousVerb(word: Word): boolean {
 export function getBaseForm({ lowercase }: Word): string {
   return lowercase.replace(/ies$/, 'y').replace(/(?<=ss|[cs]h|x)es$|(?<!s)s$/, '');
 }
+
+export function isFiniteVerb(word: Word): boolean {
+  return canBeVerb(word) && !isGerund(word);
+}

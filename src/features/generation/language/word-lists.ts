@@ -39,6 +39,8 @@ export const DISCOURSE_MARKERS = `above all, after all, also, and, as a conseque
 export const NUMBER_WORDS = `zero one two three four five six seven eight nine ten eleven twelve
   thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty`.split(/\s+/);
 
+export const ORDINALS = createWordSet('final first last next other second third');
+
 export const MONTHS = createWordSet(`
   january february march april may june july august september october november december jan feb mar
   apr jun jul aug sep sept oct nov dec

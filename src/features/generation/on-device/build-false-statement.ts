@@ -1,6 +1,7 @@
-import { getContextPenalty, isHedgedOrNegated } from '@/features/generation/facts/self-contained';
+import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import { parseClauses } from '@/features/generation/language/clause';
 import { detectLanguage } from '@/features/generation/language/detect-language';
+import { isHedgedOrNegated } from '@/features/generation/language/negation';
 import { tagWords } from '@/features/generation/language/tag-words';
 import { capitalizeText, isCapitalized } from '@/features/generation/language/text';
 import { containsPhrase } from '@/features/notes/find-passage';

@@ -1,6 +1,7 @@
 import { describeTerm } from '@/features/generation/facts/description';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
-import { getContextPenalty, isDeniedAt } from '@/features/generation/facts/self-contained';
+import { getContextPenalty } from '@/features/generation/facts/self-contained';
+import { isDeniedAt } from '@/features/generation/language/negation';
 import { readExtendedNounPhrase } from '@/features/generation/language/noun-phrase';
 import { isOneOf, joinWords } from '@/features/generation/language/word';
 import { createWordSet } from '@/features/generation/language/word-lists';

@@ -1,8 +1,9 @@
 import { cutTerm, findTextRange } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { takeMainClaim } from '@/features/generation/facts/false-statement';
-import { getContextPenalty, isNegated } from '@/features/generation/facts/self-contained';
+import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import { listCollectiveOptions } from '@/features/generation/language/collective-options';
+import { isNegated } from '@/features/generation/language/negation';
 import { findExclusiveAdjective } from '@/features/generation/language/opposites';
 import { getPhraseKey } from '@/features/generation/language/text';
 import { findWordIndex, joinWords } from '@/features/generation/language/word';

@@ -4,9 +4,9 @@ import {
   isUnqualifiedClaim,
   type FalseStatement,
 } from '@/features/generation/facts/false-statement';
-import { isHedgedOrNegated, isNegated } from '@/features/generation/facts/self-contained';
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
 import { getSingularVerb } from '@/features/generation/language/direct-question';
+import { isHedgedOrNegated, isNegated } from '@/features/generation/language/negation';
 import { hasRelativeClause } from '@/features/generation/language/phrase-form';
 import { isPastVerb, isThirdPersonSingular } from '@/features/generation/language/verb-forms';
 import {

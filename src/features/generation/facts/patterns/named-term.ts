@@ -2,10 +2,14 @@ import { cutWords } from '@/features/generation/facts/cloze';
 import { askForDefinition } from '@/features/generation/facts/converse';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { findGenus } from '@/features/generation/facts/genus';
-import { getContextPenalty, isDeniedAt } from '@/features/generation/facts/self-contained';
-import { hasOpeningPhrase } from '@/features/generation/language/clause';
+import {
+  canEndAtName,
+  isActiveVoice,
+  isElliptical,
+} from '@/features/generation/facts/naming-description';
+import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import { readGivenName } from '@/features/generation/language/given-name';
-import { findMainVerbIndex } from '@/features/generation/language/main-verb';
+import { isDeniedAt } from '@/features/generation/language/negation';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
 import { canBeVerb } from '@/features/generation/language/verb-forms';
 import {
@@ -47,16 +51,7 @@ const NAMING_PHRASES = [
 ];
 const NAMING_VERBS = new Set(NAMING_PHRASES.flatMap((phrase) => phrase.split(' ', 1)));
 const NAMING_PATTERN = new RegExp(NAMING_PHRASES.join('|'));
-const MIN_INFORMATIVE_LENGTH = 9;
 const MAX_QUESTION_SUBJECT_LENGTH = 16;
-const BARE_SUBJECT_TAGS = /^DET (?:ADJ |VERB )+NOUN AUX$/;
-const UNSPECIFIED_SUBJECTS = [
-  /^(?:each \w+|(?:the )?process) is$/i,
-  /^the (?:\w+,$|\d)/i, // a thing or an amount from an earlier sentence
-  /^the (?:first|second|last) (?:half|part) of the [a-z -]+ is$/i,
-  /^the (?:\w+ )?most \w+ \w+ is$/i, // a ranking within nothing
-  /^(?:\S+ ){0,10}what (?:is|are)$|, now$/,
-];
 const MIN_SELF_DESCRIBED_WORD_COUNT = 3;
 /** A clause that opens with one of these names what the clause before it described. */
 const DEMONSTRATIVES = createWordSet('this these');
@@ -161,55 +156,10 @@ function removeQuantifier(words: readonly Word[]): readonly Word[] {
   return isOneOf(words[0], QUANTIFIERS) && readNounPhrase(words, 1) ? words.slice(1) : words;
 }
 
-/** In "Nansen called the ship a miracle", what follows "called" is not the name. */
-function isActiveVoice(description: readonly Word[]): boolean {
-  return hasTag(description.at(-1), 'PRON', 'PROPN') && findMainVerbIndex(description) === null;
-}
-
 /** The tagger takes the verb of "A fin called the keel drops down" for a part of the name. */
 function includesMainVerb({ start, end }: WordRange, words: readonly Word[]): boolean {
   const otherWords = [...words.slice(0, start - 1), ...words.slice(end)];
   return isNoun(words[end - 2]) && canBeVerb(words[end - 1]) && !otherWords.some(canBeVerb);
-}
-
-/** "The wider end is called …" does not say of what. */
-function isElliptical(description: readonly Word[]): boolean {
-  const tags = description.map((word) => word.tag).filter((tag) => tag !== 'ADV');
-  const opensWithThe = description[0]?.lowercase === 'the';
-  return (
-    (opensWithThe && BARE_SUBJECT_TAGS.test(tags.join(' '))) ||
-    UNSPECIFIED_SUBJECTS.some((pattern) => pattern.test(joinWords(description)))
-  );
-}
-
-/** What follows the name is dropped, unless the description is incomplete or too thin without it. */
-function canEndAtName(
-  description: readonly Word[],
-  [nextWord, wordAfterNext]: readonly Word[],
-): boolean {
-  const hasVerb =
-    description.some((word) => word.tag === 'AUX') || findMainVerbIndex(description) !== null;
-  const isInformative = !isNoun(description.at(-1)) || description.length >= MIN_INFORMATIVE_LENGTH;
-  // In "… holes, called scuppers, cut into the deck", the description goes on after the name.
-  const isInterrupted =
-    isComma(description.at(-1)) && isComma(nextWord) && hasTag(wordAfterNext, 'VERB', 'ADP');
-  return (
-    hasVerb &&
-    isInformative &&
-    !isInterrupted &&
-    !isSubordinateClause(description) &&
-    hasTag(nextWord, 'PUNCT', 'CCONJ')
-  );
-}
-
-/** True for "If the hull fills, in a process", whose main clause follows the name. */
-function isSubordinateClause(description: readonly Word[]): boolean {
-  const commaIndex = description.findIndex(isComma);
-  return (
-    hasOpeningPhrase(description) &&
-    commaIndex > 0 &&
-    !description.slice(commaIndex).some(canBeVerb)
-  );
 }
 
 /** Turns "A baby kangaroo is" into "What is a baby kangaroo called?". */

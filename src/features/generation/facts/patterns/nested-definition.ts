@@ -1,48 +1,30 @@
-import type { NoteSentence } from '@/features/generation/analyze-notes';
-import { describeByRemark, describeTerm } from '@/features/generation/facts/description';
-import { isInParallelList } from '@/features/generation/facts/entry-list';
-import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
-import { findOpeningNoun, opensWithOpinion } from '@/features/generation/facts/genus';
-import { readParentTerm } from '@/features/generation/facts/label-term';
-import { getContextPenalty } from '@/features/generation/facts/self-contained';
-import { findAliasMarker } from '@/features/generation/language/aliases';
-import { hasLeadingArticle } from '@/features/generation/language/articles';
-import { readNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
-  hasRelativeClause,
-  isActivePredicate,
-  isAuxiliaryPredicate,
-  isPassivePredicate,
-  isPastPredicate,
-  isPluralPredicate,
-  isQualifiedNounPhrase,
-} from '@/features/generation/language/phrase-form';
-import { countWords, splitWords } from '@/features/generation/language/text';
-import { hasTag, isOneOf, isPluralNoun, type Word } from '@/features/generation/language/word';
-import { ARTICLES } from '@/features/generation/language/word-lists';
+  DEFINITION_OPENING,
+  isFirstLine,
+  isProperty,
+  isRoleInList,
+  isSummary,
+  PRONOUN_SUBJECT,
+  readDefinitionText,
+} from '@/features/generation/facts/child-line';
+import { describeByRemark, describeTerm } from '@/features/generation/facts/description';
+import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import { readParentTerm } from '@/features/generation/facts/label-term';
+import { findAliasMarker } from '@/features/generation/language/aliases';
+import { countWords } from '@/features/generation/language/text';
 import { isBodyNode, type OutlineNode } from '@/features/generation/outline/build-outline';
-import { isDefinitionLabel, splitLabel } from '@/features/generation/outline/labels';
+import { splitLabel } from '@/features/generation/outline/labels';
 import { isTechnicalTerm } from '@/features/generation/terms/technical-terms';
 import { isProperName } from '@/features/generation/terms/term';
-import { getHeadNoun } from '@/features/generation/terms/term-classes';
 
 const DEFINITION_SCORE = 8;
 const PROPERTY_SCORE = 7;
 /** The first line says what sets a term apart; later ones may hold for its peers too. */
 const DETAIL_PENALTY = 1;
 const MIN_WORD_COUNT = 3;
-const MIN_SUMMARY_LENGTH = 5;
-const MIN_FULL_DEFINITION_LENGTH = 6;
-const MAX_CONTEXT_PENALTY = 2;
-const DEFINITION_OPENING =
-  /^(?:(?:it|this|that) (?:means|refers to|is (?:the|an?))|some(?:one|thing) (?:that|who)|the (?:process|study) of) /i;
 const PROPERTY_LIST_TITLE =
   /^(?:key |main )?(?:characteristic|feature|function|propert(?:y|ie)|provision|role|term)s? of /i;
-const ROLE_OPENING = /^(?:(?:the )?site of|responsible for|where) /i;
-const PRONOUN_SUBJECT = /^it (?!is|was|has|does)(?=\w+s )/i;
-const SIMPLE_EQUATION = /^[^=]{1,20} = [^=]{1,20}$/;
 const INDEFINITE_OPENING = /^an? /i;
-const RESTRICTIVE_LINK = /^(?:that|which)$/;
 
 /** A heading or bullet that names a term, with a line below it that leaves the term unsaid. */
 export const matchNestedDefinition: FactPattern = (sentence, vocabulary) => {
@@ -86,110 +68,6 @@ export const matchNestedDefinition: FactPattern = (sentence, vocabulary) => {
 function listTypes({ isAboutTerm, term, types }: FactMatch, node: OutlineNode): FactMatch['types'] {
   if (isAboutTerm && isProperName(term)) return types;
   return isFirstLine(node) ? ['mcq', 'tf'] : ['mcq'];
-}
-
-function readDefinitionText(sentence: NoteSentence): string | null {
-  const { text, node, words } = sentence;
-  const parts = splitLabel(text);
-  if (parts) return isDefinitionLabel(parts.label) ? parts.description : null;
-  if (!isFirstLine(node)) return null;
-  if (DEFINITION_OPENING.test(text) || isFullDefinition(sentence)) return text;
-  if (node.children.length > 0) return null;
-
-  const { parent } = node;
-  const isOnlyLine =
-    parent?.kind === 'listItem' && (parent.children.length === 1 || node.kind === 'paragraph');
-  const isNounFragment =
-    isFragment(sentence) && opensLikeDefinition(words) && !startsEnumeration(node);
-  return isOnlyLine || isNounFragment ? text : null;
-}
-
-/** A long noun phrase in the number of the term above it defines that term, whatever follows. */
-function isFullDefinition({ node, words, clauses }: NoteSentence): boolean {
-  if (clauses.length > 0 || words.length < MIN_FULL_DEFINITION_LENGTH) return false;
-  if (!isQualifiedNounPhrase(words) || opensWithOpinion(words)) return false;
-  if (!isPluralNoun(getHeadNoun(node.parent?.label ?? '')))
-    return (
-      isOneOf(words[0], ARTICLES) ||
-      node.parent?.children.length === 1 ||
-      (words[1]?.text === 'of' &&
-        !isPluralNoun(findOpeningNoun(words)) &&
-        isInParallelList(node.parent))
-    );
-  // Below a plural term, a singular line is one of its members.
-  return isPluralNoun(findOpeningNoun(words)) && hasRelativeClause(words);
-}
-
-/** "Stores bile" and "Found in the liver" are said of the parent; "Store it" is an instruction. */
-function isProperty(sentence: NoteSentence): boolean {
-  const { text, node, words, clauses } = sentence;
-  if (node.children.length > 0 || splitLabel(text)) return false;
-  if (SIMPLE_EQUATION.test(text)) return node.kind === 'listItem';
-  if (isActivePredicate(words) || isPassivePredicate(words) || isPastPredicate(words)) {
-    return node.kind === 'listItem' ? clauses[0]?.verbIndex !== 1 : isFragment(sentence);
-  }
-  return node.kind === 'listItem' && PRONOUN_SUBJECT.test(text) && isFirstLine(node);
-}
-
-/** Among three or more entries with bullets, each first bullet says what its entry is for: "steers the boat". */
-function isRoleInList({ node, text, words }: NoteSentence): boolean {
-  if (
-    node.kind !== 'listItem' ||
-    !isFirstLine(node) ||
-    node.children.length > 0 ||
-    splitLabel(text)
-  )
-    return false;
-  const isPlural = isPluralNoun(getHeadNoun(node.parent?.label ?? ''));
-  const statesRole =
-    ROLE_OPENING.test(text) ||
-    isActivePredicate(words) ||
-    isAuxiliaryPredicate(words) ||
-    (isPlural && isPluralPredicate(words));
-  return statesRole && isInParallelList(node.parent);
-}
-
-/** Below a singular term, the first line sums it up; below a plural one, it is often a member. */
-function isSummary(sentence: NoteSentence): boolean {
-  const { node, text, words } = sentence;
-  if (!isFirstLine(node) || words.length < MIN_SUMMARY_LENGTH) return false;
-  if (splitLabel(text) || startsEnumeration(node)) return false;
-  if (
-    splitWords(node.parent?.label ?? '').some(isPluralNoun) ||
-    getContextPenalty(words) > MAX_CONTEXT_PENALTY
-  ) {
-    return false;
-  }
-  return node.kind === 'listItem' || (isFragment(sentence) && hasTag(words[0], 'ADJ'));
-}
-
-/** True for "a rope for …" and for "light rope that …". */
-function opensLikeDefinition(words: readonly Word[]): boolean {
-  const genusEnd = readNounPhrase(words, 0)?.end ?? 0;
-  const isRestricted = genusEnd > 0 && RESTRICTIVE_LINK.test(words[genusEnd]?.text ?? '');
-  return (
-    isOneOf(words[0], ARTICLES) || (isRestricted && !isPluralNoun(words[genusEnd - 1]?.text ?? ''))
-  );
-}
-
-/** Under "Tools", "a hammer" is followed by "a saw" and defines nothing. */
-function startsEnumeration({ parent, next }: OutlineNode): boolean {
-  return next?.parent === parent && hasLeadingArticle(next.text);
-}
-
-function isFirstLine({ parent, previous }: OutlineNode): boolean {
-  const followsAlias = previous?.previous === parent && findAliasMarker(previous.text) === 0;
-  return (
-    parent !== null &&
-    (previous === parent || followsAlias) &&
-    !splitLabel(parent.text)?.description
-  );
-}
-
-function isFragment({ node, words, clauses }: NoteSentence): boolean {
-  const standsAlone = node.kind === 'listItem' || node.sentences.length === 1;
-  const hasFiniteVerb = words.some((word) => word.tag === 'AUX') && !hasRelativeClause(words);
-  return standsAlone && clauses.length === 0 && !hasFiniteVerb;
 }
 
 /** Tells whether the bullets before and after `entry` also have exactly one line below them. */

@@ -1,7 +1,8 @@
 import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
-import { getContextPenalty, isHedgedOrNegated } from '@/features/generation/facts/self-contained';
+import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import { listTermPhrases } from '@/features/generation/facts/term-phrases';
+import { isHedgedOrNegated } from '@/features/generation/language/negation';
 import { matchPhrase } from '@/features/generation/language/word';
 
 const SCORE = 6;

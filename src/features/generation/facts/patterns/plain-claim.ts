@@ -2,9 +2,9 @@ import { createClaimMatch, readClaimSubject } from '@/features/generation/facts/
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import type { FalseStatement } from '@/features/generation/facts/false-statement';
 import { opensWithOpinion } from '@/features/generation/facts/genus';
-import { isHedgedOrNegated } from '@/features/generation/facts/self-contained';
 import type { Clause } from '@/features/generation/language/clause';
 import { findVerbLemma } from '@/features/generation/language/lexicon';
+import { isHedgedOrNegated } from '@/features/generation/language/negation';
 import { isAcronym } from '@/features/generation/language/text';
 import {
   isPassiveParticiple,

@@ -1,11 +1,12 @@
 import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
-import { getContextPenalty, isHedgedOrNegated } from '@/features/generation/facts/self-contained';
+import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import {
   isExample,
   listTermPhrases,
   type TermPhrase,
 } from '@/features/generation/facts/term-phrases';
+import { isHedgedOrNegated } from '@/features/generation/language/negation';
 import { canBeVerb } from '@/features/generation/language/verb-forms';
 import { hasTag, isComma, type Word } from '@/features/generation/language/word';
 

@@ -1,6 +1,7 @@
 import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
-import { getContextPenalty, isHedgedOrNegated } from '@/features/generation/facts/self-contained';
+import { getContextPenalty } from '@/features/generation/facts/self-contained';
+import { isHedgedOrNegated } from '@/features/generation/language/negation';
 import { getStem, isCapitalized } from '@/features/generation/language/text';
 import { hasTag, isOneOf, isPluralNoun, type Word } from '@/features/generation/language/word';
 import { createWordSet, MONTHS } from '@/features/generation/language/word-lists';

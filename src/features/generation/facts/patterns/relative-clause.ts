@@ -1,6 +1,7 @@
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
-import { getContextPenalty, isHedgedOrNegated } from '@/features/generation/facts/self-contained';
+import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import { isPartOfLongerPhrase, listTermPhrases } from '@/features/generation/facts/term-phrases';
+import { isHedgedOrNegated } from '@/features/generation/language/negation';
 import {
   canBeVerb,
   isPastTense,

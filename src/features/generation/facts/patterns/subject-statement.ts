@@ -2,11 +2,7 @@ import { cutWords } from '@/features/generation/facts/cloze';
 import { askForPredicate } from '@/features/generation/facts/converse';
 import type { FactMatch, FactPattern, Specificity } from '@/features/generation/facts/fact';
 import { takeMainClaim } from '@/features/generation/facts/false-statement';
-import {
-  getContextPenalty,
-  isHedgedOrNegated,
-  isNegated,
-} from '@/features/generation/facts/self-contained';
+import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import {
   applyVerbNumber,
   inferSubjectGenus,
@@ -16,6 +12,7 @@ import {
 import { isUniqueDescription } from '@/features/generation/facts/uniqueness';
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
 import { askForSubject } from '@/features/generation/language/direct-question';
+import { isHedgedOrNegated, isNegated } from '@/features/generation/language/negation';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
   canBeVerb,

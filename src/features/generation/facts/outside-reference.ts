@@ -1,0 +1,114 @@
+import { isNounPhrase } from '@/features/generation/language/noun-phrase';
+import { isCapitalized } from '@/features/generation/language/text';
+import { canBeVerb, isFiniteVerb } from '@/features/generation/language/verb-forms';
+import {
+  hasTag,
+  isComma,
+  isNoun,
+  isOneOf,
+  isPluralNoun,
+  joinWords,
+  matchPhrase,
+  type Word,
+} from '@/features/generation/language/word';
+import {
+  createWordSet,
+  MONTHS,
+  ORDINALS,
+  RELATIVE_WORDS,
+} from '@/features/generation/language/word-lists';
+
+const REFERENCES = createWordSet(`
+  aforementioned chapter diagram discussed etc etc. exam figure former here i latter lecture let's
+  me mentioned my respectively shown slide these this
+`);
+
+const ELLIPTICAL_PHRASES = ['does so', 'do so', 'did so', 'doing so', 'as we'];
+const POSITION_WORDS = createWordSet('above below earlier following previous');
+const DEMONSTRATIVES = createWordSet('that those such');
+const PRONOUNS = createWordSet('he her him his it its she their them they');
+const OBJECT_PRONOUNS = createWordSet('him it them');
+const NAMING_CLAUSE = /^(?:this|these) (?:\w+ )?(?:is|are) (?:called|known|referred)/;
+const TABLE_PART = /^(?:column|row)s?$/;
+const EXAMPLE_NOUNS = createWordSet('example examples instance');
+const EXAMPLE_OPENER = /^(?:for|our|another)$/;
+const TIME_NOUN = /^(?:day|time|year)s?$/;
+
+/** Tells whether `word`, at `index` in `words`, points to something that the sentence does not hold. */
+export function refersOutside(word: Word, index: number, words: readonly Word[]): boolean {
+  const previousWord = words[index - 1];
+  const nextWord = words[index + 1];
+  // In "If the wind drops, this is called a lull", "this" is the first half of the sentence.
+  if ((word.text === 'this' || word.text === 'these') && hasTag(previousWord, 'PUNCT', 'CCONJ')) {
+    return (
+      !NAMING_CLAUSE.test(joinWords(words.slice(index))) || !words.slice(0, index).some(canBeVerb)
+    );
+  }
+  if (matchPhrase(words, index, ELLIPTICAL_PHRASES) !== null) return true;
+  if (
+    !nextWord &&
+    (word.text === 'instead' || (word.text === 'well' && previousWord?.text === 'as'))
+  )
+    return true;
+  if (word.lowercase === 'i') return !isNoun(previousWord);
+  if (word.text === ':' || word.lowercase.startsWith('e.g')) {
+    return nextWord === undefined || isCapitalized(nextWord.text);
+  }
+  if (word.text === 'ones')
+    return !words.slice(0, index).some((other) => isNoun(other) && isPluralNoun(other.text));
+  if (PRONOUNS.has(word.lowercase)) {
+    if (isFirstObject(words, index)) return true;
+    // After "While similar to rafts,", "they" is not the rafts.
+    if (isComma(previousWord) && !words.slice(0, index).some(isFiniteVerb)) return true;
+    return !words.slice(0, index).some((earlierWord) => canBeAntecedent(earlierWord, word));
+  }
+  if (isOneOf(word, EXAMPLE_NOUNS)) {
+    return EXAMPLE_OPENER.test(previousWord?.lowercase ?? '');
+  }
+  if (TABLE_PART.test(word.text))
+    return isOneOf(previousWord, ORDINALS) || hasTag(previousWord, 'NUM');
+  if (POSITION_WORDS.has(word.lowercase)) {
+    return hasTag(previousWord, 'DET') || !hasTag(nextWord, 'DET', 'NUM', 'NOUN');
+  }
+  if (DEMONSTRATIVES.has(word.lowercase)) return refersToEarlierText(word, previousWord, nextWord);
+  return REFERENCES.has(word.lowercase);
+}
+
+/** True for "that year", "in that case" and "such boats", but not for "those who sail". */
+function refersToEarlierText(
+  demonstrative: Word,
+  previousWord: Word | undefined,
+  nextWord: Word | undefined,
+): boolean {
+  if (TIME_NOUN.test(nextWord?.text ?? '')) return true;
+  if (demonstrative.lowercase === 'that') {
+    return (
+      hasTag(previousWord, 'ADP') && !hasTag(nextWord, 'PRON', 'DET') && nextWord?.text !== 'of'
+    );
+  }
+  return !hasTag(nextWord, 'ADP', 'SCONJ', 'VERB') && !isOneOf(nextWord, RELATIVE_WORDS);
+}
+
+/** In "Harrison built it", the pronoun cannot be the subject, and no other noun precedes it. */
+function isFirstObject(words: readonly Word[], index: number): boolean {
+  const verbIndex = words.findIndex(({ tag }) => tag === 'VERB');
+  const isObject =
+    isOneOf(words[index], OBJECT_PRONOUNS) &&
+    index === verbIndex + 1 &&
+    !hasTag(words[index + 1], 'ADJ', 'ADV', 'AUX', 'VERB');
+  return isObject && isNounPhrase(words.slice(0, verbIndex));
+}
+
+function canBeAntecedent(word: Word, { lowercase: pronoun }: Word): boolean {
+  if (TIME_NOUN.test(word.text)) return false;
+  if (/^(?:person|individual|someone|child|patient)/.test(word.text)) return true;
+  if (pronoun === 'them')
+    return word.tag === 'CCONJ' || (word.tag !== 'AUX' && isPluralNoun(word.text));
+  if (pronoun.startsWith('the')) return isPluralNoun(word.text) || hasTag(word, 'CCONJ', 'PROPN');
+  if (!isNoun(word) || isOneOf(word, MONTHS)) return false;
+  return (
+    isCapitalized(word.text) ||
+    word.tag === 'PROPN' ||
+    (pronoun.startsWith('it') && !isPluralNoun(word.text))
+  );
+}
