@@ -51,16 +51,11 @@ export function readDefinitionText(sentence: NoteSentence): string | null {
 function isFullDefinition({ node, words, clauses }: NoteSentence): boolean {
   if (clauses.length > 0 || words.length < MIN_FULL_DEFINITION_LENGTH) return false;
   if (!isQualifiedNounPhrase(words) || opensWithOpinion(words)) return false;
-  if (!isPluralNoun(getHeadNoun(node.parent?.label ?? '')))
-    return (
-      isOneOf(words[0], ARTICLES) ||
-      node.parent?.children.length === 1 ||
-      (words[1]?.text === 'of' &&
-        !isPluralNoun(findOpeningNoun(words)) &&
-        isInParallelList(node.parent))
-    );
+  const isPlural = isPluralNoun(findOpeningNoun(words));
   // Below a plural term, a singular line is one of its members.
-  return isPluralNoun(findOpeningNoun(words)) && hasRelativeClause(words);
+  if (hasPluralParent(node)) return isPlural && hasRelativeClause(words);
+  if (isOneOf(words[0], ARTICLES) || node.parent?.children.length === 1) return true;
+  return words[1]?.text === 'of' && !isPlural && isInParallelList(node.parent);
 }
 
 /** "Stores bile" and "Found in the liver" are said of the parent; "Store it" is an instruction. */
@@ -83,12 +78,11 @@ export function isRoleInList({ node, text, words }: NoteSentence): boolean {
     splitLabel(text)
   )
     return false;
-  const isPlural = isPluralNoun(getHeadNoun(node.parent?.label ?? ''));
   const statesRole =
     ROLE_OPENING.test(text) ||
     isActivePredicate(words) ||
     isAuxiliaryPredicate(words) ||
-    (isPlural && isPluralPredicate(words));
+    (hasPluralParent(node) && isPluralPredicate(words));
   return statesRole && isInParallelList(node.parent);
 }
 
@@ -133,4 +127,8 @@ function isFragment({ node, words, clauses }: NoteSentence): boolean {
   const standsAlone = node.kind === 'listItem' || node.sentences.length === 1;
   const hasFiniteVerb = words.some((word) => word.tag === 'AUX') && !hasRelativeClause(words);
   return standsAlone && clauses.length === 0 && !hasFiniteVerb;
+}
+
+function hasPluralParent({ parent }: OutlineNode): boolean {
+  return isPluralNoun(getHeadNoun(parent?.label ?? ''));
 }

@@ -4,8 +4,9 @@ import { countWords } from '@/features/generation/language/text';
 
 /** Some 140 sentences, which is many more facts than the rounds on one source ask. */
 const MAX_TAGGED_LENGTH = 14_000;
-/** Likely definitions alone give as many facts from less text. */
-const MAX_DEFINITIONS_LENGTH = 10_500;
+/** Very long notes take longer to read, and have enough likely definitions to tag nothing else. */
+const MIN_VERY_LONG_NOTES_LENGTH = 70_000;
+const MAX_TAGGED_LENGTH_IN_VERY_LONG_NOTES = 10_500;
 const MAX_BRIEF_DEFINITION_LENGTH = 180;
 const MAX_PLAIN_SENTENCE_WORD_COUNT = 16;
 /** The order in which sentences are picked. */
@@ -28,11 +29,8 @@ export function selectSentencesToTag<Item extends { text: string }>(
     }))
     .sort((first, second) => first.rank - second.rank);
 
-  const definitionLength = sumBy(rankedSentences, ({ sentence, rank }) =>
-    rank < TIERS.plain ? sentence.text.length : 0,
-  );
-  const maxLength =
-    definitionLength > MAX_TAGGED_LENGTH ? MAX_DEFINITIONS_LENGTH : MAX_TAGGED_LENGTH;
+  const isVeryLong = sumBy(sentences, ({ text }) => text.length) >= MIN_VERY_LONG_NOTES_LENGTH;
+  const maxLength = isVeryLong ? MAX_TAGGED_LENGTH_IN_VERY_LONG_NOTES : MAX_TAGGED_LENGTH;
 
   const selection = new Set<Item>();
   let totalLength = 0;
