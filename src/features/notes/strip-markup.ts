@@ -54,7 +54,7 @@ const REWRITES: [RegExp, (content: string) => string][] = [
   [/==(?<!\w==)(?=\S)([^=]{1,200})==/g, (highlight) => `**${highlight}**`],
   [/((?<=^|\*)==(?=[A-Z])|(?<=[a-z])==(?=\*|$))/g, () => ''], // half of a highlight
   [/(:(?<!\S:)[a-z][a-z_]{2,30}:)(?!\w)/g, () => ''], // an emoji's short code
-  [/( ?[†‡]|【\d[^】]{0,80}】)/g, () => ''], // footnote marks
+  [/( ?[†‡]|[⁴-⁹](?<=[a-z]{5}.)|【\d[^】]{0,80}】)/g, () => ''], // footnote marks
   [/( https?:\/\/\S{1,300})$/g, () => ''],
   [/(<\/?(?:b|strong|mark)>)/g, () => '**'],
   [/(?<=[\w)'’])( {0,3}<br ?\/?>)(?= ?(?:<br|[-•] |[A-Z]\w))/g, () => '. '], // the next point in a table cell

@@ -44,7 +44,8 @@ const PRONOUN_GENUS = /^(?:one|those|(?:any|some)(?:one|thing)) (?:that|which|wh
 /** "A gland" says what kind of thing it is; only "a gland that makes tears" says which. */
 const MIN_INDEFINITE_LENGTH = 6;
 const MIN_DEFINITE_LENGTH = 4;
-const ADJECTIVE_PHRASE = /^\w+(?:al|ent|lar|llel) (?:to|on|based) |^(?:labell?ed|\w+ized and) /;
+const ADJECTIVE_PHRASE =
+  /^\w+(?:al|ent|lar|llel) (?:to|on|based) |^(?:labell?ed|\w+ized and|\w+ed and\/or) /;
 /** "Means that …" gives a consequence and no meaning. */
 const CONSEQUENCE_OPENERS = createWordSet('it that they');
 const ARGUMENT_LINKS = createWordSet('because if rather so');

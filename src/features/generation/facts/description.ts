@@ -49,7 +49,7 @@ const PAGE_REFERENCES = [
   /\d(?:[^,]*,\D*\d){3}/, // the figures of an example
   /: .*: .*: /,
   / (?:that|which) (?:when|if) \w+ed [^,]*$/, // cut off before its verb
-  / (?:the|an?|and|or|your|its|their|that|which|than)$/,
+  / (?:the|an?|and|or|your|its|their|that|which|than)$|, \w+ed by$/,
 ];
 /** The first step of "wind drops -> sails sag -> boat stops" describes nothing alone. */
 const CAUSAL_CHAIN = /(?:→|->).*(?:→|->)/;
@@ -65,7 +65,7 @@ const LEAD_IN =
   /^that is, |^(?:(?:in|with) (?:reference|regard|respect) to [^,]+,|(?:the|a) term (?:used )?for) (?=the |an? |any )/i;
 /** "A skipper who ignores a mayday is not excused". */
 const SENTENCE_WITH_RELATIVE =
-  /^\w+ \w+ who (?:(?!and |but |or |that |wh)\w+ ){2,}(?:is|are|must|may|can) /;
+  /^\w+ \w+ who (?:(?!and |but |or |that |wh)\w+ ){2,}(?:is|are|must|may|can) |^any\w+ that \w+s .* will /i;
 /** A meaning that is a statement would stand out among noun phrases. */
 const STATEMENT_OPENING = /^(?:(?!that |wh|how )[\w-]+ ){1,4}(?:is|are|has|have|must|can) /;
 const CLOSING_COLON = /[:：]$/;

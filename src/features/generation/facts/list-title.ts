@@ -6,7 +6,7 @@ import type { Sentence } from '@/features/notes/note-structure';
 const MAX_TITLE_WORD_COUNT = 12;
 const LEAD_IN = /^(?:there are|these are|here are|what are) (?:the )?/i;
 const SEQUENCE_TITLE =
-  /\b(?:cycle|lifecycle|method|order|phases|procedure|process|sequence|stages|steps)\b/i;
+  /\b(?:cycle|lifecycle|scientific method|order|phases|procedure|process|sequence|stages|steps)\b/i;
 const CLOSING_WORDS = /(?: (?:are|include|as follows)){0,2}[:?.]*$/;
 
 /** Returns the title of the list that `node` is an item of, and the sentence that holds it. */

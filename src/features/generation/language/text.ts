@@ -12,7 +12,7 @@ const DERIVATION =
   /^(?:[ai]bil|[ai]ti|e?ment|ness|ical|ership|(?:i|ic|it|al|ar|ag|er|or|ur|l|iv|dom|out)$)/;
 const MIN_SHARED_PREFIX_LENGTH = 5;
 const MIN_SHARED_PREFIX_SHARE = 0.8;
-const OWN_CASING = /^“?(?:[a-z]+[A-Z]|[α-ω]-)/;
+const OWN_CASING = /^["'“‘]?(?:[a-z]+[A-Z]|[α-ω]-)/;
 
 export function splitWords(text: string): string[] {
   return text.match(WORD) ?? [];
@@ -85,7 +85,7 @@ export function isTitleCase(text: string): boolean {
 
 /** Uppercases the first letter, except in a word with its own casing, such as "pH" or "mRNA". */
 export function capitalizeText(text: string): string {
-  return OWN_CASING.test(text) ? text : text.replace(/^“?./, (start) => start.toUpperCase());
+  return OWN_CASING.test(text) ? text : text.replace(/^["'“‘]?./, (start) => start.toUpperCase());
 }
 
 export function applyTitleCase(text: string): string {

@@ -1,15 +1,18 @@
 import type { Fact } from '@/features/generation/facts/fact';
+import { countWords } from '@/features/generation/language/text';
 import { overlapsOnlyAnswer } from '@/features/generation/questions/answer-cues';
 import type { QuestionBuilder } from '@/features/generation/questions/candidate';
 import { findDistractors, isTrueSibling } from '@/features/generation/questions/distractors';
 import { isContradicted } from '@/features/generation/questions/swap-term';
 import { createTermQuestion, showsNumber } from '@/features/generation/questions/term-question';
-import { isNumericTerm } from '@/features/generation/terms/term';
+import { isNumericTerm, type Term } from '@/features/generation/terms/term';
 import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
 
 const MAX_DISTRACTOR_COUNT = 2;
 /** A guess among fewer terms is more often right. */
 const PENALTY_PER_MISSING_TERM = 1;
+
+const MAX_JOINED_TERM_WORD_COUNT = 4;
 
 /** Offers a pair or a trio that the notes set apart, where a fourth term would be of another kind. */
 export const buildContrastChoice: QuestionBuilder = (fact, index) => {
@@ -24,8 +27,9 @@ export const buildContrastChoice: QuestionBuilder = (fact, index) => {
     (distractor) => isTrueSibling(fact, distractor) && isContradicted(fact, distractor, index),
   );
   const terms = distractors.map(({ term }) => term);
-  const hasList = [fact.term, ...terms].some(({ text }) => /,| and /.test(text));
-  const minCount = canBePair(fact) && !hasList ? 1 : MAX_DISTRACTOR_COUNT;
+
+  const minCount =
+    canBePair(fact) && [fact.term, ...terms].every(canBeJoined) ? 1 : MAX_DISTRACTOR_COUNT;
   if (terms.length < minCount || overlapsOnlyAnswer(fact, terms)) return null;
 
   return {
@@ -40,4 +44,9 @@ export const buildContrastChoice: QuestionBuilder = (fact, index) => {
 function canBePair({ specificity, entry, term, question }: Fact): boolean {
   const isExclusive = specificity !== 'descriptive' || !!entry || term.kind === 'modifier';
   return isExclusive && (!!question || term.article === '');
+}
+
+/** "Both … and …" is hard to read around a list or a long phrase. */
+function canBeJoined({ text }: Term): boolean {
+  return countWords(text) <= MAX_JOINED_TERM_WORD_COUNT && !/,| and /.test(text);
 }

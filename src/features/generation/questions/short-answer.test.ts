@@ -78,4 +78,13 @@ describe('buildShortAnswer', () => {
 
     expect(buildShortAnswer(getFact('Storm sail'), index)?.isReserve).toBe(isReserve);
   });
+
+  it('does not accept the bare surname for a wife', async () => {
+    const [question] = await listCandidates(
+      'Lady Nelson wrote the first account of the voyage.',
+      'short',
+    );
+
+    expect(question?.acceptedAnswers).toEqual(['Lady Nelson']);
+  });
 });

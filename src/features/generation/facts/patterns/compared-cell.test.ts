@@ -23,6 +23,7 @@ describe('matchComparedCell', () => {
     ['an empty cell', '| Hull | oak | |'],
     ['an undecided value', '| Hull | oak | varies |'],
     ['a label that is no property', '| Coastal | yes | no |'],
+    ['a label that opens a sentence', '| Runs on | wind | diesel |'],
   ])('ignores a row with %s', async (_, row) => {
     expect(await applyPattern(matchComparedCell, HEADER + row)).toEqual([]);
   });

@@ -7,10 +7,11 @@ import {
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
 import { formatField } from '@/features/generation/facts/property-name';
-import { isMostly } from '@/features/generation/language/lexicon';
-import { splitWords } from '@/features/generation/language/text';
+import { findVerbLemma, isMostly } from '@/features/generation/language/lexicon';
+import { isContentWord, splitWords } from '@/features/generation/language/text';
 import { isStudyAid } from '@/features/generation/outline/labels';
 import { findCellHeaders } from '@/features/generation/outline/table-headers';
+import { getHeadNoun } from '@/features/generation/terms/term-classes';
 
 const UNDECIDED_VALUE =
   /^(?:both|depends|either|n\/a|not applicable|same|similar|some(?:times)?|unknown|varies)\b/i;
@@ -46,8 +47,11 @@ export const matchComparedCell: FactPattern = ({ node, index, text }, vocabulary
   });
 };
 
-/** A row labelled "Coastal" or "Boat 1" is itself one of the compared things. */
+/** "Coastal" or "Boat 1" is itself a compared thing, and "Needs" or "Works on" opens a sentence. */
 function namesProperty(rowLabel: string): boolean {
+  const head = getHeadNoun(rowLabel);
+  const isVerb = head.endsWith('s') && isMostly(findVerbLemma(head) ?? '', 'verb');
+  if (isVerb || !isContentWord(head)) return false;
   return !isStudyAid(rowLabel) && !isMostly(rowLabel, 'adjective') && !/\d/.test(rowLabel);
 }
 

@@ -53,6 +53,7 @@ describe('matchCopularDefinition', () => {
     ['a judgement', 'Pilots are a critical link in the chain of port safety.'],
     ['a direction', 'The frames are perpendicular to the line of the keel.'],
     ['the last item of a list', 'Last is the inner skin that is made of thin plywood.'],
+    ['a passive', 'Cargo is stowed and/or lashed by deckhands and dockers.'],
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchCopularDefinition, text)).toEqual([]);
   });

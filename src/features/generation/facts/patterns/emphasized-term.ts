@@ -7,7 +7,9 @@ import { countWords, isCapitalized } from '@/features/generation/language/text';
 import { hasTag, isNoun } from '@/features/generation/language/word';
 import { isBodyNode } from '@/features/generation/outline/build-outline';
 import { splitLabel } from '@/features/generation/outline/labels';
+import type { Term } from '@/features/generation/terms/term';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
+import type { QuestionType } from '@/types/question';
 
 const SCORE = 5.5;
 const MAX_LOWERCASE_WORD_COUNT = 2;
@@ -25,14 +27,17 @@ export const matchEmphasizedTerm: FactPattern = (sentence, vocabulary) => {
     if (!term || !hasContext || isStress(phrase, sentence, vocabulary)) return [];
 
     const cloze = cutTerm(term, range, sentence);
-    // English has better patterns for a noun, so here it only earns a multiple-choice question.
-    const types =
-      cloze.term.kind === 'modifier' || words.length === 0 ? undefined : (['mcq'] as const);
+    const types = words.length > 0 ? listEnglishTypes(cloze.term) : undefined;
     return [
       { ...cloze, specificity: 'descriptive', score: SCORE - getContextPenalty(words), types },
     ];
   });
 };
+
+/** English has better patterns for a noun, and another modifier often leaves the sentence true. */
+function listEnglishTypes({ kind }: Term): QuestionType[] {
+  return kind === 'modifier' ? ['mcq', 'short'] : ['mcq'];
+}
 
 function isStatement(sentence: NoteSentence, { language }: Vocabulary): boolean {
   if (splitLabel(sentence.text)) return false;

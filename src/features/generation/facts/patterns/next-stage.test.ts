@@ -47,4 +47,10 @@ describe('matchNextStage', () => {
 
     expect(await applyPattern(matchNextStage, text)).toEqual([]);
   });
+
+  it('ignores a numbered list below the name of a method', async () => {
+    expect(
+      await applyPattern(matchNextStage, '# Lunar method\n1. Sextant\n2. Almanac\n3. Chronometer'),
+    ).toEqual([]);
+  });
 });
