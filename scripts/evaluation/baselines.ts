@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
 import { listContentStems } from '@/features/generation/language/text';
+import { isCollectiveOption } from '@/features/questions/collective-options';
 import type { QuestionDraft, QuestionType } from '@/types/question';
 
 /** A way to answer without knowing the notes. `getCredit` is its chance of being right. */
@@ -21,6 +22,12 @@ export const BASELINES: readonly Baseline[] = [
     type: 'mcq',
     getCredit: (question) =>
       guessBestOption(question, (option) => countOverlap(option, question.prompt)),
+  },
+  {
+    name: 'never Both or None',
+    type: 'mcq',
+    getCredit: (question) =>
+      guessBestOption(question, (option) => Number(!isCollectiveOption(option))),
   },
   {
     name: '"not" is False',

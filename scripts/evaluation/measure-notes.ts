@@ -60,14 +60,14 @@ function mentionsTerm({ prompt, acceptedAnswers }: QuestionDraft, term: string):
   );
 }
 
-/** The subject is what a statement or a cloze opens with, after any article. */
+/** The subject is what a statement or a cloze opens with, or what a question quotes. */
 function hasTermAsAnswerOrSubject(
   { prompt, acceptedAnswers }: QuestionDraft,
   term: string,
 ): boolean {
   const getKey = (text: string): string => getPhraseKey(text.replace(/^(?:the|an?) /i, ''));
   return (
-    acceptedAnswers.map(getKey).includes(getKey(term)) ||
+    [...acceptedAnswers, ...(prompt.match(/“[^”]+”/g) ?? [])].map(getKey).includes(getKey(term)) ||
     getKey(prompt).startsWith(`${getKey(term)} `)
   );
 }

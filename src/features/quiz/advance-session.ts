@@ -1,8 +1,9 @@
 import { endSessionIfExpired } from '@/features/exam/expire-exam';
 import { extendExam } from '@/features/exam/extend-exam';
+import { arrangeOptions } from '@/features/questions/collective-options';
 import { getSessionProgress } from '@/features/quiz/session-progress';
 import { getSession, markResultsSeen, markSessionEnded } from '@/features/quiz/session-repository';
-import { createRandomSource, deriveSeed, shuffleItems } from '@/lib/random';
+import { createRandomSource, deriveSeed } from '@/lib/random';
 import type { Question } from '@/types/question';
 import type { QuizSession } from '@/types/quiz';
 import type { StorageServices } from '@/types/services';
@@ -57,5 +58,5 @@ export function endSession(services: StorageServices, sessionId: string): Promis
 function shuffleOptions(question: Question, sessionId: string): Question {
   if (question.type !== 'mcq') return question;
   const random = createRandomSource(deriveSeed(sessionId + question.id));
-  return { ...question, options: shuffleItems(question.options, random) };
+  return { ...question, options: arrangeOptions(question.options, random) };
 }

@@ -1,7 +1,6 @@
 import { refersToPage } from '@/features/generation/facts/description';
 import type { ComparedPoint, FactMatch } from '@/features/generation/facts/fact';
 import { describeSwap } from '@/features/generation/facts/false-statement';
-import { listCollectiveOptions } from '@/features/generation/language/collective-options';
 import {
   capitalizeText,
   countWords,
@@ -12,6 +11,7 @@ import type { OutlineNode } from '@/features/generation/outline/build-outline';
 import { areOverlappingTerms } from '@/features/generation/terms/overlapping-terms';
 import { containsPhrase } from '@/features/notes/find-passage';
 import type { Sentence } from '@/features/notes/note-structure';
+import { listCollectiveOptions } from '@/features/questions/collective-options';
 
 type Comparison = ComparedPoint & {
   /** What it says instead of the other terms. */

@@ -1,6 +1,7 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import { explainFact } from '@/features/generation/questions/wording';
-import { createRandomSource, deriveSeed, shuffleItems } from '@/lib/random';
+import { arrangeOptions } from '@/features/questions/collective-options';
+import { createRandomSource, deriveSeed } from '@/lib/random';
 import type { QuestionDraft } from '@/types/question';
 
 /** `explanation` is null for an option that the notes say nothing about. */
@@ -23,7 +24,7 @@ export function createChoiceQuestion(
     type: 'mcq',
     topic,
     prompt,
-    options: shuffleItems(options, createRandomSource(deriveSeed(prompt))),
+    options: arrangeOptions(options, createRandomSource(deriveSeed(prompt))),
     answer,
     acceptedAnswers: [answer],
     explanation: explainFact(fact),

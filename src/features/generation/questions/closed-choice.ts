@@ -22,10 +22,14 @@ export const buildClosedChoice: QuestionBuilder = (fact, { vocabulary }) => {
       prompt: choice.prompt,
       answer: capitalizeText(choice.answer),
       wrongOptions: choice.wrongOptions.map((option) => {
-        const quote = choice.counterparts?.find(({ term }) => term.text === option)?.text;
+        const counterpart = choice.counterparts?.find(
+          ({ term }) => term.text === option || option.startsWith('Both '),
+        );
         return {
           option: capitalizeText(option),
-          explanation: quote ? explainTerm(option, quote) : null,
+          explanation: counterpart
+            ? explainTerm(counterpart.term.midSentenceText, counterpart.text)
+            : null,
         };
       }),
     }),

@@ -1,5 +1,4 @@
 import type { Fact } from '@/features/generation/facts/fact';
-import { listCollectiveOptions } from '@/features/generation/language/collective-options';
 import { capitalizeText } from '@/features/generation/language/text';
 import {
   createChoiceQuestion,
@@ -18,6 +17,7 @@ import {
 import { applyMidSentenceCase } from '@/features/generation/terms/create-term';
 import { findSurname } from '@/features/generation/terms/name-lists';
 import type { Term } from '@/features/generation/terms/term';
+import { listCollectiveOptions } from '@/features/questions/collective-options';
 import type { QuestionDraft } from '@/types/question';
 
 const PLURAL_QUESTION = /^What (?:are|were) /;

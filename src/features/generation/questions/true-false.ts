@@ -10,7 +10,7 @@ import { TRUE_FALSE_OPTIONS } from '@/features/questions/question-format';
 import { createRandomSource, deriveSeed } from '@/lib/random';
 
 /** Over half, because some claims are only ever stated as true. */
-const FALSE_SHARE = 0.6;
+const FALSE_SHARE = 0.7;
 const DESCRIPTIVE_PENALTY = 1.5;
 const REMARK_PENALTY = 1;
 const WORD_CUE_PENALTY = 1.5;

@@ -2,7 +2,6 @@ import { cutTerm, findTextRange } from '@/features/generation/facts/cloze';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { takeMainClaim } from '@/features/generation/facts/false-statement';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
-import { listCollectiveOptions } from '@/features/generation/language/collective-options';
 import { isNegated } from '@/features/generation/language/negation';
 import { findExclusiveAdjective } from '@/features/generation/language/opposites';
 import { getPhraseKey } from '@/features/generation/language/text';
@@ -12,6 +11,7 @@ import { createTerm } from '@/features/generation/terms/create-term';
 import { isRareWord } from '@/features/generation/terms/technical-terms';
 import { listMentions } from '@/features/generation/terms/vocabulary';
 import { containsPhrase } from '@/features/notes/find-passage';
+import { listCollectiveOptions } from '@/features/questions/collective-options';
 
 const SCORE = 6;
 const MIN_CLAUSE_LENGTH = 8;
