@@ -29,6 +29,8 @@ const EXAMPLE_OPENING = /^(?:For (?:example|instance)|(?:Now )?(?:Imagine|Suppos
 const EXAMPLE_SENTENCE_COUNT = 3;
 const IDEA_OR_RECORD =
   /\b(?:argu|believ|defin|demonstrat|formulat|hypothesi[sz])(?:ed|es)\b|\b(?:led|the first \w+|(?:showed|suggested) that)\b|“/;
+/** This can be said of most events of a period. */
+const APPRAISAL = /\b(?:mark|represent|signall?)ed an? (?:\w+ )?(?:change|era|point|shift)\b/;
 const PRICE_OR_STATISTIC = /[$£€]\d|\d%.* \d{4}/;
 
 /** A description is worth asking when its term matters and its clue says enough to identify it. */
@@ -79,7 +81,7 @@ function continuesExample({ node, index }: NoteSentence): boolean {
 
 /** A teacher asks what a person is known for, and not what happened to them or what things cost. */
 function isAnecdote({ term, clue, entry, sentence }: Fact): boolean {
-  if (PRICE_OR_STATISTIC.test(clue)) return true;
+  if (PRICE_OR_STATISTIC.test(clue) || APPRAISAL.test(clue)) return true;
   if (term.kind !== 'person' || entry) return false;
   return (
     !IDEA_OR_RECORD.test(clue) &&

@@ -44,4 +44,11 @@ describe('trimTrailingClause', () => {
   ])('keeps %s', (_, predicate) => {
     expect(trimPredicate(predicate)).toBe(predicate);
   });
+
+  it('cuts right after a short object that is a name', () => {
+    const predicate =
+      'the Merchant Shipping Act, which made every owner paint a load line on the side of each hull';
+
+    expect(joinWords(trimTrailingClause(tagWords(predicate), 4))).toBe('the Merchant Shipping Act');
+  });
 });

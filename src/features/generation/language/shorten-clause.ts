@@ -1,3 +1,5 @@
+import { readNounPhrase } from '@/features/generation/language/noun-phrase';
+import { isTitleCase } from '@/features/generation/language/text';
 import { canBeVerb, isGerund, isPastTense } from '@/features/generation/language/verb-forms';
 import {
   findWordIndex,
@@ -5,6 +7,7 @@ import {
   isComma,
   isNoun,
   isOneOf,
+  joinWords,
   matchPhrase,
   type Word,
 } from '@/features/generation/language/word';
@@ -14,6 +17,8 @@ const MAX_UNTRIMMED_LENGTH = 20;
 const MAX_CLAUSE_LENGTH = 30;
 const MIN_DETAILED_PREDICATE_LENGTH = 12;
 const MIN_TRIMMED_PREDICATE_LENGTH = 6;
+/** The shortest object that is enough alone: "the Golden Hind". */
+const MIN_NAMED_OBJECT_LENGTH = 3;
 const AFTERTHOUGHT_OPENERS = createWordSet(`
   after because especially including often particularly so such thereby usually where whether
   which while who with
@@ -34,7 +39,7 @@ const UNFINISHED_MARKERS = createWordSet('between both either if not');
 export function trimTrailingClause(predicate: readonly Word[], precedingWordCount: number): Word[] {
   if (precedingWordCount + predicate.length <= MAX_UNTRIMMED_LENGTH) return [...predicate];
 
-  const afterthoughtIndex = findWordIndex(predicate, MIN_TRIMMED_PREDICATE_LENGTH, (_, index) =>
+  const afterthoughtIndex = findWordIndex(predicate, getMinLength(predicate), (_, index) =>
     startsAfterthought(predicate, index),
   );
   const maxLength = MAX_CLAUSE_LENGTH - precedingWordCount;
@@ -49,6 +54,12 @@ export function trimTrailingClause(predicate: readonly Word[], precedingWordCoun
       .slice(claimIndex + 1)
       .some((word, index) => (index === 0 ? canBeVerb(word) : hasTag(word, 'VERB', 'AUX')));
   return claimIndex < 0 || isClaimComplete ? keptWords : [...predicate];
+}
+
+function getMinLength(predicate: readonly Word[]): number {
+  const object = predicate.slice(0, readNounPhrase(predicate, 0)?.end ?? 0);
+  const isNamed = object.length >= MIN_NAMED_OBJECT_LENGTH && isTitleCase(joinWords(object));
+  return Math.min(isNamed ? object.length : Infinity, MIN_TRIMMED_PREDICATE_LENGTH);
 }
 
 /** Returns where the last detail within `maxLength` starts: "… or …", "… leading to …". */

@@ -1,5 +1,5 @@
 import { isIndefiniteArticle } from '@/features/generation/language/articles';
-import { hasTrait } from '@/features/generation/language/lexicon';
+import { hasTrait, listNounClasses } from '@/features/generation/language/lexicon';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import { isAcronym, isCapitalized } from '@/features/generation/language/text';
 import { canBeVerb } from '@/features/generation/language/verb-forms';
@@ -8,6 +8,7 @@ import {
   hasTag,
   isComma,
   isOneOf,
+  isPluralNoun,
   joinWords,
   matchPhrase,
   type Word,
@@ -19,6 +20,7 @@ import {
   DISCOURSE_MARKERS,
 } from '@/features/generation/language/word-lists';
 import { isPersonNoun, PERSONAL_TITLES } from '@/features/generation/terms/name-lists';
+import { isOnlyPerson } from '@/features/generation/terms/term-classes';
 import { FORMULA_PLACEHOLDER } from '@/features/notes/strip-markup';
 
 /** "Eventually" and "most notably" add nothing to a fact, while a hedge such as "usually" does. */
@@ -178,15 +180,12 @@ function isListItem(words: readonly Word[], { start, end }: WordRange): boolean 
 /** Reads "the Polish chemist" before "Marie Curie", so that the name stands alone. */
 function readOccupation(words: readonly Word[], start: number): Aside | null {
   const isPhraseWord = (word: Word | undefined, index: number): boolean =>
-    hasTag(word, 'DET', 'ADJ', 'NOUN', 'PROPN') ||
-    (word?.text === 'and' && isPersonNoun(words[index - 1]?.text ?? ''));
+    hasTag(word, 'DET', 'ADJ', 'NOUN', 'PROPN') || joinsOccupations(words, index);
   const previousWord = words[start - 1];
-  if (
-    !isPhraseWord(words[start], start) ||
-    isPhraseWord(previousWord, start - 1) ||
-    previousWord?.tag === 'PRON'
-  )
-    return null;
+  if (!isPhraseWord(words[start], start) || isPhraseWord(previousWord, start - 1)) return null;
+  // "Their" or "the senator and" would be left standing before the name.
+  const isSecondOccupation = previousWord?.text === 'and' && describesPerson(words[start - 2]);
+  if (previousWord?.tag === 'PRON' || isSecondOccupation) return null;
 
   const phrase = words.slice(
     start,
@@ -196,9 +195,23 @@ function readOccupation(words: readonly Word[], start: number): Aside | null {
     !isCapitalized(word.text) || (word === words[0] && !PERSONAL_TITLES.has(word.lowercase));
   const nameStart = phrase.findLastIndex(isOccupation) + 1;
   const isFullName = phrase.length - nameStart > 1;
-  return isFullName && isPersonNoun(phrase[nameStart - 1]?.lowercase ?? '')
-    ? { end: start + nameStart }
-    : null;
+  return isFullName && describesPerson(phrase[nameStart - 1]) ? { end: start + nameStart } : null;
+}
+
+/** True at the "and" of "navigator and surveyor". */
+function joinsOccupations(words: readonly Word[], index: number): boolean {
+  if (words[index]?.text !== 'and') return false;
+  const firstNoun = words[index - 1]?.text ?? '';
+  return (
+    !isPluralNoun(firstNoun) &&
+    listNounClasses(firstNoun).includes('person') &&
+    describesPerson(words[index + 1])
+  );
+}
+
+function describesPerson(word: Word | undefined): boolean {
+  if (!word || isPluralNoun(word.text)) return false;
+  return isPersonNoun(word.lowercase) || isOnlyPerson(listNounClasses(word.text));
 }
 
 function readAlias(words: readonly Word[]): string | undefined {

@@ -1,4 +1,4 @@
-import { generateRound } from '@test/generation';
+import { generateRound, listCandidates } from '@test/generation';
 
 const GLOSSARY = `- Spit: a ridge of sand that grows out from the shore
 - Tombolo: a bar of shingle that joins an island to the mainland
@@ -34,5 +34,12 @@ describe('buildCandidate', () => {
     ['a contents list', '- [Dune: a mound behind a beach](#dune)', 'mound'],
   ])('leaves out a line with %s', async (_, line, word) => {
     expect(await getShownText(GLOSSARY + line)).not.toContain(word);
+  });
+
+  it('asks nothing about an appraisal that fits many events', async () => {
+    const text =
+      'The Navigation Act marked a turning point in Dutch and English maritime commerce. This angered many. That was all.';
+
+    expect(await listCandidates(text, 'short')).toEqual([]);
   });
 });

@@ -115,4 +115,13 @@ describe('matchSubjectStatement', () => {
       await applyPattern(matchSubjectStatement, 'Antiseptics kill germs on the skin.'),
     ).toEqual([['What kills germs on the skin?', 'Antiseptics']]);
   });
+
+  it('drops any occupation before a full name', async () => {
+    expect(
+      await applyPattern(
+        matchSubjectStatement,
+        'The navigator and surveyor James Cook charted Newfoundland.',
+      ),
+    ).toEqual([['Who charted Newfoundland?', 'James Cook']]);
+  });
 });
