@@ -18,6 +18,10 @@ export function isCollectiveOption(option: string): boolean {
   return COLLECTIVE_OPTION.test(option);
 }
 
+export function isBothOption(option: string): boolean {
+  return option.startsWith('Both ');
+}
+
 /** Shuffles `options`, but keeps "Both …" and "Neither …" last, where a reader expects them. */
 export function arrangeOptions(options: readonly string[], random: RandomSource): string[] {
   const [collectiveOptions, otherOptions] = partition(options, isCollectiveOption);

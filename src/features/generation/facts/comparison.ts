@@ -1,6 +1,7 @@
 import { refersToPage } from '@/features/generation/facts/description';
 import type { ComparedPoint, FactMatch } from '@/features/generation/facts/fact';
 import { describeSwap } from '@/features/generation/facts/false-statement';
+import { createRemarkFrame } from '@/features/generation/facts/remark';
 import {
   capitalizeText,
   countWords,
@@ -8,6 +9,7 @@ import {
   quoteText,
 } from '@/features/generation/language/text';
 import type { OutlineNode } from '@/features/generation/outline/build-outline';
+import { fillFrame } from '@/features/generation/questions/wording';
 import { areOverlappingTerms } from '@/features/generation/terms/overlapping-terms';
 import { containsPhrase } from '@/features/notes/find-passage';
 import type { Sentence } from '@/features/notes/note-structure';
@@ -45,7 +47,7 @@ export function askForComparedTerm({
 
   const point = quoteText(capitalizeText(text));
   const prompt = `Which of these matches ${point}?`;
-  const opening = `${point} describes “`;
+  const frame = createRemarkFrame(point);
 
   const wrongOptions = [
     ...otherTerms.map((other) => other.text),
@@ -56,13 +58,13 @@ export function askForComparedTerm({
       term,
       clue: text,
       question: prompt,
-      frame: { before: opening, after: '”.', takesArticle: false },
+      frame,
       specificity: 'unique',
       score: SCORE,
       types: ['mcq', 'tf'],
       claim: {
         reversal: {
-          text: `${opening}${otherTerm.text}”.`,
+          text: fillFrame(frame, '', otherTerm.text),
           change: describeSwap(term.text, otherTerm.text),
         },
         isPredictable: false,

@@ -1,7 +1,7 @@
 import { lowerFirst } from 'es-toolkit';
 
 import { askForDescription } from '@/features/generation/facts/converse';
-import type { FactMatch } from '@/features/generation/facts/fact';
+import type { FactMatch, Frame } from '@/features/generation/facts/fact';
 import { singularizePredicate } from '@/features/generation/language/direct-question';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
@@ -67,9 +67,7 @@ export function createRemark({ term, text, words, score }: ParsedDescription): F
     term,
     clue: text,
     question: directQuestion ?? `${opening} ${quotedText}?`,
-    frame: canBeJudged
-      ? { before: `${quotedText} describes “`, after: '”.', takesArticle: false }
-      : null,
+    frame: canBeJudged ? createRemarkFrame(quotedText) : null,
     converse: askForDescription(term, text),
     specificity: 'defining',
     score: score - (isBrief && !directQuestion ? BRIEF_REMARK_PENALTY : REMARK_PENALTY),
@@ -77,6 +75,10 @@ export function createRemark({ term, text, words, score }: ParsedDescription): F
     isRemark: true,
     isAboutTerm: directQuestion !== null,
   };
+}
+
+export function createRemarkFrame(quotedText: string): Frame {
+  return { before: `${quotedText} describes “`, after: '”.', takesArticle: false };
 }
 
 /** Nobody recalls the exact words of a label such as "Growing demand". */

@@ -1,10 +1,6 @@
 import { findGenus, findOpeningNoun } from '@/features/generation/facts/genus';
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
-import {
-  findNounLemma,
-  isKnownWord,
-  listNounClasses,
-} from '@/features/generation/language/lexicon';
+import { findNounLemma, hasPersonSense, isKnownWord } from '@/features/generation/language/lexicon';
 import { isCapitalized, isTitleCase } from '@/features/generation/language/text';
 import { isPastVerb, isThirdPersonSingular } from '@/features/generation/language/verb-forms';
 import {
@@ -60,12 +56,7 @@ export function isPairOfAuthors(clause: Clause): boolean {
 /** "Navigator who charted the coast" is one person, while "one who charts coasts" is a kind. */
 export function describesIndividual(words: readonly Word[], term: Term): boolean {
   const genus = findOpeningNoun(words);
-  if (
-    isPluralNoun(genus) ||
-    !isCapitalized(term.text) ||
-    !listNounClasses(genus).includes('person')
-  )
-    return false;
+  if (isPluralNoun(genus) || !isCapitalized(term.text) || !hasPersonSense(genus)) return false;
 
   const verb = words[findWordIndex(words, 0, ({ text }) => text === 'who') + 1];
   const hasUnknownSurname =

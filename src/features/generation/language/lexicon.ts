@@ -75,6 +75,10 @@ export function listNounClasses(noun: string): NounClass[] {
   return NOUN_CLASSES.filter((nounClass) => traits.includes(nounClass));
 }
 
+export function hasPersonSense(noun: string): boolean {
+  return listNounClasses(noun).includes('person');
+}
+
 /** Tells whether `word`, in any inflection, is frequent in general English. */
 export const isCommonWord = memoize((word: string): boolean =>
   listAllLemmas(word).some((lemma) => hasTrait(lemma, 'common')),

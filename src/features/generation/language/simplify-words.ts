@@ -1,5 +1,5 @@
 import { isIndefiniteArticle } from '@/features/generation/language/articles';
-import { hasTrait, listNounClasses } from '@/features/generation/language/lexicon';
+import { hasPersonSense, hasTrait, listNounClasses } from '@/features/generation/language/lexicon';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import { isAcronym, isCapitalized } from '@/features/generation/language/text';
 import { canBeVerb } from '@/features/generation/language/verb-forms';
@@ -202,11 +202,7 @@ function readOccupation(words: readonly Word[], start: number): Aside | null {
 function joinsOccupations(words: readonly Word[], index: number): boolean {
   if (words[index]?.text !== 'and') return false;
   const firstNoun = words[index - 1]?.text ?? '';
-  return (
-    !isPluralNoun(firstNoun) &&
-    listNounClasses(firstNoun).includes('person') &&
-    describesPerson(words[index + 1])
-  );
+  return !isPluralNoun(firstNoun) && hasPersonSense(firstNoun) && describesPerson(words[index + 1]);
 }
 
 function describesPerson(word: Word | undefined): boolean {

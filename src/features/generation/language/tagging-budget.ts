@@ -2,9 +2,9 @@ import { sumBy } from 'es-toolkit';
 
 import { countWords } from '@/features/generation/language/text';
 
-/** Some 140 sentences, which is many more facts than the rounds on one source ask. */
+/** Some 140 sentences. The rest of the prose gives no questions. */
 const MAX_TAGGED_LENGTH = 14_000;
-/** Very long notes take longer to read, and have enough likely definitions to tag nothing else. */
+/** Very long notes take longer to parse, so they tag less to keep the total time down. */
 const MIN_VERY_LONG_NOTES_LENGTH = 70_000;
 const MAX_TAGGED_LENGTH_IN_VERY_LONG_NOTES = 10_500;
 const MAX_BRIEF_DEFINITION_LENGTH = 180;

@@ -24,6 +24,11 @@ export function countWords(text: string): number {
   return text.split(' ').length + Math.floor(unspacedCount / CHARACTERS_PER_UNSPACED_WORD);
 }
 
+/** Returns the length of the shorter text as a share of the longer. */
+export function getLengthRatio(first: string, second: string): number {
+  return Math.min(first.length, second.length) / Math.max(first.length, second.length);
+}
+
 /** Returns a key that the inflections of a word share, Latin plurals included. */
 export const getStem = memoize((word: string): string => {
   const lowercaseWord = word.toLowerCase();

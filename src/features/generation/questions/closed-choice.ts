@@ -5,6 +5,7 @@ import { createChoiceQuestion } from '@/features/generation/questions/choice-que
 import { findTopic } from '@/features/generation/questions/topic';
 import { explainTerm } from '@/features/generation/questions/wording';
 import { createPhraseTerm } from '@/features/generation/terms/create-term';
+import { isBothOption } from '@/features/questions/collective-options';
 
 /** Offers the outcomes that the fact's claim lists. */
 export const buildClosedChoice: QuestionBuilder = (fact, { vocabulary }) => {
@@ -23,7 +24,7 @@ export const buildClosedChoice: QuestionBuilder = (fact, { vocabulary }) => {
       answer: capitalizeText(choice.answer),
       wrongOptions: choice.wrongOptions.map((option) => {
         const counterpart = choice.counterparts?.find(
-          ({ term }) => term.text === option || option.startsWith('Both '),
+          ({ term }) => term.text === option || isBothOption(option),
         );
         return {
           option: capitalizeText(option),

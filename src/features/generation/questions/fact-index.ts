@@ -12,7 +12,7 @@ type Pool = { entriesByKey: Map<string, TermEntry>; facts: Fact[]; entries: Term
 
 export type FactIndex = NotesProfile & { poolsByName: Map<string, Pool> };
 
-/** Longer notes have several chapters, and the terms of another chapter make poor distractors. */
+/** Ranking a whole pool for each fact is slow, so longer notes search only a small one in full. */
 const MAX_SHORT_NOTES_SENTENCE_COUNT = 400;
 const MAX_FULLY_SEARCHED_TERM_COUNTS = { shortNotes: 120, longNotes: 40 };
 /** In a larger pool, only this many facts before and after a fact supply its distractors. */

@@ -4,7 +4,12 @@ import { isClassification, PREDICATE_GROUP } from '@/features/generation/facts/c
 import type { Converse, Fact } from '@/features/generation/facts/fact';
 import { arePeers } from '@/features/generation/facts/fact-relations';
 import { hasOppositeStem } from '@/features/generation/language/opposites';
-import { capitalizeText, countWords, splitWords } from '@/features/generation/language/text';
+import {
+  capitalizeText,
+  countWords,
+  getLengthRatio,
+  splitWords,
+} from '@/features/generation/language/text';
 import { NUMBER_WORDS } from '@/features/generation/language/word-lists';
 import { isInClue, revealsOwnAnswer } from '@/features/generation/questions/answer-cues';
 import { couldBeCorrect } from '@/features/generation/questions/could-be-correct';
@@ -85,7 +90,7 @@ function isComparable(fact: DescribedFact, other: DescribedFact): boolean {
   }
   // A remark means little outside its own list.
   const isInContext = !fact.isRemark || isProperName(fact.term) || arePeers(fact, other);
-  return isInContext && getLengthRatio(fact, other) >= MIN_LENGTH_RATIO;
+  return isInContext && getLengthRatio(fact.converse.text, other.converse.text) >= MIN_LENGTH_RATIO;
 }
 
 /** What one animal does, another may do too, but none is both "a reptile" and "a mammal". */
@@ -114,14 +119,9 @@ function rateOption(fact: DescribedFact, other: DescribedFact): number {
   ).length;
   return (
     rateSimilarity(fact, other, other.term) +
-    getLengthRatio(fact, other) * LENGTH_WEIGHT +
+    getLengthRatio(fact.converse.text, other.converse.text) * LENGTH_WEIGHT +
     overlapCount * OVERLAP_WEIGHT
   );
-}
-
-function getLengthRatio(first: DescribedFact, second: DescribedFact): number {
-  const lengths = [first, second].map(({ converse }) => converse.text.length);
-  return Math.min(...lengths) / Math.max(...lengths);
 }
 
 function couldDescribeBoth(fact: DescribedFact, other: DescribedFact, index: FactIndex): boolean {

@@ -1,6 +1,6 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import { arePeers, areSiblings } from '@/features/generation/facts/fact-relations';
-import { isAcronym } from '@/features/generation/language/text';
+import { getLengthRatio, isAcronym } from '@/features/generation/language/text';
 import { findCategory } from '@/features/generation/terms/categories';
 import { NAME_CATEGORY_NAMES } from '@/features/generation/terms/name-lists';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
@@ -127,8 +127,7 @@ function rateNumbers(answer: Term, candidate: Term): number {
 }
 
 function rateForms(answer: Term, candidate: Term): number {
-  const lengths = [answer.text.length, candidate.text.length];
-  const lengthRatio = Math.min(...lengths) / Math.max(...lengths);
+  const lengthRatio = getLengthRatio(answer.text, candidate.text);
   const hasSameEnding = answer.key.slice(-ENDING_LENGTH) === candidate.key.slice(-ENDING_LENGTH);
   return (
     (lengthRatio < MIN_LENGTH_RATIO ? WEIGHTS.unlikeLength : lengthRatio) +

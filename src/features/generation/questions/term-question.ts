@@ -17,7 +17,7 @@ import {
 import { applyMidSentenceCase } from '@/features/generation/terms/create-term';
 import { findSurname } from '@/features/generation/terms/name-lists';
 import type { Term } from '@/features/generation/terms/term';
-import { listCollectiveOptions } from '@/features/questions/collective-options';
+import { isBothOption, listCollectiveOptions } from '@/features/questions/collective-options';
 import type { QuestionDraft } from '@/types/question';
 
 const PLURAL_QUESTION = /^What (?:are|were) /;
@@ -67,7 +67,7 @@ function explainCollectiveOptions(answer: Term, distractors: readonly Distractor
   return listCollectiveOptions(terms.map(({ midSentenceText }) => midSentenceText)).map(
     (option) => ({
       option,
-      explanation: otherFact && option.startsWith('Both ') ? explainDistractor(otherFact) : null,
+      explanation: otherFact && isBothOption(option) ? explainDistractor(otherFact) : null,
     }),
   );
 }

@@ -1,7 +1,7 @@
 import { cutWords } from '@/features/generation/facts/cloze';
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
-import { listNounClasses } from '@/features/generation/language/lexicon';
+import { hasPersonSense } from '@/features/generation/language/lexicon';
 import {
   findWordIndex,
   hasTag,
@@ -37,9 +37,7 @@ export const matchCountedList: FactPattern = (sentence, vocabulary) => {
   const term: Term = isNoun(words[lastItem.end - 1]) ? item : { ...item, kind: 'modifier' };
   // "Two sailors, Ann and Ben, …" are the people of an example.
   const isExamplePerson =
-    isComma(words[2]) &&
-    listNounClasses(words[1]?.text ?? '')[0] === 'person' &&
-    !term.text.includes(' ');
+    isComma(words[2]) && hasPersonSense(words[1]?.text ?? '') && !term.text.includes(' ');
   if (isVagueTerm(term) || isExamplePerson) return [];
   return [
     {

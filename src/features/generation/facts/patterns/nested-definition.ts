@@ -37,13 +37,10 @@ export const matchNestedDefinition: FactPattern = (sentence, vocabulary) => {
   const isRole = isRoleInList(sentence);
   if ((countWords(text) < MIN_WORD_COUNT && !isRole) || findAliasMarker(text) === 0) return [];
 
-  const isAboutParent =
-    definition !== null || isRole || isProperty(sentence) || isSummary(sentence);
+  const statesProperty = definition === null && isProperty(sentence);
+  const isAboutParent = definition !== null || isRole || statesProperty || isSummary(sentence);
   // Below "Functions of the keel", a line without a subject is said of the keel.
-  const label =
-    definition === null && isProperty(sentence)
-      ? parent.label?.replace(PROPERTY_LIST_TITLE, '')
-      : parent.label;
+  const label = statesProperty ? parent.label?.replace(PROPERTY_LIST_TITLE, '') : parent.label;
   const term = isAboutParent && label ? readParentTerm({ label }, vocabulary) : null;
   if (!term) return [];
 

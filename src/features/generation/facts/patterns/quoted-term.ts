@@ -13,10 +13,11 @@ export const matchQuotedTerm: FactPattern = ({ text, clauses }, vocabulary) => {
 
   return clauses.flatMap(({ words }): FactMatch[] => {
     const statement = joinWords(words);
-    const [, phrase] = QUOTED_TERM.exec(statement) ?? [];
-    const index = statement.search(QUOTED_TERM);
+    const match = QUOTED_TERM.exec(statement);
+    if (!match) return [];
+    const { 1: phrase = '', index } = match;
     const term = readLabelTerm(phrase, vocabulary);
-    if (!phrase || !term) return [];
+    if (!term) return [];
 
     const cloze = cutTerm(
       term,

@@ -3,7 +3,7 @@ import { lowerFirst } from 'es-toolkit';
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { describeSwap } from '@/features/generation/facts/false-statement';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
-import { splitAtArrows } from '@/features/generation/language/arrows';
+import { hasArrow, splitAtArrows } from '@/features/generation/language/arrows';
 import { findNounLemma } from '@/features/generation/language/lexicon';
 import { findOpposite } from '@/features/generation/language/opposites';
 import { capitalizeText } from '@/features/generation/language/text';
@@ -23,9 +23,9 @@ const OTHER_DEGREES = ['the same', 'no'];
 
 /** One quantity that follows another, with arrows: "more sail -> more heel -> less comfort". */
 export const matchShorthandChange: FactPattern = ({ node, text }, vocabulary) => {
-  const [firstStep = '', ...laterSteps] = isBodyNode(node)
-    ? splitAtArrows(text).map(spellOutArrow)
-    : [];
+  if (!isBodyNode(node) || !hasArrow(text)) return [];
+
+  const [firstStep = '', ...laterSteps] = splitAtArrows(text).map(spellOutArrow);
   const [effect, degree = '', quantity] =
     laterSteps.map((step) => EFFECT.exec(step)).findLast(Boolean) ?? [];
   const isNamedCause = /[↑↓]/.test(text) && !!readLabelTerm(firstStep, vocabulary);
