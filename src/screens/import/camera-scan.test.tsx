@@ -117,6 +117,19 @@ describe('a scan that a restart interrupted', () => {
     expect(await screen.findByText(/Your last photo couldn’t be kept/)).toBeOnTheScreen();
   });
 
+  it('warns of a lost shot if the camera was open and the picker has no result', async () => {
+    const services = createTestServices();
+    leaveCameraOpen(services);
+    renderApp(services);
+    expect(await screen.findByText(/closed while the camera was open/)).toBeOnTheScreen();
+  });
+
+  it('does not warn of a lost shot if the camera had closed', async () => {
+    await launchWithDraft();
+    await screen.findByRole('button', { name: /Continue your scan/ });
+    expect(screen.queryByText(/closed while the camera was open/)).toBeNull();
+  });
+
   it('offers no further page on Free', async () => {
     await launchWithDraft();
     await pressButton(/Continue your scan/);

@@ -13,6 +13,9 @@ import type { Services } from '@/types/services';
 
 export type RecoveryServices = Pick<Services, 'crypto' | 'database' | 'filePicker' | 'imageStore'>;
 
+const INTERRUPTED_CAMERA_MESSAGE =
+  'Dogear closed while the camera was open. If you took a photo, scan that page again.';
+
 /** Loads the stored draft, and adds the shot that the camera returned while the app was stopped. */
 export async function recoverScanDraft(services: RecoveryServices): Promise<void> {
   await useScanDraftStore.persist.rehydrate();
@@ -34,7 +37,9 @@ export async function recoverScanDraft(services: RecoveryServices): Promise<void
 async function addPendingShot(services: RecoveryServices, subjectId: string | null): Promise<void> {
   try {
     const file = await services.filePicker.claimPendingPhoto();
-    if (file !== null) await addShot(services, { file, subjectId });
+    // The picker also returns null for a shot that was lost with the app's process.
+    if (file === null) showToast(INTERRUPTED_CAMERA_MESSAGE, { isError: true });
+    else await addShot(services, { file, subjectId });
   } catch {
     // A rejection would stop the launch at the error screen.
     showToast('Your last photo couldn’t be kept. Scan that page again.', { isError: true });
