@@ -2,7 +2,7 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { useRef, useState } from 'react';
 
 export type LeaveGuard = {
-  /** True from a blocked attempt to leave until `closeConfirmation`. */
+  /** True from a blocked attempt to leave until `closeConfirmation` or the guard's deactivation. */
   isConfirming: boolean;
   closeConfirmation: () => void;
   /** Completes the navigation that was blocked. */
@@ -26,6 +26,8 @@ export function useLeaveGuard(isActive: boolean): LeaveGuard {
     blockedAction.current = data.action;
     setIsConfirming(true);
   });
+  // A save that completes behind the confirmation leaves nothing to confirm.
+  if (isConfirming && !isActive) setIsConfirming(false);
 
   return {
     isConfirming,

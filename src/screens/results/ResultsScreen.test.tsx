@@ -4,6 +4,7 @@ import { createTestServices, type TestServices } from '@test/create-test-service
 import { missAndContinue, submitOption } from '@test/quiz-steps';
 import { fillField, pressButton, renderApp, restartApp } from '@test/render-app';
 import { setTier } from '@test/set-tier';
+import { Mutex } from 'es-toolkit';
 
 import { submitAnswer } from '@/features/quiz/answer-actions';
 import { startRound } from '@/features/quiz/start-session';
@@ -22,6 +23,14 @@ async function finishQuickQuiz(services: TestServices) {
   await missAndContinue();
   await screen.findByText('Missed questions');
   return source;
+}
+
+/** Queues every later query until the returned function is called. */
+function blockDatabase({ database }: TestServices) {
+  const mutex = new Mutex();
+  void mutex.acquire();
+  void database.runTransaction(() => mutex.acquire());
+  return () => mutex.release();
 }
 
 describe('Results of a quick quiz', () => {
@@ -70,6 +79,21 @@ describe('Results of a quick quiz', () => {
     await pressButton('Discard notes');
     await screen.findByText('Add a subject to start.');
     expect(await listUnsavedSources(services.database)).toEqual([]);
+  });
+
+  it('closes the discard dialog when a pending save completes', async () => {
+    const services = createTestServices();
+    await addSubject(services);
+    await finishQuickQuiz(services);
+    const unblockDatabase = blockDatabase(services);
+    await pressButton('Save to study loop');
+    await pressButton('Done');
+    await screen.findByText('Leave without saving?');
+
+    unblockDatabase();
+
+    await screen.findByText(/Saved to your study loop/);
+    expect(screen.queryByText('Leave without saving?')).not.toBeOnTheScreen();
   });
 
   it('is offered again after a restart', async () => {
