@@ -42,6 +42,30 @@ describe('sources', () => {
     ]);
   });
 
+  it('replaces the underscores of a file name with spaces', async () => {
+    const file = buildPdfFile({ name: 'cell_biology__week_1_.pdf' });
+
+    expect(await runImport(createTestServices(), [file])).toMatchObject([
+      { title: 'cell biology week 1' },
+    ]);
+  });
+
+  it.each([
+    [50, 59, 'Atlas (pages 51–60)'],
+    [6, 6, 'Atlas (page 7)'],
+  ])(
+    'titles the page range from index %d to %d "%s"',
+    async (firstPageIndex, lastPageIndex, title) => {
+      const file = { ...buildLongPdf(60), name: 'Atlas.pdf' };
+
+      const sources = await runImport(createTestServices(), [file], {
+        requestPageRange: async () => ({ firstPageIndex, lastPageIndex }),
+      });
+
+      expect(sources).toMatchObject([{ title }]);
+    },
+  );
+
   it('recognizes only the PDF pages that have no text layer', async () => {
     const file = buildPdfFile({ pages: [PDF_PAGE_TEXTS[0], { confidence: 0.5 }] });
 

@@ -2,7 +2,7 @@ import { partition } from 'es-toolkit';
 
 import { type ExtractionErrorCode, getErrorCode } from '@/features/extraction/extraction-error';
 import { isValidPageRange, type PageRange } from '@/features/extraction/import-limits';
-import { getFileTitle } from '@/features/extraction/pipeline/source-title';
+import { appendPageRange, getFileTitle } from '@/features/extraction/pipeline/source-title';
 import { MAX_PAGE_COUNT } from '@/features/notes/note-limits';
 import { assertNotCancelled, CancelledError, rejectOnCancel } from '@/lib/cancellation';
 import type { PdfReader, PickedFile } from '@/types/extraction';
@@ -34,18 +34,20 @@ export async function planSources(
   { crypto, pdfReader }: Pick<Services, 'crypto' | 'pdfReader'>,
   input: PlanInput,
 ): Promise<SourcePlan[]> {
-  const createPlan = ({ name, kind }: PickedFile, content: PlannedContent): SourcePlan => ({
-    id: crypto.createId(),
-    title: getFileTitle(name),
-    kind,
-    content,
-  });
-
   const [pdfs, images] = partition(input.files, (file) => file.kind === 'pdf');
-  const plans = images[0] ? [createPlan(images[0], { type: 'images', files: images })] : [];
+  const plans: SourcePlan[] = [];
+  if (images[0]) {
+    plans.push({
+      id: crypto.createId(),
+      kind: images[0].kind,
+      title: getFileTitle(images[0].name),
+      content: { type: 'images', files: images },
+    });
+  }
   for (const file of pdfs) {
     assertNotCancelled(input.signal);
-    plans.push(createPlan(file, await planPdf(pdfReader, file, input)));
+    const { title, content } = await planPdf(pdfReader, file, input);
+    plans.push({ id: crypto.createId(), kind: 'pdf', title, content });
   }
   return plans;
 }
@@ -54,26 +56,27 @@ async function planPdf(
   pdfReader: PdfReader,
   file: PickedFile,
   { signal, requestPageRange }: PlanInput,
-): Promise<PlannedContent> {
+): Promise<Pick<SourcePlan, 'title' | 'content'>> {
+  const title = getFileTitle(file.name);
   let pageCount: number;
   try {
     const document = await pdfReader.openDocument(file.uri);
     pageCount = document.pageCount;
     await document.close();
   } catch (error) {
-    return { type: 'unreadable', errorCode: getErrorCode(error) };
+    return { title, content: { type: 'unreadable', errorCode: getErrorCode(error) } };
   }
   if (pageCount <= MAX_PAGE_COUNT) {
-    return { type: 'pdf', file, pageRange: { firstPageIndex: 0, lastPageIndex: pageCount - 1 } };
+    const fullRange = { firstPageIndex: 0, lastPageIndex: pageCount - 1 };
+    return { title, content: { type: 'pdf', file, pageRange: fullRange } };
   }
 
-  const request = { title: getFileTitle(file.name), pageCount };
-  const pageRange = await rejectOnCancel(() => requestPageRange(request), signal);
+  const pageRange = await rejectOnCancel(() => requestPageRange({ title, pageCount }), signal);
   if (pageRange === null) throw new CancelledError();
   if (!isValidPageRange(pageRange, pageCount)) {
     throw new RangeError(
       `pageRange ${JSON.stringify(pageRange)} is invalid for pageCount ${pageCount}`,
     );
   }
-  return { type: 'pdf', file, pageRange };
+  return { title: appendPageRange(title, pageRange), content: { type: 'pdf', file, pageRange } };
 }
