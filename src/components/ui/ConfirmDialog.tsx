@@ -74,7 +74,7 @@ export function ConfirmDialog({
               <View className="-mt-20 items-center">
                 <Mascot pose="confused" size={140} />
               </View>
-              <Text role="heading" variant="title" className="text-center">
+              <Text role="heading" variant="title" numberOfLines={3} className="text-center">
                 {title}
               </Text>
               <Text color="muted-foreground" className="text-center">

@@ -76,3 +76,7 @@ export function ProgressRing({
     </View>
   );
 }
+
+export function getRingDiameter(size: keyof typeof SIZES): number {
+  return SIZES[size].diameter;
+}

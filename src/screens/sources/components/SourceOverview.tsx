@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { NameHeading } from '@/components/ui/NameHeading';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { PageStrip } from '@/features/sources/components/PageStrip';
@@ -13,6 +14,8 @@ import { formatCount, formatDate, formatDetails, formatNumber } from '@/lib/form
 import { DraftNotice } from '@/screens/sources/components/DraftNotice';
 import { SourceActions } from '@/screens/sources/components/SourceActions';
 import type { SourceDetail } from '@/screens/sources/load-source-detail';
+
+const KIND_TILE_WIDTH = 56;
 
 /** Everything above the list of a source's questions. */
 export function SourceOverview({ detail }: { detail: SourceDetail }): ReactNode {
@@ -34,9 +37,7 @@ export function SourceOverview({ detail }: { detail: SourceDetail }): ReactNode 
       <View className="mb-2 flex-row gap-element">
         <SourceKindTile kind={source.kind} size="lg" />
         <View className="flex-1">
-          <Text role="heading" variant="title">
-            {source.title}
-          </Text>
+          <NameHeading name={source.title} siblingWidth={KIND_TILE_WIDTH} maxVariant="title" />
           <Text color="muted-foreground">{formatDetails(details)}</Text>
           {subject && <SubjectLabel color={subject.color} label={subject.name} />}
         </View>

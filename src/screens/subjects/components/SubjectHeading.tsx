@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ProgressRing } from '@/components/ui/ProgressRing';
+import { NameHeading } from '@/components/ui/NameHeading';
+import { getRingDiameter, ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
 import { useWindowLayout } from '@/components/ui/use-window-layout';
 import type { SubjectSummary } from '@/features/subjects/subject-summary';
@@ -12,15 +13,15 @@ const MAX_LARGE_NAME_LENGTH = 24;
 export function SubjectHeading({ subject }: { subject: SubjectSummary }): ReactNode {
   const { isNarrow } = useWindowLayout();
   const hasQuestions = subject.questionCount > 0;
+  const ringSize = isNarrow ? 'sm' : 'md';
   return (
     <View className="mb-2 flex-row items-center gap-element">
       <View className="flex-1">
-        <Text
-          role="heading"
-          variant={isNarrow || subject.name.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'display'}
-        >
-          {subject.name}
-        </Text>
+        <NameHeading
+          name={subject.name}
+          siblingWidth={hasQuestions ? getRingDiameter(ringSize) : 0}
+          maxVariant={isNarrow || subject.name.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'display'}
+        />
         <Text color="muted-foreground">
           {hasQuestions
             ? formatDetails([
@@ -32,7 +33,7 @@ export function SubjectHeading({ subject }: { subject: SubjectSummary }): ReactN
       </View>
       {hasQuestions && (
         <ProgressRing
-          size={isNarrow ? 'sm' : 'md'}
+          size={ringSize}
           fraction={subject.mastery}
           caption="mastery"
           color={subject.color}
