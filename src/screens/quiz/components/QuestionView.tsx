@@ -19,7 +19,7 @@ type QuestionViewProps = { quiz: Quiz; requestedCount: number };
 
 export function QuestionView({ quiz, requestedCount }: QuestionViewProps): ReactNode {
   const { state } = quiz;
-  const correctOptionRef = useRef<View>(null);
+  const gradedAnswerRef = useRef<View>(null);
   const header = <QuizHeader state={state} onExpire={quiz.showNextQuestion} />;
   if (state.phase === 'loading') {
     return (
@@ -46,7 +46,7 @@ export function QuestionView({ quiz, requestedCount }: QuestionViewProps): React
   );
 
   return (
-    <Screen header={header} footer={footer} contentKey={question.id} anchorRef={correctOptionRef}>
+    <Screen header={header} footer={footer} contentKey={question.id} anchorRef={gradedAnswerRef}>
       {answeredCount === 0 && totalCount < requestedCount && (
         <Callout
           message={`Generated ${totalCount} of ${requestedCount}. Dogear only asks what your notes clearly answer.`}
@@ -57,6 +57,7 @@ export function QuestionView({ quiz, requestedCount }: QuestionViewProps): React
         <ShortAnswerField
           response={response}
           attempt={verdict?.attempt}
+          gradedResponseRef={gradedAnswerRef}
           onChange={quiz.setResponse}
           onSubmit={quiz.submitResponse}
         />
@@ -65,7 +66,7 @@ export function QuestionView({ quiz, requestedCount }: QuestionViewProps): React
           question={question}
           response={response}
           isGraded={verdict !== undefined}
-          correctOptionRef={correctOptionRef}
+          correctOptionRef={gradedAnswerRef}
           onSelect={quiz.setResponse}
         />
       )}

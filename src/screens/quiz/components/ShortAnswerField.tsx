@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
+import type { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { RaisedPressable } from '@/components/ui/Pressable';
@@ -11,6 +12,7 @@ type ShortAnswerFieldProps = {
   response: string;
   /** Set once the response is graded. */
   attempt: Attempt | undefined;
+  gradedResponseRef: Ref<View>;
   onChange: (response: string) => void;
   onSubmit: () => void;
 };
@@ -18,6 +20,7 @@ type ShortAnswerFieldProps = {
 export function ShortAnswerField({
   response,
   attempt,
+  gradedResponseRef,
   onChange,
   onSubmit,
 }: ShortAnswerFieldProps): ReactNode {
@@ -25,6 +28,7 @@ export function ShortAnswerField({
     const label = response === '' ? 'No answer' : response;
     return (
       <RaisedPressable
+        ref={gradedResponseRef}
         disabled
         role="group"
         aria-label={`You answered: ${label}`}
