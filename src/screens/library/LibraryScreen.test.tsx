@@ -56,6 +56,13 @@ it('highlights the match of a misspelt search', async () => {
   expect(await screen.findByTestId('search-match')).toHaveTextContent('Treaties');
 });
 
+it('counts the questions in its message when only they match', async () => {
+  await openLibrary();
+  await fillField('Search your library', 'signed');
+
+  expect(await screen.findByText('Your search found 1 question instead.')).toBeOnTheScreen();
+});
+
 it('leads to the questions when only they match', async () => {
   await openLibrary();
   await fillField('Search your library', 'signed');

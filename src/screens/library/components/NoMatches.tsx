@@ -21,7 +21,9 @@ export function NoMatches({ view }: { view: LibraryView }): ReactNode {
 
   function getMessage(): string {
     if (hasFilters) return 'Try different filters, or clear them.';
-    return hasQuery ? 'Try another word, or fewer words.' : 'Open a source to generate some.';
+    if (!hasQuery) return 'Open a source to generate some.';
+    if (otherCount > 0) return `Your search found ${formatCount(otherCount, otherNoun)} instead.`;
+    return 'Try another word, or fewer words.';
   }
 
   return (
