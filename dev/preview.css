@@ -13,3 +13,8 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* A phone's layout has no automatic minimum width, so a long word never pushes a sibling out. */
+.flex-1 {
+  min-width: 0;
+}
