@@ -20,6 +20,8 @@ export function ToastHost(): ReactNode {
   return (
     <Toast
       config={TOAST_CONFIG}
+      // Until the first message, the library mounts an empty toast of this type.
+      type="notice"
       topOffset={insets.top + sizes.control}
       animationConfig={{ type: 'timing', duration }}
     />

@@ -12,7 +12,6 @@ export type ToastOptions = {
 export function showToast(message: string, options: ToastOptions = {}): void {
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
-    type: 'notice',
     text1: message,
     props: options,
     visibilityTime: options.action || options.isError ? ACTION_VISIBILITY_MS : VISIBILITY_MS,
