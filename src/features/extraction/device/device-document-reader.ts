@@ -1,6 +1,10 @@
 import { requireOptionalNativeModule } from 'expo';
 import { z } from 'zod';
 
+import {
+  recognizedPageSchema,
+  textLayerSchema,
+} from '@/features/extraction/device/document-reader-schemas';
 import { EXTRACTION_ERROR_CODES, ExtractionError } from '@/features/extraction/extraction-error';
 import { getNativeErrorCode } from '@/lib/native-error';
 import type { PdfReader, TextRecognizer } from '@/types/extraction';
@@ -13,23 +17,6 @@ type DocumentReaderModule = {
   renderPage: (documentId: number, pageIndex: number, maxPixelSize: number) => Promise<unknown>;
   closeDocument: (documentId: number) => Promise<void>;
 };
-
-const pointSchema = z.object({ x: z.number(), y: z.number() });
-const sizeSchema = z.object({ width: z.number(), height: z.number() });
-
-const recognizedPageSchema = sizeSchema.extend({
-  lines: z.array(
-    z.object({
-      text: z.string(),
-      confidence: z.number(),
-      corners: z.tuple([pointSchema, pointSchema, pointSchema, pointSchema]),
-    }),
-  ),
-});
-
-const textLayerSchema = sizeSchema.extend({
-  fragments: z.array(sizeSchema.extend({ text: z.string(), left: z.number(), top: z.number() })),
-});
 
 /** With ids, the late `close` of a cancelled import cannot close the next import's document. */
 let lastDocumentId = 0;

@@ -1,11 +1,6 @@
-import {
-  CloudStorage,
-  CloudStorageErrorCode,
-  CloudStorageProvider,
-  CloudStorageScope,
-} from 'react-native-cloud-storage';
-import { z } from 'zod';
+import { CloudStorage, CloudStorageProvider, CloudStorageScope } from 'react-native-cloud-storage';
 
+import { isRejectedTokenError } from '@/features/sync/cloud/drive-errors';
 import { SignedOutError } from '@/features/sync/cloud/signed-out-error';
 import type { CloudFileStore } from '@/types/sync';
 
@@ -13,12 +8,6 @@ type GoogleSignInModule = typeof import('@react-native-google-signin/google-sign
 
 const APP_DATA_SCOPE = 'https://www.googleapis.com/auth/drive.appdata';
 const REQUEST_TIMEOUT_MS = 60_000;
-
-// The library wraps the 401 of a file look-up, and rethrows that of any other request.
-const rejectedTokenErrorSchema = z.union([
-  z.object({ code: z.literal(CloudStorageErrorCode.AUTHENTICATION_FAILED) }),
-  z.object({ status: z.literal(401) }),
-]);
 
 export function createDriveFileStore(): CloudFileStore {
   // A top-level import would throw on iOS, where the package's native module is not linked.
@@ -51,7 +40,7 @@ export function createDriveFileStore(): CloudFileStore {
     try {
       return await request();
     } catch (error) {
-      if (!rejectedTokenErrorSchema.safeParse(error).success) throw error;
+      if (!isRejectedTokenError(error)) throw error;
       await GoogleSignin.clearCachedAccessToken(accessToken);
       await authorizeStorage();
       return request();
