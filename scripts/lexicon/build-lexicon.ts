@@ -1,14 +1,18 @@
-import { groupBy, mapValues, sortBy, sumBy, uniq } from 'es-toolkit';
+import { compact, groupBy, mapValues, partition, sortBy, sumBy, uniq } from 'es-toolkit';
 
 import {
+  formatSynsetIds,
   getBucketKey,
+  joinFields,
   NOUN_CLASSES,
   TRAIT_CODES,
   type NounClass,
   type Trait,
 } from '@/features/generation/language/lexicon-format';
 
+import { createSynsetIdLookup } from './build-taxonomy';
 import type { Sense } from './read-senses';
+import type { Synset } from './read-synsets';
 
 /** WordNet's lexicographer files, as its `lexnames` manual page numbers them. */
 const FILE_NUMBERS: Record<NounClass, number[]> = {
@@ -31,38 +35,61 @@ const WORD = /^[a-z]{2,}$/;
 const COMPOUND = /^[a-z-]+ (?:of )?[a-z]+$/;
 /** Compounds of these classes are mostly species, dishes and trades, which notes seldom name. */
 const OMITTED_COMPOUND_FILE_NUMBERS = [5, 13, 18, 20];
+/** Languages, places, natural features and people. */
+const NAME_FILE_NUMBERS = [10, 15, 17, 18];
 /** Later senses are too rare to say what a noun usually denotes. */
 const MAX_CLASSIFIED_SENSE_COUNT = 3;
 const MIN_COMMON_TAG_COUNT = 4;
 
 /** Returns the contents of assets/lexicon.json. */
-export function buildLexicon(senses: readonly Sense[]): Record<string, string> {
+export function buildLexicon(
+  senses: readonly Sense[],
+  synsets: readonly Synset[],
+): Record<string, string> {
+  const getSynsetId = createSynsetIdLookup(synsets);
   const sensesByLemma = groupBy(senses.filter(isIncluded), ({ lemma }) => lemma);
   const buckets = groupBy(Object.entries(sensesByLemma), ([lemma]) => getBucketKey(lemma));
   return mapValues(buckets, (entries) =>
-    entries.map(([lemma, lemmaSenses]) => formatEntry(lemma, lemmaSenses)).join(''),
+    entries.map(([lemma, lemmaSenses]) => formatEntry(lemma, lemmaSenses, getSynsetId)).join(''),
   );
 }
 
 function isIncluded({ lemma, partOfSpeech, fileNumber, isName }: Sense): boolean {
-  if (isName) return WORD.test(lemma) && fileNumber in NAME_TRAITS_BY_FILE_NUMBER;
+  if (isName)
+    return (WORD.test(lemma) || COMPOUND.test(lemma)) && NAME_FILE_NUMBERS.includes(fileNumber);
   const isCompoundNoun = partOfSpeech === 'noun' && COMPOUND.test(lemma);
   return (
     WORD.test(lemma) || (isCompoundNoun && !OMITTED_COMPOUND_FILE_NUMBERS.includes(fileNumber))
   );
 }
 
-function formatEntry(lemma: string, senses: readonly Sense[]): string {
-  const rankedSenses = sortBy(senses, ['rank']);
-  const wordSenses = rankedSenses.filter(({ isName }) => !isName);
-  const nameSense = rankedSenses.find(({ isName }) => isName);
-  const traits = [
+function formatEntry(
+  lemma: string,
+  senses: readonly Sense[],
+  getSynsetId: (offset: number) => number,
+): string {
+  const [nameSenses, wordSenses] = partition(sortBy(senses, ['rank']), ({ isName }) => isName);
+  const nounSenses = wordSenses
+    .filter(({ partOfSpeech }) => partOfSpeech === 'noun')
+    .slice(0, MAX_CLASSIFIED_SENSE_COUNT);
+  const [nameTrait] = compact(
+    nameSenses.map(({ fileNumber }) => NAME_TRAITS_BY_FILE_NUMBER[fileNumber]),
+  );
+  const traits = compact([
     ...listPartsOfSpeech(wordSenses),
-    ...listNounClasses(wordSenses),
-    countTags(wordSenses) >= MIN_COMMON_TAG_COUNT ? ('common' as const) : undefined,
-    nameSense && NAME_TRAITS_BY_FILE_NUMBER[nameSense.fileNumber],
-  ];
-  return `|${lemma}:${traits.map((trait) => (trait ? TRAIT_CODES[trait] : '')).join('')}`;
+    ...listNounClasses(nounSenses),
+    countTags(wordSenses) >= MIN_COMMON_TAG_COUNT && 'common',
+    WORD.test(lemma) && nameTrait,
+    WORD.test(lemma) && senses.every(({ isCapitalized }) => isCapitalized) && 'capitalized',
+  ] as const);
+  const formatSenses = (rankedSenses: readonly Sense[]): string =>
+    formatSynsetIds(rankedSenses.map(({ offset }) => getSynsetId(offset)));
+  return `|${joinFields([
+    lemma,
+    traits.map((trait) => TRAIT_CODES[trait]).join(''),
+    formatSenses(nounSenses),
+    formatSenses(nameSenses.slice(0, 1)),
+  ])}`;
 }
 
 /** Lists the most frequent first. */
@@ -75,16 +102,13 @@ function listPartsOfSpeech(senses: readonly Sense[]): Trait[] {
   return traits.sort((first, second) => countUses(second) - countUses(first));
 }
 
-function listNounClasses(senses: readonly Sense[]): NounClass[] {
-  const nounClasses = senses
-    .filter(({ partOfSpeech }) => partOfSpeech === 'noun')
-    .slice(0, MAX_CLASSIFIED_SENSE_COUNT)
-    .flatMap(({ lemma, fileNumber }) =>
-      // The words that head the hierarchy, such as "person", have a file of their own.
-      NOUN_CLASSES.filter(
-        (nounClass) => nounClass === lemma || FILE_NUMBERS[nounClass].includes(fileNumber),
-      ),
-    );
+function listNounClasses(nounSenses: readonly Sense[]): NounClass[] {
+  const nounClasses = nounSenses.flatMap(({ lemma, fileNumber }) =>
+    // The words that head the hierarchy, such as "person", have a file of their own.
+    NOUN_CLASSES.filter(
+      (nounClass) => nounClass === lemma || FILE_NUMBERS[nounClass].includes(fileNumber),
+    ),
+  );
   return uniq(nounClasses);
 }
 

@@ -1,7 +1,14 @@
+import { takeRightWhile } from 'es-toolkit';
+
 import { parseClauses, type Clause } from '@/features/generation/language/clause';
 import { detectLanguage, type Language } from '@/features/generation/language/detect-language';
 import { lacksSubject } from '@/features/generation/language/phrase-form';
-import { resolveSubjectPronoun } from '@/features/generation/language/resolve-pronoun';
+import { readSubjectPronoun, replacePronoun } from '@/features/generation/language/pronouns';
+import {
+  MAX_SEARCHED_STATEMENT_COUNT,
+  resolvePronoun,
+  type Reference,
+} from '@/features/generation/language/resolve-pronoun';
 import { simplifyWords } from '@/features/generation/language/simplify-words';
 import { splitRunOn } from '@/features/generation/language/split-run-on';
 import { tagWords } from '@/features/generation/language/tag-words';
@@ -43,7 +50,9 @@ export type NoteSentence = Sentence & {
   /** Simplified, and without a leading label. Empty in headings, tables and other languages. */
   words: Word[];
   clauses: Clause[];
-  /** The earlier sentence that names the subject, when this one has a pronoun for it. */
+  /** What `words` have in the position of a pronoun. */
+  reference: Reference | null;
+  /** The earlier sentence that names it. */
   antecedent: Sentence | null;
 };
 
@@ -90,9 +99,9 @@ export async function analyzeNotes(
   const taggedEntries = selectSentencesToTag(language.isEnglish ? proseEntries : []);
   await slicer.mapItems(entries, (entry, position) => {
     const words = taggedEntries.has(entry) ? simplifyWords(tagWords(removeLabel(entry.text))) : [];
-    const grammar = parseGrammar(words, entry.node, sentences.at(-1));
+    const grammar = parseGrammar(words, entry.node, sentences);
     const stems = addWords(vocabulary, entry.text);
-    const sentence = { ...entry, ...grammar, position, words, key: stems.join(' ') };
+    const sentence = { ...entry, ...grammar, position, key: stems.join(' ') };
     sentences.push(sentence);
     addSentence(vocabulary, sentence, stems);
     onProgress?.(position / entries.length);
@@ -132,21 +141,31 @@ function removeLabel(text: string): string {
 }
 
 function parseGrammar(
-  words: readonly Word[],
+  words: Word[],
   node: OutlineNode,
-  previous: NoteSentence | undefined,
-): Pick<NoteSentence, 'clauses' | 'antecedent'> {
+  earlierSentences: readonly NoteSentence[],
+): Pick<NoteSentence, 'words' | 'clauses' | 'reference' | 'antecedent'> {
   const clauses = node.kind === 'listItem' && lacksSubject(words) ? [] : parseClauses(words);
-  const [firstClause] = clauses;
-  const isContinuation =
-    previous?.node.pageIndex === node.pageIndex && previous.node.level <= node.level;
-  const previousClause =
-    isContinuation && previous.clauses.length === 1 ? previous.clauses[0] : undefined;
-  const resolvedClause =
-    firstClause && previousClause && resolveSubjectPronoun(firstClause, previousClause);
-  if (!resolvedClause || !previous) return { clauses, antecedent: null };
+  const pronoun = clauses[0] && readSubjectPronoun(clauses[0]);
+  const reference = pronoun && resolvePronoun(pronoun, listContext(node, earlierSentences));
+  if (!reference) return { words, clauses, reference: null, antecedent: null };
+
+  const resolvedWords = replacePronoun(words, pronoun, reference.name);
   return {
-    clauses: [resolvedClause, ...clauses.slice(1)],
-    antecedent: previous.antecedent ?? previous,
+    words: resolvedWords,
+    clauses: parseClauses(resolvedWords),
+    reference,
+    antecedent: earlierSentences.at(-reference.distance) ?? null,
   };
+}
+
+/** A pronoun refers neither to another page nor into a deeper list. */
+function listContext(
+  { pageIndex, level }: OutlineNode,
+  earlierSentences: readonly NoteSentence[],
+): NoteSentence[] {
+  return takeRightWhile(
+    earlierSentences.slice(-MAX_SEARCHED_STATEMENT_COUNT),
+    ({ node }) => node.pageIndex === pageIndex && node.level <= level,
+  );
 }

@@ -69,6 +69,15 @@ describe('ruleBasedGenerator', () => {
     );
   });
 
+  it('makes ten multiple-choice questions from twelve sentences about one person', async () => {
+    const text = `Fridtjof Nansen was an explorer. He was born in Oslo in 1861. His main subject was zoology.
+He crossed Greenland in 1888. The crossing took 49 days. His ship was built in Larvik in 1892.
+He drifted in the ice for three years. In 1906 he moved to London. He had five children.
+He organised famine relief in Russia. He won the Nobel Peace Prize in 1922. He died in 1930.`;
+
+    expect(await generateRound(text, { types: ['mcq'] })).toHaveLength(10);
+  });
+
   it('mixes all three types', async () => {
     const round = await generateRound(FACTS.join('\n'));
 

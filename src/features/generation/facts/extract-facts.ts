@@ -10,8 +10,8 @@ import {
   STRUCTURE_PATTERNS,
 } from '@/features/generation/facts/fact-patterns';
 import { isCutOff } from '@/features/generation/facts/self-contained';
-import { getSubjectWords } from '@/features/generation/language/clause';
 import type { Language } from '@/features/generation/language/detect-language';
+import { replacePronoun } from '@/features/generation/language/pronouns';
 import {
   capitalizeText,
   getStem,
@@ -28,6 +28,8 @@ import type { QuestionSpan } from '@/types/question';
 const MAX_SENTENCE_LENGTH = 500;
 const STRUCTURE_MARK = /[:=–→>[]| -|- |^\d/;
 const HIGH_SCORE = 7.5;
+/** A highlight over more sentences would hide the one that is asked. */
+const MAX_SHOWN_ANTECEDENT_DISTANCE = 2;
 /** Longer notes have enough siblings for a definition, so they skip the extra search. */
 const MAX_FULLY_SEARCHED_SENTENCE_COUNT = 150;
 
@@ -96,17 +98,21 @@ function applyPatterns(
   return facts;
 }
 
-/** A quote whose subject is a pronoun gets the antecedent back, in brackets. */
-function getQuote({ text, antecedent, clauses: [clause] }: NoteSentence): string {
-  if (!antecedent || !clause) return text;
-  return text.replace(
-    /\b(?:it|they|he|she)\b/i,
-    () => `[${capitalizeText(joinWords(getSubjectWords(clause)))}]`,
-  );
+/** A quote whose subject has a pronoun gets the name back, in brackets. */
+function getQuote({ text, reference }: NoteSentence): string {
+  if (!reference) return text;
+
+  const { pronoun, name } = reference;
+  const replacement = joinWords(replacePronoun([pronoun.word], pronoun, name));
+  const start = ` ${text} `.indexOf(` ${pronoun.word.text} `);
+  if (start < 0) return text;
+  return `${text.slice(0, start)}[${start === 0 ? capitalizeText(replacement) : replacement}]${text.slice(start + pronoun.word.text.length)}`;
 }
 
 function getSpan({ relatedSpan }: FactMatch, sentence: NoteSentence): QuestionSpan {
-  const { spanStart } = relatedSpan ?? sentence.antecedent ?? sentence;
+  const { reference, antecedent } = sentence;
+  const isNameNear = reference && reference.distance <= MAX_SHOWN_ANTECEDENT_DISTANCE;
+  const { spanStart } = relatedSpan ?? (isNameNear ? antecedent : null) ?? sentence;
   return { pageIndex: sentence.node.pageIndex, spanStart, spanEnd: sentence.spanEnd };
 }
 

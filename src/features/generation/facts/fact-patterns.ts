@@ -6,6 +6,7 @@ import { matchBracketedDefinition } from '@/features/generation/facts/patterns/b
 import { matchCauseAndEffect } from '@/features/generation/facts/patterns/cause-and-effect';
 import { matchChoiceCard } from '@/features/generation/facts/patterns/choice-card';
 import { matchClosedList } from '@/features/generation/facts/patterns/closed-list';
+import { matchClosedSetWord } from '@/features/generation/facts/patterns/closed-set-word';
 import { matchClosingLabel } from '@/features/generation/facts/patterns/closing-label';
 import { matchClosingName } from '@/features/generation/facts/patterns/closing-name';
 import { matchClozeCard } from '@/features/generation/facts/patterns/cloze-card';
@@ -111,4 +112,8 @@ export const FALLBACK_PATTERNS: readonly FactPattern[] = [
 ];
 
 /** Patterns for the other terms of a sentence, which short notes need as answers and options. */
-export const MENTION_PATTERNS: readonly FactPattern[] = [matchPredicateTerm, matchPassingMention];
+export const MENTION_PATTERNS: readonly FactPattern[] = [
+  matchPredicateTerm,
+  matchClosedSetWord,
+  matchPassingMention,
+];

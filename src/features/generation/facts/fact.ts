@@ -27,6 +27,7 @@ export type Converse = {
   text: string;
   /** A predicate as it would follow a subject of the other grammatical number. */
   textForOtherNumber?: string;
+  isPast?: boolean;
   /** Texts of one group are worded alike, and so can be options of one question. */
   group: string;
 };
@@ -68,6 +69,8 @@ export type FactMatch = {
     /** Without it, the claim gives no multiple-choice question. */
     choice?: ClosedChoice;
   };
+  /** The clue may fit other things, but none of the answer's own kind: "Nansen was born in _____". */
+  isExclusive?: boolean;
   /** The term is the subject of the clue, stated or understood, and not merely mentioned. */
   isAboutTerm?: boolean;
   /** The clue tells its term from the others of its own list or table, and from nothing else. */

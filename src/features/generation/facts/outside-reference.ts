@@ -1,4 +1,5 @@
-import { isNounPhrase } from '@/features/generation/language/noun-phrase';
+import { hasTrait, isKnownWord } from '@/features/generation/language/lexicon';
+import { isNounPhrase, listNounPhrases } from '@/features/generation/language/noun-phrase';
 import { isCapitalized } from '@/features/generation/language/text';
 import { canBeVerb, isFiniteVerb } from '@/features/generation/language/verb-forms';
 import {
@@ -12,11 +13,13 @@ import {
   type Word,
 } from '@/features/generation/language/word';
 import {
+  COPULAS,
   createWordSet,
   MONTHS,
   ORDINALS,
   RELATIVE_WORDS,
 } from '@/features/generation/language/word-lists';
+import { FIRST_NAMES } from '@/features/generation/terms/name-lists';
 
 const REFERENCES = createWordSet(`
   aforementioned chapter diagram discussed etc etc. exam figure former here i latter lecture let's
@@ -54,10 +57,13 @@ export function refersOutside(word: Word, index: number, words: readonly Word[])
   if (word.text === ':' || word.lowercase.startsWith('e.g')) {
     return nextWord === undefined || isCapitalized(nextWord.text);
   }
+  if (word.text === 'there' && !hasTag(nextWord, 'AUX') && !isOneOf(previousWord, COPULAS)) {
+    return !words.slice(0, index).some(({ tag }) => tag === 'ADP');
+  }
   if (word.text === 'ones')
     return !words.slice(0, index).some((other) => isNoun(other) && isPluralNoun(other.text));
   if (PRONOUNS.has(word.lowercase)) {
-    if (isFirstObject(words, index)) return true;
+    if (isFirstObject(words, index) || endsComplement(words, index)) return true;
     // After "While similar to rafts,", "they" is not the rafts.
     if (isComma(previousWord) && !words.slice(0, index).some(isFiniteVerb)) return true;
     return !words.slice(0, index).some((earlierWord) => canBeAntecedent(earlierWord, word));
@@ -99,13 +105,36 @@ function isFirstObject(words: readonly Word[], index: number): boolean {
   return isObject && isNounPhrase(words.slice(0, verbIndex));
 }
 
+/** In "Cook was the first man to map it", both nouns before the pronoun are Cook. */
+function endsComplement(words: readonly Word[], index: number): boolean {
+  if (index < words.length - 1 || !isOneOf(words[index], OBJECT_PRONOUNS)) return false;
+
+  const [subject, complement, otherPhrase] = listNounPhrases(words, 0);
+  return (
+    !!subject &&
+    !!complement &&
+    !otherPhrase &&
+    isOneOf(words[subject.end], COPULAS) &&
+    words[complement.end]?.text === 'to'
+  );
+}
+
 function canBeAntecedent(word: Word, { lowercase: pronoun }: Word): boolean {
   if (TIME_NOUN.test(word.text)) return false;
   if (/^(?:person|individual|someone|child|patient)/.test(word.text)) return true;
   if (pronoun === 'them')
     return word.tag === 'CCONJ' || (word.tag !== 'AUX' && isPluralNoun(word.text));
-  if (pronoun.startsWith('the')) return isPluralNoun(word.text) || hasTag(word, 'CCONJ', 'PROPN');
+  if (pronoun.startsWith('the')) {
+    const isPerson = FIRST_NAMES.has(word.lowercase) || hasTrait(word.text, 'personName');
+    return isPluralNoun(word.text) || word.tag === 'CCONJ' || (word.tag === 'PROPN' && !isPerson);
+  }
   if (!isNoun(word) || isOneOf(word, MONTHS)) return false;
+  if (
+    isPluralNoun(word.text) &&
+    isKnownWord(word.text.slice(0, -1)) &&
+    !hasTrait(word.text, 'capitalized')
+  )
+    return false;
   return (
     isCapitalized(word.text) ||
     word.tag === 'PROPN' ||

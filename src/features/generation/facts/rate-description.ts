@@ -16,13 +16,14 @@ type Setting = 'factList' | 'bullet' | 'prose';
 
 const IMPORTANCE_SCORES: Record<'prose' | 'factList', Record<Importance, number>> = {
   prose: { key: 1, technical: 0.3, recurring: -1.2, pervasive: -2.2, incidental: -4 },
-  factList: { key: 0.8, technical: 0.2, recurring: 0, pervasive: -1.5, incidental: 0 },
+  factList: { key: 0.8, technical: 0.2, recurring: 0, pervasive: -0.5, incidental: 0 },
 };
 /** How much a clue must say, in the units of `measureInformation`. */
 const MIN_INFORMATION: Record<Setting, number> = { factList: 2, bullet: 3, prose: 4 };
 const MIN_CLAIM_INFORMATION = 3;
 const MIN_ROLE_INFORMATION = 1.25;
 const PENALTY_PER_MISSING_WORD = 2;
+const EXCLUSIVE_BONUS = 1.5;
 const ANECDOTE_PENALTY = 4;
 const TELEGRAPHIC_PENALTY = 1.5;
 const EXAMPLE_OPENING = /^(?:For (?:example|instance)|(?:Now )?(?:Imagine|Suppose|Consider|Say)) /i;
@@ -46,9 +47,12 @@ export function rateDescription(fact: Fact, profile: NotesProfile): number {
   const missingInformation = minInformation - measureInformation(fact, profile);
   const scores = IMPORTANCE_SCORES[profile.isFactList ? 'factList' : 'prose'];
   return (
-    scores[importance] -
+    scores[importance] +
+    (setting === 'factList' && fact.isExclusive ? EXCLUSIVE_BONUS : 0) -
     Math.max(0, missingInformation) * PENALTY_PER_MISSING_WORD -
-    (setting !== 'factList' && isAnecdote(fact) ? ANECDOTE_PENALTY : 0) -
+    (APPRAISAL.test(fact.clue) || (setting !== 'factList' && isAnecdote(fact))
+      ? ANECDOTE_PENALTY
+      : 0) -
     (setting === 'bullet' && isTelegraphic(fact) ? TELEGRAPHIC_PENALTY : 0)
   );
 }
@@ -81,7 +85,7 @@ function continuesExample({ node, index }: NoteSentence): boolean {
 
 /** A teacher asks what a person is known for, and not what happened to them or what things cost. */
 function isAnecdote({ term, clue, entry, sentence }: Fact): boolean {
-  if (PRICE_OR_STATISTIC.test(clue) || APPRAISAL.test(clue)) return true;
+  if (PRICE_OR_STATISTIC.test(clue)) return true;
   if (term.kind !== 'person' || entry) return false;
   return (
     !IDEA_OR_RECORD.test(clue) &&

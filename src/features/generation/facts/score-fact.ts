@@ -4,7 +4,7 @@ import { DEFINITION_GROUP } from '@/features/generation/facts/converse';
 import { describesWholeList } from '@/features/generation/facts/entry-list';
 import type { Fact } from '@/features/generation/facts/fact';
 import { isIncidentalNumber } from '@/features/generation/facts/incidental-number';
-import type { NotesProfile } from '@/features/generation/facts/notes-profile';
+import { isMainSubject, type NotesProfile } from '@/features/generation/facts/notes-profile';
 import { rateDescription } from '@/features/generation/facts/rate-description';
 import { getWordingPenalty } from '@/features/generation/facts/rough-wording';
 import { isCommonWord, isMostly } from '@/features/generation/language/lexicon';
@@ -23,6 +23,10 @@ const INCIDENTAL_NUMBER_PENALTY = 4;
 const MIN_FULL_DEFINITION_WORD_COUNT = 8;
 const BRIEF_DEFINITION_PENALTY = 1;
 
+/** The other questions of the round name the main subject, and so give it away. */
+const MAIN_SUBJECT_PENALTY = 2.5;
+/** In a list of facts, the number is the point of its sentence. */
+const LISTED_QUANTITY_BONUS = 2;
 const BARE_ADJECTIVE_PENALTY = 2.5;
 
 /** Adjusts a pattern's score by what only the notes as a whole can show. */
@@ -43,6 +47,8 @@ export function scoreFact(fact: Fact, profile: NotesProfile): number {
     fact.score -
     Math.max(0, wordCount - MAX_UNPENALIZED_WORD_COUNT) * PENALTY_PER_EXTRA_WORD +
     (fact.specificity === 'descriptive' ? rateDescription(fact, profile) : 0) -
+    (isMainSubject(fact, profile) ? MAIN_SUBJECT_PENALTY : 0) +
+    (profile.isFactList && fact.term.kind === 'quantity' ? LISTED_QUANTITY_BONUS : 0) -
     (isIncidentalNumber(fact, profile) ? INCIDENTAL_NUMBER_PENALTY : 0) -
     (isBriefDefinition ? BRIEF_DEFINITION_PENALTY : 0) -
     (isBareAdjectiveLabel(fact) ? BARE_ADJECTIVE_PENALTY : 0) -

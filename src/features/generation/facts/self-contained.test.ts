@@ -15,6 +15,9 @@ describe('getContextPenalty', () => {
     ['a known set', 'The ketch is the slowest of the three'],
     ['a sentence that is cut off', 'A leak starts in a part of the hull that'],
     ['an object that is named elsewhere', 'Harrison completed it in 1759'],
+    ['an object after a complement', 'Cook was the first captain to map it'],
+    ['a place that is named elsewhere', 'Whalers have wintered there since 1890'],
+    ['an "it" after a plural', 'Sailors believe it brings luck'],
   ])('disqualifies %s', (_, text) => {
     expect(getContextPenalty(parseWords(text))).toBe(DISQUALIFYING_PENALTY);
   });

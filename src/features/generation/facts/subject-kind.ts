@@ -1,6 +1,11 @@
 import { findGenus, findOpeningNoun } from '@/features/generation/facts/genus';
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
-import { findNounLemma, hasPersonSense, isKnownWord } from '@/features/generation/language/lexicon';
+import {
+  findNounLemma,
+  hasPersonSense,
+  isKnownWord,
+  isMostly,
+} from '@/features/generation/language/lexicon';
 import { isCapitalized, isTitleCase } from '@/features/generation/language/text';
 import { isPastVerb, isThirdPersonSingular } from '@/features/generation/language/verb-forms';
 import {
@@ -26,17 +31,31 @@ const PAIR_OF_NAMES = /^[A-Z]\w+ and [A-Z]\w+$/;
 const CITATION = /^[A-Z][a-z]+ (?:state|claim|suggest|note)e?[sd] that /;
 
 /** Returns what the predicate shows the subject to be: "person" for one who "argued". */
-export function inferSubjectGenus({ words, subject, verb, verbIndex }: Clause): string | undefined {
+export function inferSubjectGenus(clause: Clause): string | undefined {
+  const { words, subject, verb, verbIndex } = clause;
   // A law that states something has an article or a longer name.
   const isCitedAuthor = CITATION.test(joinWords(words.slice(subject.start)));
   if (isCitedAuthor && !findNounLemma(words[subject.start]?.text ?? '')) return 'person';
+  if (isNamedWithPronoun(clause)) return 'person';
   if (!isOneOf(verb, COPULAS)) {
     // A "hull composed of planks" is no composer, also where text recognition lost the space.
     if (words[verbIndex + 1]?.text.startsWith('of')) return undefined;
     return isOneOf(verb, PERSONAL_VERBS) ? 'person' : OCCUPATIONS_BY_VERB.get(verb.text);
   }
-  const isAboutPerson = isOneOf(words[verbIndex + 1], PERSONAL_PARTICIPLES);
+  const isAboutPerson = verb.text !== 'are' && isOneOf(words[verbIndex + 1], PERSONAL_PARTICIPLES);
   return isAboutPerson ? 'person' : findGenus(words.slice(verbIndex + 1));
+}
+
+/** True for "Turner is known for his seascapes". */
+function isNamedWithPronoun(clause: Clause): boolean {
+  const [name, ...otherWords] = getSubjectWords(clause);
+  const { words, verb, verbIndex } = clause;
+  return (
+    otherWords.length === 0 &&
+    !OCCUPATIONS_BY_VERB.has(verb.text) &&
+    isMostly(name?.text ?? '', 'personName') &&
+    words.slice(verbIndex + 2).some(({ text }) => text === 'his' || text === 'her')
+  );
 }
 
 /** One person wrote "Emma", but many wrote novels. */

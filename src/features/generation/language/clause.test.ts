@@ -21,6 +21,8 @@ describe('parseClauses', () => {
       'All of the tight gaps between planks and frames are sealed.',
       ['All of the tight gaps between planks and frames'],
     ],
+    ['At dawn the wind drops sharply.', ['the wind']],
+    ['A year later the ship sank.', ['the ship']],
   ])('finds the subjects of %j', (sentence, expectedSubjects) => {
     expect(listSubjects(sentence)).toEqual(expectedSubjects);
   });

@@ -5,6 +5,7 @@ import {
   removeInterruption,
 } from '@/features/generation/language/remove-asides';
 import { trimTrailingClause } from '@/features/generation/language/shorten-clause';
+import { isCapitalized } from '@/features/generation/language/text';
 import { isPastTense } from '@/features/generation/language/verb-forms';
 import {
   findWordIndex,
@@ -31,6 +32,9 @@ const YEAR = /^\d{4}$/;
 /** The first word of "Slowly,", "Fearing a raid," and "To stay warm,". */
 const OPENING_MODIFIER = /(?:ly|ing|^to)$/;
 const MAX_DATED_OPENING_LENGTH = 6;
+const MAX_UNMARKED_OPENING_LENGTH = 5;
+const SETTING_PREPOSITIONS = createWordSet('at during for in on with');
+const SUBJECT_OPENERS = createWordSet('a an he it she the they');
 
 /** Splits a simplified sentence into its independent clauses. A fragment has none. */
 export function parseClauses(words: readonly Word[]): Clause[] {
@@ -131,6 +135,7 @@ export function hasOpeningPhrase([firstWord]: readonly Word[]): boolean {
 }
 
 function getOpeningLength(words: readonly Word[]): number {
+  if (words[2]?.text === 'later' && isNoun(words[1])) return isComma(words[3]) ? 4 : 3;
   if (hasOpeningPhrase(words)) {
     const yearIndex = words
       .slice(0, MAX_DATED_OPENING_LENGTH)
@@ -139,12 +144,33 @@ function getOpeningLength(words: readonly Word[]): number {
       yearIndex > 0 && !hasTag(words[yearIndex + 1], 'PUNCT', 'ADP', 'CCONJ', 'PART');
     const endsAtMonth = isOneOf(words[1], MONTHS) && words[2]?.text === 'the';
     if (endsAtMonth) return 2;
+    const unmarkedEnd = endsAtYear ? null : findUnmarkedOpeningEnd(words);
+    if (unmarkedEnd !== null) return unmarkedEnd;
     return (endsAtYear ? yearIndex : findWordIndex(words, Math.max(yearIndex, 0), isComma)) + 1;
   }
 
   const commaIndex = words.findIndex(isComma);
   const canOpen = OPENING_MODIFIER.test(words[0]?.lowercase ?? '') && !isNoun(words[0]);
   return canOpen && commaIndex > 0 && findMainVerbIndex(words) === null ? commaIndex + 1 : 0;
+}
+
+/** Returns where the subject starts in "At dawn the wind drops", which has no comma to show it. */
+function findUnmarkedOpeningEnd(words: readonly Word[]): number | null {
+  if (!isOneOf(words[0], SETTING_PREPOSITIONS) || words.some(isComma)) return null;
+
+  const end = findWordIndex(words, 2, (word, index) => {
+    const previousWord = words[index - 1];
+    const startsName =
+      isCapitalized(word.text) && previousWord?.tag === 'NOUN' && !isCapitalized(previousWord.text);
+    return (
+      startsName ||
+      (isOneOf(word, SUBJECT_OPENERS) && hasTag(previousWord, 'NOUN', 'PROPN', 'PRON', 'NUM'))
+    );
+  });
+  return end <= MAX_UNMARKED_OPENING_LENGTH &&
+    !words.slice(0, end).some(({ tag }) => tag === 'VERB' || tag === 'AUX')
+    ? end
+    : null;
 }
 
 /** A subject ends in a noun whatever its tag, and two words are both nouns: "boiling point". */

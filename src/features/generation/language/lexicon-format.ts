@@ -8,6 +8,8 @@ export const TRAIT_CODES = {
   common: 'C',
   personName: 'P',
   placeName: 'L',
+  /** Written with a capital in every sense, as "Norwegian" is. */
+  capitalized: 'K',
 
   person: 'p',
   group: 'g',
@@ -39,7 +41,25 @@ export const NOUN_CLASSES = [
 
 export type NounClass = (typeof NOUN_CLASSES)[number];
 
-/** Entries such as "|reef:NVt" are grouped by prefix, so a look-up scans one short string. */
+/** Entries, "|lemma:traits:noun synsets:name synset", are grouped by prefix, so a look-up scans one short string. */
 export function getBucketKey(lemma: string): string {
   return lemma.slice(0, 3);
+}
+
+/** Each string of assets/taxonomy.json holds this many "hypernyms:holonyms:broad", joined by "|". */
+export const SYNSETS_PER_CHUNK = 32;
+
+const SYNSET_ID_RADIX = 36;
+
+export function formatSynsetIds(ids: readonly number[]): string {
+  return ids.map((id) => id.toString(SYNSET_ID_RADIX)).join(',');
+}
+
+export function parseSynsetIds(field: string | undefined): number[] {
+  return field ? field.split(',').map((digits) => parseInt(digits, SYNSET_ID_RADIX)) : [];
+}
+
+/** Empty fields at the end are left out. */
+export function joinFields(fields: readonly string[]): string {
+  return fields.join(':').replace(/:+$/, '');
 }

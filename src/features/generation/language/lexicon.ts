@@ -3,6 +3,7 @@ import { invert, memoize, once } from 'es-toolkit';
 import {
   getBucketKey,
   NOUN_CLASSES,
+  parseSynsetIds,
   TRAIT_CODES,
   type NounClass,
   type Trait,
@@ -23,16 +24,33 @@ const DOUBLED_CONSONANT = /([^aeiou])\1(?:ed|ing|er|est)$/;
 // The data stays out of the app's start-up, like the tagger.
 const loadBuckets = once((): Record<string, string> => require('@assets/lexicon.json'));
 
-/** Returns the traits of a lowercase lemma, its most frequent part of speech first. */
-export const listTraits = memoize((lemma: string): Trait[] => {
+const readEntryFields = memoize((lemma: string): string[] => {
   const bucket = loadBuckets()[getBucketKey(lemma)] ?? '';
   const prefix = `|${lemma}:`;
   const start = bucket.indexOf(prefix);
   if (start < 0) return [];
 
-  const [codes = ''] = bucket.slice(start + prefix.length).split('|', 1);
+  const [entry = ''] = bucket.slice(start + prefix.length).split('|', 1);
+  return entry.split(':');
+});
+
+/** Returns the traits of a lowercase lemma, its most frequent part of speech first. */
+export const listTraits = memoize((lemma: string): Trait[] => {
+  const [codes = ''] = readEntryFields(lemma);
   return [...codes].flatMap((code) => TRAITS_BY_CODE[code] ?? []);
 });
+
+/** Returns the synsets of the most frequent meanings of a common noun, in that order. */
+export function listNounSynsets(noun: string): number[] {
+  const [, synsets] = readEntryFields(findNounLemma(noun) ?? '');
+  return parseSynsetIds(synsets);
+}
+
+/** Returns the synset of the best-known bearer of `name`, or none. */
+export function listNameSynsets(name: string): number[] {
+  const [, , synsets] = readEntryFields(name.toLowerCase());
+  return parseSynsetIds(synsets);
+}
 
 export function hasTrait(word: string, trait: Trait): boolean {
   return listTraits(word.toLowerCase()).includes(trait);

@@ -120,3 +120,13 @@ function isParticiple(word: Word): boolean {
 function isPluralCommonNoun(word: Word | undefined): boolean {
   return word?.tag === 'NOUN' && isPluralNoun(word.text);
 }
+
+/** Lists the noun phrases from `start` on, with their "of" phrases. */
+export function listNounPhrases(words: readonly Word[], start: number): WordRange[] {
+  if (start >= words.length) return [];
+
+  const phrase = readExtendedNounPhrase(words, start);
+  return phrase
+    ? [phrase, ...listNounPhrases(words, phrase.end)]
+    : listNounPhrases(words, start + 1);
+}

@@ -58,6 +58,12 @@ function findTagInContext(
     return 'ADJ';
   // The tagger reads "from high to low" as an infinitive.
   if (word.text === 'low' && word.tag === 'VERB') return 'ADJ';
+  if (
+    IRREGULAR_PAST_FORMS.has(word.text) &&
+    previousWord?.tag === 'PROPN' &&
+    hasTag(nextWord, 'DET', 'PRON', 'PROPN')
+  )
+    return 'VERB';
   if (!OPEN_CLASS_TAGS.has(word.tag)) return null;
   if (!previousWord) return FIRST_NAMES.has(word.lowercase) ? 'PROPN' : null;
 

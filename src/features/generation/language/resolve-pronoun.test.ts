@@ -1,37 +1,59 @@
-import { parseFirstClause } from '@test/generation';
+import { analyzeText } from '@test/generation';
 
-import { resolveSubjectPronoun } from '@/features/generation/language/resolve-pronoun';
 import { joinWords } from '@/features/generation/language/word';
 
-function resolveSentence(previousSentence: string, sentence: string) {
-  const clause = resolveSubjectPronoun(
-    parseFirstClause(sentence),
-    parseFirstClause(previousSentence),
-  );
-  return clause && joinWords(clause.words);
+async function resolveLastSentence(text: string) {
+  const { sentences } = await analyzeText(text);
+  const { reference, words } = sentences.at(-1)!;
+  return reference && joinWords(words);
 }
 
-describe('resolveSubjectPronoun', () => {
+describe('resolvePronoun', () => {
   it.each([
-    ['The keel is a heavy fin.', 'It prevents drift.', 'the keel prevents drift'],
-    ['Shrouds are strong wires.', 'They hold the mast.', 'Shrouds hold the mast'],
-    ['James Cook was a navigator.', 'He mapped the coast.', 'James Cook mapped the coast'],
-  ])('after %j resolves %j', (previousSentence, sentence, expectedText) => {
-    expect(resolveSentence(previousSentence, sentence)).toBe(expectedText);
+    ['The keel is a heavy fin. It prevents drift.', 'the keel prevents drift'],
+    ['Shrouds are strong wires. They hold the mast.', 'Shrouds hold the mast'],
+    ['James Cook was a navigator. He mapped the coast.', 'James Cook mapped the coast'],
+    ['Norway is a kingdom. Its capital is Oslo.', "Norway's capital is Oslo"],
+    [
+      'Gannets are seabirds. Most of their nests are on cliffs.',
+      "Most of gannets' nests are on cliffs",
+    ],
+    [
+      'Nansen was an explorer. He married Eva Sars. He crossed Greenland.',
+      'Nansen crossed Greenland',
+    ],
+    [
+      'Nansen was an explorer. His wife was a singer. He crossed Greenland.',
+      'Nansen crossed Greenland',
+    ],
+    ['Nansen was an explorer. The drift lasted three years. He came home.', 'Nansen came home'],
+    ['The designer was Colin Archer. He lived in Larvik.', 'Colin Archer lived in Larvik'],
+    ['Nansen built the Fram. It survived the ice.', 'the Fram survived the ice'],
+    ['The front is called the bow. It cuts the waves.', 'the bow cuts the waves'],
+    [
+      'Nansen was an explorer. With Johansen he left the ship.',
+      'With Johansen, Nansen left the ship',
+    ],
+  ])('resolves the last sentence of %j', async (text, expectedText) => {
+    expect(await resolveLastSentence(text)).toBe(expectedText);
   });
 
   it.each([
-    ['"it" after a person’s act', 'Harrison invented the chronometer.', 'It keeps time at sea.'],
-    ['a pronoun of another number', 'The mast has four shrouds.', 'They are made of wire.'],
-    ['"he" after two names', 'Nelson defeated Villeneuve.', 'He lost the fleet.'],
-    ['a pronoun after a given name', 'The front is called the bow.', 'It cuts the waves.'],
-  ])('leaves %s', (_, previousSentence, sentence) => {
-    expect(resolveSentence(previousSentence, sentence)).toBeNull();
-  });
-
-  it('leaves an "it" that stands for the rest of its own sentence', () => {
-    expect(
-      resolveSentence('The lookout is a sailor.', 'It is the duty of the mate to keep the log.'),
-    ).toBeNull();
+    ['"it" after a person’s act', 'Harrison invented the chronometer. It keeps time at sea.'],
+    ['a pronoun of another number', 'The mast has four shrouds. They are made of wire.'],
+    ['"he" after two names', 'Nelson defeated Villeneuve. He lost the fleet.'],
+    [
+      '"he" after a male relative',
+      'Nansen was an explorer. His father was a lawyer. He lived in Oslo.',
+    ],
+    ['"it" after a possession', 'The Fram is a ship. Its hull is round. It weighs 400 tons.'],
+    ['"she" after "he"', 'Nansen was an explorer. He married young. She was a singer.'],
+    ['a pronoun after a given name', 'The hull has a fin called the keel. It is made of lead.'],
+    [
+      'an "it" that stands for what follows',
+      'The lookout is a sailor. It is the duty of the mate to keep the log.',
+    ],
+  ])('leaves %s', async (_, text) => {
+    expect(await resolveLastSentence(text)).toBeNull();
   });
 });

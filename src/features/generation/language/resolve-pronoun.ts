@@ -1,60 +1,174 @@
+import { hasLeadingArticle } from '@/features/generation/language/articles';
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
-import { readNounPhrase } from '@/features/generation/language/noun-phrase';
+import { listNounClasses } from '@/features/generation/language/lexicon';
+import { listNounPhrases, readNounPhrase } from '@/features/generation/language/noun-phrase';
+import {
+  isPersonalReferent,
+  type Pronoun,
+  type Referent,
+} from '@/features/generation/language/pronouns';
+import { isCapitalized } from '@/features/generation/language/text';
 import { isPastTense } from '@/features/generation/language/verb-forms';
-import { isNoun, isOneOf, isPluralNoun, joinWords } from '@/features/generation/language/word';
-import { COPULAS, createWordSet, MONTHS } from '@/features/generation/language/word-lists';
+import {
+  hasTag,
+  isOneOf,
+  isPluralNoun,
+  joinWords,
+  matchPhrase,
+  type Word,
+} from '@/features/generation/language/word';
+import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
+import { isListedPerson } from '@/features/generation/terms/listed-names';
+import { isPersonNoun } from '@/features/generation/terms/name-lists';
+import { isOnlyPerson } from '@/features/generation/terms/term-classes';
+
+/** A sentence, with the pronoun of its subject already replaced. */
+export type Statement = { clauses: readonly Clause[]; reference: Reference | null };
+
+/** What the pronoun in a sentence's subject stands for. */
+export type Reference = {
+  pronoun: Pronoun;
+  name: Word[];
+  /** How many sentences earlier the name stands. */
+  distance: number;
+};
+
+/** A person stays the subject of a biography across this many sentences about other things. */
+export const MAX_SEARCHED_STATEMENT_COUNT = 3;
 
 const NAMING_WORD = / (?:called|known|named|termed) /;
-const NAME = /^(?!The |An? )[A-Z]\S*(?: [A-Z]\S*)*$/;
+const NAME =
+  /^(?!(?:The|An?|He|It|She|They)\b)[A-Z][^\s']*(?: (?:(?:d[aei]|of|the|v[ao]n) )?[A-Z]\S*)*$/;
 /** A name that follows no article or preposition of place may be a second person's. */
 const OTHER_PERSON = /\b(?!(?:the|an?|in|at|of|from) )[a-z]+,? [A-Z]/;
 /** After a longer sentence, a pronoun may as well refer to something in its predicate. */
 const MAX_ACTION_CLAUSE_LENGTH = 12;
-/** The "it" of "It is the duty of the mate to …" stands for what follows. */
-const EXTRAPOSITION =
-  /^it is (?:.*\b(?:duty|job|responsibility|role|task)\b.* to|\w+(?<!ed|lar|al) (?:for \w+ to|to|that)) /i;
-const SUBJECT_PRONOUNS = createWordSet('he it she they');
+const PERSONAL_PRONOUNS = createWordSet('he her him his she');
+const NAME_LINKS = createWordSet('by is was');
+/** The nouns that a pronoun cannot stand for. */
+const OTHER_GENDER_NOUNS: Partial<Record<Referent, ReadonlySet<string>>> = {
+  he: createWordSet('aunt daughter mother sister wife'),
+  she: createWordSet('brother father husband son uncle'),
+};
 
-/** Replaces a pronoun that is the subject of `clause` with the previous subject, where that is safe. */
-export function resolveSubjectPronoun(clause: Clause, previousClause: Clause): Clause | null {
-  const pronoun = joinWords(getSubjectWords(clause)).toLowerCase();
-  if (!SUBJECT_PRONOUNS.has(pronoun) || !refersToSubject(pronoun, previousClause)) return null;
+/** Finds what `pronoun` stands for in the statements before it. Returns null where that is in doubt. */
+export function resolvePronoun(
+  pronoun: Pronoun,
+  statements: readonly Statement[],
+): Reference | null {
+  const { clauses: [clause, ...otherClauses] = [], reference } = statements.at(-1) ?? {};
+  if (!clause || otherClauses.length > 0) return null;
 
-  const { words, subject, verbIndex } = clause;
-  if (EXTRAPOSITION.test(joinWords(words.slice(subject.start)))) return null;
-  const opening = words.slice(0, subject.start);
-  // A noun in an opening phrase may be what the pronoun means, but a date is not.
-  if (opening.some((word) => isNoun(word) && !isOneOf(word, MONTHS))) return null;
+  const { referent } = pronoun;
+  const extendReference = (earlier: Reference | null): Reference | null =>
+    earlier && { ...earlier, pronoun, distance: earlier.distance + 1 };
+  if (reference?.pronoun.referent === referent) {
+    return hasRival(pronoun, reference.pronoun, clause) ? null : extendReference(reference);
+  }
+  if (isPersonalReferent(referent) && !mentionsPerson(clause)) {
+    return extendReference(resolvePronoun(pronoun, statements.slice(0, -1)));
+  }
 
-  const antecedent = getSubjectWords(previousClause).map((word, index) => ({
-    ...word,
-    text: index === 0 && word.tag === 'DET' ? word.lowercase : word.text,
-    hasLeadingSpace: true,
-  }));
-  return {
-    ...clause,
-    words: [...opening, ...antecedent, ...words.slice(subject.end)],
-    subject: { start: subject.start, end: subject.start + antecedent.length },
-    verbIndex: verbIndex + antecedent.length - 1,
-  };
+  // What another pronoun stood for is not what this one stands for.
+  const isSubjectTaken = reference?.pronoun.isPossessive === false;
+  const name =
+    !isSubjectTaken && canStandFor(referent, getSubjectWords(clause))
+      ? readSubjectName(referent, clause)
+      : readObjectName(referent, clause);
+  return name && { pronoun, name, distance: 1 };
 }
 
-function refersToSubject(pronoun: string, clause: Clause): boolean {
+/** A repeated pronoun keeps its meaning, unless the sentence between brought up another. */
+function hasRival(
+  { referent, isPossessive }: Pronoun,
+  previousPronoun: Pronoun,
+  clause: Clause,
+): boolean {
+  if (!previousPronoun.isPossessive) {
+    return (
+      !isPersonalReferent(referent) &&
+      givesName(clause) &&
+      canStandFor(referent, clause.words.slice(-1))
+    );
+  }
+  if (isPossessive) return false;
+
+  // After "Her mother was a pilot", "she" may be either of them.
+  const subject = getSubjectWords(clause);
+  const possession = subject.slice(subject.findIndex(({ text }) => text.includes("'")) + 1);
+  if (!isPersonalReferent(referent)) return canStandFor(referent, possession);
+  return possession.some(
+    ({ lowercase }) => isPersonWord(lowercase) && !OTHER_GENDER_NOUNS[referent]?.has(lowercase),
+  );
+}
+
+function canStandFor(referent: Referent, phrase: readonly Word[]): boolean {
+  const text = joinWords(phrase);
+  if (isPersonalReferent(referent)) return NAME.test(text);
+  return (
+    isPluralNoun(phrase.at(-1)?.text ?? '') === (referent === 'they') &&
+    (hasLeadingArticle(text) || !isListedPerson(text))
+  );
+}
+
+function readSubjectName(referent: Referent, clause: Clause): Word[] | null {
   const { words, verb, verbIndex } = clause;
   const subject = getSubjectWords(clause);
-  const predicate = joinWords(words.slice(verbIndex));
-  if (readNounPhrase(subject, 0)?.end !== subject.length || NAMING_WORD.test(predicate))
-    return false;
-  const isPersonal = pronoun === 'he' || pronoun === 'she';
-  if (isPersonal) return NAME.test(joinWords(subject)) && !OTHER_PERSON.test(predicate);
-  if (isPluralNoun(subject.at(-1)?.text ?? '') !== (pronoun === 'they')) return false;
+  if (readNounPhrase(subject, 0)?.end !== subject.length || givesName(clause))
+    return readIdentifyingName(clause);
+  if (isPersonalReferent(referent))
+    return OTHER_PERSON.test(getPredicateText(clause)) ? null : subject;
 
-  if (isOneOf(verb, COPULAS) && words[verbIndex + 1]?.tag !== 'VERB') return true;
-
-  // After "Brunel built the Great Eastern", "it" is what was built.
-  return words.length <= MAX_ACTION_CLAUSE_LENGTH && !(isPastTense(verb) && hasObject(clause));
+  if (isOneOf(verb, COPULAS) && words[verbIndex + 1]?.tag !== 'VERB') {
+    // "The answer was to wait" is about whoever answered.
+    return hasTag(words[verbIndex + 1], 'PART', 'SCONJ') ? null : subject;
+  }
+  // After "The yard built the Great Eastern", "it" may be what was built.
+  const hasRivalObject = isPastTense(verb) && readNounPhrase(words, verbIndex + 1) !== null;
+  return words.length <= MAX_ACTION_CLAUSE_LENGTH && !hasRivalObject ? subject : null;
 }
 
-function hasObject({ words, verbIndex }: Clause): boolean {
-  return readNounPhrase(words, verbIndex + 1) !== null;
+/** In "The front of a boat is called the bow", the subject and the name are one thing. */
+function readIdentifyingName({ words, verb, verbIndex }: Clause): Word[] | null {
+  const nameStart = matchPhrase(words, verbIndex + 1, ['called', 'known as']);
+  const name = words.slice(nameStart ?? verbIndex + 1);
+  const isName = nameStart !== null || isCapitalized(name.at(-1)?.text ?? '');
+  return isOneOf(verb, COPULAS) && isName && readNounPhrase(name, 0)?.end === name.length
+    ? name
+    : null;
+}
+
+/** Where the subject does not fit the pronoun, the only name after the verb may. */
+function readObjectName(referent: Referent, { words, verbIndex }: Clause): Word[] | null {
+  const [range, ...otherRanges] = listNounPhrases(words, verbIndex + 1);
+  if (!range || otherRanges.length > 0 || words.length > MAX_ACTION_CLAUSE_LENGTH) return null;
+
+  const phrase = words.slice(range.start, range.end);
+  const isName = isPersonalReferent(referent)
+    ? isOneOf(words[range.start - 1], NAME_LINKS)
+    : phrase[0]?.text === 'the' && phrase.slice(1).every(({ text }) => isCapitalized(text));
+  return isName && canStandFor(referent, phrase) ? phrase : null;
+}
+
+function mentionsPerson(clause: Clause): boolean {
+  return (
+    NAME.test(joinWords(getSubjectWords(clause))) ||
+    OTHER_PERSON.test(getPredicateText(clause)) ||
+    clause.words.some(
+      (word) =>
+        isOneOf(word, PERSONAL_PRONOUNS) || (word.tag === 'NOUN' && isPersonWord(word.text)),
+    )
+  );
+}
+
+function isPersonWord(noun: string): boolean {
+  return !isPluralNoun(noun) && (isPersonNoun(noun) || isOnlyPerson(listNounClasses(noun)));
+}
+
+function givesName(clause: Clause): boolean {
+  return NAMING_WORD.test(getPredicateText(clause));
+}
+
+function getPredicateText({ words, verbIndex }: Clause): string {
+  return joinWords(words.slice(verbIndex));
 }

@@ -112,8 +112,8 @@ function findContentStart(words: readonly Word[]): number {
 /** Reads "the term" before a term that opens a clause, but not in "The term of a lease". */
 function readTermMarker(words: readonly Word[], start: number): Aside | null {
   const opensClause = !hasTag(words[start - 1], 'ADP', 'AUX', 'VERB');
-  const end = opensClause ? matchPhrase(words, start, ['the term']) : null;
-  return end === null || hasTag(words[end], 'ADP') ? null : { end };
+  const end = opensClause ? matchPhrase(words, start, ['the term', 'the word']) : null;
+  return end === null || hasTag(words[end], 'ADP', 'AUX', 'VERB') ? null : { end };
 }
 
 /** True for "C. Rigging is …", but not for "C. Darwin was …". */

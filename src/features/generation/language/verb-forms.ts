@@ -2,9 +2,8 @@ import { hasTag, type Word } from '@/features/generation/language/word';
 import { AMBIGUOUS_VERBS, createWordSet } from '@/features/generation/language/word-lists';
 
 export const IRREGULAR_PAST_FORMS = createWordSet(`
-  arose became began broke brought built came chose drew drove fell fled flew fought found gave got grew
-  held kept led left lost made met overthrew paid ran rose said sank sat saw sent sought shot sold spoke spread
-  stood struck taught took went withdrew won wrote
+  arose ate became began bought broke brought built came caught chose drew drove dug fell fled flew fought found gave got grew
+  held kept knew laid led left lost made met overthrew paid ran rode rose said sang sank sat saw sent sought shot sold spent spoke spread stole stood struck swam swore taught threw told took went withdrew won wore wrote
 `);
 const PAST_AUXILIARIES = createWordSet('did had was were');
 

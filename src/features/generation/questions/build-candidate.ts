@@ -8,6 +8,7 @@ import {
   type Candidate,
   type QuestionBuilder,
 } from '@/features/generation/questions/candidate';
+import { addImpliedTopic } from '@/features/generation/questions/implied-topic';
 import { getSpellingPenalty } from '@/features/generation/questions/misspelling';
 import { buildMultipleChoice } from '@/features/generation/questions/multiple-choice';
 import { buildShortAnswer } from '@/features/generation/questions/short-answer';
@@ -23,7 +24,6 @@ const BUILDERS: Record<QuestionType, QuestionBuilder> = {
 
 const MIN_QUESTION_SCORE = 3.5;
 const MIN_DESCRIPTIVE_QUESTION_SCORE = 4;
-const MAX_SHORT_LIST_SENTENCE_COUNT = 15;
 const MAX_FACTS_PER_PASSAGE = 5;
 /** An option of the wrong kind spoils a question more than an easy statement does. */
 const RESERVE_PENALTIES: Record<QuestionType, number> = { mcq: 7, tf: 4, short: 5 };
@@ -52,7 +52,8 @@ export function buildCandidate(
     if (best && score <= best.score) continue;
 
     const pageText = pages.get(fact.span.pageIndex)?.text ?? '';
-    if (findQuestionFault(candidate.question, pageText) === null) best = { ...candidate, score };
+    if (findQuestionFault(candidate.question, pageText) === null)
+      best = { ...candidate, question: addImpliedTopic(candidate.question, index), score };
   }
   return best;
 }
@@ -67,7 +68,6 @@ function listFacts({ facts }: Passage, type: QuestionType): Fact[] {
 
 function getMinScore(fact: Fact, type: QuestionType, profile: NotesProfile): number {
   // In a dozen typed sentences, an easy question is better than a sentence left unasked.
-  const isShortList = profile.isFactList && profile.sentenceCount <= MAX_SHORT_LIST_SENTENCE_COUNT;
-  if (isShortList) return type === 'mcq' ? -Infinity : MIN_QUESTION_SCORE;
+  if (profile.isShortFactList) return type === 'mcq' ? -Infinity : MIN_QUESTION_SCORE;
   return fact.specificity === 'descriptive' ? MIN_DESCRIPTIVE_QUESTION_SCORE : MIN_QUESTION_SCORE;
 }

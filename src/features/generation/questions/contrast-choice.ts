@@ -3,6 +3,7 @@ import { countWords } from '@/features/generation/language/text';
 import { overlapsOnlyAnswer } from '@/features/generation/questions/answer-cues';
 import type { QuestionBuilder } from '@/features/generation/questions/candidate';
 import { findDistractors, isTrueSibling } from '@/features/generation/questions/distractors';
+import { isCommonTrait } from '@/features/generation/questions/shared-trait';
 import { isContradicted } from '@/features/generation/questions/swap-term';
 import { createTermQuestion, showsNumber } from '@/features/generation/questions/term-question';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
@@ -17,19 +18,24 @@ const MAX_JOINED_TERM_WORD_COUNT = 4;
 /** Offers a pair or a trio that the notes set apart, where a fourth term would be of another kind. */
 export const buildContrastChoice: QuestionBuilder = (fact, index) => {
   // Any other term is a wrong answer to a unique clue, so nothing shows that the notes contrast it.
-  if (fact.specificity === 'unique' && !fact.entry) return null;
+  if (fact.specificity === 'unique' && !fact.entry && !index.isFactList) return null;
+  if (index.isFactList && fact.specificity === 'descriptive' && !fact.isAboutTerm) return null;
   if (isNumericTerm(fact.term) || fact.term.kind === 'phrase') return null;
 
   const distractors = findDistractors(fact, index, {
     count: MAX_DISTRACTOR_COUNT,
     mustAgreeInNumber: showsNumber(fact),
   }).filter(
-    (distractor) => isTrueSibling(fact, distractor) && isContradicted(fact, distractor, index),
+    (distractor) =>
+      isTrueSibling(fact, distractor) &&
+      (index.isFactList ? !isCommonTrait(fact) : isContradicted(fact, distractor, index)),
   );
   const terms = distractors.map(({ term }) => term);
 
   const minCount =
-    canBePair(fact) && [fact.term, ...terms].every(canBeJoined) ? 1 : MAX_DISTRACTOR_COUNT;
+    !index.isFactList && canBePair(fact) && [fact.term, ...terms].every(canBeJoined)
+      ? 1
+      : MAX_DISTRACTOR_COUNT;
   if (terms.length < minCount || overlapsOnlyAnswer(fact, terms)) return null;
 
   return {

@@ -14,6 +14,7 @@ import {
 import { areRelatedTerms, listOtherMentions } from '@/features/generation/questions/related-terms';
 import { areOverlappingTerms, listTermKeys } from '@/features/generation/terms/overlapping-terms';
 import { haveSharedClass } from '@/features/generation/terms/term-classes';
+import { areLexicallyNested } from '@/features/generation/terms/term-relations';
 import { containsPhrase } from '@/features/notes/find-passage';
 
 /** The share of a clue that the notes must also say of another term for that term to fit it. */
@@ -31,7 +32,7 @@ export function couldBeCorrect(fact: Fact, candidate: TermEntry, index: FactInde
 
   if (isShownInClue(fact, candidate) || areRelatedTerms(fact, candidate, index)) return true;
   if (hasOtherDefinition(fact, candidate) || hasOtherRole(fact, candidate)) return false;
-  if (mayBeInSameClass(fact, candidate)) return true;
+  if (mayBeInSameClass(fact, candidate) || isNestedInLexicon(fact, candidate)) return true;
   if (candidate.facts.some((other) => isOtherNameFor(other, fact))) return true;
 
   const minSharedCount = fact.specificity === 'descriptive' ? 1 : MIN_SIGNIFICANT_STEM_COUNT;
@@ -65,6 +66,15 @@ function hasOtherRole(fact: Fact, { facts }: TermEntry): boolean {
   return (
     !!fact.isRole &&
     facts.every((other) => other.isRole && arePeers(fact, other) && haveDifferentClues(fact, other))
+  );
+}
+
+/** Entries of one list are set apart by the notes, whatever the lexicon says. */
+function isNestedInLexicon(fact: Fact, candidate: TermEntry): boolean {
+  return (
+    !fact.pool &&
+    areLexicallyNested(fact.term, candidate.fact.term) &&
+    !candidate.facts.some((other) => arePeers(fact, other))
   );
 }
 

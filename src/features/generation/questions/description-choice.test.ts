@@ -65,10 +65,10 @@ describe('buildDescriptionChoice', () => {
     ]);
   });
 
-  it('does not offer the predicate of another thing of the same class', async () => {
-    const question = await buildQuestion(`${FACT_LIST}Puffins nest on cliffs.`, 'Gannets');
+  it('does not offer a trait that another animal is likely to share', async () => {
+    const question = await buildQuestion(`${FACT_LIST}Puffins lay one egg.`, 'Gannets');
 
-    expect(question?.options).not.toContain('Nest on cliffs');
+    expect(question?.options).not.toContain('Lay one egg');
   });
 
   it('is not built where the right option is much the longest', async () => {
@@ -86,18 +86,18 @@ describe('buildDescriptionChoice', () => {
       'Brazil is the largest country in South America.',
       'Iceland has many volcanoes.',
     ].join('\n');
-    const questions = await listCandidates(text, 'mcq');
 
-    expect(
-      questions
-        .find(({ prompt }) => prompt === 'Japan _____.')
-        ?.options.slice()
-        .sort(),
-    ).toEqual([
+    expect((await buildQuestion(text, 'Japan'))?.options.sort()).toEqual([
       'Has the longest coastline',
       'Is made up of islands',
       'Is the largest country in South America',
       'Spans eleven time zones',
     ]);
+  });
+
+  it('is a reserve where an option could not be said of such a subject', async () => {
+    const { index, getFact } = await indexText(FACT_LIST);
+
+    expect(buildDescriptionChoice(getFact('Gannets'), index)?.isReserve).toBe(true);
   });
 });

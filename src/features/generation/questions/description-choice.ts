@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 
 import { PREDICATE_GROUP } from '@/features/generation/facts/converse';
+import { isMainSubject } from '@/features/generation/facts/notes-profile';
 import { quoteText } from '@/features/generation/language/text';
 import { isInClue } from '@/features/generation/questions/answer-cues';
 import type { QuestionBuilder } from '@/features/generation/questions/candidate';
@@ -10,6 +11,7 @@ import {
   findOtherDescriptions,
   getOptionText,
   listOverlappingStems,
+  suitsSubject,
   type DescribedFact,
 } from '@/features/generation/questions/other-descriptions';
 import { findTopic } from '@/features/generation/questions/topic';
@@ -18,20 +20,23 @@ import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
 
 /** Terms are quicker to read. */
 const PENALTY = 0.5;
+const PENALTY_PER_UNSUITABLE_OPTION = 0.5;
 const MAX_LENGTH_RATIO = 1.15;
 
 /** Shows the term, and offers what the notes say of it and of three other terms. */
 export const buildDescriptionChoice: QuestionBuilder = (fact, index) => {
-  if (!canBeOption(fact, index)) return null;
+  // Whatever its parts do, the main subject can be said to do too.
+  if (!canBeOption(fact, index) || isMainSubject(fact, index)) return null;
   const distractors = findOtherDescriptions(fact, index);
   if (distractors.length < MCQ_OPTION_COUNT - 1 || isAnswerOutlier(fact, distractors)) return null;
 
+  const unsuitableCount = distractors.filter((other) => !suitsSubject(fact, other)).length;
   const prompt = fact.converse.question;
   const answer = getOptionText(fact, fact);
   return {
     fact,
-    score: fact.score - PENALTY,
-    isReserve: false,
+    score: fact.score - PENALTY - unsuitableCount * PENALTY_PER_UNSUITABLE_OPTION,
+    isReserve: unsuitableCount > 0,
     question: createChoiceQuestion(fact, {
       topic: findTopic(
         { ...fact, clueStems: fact.termStems },

@@ -15,6 +15,7 @@ import {
   haveDifferentClasses,
   haveSharedClass,
 } from '@/features/generation/terms/term-classes';
+import { areLexicalSiblings } from '@/features/generation/terms/term-relations';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
 /** The entries of a longer list, such as a glossary, have little in common. */
@@ -52,6 +53,7 @@ export function matchKinds(
     fact.pool !== undefined ||
     !vocabulary.language.isEnglish ||
     [answer, term].every(({ text }) => isAcronym(text) && text.length <= MAX_ACRONYM_LENGTH) ||
+    (haveSharedClass(answer, term) && areLexicalSiblings(answer, term)) ||
     areListedTogether(answer, term, vocabulary);
   if (areAlike) return 'close';
   return couldFitClue(term, fact) ? 'loose' : 'none';

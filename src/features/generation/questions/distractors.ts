@@ -19,6 +19,7 @@ import { matchNumber } from '@/features/generation/terms/inflect-term';
 import { areOverlappingTerms } from '@/features/generation/terms/overlapping-terms';
 import type { Term } from '@/features/generation/terms/term';
 import { getHeadNoun } from '@/features/generation/terms/term-classes';
+import { areLexicalSiblings } from '@/features/generation/terms/term-relations';
 import { listMentions } from '@/features/generation/terms/vocabulary';
 import { containsPhrase } from '@/features/notes/find-passage';
 import { createRandomSource, deriveSeed } from '@/lib/random';
@@ -67,6 +68,7 @@ export function isTrueSibling(
     !fact ||
     answer.kind !== 'concept' ||
     findCategory(term) ||
+    (fact.score >= MIN_FACT_SCORE && areLexicalSiblings(answer, term)) ||
     fact.termStems.at(-1) === getHeadNoun(answer.key)
   )
     return true;

@@ -67,11 +67,16 @@ function getPoolName({ pool, term }: Fact): string {
     case 'date':
       return `date ${term.text.replace(/\d+(?:st|nd|rd|th)?/g, '0').replace(/[a-z]{3,}/gi, 'month')}`;
     case 'quantity':
-      return `quantity ${/\d/.test(term.text) ? 'in digits' : 'in words'} ${term.category}`;
+      return `quantity ${getQuantityForm(term.text)} ${term.category}`;
     case 'modifier':
     case 'phrase':
       return term.kind;
     default:
       return 'noun';
   }
+}
+
+function getQuantityForm(text: string): string {
+  if (text.includes(' to ')) return 'as a range';
+  return /\d/.test(text) ? 'in digits' : 'in words';
 }

@@ -14,9 +14,14 @@ async function findQuestion(text: string, answer: string) {
   return questions.find((question) => question.answer === answer)!;
 }
 
+async function askForRudder(text: string) {
+  const { index, getFact } = await indexText(text);
+  return buildTermChoice(getFact('rudder'), index)!.question;
+}
+
 describe('buildMultipleChoice', () => {
   it('takes distractors of the same kind from the notes', async () => {
-    const { options } = await findQuestion(`${BOAT_PARTS}James Cook mapped New Zealand.`, 'Rudder');
+    const { options } = await askForRudder(`${BOAT_PARTS}James Cook mapped New Zealand.`);
 
     expect(options.sort()).toEqual(['Anchor', 'Keel', 'Mast', 'Rudder']);
   });
@@ -36,7 +41,7 @@ describe('buildMultipleChoice', () => {
       'Skeg',
     ],
   ])('does not offer %s', async (_, sentence, rival) => {
-    const { options } = await findQuestion(BOAT_PARTS + sentence, 'Rudder');
+    const { options } = await askForRudder(BOAT_PARTS + sentence);
 
     expect(options).not.toContain(rival);
   });
@@ -90,7 +95,7 @@ Swell: a train of long smooth crests`;
   });
 
   it('explains a wrong option with what the notes say about it', async () => {
-    expect((await findQuestion(BOAT_PARTS, 'Rudder')).optionExplanations).toContainEqual({
+    expect((await askForRudder(BOAT_PARTS)).optionExplanations).toContainEqual({
       option: 'Mast',
       explanation: 'On the mast, your notes say: “The mast supports the sails.”',
     });
@@ -106,7 +111,7 @@ Swell: a train of long smooth crests`;
   });
 
   it('takes its topic from the nearest heading that does not name the answer', async () => {
-    const { topic } = await findQuestion(`# Dinghies\n## Rudder and rig\n${BOAT_PARTS}`, 'Rudder');
+    const { topic } = await askForRudder(`# Dinghies\n## Rudder and rig\n${BOAT_PARTS}`);
 
     expect(topic).toBe('Dinghies');
   });

@@ -5,7 +5,6 @@ import { buildContrastChoice } from '@/features/generation/questions/contrast-ch
 import { buildDescriptionChoice } from '@/features/generation/questions/description-choice';
 import { buildExpansionChoice } from '@/features/generation/questions/expansion-choice';
 import { buildTermChoice } from '@/features/generation/questions/term-choice';
-import { isFactListDescription } from '@/features/generation/questions/term-question';
 
 /** Offers four terms of one kind or else, in this order, four descriptions, fewer terms, or looser terms. */
 export const buildMultipleChoice: QuestionBuilder = (fact, index) => {
@@ -13,12 +12,12 @@ export const buildMultipleChoice: QuestionBuilder = (fact, index) => {
   if (fact.pool === ABBREVIATION_POOL) return buildExpansionChoice(fact, index);
 
   const termChoice = buildTermChoice(fact, index);
-  if (termChoice?.hasCloseOptions && !termChoice.isReserve && !isFactListDescription(fact, index))
-    return termChoice;
+  if (termChoice?.hasCloseOptions && !termChoice.isReserve) return termChoice;
 
-  return (
-    buildDescriptionChoice(fact, index) ??
-    (index.isFactList ? null : buildContrastChoice(fact, index)) ??
-    termChoice
-  );
+  const descriptionChoice = buildDescriptionChoice(fact, index);
+  if (descriptionChoice?.isReserve === false) return descriptionChoice;
+
+  const looseChoice =
+    termChoice?.isReserve === false ? termChoice : (descriptionChoice ?? termChoice);
+  return buildContrastChoice(fact, index) ?? looseChoice;
 };

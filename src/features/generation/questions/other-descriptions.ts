@@ -1,16 +1,10 @@
-import { intersection, sortBy, without } from 'es-toolkit';
+import { intersection, sortBy } from 'es-toolkit';
 
 import { isClassification, PREDICATE_GROUP } from '@/features/generation/facts/converse';
 import type { Converse, Fact } from '@/features/generation/facts/fact';
 import { arePeers } from '@/features/generation/facts/fact-relations';
 import { hasOppositeStem } from '@/features/generation/language/opposites';
-import {
-  capitalizeText,
-  countWords,
-  getLengthRatio,
-  splitWords,
-} from '@/features/generation/language/text';
-import { NUMBER_WORDS } from '@/features/generation/language/word-lists';
+import { capitalizeText, countWords, getLengthRatio } from '@/features/generation/language/text';
 import { isInClue, revealsOwnAnswer } from '@/features/generation/questions/answer-cues';
 import { couldBeCorrect } from '@/features/generation/questions/could-be-correct';
 import {
@@ -19,10 +13,11 @@ import {
   type FactIndex,
 } from '@/features/generation/questions/fact-index';
 import { getSpellingPenalty } from '@/features/generation/questions/misspelling';
+import { isCommonTrait, isDistinctive } from '@/features/generation/questions/shared-trait';
 import { rateSimilarity } from '@/features/generation/questions/similarity';
 import { areOverlappingTerms } from '@/features/generation/terms/overlapping-terms';
 import { isProperName } from '@/features/generation/terms/term';
-import { haveSharedClass } from '@/features/generation/terms/term-classes';
+import { haveDifferentClasses, haveSharedClass } from '@/features/generation/terms/term-classes';
 import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
 
 export type DescribedFact = Fact & { converse: Converse };
@@ -32,10 +27,10 @@ const MIN_OPTION_SCORE = 6.5;
 const MIN_OPTION_WORD_COUNT = 4;
 const MAX_OPTION_WORD_COUNT = 24;
 const MIN_LENGTH_RATIO = 0.4;
-const UNCOMMON_COUNTS = without(NUMBER_WORDS, 'one', 'two', 'four');
 const ROUGH_MARK = /[;/]|\d[.,]\d|\)$/;
 const LENGTH_WEIGHT = 4;
 const OVERLAP_WEIGHT = 3;
+const UNSUITABLE_PENALTY = 5;
 const MAX_CHECKED_COUNT = 14;
 
 export function canBeOption(fact: Fact, index: FactIndex): fact is DescribedFact {
@@ -93,22 +88,30 @@ function isComparable(fact: DescribedFact, other: DescribedFact): boolean {
   return isInContext && getLengthRatio(fact.converse.text, other.converse.text) >= MIN_LENGTH_RATIO;
 }
 
-/** What one animal does, another may do too, but none is both "a reptile" and "a mammal". */
+/** What one animal or country has, another may have too, but none is both "a reptile" and "a mammal". */
 function mayShareProperties(first: DescribedFact, second: DescribedFact): boolean {
   const areExclusive =
     [first, second].every(isClassification) ||
     hasOppositeStem(first.clueStems, second.clueStems) ||
     isDistinctive(second);
-  const isSameCategory =
-    first.term.category !== null && first.term.category === second.term.category;
-  return !areExclusive && (isSameCategory || haveSharedClass(first.term, second.term));
+  const areSimilarPlaces =
+    first.term.kind === 'place' && first.term.category === second.term.category;
+  return (
+    !areExclusive &&
+    (areSimilarPlaces || (haveSharedClass(first.term, second.term) && isCommonTrait(second)))
+  );
 }
 
-/** "Has eight legs" and "is the longest river" are true of few things, unlike "breathes air". */
-function isDistinctive({ specificity, converse }: DescribedFact): boolean {
+/** Tells whether what is said of `other` could be said of the term of `fact` without sounding absurd. */
+export function suitsSubject(fact: DescribedFact, other: DescribedFact): boolean {
+  if (fact.converse.group !== PREDICATE_GROUP) return true;
+
   return (
-    specificity === 'unique' ||
-    splitWords(converse.text).some((word) => UNCOMMON_COUNTS.includes(word))
+    fact.converse.isPast === other.converse.isPast &&
+    fact.term.kind === other.term.kind &&
+    (fact.term.kind === 'concept'
+      ? !haveDifferentClasses(fact.term, other.term)
+      : fact.term.kind === 'person' || fact.term.category === other.term.category)
   );
 }
 
@@ -120,7 +123,9 @@ function rateOption(fact: DescribedFact, other: DescribedFact): number {
   return (
     rateSimilarity(fact, other, other.term) +
     getLengthRatio(fact.converse.text, other.converse.text) * LENGTH_WEIGHT +
-    overlapCount * OVERLAP_WEIGHT
+    overlapCount * OVERLAP_WEIGHT -
+    (suitsSubject(fact, other) ? 0 : UNSUITABLE_PENALTY) -
+    (fact.converse.isPast === other.converse.isPast ? 0 : UNSUITABLE_PENALTY)
   );
 }
 

@@ -5,6 +5,7 @@ import { findCategory } from '@/features/generation/terms/categories';
 import { NAME_CATEGORY_NAMES } from '@/features/generation/terms/name-lists';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
 import { haveDifferentClasses, haveSharedClass } from '@/features/generation/terms/term-classes';
+import { areLexicalSiblings } from '@/features/generation/terms/term-relations';
 
 /** Distractors below this similarity are a different kind of thing from the answer. */
 export const MIN_SIBLING_SIMILARITY = 0;
@@ -21,6 +22,7 @@ const WEIGHTS = {
   placeAndName: -6,
   otherKind: -8,
 
+  lexicalSiblings: 3,
   sharedClass: 1.5,
   otherClass: -1.5,
   adjectiveAndNoun: -3,
@@ -66,7 +68,8 @@ export function rateSimilarity(fact: Fact, candidate: Fact, term: Term): number 
 }
 
 function rateClasses(answer: Term, candidate: Term): number {
-  if (haveSharedClass(answer, candidate)) return WEIGHTS.sharedClass;
+  if (haveSharedClass(answer, candidate))
+    return areLexicalSiblings(answer, candidate) ? WEIGHTS.lexicalSiblings : WEIGHTS.sharedClass;
   if (!haveDifferentClasses(answer, candidate)) return 0;
 
   const hasAdjective = [answer, candidate].some(({ classes }) => classes.includes('adjective'));

@@ -13,6 +13,7 @@ import {
   type Distractor,
 } from '@/features/generation/questions/distractors';
 import type { FactIndex } from '@/features/generation/questions/fact-index';
+import { isCommonTrait } from '@/features/generation/questions/shared-trait';
 import {
   createTermQuestion,
   fitsArticle,
@@ -27,6 +28,9 @@ const SCORE_PER_SIMILARITY = 0.3;
 const LOOSE_DISTRACTOR_PENALTY = 1;
 /** A weak clue among poor options is not worth asking even to fill a round. */
 const MIN_RESERVE_DESCRIPTION_SCORE = 5;
+/** In a list of facts, unlike predicates make better options than unlike terms. */
+const FACT_LIST_RESERVE_PENALTY = 2;
+const COMMON_TRAIT_PENALTY = 6;
 const MAX_LOOSE_DISTRACTOR_COUNT = 1;
 /** Where the notes do not describe the options in turn, another may fit a description too. */
 const LONE_DESCRIPTION_PENALTY = 1.5;
@@ -57,7 +61,8 @@ export function buildTermChoice(
     !index.isFactList &&
     !index.subtypeKeys.has(fact.term.key) &&
     fact.term.kind === 'concept';
-  const isReserve = isAnswerOutlier(fact, distractors);
+  const mayFitOthers = index.isFactList && isCommonTrait(fact);
+  const isReserve = mayFitOthers || isAnswerOutlier(fact, distractors);
   if (isReserve && !index.isFactList && !canBeReserve(fact, distractors)) return null;
 
   return {
@@ -65,6 +70,8 @@ export function buildTermChoice(
     score:
       fact.score +
       rateDistractors(distractors) -
+      (mayFitOthers ? COMMON_TRAIT_PENALTY : 0) -
+      (isReserve && index.isFactList ? FACT_LIST_RESERVE_PENALTY : 0) -
       (isLoneDescription && !isReserve ? LONE_DESCRIPTION_PENALTY : 0),
     isReserve,
     hasCloseOptions,

@@ -6,6 +6,7 @@ import {
 } from '@/features/generation/questions/choice-question';
 import type { Distractor } from '@/features/generation/questions/distractors';
 import type { FactIndex } from '@/features/generation/questions/fact-index';
+import { isCommonTrait } from '@/features/generation/questions/shared-trait';
 import { findTopic } from '@/features/generation/questions/topic';
 import {
   addArticle,
@@ -46,9 +47,10 @@ export function createTermQuestion(
 
   return createChoiceQuestion(fact, {
     topic: findTopic(fact, [fact.term], vocabulary),
-    prompt: isFactListDescription(fact, index)
-      ? `According to your notes, ${applyMidSentenceCase(question, vocabulary)}`
-      : question,
+    prompt:
+      index.isFactList && isCommonTrait(fact)
+        ? `According to your notes, ${applyMidSentenceCase(question, vocabulary)}`
+        : question,
     answer: formatOption(fact.term),
     wrongOptions: [
       ...distractors.map(({ term, fact: source }) => ({
@@ -88,9 +90,4 @@ export function fitsArticle(term: Term, answer: Term): boolean {
     if (answer.article === 'the' || areBothCountable) return true;
   }
   return neutralizeArticle(term.article) === neutralizeArticle(answer.article);
-}
-
-/** "Owls hunt at night" does not say that the other animals of the list do not. */
-export function isFactListDescription({ specificity }: Fact, { isFactList }: FactIndex): boolean {
-  return isFactList && specificity === 'descriptive';
 }

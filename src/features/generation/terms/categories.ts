@@ -1,30 +1,62 @@
-import { once } from 'es-toolkit';
+import { groupBy, once } from 'es-toolkit';
 
-import { getPhraseKey } from '@/features/generation/language/text';
+import { removeLeadingArticle } from '@/features/generation/language/articles';
+import { findNounLemma, listNounSynsets } from '@/features/generation/language/lexicon';
+import { listHypernyms } from '@/features/generation/language/taxonomy';
 import { CATEGORIES, type Category } from '@/features/generation/terms/category-lists';
-import type { Term, TermKind } from '@/features/generation/terms/term';
+import { isProperName, type Term, type TermKind } from '@/features/generation/terms/term';
+import { listTermSynsets } from '@/features/generation/terms/term-relations';
+
+/** The lexicon's first "country" is a government, and its second the land. */
+const HYPERNYM_SENSE_COUNT = 2;
 
 // A concept matches in any inflection, but a name only as it is: "rock" is not "the Rockies".
 const getCategoriesByKey = once(() => {
   const entries = CATEGORIES.flatMap((category) =>
     category.members.map(
-      (member) => [getMemberKey(member.replace(/^the /, ''), category.kind), category] as const,
+      (member) => [getMemberKey(removeLeadingArticle(member), category.kind), category] as const,
     ),
   );
   return new Map(entries);
 });
 
-export function findCategory({ text, key }: Pick<Term, 'text' | 'key'>): Category | undefined {
-  return getCategoriesByKey().get(getMemberKey(text, 'name')) ?? getCategoriesByKey().get(key);
+const getCategoriesBySynset = once(() => {
+  const entries = CATEGORIES.flatMap((category) =>
+    category.hypernyms
+      .flatMap((noun) => listNounSynsets(noun).slice(0, HYPERNYM_SENSE_COUNT))
+      .map((synset) => ({ synset, category })),
+  );
+  return groupBy(entries, ({ synset }) => synset);
+});
+
+export function findCategory({ text }: Pick<Term, 'text'>): Category | undefined {
+  const categories = getCategoriesByKey();
+  return (
+    categories.get(getMemberKey(text, 'name')) ?? categories.get(getMemberKey(text, 'concept'))
+  );
 }
 
-/** Returns the members of the category that lists the term, or that the notes put it in. */
+/** Returns the nearest category that the lexicon puts the commonest sense of `term` in. */
+export function findLexicalCategory(term: Pick<Term, 'text' | 'kind'>): Category | undefined {
+  const [synset] = listTermSynsets(term);
+  return (synset === undefined ? [] : listHypernyms(synset).slice(1))
+    .flatMap((hypernym) => getCategoriesBySynset()[hypernym] ?? [])
+    .map(({ category }) => category)
+    .find((category) => isProperName(category) === isProperName(term));
+}
+
+/** Returns the members of the category that lists the term, or that the notes or the lexicon put it in. */
 export function listCategoryMembers(term: Term): string[] {
   const isNamedCategory = ({ name, kind }: Category): boolean =>
     name === term.category && kind !== 'concept';
-  return (findCategory(term) ?? CATEGORIES.find(isNamedCategory))?.members ?? [];
+  return (
+    (findCategory(term) ?? CATEGORIES.find(isNamedCategory) ?? findLexicalCategory(term))
+      ?.members ?? []
+  );
 }
 
 function getMemberKey(text: string, kind: TermKind): string {
-  return kind === 'concept' ? getPhraseKey(text) : text.toUpperCase();
+  return kind === 'concept'
+    ? (findNounLemma(text) ?? text.toLowerCase().replace(/s$/, ''))
+    : text.toUpperCase();
 }

@@ -1,5 +1,5 @@
 import { isIndefiniteArticle } from '@/features/generation/language/articles';
-import { listNounClasses } from '@/features/generation/language/lexicon';
+import { findNounLemma, listNounClasses } from '@/features/generation/language/lexicon';
 import {
   isAcronym,
   isCapitalized,
@@ -8,7 +8,7 @@ import {
 } from '@/features/generation/language/text';
 import { isPluralNoun } from '@/features/generation/language/word';
 import { NUMBER_WORDS } from '@/features/generation/language/word-lists';
-import { findCategory } from '@/features/generation/terms/categories';
+import { findCategory, findLexicalCategory } from '@/features/generation/terms/categories';
 import { isDate, isYear } from '@/features/generation/terms/dates';
 import { isListedPerson, isListedPlace } from '@/features/generation/terms/listed-names';
 import {
@@ -21,7 +21,7 @@ import {
   PLACE_NOUNS,
   WELL_KNOWN_SURNAMES,
 } from '@/features/generation/terms/name-lists';
-import type { Term } from '@/features/generation/terms/term';
+import { isProperName, type Term } from '@/features/generation/terms/term';
 import { getHeadNoun, isOnlyPerson, namesProcess } from '@/features/generation/terms/term-classes';
 import {
   isAlwaysCapitalized,
@@ -39,7 +39,7 @@ export type TermUsage = {
   isLabel?: boolean;
 };
 
-const QUANTITY = /^([$£€]?)~?\d[\d,]{0,12}(?:\.\d{1,4})?(?:[-–]\d+)? ?([^\d\s.]{0,12})$/;
+const QUANTITY = /^([$£€]?)~?\d[\d,]{0,12}(?:\.\d{1,4})?(?:(?:[-–]| to )\d+)? ?([^\d\s.]{0,12})$/;
 /** A number joined to other letters names something, as "802.11n" and "3D" do. */
 const IDENTIFIER = /\d(?![kcmµnMGT]?(?:[mglsLBVWJNKx]|Hz|Pa|bps|n)$)[A-Za-z]+$|^\d{3}\.\d+[a-z]$/;
 export const COURT_CASE = / v\.? [A-Z]/;
@@ -53,14 +53,14 @@ const POSSESSIVE = /['’]s$/;
 const SERIES_LETTER = /^[a-hk]\d*$/;
 
 export function classifyTerm(
-  { text, key }: Pick<Term, 'text' | 'key'>,
+  text: string,
   usage: TermUsage,
   vocabulary: Vocabulary,
 ): Classification {
   const words = text.toLowerCase().split(' ');
   return (
     classifyNumber(text) ??
-    classifyListedTerm(text, key, usage) ??
+    classifyListedTerm(text, usage) ??
     classifyPerson(text, usage, vocabulary) ??
     classifyLetteredTerm(words) ??
     (isName(text, usage, vocabulary) ? classifyName(text, usage) : classifyConcept(text, usage))
@@ -116,16 +116,17 @@ function classifyLetteredTerm([
   return isLettered ? { kind: 'concept', category: series } : null;
 }
 
-function classifyListedTerm(
-  text: string,
-  key: string,
-  { genus }: TermUsage,
-): Classification | null {
+function classifyListedTerm(text: string, { genus, article }: TermUsage): Classification | null {
   if (COUNTRY_NAMES.has(text.toLowerCase())) return { kind: 'place', category: 'country' };
-  const category = findCategory({ text, key });
+  const category = findCategory({ text });
   // Units are named after people: "Newton discovered gravity".
   if (!category || (genus === 'person' && category.name === 'unit')) return null;
-  return { kind: category.kind, category: category.name };
+  // "A turkey" is no country, and "the English" are no language.
+  const isOtherSense =
+    category.name === 'language'
+      ? !!article
+      : isProperName(category) && isIndefiniteArticle(article);
+  return isOtherSense ? null : { kind: category.kind, category: category.name };
 }
 
 function isName(text: string, usage: TermUsage, vocabulary: Vocabulary): boolean {
@@ -150,7 +151,7 @@ function hasNameForm(text: string, { capitalizedWords }: Vocabulary): boolean {
   return capitalizedWords.size === 0 && LOWERCASE_NAME.test(text);
 }
 
-function classifyName(text: string, { article, genus }: TermUsage): Classification {
+function classifyName(text: string, { article, genus, isLabel }: TermUsage): Classification {
   if (COURT_CASE.test(text)) return { kind: 'name', category: 'case' };
   if (!article && isOnlyPerson(listNounClasses(genus ?? '')))
     return { kind: 'person', category: null };
@@ -158,10 +159,15 @@ function classifyName(text: string, { article, genus }: TermUsage): Classificati
   const classifications = [...text.toLowerCase().split(' ').reverse(), genus ?? ''].map(
     findNameCategory,
   );
+  // Products are named after gods and cities, and a label or a genus more often names a product.
+  const category =
+    isLabel || genus || findNounLemma(text)
+      ? undefined
+      : findLexicalCategory({ text, kind: 'name' });
   return (
     classifications.find((entry) => entry !== null) ?? {
-      kind: isListedPlace(text) ? 'place' : 'name',
-      category: genus ?? null,
+      kind: category?.kind ?? (isListedPlace(text) ? 'place' : 'name'),
+      category: category?.name ?? genus ?? null,
     }
   );
 }

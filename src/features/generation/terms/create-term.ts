@@ -1,5 +1,10 @@
 import { hasInitials } from '@/features/generation/language/acronyms';
-import { isCommonWord, isKnownWord, isMostly } from '@/features/generation/language/lexicon';
+import {
+  hasTrait,
+  isCommonWord,
+  isKnownWord,
+  isMostly,
+} from '@/features/generation/language/lexicon';
 import {
   applyTitleCase,
   getPhraseKey,
@@ -16,6 +21,7 @@ import {
 } from '@/features/generation/language/word-lists';
 import { classifyTerm, type TermUsage } from '@/features/generation/terms/classify-term';
 import { isListedPerson, isListedPlace } from '@/features/generation/terms/listed-names';
+import { PERSONAL_TITLES } from '@/features/generation/terms/name-lists';
 import { isProperName, type Term } from '@/features/generation/terms/term';
 import { getHeadNoun, listTermClasses } from '@/features/generation/terms/term-classes';
 import {
@@ -38,7 +44,7 @@ const ALIAS_SEPARATOR = / \/ |,? (?:also called|also known as|aka) |(?<=[a-z]{4}
 
 export function createTerm(text: string, vocabulary: Vocabulary, usage: TermUsage = {}): Term {
   const key = getPhraseKey(text);
-  const { kind, category } = classifyTerm({ text, key }, usage, vocabulary);
+  const { kind, category } = classifyTerm(text, usage, vocabulary);
   const article = usage.article ?? '';
   const canBePlural = kind === 'concept' || (kind !== 'person' && article === 'the');
   const alias = vocabulary.aliasesByKey.get(key);
@@ -117,7 +123,12 @@ export function createPhraseTerm(text: string, vocabulary: Vocabulary): Term {
 /** Lowercases the first word of `text`, unless the notes use it as a name. */
 export function applyMidSentenceCase(text: string, vocabulary: Vocabulary): string {
   const [, firstWord] = OPENING_NAME.exec(text) ?? [];
-  if (firstWord && isContentWord(firstWord) && !isKnownWord(firstWord)) return text;
+  if (
+    firstWord &&
+    isContentWord(firstWord) &&
+    (!isKnownWord(firstWord) || PERSONAL_TITLES.has(firstWord.toLowerCase()))
+  )
+    return text;
   return text.replace(/^\S+/, (word) =>
     ARTICLES.has(word.toLowerCase()) ? word.toLowerCase() : lowercaseCommonWords(word, vocabulary),
   );
@@ -151,7 +162,10 @@ function splitAlternatives(label: string): string[] {
 function lowercaseCommonWords(text: string, vocabulary: Vocabulary): string {
   const isOrdinaryWord = (word: string): boolean =>
     vocabulary.language.isEnglish
-      ? !isAlwaysCapitalized(vocabulary, word) && !isListedPlace(word) && !isListedPerson(word)
+      ? !isAlwaysCapitalized(vocabulary, word) &&
+        !isListedPlace(word) &&
+        !isListedPerson(word) &&
+        !hasTrait(word, 'capitalized')
       : occursInLowercase(vocabulary, word);
   return text.replace(ORDINARY_CAPITALIZED_WORD, (word) =>
     isOrdinaryWord(word) ? word.toLowerCase() : word,

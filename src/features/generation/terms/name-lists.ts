@@ -38,7 +38,7 @@ export const OCCUPATIONS_BY_VERB = new Map(
   Object.entries({
     composed: 'composer',
     discovered: 'scientist',
-    invented: 'scientist',
+    invented: 'inventor',
     painted: 'painter',
     written: 'writer',
     wrote: 'writer',

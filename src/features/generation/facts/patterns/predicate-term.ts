@@ -1,4 +1,5 @@
 import { cutWords } from '@/features/generation/facts/cloze';
+import { isExclusiveObject } from '@/features/generation/facts/exclusive-gap';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import {
@@ -6,9 +7,16 @@ import {
   listTermPhrases,
   type TermPhrase,
 } from '@/features/generation/facts/term-phrases';
+import { isIndefiniteArticle } from '@/features/generation/language/articles';
 import { isHedgedOrNegated } from '@/features/generation/language/negation';
 import { canBeVerb } from '@/features/generation/language/verb-forms';
-import { hasTag, isComma, type Word } from '@/features/generation/language/word';
+import {
+  hasTag,
+  isComma,
+  isNoun,
+  type Word,
+  type WordRange,
+} from '@/features/generation/language/word';
 
 const SCORE = 3.7;
 const PERSON_SCORE = 4.8;
@@ -18,7 +26,8 @@ const MAX_CLAUSE_LENGTH = 28;
 
 /** A plain sentence, asked for a term after its verb: "Bile is stored in the gallbladder". */
 export const matchPredicateTerm: FactPattern = ({ clauses }, vocabulary) =>
-  clauses.flatMap(({ words, verbIndex }) => {
+  clauses.flatMap((clause) => {
+    const { words, verbIndex } = clause;
     const penalty = getContextPenalty(words) + (isHedgedOrNegated(words) ? HEDGE_PENALTY : 0);
     if (words.length > MAX_CLAUSE_LENGTH || penalty > SCORE) return [];
 
@@ -28,6 +37,7 @@ export const matchPredicateTerm: FactPattern = ({ clauses }, vocabulary) =>
         term,
         ...cutWords(words, range),
         specificity: 'descriptive',
+        isExclusive: isExclusiveObject(clause, { term, range }),
         score:
           (term.kind === 'person' ? PERSON_SCORE : SCORE) -
           penalty -
@@ -47,7 +57,17 @@ function isWholePhrase({ range }: TermPhrase, words: readonly Word[]): boolean {
   return (
     startsPhrase &&
     !mayBeSecondVerb &&
+    !splitsCoordination(range, words) &&
     words[range.end]?.text !== 'of' &&
     !hasTag(words[range.end], 'NUM', 'ADJ', 'NOUN')
   );
+}
+
+/** True for either half of "a sailor and writer" and "a long and narrow hull", which share their article. */
+function splitsCoordination({ start, end }: WordRange, words: readonly Word[]): boolean {
+  const isFirstHalf =
+    isIndefiniteArticle(words[start]?.text) &&
+    hasTag(words[end], 'CCONJ') &&
+    isNoun(words[end + 1]);
+  return isFirstHalf || (hasTag(words[start - 1], 'CCONJ') && hasTag(words[start - 2], 'ADJ'));
 }

@@ -3,7 +3,14 @@ import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import { isHedgedOrNegated } from '@/features/generation/language/negation';
 import { getStem, isCapitalized } from '@/features/generation/language/text';
-import { hasTag, isOneOf, isPluralNoun, type Word } from '@/features/generation/language/word';
+import {
+  hasTag,
+  isNoun,
+  isOneOf,
+  isPluralNoun,
+  joinWords,
+  type Word,
+} from '@/features/generation/language/word';
 import { createWordSet, MONTHS } from '@/features/generation/language/word-lists';
 import { createTerm } from '@/features/generation/terms/create-term';
 import { isYear } from '@/features/generation/terms/dates';
@@ -12,18 +19,22 @@ import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 6;
 const WEAK_NUMBER_SCORE = 4.2;
+const SETTING_PENALTY = 1;
 const MAX_CLAUSE_LENGTH = 22;
 const MAX_NUMBER_COUNT = 2;
-const APPROXIMATIONS = createWordSet('about almost approximately around nearly roughly to');
-const BOUNDS = createWordSet('above below between from least most over than under');
+const APPROXIMATIONS = createWordSet('about almost approximately around least nearly roughly to');
+const BOUNDS = createWordSet('above below between from most over than under');
 /** How many kinds there are matters less than what they are. */
 const KIND_NOUN = /^(?:(?:dis)?advantages|benefits|forms|kinds|meanings|reasons|sorts|types|ways)$/;
 const PRECISE_PERCENTAGE = /\.\d+%/;
+const INTEGER = /^\d{1,3}$/;
 const PRONOUN_OR_CODE = /^(?:one|1|0\d*)$/i;
 
 /** A sentence that gives a number: "A spider has eight legs", "There are 88 keys on a piano". */
 export const matchQuantityStatement: FactPattern = ({ clauses }, vocabulary) =>
-  clauses.flatMap(({ words, verbIndex }) => {
+  clauses.flatMap((clause) => {
+    const words = mergeRanges(clause.words);
+    const verbIndex = words.indexOf(clause.verb);
     const numbers = words.filter((word) => word.tag === 'NUM' && !word.text.endsWith('illion'));
     const listsItsItems = words.some((word) => word.text === ':');
     // "Output in 2019 is 175" is a step of a calculation.
@@ -46,7 +57,9 @@ export const matchQuantityStatement: FactPattern = ({ clauses }, vocabulary) =>
         // The number in "the gap between two waves" or "one of two systems" is no fact.
         const isIncidental =
           !/\d/.test(number.text) && (start < verbIndex || words[start - 2]?.text === 'one');
-        if (!term || isIncidental || KIND_NOUN.test(words[start + 1]?.text ?? '')) return [];
+        const labelsSubject = start === verbIndex - 1;
+        if (!term || isIncidental || labelsSubject || KIND_NOUN.test(words[start + 1]?.text ?? ''))
+          return [];
 
         const isWeak = isHedgedOrNegated(words) || PRECISE_PERCENTAGE.test(number.text);
         return [
@@ -54,12 +67,37 @@ export const matchQuantityStatement: FactPattern = ({ clauses }, vocabulary) =>
             term,
             ...cutWords(words, { start, end: start + 1 }),
             specificity: 'unique',
-            score: (isWeak ? WEAK_NUMBER_SCORE : SCORE) - getContextPenalty(words),
-            types: isWeak || isOneOf(words[start - 1], APPROXIMATIONS) ? ['mcq'] : undefined,
+            score:
+              (isWeak ? WEAK_NUMBER_SCORE : SCORE) -
+              (start < clause.subject.start ? SETTING_PENALTY : 0) -
+              getContextPenalty(words),
+            types:
+              isWeak || isOneOf(words[start - 1], APPROXIMATIONS) || number.text.includes(' ')
+                ? ['mcq']
+                : undefined,
           },
         ];
       });
   });
+
+/** Makes one word of "10 to 15". */
+function mergeRanges(words: readonly Word[]): readonly Word[] {
+  const start = words.findIndex(
+    ({ text }, index) =>
+      words[index + 1]?.text === 'to' &&
+      INTEGER.test(text) &&
+      INTEGER.test(words[index + 2]?.text ?? ''),
+  );
+  const firstNumber = words[start];
+  if (!firstNumber) return words;
+
+  const text = joinWords(words.slice(start, start + 3));
+  return [
+    ...words.slice(0, start),
+    { ...firstNumber, text, lowercase: text },
+    ...words.slice(start + 3),
+  ];
+}
 
 function readQuantity(number: Word, words: readonly Word[], vocabulary: Vocabulary): Term | null {
   const [previousWord, , nextWord] = words.slice(words.indexOf(number) - 1);
@@ -75,6 +113,8 @@ function readQuantity(number: Word, words: readonly Word[], vocabulary: Vocabula
 function isExactAmount(number: Word, words: readonly Word[]): boolean {
   const index = words.indexOf(number);
   const [previousWord, nextWord] = [words[index - 1], words[index + 1]];
+  const isCountOfOne = number.text === 'one' && previousWord?.text === 'has' && isNoun(nextWord);
+  if (isCountOfOne) return true;
   if (!previousWord || PRONOUN_OR_CODE.test(number.text) || isCapitalized(number.text))
     return false;
 

@@ -1,8 +1,12 @@
 import { cutWords } from '@/features/generation/facts/cloze';
 import { askForPredicate } from '@/features/generation/facts/converse';
+import { isExclusiveSubject } from '@/features/generation/facts/exclusive-gap';
 import type { FactMatch, FactPattern, Specificity } from '@/features/generation/facts/fact';
 import { takeMainClaim } from '@/features/generation/facts/false-statement';
-import { getContextPenalty } from '@/features/generation/facts/self-contained';
+import {
+  DISQUALIFYING_PENALTY,
+  getContextPenalty,
+} from '@/features/generation/facts/self-contained';
 import {
   applyVerbNumber,
   inferSubjectGenus,
@@ -78,6 +82,9 @@ export const matchSubjectStatement: FactPattern = ({ clauses }, vocabulary) =>
       getContextPenalty(words) +
       (isHedged ? HEDGE_PENALTY : 0) +
       (isNarrative(clause, term) ? NARRATIVE_PENALTY : 0) +
+      (term.kind === 'concept' && words[clause.verbIndex + 1]?.text === 'called'
+        ? DISQUALIFYING_PENALTY
+        : 0) +
       (lacksAuxiliary(clause) ? SHORTHAND_PENALTY : 0);
     return [
       {
@@ -87,6 +94,7 @@ export const matchSubjectStatement: FactPattern = ({ clauses }, vocabulary) =>
         converse: askForPredicate(clause, term),
         specificity,
         isAboutTerm: true,
+        isExclusive: isExclusiveSubject(clause, term, vocabulary),
         score: SCORES[specificity] - penalty,
         types: isHedged || isClassification ? ['mcq'] : listTypes(words, specificity),
       },
@@ -135,7 +143,7 @@ function hasComplement({ words, verb, verbIndex }: Clause): boolean {
 
 function buildDirectQuestion(
   clause: Clause,
-  { kind, classes, article, isPlural }: Term,
+  { kind, classes, article, isPlural, text }: Term,
   specificity: Specificity,
 ): string | null {
   // "What is a reptile?" would ask for a definition, and not for the thing that is one.
@@ -147,7 +155,10 @@ function buildDirectQuestion(
     return `Which term names what ${joinWords(clause.words.slice(clause.verbIndex))}?`;
   // What acted in the past may be a people or an organisation, which "What" does not fit.
   if (kind !== 'person' && isPastTense(clause.verb)) return null;
-  const isPerson = kind === 'person' || (isOnlyPerson(classes) && (isPlural || article !== ''));
+  const isPerson =
+    kind === 'person' ||
+    text.endsWith('people') ||
+    (isOnlyPerson(classes) && (isPlural || article !== ''));
   // The reason in "… is the tallest mast because …" is no part of the question.
   const mainClaim = takeMainClaim(clause.words, clause.verbIndex);
   const words =
