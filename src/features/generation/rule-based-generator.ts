@@ -50,10 +50,14 @@ async function generateQuestions(request: GenerationRequest): Promise<QuestionDr
       ),
   });
 
-  // With one type there is no better way to ask a fact, and a list of facts is meant to be asked whole.
-  const mustFill = request.types.length === 1 || notes.index.isFactList;
-  const minCount = mustFill ? count : Math.max(MIN_ROUND_SIZE, count / 2);
-  const round = await selectRound(shortlist, { count, minCount, layout, slicer });
+  const round = await selectRound(shortlist, {
+    count,
+    // With one type there is no better way to ask a fact.
+    minCount: request.types.length === 1 ? count : Math.max(MIN_ROUND_SIZE, count / 2),
+    takesPassableReserves: notes.index.isShortFactList,
+    layout,
+    slicer,
+  });
   onProgress({ fraction: 1, readyCount: round.length });
   return shuffleItems(round, createRandomSource(seed)).map(({ question }) => question);
 }

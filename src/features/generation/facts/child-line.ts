@@ -1,21 +1,30 @@
 import type { NoteSentence } from '@/features/generation/analyze-notes';
-import { isInParallelList } from '@/features/generation/facts/entry-list';
+import { isInParallelList, isInParallelSections } from '@/features/generation/facts/entry-list';
 import { findOpeningNoun, opensWithOpinion } from '@/features/generation/facts/genus';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import { findAliasMarker } from '@/features/generation/language/aliases';
 import { hasLeadingArticle } from '@/features/generation/language/articles';
-import { readNounPhrase } from '@/features/generation/language/noun-phrase';
+import { isMostly } from '@/features/generation/language/lexicon';
+import { isNounPhrase, readNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
   hasRelativeClause,
   isActivePredicate,
   isAuxiliaryPredicate,
+  isGerundPhrase,
   isPassivePredicate,
   isPastPredicate,
   isPluralPredicate,
   isQualifiedNounPhrase,
 } from '@/features/generation/language/phrase-form';
+import { tagWords } from '@/features/generation/language/tag-words';
 import { splitWords } from '@/features/generation/language/text';
-import { hasTag, isOneOf, isPluralNoun, type Word } from '@/features/generation/language/word';
+import {
+  hasTag,
+  isComma,
+  isOneOf,
+  isPluralNoun,
+  type Word,
+} from '@/features/generation/language/word';
 import { ARTICLES } from '@/features/generation/language/word-lists';
 import type { OutlineNode } from '@/features/generation/outline/build-outline';
 import { isDefinitionLabel, splitLabel } from '@/features/generation/outline/labels';
@@ -25,7 +34,7 @@ const MIN_SUMMARY_LENGTH = 5;
 const MIN_FULL_DEFINITION_LENGTH = 6;
 const MAX_CONTEXT_PENALTY = 2;
 export const DEFINITION_OPENING =
-  /^(?:(?:it|this|that) (?:means|refers to|is (?:the|an?))|some(?:one|thing) (?:that|who)|the (?:process|study) of) /i;
+  /^(?:refers to|(?:it|this|that) (?:means|refers to|is (?:the|an?))|some(?:one|thing) (?:that|who)|the (?:process|study) of) /i;
 const ROLE_OPENING = /^(?:(?:the )?site of|responsible for|where) /i;
 export const PRONOUN_SUBJECT = /^it (?!is|was|has|does)(?=\w+s )/i;
 const SIMPLE_EQUATION = /^[^=]{1,20} = [^=]{1,20}$/;
@@ -36,7 +45,8 @@ export function readDefinitionText(sentence: NoteSentence): string | null {
   const parts = splitLabel(text);
   if (parts) return isDefinitionLabel(parts.label) ? parts.description : null;
   if (!isFirstLine(node)) return null;
-  if (DEFINITION_OPENING.test(text) || isFullDefinition(sentence)) return text;
+  if (DEFINITION_OPENING.test(text) || isFullDefinition(sentence) || isGlossaryLine(sentence))
+    return text;
   if (node.children.length > 0) return null;
 
   const { parent } = node;
@@ -45,6 +55,32 @@ export function readDefinitionText(sentence: NoteSentence): string | null {
   const isNounFragment =
     isFragment(sentence) && opensLikeDefinition(words) && !startsEnumeration(node);
   return isOnlyLine || isNounFragment ? text : null;
+}
+
+/** Among three or more entries, a phrase without a verb glosses its entry: "Turning through the wind". */
+export function isGlossaryLine({ node, words }: NoteSentence): boolean {
+  if (words.length < MIN_SUMMARY_LENGTH || hasPluralParent(node) || !isFirstLine(node))
+    return false;
+  if (words.some((_, index) => isPastPredicate(words.slice(index)))) return false;
+  if (!isInParallelSections(node.parent) || opensWithOpinion(words) || words.some(isComma))
+    return false;
+
+  const isNounPhraseGloss =
+    isQualifiedNounPhrase(words) &&
+    !isPluralNoun(findOpeningNoun(words)) &&
+    !hasTag(words[0], 'PROPN') &&
+    !isMostly(words[0]?.text ?? '', 'verb');
+  return (isGerundPhrase(words) || isNounPhraseGloss) && !startsParallelItems(node, words);
+}
+
+/** Under "Seamanship", "Tying knots" is followed by "Reading charts" and defines nothing. */
+function startsParallelItems({ kind, parent, next }: OutlineNode, words: readonly Word[]): boolean {
+  if (kind !== 'listItem' || next?.parent !== parent || splitLabel(next.text)) return false;
+
+  const nextWords = tagWords(next.text);
+  return isGerundPhrase(words)
+    ? isGerundPhrase(nextWords)
+    : isNounPhrase(nextWords) || isQualifiedNounPhrase(nextWords);
 }
 
 /** A long noun phrase in the number of the term above it defines that term, whatever follows. */

@@ -40,7 +40,8 @@ const DEFINING_VERBS = [
 ];
 const CLAUSE_OPENERS = createWordSet('how what when where');
 const GENUS_DETERMINERS = createWordSet('any our');
-const PRONOUN_GENUS = /^(?:one|those|(?:any|some)(?:one|thing)) (?:that|which|who|in which|where)/;
+const PRONOUN_GENUS =
+  /^(?:one|those|(?:any|some)(?:one|thing)) (?:that|which|who|(?:for|in) which|where)/;
 /** "A gland" says what kind of thing it is; only "a gland that makes tears" says which. */
 const MIN_INDEFINITE_LENGTH = 6;
 const MIN_DEFINITE_LENGTH = 4;

@@ -8,6 +8,7 @@ import { getHeadNoun } from '@/features/generation/terms/term-classes';
 
 /** The peers that are looked at on each side of an entry. */
 const NEIGHBOR_COUNT = 3;
+const NEARBY_BLOCK_COUNT = 12;
 const MIN_PARALLEL_ENTRY_COUNT = 3;
 const COMPARING_TITLE = /\b(?:vs|versus|between)\b/i;
 const FAMILY_ENDING_LENGTH = 4;
@@ -27,9 +28,19 @@ export function isInHomogeneousList(entry: OutlineNode): boolean {
   );
   if (namesFamily || COMPARING_TITLE.test(title)) return true;
 
-  return listEntryWithNeighbors(entry).some(
-    (peer) => peer !== entry && areNamedAlike(peer.label ?? '', entry.label ?? ''),
+  const label = entry.label ?? '';
+  if (entry.kind !== 'heading')
+    return listEntryWithNeighbors(entry).some(
+      (peer) => peer !== entry && areNamedAlike(peer.label ?? '', label),
+    );
+
+  // Many topics end alike, so headings must share a whole word.
+  const relatives = listHeadingWithNeighbors(entry).filter(
+    (peer) =>
+      haveSameBrand(peer.label ?? '', label) ||
+      getHeadNoun(peer.label ?? '') === getHeadNoun(label),
   );
+  return relatives.length >= MIN_PARALLEL_ENTRY_COUNT;
 }
 
 /** Tells whether `entry` is one of three or more lines that each name a term and have bullets of their own. */
@@ -39,6 +50,28 @@ export function isInParallelList(entry: OutlineNode | null): boolean {
     ({ label, children }) => label && children.length > 0,
   );
   return entries.length >= MIN_PARALLEL_ENTRY_COUNT;
+}
+
+/** Like `isInParallelList`, but the entries may be headings. */
+export function isInParallelSections(entry: OutlineNode | null): boolean {
+  return entry?.kind === 'heading'
+    ? listHeadingWithNeighbors(entry).length >= MIN_PARALLEL_ENTRY_COUNT
+    : isInParallelList(entry);
+}
+
+/** Returns `heading` and the headings of its rank around it, as long as their sections are short. */
+function listHeadingWithNeighbors(heading: OutlineNode): OutlineNode[] {
+  const findNeighbors = (direction: 'previous' | 'next'): OutlineNode[] => {
+    const nodes: OutlineNode[] = [];
+    for (
+      let node = heading[direction];
+      node && nodes.length < NEARBY_BLOCK_COUNT;
+      node = node[direction]
+    )
+      nodes.push(node);
+    return nodes.filter(({ kind, parent }) => kind === 'heading' && parent === heading.parent);
+  };
+  return [heading, ...findNeighbors('previous'), ...findNeighbors('next')];
 }
 
 function listNeighbors(entry: OutlineNode, direction: 'previous' | 'next'): OutlineNode[] {

@@ -18,6 +18,7 @@ import { matchCountedList } from '@/features/generation/facts/patterns/counted-l
 import { matchDatedEvent } from '@/features/generation/facts/patterns/dated-event';
 import { matchDatedName } from '@/features/generation/facts/patterns/dated-name';
 import { matchDeniedClaim } from '@/features/generation/facts/patterns/denied-claim';
+import { matchEmphasizedDefinition } from '@/features/generation/facts/patterns/emphasized-definition';
 import { matchEmphasizedTerm } from '@/features/generation/facts/patterns/emphasized-term';
 import { matchEventUnderYear } from '@/features/generation/facts/patterns/event-under-year';
 import { matchExplainedAdjective } from '@/features/generation/facts/patterns/explained-adjective';
@@ -27,6 +28,7 @@ import { matchLabelledDefinition } from '@/features/generation/facts/patterns/la
 import { matchLabelledValue } from '@/features/generation/facts/patterns/labelled-value';
 import { matchLinkedChange } from '@/features/generation/facts/patterns/linked-change';
 import { matchListMember } from '@/features/generation/facts/patterns/list-member';
+import { matchListedPerson } from '@/features/generation/facts/patterns/listed-person';
 import { matchNamedAfterwards } from '@/features/generation/facts/patterns/named-afterwards';
 import { matchNamedTerm } from '@/features/generation/facts/patterns/named-term';
 import { matchNestedDefinition } from '@/features/generation/facts/patterns/nested-definition';
@@ -57,6 +59,7 @@ export const STRUCTURE_PATTERNS: readonly FactPattern[] = [
   matchLabelledValue,
   matchClosingLabel,
   matchNestedDefinition,
+  matchListedPerson,
   matchRecordField,
   matchTableCell,
   matchComparedCell,
@@ -84,6 +87,7 @@ export const SENTENCE_PATTERNS: readonly FactPattern[] = [
   matchNamedAfterwards,
   matchClosingName,
   matchAppositiveDefinition,
+  matchEmphasizedDefinition,
   matchBracketedDefinition,
   matchExplainedAdjective,
   matchIdentifiedTerm,

@@ -40,10 +40,9 @@ export function createNotesProfile(
   const bodySentences = sentences.filter(({ node }) => node.kind !== 'heading');
   const isShort = bodySentences.length <= MAX_SHORT_NOTES_SENTENCE_COUNT;
   const maxLength = MAX_PLAIN_SENTENCE_LENGTH[isShort ? 'shortNotes' : 'longNotes'];
-  const isVeryShort = bodySentences.length <= MAX_SHORT_LIST_SENTENCE_COUNT;
   const plainFacts = bodySentences.filter(
     (sentence) =>
-      (isVeryShort && isBriefSentence(sentence)) ||
+      (isShort && isBriefSentence(sentence)) ||
       (sentence.words.length <= maxLength && isPlainFact(sentence)),
   );
   const isFactList = plainFacts.length >= bodySentences.length * MIN_FACT_LIST_SHARE;
@@ -54,7 +53,7 @@ export function createNotesProfile(
     definedKeys: new Set(definitions.map((fact) => fact.term.key)),
     subtypeKeys: listSubtypeKeys(facts, vocabulary),
     isFactList,
-    isShortFactList: isFactList && isVeryShort,
+    isShortFactList: isFactList && bodySentences.length <= MAX_SHORT_LIST_SENTENCE_COUNT,
     mainSubject: isFactList ? findMainSubject(bodySentences, facts) : null,
   };
 }

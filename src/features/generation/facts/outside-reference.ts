@@ -1,3 +1,4 @@
+import { hasOpeningPhrase } from '@/features/generation/language/clause';
 import { hasTrait, isKnownWord } from '@/features/generation/language/lexicon';
 import { isNounPhrase, listNounPhrases } from '@/features/generation/language/noun-phrase';
 import { isCapitalized } from '@/features/generation/language/text';
@@ -65,7 +66,9 @@ export function refersOutside(word: Word, index: number, words: readonly Word[])
   if (PRONOUNS.has(word.lowercase)) {
     if (isFirstObject(words, index) || endsComplement(words, index)) return true;
     // After "While similar to rafts,", "they" is not the rafts.
-    if (isComma(previousWord) && !words.slice(0, index).some(isFiniteVerb)) return true;
+    const opensClause =
+      isComma(previousWord) || (hasOpeningPhrase(words) && hasTag(nextWord, 'AUX', 'VERB'));
+    if (opensClause && !words.slice(0, index).some(isFiniteVerb)) return true;
     return !words.slice(0, index).some((earlierWord) => canBeAntecedent(earlierWord, word));
   }
   if (isOneOf(word, EXAMPLE_NOUNS)) {

@@ -95,8 +95,7 @@ function readPredicate(words: readonly Word[], term: Term): string | null {
   const { kind } = term;
   const predicate = lowerFirst(joinWords(words));
   if (hasInnerPunctuation(predicate)) return null;
-  if (kind === 'person') return isPastPredicate(words) ? predicate : null;
-  if (findNameWord(term))
+  if (kind === 'person' || findNameWord(term))
     return isPastPredicate(words) || isActivePredicate(words) ? predicate : null;
   if (kind !== 'concept') return null;
   if (isActivePredicate(words) || isAuxiliaryPredicate(words)) return predicate;

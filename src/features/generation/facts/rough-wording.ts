@@ -14,7 +14,11 @@ const ROUGH_WORDINGS = [
   { pattern: /\(/, penalty: 0.5 },
   { pattern: /\w{3}\. +[-a-z]|\d\(\d\)/, penalty: 4 }, // a second sentence or a citation
   { pattern: /\b[A-Z]{1,2}\d\b.*\b[A-Z]{1,2}\d\b/, penalty: 2 }, // the labels of a diagram
-  { pattern: /\b(?:the|an?) (?:a|of|the|and)\b|\b(\w{2,4}) \1\b|\bsuch as,/, penalty: 6 }, // a typing error
+  {
+    pattern:
+      /\b(?:the|an?) (?:a|of|the|and)\b|\b(\w{2,4}) \1\b|\bsuch as,|\bin of\b|\bis (?:happens|means|occurs|refers)\b/,
+    penalty: 6,
+  }, // a typing error
   {
     pattern:
       /\b(?:dont|doesnt|cant|isnt|it s|its (?:not|an?|the)|(?:in|of|at) (?:was|were))\b|\bw\/|\bb\/c\b|\b(?:more|less) that \d/,

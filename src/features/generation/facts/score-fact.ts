@@ -25,8 +25,9 @@ const BRIEF_DEFINITION_PENALTY = 1;
 
 /** The other questions of the round name the main subject, and so give it away. */
 const MAIN_SUBJECT_PENALTY = 2.5;
-/** In a list of facts, the number is the point of its sentence. */
+/** In a list of facts, the number is the point of a brief sentence. */
 const LISTED_QUANTITY_BONUS = 2;
+const MAX_BRIEF_FACT_WORD_COUNT = 11;
 const BARE_ADJECTIVE_PENALTY = 2.5;
 
 /** Adjusts a pattern's score by what only the notes as a whole can show. */
@@ -48,7 +49,9 @@ export function scoreFact(fact: Fact, profile: NotesProfile): number {
     Math.max(0, wordCount - MAX_UNPENALIZED_WORD_COUNT) * PENALTY_PER_EXTRA_WORD +
     (fact.specificity === 'descriptive' ? rateDescription(fact, profile) : 0) -
     (isMainSubject(fact, profile) ? MAIN_SUBJECT_PENALTY : 0) +
-    (profile.isFactList && fact.term.kind === 'quantity' ? LISTED_QUANTITY_BONUS : 0) -
+    (profile.isFactList && fact.term.kind === 'quantity' && wordCount <= MAX_BRIEF_FACT_WORD_COUNT
+      ? LISTED_QUANTITY_BONUS
+      : 0) -
     (isIncidentalNumber(fact, profile) ? INCIDENTAL_NUMBER_PENALTY : 0) -
     (isBriefDefinition ? BRIEF_DEFINITION_PENALTY : 0) -
     (isBareAdjectiveLabel(fact) ? BARE_ADJECTIVE_PENALTY : 0) -

@@ -37,6 +37,15 @@ export function inferSubjectGenus(clause: Clause): string | undefined {
   const isCitedAuthor = CITATION.test(joinWords(words.slice(subject.start)));
   if (isCitedAuthor && !findNounLemma(words[subject.start]?.text ?? '')) return 'person';
   if (isNamedWithPronoun(clause)) return 'person';
+  // "Old customs died" names nobody.
+  const head = words[subject.end - 1];
+  if (
+    head?.tag === 'NOUN' &&
+    isPluralNoun(head.text) &&
+    !isOneOf(verb, COPULAS) &&
+    subject.end - subject.start > 1
+  )
+    return undefined;
   if (!isOneOf(verb, COPULAS)) {
     // A "hull composed of planks" is no composer, also where text recognition lost the space.
     if (words[verbIndex + 1]?.text.startsWith('of')) return undefined;

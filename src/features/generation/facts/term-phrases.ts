@@ -26,7 +26,7 @@ const IDENTITY_LINKS = [', which is', ', which are'];
 const INTRODUCING_NOUNS = createWordSet(
   'concept doctrine field idea notion phenomenon practice process sense',
 );
-const KIND_NOUN = /^(?:form|kind|type)s?$/;
+const KIND_OR_PART_NOUN = /^(?:form|kind|type|base|edge|end|tip|top)s?$/;
 
 /** Lists the terms from `start` on. An "of" phrase stays whole where it is a term of its own. */
 export function listTermPhrases(
@@ -76,7 +76,10 @@ export function isPartOfLongerPhrase({ term, range }: TermPhrase, words: readonl
 
   const isRarer = term.text.includes(' ') || isTechnicalTerm(term);
   return (
-    !isRarer || !isCommonWord(head.text) || KIND_NOUN.test(head.text) || isAttributeLabel(head.text)
+    !isRarer ||
+    !isCommonWord(head.text) ||
+    KIND_OR_PART_NOUN.test(head.text) ||
+    isAttributeLabel(head.text)
   );
 }
 

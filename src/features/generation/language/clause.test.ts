@@ -23,6 +23,7 @@ describe('parseClauses', () => {
     ],
     ['At dawn the wind drops sharply.', ['the wind']],
     ['A year later the ship sank.', ['the ship']],
+    ['A final hazard, fog, hides the coast.', ['fog']],
   ])('finds the subjects of %j', (sentence, expectedSubjects) => {
     expect(listSubjects(sentence)).toEqual(expectedSubjects);
   });

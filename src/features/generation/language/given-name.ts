@@ -54,7 +54,7 @@ function mergeSecondName(words: Word[], nameStart: number): Word[] {
 }
 
 /** Drops the quotes from the name on, which would otherwise surround the gap. */
-function removeQuotes(words: readonly Word[], nameStart: number): Word[] {
+export function removeQuotes(words: readonly Word[], nameStart: number): Word[] {
   return words.flatMap((word, index) => {
     if (index < nameStart) return word;
     if (QUOTE.test(word.text)) return [];

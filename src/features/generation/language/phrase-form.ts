@@ -9,10 +9,18 @@ import {
   isPastTense,
   isThirdPersonSingular,
 } from '@/features/generation/language/verb-forms';
-import { hasTag, isComma, isNoun, isOneOf, type Word } from '@/features/generation/language/word';
+import {
+  findWordIndex,
+  hasTag,
+  isComma,
+  isNoun,
+  isOneOf,
+  type Word,
+} from '@/features/generation/language/word';
 import { ARTICLES, createWordSet, RELATIVE_WORDS } from '@/features/generation/language/word-lists';
 
 const QUALIFIERS = createWordSet('between of per that where which who');
+const SUBORDINATORS = createWordSet('after because before if until while');
 const PREDICATE_AUXILIARIES = createWordSet('can has');
 const NOUN_QUALIFIER = /^(?:of|that|which)$/;
 
@@ -36,7 +44,11 @@ export function isQualifiedNounPhrase(words: readonly Word[]): boolean {
 /** True for "trading one thing for another". */
 export function isGerundPhrase(words: readonly Word[]): boolean {
   const [firstWord, nextWord] = words;
-  if (!firstWord || !isGerund(firstWord) || hasPresentTenseVerb(words)) return false;
+  const phrase = words.slice(
+    0,
+    findWordIndex(words, 1, (word) => isOneOf(word, SUBORDINATORS)),
+  );
+  if (!firstWord || !isGerund(firstWord) || hasPresentTenseVerb(phrase)) return false;
   return firstWord.tag === 'VERB' || hasTag(nextWord, 'DET', 'NUM');
 }
 
@@ -87,7 +99,7 @@ export function isPassivePredicate(words: readonly Word[]): boolean {
 
 /** True for "led the fleet" and "mapped Tahiti", but not for "salted fish". */
 export function isPastPredicate([verb, nextWord]: readonly Word[]): boolean {
-  return verb !== undefined && isPastTense(verb) && hasTag(nextWord, 'DET', 'PROPN');
+  return verb !== undefined && isPastTense(verb) && hasTag(nextWord, 'DET', 'PROPN', 'PRON');
 }
 
 /** A past form does not count, because it may be a participle: "a rock formed under heat". */

@@ -10,7 +10,7 @@ import {
   matchPhrase,
   type Word,
 } from '@/features/generation/language/word';
-import { createWordSet } from '@/features/generation/language/word-lists';
+import { createWordSet, ORDINALS } from '@/features/generation/language/word-lists';
 
 const CONCESSION_OPENERS = [
   'although',
@@ -29,6 +29,7 @@ const CLOSING_COMMENTS = [
   ', though',
   ', even though',
   ', as shown',
+  ', see',
   ': in other words',
   ', in other words',
   '— in other words',
@@ -111,10 +112,11 @@ function opensWithApposition(words: readonly Word[]): boolean {
 
 /** In "Another ship, the Golden Hind, …" and "The ship, called the Golden Hind, …" the name is the subject. */
 function readNamingAside(subject: readonly Word[], aside: readonly Word[]): Word[] | null {
-  const start = isOneOf(subject[0], PLACEHOLDER_OPENERS)
-    ? 0
-    : matchPhrase(aside, 0, ['called', 'known as']);
+  const isPlaceholder =
+    isOneOf(subject[0], PLACEHOLDER_OPENERS) ||
+    (subject[0]?.lowercase === 'a' && isOneOf(subject[1], ORDINALS));
+  const start = isPlaceholder ? 0 : matchPhrase(aside, 0, ['called', 'known as']);
   if (start === null || findMainVerbIndex(subject) !== null) return null;
   const name = aside.slice(start);
-  return isNounPhrase(name) && isTitleCase(joinWords(name)) ? name : null;
+  return isNounPhrase(name) && (isPlaceholder || isTitleCase(joinWords(name))) ? name : null;
 }

@@ -53,6 +53,10 @@ describe('resolvePronoun', () => {
       'an "it" that stands for what follows',
       'The lookout is a sailor. It is the duty of the mate to keep the log.',
     ],
+    [
+      '"it" after an opening phrase',
+      'Under the salvage rule, a wreck is property. It dates from 1894.',
+    ],
   ])('leaves %s', async (_, text) => {
     expect(await resolveLastSentence(text)).toBeNull();
   });

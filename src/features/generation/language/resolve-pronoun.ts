@@ -116,6 +116,9 @@ function readSubjectName(referent: Referent, clause: Clause): Word[] | null {
   const subject = getSubjectWords(clause);
   if (readNounPhrase(subject, 0)?.end !== subject.length || givesName(clause))
     return readIdentifyingName(clause);
+  // After "Under this rule, a sale is final", "it" may be the rule.
+  if (referent === 'it' && words.slice(0, clause.subject.start).some(({ tag }) => tag === 'NOUN'))
+    return null;
   if (isPersonalReferent(referent))
     return OTHER_PERSON.test(getPredicateText(clause)) ? null : subject;
 

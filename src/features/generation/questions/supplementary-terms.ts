@@ -16,6 +16,8 @@ import { areLexicallyNested, countSharedRegions } from '@/features/generation/te
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 import { shuffleItems, type RandomSource } from '@/lib/random';
 
+/** The categories list mostly men, whom such a clue rules out. */
+const FEMININE_WORD = /\b(?:her|queen|she|wife|woman)\b/;
 const NAMING_QUESTION = /\b(?:called|known as|named|most|least)\b|\b(?:is|the) \w+est\b/;
 
 /**
@@ -38,6 +40,7 @@ export function listSupplementaryTerms(
   // "Mercury" is a planet only where the clue speaks of one.
   const isCategoryNamed = fact.clueStems.includes(getStem(term.category ?? ''));
   if ((!isFactList && !isCategoryNamed) || isOpenCard(fact)) return [];
+  if (term.kind === 'person' && FEMININE_WORD.test(fact.clue)) return [];
   const members = shuffleItems(listCategoryMembers(term), random)
     .map((member) => createMember(member, term, vocabulary))
     .filter(

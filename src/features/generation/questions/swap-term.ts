@@ -13,7 +13,7 @@ import type { Term } from '@/features/generation/terms/term';
 export type Swap = FalseStatement & { insertedTerm: Term };
 
 const MIN_SWAP_SIMILARITY = 3;
-const CANDIDATE_COUNT = 2;
+const CANDIDATE_COUNT = 3;
 const MIN_CLUE_STEM_COUNT = 2;
 const MIN_SYNONYM_STEM_COUNT = 2;
 

@@ -18,6 +18,8 @@ const SAME_REGION_PENALTY = 0.5;
 const ANSWER_LEAK_PENALTY = 3;
 const ANSWER_LEAK_SHARE = 0.5;
 const DUPLICATE_SHARE = 0.75;
+/** Below this, a reserve's options are absurd. */
+const MIN_PASSABLE_SCORE = -3.2;
 /** Some claims can only be stated as true, and too many of them would reward a guess. */
 const MAX_TRUE_STATEMENT_SURPLUS = 3;
 
@@ -25,6 +27,8 @@ type RoundRequest = {
   count: number;
   /** Reserve questions fill the round only up to this size. */
   minCount: number;
+  /** The better reserves fill the rest too, since a short list of facts is meant to be asked whole. */
+  takesPassableReserves?: boolean;
   layout: RegionLayout;
   slicer: TimeSlicer;
 };
@@ -32,17 +36,26 @@ type RoundRequest = {
 /** Picks the best candidate `count` times, each time marking down those that resemble the pick. */
 export async function selectRound(
   candidates: readonly Candidate[],
-  { count, minCount, layout, slicer }: RoundRequest,
+  { count, minCount, takesPassableReserves, layout, slicer }: RoundRequest,
 ): Promise<Candidate[]> {
   const picks: Candidate[] = [];
+  const passableQuestions = new Set(
+    candidates.flatMap(({ question, score }) =>
+      takesPassableReserves && score >= MIN_PASSABLE_SCORE ? question : [],
+    ),
+  );
   let remaining = candidates;
   await slicer.mapItems(range(count), () => {
     const allowsTrueStatement = countTrueStatementSurplus(picks) < MAX_TRUE_STATEMENT_SURPLUS;
     const regularCandidates = remaining.filter(
       (candidate) => !candidate.isReserve && (allowsTrueStatement || !isTrueStatement(candidate)),
     );
-    const needsReserve = regularCandidates.length === 0 && picks.length < minCount;
-    const pick = maxBy(needsReserve ? remaining : regularCandidates, ({ score }) => score);
+    const isAcceptedReserve = ({ question }: Candidate): boolean =>
+      picks.length < minCount || passableQuestions.has(question);
+    const pick = maxBy(
+      regularCandidates.length > 0 ? regularCandidates : remaining.filter(isAcceptedReserve),
+      ({ score }) => score,
+    );
     if (!pick) return;
     picks.push(pick);
     remaining = remaining

@@ -49,10 +49,14 @@ export function findLexicalCategory(term: Pick<Term, 'text' | 'kind'>): Category
 export function listCategoryMembers(term: Term): string[] {
   const isNamedCategory = ({ name, kind }: Category): boolean =>
     name === term.category && kind !== 'concept';
-  return (
-    (findCategory(term) ?? CATEGORIES.find(isNamedCategory) ?? findLexicalCategory(term))
-      ?.members ?? []
-  );
+  // What the notes call a province is none of the lexicon's cities, whatever its name.
+  const hasOtherCategory =
+    term.category !== null && (term.kind === 'place' || term.kind === 'name');
+  const category =
+    findCategory(term) ??
+    CATEGORIES.find(isNamedCategory) ??
+    (hasOtherCategory ? undefined : findLexicalCategory(term));
+  return category?.members ?? [];
 }
 
 function getMemberKey(text: string, kind: TermKind): string {

@@ -35,6 +35,7 @@ const BRACKETED_ASIDE = / ?(?<!\b[A-Za-z])[(（]((?:[^()）]|\([^()]*\))*)[)）]
 const PLAUSIBLE_ALIAS = /^[^,.\d]{2,40}$/;
 const CONTRAST_OPENERS = createWordSet('cf compare opposite see unlike versus vs');
 const OPENING_NAME = /^([A-Z][a-z]+) [A-Z][a-z]/;
+const JOINED_NAMES = /^([A-Z][a-z]+)-([A-Z][a-z]+)/;
 const GLOSS = / (?:the|an?|you|it) /;
 const ORDINARY_CAPITALIZED_WORD = /(?<![^ -])[A-ZÀ-ÞА-Я][a-zß-ÿа-я]+(?![^ -])/g;
 const ARTICLE_AND_NAME = /^(?:(the) (?=..))?["“‘]?(.+?)(?:["”]|(?<!s)’)?$/i;
@@ -167,8 +168,12 @@ function lowercaseCommonWords(text: string, vocabulary: Vocabulary): string {
         !isListedPerson(word) &&
         !hasTrait(word, 'capitalized')
       : occursInLowercase(vocabulary, word);
+  // Both halves of "Young-Laplace" are names.
+  const [, firstName, secondName = ''] = JOINED_NAMES.exec(text) ?? [];
   return text.replace(ORDINARY_CAPITALIZED_WORD, (word) =>
-    isOrdinaryWord(word) ? word.toLowerCase() : word,
+    isOrdinaryWord(word) && !(word === firstName && isListedPerson(secondName))
+      ? word.toLowerCase()
+      : word,
   );
 }
 

@@ -3,6 +3,7 @@ import {
   findVerbLemma,
   hasTrait,
   isMostly,
+  listNounClasses,
 } from '@/features/generation/language/lexicon';
 import type { Trait } from '@/features/generation/language/lexicon-format';
 import { getHeadNoun } from '@/features/generation/terms/term-classes';
@@ -19,7 +20,9 @@ export function isListedPerson(text: string): boolean {
   const words = text.toLowerCase().split(' ');
   const canBeName = (word: string): boolean => !findNounLemma(word) || hasTrait(word, 'personName');
   return (
-    (NAME_WITH_INITIAL.test(text) && !isMostly(getHeadNoun(text), 'adjective')) ||
+    (NAME_WITH_INITIAL.test(text) &&
+      !isMostly(getHeadNoun(text), 'adjective') &&
+      !listNounClasses(getHeadNoun(text)).includes('bodyPart')) ||
     (words.some((word) => isOnlyName(word, 'personName')) &&
       (words.every(canBeName) || SURNAME_PARTICLE.test(text)))
   );

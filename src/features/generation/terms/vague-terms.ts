@@ -15,7 +15,7 @@ import { isRepeatedPhrase, type Vocabulary } from '@/features/generation/terms/v
 
 const MAX_TERM_WORD_COUNT = 6;
 const RANKED_PHRASE =
-  /^(?:first|second|third|fourth|fifth|last|only|top|original|\w+[^r]est) (?!law|amendment|world)/i;
+  /^(?:first|second|third|fourth|fifth|final|last|only|top|original|\w+[^r]est) (?!law|amendment|good|world)/i;
 const DEGREE_PHRASE = /^(?:large|small|tiny|huge|giant) /i;
 
 /** Nouns that name nothing on their own. */

@@ -26,4 +26,13 @@ describe('matchAttributedDefinition', () => {
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchAttributedDefinition, text)).toEqual([]);
   });
+
+  it('keeps the space before a quotation', async () => {
+    expect(
+      await applyPattern(
+        matchAttributedDefinition,
+        'The rules define a wreck as any part of “the hull of a lost ship”.',
+      ),
+    ).toEqual([['Which term means “any part of the hull of a lost ship”?', 'wreck']]);
+  });
 });

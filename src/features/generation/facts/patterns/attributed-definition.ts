@@ -1,6 +1,7 @@
 import { describeTerm } from '@/features/generation/facts/description';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
+import { removeQuotes } from '@/features/generation/language/given-name';
 import { isDeniedAt } from '@/features/generation/language/negation';
 import { readExtendedNounPhrase } from '@/features/generation/language/noun-phrase';
 import { isOneOf, joinWords } from '@/features/generation/language/word';
@@ -21,7 +22,7 @@ export const matchAttributedDefinition: FactPattern = ({ clauses }, vocabulary) 
     if (!name || words[name.end]?.text !== 'as' || isDeniedAt(words, verbIndex)) return [];
 
     const term = createTermFromWords(words.slice(name.start, name.end), vocabulary);
-    const definition = words.slice(name.end + 1).filter(({ text }) => !/^["“”]$/.test(text));
+    const definition = removeQuotes(words, name.end + 1).slice(name.end + 1);
     if (definition.length < MIN_DEFINITION_LENGTH || isVagueTerm(term)) return [];
 
     const score = SCORE - getContextPenalty(definition);

@@ -1,4 +1,4 @@
-import { applyPattern } from '@test/generation';
+import { applyPattern, listMatches } from '@test/generation';
 
 import { matchComparedBullet } from '@/features/generation/facts/patterns/compared-bullet';
 
@@ -36,5 +36,13 @@ describe('matchComparedBullet', () => {
     const text = 'Sloops:\n- high speed\n- one mast\n\nBarges:\n- low speed\n- carry coal';
 
     expect(await applyPattern(matchComparedBullet, text)).toEqual([]);
+  });
+
+  it('asks nothing about a denial that a broader one of the other list includes', async () => {
+    const text = `Sloops:\n- high speed\n- small crew\n- do not carry cargo on deck\n\nYawls:\n- low speed\n- large crew\n- do not carry cargo`;
+
+    const clues = (await listMatches(matchComparedBullet, text)).map(({ clue }) => clue);
+
+    expect(clues).toEqual(['high speed', 'small crew', 'low speed', 'large crew']);
   });
 });

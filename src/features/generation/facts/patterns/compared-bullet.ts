@@ -59,8 +59,11 @@ function areCompared({ items }: FlatList, otherList: FlatList): boolean {
   return answeredCount >= Math.max(2, items.length * MIN_PARALLEL_SHARE);
 }
 
+/** What "carries no cargo" also "carries no cargo on deck". */
 function repeatsPoint({ items }: FlatList, text: string): boolean {
-  return items.some((item) => !differsFrom(text, item.text));
+  return items.some(
+    (item) => !differsFrom(text, item.text) || (isDenial(text) && !differsFrom(item.text, text)),
+  );
 }
 
 function findCounterpart(text: string, { items }: FlatList): OutlineNode | undefined {

@@ -37,7 +37,7 @@ const ROLE_NOUNS = createWordSet(`
 `);
 /** A superlative further on describes something else than the term. */
 const RANKED_OPENING_LENGTH = 5;
-const SINGULAR_PRONOUN_GENUS = /^one (?=that|wh|in which)/;
+const SINGULAR_PRONOUN_GENUS = /^one (?=that|wh|(?:for|in) which)/;
 const PLURAL_PRONOUN_GENUS = /^(?:those (?=that|wh|in which)|(?:the )?ones )/;
 const LOWERCASE_WORD = /^[a-z]+$/;
 

@@ -18,7 +18,8 @@ const MIN_CONTEXT_WORD_COUNT = 4;
 /** A sentence with a term in bold, italics or highlighter. Works in every language. */
 export const matchEmphasizedTerm: FactPattern = (sentence, vocabulary) => {
   const { text, emphases, words } = sentence;
-  if (emphases.length === 0 || !isStatement(sentence, vocabulary)) return [];
+  // The text still has the pronoun that `words` have replaced.
+  if (emphases.length === 0 || sentence.reference || !isStatement(sentence, vocabulary)) return [];
 
   return emphases.flatMap((range): FactMatch[] => {
     const phrase = text.slice(range.start, range.end);

@@ -111,4 +111,23 @@ describe('matchNestedDefinition', () => {
       'Advection',
     ]);
   });
+
+  it('reads a verbless line below each of several headings as a definition', async () => {
+    const text = `### Tacking\nTurning the bow through the wind.\n### Reefing\nReducing the area of a sail.
+### Kedging\nMoving a ship by its anchor.`;
+
+    expect(await applyPattern(matchNestedDefinition, text)).toContainEqual([
+      'Which term means “reducing the area of a sail”?',
+      'Reefing',
+    ]);
+  });
+
+  it('asks who does what a bullet below a name says', async () => {
+    expect(
+      await applyPattern(
+        matchNestedDefinition,
+        '- John Silver\n  - owns a tavern in Bristol\n  - has a parrot',
+      ),
+    ).toContainEqual(['Who owns a tavern in Bristol?', 'John Silver']);
+  });
 });

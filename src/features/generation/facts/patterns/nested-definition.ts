@@ -1,6 +1,7 @@
 import {
   DEFINITION_OPENING,
   isFirstLine,
+  isGlossaryLine,
   isProperty,
   isRoleInList,
   isSummary,
@@ -52,7 +53,10 @@ export const matchNestedDefinition: FactPattern = (sentence, vocabulary) => {
   // The only line below an everyday phrase comments on it more often than it defines it.
   const isMarked =
     splitLabel(sentence.text) || DEFINITION_OPENING.test(text) || INDEFINITE_OPENING.test(text);
-  if (definition && (isMarked || isTechnicalTerm(term) || isInGlossary(parent)))
+  if (
+    definition &&
+    (isMarked || isTechnicalTerm(term) || isInGlossary(parent) || isGlossaryLine(sentence))
+  )
     return [{ ...describeTerm({ term, text, score: DEFINITION_SCORE }, vocabulary), ...source }];
 
   const score = PROPERTY_SCORE - (isFirstLine(node) ? 0 : DETAIL_PENALTY);

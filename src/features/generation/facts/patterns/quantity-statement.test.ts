@@ -21,4 +21,10 @@ describe('matchQuantityStatement', () => {
   it('ignores a step of a calculation', async () => {
     expect(await applyPattern(matchQuantityStatement, 'Real tonnage in 2019 is 175.')).toEqual([]);
   });
+
+  it('leaves a year with an era to the year pattern', async () => {
+    expect(await applyPattern(matchQuantityStatement, 'Pytheas sailed north in 325 BC.')).toEqual(
+      [],
+    );
+  });
 });

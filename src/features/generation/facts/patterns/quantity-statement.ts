@@ -118,11 +118,14 @@ function isExactAmount(number: Word, words: readonly Word[]): boolean {
   if (!previousWord || PRONOUN_OR_CODE.test(number.text) || isCapitalized(number.text))
     return false;
 
-  const isDay = isOneOf(previousWord, MONTHS) || isOneOf(nextWord, MONTHS);
+  const isDate =
+    isOneOf(previousWord, MONTHS) ||
+    isOneOf(nextWord, MONTHS) ||
+    isYear(`${number.text} ${nextWord?.text}`);
   const isOneOfSeveral =
     hasTag(nextWord, 'CCONJ') || (previousWord.tag === 'CCONJ' && hasTag(words[index - 2], 'NUM'));
   return (
-    !isDay &&
+    !isDate &&
     !isOneOfSeveral &&
     !hasTag(previousWord, 'DET', 'PROPN') &&
     !isOneOf(previousWord, BOUNDS)

@@ -29,6 +29,7 @@ import {
   isComma,
   isNoun,
   isOneOf,
+  isPluralNoun,
   joinWords,
   type Word,
 } from '@/features/generation/language/word';
@@ -138,7 +139,13 @@ function isBareDenial({ words, verbIndex }: Clause): boolean {
 }
 
 function hasComplement({ words, verb, verbIndex }: Clause): boolean {
-  return isOneOf(verb, COPULAS) && !isPassiveParticiple(words[verbIndex + 1]);
+  const [firstWord, secondWord] = words.slice(verbIndex + 1);
+  // In "are salted fish", the participle is an adjective.
+  return (
+    isOneOf(verb, COPULAS) &&
+    (!isPassiveParticiple(firstWord) ||
+      (secondWord?.tag === 'NOUN' && isPluralNoun(secondWord.text)))
+  );
 }
 
 function buildDirectQuestion(
