@@ -61,6 +61,8 @@ function isWrapped(lineBreak: LineBreak, openLine: Line, layout: Layout): boolea
 
   const startsWithLabel = LABEL_START.test(nextLine.content);
   if (isUnfinished && !startsWithLabel) return true;
+  // Cards typed one to a line: "which side is port? left".
+  if (line.content.includes('? ') && nextLine.content.includes('?')) return false;
   if (!LOWERCASE_START.test(nextLine.content)) return widthShare > 1 && !startsWithLabel;
   if (openLine.kind === 'listItem' && openLine.width >= MIN_WRAP_WIDTH) return true;
 

@@ -120,4 +120,28 @@ describe('parseBlocks', () => {
   it('skips code in a fence with no language', () => {
     expect(listSentences('```\nfor sail in sails: hoist(sail)\n```')).toEqual([]);
   });
+
+  it.each([
+    ['options on one line', 'a) Sloop  b) Ketch', ['Sloop', 'Ketch']],
+    ['a key on one line', '1. b 2. c 3. a', ['b', 'c', 'a']],
+    [
+      'cards on one line each',
+      '- which side of the boat is called port? the left\nwhich light of the boat is green? starboard',
+      [
+        'which side of the boat is called port?',
+        'the left',
+        'which light of the boat is green?',
+        'starboard',
+      ],
+    ],
+  ])('separates %s', (_, text, expectedSentences) => {
+    expect(listSentences(text)).toEqual(expectedSentences);
+  });
+
+  it('keeps a list item whole when its sentence ends in the next number', () => {
+    expect(listSentences('1. Reef at force 2. Then rest.')).toEqual([
+      'Reef at force 2.',
+      'Then rest.',
+    ]);
+  });
 });

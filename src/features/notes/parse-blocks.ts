@@ -1,7 +1,9 @@
 import { hasFinalPunctuation, joinWrappedLines } from '@/features/notes/join-wrapped-lines';
 import { maskNonProse } from '@/features/notes/mask-non-prose';
+import { normalizeLayout } from '@/features/notes/normalize-layout';
 import type { Block } from '@/features/notes/note-structure';
 import { readLines, type Line } from '@/features/notes/read-lines';
+import { splitInlineItems } from '@/features/notes/split-inline-items';
 import { readAsSentence, splitSentences } from '@/features/notes/split-sentences';
 import { readCells } from '@/features/notes/table-rows';
 
@@ -11,8 +13,11 @@ const MAX_UNDERLINED_HEADING_LENGTH = 80;
 
 /** Reads plain text, extracted text or Markdown as blocks with offsets into `pageText`. */
 export function parseBlocks(pageText: string): Block[] {
-  const text = maskNonProse(pageText);
-  const lines = joinParagraphLines(joinWrappedLines(readLines(text), text), text);
+  const text = normalizeLayout(maskNonProse(pageText));
+  const lines = joinParagraphLines(
+    joinWrappedLines(readLines(text).flatMap(splitInlineItems), text),
+    text,
+  );
   return lines
     .flatMap((line, index) => createBlock(line, lines[index + 1]) ?? [])
     .filter((block) => block.sentences.some((sentence) => sentence.text !== ''));

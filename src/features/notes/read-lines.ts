@@ -31,9 +31,12 @@ const PRECEDING_NUMERAL = /^[ \t]*i[vx]\. /m;
 
 export const UNSPACED_NUMBER = /^\d{1,2}\.(?=[A-Z][A-Za-z]{2})/;
 const STEP_NUMBER = /^Step \d{1,2}[:.)] +/;
-/** As a bullet, "A." could be an initial, unless the lines below go on with "B." and "C.". */
+/** As a bullet, "A." could be an initial, unless later items go on with "B.", and with "C." or "II.". */
 const CAPITAL_LETTER = /^\(?[A-F][.)]\s+/;
-const LETTERED_LIST = /^[ \t]*\(?A[.)] .*\n\s{0,9}\(?B[.)] .*\n\s{0,9}\(?C[.)] /m;
+const LATER_CAPITAL_LETTERS = [
+  /B[.)]\s(?<=(?:^|\t| {2}) ?\(?...)/m,
+  /C[.)]\s(?<=(?:^|\t| {2}) ?\(?...)|^II\.\s/m,
+];
 const BULLETS = [
   SYMBOL_BULLET,
   TYPED_BULLET,
@@ -48,7 +51,7 @@ export function readLines(text: string): Line[] {
   const bullets = [
     ...BULLETS,
     ...(PRECEDING_NUMERAL.test(text) ? [AMBIGUOUS_NUMERAL] : []),
-    ...(LETTERED_LIST.test(text) ? [CAPITAL_LETTER] : []),
+    ...(LATER_CAPITAL_LETTERS.every((pattern) => pattern.test(text)) ? [CAPITAL_LETTER] : []),
   ];
   const hasCsvRows = isCsv(text);
   let lineStart = 0;

@@ -10,6 +10,8 @@ const SENTENCE_END =
   /[.!?]["”’')\u2060]{0,12}(?=\s)|\?(?=: )|[。！？]|\.(?<=[a-z]{3}\.)(?=[A-Z][a-z]+ )/g;
 const ABBREVIATION =
   /\b(?:e\.g|i\.e|eg|ie|vs?|cf|ca|al|approx|fig|dr|mrs?|ms|prof|st|mt|jr|excl|incl|esp|ggf|bzw)\.$/i;
+/** As in "Q1. Why …?" and "II. Rigging". */
+const ENUMERATOR = /^(?:(?:Q|Question|A|Ans|Answer) ?\d{0,3}|[IVX]{2,4}|Part [A-F\d])\.$/;
 const SHORT_MONTH = /\b(?:Jan|Feb|Mar|Apr|Aug|Sept?|Oct|Nov|Dec)\.$/;
 /** As in "c. 1500" and "ch. 8". */
 const NUMBER_PREFIX = /\b(?:[bcdr]|[Cc]h|pp?|Art|No|Sec)\.$/;
@@ -55,7 +57,7 @@ function isSentenceEnd(text: string, { start, end }: TextRange): boolean {
   const ending = text.slice(Math.max(start, end - ABBREVIATION_WINDOW_LENGTH), end);
   const tail = ending.replaceAll(MARKUP_FILLER, '').replace(/\s+/g, ' ').trimStart();
   const rest = text.slice(end, end + ABBREVIATION_WINDOW_LENGTH);
-  if (ABBREVIATION.test(tail) || INITIALS.test(tail)) return false;
+  if (ABBREVIATION.test(tail) || INITIALS.test(tail) || ENUMERATOR.test(tail)) return false;
   // A month ends no sentence that it opens, and none before its day or year.
   const isBeforeNumber = /^\s+\d/.test(rest);
   if (SHORT_MONTH.test(tail) && (isBeforeNumber || !tail.includes(' '))) return false;

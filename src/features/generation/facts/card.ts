@@ -3,10 +3,18 @@ import { removeLeadingArticle } from '@/features/generation/language/articles';
 import {
   capitalizeText,
   countWords,
+  isCapitalized,
   isTitleCase,
   trimFinalPunctuation,
 } from '@/features/generation/language/text';
-import { isBodyNode, type OutlineNode } from '@/features/generation/outline/build-outline';
+import { isAnswerKeyTitle } from '@/features/generation/outline/answer-key';
+import {
+  isBodyNode,
+  isNumberedItem,
+  type OutlineNode,
+} from '@/features/generation/outline/build-outline';
+import { readChoiceList } from '@/features/generation/outline/choice-list';
+import { isQuestionText } from '@/features/generation/outline/question-lines';
 import type { Sentence } from '@/features/notes/note-structure';
 import { CLOZE_GAP } from '@/features/questions/question-format';
 
@@ -15,15 +23,18 @@ export type Card = {
   back: string;
   isTermCard: boolean;
   hasFrontMarker: boolean;
-  frontSentence: Sentence;
+  /** Where the front starts. The item of an answer key is too far from it to share a span. */
+  frontSentence?: Sentence;
 };
 
+export const VERDICT = /^(true|false|yes|no)(?:$|[.,:;!]| [-–—(])/i;
+
 const FRONT_MARKER = /^(?:Q\d*|Question ?\d*|T|Term|Concept|Front) ?[:.)-] ?/i;
-const BACK_MARKER = /^(?:A\d*|Ans|Answer ?\d*|D|Definition|Back) ?[:.)-] ?|^[-–—=:] /i;
+const BACK_MARKER =
+  /^(?:A\d*|Ans|Answer ?\d*|D|Definition|Back) ?[:.)-] ?|^(?:[-–—=:→⇒]|--?>|=>|::) /i;
+const ANSWER_MARKER = /^(?:A|Ans|Answer): |^Ans(?:wer)?\. /i;
 const LIST_NUMBER = /^(?:\w+: )?1\.$/;
 const TERM_MARKER = /^(?:T|Term|Concept)\b/i;
-const QUESTION =
-  /\?$|^(?:define|explain) |^(?:what|when|where|who) (?:is|are|was|were|did) [^.:]+$|___(?!.*: \w)/i;
 const ASKS_FOR_DEFINITION =
   /^(?:who (?:is|was|were)|what(?: is| are| was| were|['’]s| does(?=.* mean\?))|(?:define|describe|explain):?) (?:the definition of |meant by )?(.+?)(?: mean)?[?.]?$/i;
 /** "Halyard?" asks what a halyard is. */
@@ -34,30 +45,66 @@ const UNFINISHED_ENDING =
   / (?:about|an?|are|as|by|called|from|in|into|is|of|termed|the|to|was|were)$/;
 const INTERROGATIVE_OPENING = /(?:^|, |^\w+ )(?:what|which|who|when|where|why|how)\b/i;
 const IMPERATIVE_OPENING = /^(?:Give|List|Name|State) (?!of )/;
+const SECTION_TITLE = /^(?:part|section) \w{1,3}\b/i;
+const MAX_FRONT_SENTENCE_COUNT = 3;
 const RELATION = /^(?:the|some|\w+s) (?:.* )?of | of (?:the|an?) | (?:for|between|in) /;
 
 /** Reads the card whose back is this sentence. */
 export function readCard({ node, index, text }: NoteSentence): Card | null {
-  const previousNode = node.previous?.pageIndex === node.pageIndex ? node.previous : null;
-  const frontSentence = index > 0 ? node.sentences[index - 1] : previousNode?.sentences.at(-1);
-  if (!frontSentence || text.endsWith('?') || FRONT_MARKER.test(text)) return null;
+  if (node.keyedQuestion) {
+    const front = node.keyedQuestion.text;
+    const hasOptions = node.keyedQuestion.next && readChoiceList(node.keyedQuestion.next);
+    return index > 0 || hasOptions
+      ? null
+      : { front, back: text, isTermCard: false, hasFrontMarker: false };
+  }
+
+  const frontNode = index > 0 ? node : node.previous;
+  const frontIndex = (index > 0 ? index : (frontNode?.sentences.length ?? 0)) - 1;
+  const lastSentence = frontNode?.sentences[frontIndex];
+  if (frontNode?.pageIndex !== node.pageIndex || !lastSentence) return null;
+
+  const hasBackMarker = BACK_MARKER.test(text);
+  const isAsked = isQuestion(lastSentence);
+  if (!(hasBackMarker || isAsked) || text.endsWith('?') || FRONT_MARKER.test(text)) return null;
   // "1." is an answer only where no "2." follows.
   if (LIST_NUMBER.test(text) && node.text.includes(' 2.')) return null;
 
-  const hasFrontMarker = FRONT_MARKER.test(frontSentence.text);
-  const isMarked = hasFrontMarker && BACK_MARKER.test(text);
-  if (!isMarked && !(isQuestion(frontSentence) && isInQuestionList(node, index))) {
-    return null;
-  }
+  const frontSentences = listFrontSentences(frontNode, frontIndex);
+  const markedFront = frontSentences.map((sentence) => sentence.text).join(' ');
+  const hasFrontMarker = FRONT_MARKER.test(markedFront);
+  const isMarked = hasFrontMarker && hasBackMarker;
+  const isAnswered = isAsked && (ANSWER_MARKER.test(text) || isInQuestionList(node, index));
+  if (!isMarked && !isAnswered) return null;
 
-  const front = removeFrontMarker(frontSentence.text);
+  const front = removeFrontMarker(markedFront);
   return {
     front,
     back: text.replace(BACK_MARKER, ''),
-    isTermCard: isMarked && (TERM_MARKER.test(frontSentence.text) || isVocabularyWord(front)),
+    isTermCard: isMarked && (TERM_MARKER.test(markedFront) || isVocabularyWord(front)),
     hasFrontMarker,
-    frontSentence,
+    frontSentence: frontSentences[0],
   };
+}
+
+/** A question needs the premises that follow its "Q:" or its bullet: "A boat sails 6 miles. How …?". */
+function listFrontSentences({ kind, sentences }: OutlineNode, lastIndex: number): Sentence[] {
+  const candidates = sentences.slice(
+    Math.max(0, lastIndex + 1 - MAX_FRONT_SENTENCE_COUNT),
+    lastIndex + 1,
+  );
+  const isWholeLine =
+    lastIndex === sentences.length - 1 && !isCapitalized(sentences[0]?.text ?? '');
+  const startIndex = candidates.findLastIndex(
+    (sentence) =>
+      FRONT_MARKER.test(sentence.text) ||
+      ((kind === 'listItem' || isWholeLine) && sentence === sentences[0]),
+  );
+  const premises = candidates.slice(startIndex, -1);
+  const holdsOtherCard = premises.some(
+    (premise) => isQuestion(premise) || BACK_MARKER.test(premise.text),
+  );
+  return candidates.slice(holdsOtherCard ? -1 : startIndex);
 }
 
 /** "What is a halyard?" gives "halyard", but "What is the use of a halyard?" nothing. */
@@ -81,10 +128,12 @@ function isInQuestionList(answerNode: OutlineNode, answerIndex: number): boolean
     return answerIndex === 1 && !comparesColumns;
   }
   if (!isBodyNode(answerNode) || isFirstOfSeveral) return false;
+  if (answerIndex === 0 && followsUnansweredQuestion(answerNode)) return false;
 
   const previousQuestionNode =
     answerIndex > 0 ? answerNode.previous : answerNode.previous?.previous?.previous;
   const neighbors = [
+    answerNode.sentences[answerIndex - 3],
     answerNode.sentences[answerIndex + 1],
     answerNode.next?.sentences[0],
     previousQuestionNode?.sentences[0],
@@ -92,8 +141,21 @@ function isInQuestionList(answerNode: OutlineNode, answerIndex: number): boolean
   return neighbors.some(isQuestion);
 }
 
+/** On a worksheet, the line after a question is a title or the next task. */
+function followsUnansweredQuestion(node: OutlineNode): boolean {
+  const question = node.previous;
+  if (!question || isAnswerKeyTitle(node) || SECTION_TITLE.test(node.text)) return true;
+  if (!isNumberedItem(question) || node.parent === question) return false;
+
+  const itemAbove = question.previous;
+  return (
+    isNumberedItem(node) ||
+    (!!itemAbove && isNumberedItem(itemAbove) && isQuestion(itemAbove.sentences.at(-1)))
+  );
+}
+
 function isQuestion(sentence: Sentence | undefined): boolean {
-  return QUESTION.test(sentence?.text ?? '');
+  return isQuestionText(sentence?.text ?? '');
 }
 
 function isVocabularyWord(front: string): boolean {

@@ -18,6 +18,7 @@ import { matchCountedList } from '@/features/generation/facts/patterns/counted-l
 import { matchDatedEvent } from '@/features/generation/facts/patterns/dated-event';
 import { matchDatedName } from '@/features/generation/facts/patterns/dated-name';
 import { matchDeniedClaim } from '@/features/generation/facts/patterns/denied-claim';
+import { matchEitherOrCard } from '@/features/generation/facts/patterns/either-or-card';
 import { matchEmphasizedDefinition } from '@/features/generation/facts/patterns/emphasized-definition';
 import { matchEmphasizedTerm } from '@/features/generation/facts/patterns/emphasized-term';
 import { matchEventUnderYear } from '@/features/generation/facts/patterns/event-under-year';
@@ -72,6 +73,7 @@ export const STRUCTURE_PATTERNS: readonly FactPattern[] = [
   matchNextStage,
   matchQuestionAndAnswer,
   matchVerdictCard,
+  matchEitherOrCard,
   matchChoiceCard,
   matchClozeCard,
   matchAbbreviation,

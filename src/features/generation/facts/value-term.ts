@@ -8,6 +8,7 @@ import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 const PAIR_SCORE = 6.5;
 const MAX_VALUE_WORD_COUNT = 2;
 const MAX_NAMED_ANSWER_WORD_COUNT = 4;
+const CLOSING_ACRONYM = / \([A-Z]{2,6}\)$/;
 const EMPTY_VALUE =
   /^(?:(?:yes|no)(?:\/(?:yes|no))?|true|false|none|n\/a|not known|unknown|variable|varies|depends|same|tbd|todo|[^\p{L}\p{N}]*)$/iu;
 
@@ -23,7 +24,8 @@ export function readValueTerm(text: string, vocabulary: Vocabulary): Term | null
 
   const namesOneThing =
     isDate(value) ||
-    (countWords(value) <= MAX_NAMED_ANSWER_WORD_COUNT && !/, |、|^to /i.test(value));
+    (countWords(value.replace(CLOSING_ACRONYM, '')) <= MAX_NAMED_ANSWER_WORD_COUNT &&
+      !/, |、|^to /i.test(value));
   return namesOneThing
     ? createTermFromLabel(value, vocabulary)
     : createPhraseTerm(value, vocabulary);

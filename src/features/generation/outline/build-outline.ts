@@ -1,5 +1,7 @@
 import { countWords, getPhraseKey, isTitleCase } from '@/features/generation/language/text';
+import { linkAnswerKeys } from '@/features/generation/outline/answer-key';
 import { cleanLabel, isLabelShaped, splitLabel } from '@/features/generation/outline/labels';
+import { LOWERCASE_QUESTION } from '@/features/generation/outline/question-lines';
 import { isDate } from '@/features/generation/terms/dates';
 import { hasFinalPunctuation } from '@/features/notes/join-wrapped-lines';
 import { isTableBlock, type Block } from '@/features/notes/note-structure';
@@ -18,6 +20,9 @@ export type OutlineNode = PageBlock & {
   /** The neighbouring blocks in reading order. */
   previous: OutlineNode | null;
   next: OutlineNode | null;
+  /** A numbered question and its item in an answer key refer to each other. */
+  keyedAnswer?: OutlineNode;
+  keyedQuestion?: OutlineNode;
 };
 
 const TITLE_RANK = 1;
@@ -27,6 +32,7 @@ const BODY_RANK = 10;
 /** "What Moves a Boat?" is a title, while "What is Beaufort Force?" may be a card. */
 const TITLE_QUESTION = /^\w+ (?!Is|Are)[A-Z][a-z]/;
 const MAX_HEADING_WORD_COUNT = 14;
+const MAX_QUESTION_SENTENCE_COUNT = 2;
 const MIN_STATEMENT_WORD_COUNT = 5;
 /** The first heading of longer notes usually covers only their first chapter. */
 const MAX_TITLED_BLOCK_COUNT = 150;
@@ -61,6 +67,7 @@ export async function buildOutline(
     if (previousNode) previousNode.next = node;
     nodes.push(node);
   });
+  linkAnswerKeys(nodes);
   return nodes;
 }
 
@@ -96,7 +103,8 @@ function continuesText(
 }
 
 function isQuestionNode(node: OutlineNode | null | undefined): boolean {
-  return node?.sentences.length === 1 && node.text.endsWith('?');
+  if (!node || node.sentences.length > MAX_QUESTION_SENTENCE_COUNT) return false;
+  return node.text.endsWith('?') || LOWERCASE_QUESTION.test(node.text);
 }
 
 function createNode(block: PageBlock): OutlineNode {
@@ -136,6 +144,7 @@ function isPlainHeading({ kind, sentences }: Block): boolean {
   if (kind !== 'paragraph' || !sentence || otherSentences.length > 0) return false;
 
   const text = cleanLabel(sentence.text);
+  if (LOWERCASE_QUESTION.test(text)) return false;
   if (text.endsWith('?')) return isTitleCase(text) && TITLE_QUESTION.test(text);
   if (hasFinalPunctuation(sentence.text) || /[:：,;]$|[=，→]|->/.test(sentence.text)) return false;
   const isAllCapitals = /^[^a-z]*[A-Z]{6}[^a-z]*$/.test(text);

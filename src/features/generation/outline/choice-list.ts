@@ -25,7 +25,8 @@ export function readChoiceList(node: OutlineNode): ChoiceList | null {
     ...listAdjacentChoices(node, 'next'),
   ];
   const question = choices[0]?.previous;
-  const answer = ANSWER_LINE.exec(choices.at(-1)?.next?.text ?? '')?.[1];
+  const answer =
+    question?.keyedAnswer?.text ?? ANSWER_LINE.exec(choices.at(-1)?.next?.text ?? '')?.[1];
   const rightChoices = choices.filter(
     (choice) => isMarkedChoice(choice) || (answer && isNamedBy(choice, answer)),
   );

@@ -1,5 +1,6 @@
 import { isBodyNode, type OutlineNode } from '@/features/generation/outline/build-outline';
 import { readChoiceList } from '@/features/generation/outline/choice-list';
+import { LOWERCASE_QUESTION } from '@/features/generation/outline/question-lines';
 
 const DOUBTING_TITLE =
   /^(?:common )?(?:myths?|misconceptions?|wrong|incorrect|false)$|\btrue ?(?:or|\/) ?false\b|^T\/F$/i;
@@ -9,19 +10,24 @@ const MAX_ASSUMPTION_COUNT = 10;
 const QUESTION_MARKER = /^(?:Q|Question) ?\d* ?[:.)] /;
 const FALSE_VERDICT =
   /^(?:(?:A\d*|Ans|Answer) ?[:.)-] ?)?(?:false|incorrect|wrong)(?:$|[.,:;!]| [-–—(])/i;
+const MARKED_VERDICT = /^(?:A\d*|Ans|Answer) ?[:.)-] ?(?:true|false)\.?$/i;
 const CLOSING_VERDICT = /[-–—(→>] ?(?:false|incorrect|wrong|myth)\)?\.?$/i;
 
 /** Tells whether the notes quote a statement in order to test or refute it, and do not assert it. */
 export function isDisputed(node: OutlineNode, sentenceIndex: number): boolean {
-  if (!isBodyNode(node)) return false;
+  if (!isBodyNode(node) || node.keyedQuestion) return false;
 
   const choiceList = readChoiceList(node);
   if (choiceList) return !choiceList.rightChoices.includes(node);
 
   const text = node.sentences[sentenceIndex]?.text ?? '';
+  if (MARKED_VERDICT.test(text)) return false;
+
   const nextSentence = node.sentences[sentenceIndex + 1] ?? node.next?.sentences[0];
   return (
+    node.keyedAnswer !== undefined ||
     QUESTION_MARKER.test(text) ||
+    LOWERCASE_QUESTION.test(text) ||
     CLOSING_VERDICT.test(text) ||
     FALSE_VERDICT.test(nextSentence?.text ?? '') ||
     [node, node.parent, node.parent?.parent].some((block) =>

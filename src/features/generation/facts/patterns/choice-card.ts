@@ -3,7 +3,7 @@ import type { FactPattern } from '@/features/generation/facts/fact';
 import { getChoiceText, readChoiceList } from '@/features/generation/outline/choice-list';
 import { cleanLabel } from '@/features/generation/outline/labels';
 import { createPhraseTerm } from '@/features/generation/terms/create-term';
-import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
+import { CLOZE_GAP, MCQ_OPTION_COUNT } from '@/features/questions/question-format';
 
 const SCORE = 9;
 /** The app shuffles the options. */
@@ -22,11 +22,11 @@ export const matchChoiceCard: FactPattern = ({ node, index }, vocabulary) => {
     .slice(0, MCQ_OPTION_COUNT - 1);
   if (question.pageIndex !== node.pageIndex || POSITION_REFERENCE.test(answer)) return [];
 
-  const prompt = cleanLabel(removeFrontMarker(question.text));
+  const prompt = cleanLabel(removeFrontMarker(question.text)).replace(/_{3,}/, CLOZE_GAP);
   return [
     {
       term: createPhraseTerm(answer, vocabulary),
-      clue: prompt,
+      clue: prompt.replace(CLOZE_GAP, ''),
       question: prompt,
       frame: null,
       specificity: 'unique',

@@ -137,7 +137,7 @@ describe('matchQuestionAndAnswer', () => {
     ]);
   });
 
-  it.each(['Covered above', 'Not provided', 'None of them', 'Describe the steps'])(
+  it.each(['Covered above', 'Not provided', 'None of them', 'Describe the steps', 'TODO look up'])(
     'does not take %j for an answer',
     async (back) => {
       expect(
@@ -164,5 +164,58 @@ describe('matchQuestionAndAnswer', () => {
     );
 
     expect(match?.term.text).toBe('On Floating Bodies');
+  });
+
+  it.each([
+    [
+      'bold numbers',
+      '**1. Which side is port?**\nLeft.\n\n**2. Which light is green?**\nStarboard.',
+    ],
+    ['a bold marker', '**Q1. Which side is port?**\nA: Left'],
+    ['an answer marker alone', 'Which side is port?\nAnswer: Left'],
+    ['arrows', 'Which side is port? → Left\nWhich light is green? → Starboard'],
+    ['no question marks', 'which side is port\nLeft\n\nwhich light is green\nStarboard'],
+  ])('reads cards with %s', async (_, text) => {
+    expect(await applyPattern(matchQuestionAndAnswer, text)).toContainEqual([
+      'Which side is port?',
+      'Left',
+    ]);
+  });
+
+  it.each([
+    'What do you call the rope that hoists a sail?',
+    'What is it called when a boat tips over?',
+    'A yawl sails 12 miles in two hours. What is her speed?',
+  ])('keeps the front %j as it is', async (front) => {
+    expect(await applyPattern(matchQuestionAndAnswer, `Q: ${front}\nA: Six`)).toEqual([
+      [front, 'Six'],
+    ]);
+  });
+
+  it('ignores a question about the reader', async () => {
+    expect(
+      await applyPattern(matchQuestionAndAnswer, 'Q: Which rig do you like?\nA: Sloop'),
+    ).toEqual([]);
+  });
+
+  it('words a bare noun phrase as a task', async () => {
+    expect(await applyPattern(matchQuestionAndAnswer, 'Rear mast of a ketch?\tMizzen')).toEqual([
+      ['Name the rear mast of a ketch.', 'Mizzen'],
+    ]);
+  });
+
+  it.each([
+    ['Lead, cast in one piece', 'Lead'],
+    ['Lead (e.g. in the keel of a yacht)', 'Lead'],
+    ['Lead because it is dense', 'Lead'],
+    ['Lead, a little iron and sand', 'Lead, a little iron and sand'],
+    ['Usually, a block of lead', 'Usually, a block of lead'],
+  ])('reads the back %j as %j', async (back, expectedAnswer) => {
+    const [match] = await listMatches(
+      matchQuestionAndAnswer,
+      `Q: What serves as ballast?\nA: ${back}`,
+    );
+
+    expect(match?.term.text).toBe(expectedAnswer);
   });
 });

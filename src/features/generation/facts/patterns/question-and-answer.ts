@@ -2,8 +2,11 @@ import {
   findTermToDefine,
   formatFront,
   readCard,
+  VERDICT,
   type Card,
 } from '@/features/generation/facts/card';
+import { removeElaboration } from '@/features/generation/facts/card-answer';
+import { formatCue } from '@/features/generation/facts/card-cue';
 import { hasSeveralPoints } from '@/features/generation/facts/clean-text';
 import { describeTerm } from '@/features/generation/facts/description';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
@@ -25,13 +28,17 @@ const MIN_DEFINITION_WORD_COUNT = 4;
 const ASKS_ABOUT_ACRONYM = /stand for|abbreviation|short for/i;
 const ASKS_FOR_REASON = /^(?:why|how (?!m))|argument|reason/i;
 const LIST = /^(?:[^,]{1,25}, ){2}/;
-/** In "The keel, which stops the drift", the first words are the answer. In "20 - 25 …" they are not. */
-const ELABORATED_ANSWER =
-  /^((?:[^\s,]+ ){0,3}[^\s,]+)(?:, (?:which|who|because) |(?: ?— ?| [-–] )(?! ?[$£€]?\d)).{20,}/;
 const LEADING_PREPOSITION = /^(?:in|at|on|from) /i;
 const OPEN_QUESTION = /\b(?:what|which|who|whom|when|where|why|how)\b/i;
-const DEPENDS_ON_PAGE =
-  /^(?:and|but|what about) |^\w+ \w+ s?he |\b(?:it|they|them|this|these|you|we want|following|above|excerpt|(?:table|figure) \d|is (?:more|less|higher|lower)(?!.* (?:than|or) ))\b/i;
+const DEPENDS_ON_PAGE = [
+  /^(?:and|but|what about) |\bso what\?|^\w+ \w+ s?he /i,
+  /\b(?:it(?! (?:called|mean) (?:when|if|to))|they|them|this|these|we want)\b/i,
+  /\b(?:following|above|excerpt|(?:table|figure) \d)\b|(?<! (?:is|are|was|were)) there\?/i,
+  /\bis (?:more|less|higher|lower)\b(?!.* (?:than|or) )/i,
+];
+/** In "What do you call …?" and "How do you reef …?", "you" is anyone. */
+const ASKS_ABOUT_READER =
+  /(?<!\b(?:do|can|should|must|if|when) )\byou\b|\byou (?:agree|feel|know|like|notice|observe|see|think)\b/i;
 const ASKS_FOR_ANY = /^(?:give|name|state) (?:an?|one) |^what (?:are some|is an example|is one) /i;
 const SECOND_QUESTION = / and (?:why|how|what)\b/;
 const ASKS_FOR_SEVERAL = /^what (?:are|were) the (?:\w+ ){0,2}\w+s (?:of|in|for) (?!.*called)/i;
@@ -40,7 +47,7 @@ const TRUTH_VALUE = /^[01]$/;
 
 /** A back that refers to an answer elsewhere, or goes on with the question. */
 const NON_ANSWER =
-  /\b(?:above|below|of (?:them|these))$|^(?:describe|explain|see|same as|skip(?:ped)?|idk|not (?:covered|given|provided|sure))\b/i;
+  /\b(?:above|below|of (?:them|these))$|^(?:describe|explain|see|same as|skip(?:ped)?|idk|tbd|todo|not (?:covered|given|provided|sure))\b/i;
 const ASKS_FOR_TITLE = /^(?:what|which) (?!year).*\b(?:book|essay|novel|publish|title|write)\b/i;
 const ASKS_FOR_PERSON = /^who /i;
 
@@ -67,12 +74,15 @@ function askForAnswer(
   vocabulary: Vocabulary,
 ): FactMatch | null {
   const term = readAnswer(front, back, vocabulary);
-  const question = formatFront(front);
-  const isOpen = OPEN_QUESTION.test(front) || question.includes(CLOZE_GAP) || hasFrontMarker;
+  const task = term && !OPEN_QUESTION.test(front) && formatCue(front, term, vocabulary);
+  const question = task || formatFront(front);
+  const isOpen =
+    OPEN_QUESTION.test(front) || question.includes(CLOZE_GAP) || hasFrontMarker || task;
   if (
     !term ||
     !isOpen ||
-    DEPENDS_ON_PAGE.test(front) ||
+    DEPENDS_ON_PAGE.some((pattern) => pattern.test(front)) ||
+    ASKS_ABOUT_READER.test(front) ||
     back.endsWith(':') ||
     hasSeveralPoints(back)
   )
@@ -91,16 +101,21 @@ function askForAnswer(
     question,
     frame: null,
     specificity: 'unique',
-    // Initials would give a multiple-choice answer away.
-    types: ASKS_ABOUT_ACRONYM.test(front) ? ['short'] : undefined,
+    types: listTypes(front),
     score: isLongAnswer ? LONG_ANSWER_SCORE : SCORE,
     pool: isLongAnswer ? longAnswerPool : undefined,
   };
 }
 
+/** Initials would give a multiple-choice answer away, and a reason can be typed in many ways. */
+function listTypes(front: string): FactMatch['types'] {
+  if (ASKS_ABOUT_ACRONYM.test(front)) return ['short'];
+  return /^why /i.test(front) ? ['mcq'] : undefined;
+}
+
 /** To "Where …?", both "In the liver" and "liver" are right. */
 function readAnswer(front: string, fullBack: string, vocabulary: Vocabulary): Term | null {
-  const back = fullBack.replace(ELABORATED_ANSWER, '$1');
+  const back = removeElaboration(fullBack);
   if (countWords(back) > MAX_ANSWER_WORD_COUNT) return null;
 
   const bareTerm =
@@ -114,7 +129,7 @@ function readAnswer(front: string, fullBack: string, vocabulary: Vocabulary): Te
 /** False where the back was read only in part, or is not the only answer. */
 function answersFront({ text, kind, isPlural }: Term, front: string): boolean {
   if (TRUTH_VALUE.test(text)) return front.endsWith('?') || OPEN_QUESTION.test(front);
-  if (ASKS_FOR_ANY.test(front) || NON_ANSWER.test(text)) return false;
+  if (ASKS_FOR_ANY.test(front) || NON_ANSWER.test(text) || VERDICT.test(text)) return false;
   if (kind === 'phrase' || text.includes(' and ')) return true;
   return !SECOND_QUESTION.test(front) && (isPlural || !ASKS_FOR_SEVERAL.test(front));
 }

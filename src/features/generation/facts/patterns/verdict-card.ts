@@ -1,4 +1,4 @@
-import { readCard } from '@/features/generation/facts/card';
+import { readCard, VERDICT } from '@/features/generation/facts/card';
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import { tagWords } from '@/features/generation/language/tag-words';
@@ -10,9 +10,8 @@ import {
 import { createPhraseTerm } from '@/features/generation/terms/create-term';
 
 const SCORE = 7.5;
-const VERDICT = /^(true|false|yes|no)(?:$|[.,:;!]| [-–—(])/i;
 const TRUE_OR_FALSE =
-  /^(?:true ?(?:or|\/) ?false|T\/F)[:?,.]? | \(?(?:true ?(?:or|\/) ?false|T\/F)\)?\??$/i;
+  /^(?:true ?(?:or|\/) ?false|T\/F)(?:[:?,.]| ?[-–—])? | \(?(?:true ?(?:or|\/) ?false|T\/F)\)?\??$/i;
 const CLOSED_QUESTION = /^(?:are|can|did|do|does|has|have|is|must|should|was|were|will) .*\?$/i;
 
 /** The learner's own card with "True", "False", "Yes" or "No" on its back. */
