@@ -11,6 +11,8 @@ const FINAL_PUNCTUATION = /[.!?。！？]["”’')*_]{0,4}$/;
 const UNFINISHED_ENDING = /(?:,| (?:the|an|of|and|or|that|which|than|its|their))$/;
 const LOWERCASE_START = /^[(*_“"]{0,3}\p{Ll}/u;
 const LABEL_START = /^[\p{L}\d*][^\s:.,]*(?: [^\s:.,]+){0,3}(?::\**| [-–—=]) /u;
+/** As in "1961- Launch", "May 1961: Launch" and "c. 450 BC Laws". */
+const DATED_START = /^(?:[\w.,]{1,9} ){0,2}\d{2,4}(?: BCE?| CE| AD)?(?: ?[-–—:] | +[A-Z])/;
 const SENTENCE_BOUNDARY = /\. [A-ZÀ-ÞА-Я]|: [A-Z].{0,130}\n[a-z]/g;
 const ARROW_MARKER = /^(?:[→⇒]|[-=]>)/;
 
@@ -61,6 +63,7 @@ function isWrapped(lineBreak: LineBreak, openLine: Line, layout: Layout): boolea
 
   const startsWithLabel = LABEL_START.test(nextLine.content);
   if (isUnfinished && !startsWithLabel) return true;
+  if (DATED_START.test(nextLine.content) && DATED_START.test(openLine.content)) return false;
   // Cards typed one to a line: "which side is port? left".
   if (line.content.includes('? ') && nextLine.content.includes('?')) return false;
   if (!LOWERCASE_START.test(nextLine.content)) return widthShare > 1 && !startsWithLabel;

@@ -25,6 +25,9 @@ const TYPED_BULLET = /^(?:[-*+–—→⇒:]|[-=]>)\s+(?:\[[ x]\] )?|^-(?=\p{L}{
 const MISREAD_BULLET = /^[eor¢«»°®©]\s+(?=\p{Lu})/u;
 const NUMBERED_BULLET =
   /^(?:\(?(?:\d{1,3}|[a-z]|[ivx]{2,4})\.?\)|(?:\d{1,3}|[a-i]|[ivx]{2,4})\.)\s+/;
+/** The "c." of "c. 450 BC" is no bullet, unless the page has an item "b.". */
+const APPROXIMATE_YEAR = /^c\. \d{2}/;
+const PRECEDING_LETTER = /^[ \t]*b\.\s/m;
 /** "v." is a numeral only in a list that has reached "iv.". Elsewhere it continues "Smith v. Jones". */
 const AMBIGUOUS_NUMERAL = /^[vx]\.\s+/;
 const PRECEDING_NUMERAL = /^[ \t]*i[vx]\. /m;
@@ -54,9 +57,11 @@ export function readLines(text: string): Line[] {
     ...(LATER_CAPITAL_LETTERS.every((pattern) => pattern.test(text)) ? [CAPITAL_LETTER] : []),
   ];
   const hasCsvRows = isCsv(text);
+  const hasApproximateYears = text.includes('c. ') && !PRECEDING_LETTER.test(text);
   let lineStart = 0;
   return text.split('\n').map((rawLine) => {
-    const line = readLine(rawLine.trimEnd(), lineStart, bullets);
+    const opensWithYear = hasApproximateYears && APPROXIMATE_YEAR.test(rawLine);
+    const line = readLine(rawLine.trimEnd(), lineStart, opensWithYear ? [] : bullets);
     lineStart += rawLine.length + 1;
     return hasCsvRows && line.kind === 'text' ? { ...line, kind: 'tableRow' } : line;
   });

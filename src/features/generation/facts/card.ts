@@ -145,12 +145,12 @@ function isInQuestionList(answerNode: OutlineNode, answerIndex: number): boolean
 function followsUnansweredQuestion(node: OutlineNode): boolean {
   const question = node.previous;
   if (!question || isAnswerKeyTitle(node) || SECTION_TITLE.test(node.text)) return true;
-  if (!isNumberedItem(question) || node.parent === question) return false;
+  if (question.kind !== 'listItem' || node.parent === question) return false;
 
-  const itemAbove = question.previous;
+  const isNextTask = isNumberedItem(question) && isNumberedItem(node);
   return (
-    isNumberedItem(node) ||
-    (!!itemAbove && isNumberedItem(itemAbove) && isQuestion(itemAbove.sentences.at(-1)))
+    isNextTask ||
+    (question.previous?.kind === 'listItem' && isQuestion(question.previous.sentences.at(-1)))
   );
 }
 

@@ -9,8 +9,13 @@ import {
   splitWords,
 } from '@/features/generation/language/text';
 import { findNearestHeading, type OutlineNode } from '@/features/generation/outline/build-outline';
-import { isRegnalName } from '@/features/generation/terms/name-lists';
+import {
+  CATEGORIES_BY_NAME_WORD,
+  DATED_CATEGORIES,
+  isRegnalName,
+} from '@/features/generation/terms/name-lists';
 import type { Term } from '@/features/generation/terms/term';
+import { getHeadNoun } from '@/features/generation/terms/term-classes';
 import { isAlwaysCapitalized, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
 /** "Local elections", or the title of a stretch of years, may fit other dates too. */
@@ -21,6 +26,8 @@ const NOT_AN_EVENT = [
   /^an? \w+ (?:year|period)$/i,
   / (?:an?|and|of|the)$/, // cut off
 ];
+const EVENT_NOUN_OPENING =
+  /^(?:Assassination|Battle|Birth|Capture|Conquest|Death|Fall|Founding|Invasion|Siege) of [A-Z]/;
 const SUBJECTLESS_OPENING = /^(?:\w+[^e]ed (?:after|an?|at|by|from|his|her|in|the|to)|lost|won) /i;
 
 /** Returns how much a timeline's entry loses for not saying what happened, or to whom. */
@@ -51,4 +58,17 @@ export function containsName(event: string, vocabulary: Vocabulary): boolean {
 /** The question's topic then shows whose life it is. */
 function isInBiography(node: OutlineNode, vocabulary: Vocabulary): boolean {
   return readLabelTerm(findNearestHeading(node)?.label, vocabulary)?.kind === 'person';
+}
+
+/** A verb at the start has no subject, and one after "to" only gives a purpose. */
+export function hasEventVerb(event: string): boolean {
+  return splitWords(event).some(
+    (word, index, words) => index > 0 && words[index - 1] !== 'to' && isEventVerb(word),
+  );
+}
+
+/** True for "Boston Massacre" and "Death of Nelson at sea". */
+export function isNamedEvent(event: string): boolean {
+  const category = CATEGORIES_BY_NAME_WORD.get(getHeadNoun(event).toLowerCase()) ?? '';
+  return EVENT_NOUN_OPENING.test(event) || (isTitleCase(event) && DATED_CATEGORIES.has(category));
 }

@@ -1,5 +1,6 @@
 import { countWords, getPhraseKey, isTitleCase } from '@/features/generation/language/text';
 import { linkAnswerKeys } from '@/features/generation/outline/answer-key';
+import { linkDateLines } from '@/features/generation/outline/date-lines';
 import { cleanLabel, isLabelShaped, splitLabel } from '@/features/generation/outline/labels';
 import { LOWERCASE_QUESTION } from '@/features/generation/outline/question-lines';
 import { isDate } from '@/features/generation/terms/dates';
@@ -23,6 +24,8 @@ export type OutlineNode = PageBlock & {
   /** A numbered question and its item in an answer key refer to each other. */
   keyedAnswer?: OutlineNode;
   keyedQuestion?: OutlineNode;
+  /** In a timeline, the line above that holds only this block's date. */
+  dateLine?: OutlineNode;
 };
 
 const TITLE_RANK = 1;
@@ -68,6 +71,7 @@ export async function buildOutline(
     nodes.push(node);
   });
   linkAnswerKeys(nodes);
+  linkDateLines(nodes);
   return nodes;
 }
 
@@ -148,7 +152,8 @@ function isPlainHeading({ kind, sentences }: Block): boolean {
   if (text.endsWith('?')) return isTitleCase(text) && TITLE_QUESTION.test(text);
   if (hasFinalPunctuation(sentence.text) || /[:：,;]$|[=，→]|->/.test(sentence.text)) return false;
   const isAllCapitals = /^[^a-z]*[A-Z]{6}[^a-z]*$/.test(text);
-  if ((splitLabel(text) && !isAllCapitals) || /^\d{3}/.test(text)) return false;
+  if ((splitLabel(text) && !isAllCapitals) || /^\d{3}|^AD \d|^\d+ (?:BC|CE|AD)/.test(text))
+    return false;
   return isLabelShaped(text) || (isTitleCase(text) && countWords(text) <= MAX_HEADING_WORD_COUNT);
 }
 

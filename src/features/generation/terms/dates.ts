@@ -7,7 +7,8 @@ const EARLY_YEAR = '(?<=\\b[Ii]n )\\d{3}(?=$|[,.])';
 const MONTH = `(?:${[...MONTHS].join('|')})\\.?`;
 const DAY = '\\d{1,2}(?:st|nd|rd|th)?';
 const FULL_DATE = `(?:${DAY} ${MONTH}|${MONTH}(?: ${DAY})?),? ${YEAR}`;
-const PERIOD = `\\d{3,4} ?[-–] ?\\d{2,4}(?: ${ERA})?|${YEAR}s|(?:${DAY} and )?${DAY} centur(?:y|ies)(?: ${ERA})?`;
+const YEAR_RANGE = `\\d{1,4}[-–]\\d{1,4} ${ERA}|AD \\d{1,4}[-–]\\d{1,4}|\\d{3,4} ?[-–] ?\\d{2,4}(?: ${ERA})?`;
+const PERIOD = `${YEAR_RANGE}|${YEAR}s|(?:${DAY} and )?${DAY} centur(?:y|ies)(?: ${ERA})?`;
 
 const WHOLE_YEAR = new RegExp(`^${YEAR}$`);
 const WHOLE_DATE = new RegExp(`^(?:${FULL_DATE}|${PERIOD}|${YEAR}(?:,? \\(?${MONTH}\\)?)?)$`, 'i');
@@ -16,6 +17,10 @@ const YEAR_IN_TEXT = new RegExp(
   'g',
 );
 
+const DATE_OPENING = new RegExp(
+  `^(?:c(?:a?\\.|irca) ?)?(${FULL_DATE}|${YEAR_RANGE}|${YEAR})(?: ?[-–—:] ?| )(?=\\D)`,
+  'i',
+);
 const BRACKETED_YEAR = /^[[(](\d{3,4})[\])]/;
 const MONTH_OPENING = new RegExp(
   `^(?:${DAY} ${MONTH}|${MONTH} \\d{1,2}|${MONTH}(?: ${DAY})?(?=[:,]| [-–]|(?<=\\.) ))(?:[:,]| [-–])? `,
@@ -34,6 +39,23 @@ export function isDate(text: string): boolean {
 /** Finds the years that stand alone; the ends of a range and decades are left out. */
 export function listYears(text: string): { text: string; index: number }[] {
   return [...text.matchAll(YEAR_IN_TEXT)].map((match) => ({ text: match[0], index: match.index }));
+}
+
+/** Splits "c. 450 BC Laws written" or "AD 43: Invasion" into its date and the rest. */
+export function splitOpeningDate(text: string): { date: string; rest: string } | null {
+  const [opening, date] = DATE_OPENING.exec(text) ?? [];
+  return opening && date ? { date, rest: text.slice(opening.length) } : null;
+}
+
+/** Returns the other ways to type a year with its era: "AD 43" gives "43", "43 AD" and "43 CE". */
+export function listYearSpellings(year: string): string[] {
+  const digits = year.replace(/\D/g, '');
+  if (!isYear(year) || digits === year) return [];
+
+  const spellings = /bc/i.test(year)
+    ? [`${digits} BC`, `${digits} BCE`]
+    : [digits, `AD ${digits}`, `${digits} AD`, `${digits} CE`];
+  return spellings.filter((spelling) => spelling !== year);
 }
 
 /** Drops the brackets around a year that opens `text`: "[1805] …". */

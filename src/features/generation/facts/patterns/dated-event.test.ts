@@ -99,4 +99,51 @@ describe('matchDatedEvent', () => {
       ['“Battle of Salamis” – in which year?', '480 BC'],
     ]);
   });
+
+  it.each([
+    ['an era before the year', 'AD 79 Pliny sails for Stabiae', 'AD 79'],
+    ['an approximate year', 'c. 79 CE Pliny sails for Stabiae', '79 CE'],
+    ['dot leaders', '79 CE* ........ Pliny sails for Stabiae', '79 CE'],
+    ['a year without its era', '79 - Pliny sails for Stabiae', '79'],
+    ['a range with an era', '78-79 CE Pliny sails for Stabiae', '78-79 CE'],
+  ])('reads %s among dated lines', async (_, line, expectedDate) => {
+    const matches = await listMatches(
+      matchDatedEvent,
+      `480 BC - Greek fleet wins at Salamis\n${line}`,
+    );
+
+    expect(matches.find(({ clue }) => clue === 'Pliny sails for Stabiae')?.term.text).toBe(
+      expectedDate,
+    );
+  });
+
+  it('does not take a code for a year', async () => {
+    const matches = await listMatches(
+      matchDatedEvent,
+      '443 - Secure web traffic\n1433 - Database traffic',
+    );
+
+    expect(matches.map(({ term }) => term.text)).not.toContain('443');
+  });
+
+  it('accepts a year of the common era without its era', async () => {
+    const [match] = await listMatches(matchDatedEvent, 'AD 79 - Pliny sails for Stabiae');
+
+    expect(match?.term.aliases).toEqual(['79', '79 AD', '79 CE']);
+  });
+
+  it('asks for the person who opens an entry', async () => {
+    expect(
+      await applyPattern(matchDatedEvent, '1770 - James Cook discovers the Great Barrier Reef'),
+    ).toContainEqual(['1770: Who discovers the Great Barrier Reef?', 'James Cook']);
+  });
+
+  it('does not ask who did what was done to a person', async () => {
+    const matches = await listMatches(
+      matchDatedEvent,
+      '1779 - James Cook attacked by islanders at Kealakekua Bay',
+    );
+
+    expect(matches.map(({ term }) => term.text)).toEqual(['1779']);
+  });
 });

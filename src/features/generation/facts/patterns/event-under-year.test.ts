@@ -45,4 +45,29 @@ describe('matchEventUnderYear', () => {
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchEventUnderYear, text)).toEqual([]);
   });
+
+  it('joins a name and what the person did below a year', async () => {
+    const text =
+      '1888\nFridtjof Nansen\nCrosses Greenland on skis.\n\n1906\nRoald Amundsen\nReaches Alaska.\n\n1916\nErnest Shackleton\nSails to South Georgia.';
+
+    expect(await applyPattern(matchEventUnderYear, text)).toContainEqual([
+      '“Fridtjof Nansen crosses Greenland on skis” – in which year?',
+      '1888',
+    ]);
+  });
+
+  it('ignores years that close their entries', async () => {
+    const text = 'Battle of Lepanto\n1571\n\nBattle of Trafalgar\n1805\n\nBattle of Jutland\n1916';
+
+    expect(await applyPattern(matchEventUnderYear, text)).toEqual([]);
+  });
+
+  it('takes a line with a month for an event of the year above it', async () => {
+    expect(
+      await applyPattern(
+        matchEventUnderYear,
+        '1805 (key year)\n\tMarch - French fleet slips out of Toulon',
+      ),
+    ).toEqual([['“French fleet slips out of Toulon” – in which year?', '1805']]);
+  });
 });
