@@ -1,3 +1,5 @@
+import { markAlignedColumns } from '@/features/notes/aligned-columns';
+
 /** Each rewrite keeps the length of its match, and leaves every word of the content at its offset. */
 const REWRITES: [RegExp, (match: string, ...groups: string[]) => string][] = [
   // "**1. Why?**" is a numbered item.
@@ -12,5 +14,9 @@ const REWRITES: [RegExp, (match: string, ...groups: string[]) => string][] = [
 
 /** Rewrites the layouts of other apps as the plain ones that `readLines` knows. */
 export function normalizeLayout(text: string): string {
-  return REWRITES.reduce((result, [pattern, rewrite]) => result.replace(pattern, rewrite), text);
+  const rewrittenText = REWRITES.reduce(
+    (result, [pattern, rewrite]) => result.replace(pattern, rewrite),
+    text,
+  );
+  return markAlignedColumns(rewrittenText);
 }

@@ -5,6 +5,7 @@ import type { Block } from '@/features/notes/note-structure';
 import { readLines, type Line } from '@/features/notes/read-lines';
 import { splitInlineItems } from '@/features/notes/split-inline-items';
 import { readAsSentence, splitSentences } from '@/features/notes/split-sentences';
+import { joinStackedCells } from '@/features/notes/stacked-cells';
 import { readCells } from '@/features/notes/table-rows';
 
 const UNDERLINE = /^(?:=+|-+)$/;
@@ -14,10 +15,8 @@ const MAX_UNDERLINED_HEADING_LENGTH = 80;
 /** Reads plain text, extracted text or Markdown as blocks with offsets into `pageText`. */
 export function parseBlocks(pageText: string): Block[] {
   const text = normalizeLayout(maskNonProse(pageText));
-  const lines = joinParagraphLines(
-    joinWrappedLines(readLines(text).flatMap(splitInlineItems), text),
-    text,
-  );
+  const typedLines = joinStackedCells(readLines(text), text).flatMap(splitInlineItems);
+  const lines = joinParagraphLines(joinWrappedLines(typedLines, text), text);
   return lines
     .flatMap((line, index) => createBlock(line, lines[index + 1]) ?? [])
     .filter((block) => block.sentences.some((sentence) => sentence.text !== ''));
@@ -66,7 +65,10 @@ function createBlock(line: Line, nextLine: Line | undefined): Block | null {
       return {
         kind: rule.includes('|') ? 'tableHeader' : kind,
         level,
-        sentences: readCells(content, start),
+        sentences: [
+          ...(lacksCornerCell(line, nextLine) ? [readAsSentence('', start)] : []),
+          ...readCells(content, start),
+        ],
       };
     case 'listItem':
       return {
@@ -79,6 +81,13 @@ function createBlock(line: Line, nextLine: Line | undefined): Block | null {
       if (isUnderlinedHeading(content, rule)) return createHeading(line, rule[0] === '=' ? 1 : 2);
       return { kind: 'paragraph', level, sentences: splitSentences(content, start) };
   }
+}
+
+/** The tab after the empty first cell of a header reads as indentation, or is trimmed from the paste. */
+function lacksCornerCell(line: Line, nextLine: Line | undefined): boolean {
+  if (nextLine?.kind !== 'tableRow' || (line.level <= nextLine.level && line.start > 0))
+    return false;
+  return line.content.split('\t').length === nextLine.content.split('\t').length - 1;
 }
 
 function isUnderlinedHeading(content: string, rule: string): boolean {

@@ -45,7 +45,7 @@ const ENTITIES = new Map(
 
 /** Syntax of note apps that Markdown lacks. Each rewrite is at most as long as its match. */
 const REWRITES: [RegExp, (content: string) => string][] = [
-  [/(!\[\[[^\]\n]{1,200}\]\]|\[\^\w{1,20}\])/g, () => ''], // embedded files and footnotes
+  [/(!\[\[[^\]\n]{1,200}\]\]|\[\^\w{1,20}\]|\[sound:[^\]\n]{1,200}\])/g, () => ''], // embedded files and footnotes
   [/( \^(?!\d{4}$)\w[\w-]{3,60})$/g, () => ''], // a block identifier, but no exponent
   [/(\[(?:edit|\w+ needed|note \d+|\w+\?)\])(?!\()/g, () => ''], // a wiki's editorial marks
   [/(\[(?<=[.,;:)"”]\[|\w{4}\[)[1-9]\d{0,2}\](?:\[\d{1,3}\])*)(?!\()/g, () => ''], // citation marks
@@ -58,6 +58,7 @@ const REWRITES: [RegExp, (content: string) => string][] = [
   [/( https?:\/\/\S{1,300})$/g, () => ''],
   [/(<\/?(?:b|strong|mark)>)/g, () => '**'],
   [/(?<=[\w)'’])( {0,3}<br ?\/?>)(?= ?(?:<br|[-•] |[A-Z]\w))/g, () => '. '], // the next point in a table cell
+  [/<br ?\/?><(?:i|em)>([^<*]{1,200})<\/(?:i|em)>/g, (example) => `. *${example}*`],
   [/(<br ?\/?>)/g, () => ' '],
   [/(\.)(?<=\w\w\.)(?=\S{0,9}["?®])[^\sa-km-z*]{2,14}[\])!](?= [A-Z]|$)/g, (stop) => stop], // misread citation marks
   [/(\.)\[\d{1,3}(?= [A-Z])/g, (stop) => stop], // a citation mark whose bracket was read as a digit

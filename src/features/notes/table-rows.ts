@@ -7,6 +7,7 @@ const CSV_FORMATS = [
   { row: /^(?:".*"|[^;]+);(?! |$)/, cell: /(?<=^|;)(?:"((?:[^"]|"")*)"|[^;]*)/g },
   { row: /^(?:".*"|[^,]*[^,\d]),(?! )|^\d+,[A-Z"]/, cell: /(?<=^|,)(?:"((?:[^"]|"")*)"|[^,]*)/g },
 ];
+const ESCAPED_CELL = /^"(.*"".*)"$/;
 const MIN_CSV_ROW_COUNT = 3;
 const MIN_CSV_ROW_SHARE = 0.8;
 
@@ -29,7 +30,7 @@ export function readCells(row: string, pageOffset: number): Sentence[] {
 
   let cellStart = pageOffset;
   const cells = row.split(separator).map((source) => {
-    const cell = readAsSentence(source, cellStart);
+    const cell = readCell(source, ESCAPED_CELL.exec(source)?.[1], cellStart);
     cellStart += source.length + separator.length;
     return cell;
   });
@@ -41,8 +42,12 @@ function readCsvCells(row: string, pageOffset: number): Sentence[] {
   if (!format) return [readAsSentence(row, pageOffset)];
 
   return [...row.matchAll(format.cell)].map(({ 0: source, 1: quotedText, index }) =>
-    quotedText === undefined
-      ? readAsSentence(source, pageOffset + index)
-      : readAsSentence(quotedText.replaceAll('""', `"${MARKUP_FILLER}`), pageOffset + index + 1),
+    readCell(source, quotedText, pageOffset + index),
   );
+}
+
+function readCell(source: string, quotedText: string | undefined, pageOffset: number): Sentence {
+  return quotedText === undefined
+    ? readAsSentence(source, pageOffset)
+    : readAsSentence(quotedText.replaceAll('""', `"${MARKUP_FILLER}`), pageOffset + 1);
 }

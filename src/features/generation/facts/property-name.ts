@@ -11,17 +11,25 @@ type PropertyName = {
   /** What precedes the owner's name: "the boiling point of". */
   phrase: string;
   isPlural: boolean;
+  /** True for "a good source of". */
+  isOneOfSeveral: boolean;
 };
 
-const PLAIN_WORDS = /^[A-Za-z -]+$/;
+const NAME_AND_ASIDE = /^([A-Za-z -]+?)( \([^()]{1,12}\))?$/;
+const INDEFINITE_NAME = /^(?:common|good|possible|typical) /i;
 const ORDINARY_CAPITAL = /\b[A-Z][a-z]/g;
 /** What a thing has, besides the attributes of `isAttributeLabel`. */
 const OWNED_NOUNS = createWordSet(`
   abbreviation age area author bandwidth capacity capital category charge color colour complexity
   connector cost currency date density diet distance duration education expectancy formula frequency goal growth height housing
-  incidence innervation input insertion language leader length level lifespan mass metric mortality
-  name number onset output point population port preference pressure price range rate route scope shape size source
+  incidence innervation input insertion language leader length level lifespan mass metric mode mortality
+  name number onset output point population port preference pressure price range rate route scope shape site size source
   speed state symbol temperature time unit value voltage volume weight width year
+`);
+/** The forms that a word has. */
+const INFLECTIONS = createWordSet(`
+  comparative conditional feminine future gender gerund imperative imperfect infinitive masculine
+  participle past plural present preterite singular stem subjunctive superlative tense
 `);
 /** What a table pairs a thing with. */
 const PAIRED_NOUNS = createWordSet(`
@@ -35,19 +43,28 @@ export function readPropertyName(
   isPlainRelation: boolean,
   { language }: Vocabulary,
 ): PropertyName | null {
-  if (!language.isEnglish || !PLAIN_WORDS.test(attribute) || attribute.includes(' of '))
-    return null;
-  const head = getHeadNoun(attribute).toLowerCase();
+  const [, label, aside = ''] = NAME_AND_ASIDE.exec(attribute) ?? [];
+  if (!language.isEnglish || !label) return null;
+
+  const [firstPart = label, complement] = label.split(/ (?:from|of) /);
+  const head = getHeadNoun(firstPart).toLowerCase();
+  const isInflection = INFLECTIONS.has(head) || /^past simple$/i.test(label);
   const isOwned =
-    isPlainRelation ||
-    isAcronym(attribute) ||
+    (isPlainRelation && !complement) ||
+    isInflection ||
+    isAcronym(label) ||
     isAttributeLabel(head) ||
     hasSingularIn(OWNED_NOUNS, head);
   if (!isOwned && !hasSingularIn(PAIRED_NOUNS, head)) return null;
 
-  const name = `the ${attribute.replace(ORDINARY_CAPITAL, (start) => start.toLowerCase())}`;
-  if (!isNounPhrase(tagWords(name))) return null;
-  return { phrase: `${name} ${isOwned ? 'of' : 'linked to'}`, isPlural: isPluralNoun(head) };
+  const lowercasePart = firstPart.replace(ORDINARY_CAPITAL, (start) => start.toLowerCase());
+  if (!isInflection && !isNounPhrase(tagWords(`the ${lowercasePart}`))) return null;
+
+  const isPlural = isPluralNoun(head);
+  const isOneOfSeveral = !isPlural && INDEFINITE_NAME.test(label);
+  const name = `${isOneOfSeveral ? 'a' : 'the'} ${lowercasePart}${label.slice(firstPart.length)}${aside}`;
+  const link = complement ? 'for' : 'of';
+  return { phrase: `${name} ${isOwned ? link : 'linked to'}`, isPlural, isOneOfSeveral };
 }
 
 /** "Masts?" and "two" give "Masts: two". A definition needs no label. */

@@ -2,6 +2,10 @@ import { askForDescription } from '@/features/generation/facts/converse';
 import { describeByRemark, type Description } from '@/features/generation/facts/description';
 import type { FactMatch } from '@/features/generation/facts/fact';
 import { readPropertyName } from '@/features/generation/facts/property-name';
+import {
+  readDatePredicate,
+  readPropertyPredicate,
+} from '@/features/generation/facts/property-predicate';
 import { askForPairedValue } from '@/features/generation/facts/value-term';
 import { isMostly } from '@/features/generation/language/lexicon';
 import { isActivePredicate } from '@/features/generation/language/phrase-form';
@@ -14,6 +18,7 @@ import {
 } from '@/features/generation/language/text';
 import { isPluralNoun } from '@/features/generation/language/word';
 import { isAttributeLabel } from '@/features/generation/outline/labels';
+import { isPersonNoun } from '@/features/generation/terms/name-lists';
 import { isUnmistakableTerm } from '@/features/generation/terms/technical-terms';
 import { isNumericTerm, isProperName, type Term } from '@/features/generation/terms/term';
 import { getHeadNoun } from '@/features/generation/terms/term-classes';
@@ -24,10 +29,13 @@ const MIN_STANDALONE_WORD_COUNT = 6;
 /** The name of the property says what a brief value leaves out. */
 const NAMED_PROPERTY_BONUS = 1;
 const UNKNOWN_ATTRIBUTE_PENALTY = 1.5;
+/** For an exact measurement, and for a value that other rows may share without saying so. */
+const WEAK_QUESTION: Partial<FactMatch> = { score: 4, types: ['mcq'] };
 const EXAMPLE_HEADER = /^(?:\w+ )?examples?$/i;
 const SUMMARY_HEADER = /^(?:(?:key|main) (?:fact|idea|point)s?|details|summary)$/i;
-const PASSIVE_HEADER = /^(?:\w+ed|found|made|best) (?:by|for|in|of|on|to|when)$/i;
-const VERB_HEADER = /^(?:answer|contain|include|involve|measure|need|produce|provide|require)s$/i;
+const TRANSLATION_HEADER = /^(?:english|(?:english )?(?:meaning|translation))$/i;
+const BARE_DATE_HEADER = /^(?:year|date|when)\??$/i;
+const PURPOSE_PREDICATE = /^is (\w+) for$/;
 const DATE_HEADER = /year|date|when|since|born|ed$/i;
 
 /** Asks for the short value of a column or field: "What is the currency of Peru?". */
@@ -44,20 +52,34 @@ export function askForPropertyValue(
   const hasOneWording =
     value.kind !== 'concept' || isUnmistakableTerm(value) || isAcronym(value.text);
   const types = hasOneWording ? undefined : listLooseValueTypes(value);
-  // A place has whatever the table gives it, and an amount shows what is measured.
-  const isPlainRelation = isProperName(subject) || isNumericTerm(value);
-  const property = readPropertyName(attribute, isPlainRelation, vocabulary);
-  const isUnclear = !property && vocabulary.language.isEnglish && !EXAMPLE_HEADER.test(attribute);
-  const score = isUnclear ? 0 : pair.score;
-  const match = { ...pair, clue: `${subject.text}: ${attribute}`, score, types, isRemark: false };
+  const match = { ...pair, clue: `${subject.text}: ${attribute}`, types, isRemark: false };
   const name = formatSubject(subject);
   if (EXAMPLE_HEADER.test(attribute)) {
     return { ...match, question: `Which is an example of ${name}?`, frame: null, types: ['mcq'] };
   }
 
+  if (TRANSLATION_HEADER.test(attribute)) {
+    return {
+      ...match,
+      question: `What does ${quoteText(subject.text)} mean?`,
+      frame: null,
+      types: ['mcq'],
+    };
+  }
+  const isDated = pair.term.kind === 'year';
+  const predicate = isDated ? readDatePredicate(attribute) : readPropertyPredicate(attribute);
+  if (predicate) return askForObject(match, name, predicate);
+  if (isDated && BARE_DATE_HEADER.test(attribute)) {
+    return { ...match, question: `Which year goes with ${name}?` };
+  }
+
+  // A place has whatever the table gives it, and an amount shows what is measured.
+  const isPlainRelation = isProperName(subject) || isNumericTerm(value);
+  const property = readPropertyName(attribute, isPlainRelation, vocabulary);
   if (!property) {
     return {
       ...match,
+      score: vocabulary.language.isEnglish ? 0 : match.score,
       question: `For ${name}, what goes under ${quoteText(attribute)}?`,
       frame: null,
       types: ['mcq'],
@@ -73,9 +95,13 @@ export function askForPropertyValue(
   }
   if (property.isPlural)
     return askByPredicate({ ...match, types: pair.types }, `is among ${phrase}`);
+  if (property.isOneOfSeveral)
+    return askByPredicate({ ...match, ...WEAK_QUESTION }, `is ${phrase}`);
+  const isMeasurement = value.kind === 'quantity' && attribute.endsWith(')');
   return {
     ...match,
-    question: `What is ${phrase}?`,
+    ...(isMeasurement && WEAK_QUESTION),
+    question: `${isPersonNoun(getHeadNoun(attribute).toLowerCase()) ? 'Who' : 'What'} is ${phrase}?`,
     frame: { before: `${phrase} is “`, after: '”.', takesArticle: false },
   };
 }
@@ -102,12 +128,8 @@ export function describeByProperty(
       isPluralNoun(attribute) && remark.clue.includes(',') ? 'are examples' : 'is an example';
     return askByOpening(remark, `${value} ${link} of`);
   }
-  if (PASSIVE_HEADER.test(attribute)) {
-    return askByPredicate(remark, `is ${attribute.toLowerCase()} ${quoteText(remark.clue)}`);
-  }
-  if (VERB_HEADER.test(attribute)) {
-    return askByPredicate(remark, `${attribute.toLowerCase()} ${quoteText(remark.clue)}`);
-  }
+  const predicate = readPropertyPredicate(attribute);
+  if (predicate) return askByPredicate(remark, `${predicate} ${quoteText(remark.clue)}`);
   // A longer value speaks for itself, and reads better without its column's name.
   const property = readPropertyName(attribute, isProperName(description.term), vocabulary);
   const isStandalone = countWords(remark.clue) >= MIN_STANDALONE_WORD_COUNT && remark.frame;
@@ -122,6 +144,23 @@ export function describeByProperty(
     frame: null,
     score: vocabulary.language.isEnglish ? 0 : remark.score - UNKNOWN_ATTRIBUTE_PENALTY,
   };
+}
+
+/** "Titan" and "orbits" give "Titan orbits _____.". A thing may be needed or known for much, so that has no false statement. */
+function askForObject(match: FactMatch, name: string, predicate: string): FactMatch {
+  const { term } = match;
+  const participle = PURPOSE_PREDICATE.exec(predicate)?.[1];
+  if (participle)
+    return {
+      ...match,
+      question: `What is ${name} ${participle} for?`,
+      frame: null,
+      types: ['mcq'],
+    };
+
+  const before = `${name} ${predicate} ${term.article && `${term.article} `}`;
+  const types = isNumericTerm(term) || isProperName(term) ? undefined : (['mcq'] as const);
+  return { ...match, question: null, frame: { before, after: '.', takesArticle: false }, types };
 }
 
 function askByOpening(remark: FactMatch, opening: string): FactMatch {

@@ -3,6 +3,7 @@ import { linkAnswerKeys } from '@/features/generation/outline/answer-key';
 import { linkDateLines } from '@/features/generation/outline/date-lines';
 import { cleanLabel, isLabelShaped, splitLabel } from '@/features/generation/outline/labels';
 import { LOWERCASE_QUESTION } from '@/features/generation/outline/question-lines';
+import { isUnruledHeader } from '@/features/generation/outline/unruled-header';
 import { isDate } from '@/features/generation/terms/dates';
 import { hasFinalPunctuation } from '@/features/notes/join-wrapped-lines';
 import { isTableBlock, type Block } from '@/features/notes/note-structure';
@@ -58,9 +59,8 @@ export async function buildOutline(
       isPlainHeading(block) &&
       !isStatement(block);
     const canBeTitle = index === 0 && blocks.length <= MAX_TITLED_BLOCK_COUNT;
-    const node = createNode(
-      isHeading ? convertToHeading(block, canBeTitle) : createTableHeader(block, previousNode),
-    );
+    const kind = isUnruledHeader(blocks, index) ? 'tableHeader' : block.kind;
+    const node = createNode(isHeading ? convertToHeading(block, canBeTitle) : { ...block, kind });
 
     let parent = previousNode ?? null;
     while (parent && !canContain(parent, node)) parent = parent.parent;
@@ -161,15 +161,6 @@ function convertToHeading(block: PageBlock, canBeTitle: boolean): PageBlock {
   const isTitle =
     canBeTitle && !/^(?:\d|I\b|(?:chapter|part|unit) )/i.test(block.sentences[0]?.text ?? '');
   return { ...block, kind: 'heading', level: isTitle ? TITLE_RANK : PLAIN_HEADING_RANK };
-}
-
-/** A table of three or more columns has a header even when no rule underlines it. */
-function createTableHeader(block: PageBlock, previousNode: OutlineNode | undefined): PageBlock {
-  const startsTable = block.kind === 'tableRow' && !(previousNode && isTableBlock(previousNode));
-  const isCard = block.sentences[0]?.text.endsWith('?');
-  return startsTable && block.sentences.length > 2 && !isCard
-    ? { ...block, kind: 'tableHeader' }
-    : block;
 }
 
 function canContain(parent: OutlineNode, child: OutlineNode): boolean {

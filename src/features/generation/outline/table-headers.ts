@@ -11,7 +11,12 @@ import { getHeadNoun } from '@/features/generation/terms/term-classes';
 import type { Sentence } from '@/features/notes/note-structure';
 
 /** What a cell is about, and which of its properties the cell gives. */
-type CellHeaders = { subject: Sentence; attribute: string };
+type CellHeaders = {
+  subject: Sentence;
+  attribute: string;
+  /** What a mere letter or number in `subject` stands for: "Vitamin B1". */
+  qualifiedName?: string;
+};
 
 type TableLayout =
   /** Each row is about the term in its first cell. */
@@ -20,6 +25,8 @@ type TableLayout =
   | 'termColumns'
   /** Each column is a list under its header, and rows mean nothing. */
   | 'listColumns';
+
+export const COMMENT_HEADER = /^(?:comments?|deck|difficulty|notes?|remarks?|tags?)$/i;
 
 const MAX_ROW_LABEL_WORD_COUNT = 5;
 const SAMPLE_ROW_COUNT = 8;
@@ -35,6 +42,10 @@ const PROMPTING_HEADER = /^why |(?:…|\.\.\.)$/i;
 const COMPARISON = /\b(?:vs|versus|compar\w+|differences?)\b/i;
 const COMPARATIVE_OPENING = /^(?:more|less|fewer|faster|slower|higher|larger|smaller)\b/i;
 const EXCLUSIVE_HEADER = /^only /i;
+const SERIES_MEMBER = /^(?:[A-Z]\d{0,2}|\d{1,2}|[IVX]{1,4})$/;
+/** Unlike "No." or "Week", these name a series that exists outside the notes. */
+const SERIES_HEADER =
+  /^(?:\w+ )?(?:amendment|article|category|class|factor|grade|group|layer|level|nerve|phase|stage|type|vitamin|zone)$/i;
 const ASIDE = / ?\(.*\)/;
 
 export function findCellHeaders(row: OutlineNode, column: number): CellHeaders | null {
@@ -43,7 +54,7 @@ export function findCellHeaders(row: OutlineNode, column: number): CellHeaders |
   const [rowLabel] = row.sentences;
   const columnLabel = header?.sentences[column];
   if (!rowLabel || (column === 0 && layout !== 'listColumns')) return null;
-  if (header && header.sentences.length !== row.sentences.length) return null;
+  if (header ? !fitsHeader(row, header) : column > 1) return null;
   if (INPUT_TABLE_HEADER.test(header?.text ?? '')) return null;
   if (PROMPTING_HEADER.test(columnLabel?.text ?? '')) return null;
   if (CARD_TABLE_HEADER.test(header?.text ?? ''))
@@ -52,12 +63,32 @@ export function findCellHeaders(row: OutlineNode, column: number): CellHeaders |
     const subjectColumn = header ? findSubjectColumn(header, column) : 0;
     const subject = row.sentences[subjectColumn];
     return subject && subjectColumn !== column
-      ? { subject, attribute: readAttribute(columnLabel) }
+      ? {
+          subject,
+          attribute: readAttribute(columnLabel),
+          qualifiedName: qualifyName(subject.text, header?.sentences[subjectColumn]?.text ?? ''),
+        }
       : null;
   }
 
   if (!columnLabel || header?.pageIndex !== row.pageIndex) return null;
   return { subject: columnLabel, attribute: layout === 'termColumns' ? findRowLabel(row) : '' };
+}
+
+/** A paste trims the tab before an empty last cell, which is common under "Notes". */
+function fitsHeader(
+  { sentences: cells }: OutlineNode,
+  { sentences: labels }: OutlineNode,
+): boolean {
+  const missingCount = labels.length - cells.length;
+  return (
+    missingCount === 0 || (missingCount === 1 && COMMENT_HEADER.test(labels.at(-1)?.text ?? ''))
+  );
+}
+
+function qualifyName(rowLabel: string, header: string): string | undefined {
+  const isSeries = SERIES_MEMBER.test(rowLabel) && SERIES_HEADER.test(header);
+  return isSeries ? `${header} ${rowLabel}` : undefined;
 }
 
 /** The first columns may only group the rows, and two tables may stand side by side. */

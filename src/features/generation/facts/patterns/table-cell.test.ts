@@ -96,4 +96,39 @@ describe('matchTableCell', () => {
       expect(await applyPattern(matchTableCell, text)).toEqual([]);
     },
   );
+
+  it.each([
+    ['Used for', 'fishing', 'What is “Trawler” used for?'],
+    ['Built by', 'Colin Archer', '“Trawler” was built by _____.'],
+    ['Year launched', '1892', '“Trawler” was launched in _____.'],
+    ['Year', '1892', 'Which year goes with “Trawler”?'],
+    ['Needs', 'nets', '“Trawler” needs _____.'],
+    ['Length (m)', '39', 'What is the length (m) of “Trawler”?'],
+    ['Source of power', 'diesel', 'What is the source of power for “Trawler”?'],
+    ['Plural', 'trawlers', 'What is the plural of “Trawler”?'],
+    ['Meaning', 'fishing boat', 'What does “Trawler” mean?'],
+  ])('words the header %j', async (header, value, expectedPrompt) => {
+    expect(
+      await applyPattern(matchTableCell, `Vessel\t${header}\tNotes\nTrawler\t${value}`),
+    ).toEqual([[expectedPrompt, value]]);
+  });
+
+  it('completes a lettered row label with its header', async () => {
+    const text = 'Category\tArea\tNotes\nA\topen ocean\tany wind\nB\toffshore\tup to force eight';
+
+    expect(await applyPattern(matchTableCell, text)).toContainEqual([
+      'What is the area of “Category A”?',
+      'open ocean',
+    ]);
+  });
+
+  it('leaves out the tags, sounds and examples of exported cards', async () => {
+    const text =
+      'la vela [sound:vela.mp3]\tsail<br><i>Iza la vela.</i>\tboats\nel ancla\tanchor\tboats';
+
+    expect(await applyPattern(matchTableCell, text)).toEqual([
+      ['What goes with “la vela”?', 'sail'],
+      ['What goes with “el ancla”?', 'anchor'],
+    ]);
+  });
 });

@@ -6,15 +6,17 @@ import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
 import { askForPropertyValue, describeByProperty } from '@/features/generation/facts/property';
 import { isShortValue, readValueTerm } from '@/features/generation/facts/value-term';
+import { countWords } from '@/features/generation/language/text';
 import { findNearestHeading, type OutlineNode } from '@/features/generation/outline/build-outline';
 import { isDefinitionLabel, isStudyAid } from '@/features/generation/outline/labels';
-import { findCellHeaders } from '@/features/generation/outline/table-headers';
+import { COMMENT_HEADER, findCellHeaders } from '@/features/generation/outline/table-headers';
 import { isTechnicalTerm } from '@/features/generation/terms/technical-terms';
 import type { Term } from '@/features/generation/terms/term';
+import type { Sentence } from '@/features/notes/note-structure';
 
 const DEFINITION_SCORE = 8.5;
 const PROPERTY_SCORE = 7;
-const COMMENT_HEADER = /^(?:comments?|deck|difficulty|notes?|remarks?|tags?)$/i;
+const MAX_ANSWER_WORD_COUNT = 8;
 const BULLET = /(?:^|\.? )[-•] (?=[A-Z])/;
 const EXAMPLE_SECTION = /\b(?:calculation|example|exercise|scenario|worked)s?\b/i;
 const OPENING_BULLET = /^[-•] /;
@@ -27,9 +29,13 @@ const EXACT_PRICE = /^[$£€].*\.\d\d$/;
 const AMOUNT = /^[$£€]?\d[\d,.]*(?: ?\S{1,4})?$/;
 
 /** A table cell, whether the table lists its terms down the side or across the top. */
-export const matchTableCell: FactPattern = ({ node, index, text }, vocabulary) => {
-  const headers = node.kind === 'tableRow' ? findCellHeaders(node, index) : null;
-  const subject = readLabelTerm(headers?.subject.text, vocabulary);
+export const matchTableCell: FactPattern = (sentence, vocabulary) => {
+  const { node, index } = sentence;
+  if (node.kind !== 'tableRow') return [];
+
+  const text = removeExample(sentence);
+  const headers = findCellHeaders(node, index);
+  const subject = readLabelTerm(headers?.qualifiedName ?? headers?.subject.text, vocabulary);
   const value = subject && readValueTerm(text.replace(OPENING_BULLET, ''), vocabulary);
   if (!headers || !subject || !value || isExampleFigure(node, subject, value)) return [];
 
@@ -38,7 +44,9 @@ export const matchTableCell: FactPattern = ({ node, index, text }, vocabulary) =
     return [];
 
   const isAboutRow = node.sentences.includes(headers.subject);
-  const isDefinition = isDefinitionLabel(attribute) || (isAboutRow && node.sentences.length === 2);
+  const isDefinition =
+    isDefinitionLabel(attribute) ||
+    (isAboutRow && (node.sentences.length === 2 || node.parent?.kind !== 'tableHeader'));
   const description = isDefinition || attribute === '' ? text : `${attribute}: ${text}`;
   const source = {
     entry: node,
@@ -46,7 +54,10 @@ export const matchTableCell: FactPattern = ({ node, index, text }, vocabulary) =
     quote: `${subject.text} – ${description}`,
   };
 
-  if ((isAboutRow || attribute !== '') && isShortValue(text) && !text.includes('. ')) {
+  // A qualified name occurs nowhere in the notes, and so cannot be an answer.
+  const isAnswer =
+    isShortValue(text) || (!!headers.qualifiedName && countWords(text) <= MAX_ANSWER_WORD_COUNT);
+  if ((isAboutRow || attribute !== '') && isAnswer && !text.includes('. ')) {
     const match = askForPropertyValue({ subject, attribute, value }, vocabulary);
     return [{ ...match, ...source, pool: `column ${attribute} of ${node.parent?.text}` }];
   }
@@ -70,6 +81,14 @@ export const matchTableCell: FactPattern = ({ node, index, text }, vocabulary) =
     ...(attribute === '' && isLaterListItem(node) && TRUE_STATEMENT_ONLY),
   }));
 };
+
+/** A card's back may close with an example sentence in italics. */
+function removeExample({ text, emphases }: Sentence): string {
+  const example = emphases.find(
+    ({ start, end }) => end === text.length && text.startsWith('. ', start - 2),
+  );
+  return example ? text.slice(0, example.start - 2) : text;
+}
 
 /** The mass of a proton is a fact, while the mass of the "front seats" belongs to one calculation. */
 function isExampleFigure(row: OutlineNode, subject: Term, value: Term): boolean {

@@ -1,0 +1,41 @@
+const MIN_ROW_COUNT = 3;
+const MAX_ROW_LENGTH = 160;
+/** A gap after a sentence, or before a separator or a list marker, is no column gap. */
+const COLUMN_GAP = /(?<=[^\s.:?!]) {2,}(?![\s=:–—→#]|-\D|\(?\w[.)] |$)/g;
+const HAS_GAP = /\S {2}/;
+
+/** Puts a tab into each gap of a table whose columns are lined up with spaces. The length does not change. */
+export function markAlignedColumns(text: string): string {
+  if (!text.includes('   ')) return text;
+
+  const runs: { columnKey: string; lines: string[] }[] = [];
+  for (const line of text.split('\n')) {
+    const columnKey = getColumnKey(line);
+    const run = runs.at(-1);
+    if (run?.columnKey === columnKey) run.lines.push(line);
+    else runs.push({ columnKey, lines: [line] });
+  }
+  return runs
+    .flatMap(({ columnKey, lines }) =>
+      columnKey && isTable(lines) ? lines.map(insertTabs) : lines,
+    )
+    .join('\n');
+}
+
+/** Returns the offsets at which the later cells of `line` start, as a string. */
+function getColumnKey(line: string): string {
+  if (line.length > MAX_ROW_LENGTH || !HAS_GAP.test(line) || /[|\t]|^ *[-*•]/.test(line)) return '';
+  return [...line.matchAll(COLUMN_GAP)].map((gap) => gap.index + gap[0].length).join();
+}
+
+/** Gaps of one width follow a marker or a year, and line up by chance. */
+function isTable(lines: readonly string[]): boolean {
+  return (
+    lines.length >= MIN_ROW_COUNT &&
+    new Set(lines.map((line) => line.match(COLUMN_GAP)?.join())).size > 1
+  );
+}
+
+function insertTabs(line: string): string {
+  return line.replace(COLUMN_GAP, (gap) => '\t'.padEnd(gap.length));
+}
