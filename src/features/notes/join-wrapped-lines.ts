@@ -8,11 +8,12 @@ const WIDTH_TOLERANCE = 0.15;
 const MIN_FULL_LINE_SHARE = 0.7;
 
 const FINAL_PUNCTUATION = /[.!?。！？]["”’')*_]{0,4}$/;
-const UNFINISHED_ENDING = /(?:,| (?:the|an|of|and|or|that|which|than|its|their))$/;
+const UNFINISHED_ENDING = /(?:[,\u00AD]| (?:the|an|of|and|or|that|which|than|its|their))$/;
 const LOWERCASE_START = /^[(*_“"]{0,3}\p{Ll}/u;
-const LABEL_START = /^[\p{L}\d*][^\s:.,]*(?: [^\s:.,]+){0,3}(?::\**| [-–—=]) /u;
+const LABEL_START = /^[\p{L}\d*][^\s:.,]*(?: [^\s:.,]+){0,3}(?::\**| [-–—=]) |^[QA]\d{1,3}[.)] /u;
 /** As in "1961- Launch", "May 1961: Launch" and "c. 450 BC Laws". */
-const DATED_START = /^(?:[\w.,]{1,9} ){0,2}\d{2,4}(?: BCE?| CE| AD)?(?: ?[-–—:] | +[A-Z])/;
+const DATED_START =
+  /^(?:[\w.,]{1,9} ){0,2}\d{2,4}(?: BCE?| CE| AD)?(?: ?[-–—:] |(?: +|—)[A-Z])|^\d{4}[.,] [A-Z]/;
 const SENTENCE_BOUNDARY = /\. [A-ZÀ-ÞА-Я]|: [A-Z].{0,130}\n[a-z]/g;
 const ARROW_MARKER = /^(?:[→⇒]|[-=]>)/;
 

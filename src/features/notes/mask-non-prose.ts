@@ -13,9 +13,11 @@ const NON_PROSE_LINES = [
   / *(?:!!!|:::|\{%).*/, // directives
   /#(?:separator|html|tags|columns|deck|notetype|\w+ column):.*/, // the headers of an Anki export
   /(?:[\w-]+ )?(?:Basic|Cloze)(?: \([\w ]+\))?\t(?=.*\t)/, // its note types
-  /(?:\?\??|Question:|Answer:)(?= *$)/, // what divides the sides of a flashcard
+  /(?:\?\??|Question(?::| \d{1,3}:?)|Answer:?)(?= *$)/, // what divides the sides of a flashcard
   /[ \t]*(?:[-*+•]|\d+\.) +\[[^\]]{1,200}\]\(#[^)\s]*\) *$/, // entries of a contents list
   / *\[[^\]\n]{1,200}\]\([^)\s]*\) *$/, // a link to another page
+  /(?:Name|Date|Score): ?_{3}.*|.{0,60} Score: ?_{3}.*/, // the head of a worksheet
+  / *\[(?:[Cc]hart|[Dd]iagram|[Gg]raph|[Ii]mage|[Pp]icture|[Vv]ideo)\] *$/, // what stands for a picture
   / *Study online at \S+/, // the page header of a Quizlet printout
   /[ \t]*(?:alias|background-color|card-[\w-]+|collapsed|deck|id|logseq\.[\w-]+|tags|title):: .*/, // Logseq's properties
 ];
@@ -28,6 +30,7 @@ const NON_PROSE_PATTERNS = [
   /^[ \t]*>[> ]*(?:\[!\w+\][+-]?)?/gm, // quote and callout markers
   new RegExp(`^(?:${NON_PROSE_LINES.map(({ source }) => source).join('|')})`, 'gm'),
   /#(?<=^#|[.?] #)[a-z][\w/-]+(?: +#[\w/-]+){0,20}(?= *$)/gm, // tags
+  / [[(]\d{1,2} (?:marks?|points?|pts)[\])](?<=[.?] .{1,12})(?= *$)/gm, // what an exam question is worth
   /\\(?<!\\\\)(?= ?$)/gm, // a hard line break
   / (?<=[.?] )[(_*]?p[gp]?\. ?\d{1,4}(?:[-–]\d{1,4})?[)_*]?(?= *$)/gm, // a page reference
 ];
@@ -62,6 +65,6 @@ function holdsProse(fencedBlock: string): boolean {
   );
 }
 
-function maskText(text: string): string {
+export function maskText(text: string): string {
   return text.replace(/[^\n]/g, ' ');
 }

@@ -15,6 +15,8 @@ export type Block = {
   level: number;
   /** The bullet, number, letter or tick box of a list item. */
   marker?: string;
+  /** Set where an empty line precedes the block on its page. */
+  followsBlankLine?: boolean;
   /** In a table, one entry per cell, empty cells included. */
   sentences: Sentence[];
 };

@@ -1,5 +1,6 @@
 import { hasFinalPunctuation, joinWrappedLines } from '@/features/notes/join-wrapped-lines';
 import { maskNonProse } from '@/features/notes/mask-non-prose';
+import { nestByMarker } from '@/features/notes/nest-by-marker';
 import { normalizeLayout } from '@/features/notes/normalize-layout';
 import type { Block } from '@/features/notes/note-structure';
 import { readLines, type Line } from '@/features/notes/read-lines';
@@ -10,15 +11,19 @@ import { readCells } from '@/features/notes/table-rows';
 
 const UNDERLINE = /^(?:=+|-+)$/;
 const BOLD_LINE = /^\*\*[^*]+\*\*$/;
+const NUMBERED_OPENING = /^(?:[QA]|Slide )\d{1,3}[.:)] /;
 const MAX_UNDERLINED_HEADING_LENGTH = 80;
 
 /** Reads plain text, extracted text or Markdown as blocks with offsets into `pageText`. */
 export function parseBlocks(pageText: string): Block[] {
   const text = normalizeLayout(maskNonProse(pageText));
   const typedLines = joinStackedCells(readLines(text), text).flatMap(splitInlineItems);
-  const lines = joinParagraphLines(joinWrappedLines(typedLines, text), text);
+  const lines = joinParagraphLines(nestByMarker(joinWrappedLines(typedLines, text)), text);
   return lines
-    .flatMap((line, index) => createBlock(line, lines[index + 1]) ?? [])
+    .flatMap((line, index) => {
+      const block = createBlock(line, lines[index + 1]);
+      return block ? { ...block, followsBlankLine: lines[index - 1]?.kind === 'blank' } : [];
+    })
     .filter((block) => block.sentences.some((sentence) => sentence.text !== ''));
 }
 
@@ -43,7 +48,8 @@ function continuesParagraph(line: Line, nextLine: Line): boolean {
     (line.kind === 'text' || line.kind === 'listItem') &&
     nextLine.kind === 'text' &&
     hasFinalPunctuation(line.content) &&
-    hasFinalPunctuation(nextLine.content)
+    hasFinalPunctuation(nextLine.content) &&
+    !NUMBERED_OPENING.test(nextLine.content)
   );
 }
 

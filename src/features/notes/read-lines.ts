@@ -19,7 +19,7 @@ export type Line = {
 const TAB_WIDTH = 4;
 const RULE = /^[-=_*|:+ ]{3,}$/;
 const HEADING_MARKER = /^(#{1,6})(?:\s+|(?=\p{Lu}\p{Ll}))/u;
-const SYMBOL_BULLET = /^[↪↳•◦▪▫■□●○◆◇‣⁃∙·►▶▸➢➤❖✓✔☐\uE000-\uF8FF]\s*/;
+const SYMBOL_BULLET = /^[↪↳•◦▪▫■□●○◆◇‣⁃∙·►▶▸➢➤❖✓✔☐\uE000-\uF8FF]\s*|^[o§Ø](?:\t| {2})\s*/;
 const TYPED_BULLET = /^(?:[-*+–—→⇒:]|[-=]>)\s+(?:\[[ x]\] )?|^-(?=\p{L}{2})/u;
 /** What text recognition and symbol fonts make of a bullet. */
 const MISREAD_BULLET = /^[eor¢«»°®©]\s+(?=\p{Lu})/u;

@@ -7,7 +7,7 @@ import {
 } from '@/features/notes/strip-markup';
 
 const SENTENCE_END =
-  /[.!?]["”’')\u2060]{0,12}(?=\s)|\?(?=: )|[。！？]|\.(?<=[a-z]{3}\.)(?=[A-Z][a-z]+ )/g;
+  /[.!?]["”’')\u2060]{0,12}(?=\s)|\?(?=:[ :])|[。！？]|\.(?<=[a-z]{3}\.)(?=[A-Z][a-z]+ )/g;
 const ABBREVIATION =
   /\b(?:e\.g|i\.e|eg|ie|vs?|cf|ca|al|approx|fig|dr|mrs?|ms|prof|st|mt|jr|excl|incl|esp|ggf|bzw)\.$/i;
 /** As in "Q1. Why …?" and "II. Rigging". */

@@ -29,7 +29,7 @@ const inlineParser = parser.configure([
 ]);
 
 /** All markup has one, and most paragraphs have none. */
-const NON_PROSE_CHARACTER = /[^A-Za-z\d \n,.;:()'’“”%/–—-]|:\S/;
+const NON_PROSE_CHARACTER = /[^A-Za-z\d \n,.;:()'’“”%/–—-]|:\S|-\n/;
 const MARKDOWN_CHARACTER = /[*_`[<\\~]/;
 /** The parser's time grows quadratically with the number of unclosed marks. */
 const MAX_PARSED_LENGTH = 5000;
@@ -58,15 +58,16 @@ const REWRITES: [RegExp, (content: string) => string][] = [
   [/( https?:\/\/\S{1,300})$/g, () => ''],
   [/(<\/?(?:b|strong|mark)>)/g, () => '**'],
   [/(?<=[\w)'’])( {0,3}<br ?\/?>)(?= ?(?:<br|[-•] |[A-Z]\w))/g, () => '. '], // the next point in a table cell
-  [/<br ?\/?><(?:i|em)>([^<*]{1,200})<\/(?:i|em)>/g, (example) => `. *${example}*`],
-  [/(<br ?\/?>)/g, () => ' '],
+  [/<br ?\/?><(?:i|em)>([^<*]{1,200})<\/(?:i|em)>/g, (example) => `. **${example}**`],
+  [/(<br ?\/?>|<\/summary>)/g, () => ' '],
   [/(\.)(?<=\w\w\.)(?=\S{0,9}["?®])[^\sa-km-z*]{2,14}[\])!](?= [A-Z]|$)/g, (stop) => stop], // misread citation marks
   [/(\.)\[\d{1,3}(?= [A-Z])/g, (stop) => stop], // a citation mark whose bracket was read as a digit
   [/\$(?=\S)([^$]{1,300})(?<=\S)\$(?!\d)/g, renderFormula],
   [/\\\((.{1,300}?)\\\)/g, renderFormula],
   [/&(#?\w{2,8});/g, (name) => ENTITIES.get(name) ?? ' '],
   [/([\uD83C-\uD83E][\uDC00-\uDFFF]|[\u23E9-\u23FA\u2600-\u2793\u2B50])/g, () => ''], // emoji
-  [/(\uFE0F|\u200B|\u200D|\u00AD)/g, () => ''], // invisible characters
+  [/(-)\n(?<=.{30}[a-z]-\n)(?!(?:and|or|to) )/g, (hyphen) => hyphen], // a line break inside a compound
+  [/(\uFE0F|\u200B|\u200D|\u00AD\n?)/g, () => ''], // invisible characters
 ];
 
 /** Replaces the inline markup of `source` with `MARKUP_FILLER`. The length does not change. */

@@ -45,7 +45,7 @@ export function joinLines(lines: readonly string[], vocabulary: Vocabulary): str
 }
 
 /** Whether `line` ends in a hyphen that only the line break put there. */
-function hasBreakHyphen(line: string, nextLine: string, vocabulary: Vocabulary): boolean {
+export function hasBreakHyphen(line: string, nextLine: string, vocabulary: Vocabulary): boolean {
   const head = BROKEN_WORD.exec(line)?.[1];
   const tail = FIRST_WORD.exec(nextLine)?.[0];
   if (head === undefined || tail === undefined) return false;

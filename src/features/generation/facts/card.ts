@@ -1,3 +1,5 @@
+import { compact, uniq } from 'es-toolkit';
+
 import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { removeLeadingArticle } from '@/features/generation/language/articles';
 import {
@@ -7,14 +9,10 @@ import {
   isTitleCase,
   trimFinalPunctuation,
 } from '@/features/generation/language/text';
-import { isAnswerKeyTitle } from '@/features/generation/outline/answer-key';
-import {
-  isBodyNode,
-  isNumberedItem,
-  type OutlineNode,
-} from '@/features/generation/outline/build-outline';
+import type { OutlineNode } from '@/features/generation/outline/build-outline';
 import { readChoiceList } from '@/features/generation/outline/choice-list';
-import { isQuestionText } from '@/features/generation/outline/question-lines';
+import { isQuestionText, readCardNumber } from '@/features/generation/outline/question-lines';
+import { isInQuestionList } from '@/features/generation/outline/question-list';
 import type { Sentence } from '@/features/notes/note-structure';
 import { CLOZE_GAP } from '@/features/questions/question-format';
 
@@ -31,8 +29,8 @@ export const VERDICT = /^(true|false|yes|no)(?:$|[.,:;!]| [-–—(])/i;
 
 const FRONT_MARKER = /^(?:Q\d*|Question ?\d*|T|Term|Concept|Front) ?[:.)-] ?/i;
 const BACK_MARKER =
-  /^(?:A\d*|Ans|Answer ?\d*|D|Definition|Back) ?[:.)-] ?|^(?:[-–—=:→⇒]|--?>|=>|::) /i;
-const ANSWER_MARKER = /^(?:A|Ans|Answer): |^Ans(?:wer)?\. /i;
+  /^(?:A\d*|Ans|Answer ?\d*|D|Definition|Back) ?[:.)-] ?|^(?:[-–—=:→⇒]|--?>|=>) |^::+ ?/i;
+const ANSWER_MARKER = /^(?:A|Ans|Answer): |^Ans(?:wer)?\. |^::/i;
 const LIST_NUMBER = /^(?:\w+: )?1\.$/;
 const TERM_MARKER = /^(?:T|Term|Concept)\b/i;
 const ASKS_FOR_DEFINITION =
@@ -45,19 +43,14 @@ const UNFINISHED_ENDING =
   / (?:about|an?|are|as|by|called|from|in|into|is|of|termed|the|to|was|were)$/;
 const INTERROGATIVE_OPENING = /(?:^|, |^\w+ )(?:what|which|who|when|where|why|how)\b/i;
 const IMPERATIVE_OPENING = /^(?:Give|List|Name|State) (?!of )/;
-const SECTION_TITLE = /^(?:part|section) \w{1,3}\b/i;
+const OPTION_LETTER = /^\(?[a-f][.)]?$/i;
+const SECOND_OPTION = /^B[:.)] /;
 const MAX_FRONT_SENTENCE_COUNT = 3;
 const RELATION = /^(?:the|some|\w+s) (?:.* )?of | of (?:the|an?) | (?:for|between|in) /;
 
 /** Reads the card whose back is this sentence. */
 export function readCard({ node, index, text }: NoteSentence): Card | null {
-  if (node.keyedQuestion) {
-    const front = node.keyedQuestion.text;
-    const hasOptions = node.keyedQuestion.next && readChoiceList(node.keyedQuestion.next);
-    return index > 0 || hasOptions
-      ? null
-      : { front, back: text, isTermCard: false, hasFrontMarker: false };
-  }
+  if (node.keyedQuestion) return index === 0 ? readKeyedCard(node.keyedQuestion, text) : null;
 
   const frontNode = index > 0 ? node : node.previous;
   const frontIndex = (index > 0 ? index : (frontNode?.sentences.length ?? 0)) - 1;
@@ -65,17 +58,21 @@ export function readCard({ node, index, text }: NoteSentence): Card | null {
   if (frontNode?.pageIndex !== node.pageIndex || !lastSentence) return null;
 
   const hasBackMarker = BACK_MARKER.test(text);
-  const isAsked = isQuestion(lastSentence);
+  const isAsked = isQuestionText(lastSentence.text);
   if (!(hasBackMarker || isAsked) || text.endsWith('?') || FRONT_MARKER.test(text)) return null;
   // "1." is an answer only where no "2." follows.
   if (LIST_NUMBER.test(text) && node.text.includes(' 2.')) return null;
+  // "A:" marks an option where "B:" follows.
+  const nextSentence = node.sentences[index + 1] ?? node.next?.sentences[0];
+  if (hasBackMarker && SECOND_OPTION.test(nextSentence?.text ?? '')) return null;
 
   const frontSentences = listFrontSentences(frontNode, frontIndex);
   const markedFront = frontSentences.map((sentence) => sentence.text).join(' ');
   const hasFrontMarker = FRONT_MARKER.test(markedFront);
   const isMarked = hasFrontMarker && hasBackMarker;
   const isAnswered = isAsked && (ANSWER_MARKER.test(text) || isInQuestionList(node, index));
-  if (!isMarked && !isAnswered) return null;
+  const hasOneNumber = uniq(compact([markedFront, text].map(readCardNumber))).length <= 1;
+  if (!(isMarked || isAnswered) || !hasOneNumber) return null;
 
   const front = removeFrontMarker(markedFront);
   return {
@@ -87,22 +84,33 @@ export function readCard({ node, index, text }: NoteSentence): Card | null {
   };
 }
 
+/** A question with options is read by `matchChoiceCard` instead. */
+function readKeyedCard(question: OutlineNode, answer: string): Card | null {
+  if (OPTION_LETTER.test(answer) || (question.next && readChoiceList(question.next))) return null;
+  return {
+    front: removeFrontMarker(question.text),
+    back: answer.replace(BACK_MARKER, ''),
+    isTermCard: false,
+    hasFrontMarker: false,
+  };
+}
+
 /** A question needs the premises that follow its "Q:" or its bullet: "A boat sails 6 miles. How …?". */
 function listFrontSentences({ kind, sentences }: OutlineNode, lastIndex: number): Sentence[] {
   const candidates = sentences.slice(
     Math.max(0, lastIndex + 1 - MAX_FRONT_SENTENCE_COUNT),
     lastIndex + 1,
   );
-  const isWholeLine =
+  const isLowercaseLine =
     lastIndex === sentences.length - 1 && !isCapitalized(sentences[0]?.text ?? '');
   const startIndex = candidates.findLastIndex(
     (sentence) =>
       FRONT_MARKER.test(sentence.text) ||
-      ((kind === 'listItem' || isWholeLine) && sentence === sentences[0]),
+      ((kind === 'listItem' || isLowercaseLine) && sentence === sentences[0]),
   );
   const premises = candidates.slice(startIndex, -1);
   const holdsOtherCard = premises.some(
-    (premise) => isQuestion(premise) || BACK_MARKER.test(premise.text),
+    (premise) => isQuestionText(premise.text) || BACK_MARKER.test(premise.text),
   );
   return candidates.slice(holdsOtherCard ? -1 : startIndex);
 }
@@ -112,50 +120,6 @@ export function findTermToDefine(front: string): string | undefined {
   const phrase = (ASKS_FOR_DEFINITION.exec(front) ?? BARE_TERM_QUESTION.exec(front))?.[1];
   const isRelation = phrase && RELATION.test(phrase) && !isTitleCase(phrase);
   return phrase && !isRelation ? removeLeadingArticle(phrase) : undefined;
-}
-
-/** A lone question in prose is rhetorical. In a list, another comes right before or after. */
-function isInQuestionList(answerNode: OutlineNode, answerIndex: number): boolean {
-  const isFirstOfSeveral =
-    answerNode.kind === 'listItem' &&
-    answerIndex === 0 &&
-    (answerNode.parent?.children.length ?? 0) > 1 &&
-    !answerNode.next?.text.includes('?');
-  if (answerNode.kind === 'tableRow') {
-    // Further cells answer the same question for other columns or, without a header, add hints.
-    const comparesColumns =
-      answerNode.sentences.length > 2 && answerNode.parent?.kind === 'tableHeader';
-    return answerIndex === 1 && !comparesColumns;
-  }
-  if (!isBodyNode(answerNode) || isFirstOfSeveral) return false;
-  if (answerIndex === 0 && followsUnansweredQuestion(answerNode)) return false;
-
-  const previousQuestionNode =
-    answerIndex > 0 ? answerNode.previous : answerNode.previous?.previous?.previous;
-  const neighbors = [
-    answerNode.sentences[answerIndex - 3],
-    answerNode.sentences[answerIndex + 1],
-    answerNode.next?.sentences[0],
-    previousQuestionNode?.sentences[0],
-  ];
-  return neighbors.some(isQuestion);
-}
-
-/** On a worksheet, the line after a question is a title or the next task. */
-function followsUnansweredQuestion(node: OutlineNode): boolean {
-  const question = node.previous;
-  if (!question || isAnswerKeyTitle(node) || SECTION_TITLE.test(node.text)) return true;
-  if (question.kind !== 'listItem' || node.parent === question) return false;
-
-  const isNextTask = isNumberedItem(question) && isNumberedItem(node);
-  return (
-    isNextTask ||
-    (question.previous?.kind === 'listItem' && isQuestion(question.previous.sentences.at(-1)))
-  );
-}
-
-function isQuestion(sentence: Sentence | undefined): boolean {
-  return isQuestionText(sentence?.text ?? '');
 }
 
 function isVocabularyWord(front: string): boolean {

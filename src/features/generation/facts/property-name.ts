@@ -16,15 +16,15 @@ type PropertyName = {
 };
 
 const NAME_AND_ASIDE = /^([A-Za-z -]+?)( \([^()]{1,12}\))?$/;
-const INDEFINITE_NAME = /^(?:common|good|possible|typical) /i;
+const INDEFINITE_NAME = /^(?:common|good|possible) /i;
 const ORDINARY_CAPITAL = /\b[A-Z][a-z]/g;
 /** What a thing has, besides the attributes of `isAttributeLabel`. */
 const OWNED_NOUNS = createWordSet(`
   abbreviation age area author bandwidth capacity capital category charge color colour complexity
   connector cost currency date density diet distance duration education expectancy formula frequency goal growth height housing
   incidence innervation input insertion language leader length level lifespan mass metric mode mortality
-  name number onset output point population port preference pressure price range rate route scope shape site size source
-  speed state symbol temperature time unit value voltage volume weight width year
+  name number onset output point population port preference pressure price product range rate route scope shape site size source
+  speed state substrate symbol temperature time unit value voltage volume weight width year
 `);
 /** The forms that a word has. */
 const INFLECTIONS = createWordSet(`
@@ -62,7 +62,7 @@ export function readPropertyName(
 
   const isPlural = isPluralNoun(head);
   const isOneOfSeveral = !isPlural && INDEFINITE_NAME.test(label);
-  const name = `${isOneOfSeveral ? 'a' : 'the'} ${lowercasePart}${label.slice(firstPart.length)}${aside}`;
+  const name = `${isOneOfSeveral ? 'a' : 'the'} ${lowercasePart}${label.slice(firstPart.length).replace(/ of .*/, (text) => text.toLowerCase())}${aside}`;
   const link = complement ? 'for' : 'of';
   return { phrase: `${name} ${isOwned ? link : 'linked to'}`, isPlural, isOneOfSeveral };
 }

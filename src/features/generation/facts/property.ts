@@ -36,6 +36,9 @@ const SUMMARY_HEADER = /^(?:(?:key|main) (?:fact|idea|point)s?|details|summary)$
 const TRANSLATION_HEADER = /^(?:english|(?:english )?(?:meaning|translation))$/i;
 const BARE_DATE_HEADER = /^(?:year|date|when)\??$/i;
 const PURPOSE_PREDICATE = /^is (\w+) for$/;
+/** Such a name reads badly after a quoted value. */
+const COMPOUND_HEADER = / of |\(/;
+const COUNT_HEADER = /^(?:number|no\.) of /i;
 const DATE_HEADER = /year|date|when|since|born|ed$/i;
 
 /** Asks for the short value of a column or field: "What is the currency of Peru?". */
@@ -75,7 +78,8 @@ export function askForPropertyValue(
 
   // A place has whatever the table gives it, and an amount shows what is measured.
   const isPlainRelation = isProperName(subject) || isNumericTerm(value);
-  const property = readPropertyName(attribute, isPlainRelation, vocabulary);
+  const propertyName = isNumericTerm(value) ? attribute.replace(COUNT_HEADER, '') : attribute;
+  const property = readPropertyName(propertyName, isPlainRelation, vocabulary);
   if (!property) {
     return {
       ...match,
@@ -89,7 +93,7 @@ export function askForPropertyValue(
   if (property.isPlural && isNumericTerm(value)) {
     return {
       ...match,
-      question: `How many ${attribute.toLowerCase()} ${subject.isPlural ? 'do' : 'does'} ${name} have?`,
+      question: `How many ${propertyName.toLowerCase()} ${subject.isPlural ? 'do' : 'does'} ${name} have?`,
       frame: null,
     };
   }
@@ -131,7 +135,9 @@ export function describeByProperty(
   const predicate = readPropertyPredicate(attribute);
   if (predicate) return askByPredicate(remark, `${predicate} ${quoteText(remark.clue)}`);
   // A longer value speaks for itself, and reads better without its column's name.
-  const property = readPropertyName(attribute, isProperName(description.term), vocabulary);
+  const property = COMPOUND_HEADER.test(attribute)
+    ? null
+    : readPropertyName(attribute, isProperName(description.term), vocabulary);
   const isStandalone = countWords(remark.clue) >= MIN_STANDALONE_WORD_COUNT && remark.frame;
   if (isStandalone && (isAttributeLabel(attribute) || !property)) return remark;
   if (property) {

@@ -14,7 +14,7 @@ const EMPTY_VALUE =
 
 /** A value this short makes a better answer than a clue. */
 export function isShortValue(text: string): boolean {
-  return countWords(text.replace(/^to /, '')) <= MAX_VALUE_WORD_COUNT;
+  return countWords(text.replace(/^to (?!.*\()/, '')) <= MAX_VALUE_WORD_COUNT;
 }
 
 /** Returns the term for a cell, a value or a learner's own answer, or null when it says nothing. */

@@ -1,6 +1,7 @@
 import { zip } from 'es-toolkit';
 
 import type { OutlineNode } from '@/features/generation/outline/build-outline';
+import { readCardNumber } from '@/features/generation/outline/question-lines';
 
 const ANSWER_KEY_TITLE =
   /^(?:(?:\w+ )?answer(?:s| key| sheet)|key|mark scheme|solutions)(?: \(.*\))?:?$/i;
@@ -37,5 +38,5 @@ function listAnswers(title: OutlineNode): OutlineNode[] {
 }
 
 function getItemNumber(node: OutlineNode | undefined): string | undefined {
-  return node?.marker?.replace(/\D/g, '');
+  return node?.marker?.replace(/\D/g, '') ?? readCardNumber(node?.text ?? '');
 }

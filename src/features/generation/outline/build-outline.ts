@@ -2,10 +2,15 @@ import { countWords, getPhraseKey, isTitleCase } from '@/features/generation/lan
 import { linkAnswerKeys } from '@/features/generation/outline/answer-key';
 import { linkDateLines } from '@/features/generation/outline/date-lines';
 import { cleanLabel, isLabelShaped, splitLabel } from '@/features/generation/outline/labels';
-import { LOWERCASE_QUESTION } from '@/features/generation/outline/question-lines';
+import {
+  describesLineAbove,
+  isCourseTitle,
+  isEmphasizedLine,
+  isPlainHeading,
+} from '@/features/generation/outline/plain-headings';
+import { isQuestionText } from '@/features/generation/outline/question-lines';
 import { isUnruledHeader } from '@/features/generation/outline/unruled-header';
 import { isDate } from '@/features/generation/terms/dates';
-import { hasFinalPunctuation } from '@/features/notes/join-wrapped-lines';
 import { isTableBlock, type Block } from '@/features/notes/note-structure';
 import type { TimeSlicer } from '@/lib/time-slicer';
 
@@ -33,9 +38,6 @@ const TITLE_RANK = 1;
 /** The rank of a line that is a heading only by its shape. */
 export const PLAIN_HEADING_RANK = 7;
 const BODY_RANK = 10;
-/** "What Moves a Boat?" is a title, while "What is Beaufort Force?" may be a card. */
-const TITLE_QUESTION = /^\w+ (?!Is|Are)[A-Z][a-z]/;
-const MAX_HEADING_WORD_COUNT = 14;
 const MAX_QUESTION_SENTENCE_COUNT = 2;
 const MIN_STATEMENT_WORD_COUNT = 5;
 /** The first heading of longer notes usually covers only their first chapter. */
@@ -55,9 +57,11 @@ export async function buildOutline(
       (!hasMarkedHeadings || isEmphasizedLine(block)) && index < blocks.length - 1;
     const isHeading =
       canBeHeading &&
-      !continuesText(block, previousNode) &&
-      isPlainHeading(block) &&
-      !isStatement(block);
+      (isCourseTitle(block, index) ||
+        (!continuesText(block, previousNode) &&
+          isPlainHeading(block) &&
+          !describesLineAbove(blocks, index) &&
+          !isStatement(block)));
     const canBeTitle = index === 0 && blocks.length <= MAX_TITLED_BLOCK_COUNT;
     const kind = isUnruledHeader(blocks, index) ? 'tableHeader' : block.kind;
     const node = createNode(isHeading ? convertToHeading(block, canBeTitle) : { ...block, kind });
@@ -108,7 +112,7 @@ function continuesText(
 
 function isQuestionNode(node: OutlineNode | null | undefined): boolean {
   if (!node || node.sentences.length > MAX_QUESTION_SENTENCE_COUNT) return false;
-  return node.text.endsWith('?') || LOWERCASE_QUESTION.test(node.text);
+  return isQuestionText(node.text);
 }
 
 function createNode(block: PageBlock): OutlineNode {
@@ -134,27 +138,6 @@ function readLabel(block: Block, text: string): string | null {
 
   const label = splitLabel(firstSentence.text)?.label ?? text;
   return isLabelShaped(label) ? cleanLabel(label) : null;
-}
-
-function isEmphasizedLine({ sentences: [sentence] }: Block): boolean {
-  return (
-    sentence?.emphases.some(({ start, end }) => start === 0 && end === sentence.text.length) ??
-    false
-  );
-}
-
-function isPlainHeading({ kind, sentences }: Block): boolean {
-  const [sentence, ...otherSentences] = sentences;
-  if (kind !== 'paragraph' || !sentence || otherSentences.length > 0) return false;
-
-  const text = cleanLabel(sentence.text);
-  if (LOWERCASE_QUESTION.test(text)) return false;
-  if (text.endsWith('?')) return isTitleCase(text) && TITLE_QUESTION.test(text);
-  if (hasFinalPunctuation(sentence.text) || /[:：,;]$|[=，→]|->/.test(sentence.text)) return false;
-  const isAllCapitals = /^[^a-z]*[A-Z]{6}[^a-z]*$/.test(text);
-  if ((splitLabel(text) && !isAllCapitals) || /^\d{3}|^AD \d|^\d+ (?:BC|CE|AD)/.test(text))
-    return false;
-  return isLabelShaped(text) || (isTitleCase(text) && countWords(text) <= MAX_HEADING_WORD_COUNT);
 }
 
 function convertToHeading(block: PageBlock, canBeTitle: boolean): PageBlock {

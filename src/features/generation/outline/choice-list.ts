@@ -1,5 +1,6 @@
 import { trimFinalPunctuation } from '@/features/generation/language/text';
 import type { OutlineNode } from '@/features/generation/outline/build-outline';
+import { isEmphasizedLine } from '@/features/generation/outline/plain-headings';
 import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
 
 const LETTER_MARKER = /^\(?([A-Fa-f])[.)]/;
@@ -28,7 +29,11 @@ export function readChoiceList(node: OutlineNode): ChoiceList | null {
   const answer =
     question?.keyedAnswer?.text ?? ANSWER_LINE.exec(choices.at(-1)?.next?.text ?? '')?.[1];
   const rightChoices = choices.filter(
-    (choice) => isMarkedChoice(choice) || (answer && isNamedBy(choice, answer)),
+    (choice) =>
+      isMarkedChoice(choice) ||
+      (answer
+        ? isNamedBy(choice, answer)
+        : isEmphasizedLine(choice) && choices.filter(isEmphasizedLine).length === 1),
   );
   const isKeyed =
     answer !== undefined ||

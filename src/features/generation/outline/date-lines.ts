@@ -3,7 +3,6 @@ import { isDate } from '@/features/generation/terms/dates';
 
 const MIN_DATE_LINE_COUNT = 3;
 const MAX_DATE_LENGTH = 24;
-const APPROXIMATION = /^c\. ?/;
 const TIMELINE_TITLE = /\b(?:chronology|dates|history|timeline)\b/i;
 
 /** Links each date on a line of its own to the line below, unless the dates may close their entries. */
@@ -18,22 +17,18 @@ export function linkDateLines(nodes: readonly OutlineNode[]): void {
 }
 
 function isDateLine({ text }: OutlineNode): boolean {
-  return text.length <= MAX_DATE_LENGTH && isDate(text.replace(APPROXIMATION, ''));
+  return text.length <= MAX_DATE_LENGTH && isDate(text);
 }
 
 /** Blank lines show which text a date belongs to. Without them, only the start of the list does. */
 function opensEntries(dateLines: readonly OutlineNode[]): boolean {
   const title = dateLines[0]?.previous;
   const startsList = !title || (TIMELINE_TITLE.test(title.text) && !!dateLines.at(-1)?.next);
-  return startsList || dateLines.slice(1).every(isNearerToNext);
+  return startsList || dateLines.slice(1).every(opensGroup);
 }
 
-function isNearerToNext(node: OutlineNode): boolean {
-  return measureGap(node, node.next) < measureGap(node.previous, node);
-}
-
-/** Returns the number of characters between two blocks. */
-function measureGap(first: OutlineNode | null, second: OutlineNode | null): number {
-  if (!first || first.pageIndex !== second?.pageIndex) return Infinity;
-  return (second.sentences[0]?.spanStart ?? 0) - (first.sentences.at(-1)?.spanEnd ?? 0);
+function opensGroup({ followsBlankLine, pageIndex, previous, next }: OutlineNode): boolean {
+  return (
+    (followsBlankLine || previous?.pageIndex !== pageIndex) && !!next && !next.followsBlankLine
+  );
 }

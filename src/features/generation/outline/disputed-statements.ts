@@ -1,6 +1,6 @@
 import { isBodyNode, type OutlineNode } from '@/features/generation/outline/build-outline';
 import { readChoiceList } from '@/features/generation/outline/choice-list';
-import { LOWERCASE_QUESTION } from '@/features/generation/outline/question-lines';
+import { INLINE_VERDICT, isUnmarkedQuestion } from '@/features/generation/outline/question-lines';
 
 const DOUBTING_TITLE =
   /^(?:common )?(?:myths?|misconceptions?|wrong|incorrect|false)$|\btrue ?(?:or|\/) ?false\b|^T\/F$/i;
@@ -21,14 +21,15 @@ export function isDisputed(node: OutlineNode, sentenceIndex: number): boolean {
   if (choiceList) return !choiceList.rightChoices.includes(node);
 
   const text = node.sentences[sentenceIndex]?.text ?? '';
-  if (MARKED_VERDICT.test(text)) return false;
+  if (MARKED_VERDICT.test(text) || INLINE_VERDICT.test(text)) return false;
 
   const nextSentence = node.sentences[sentenceIndex + 1] ?? node.next?.sentences[0];
   return (
     node.keyedAnswer !== undefined ||
     QUESTION_MARKER.test(text) ||
-    LOWERCASE_QUESTION.test(text) ||
+    isUnmarkedQuestion(text) ||
     CLOSING_VERDICT.test(text) ||
+    INLINE_VERDICT.test(node.sentences[sentenceIndex + 1]?.text ?? '') ||
     FALSE_VERDICT.test(nextSentence?.text ?? '') ||
     [node, node.parent, node.parent?.parent].some((block) =>
       DOUBTING_TITLE.test(block?.label ?? ''),

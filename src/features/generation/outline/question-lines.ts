@@ -1,16 +1,29 @@
-/** Typed without a question mark. With a capital, "How sails work" would be a title. */
-export const LOWERCASE_QUESTION =
-  /^(?:(?:wh(?:at|en|ere|ich|y)|how)(?: [\w-]+){0,2}? (?:is|are|was|were|do|does|did)|who) [^.:,?]+$/;
+/** Its word order shows a question, unlike that of "How sails work" and "When wind is light". */
+const UNMARKED_QUESTION =
+  /^(?:(?:what(?: \w+)?|when|where|why|how) (?:is|are|was|were|do|does|did)|how (?:many|much)|which(?! is| are| \w+s )|who) [^.:,?]+$/i;
 
+/** What follows a statement on its line: "(False)", "- True" or "F". */
+export const INLINE_VERDICT = /^(?:[-–—→=] |[([])?(True|TRUE|T|False|FALSE|F)[)\]]?\.?$/;
+
+const CARD_NUMBER = /^(?:Q|A|Question |Answer )(\d{1,3})[.:)]/;
 const QUESTION_FORMS = [
   /\?$/,
-  /^(?:define|explain) /i,
+  /^(?:define|explain|(?:give|name|state) the) /i,
   /^(?:what|when|where|who)(?: is| are| was| were| did|['’]s) [^.:]+$/i,
-  LOWERCASE_QUESTION,
   /___(?!.*: \w)/,
 ];
 
 /** Tells whether `text` asks something, or has a gap to fill. */
 export function isQuestionText(text: string): boolean {
-  return QUESTION_FORMS.some((form) => form.test(text));
+  return QUESTION_FORMS.some((form) => form.test(text)) || isUnmarkedQuestion(text);
+}
+
+/** True for a question that was typed without its question mark, but not for "WHO warns of flu". */
+export function isUnmarkedQuestion(text: string): boolean {
+  return UNMARKED_QUESTION.test(text) && /^.[a-z]/.test(text);
+}
+
+/** Returns the "3" of "Q3. …" or "A3: …". */
+export function readCardNumber(text: string): string | undefined {
+  return CARD_NUMBER.exec(text)?.[1];
 }

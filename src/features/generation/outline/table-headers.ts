@@ -46,6 +46,7 @@ const SERIES_MEMBER = /^(?:[A-Z]\d{0,2}|\d{1,2}|[IVX]{1,4})$/;
 /** Unlike "No." or "Week", these name a series that exists outside the notes. */
 const SERIES_HEADER =
   /^(?:\w+ )?(?:amendment|article|category|class|factor|grade|group|layer|level|nerve|phase|stage|type|vitamin|zone)$/i;
+const INDEX_HEADER = /^(?:#|(?:s\.? ?)?no\.?)$/i;
 const ASIDE = / ?\(.*\)/;
 
 export function findCellHeaders(row: OutlineNode, column: number): CellHeaders | null {
@@ -93,6 +94,8 @@ function qualifyName(rowLabel: string, header: string): string | undefined {
 
 /** The first columns may only group the rows, and two tables may stand side by side. */
 function findSubjectColumn({ sentences: labels, children }: OutlineNode, column: number): number {
+  if (INDEX_HEADER.test(labels[0]?.text ?? '')) return 1;
+
   const isDoubleTable = labels.length === 4 && labels[1]?.text === labels[3]?.text;
   if (isDoubleTable) return column < 2 ? 0 : 2;
 

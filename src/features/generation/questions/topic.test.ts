@@ -7,6 +7,10 @@ describe('findTopic', () => {
     ['rigging-week-two.md', null],
     ['My Notes', null],
     ['Back to top', null],
+    ['Rigging – Unit 3 Practice Test', 'Rigging'],
+    ['Rigging (cont.)', 'Rigging'],
+    ['Rigging test on Monday', null],
+    ['The end', null],
   ])('turns the heading %j into %j', async (heading, expectedTopic) => {
     const [question] = await listCandidates(
       `# ${heading}\nA halyard is a rope that hoists a sail up the mast of a boat.`,
@@ -14,5 +18,17 @@ describe('findTopic', () => {
     );
 
     expect(question?.topic).toBe(expectedTopic);
+  });
+
+  it.each([
+    ['the name of the student', 'Ingrid Solheim\nMr. Okoye, Period 2:\n'],
+    ['a line of shorthand', 'sheet = trims sail\nspinnaker downwind only\n'],
+  ])('does not take %s for a topic', async (_, opening) => {
+    const questions = await listCandidates(
+      `${opening}A halyard is a rope that hoists a sail up the mast of a boat.`,
+      'short',
+    );
+
+    expect(questions.find(({ answer }) => answer === 'halyard')?.topic).toBeNull();
   });
 });

@@ -20,6 +20,7 @@ import {
   PLAIN_HEADING_RANK,
   type OutlineNode,
 } from '@/features/generation/outline/build-outline';
+import { removeCourseWording } from '@/features/generation/outline/course-wording';
 import { isAttributeLabel, isOrganizingLabel } from '@/features/generation/outline/labels';
 import { getSpellingPenalty } from '@/features/generation/questions/misspelling';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
@@ -29,9 +30,14 @@ import { containsPhrase } from '@/features/notes/find-passage';
 const MAX_TOPIC_LENGTH = 48;
 const ALL_CAPITALS = /^[^a-z]+ [^a-z]*[A-Z]{5}[^a-z]*$/;
 const DAY_NUMBER = /\b\d\d?\b/;
+const FULL_NAME = /^[A-Z][a-z]+ [A-Z][\w'’-]+$/;
+const CLASS_LINE = /\b(?:Period|Block|Section) \w{1,3}$|^(?:Mrs?|Ms|Dr|Prof|Professor)\b/;
 const NON_SUBJECTS = [
   /\?| (?:is|are)$|^(?:example|from|here|there)\b|^\(/i, // a part of a sentence
-  /external links$/i,
+  /external links$|^the (?:beginning|end|rest)$/i,
+  /^(?:back|front)$|\b(?:true or false|multiple choice|fill in the)\b/i, // the parts of a card or a test
+  /\b(?:due|exam|quiz|test) (?:on )?(?:\w{3,6}day|tomorrow)\b/i, // a reminder
+  /^[$&+%]|^\d{1,3} chapter |^(?:\D+ ){3}\d{3}$/i, // shorthand or a running header
   /^[A-Z]{3,4} ?\d{3,4}$/i, // a course code
   /\.(?:docx?|md|pdf|pptx?|txt)$/i,
 ];
@@ -59,7 +65,10 @@ export function findTopic(
 
 function getSubjectLabel(node: OutlineNode, vocabulary: Vocabulary): string | null {
   if (!subjectLabelsByNode.has(node)) {
-    subjectLabelsByNode.set(node, namesSubject(node, vocabulary) ? node.label : null);
+    const label = removeCourseWording(node.label ?? '');
+    const isSubject =
+      namesSubject({ ...node, label }, vocabulary) && !isStrayLine(node, vocabulary);
+    subjectLabelsByNode.set(node, isSubject ? label : null);
   }
   return subjectLabelsByNode.get(node) ?? null;
 }
@@ -89,6 +98,24 @@ function namesSubject({ kind, label, level }: OutlineNode, vocabulary: Vocabular
     !isAttributeLabel(label) &&
     !NON_SUBJECTS.some((pattern) => pattern.test(label))
   );
+}
+
+/** True for a line that only has a heading's shape: the author's name, an answer or shorthand. */
+function isStrayLine(node: OutlineNode, vocabulary: Vocabulary): boolean {
+  const { text, level, previous } = node;
+  if (node.keyedQuestion) return true;
+  if (!previous) return isAuthorName(node, vocabulary);
+
+  const continuesLines = previous.kind === 'paragraph' && !node.followsBlankLine;
+  return (
+    node.kind === 'heading' && level === PLAIN_HEADING_RANK && continuesLines && /^[a-z]/.test(text)
+  );
+}
+
+/** The class or the teacher follows a student's name, which the notes do not use again. */
+function isAuthorName({ text, next }: OutlineNode, vocabulary: Vocabulary): boolean {
+  const isUsedAgain = splitWords(text).some((word) => isRepeatedPhrase(vocabulary, getStem(word)));
+  return FULL_NAME.test(text) && CLASS_LINE.test(next?.text ?? '') && !isUsedAgain;
 }
 
 /** A word of the term is no hint where the clue already shows it. */

@@ -10,15 +10,21 @@ const FULL_DATE = `(?:${DAY} ${MONTH}|${MONTH}(?: ${DAY})?),? ${YEAR}`;
 const YEAR_RANGE = `\\d{1,4}[-–]\\d{1,4} ${ERA}|AD \\d{1,4}[-–]\\d{1,4}|\\d{3,4} ?[-–] ?\\d{2,4}(?: ${ERA})?`;
 const PERIOD = `${YEAR_RANGE}|${YEAR}s|(?:${DAY} and )?${DAY} centur(?:y|ies)(?: ${ERA})?`;
 
+/** What precedes a date without changing its year: "c.", "late" or the "15-" of "15-24 July". */
+const QUALIFIER = `(?:ca?\\. ?|(?:circa|early|mid|late|spring|summer|autumn|winter) |${DAY}[-–](?=${DAY} ${MONTH}))`;
+
 const WHOLE_YEAR = new RegExp(`^${YEAR}$`);
-const WHOLE_DATE = new RegExp(`^(?:${FULL_DATE}|${PERIOD}|${YEAR}(?:,? \\(?${MONTH}\\)?)?)$`, 'i');
+const WHOLE_DATE = new RegExp(
+  `^${QUALIFIER}?(?:${FULL_DATE}|${PERIOD}|${YEAR}(?:,? \\(?${MONTH}\\)?)?)$`,
+  'i',
+);
 const YEAR_IN_TEXT = new RegExp(
   `(?<![\\w.,$£€/–-])(?:${YEAR}|${EARLY_YEAR})(?![\\w%/–-]|[.,]\\d)`,
   'g',
 );
 
 const DATE_OPENING = new RegExp(
-  `^(?:c(?:a?\\.|irca) ?)?(${FULL_DATE}|${YEAR_RANGE}|${YEAR})(?: ?[-–—:] ?| )(?=\\D)`,
+  `^${QUALIFIER}?(${FULL_DATE}|${YEAR_RANGE}|${YEAR}(?:, ${MONTH})?)(?: ?[-–—:] ?|,? )(?=\\D)`,
   'i',
 );
 const BRACKETED_YEAR = /^[[(](\d{3,4})[\])]/;
@@ -31,7 +37,7 @@ export function isYear(text: string): boolean {
   return WHOLE_YEAR.test(text);
 }
 
-/** True for "1066", "14 July 1789", "1918 (Nov)", "1914–18" and "1920s". */
+/** True for "1066", "c. 1450", "14 July 1789", "1918 (Nov)", "1914–18" and "1920s". */
 export function isDate(text: string): boolean {
   return WHOLE_DATE.test(text);
 }

@@ -61,4 +61,13 @@ describe('matchChoiceCard', () => {
 
     expect(await applyPattern(matchChoiceCard, text)).toEqual([]);
   });
+
+  it.each(['Halyard ✓', '**Halyard**'])('takes the option %j for the key', async (option) => {
+    const [question] = await listCandidates(
+      `Which part hoists a sail?\nA. Boom\nB. ${option}\nC. Keel\nD. Tiller`,
+      'mcq',
+    );
+
+    expect(question?.answer).toBe('Halyard');
+  });
 });

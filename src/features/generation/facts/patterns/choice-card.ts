@@ -1,4 +1,4 @@
-import { removeFrontMarker } from '@/features/generation/facts/card';
+import { formatFront, removeFrontMarker } from '@/features/generation/facts/card';
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { getChoiceText, readChoiceList } from '@/features/generation/outline/choice-list';
 import { cleanLabel } from '@/features/generation/outline/labels';
@@ -22,7 +22,9 @@ export const matchChoiceCard: FactPattern = ({ node, index }, vocabulary) => {
     .slice(0, MCQ_OPTION_COUNT - 1);
   if (question.pageIndex !== node.pageIndex || POSITION_REFERENCE.test(answer)) return [];
 
-  const prompt = cleanLabel(removeFrontMarker(question.text)).replace(/_{3,}/, CLOZE_GAP);
+  const front = cleanLabel(removeFrontMarker(question.text));
+  const cloze = formatFront(front);
+  const prompt = cloze.includes(CLOZE_GAP) ? cloze : front;
   return [
     {
       term: createPhraseTerm(answer, vocabulary),

@@ -1,4 +1,4 @@
-import { applyPattern } from '@test/generation';
+import { applyPattern, listMatches } from '@test/generation';
 
 import { matchDatedEvent } from '@/features/generation/facts/patterns/dated-event';
 

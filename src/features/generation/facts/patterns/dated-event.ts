@@ -17,6 +17,7 @@ import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 8;
 const MIN_EVENT_WORD_COUNT = 2;
+const APPROXIMATION = /(?:^| )(?:ca?\.|circa) ?(?!\d+[05]0 BC)\d/;
 const FURTHER_EVENTS = /(?<=.{20}) ?; .*/;
 const YEAR_RANGE = /^(?:AD )?\d{1,4}[-–]\d{1,4}(?![-–\d])/;
 
@@ -42,6 +43,8 @@ export const matchDatedEvent: FactPattern = (sentence, vocabulary) => {
     score: SCORE - getEventPenalty(event, { date: term, node }, vocabulary),
     relatedSpan: node.kind === 'tableRow' ? node.sentences[0] : undefined,
     quote: `${entry.date}: ${event}`,
+    // Options a few years from an approximate year would not be wrong.
+    ...(APPROXIMATION.test(node.text) && { types: ['short'] as const }),
   };
   return askAboutEvent(term, event, vocabulary).map((match) => ({ ...match, ...source }));
 };

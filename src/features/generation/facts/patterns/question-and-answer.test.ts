@@ -110,6 +110,8 @@ describe('matchQuestionAndAnswer', () => {
     ['a truth value', 'Q1: A ketch has one mast.\nAnswer: 0'],
     ['the first of several answers', 'Q: What are the parts of a sail?\nA: Luff'],
     ['one of many answers', 'Q: Name one seabird\nA: Gannet'],
+    ['the first of two options', 'Which rig is faster?\nA: Sloop\nB: Ketch'],
+    ['the answer to another question', 'Q2: Which rig is faster?\nA1: Bowline'],
     ['half of an answer', 'Q: Which rig is faster and why?\nA: Sloop'],
     ['a card with several right answers', 'Q: What are some knots?\nA: Bowline'],
   ])('finds no fact in %s', async (_, text) => {
@@ -205,7 +207,7 @@ describe('matchQuestionAndAnswer', () => {
   });
 
   it.each([
-    ['Lead, cast in one piece', 'Lead'],
+    ['Lead, poured in one piece', 'Lead'],
     ['Lead (e.g. in the keel of a yacht)', 'Lead'],
     ['Lead because it is dense', 'Lead'],
     ['Lead, a little iron and sand', 'Lead, a little iron and sand'],
@@ -217,5 +219,18 @@ describe('matchQuestionAndAnswer', () => {
     );
 
     expect(match?.term.text).toBe(expectedAnswer);
+  });
+
+  it.each([
+    ['a double colon', 'Which side is port?::Left'],
+    [
+      'a numbered table',
+      '| # | Question | Answer |\n|---|---|---|\n| 1 | Which side is port? | Left |',
+    ],
+    ['the marks of an exam', 'Which side is port? (2 marks)\nAnswer: Left'],
+  ])('reads a card with %s', async (_, text) => {
+    expect(await applyPattern(matchQuestionAndAnswer, text)).toEqual([
+      ['Which side is port?', 'Left'],
+    ]);
   });
 });

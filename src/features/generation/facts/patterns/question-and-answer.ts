@@ -29,7 +29,7 @@ const ASKS_ABOUT_ACRONYM = /stand for|abbreviation|short for/i;
 const ASKS_FOR_REASON = /^(?:why|how (?!m))|argument|reason/i;
 const LIST = /^(?:[^,]{1,25}, ){2}/;
 const LEADING_PREPOSITION = /^(?:in|at|on|from) /i;
-const OPEN_QUESTION = /\b(?:what|which|who|whom|when|where|why|how)\b/i;
+const OPEN_QUESTION = /\b(?:what|which|who|whom|when|where|why|how)\b|^(?:give|name|state) the /i;
 const DEPENDS_ON_PAGE = [
   /^(?:and|but|what about) |\bso what\?|^\w+ \w+ s?he /i,
   /\b(?:it(?! (?:called|mean) (?:when|if|to))|they|them|this|these|we want)\b/i,

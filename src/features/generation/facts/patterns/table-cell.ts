@@ -10,6 +10,7 @@ import { countWords } from '@/features/generation/language/text';
 import { findNearestHeading, type OutlineNode } from '@/features/generation/outline/build-outline';
 import { isDefinitionLabel, isStudyAid } from '@/features/generation/outline/labels';
 import { COMMENT_HEADER, findCellHeaders } from '@/features/generation/outline/table-headers';
+import { createTermFromLabel } from '@/features/generation/terms/create-term';
 import { isTechnicalTerm } from '@/features/generation/terms/technical-terms';
 import type { Term } from '@/features/generation/terms/term';
 import type { Sentence } from '@/features/notes/note-structure';
@@ -35,7 +36,9 @@ export const matchTableCell: FactPattern = (sentence, vocabulary) => {
 
   const text = removeExample(sentence);
   const headers = findCellHeaders(node, index);
-  const subject = readLabelTerm(headers?.qualifiedName ?? headers?.subject.text, vocabulary);
+  const subject = headers?.qualifiedName
+    ? createTermFromLabel(headers.qualifiedName, vocabulary)
+    : readLabelTerm(headers?.subject.text, vocabulary);
   const value = subject && readValueTerm(text.replace(OPENING_BULLET, ''), vocabulary);
   if (!headers || !subject || !value || isExampleFigure(node, subject, value)) return [];
 

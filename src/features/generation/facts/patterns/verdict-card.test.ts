@@ -18,4 +18,15 @@ describe('matchVerdictCard', () => {
   ])('ignores %s', async (_, text) => {
     expect(await listMatches(matchVerdictCard, text)).toEqual([]);
   });
+
+  it.each(['1. A ketch has one mast. (F)', 'Q: True or false - a ketch has one mast.\nA: False'])(
+    'states %j as false',
+    async (text) => {
+      const questions = await listCandidates(text, 'tf');
+
+      expect(questions.map(({ prompt, answer }) => [prompt, answer])).toEqual([
+        ['A ketch has one mast.', 'False'],
+      ]);
+    },
+  );
 });

@@ -1,4 +1,5 @@
-import { readCard, VERDICT } from '@/features/generation/facts/card';
+import type { NoteSentence } from '@/features/generation/analyze-notes';
+import { readCard, removeFrontMarker, VERDICT, type Card } from '@/features/generation/facts/card';
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import { tagWords } from '@/features/generation/language/tag-words';
@@ -7,6 +8,8 @@ import {
   quoteText,
   trimFinalPunctuation,
 } from '@/features/generation/language/text';
+import { isBodyNode } from '@/features/generation/outline/build-outline';
+import { INLINE_VERDICT } from '@/features/generation/outline/question-lines';
 import { createPhraseTerm } from '@/features/generation/terms/create-term';
 
 const SCORE = 7.5;
@@ -16,7 +19,7 @@ const CLOSED_QUESTION = /^(?:are|can|did|do|does|has|have|is|must|should|was|wer
 
 /** The learner's own card with "True", "False", "Yes" or "No" on its back. */
 export const matchVerdictCard: FactPattern = (sentence, vocabulary) => {
-  const card = readCard(sentence);
+  const card = readJudgedStatement(sentence) ?? readCard(sentence);
   const verdict = card && VERDICT.exec(card.back)?.[1]?.toLowerCase();
   if (!card || !verdict) return [];
 
@@ -43,3 +46,19 @@ export const matchVerdictCard: FactPattern = (sentence, vocabulary) => {
     },
   ];
 };
+
+/** Reads "A ketch has one mast. (F)", whose last sentence this is. */
+function readJudgedStatement({
+  node,
+  index,
+  text,
+}: NoteSentence): Pick<Card, 'front' | 'back' | 'frontSentence'> | null {
+  const [statement] = node.sentences;
+  const verdict = index === 1 && isBodyNode(node) ? INLINE_VERDICT.exec(text)?.[1] : undefined;
+  if (!statement || !verdict) return null;
+  return {
+    front: removeFrontMarker(statement.text),
+    back: verdict.startsWith('T') ? 'True' : 'False',
+    frontSentence: statement,
+  };
+}
