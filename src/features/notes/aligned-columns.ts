@@ -1,7 +1,9 @@
 const MIN_ROW_COUNT = 3;
 const MAX_ROW_LENGTH = 160;
-/** A gap after a sentence, or before a separator or a list marker, is no column gap. */
-const COLUMN_GAP = /(?<=[^\s.:?!]) {2,}(?![\s=:–—→#]|-\D|\(?\w[.)] |$)/g;
+/** A gap after a sentence, beside a separator or before a list marker is no column gap. */
+const COLUMN_GAP = /(?<=[^\s.:?!=–—→>-]) {2,}(?![\s=:–—→#]|-\D|\(?\w[.)] |$)/g;
+/** Such a line continues a cell, which would be cut off as a row. */
+const HANGING_LINE = /^ {8,}\S/;
 const HAS_GAP = /\S {2}/;
 
 /** Puts a tab into each gap of a table whose columns are lined up with spaces. The length does not change. */
@@ -16,9 +18,10 @@ export function markAlignedColumns(text: string): string {
     else runs.push({ columnKey, lines: [line] });
   }
   return runs
-    .flatMap(({ columnKey, lines }) =>
-      columnKey && isTable(lines) ? lines.map(insertTabs) : lines,
-    )
+    .flatMap(({ columnKey, lines }, index) => {
+      const isWrapped = HANGING_LINE.test(runs[index + 1]?.lines[0] ?? '');
+      return columnKey && !isWrapped && isTable(lines) ? lines.map(insertTabs) : lines;
+    })
     .join('\n');
 }
 

@@ -45,4 +45,14 @@ describe('tables in parseBlocks', () => {
   it('keeps the empty first cell of a header', () => {
     expect(listRows('Rigs\n\tSloop\tKetch\nMasts\tone\ttwo')[0]).toEqual(['', 'Sloop', 'Ketch']);
   });
+
+  it.each([
+    ['a separator', 'Bow -     the front\nStern -   the rear\nBeam -    the width'],
+    [
+      'a wrapped cell',
+      'Bow     the front\nStern   the rear\nBeam    the width of\n        the hull',
+    ],
+  ])('does not take lined-up text with %s for a table', (_, text) => {
+    expect(listRows(text)).toEqual([]);
+  });
 });

@@ -1,6 +1,6 @@
 import { zip } from 'es-toolkit';
 
-import type { OutlineNode } from '@/features/generation/outline/build-outline';
+import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import { readCardNumber } from '@/features/generation/outline/question-lines';
 
 const ANSWER_KEY_TITLE =

@@ -2,6 +2,7 @@ import { countWords, getPhraseKey, isTitleCase } from '@/features/generation/lan
 import { linkAnswerKeys } from '@/features/generation/outline/answer-key';
 import { linkDateLines } from '@/features/generation/outline/date-lines';
 import { cleanLabel, isLabelShaped, splitLabel } from '@/features/generation/outline/labels';
+import type { OutlineNode, PageBlock } from '@/features/generation/outline/outline-node';
 import {
   describesLineAbove,
   isCourseTitle,
@@ -14,25 +15,7 @@ import { isDate } from '@/features/generation/terms/dates';
 import { isTableBlock, type Block } from '@/features/notes/note-structure';
 import type { TimeSlicer } from '@/lib/time-slicer';
 
-export type PageBlock = Block & { pageIndex: number };
-
-/** A block under its heading, parent bullet or table header. */
-export type OutlineNode = PageBlock & {
-  text: string;
-  /** What the block names: a heading, a short bullet or the term of "Term: description". */
-  label: string | null;
-  labelKey: string | null;
-  parent: OutlineNode | null;
-  children: OutlineNode[];
-  /** The neighbouring blocks in reading order. */
-  previous: OutlineNode | null;
-  next: OutlineNode | null;
-  /** A numbered question and its item in an answer key refer to each other. */
-  keyedAnswer?: OutlineNode;
-  keyedQuestion?: OutlineNode;
-  /** In a timeline, the line above that holds only this block's date. */
-  dateLine?: OutlineNode;
-};
+export type { OutlineNode, PageBlock };
 
 const TITLE_RANK = 1;
 /** The rank of a line that is a heading only by its shape. */

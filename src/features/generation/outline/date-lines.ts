@@ -1,4 +1,4 @@
-import type { OutlineNode } from '@/features/generation/outline/build-outline';
+import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import { isDate } from '@/features/generation/terms/dates';
 
 const MIN_DATE_LINE_COUNT = 3;
