@@ -8,8 +8,8 @@ import {
 
 import type { Synset } from './read-synsets';
 
-/** Animals, body parts, foods, plants and substances, whose groups are large and still uniform. */
-const NATURAL_KIND_FILE_NUMBERS = [5, 8, 13, 20, 27];
+/** Animals, foods, plants and substances, whose groups are large and still uniform. */
+const NATURAL_KIND_FILE_NUMBERS = [5, 13, 20, 27];
 /** The kinds of a synset with more of them, such as "device", have little in common. */
 const MAX_FAMILY_SIZES = { naturalKind: 1200, other: 350 };
 

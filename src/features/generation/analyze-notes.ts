@@ -15,13 +15,9 @@ import { tagWords } from '@/features/generation/language/tag-words';
 import { selectSentencesToTag } from '@/features/generation/language/tagging-budget';
 import { isTitleCase } from '@/features/generation/language/text';
 import type { Word } from '@/features/generation/language/word';
-import {
-  buildOutline,
-  isBodyNode,
-  type OutlineNode,
-  type PageBlock,
-} from '@/features/generation/outline/build-outline';
+import { buildOutline, isBodyNode } from '@/features/generation/outline/build-outline';
 import { splitLabel } from '@/features/generation/outline/labels';
+import type { OutlineNode, PageBlock } from '@/features/generation/outline/outline-node';
 import { removePageFooters } from '@/features/generation/outline/remove-page-footers';
 import {
   addSentence,

@@ -4,8 +4,9 @@ import {
 } from '@/features/generation/facts/entry-list';
 import type { Fact } from '@/features/generation/facts/fact';
 import { findNounLemma } from '@/features/generation/language/lexicon';
-import { isBodyNode, type OutlineNode } from '@/features/generation/outline/build-outline';
+import { isBodyNode } from '@/features/generation/outline/build-outline';
 import { splitLabel } from '@/features/generation/outline/labels';
+import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import { isListedCompound, isUnmistakableTerm } from '@/features/generation/terms/technical-terms';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 import { isTableBlock } from '@/features/notes/note-structure';

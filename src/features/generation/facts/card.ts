@@ -9,8 +9,8 @@ import {
   isTitleCase,
   trimFinalPunctuation,
 } from '@/features/generation/language/text';
-import type { OutlineNode } from '@/features/generation/outline/build-outline';
 import { readChoiceList } from '@/features/generation/outline/choice-list';
+import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import { isQuestionText, readCardNumber } from '@/features/generation/outline/question-lines';
 import { isInQuestionList } from '@/features/generation/outline/question-list';
 import type { Sentence } from '@/features/notes/note-structure';

@@ -26,8 +26,8 @@ import {
   type Word,
 } from '@/features/generation/language/word';
 import { ARTICLES } from '@/features/generation/language/word-lists';
-import type { OutlineNode } from '@/features/generation/outline/build-outline';
 import { isDefinitionLabel, splitLabel } from '@/features/generation/outline/labels';
+import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import { getHeadNoun } from '@/features/generation/terms/term-classes';
 
 const MIN_SUMMARY_LENGTH = 5;

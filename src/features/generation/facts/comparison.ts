@@ -8,7 +8,7 @@ import {
   listContentStems,
   quoteText,
 } from '@/features/generation/language/text';
-import type { OutlineNode } from '@/features/generation/outline/build-outline';
+import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import { fillFrame } from '@/features/generation/questions/wording';
 import { areOverlappingTerms } from '@/features/generation/terms/overlapping-terms';
 import { containsPhrase } from '@/features/notes/find-passage';

@@ -2,7 +2,8 @@ import type { Fact } from '@/features/generation/facts/fact';
 import { findNounLemma } from '@/features/generation/language/lexicon';
 import { getStem, isContentWord, splitWords } from '@/features/generation/language/text';
 import { isPluralNoun } from '@/features/generation/language/word';
-import { isBodyNode, type OutlineNode } from '@/features/generation/outline/build-outline';
+import { isBodyNode } from '@/features/generation/outline/build-outline';
+import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import { COURT_CASE } from '@/features/generation/terms/classify-term';
 import { getHeadNoun } from '@/features/generation/terms/term-classes';
 

@@ -1,6 +1,6 @@
 import type { NoteSentence } from '@/features/generation/analyze-notes';
 import type { FalseStatement } from '@/features/generation/facts/false-statement';
-import type { OutlineNode } from '@/features/generation/outline/build-outline';
+import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import type { Term } from '@/features/generation/terms/term';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 import type { Span } from '@/features/notes/note-structure';

@@ -2,12 +2,12 @@ import { findNounLemma } from '@/features/generation/language/lexicon';
 import { isSentenceOpening } from '@/features/generation/language/sentence-opening';
 import { countWords, getPhraseKey, isAcronym } from '@/features/generation/language/text';
 import { INSTRUCTION_VERBS, MONTHS } from '@/features/generation/language/word-lists';
-import type { OutlineNode } from '@/features/generation/outline/build-outline';
 import {
   cleanLabel,
   isAttributeLabel,
   isOrganizingLabel,
 } from '@/features/generation/outline/labels';
+import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import { createTermFromLabel } from '@/features/generation/terms/create-term';
 import { isNumericTerm, isProperName, type Term } from '@/features/generation/terms/term';
 import { isVagueTerm } from '@/features/generation/terms/vague-terms';

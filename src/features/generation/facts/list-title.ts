@@ -1,6 +1,6 @@
 import { capitalizeText, countWords } from '@/features/generation/language/text';
-import type { OutlineNode } from '@/features/generation/outline/build-outline';
 import { cleanLabel } from '@/features/generation/outline/labels';
+import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import type { Sentence } from '@/features/notes/note-structure';
 
 const MAX_TITLE_WORD_COUNT = 12;

@@ -1,8 +1,8 @@
 import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { hasEventVerb, isNamedEvent } from '@/features/generation/facts/vague-event';
 import { isCapitalized, trimFinalPunctuation } from '@/features/generation/language/text';
-import type { OutlineNode } from '@/features/generation/outline/build-outline';
 import { isOrganizingLabel, splitLabel } from '@/features/generation/outline/labels';
+import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import {
   isDate,
   isYear,
@@ -19,6 +19,8 @@ const RANGE_LINK = /^(?:and|or|to|until) /;
 const CLOSING_PREPOSITION = / (?:in|on)$/;
 const DATE_LABEL = /^(?:date|when|year)$/i;
 const NUMBER_LABEL = /\b(?:code|count|default|id|number|port|size|total|value)\b/i;
+/** A number that is paired with "12 volts" is another measurement, not a year. */
+const MEASUREMENT = /^\d[\d.,]* ?[^\s\d]*$/;
 /** In "Open from 1851 - 1936", the dash joins a range, not an event and its date. */
 const RANGE_START = /\b\d{4}$/;
 const SPACED_RANGE = /^(\d{3,4}) ([-–]) (\d{3,4})/;
@@ -47,9 +49,10 @@ export function readTimelineEntry({ node, index, text: line }: NoteSentence): Ti
 }
 
 function orderEntry(first: string, second: string): TimelineEntry | null {
-  if (isDate(first)) return { date: first, event: second };
+  if (isDate(first)) return MEASUREMENT.test(second) ? null : { date: first, event: second };
   const namesEvent =
-    !isOrganizingLabel(first) && !NUMBER_LABEL.test(first) && !RANGE_START.test(first);
+    !isOrganizingLabel(first) &&
+    ![NUMBER_LABEL, MEASUREMENT, RANGE_START].some((pattern) => pattern.test(first));
   return isDate(second) && namesEvent
     ? { date: second, event: first.replace(CLOSING_PREPOSITION, '') }
     : null;

@@ -8,7 +8,8 @@ import {
   isTitleCase,
   splitWords,
 } from '@/features/generation/language/text';
-import { findNearestHeading, type OutlineNode } from '@/features/generation/outline/build-outline';
+import { findNearestHeading } from '@/features/generation/outline/build-outline';
+import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import {
   CATEGORIES_BY_NAME_WORD,
   DATED_CATEGORIES,
@@ -25,6 +26,7 @@ const NOT_AN_EVENT = [
   /\b(?:continues|deepens|grows|recovers|remains|struggles|worsens|would)\b/i, // a lasting state
   /^an? \w+ (?:year|period)$/i,
   / (?:an?|and|of|the)$/, // cut off
+  /^(?:It|They|These|This) /, // refers to another line
 ];
 const EVENT_NOUN_OPENING =
   /^(?:Assassination|Battle|Birth|Capture|Conquest|Death|Fall|Founding|Invasion|Siege) of [A-Z]/;

@@ -1,4 +1,4 @@
-import type { OutlineNode } from '@/features/generation/outline/build-outline';
+import type { OutlineNode } from '@/features/generation/outline/outline-node';
 
 /** A few bullets without sub-bullets, below a short title. */
 export type FlatList = { title: OutlineNode; items: OutlineNode[] };

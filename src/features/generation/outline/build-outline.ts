@@ -15,8 +15,6 @@ import { isDate } from '@/features/generation/terms/dates';
 import { isTableBlock, type Block } from '@/features/notes/note-structure';
 import type { TimeSlicer } from '@/lib/time-slicer';
 
-export type { OutlineNode, PageBlock };
-
 const TITLE_RANK = 1;
 /** The rank of a line that is a heading only by its shape. */
 export const PLAIN_HEADING_RANK = 7;

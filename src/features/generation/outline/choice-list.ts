@@ -1,5 +1,5 @@
 import { trimFinalPunctuation } from '@/features/generation/language/text';
-import type { OutlineNode } from '@/features/generation/outline/build-outline';
+import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import { isEmphasizedLine } from '@/features/generation/outline/plain-headings';
 import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
 

@@ -1,4 +1,5 @@
-import { listAncestors, type OutlineNode } from '@/features/generation/outline/build-outline';
+import { listAncestors } from '@/features/generation/outline/build-outline';
+import type { OutlineNode } from '@/features/generation/outline/outline-node';
 
 const COURSE_SECTION =
   /^(?:about (?:me|us)|acknowledge?ments|agenda|announcements|bibliography|challenge questions|do it now!?|(?:table of )?contents|credits|course (?:admin\w*|logistics)|external links|further reading|homework|(?:\w+ )?learning (?:goals|objectives|outcomes)|office hours|references|see also)$/i;

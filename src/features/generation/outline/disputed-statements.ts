@@ -1,5 +1,6 @@
-import { isBodyNode, type OutlineNode } from '@/features/generation/outline/build-outline';
+import { isBodyNode } from '@/features/generation/outline/build-outline';
 import { readChoiceList } from '@/features/generation/outline/choice-list';
+import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import { INLINE_VERDICT, isUnmarkedQuestion } from '@/features/generation/outline/question-lines';
 
 const DOUBTING_TITLE =

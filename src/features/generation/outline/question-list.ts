@@ -1,9 +1,6 @@
 import { isAnswerKeyTitle } from '@/features/generation/outline/answer-key';
-import {
-  isBodyNode,
-  isNumberedItem,
-  type OutlineNode,
-} from '@/features/generation/outline/build-outline';
+import { isBodyNode, isNumberedItem } from '@/features/generation/outline/build-outline';
+import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import { isQuestionText, isUnmarkedQuestion } from '@/features/generation/outline/question-lines';
 import type { Sentence } from '@/features/notes/note-structure';
 

@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit';
 
 import type { Fact } from '@/features/generation/facts/fact';
 import { arePeers, haveSameHead } from '@/features/generation/facts/fact-relations';
+import { matchQuestionAndAnswer } from '@/features/generation/facts/patterns/question-and-answer';
 import { MIN_FACT_SCORE } from '@/features/generation/facts/score-fact';
 import { hasTrait } from '@/features/generation/language/lexicon';
 import { couldBeCorrect } from '@/features/generation/questions/could-be-correct';
@@ -18,7 +19,7 @@ import { findCategory } from '@/features/generation/terms/categories';
 import { matchNumber } from '@/features/generation/terms/inflect-term';
 import { areOverlappingTerms } from '@/features/generation/terms/overlapping-terms';
 import type { Term } from '@/features/generation/terms/term';
-import { getHeadNoun } from '@/features/generation/terms/term-classes';
+import { getHeadNoun, isConcreteTerm } from '@/features/generation/terms/term-classes';
 import { areLexicalSiblings } from '@/features/generation/terms/term-relations';
 import { listMentions } from '@/features/generation/terms/vocabulary';
 import { containsPhrase } from '@/features/notes/find-passage';
@@ -55,8 +56,9 @@ const MIN_TRUE_SIBLING_SIMILARITY = 4.5;
 const MAX_CANDIDATE_COUNT = 14;
 const KIND_MATCHES: KindMatch[] = ['close', 'loose', 'none'];
 
-/** Multiple choice and true/false share one ranking. */
+/** Multiple choice and true/false share one ranking, and the checks of its candidates. */
 const rankingsByFact = new WeakMap<Fact, Distractor[]>();
+const verdictsByCandidate = new WeakMap<Distractor, boolean>();
 
 /** Tells whether the notes treat a distractor as they treat the answer, and do not merely mention it. */
 export function isTrueSibling(
@@ -68,7 +70,7 @@ export function isTrueSibling(
     !fact ||
     answer.kind !== 'concept' ||
     findCategory(term) ||
-    (fact.score >= MIN_FACT_SCORE && areLexicalSiblings(answer, term)) ||
+    (fact.score >= MIN_FACT_SCORE && isConcreteTerm(answer) && areLexicalSiblings(answer, term)) ||
     fact.termStems.at(-1) === getHeadNoun(answer.key)
   )
     return true;
@@ -89,15 +91,25 @@ export function findDistractors(
   const distractors: Distractor[] = [];
   for (const candidate of candidates) {
     if (mustAgreeInNumber && candidate.term.isPlural !== fact.term.isPlural) continue;
-    if ([fact, ...distractors].some(({ term }) => areOverlappingTerms(term, candidate.term))) {
-      continue;
-    }
+    if (!isSurelyWrong(candidate, fact, index)) continue;
+    if (distractors.some(({ term }) => areOverlappingTerms(term, candidate.term))) continue;
 
-    const entry = findEntry(index, fact, candidate.term.key);
-    if (!entry || !couldBeCorrect(fact, entry, index)) distractors.push(candidate);
+    distractors.push(candidate);
     if (distractors.length === count) break;
   }
   return distractors;
+}
+
+function isSurelyWrong(candidate: Distractor, fact: Fact, index: FactIndex): boolean {
+  const knownVerdict = verdictsByCandidate.get(candidate);
+  if (knownVerdict !== undefined) return knownVerdict;
+
+  const entry = findEntry(index, fact, candidate.term.key);
+  const verdict =
+    !areOverlappingTerms(fact.term, candidate.term) &&
+    !(entry && couldBeCorrect(fact, entry, index));
+  verdictsByCandidate.set(candidate, verdict);
+  return verdict;
 }
 
 function rankCandidates(fact: Fact, index: FactIndex): Distractor[] {
@@ -140,12 +152,13 @@ function rankCandidates(fact: Fact, index: FactIndex): Distractor[] {
 
 /** Where another term is surely wrong, an easy question beats none. */
 function getMinSimilarity(
-  { specificity, isRemark, term }: Fact,
+  { specificity, isRemark, term, pattern }: Fact,
   { isFactList }: FactIndex,
 ): number {
   if (isFactList) return -Infinity;
   const isDefinition = specificity === 'defining' && !isRemark && term.kind === 'concept';
-  return isDefinition ? MIN_UNRELATED_SIMILARITY : MIN_SIBLING_SIMILARITY;
+  const isConceptCard = pattern === matchQuestionAndAnswer && term.kind === 'concept';
+  return isDefinition || isConceptCard ? MIN_UNRELATED_SIMILARITY : MIN_SIBLING_SIMILARITY;
 }
 
 /** Notes that define "spring tide" use "tide" for a family, to which the answer may belong. */
@@ -182,6 +195,7 @@ function isUsableDistractor(
   const isUnknownName = kind === 'person' && !text.includes(' ') && !hasTrait(text, 'personName');
   if (isUnknownName && sibling.score <= 0 && !isFactList) return false;
   if (importance === 'key' || importance === 'technical') return true;
+  if (sibling.pattern === matchQuestionAndAnswer && fact.pattern === sibling.pattern) return true;
   if (isFactList || fact.pool || sibling.term.kind !== 'concept') return true;
   return (
     importance === 'recurring' &&

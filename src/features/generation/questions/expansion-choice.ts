@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { groupBy, maxBy } from 'es-toolkit';
 
 import type { Fact } from '@/features/generation/facts/fact';
 import { findNounLemma, isMostly } from '@/features/generation/language/lexicon';
@@ -18,6 +18,8 @@ import { listMentions, type Vocabulary } from '@/features/generation/terms/vocab
 /** Inflected forms and words such as "whatever", which would not fit an expansion. */
 const EXCLUDED_ENDING = /(?:[^s]s|ed|ing|ght|ever)$/;
 const PLAIN_WORD = /^[A-Za-z][a-z]{3,}$/;
+
+const wordGroupsByVocabulary = new WeakMap<Vocabulary, Record<string, string[]>>();
 
 /**
  * Offers an acronym's expansion and three with the same initials. Two words are varied in every
@@ -58,9 +60,8 @@ function findSubstitute(word: string, { termStems }: Fact, vocabulary: Vocabular
   if (partOfSpeech === 'noun' && !findNounLemma(word)) return null;
 
   const initial = word.charAt(0).toLowerCase();
-  const candidates = [...vocabulary.stemsByWord.keys()].filter(
+  const candidates = listWordsWithInitial(vocabulary, initial).filter(
     (other) =>
-      other[0] === initial &&
       PLAIN_WORD.test(other) &&
       isMostly(other, partOfSpeech) &&
       !EXCLUDED_ENDING.test(other) &&
@@ -69,4 +70,12 @@ function findSubstitute(word: string, { termStems }: Fact, vocabulary: Vocabular
   );
   const substitute = maxBy(candidates, (other) => listMentions(vocabulary, getStem(other)).length);
   return substitute ? word.charAt(0) + substitute.slice(1) : null;
+}
+
+function listWordsWithInitial(vocabulary: Vocabulary, initial: string): string[] {
+  const wordsByInitial =
+    wordGroupsByVocabulary.get(vocabulary) ??
+    groupBy([...vocabulary.stemsByWord.keys()], (word) => word.charAt(0));
+  wordGroupsByVocabulary.set(vocabulary, wordsByInitial);
+  return wordsByInitial[initial] ?? [];
 }

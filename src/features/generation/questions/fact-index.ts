@@ -16,7 +16,7 @@ export type FactIndex = NotesProfile & { poolsByName: Map<string, Pool> };
 const MAX_SHORT_NOTES_SENTENCE_COUNT = 400;
 const MAX_FULLY_SEARCHED_TERM_COUNTS = { shortNotes: 120, longNotes: 40 };
 /** In a larger pool, only this many facts before and after a fact supply its distractors. */
-const NEIGHBOR_COUNT = 20;
+const NEIGHBOR_COUNT = 16;
 
 /** Adds `fact` to its pool. Facts must be added in reading order. */
 export function addFact(index: FactIndex, fact: Fact): void {

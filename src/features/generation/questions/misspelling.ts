@@ -11,7 +11,7 @@ import {
 import { createWordSet } from '@/features/generation/language/word-lists';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
-const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
+const FREQUENT_LETTERS = [...'acdefghilmnoprstuy'];
 const VOWELS = [...'aeiou'];
 const ORDINARY_WORD = /^[A-Za-z][a-z]{2,20}$/;
 /** What `splitWords` leaves of "doesn't" and "isn't". */
@@ -103,7 +103,7 @@ function listEdits(word: string): string[] {
       return [
         start + end,
         start + end.charAt(0) + letter + end.slice(1),
-        ...LETTERS.map((addition) => start + letter + addition + end),
+        ...FREQUENT_LETTERS.map((addition) => start + letter + addition + end),
         ...(word.length < MIN_LONG_WORD_LENGTH || !VOWELS.includes(letter)
           ? []
           : VOWELS.map((replacement) => start + replacement + end)),

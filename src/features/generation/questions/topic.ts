@@ -15,13 +15,10 @@ import {
   splitWords,
 } from '@/features/generation/language/text';
 import { INSTRUCTION_VERBS, MONTHS } from '@/features/generation/language/word-lists';
-import {
-  listAncestors,
-  PLAIN_HEADING_RANK,
-  type OutlineNode,
-} from '@/features/generation/outline/build-outline';
+import { listAncestors, PLAIN_HEADING_RANK } from '@/features/generation/outline/build-outline';
 import { removeCourseWording } from '@/features/generation/outline/course-wording';
 import { isAttributeLabel, isOrganizingLabel } from '@/features/generation/outline/labels';
+import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import { getSpellingPenalty } from '@/features/generation/questions/misspelling';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
 import { isRepeatedPhrase, type Vocabulary } from '@/features/generation/terms/vocabulary';

@@ -11,8 +11,9 @@ import type { TimeSlicer } from '@/lib/time-slicer';
 import type { GenerationRequest } from '@/types/generation';
 import type { QuestionDraft, QuestionType } from '@/types/question';
 
-/** Questions are built for this many passages more than requested, to leave a choice. */
-const SPARE_PASSAGE_COUNT = 8;
+/** Questions are built for more passages than requested, to leave a choice. */
+const SPARE_PASSAGE_COUNT = 4;
+const MIN_PASSAGE_COUNT = 18;
 /** A passage with no regular question counts for less, so that the search for better ones goes on. */
 const RESERVE_PASSAGE_WEIGHT = 0.5;
 const ASKED_PASSAGE_PENALTY = 4;
@@ -39,7 +40,7 @@ export async function buildShortlist(
     QUESTION_TYPES.some((type) => hasQuestion(passage, type));
   const [askedPassages, newPassages] = partition(rankPassages(notes.passages, layout), isAsked);
 
-  const maxPassageCount = count + SPARE_PASSAGE_COUNT;
+  const maxPassageCount = Math.max(MIN_PASSAGE_COUNT, count + SPARE_PASSAGE_COUNT);
   const shortlist: Candidate[] = [];
   let passageCount = 0;
   let failureCount = 0;

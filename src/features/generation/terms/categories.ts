@@ -1,4 +1,4 @@
-import { groupBy, once } from 'es-toolkit';
+import { groupBy, memoize, once } from 'es-toolkit';
 
 import { removeLeadingArticle } from '@/features/generation/language/articles';
 import { findNounLemma, listNounSynsets } from '@/features/generation/language/lexicon';
@@ -30,11 +30,15 @@ const getCategoriesBySynset = once(() => {
 });
 
 export function findCategory({ text }: Pick<Term, 'text'>): Category | undefined {
+  return findCategoryOfText(text);
+}
+
+const findCategoryOfText = memoize((text: string): Category | undefined => {
   const categories = getCategoriesByKey();
   return (
     categories.get(getMemberKey(text, 'name')) ?? categories.get(getMemberKey(text, 'concept'))
   );
-}
+});
 
 /** Returns the nearest category that the lexicon puts the commonest sense of `term` in. */
 export function findLexicalCategory(term: Pick<Term, 'text' | 'kind'>): Category | undefined {

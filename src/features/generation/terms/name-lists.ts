@@ -6,17 +6,19 @@ export const PERSONAL_TITLES = createWordSet(`
 `);
 
 export const FIRST_NAMES = createWordSet(`
-  abraham ada adam adolf alan albert alexander alfred alice amelia andrew anna anne anthony antoine
-  arthur barack barbara benito benjamin bill brian carl catherine charles charlotte christopher
-  claude daniel david dmitri donald douglas dwight edmund edward edwin eleanor elizabeth emile emily
-  emma eric erik ernest ferdinand fidel francis frank franklin franz frederick friedrich galileo
-  genghis george gerald gregor guido hans harold harriet harry helen henry herbert herman hugh isaac
-  ivan jack jacob jacques james jane jean joan johann johannes john jonathan jose joseph juan julius
-  karl kenneth leo leon leonardo louis ludwig lyndon mahatma mao marco margaret maria marie mark
-  martin mary matthew max maximilien michael mikhail muhammad napoleon neil nelson neville nicholas
-  nicolaus niels nikita nikola oliver otto pablo patrick paul peter philip pierre ralph richard
-  robert roger ronald rosa rosalind samuel sarah sigmund simon stephen steve susan theodore thomas
-  tim victor vincent vladimir walter wilhelm william winston wolfgang woodrow yuri
+  abraham ada adam adolf agatha alan albert alexander alfred alice amelia andrew ann anna anne
+  anthony antoine arthur barack barbara ben benito benjamin bill bob brian carl catherine charles
+  charlotte chris christopher claude daniel david diana dmitri donald douglas dwight edgar edmund
+  edward edwin eleanor elizabeth elvis emile emily emma eric erik ernest ferdinand fidel francis
+  frank franklin franz frederick friedrich galileo genghis george gerald gregor guido gustav hans
+  harold harriet harry helen henri henry herbert herman hugh isaac ivan jack jacob jacques james
+  jane jean jeff jim joan joe johann johannes john jonathan jose joseph juan julius karl katherine
+  kenneth larry laura leo leon leonardo lewis louis lucy ludwig lyndon mahatma mao marco margaret
+  maria marie mark martin mary matthew max maximilien maya michael mikhail muhammad napoleon neil
+  nelson neville nicholas nick nicolaus niels nikita nikola oliver oscar otto pablo patrick paul
+  peter philip pierre rachel ralph richard robert roger ronald rosa rosalind sam samuel sarah
+  sigmund simon sophie stephen steve susan theodore thomas tim tom tony victor vincent vladimir
+  walter wilhelm william winston wolfgang woodrow yuri
 `);
 
 export const WELL_KNOWN_SURNAMES = createWordSet(`

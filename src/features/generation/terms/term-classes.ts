@@ -4,6 +4,7 @@ import { findNounLemma, hasTrait, listNounClasses } from '@/features/generation/
 import { createWordSet } from '@/features/generation/language/word-lists';
 import type { Term, TermClass } from '@/features/generation/terms/term';
 
+const CONCRETE_CLASSES: TermClass[] = ['bodyPart', 'object', 'organism', 'process', 'substance'];
 const PROCESS_ENDING = /...(?:tion|sion|sis|ing)$/;
 /** These open definitions of every sort of thing. */
 const EMPTY_GENUS_NOUNS = createWordSet(
@@ -27,6 +28,11 @@ export function haveDifferentClasses(first: Term, second: Term): boolean {
 
 export function haveSharedClass(first: Term, second: Term): boolean {
   return first.classes.some((termClass) => second.classes.includes(termClass));
+}
+
+/** The lexicon's families are reliable for things, but not for ideas and amounts. */
+export function isConcreteTerm({ classes }: Term): boolean {
+  return intersection(classes, CONCRETE_CLASSES).length > 0;
 }
 
 export function isOnlyPerson(classes: readonly TermClass[]): boolean {

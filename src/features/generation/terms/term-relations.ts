@@ -1,4 +1,4 @@
-import { intersection } from 'es-toolkit';
+import { intersection, memoize } from 'es-toolkit';
 
 import { listNameSynsets, listNounSynsets } from '@/features/generation/language/lexicon';
 import { listFamilies, listHolonyms, listHypernyms } from '@/features/generation/language/taxonomy';
@@ -22,12 +22,14 @@ export function listTermSynsets(term: Pick<Term, 'text' | 'kind'>): number[] {
   return listOwnSynsets({ ...term, text: getHeadNoun(term.text) });
 }
 
-/** True for "barometer" and "sextant", which the lexicon lists among measuring instruments. */
+const listConceptFamilies = memoize((text: string): number[] =>
+  listTermSynsets({ text, kind: 'concept' }).flatMap(listFamilies),
+);
+
+/** True for the concepts "barometer" and "sextant", which the lexicon lists among measuring instruments. */
 export function areLexicalSiblings(first: Term, second: Term): boolean {
-  const families = listTermSynsets(first).flatMap(listFamilies);
-  return listTermSynsets(second).some((synset) =>
-    listFamilies(synset).some((family) => families.includes(family)),
-  );
+  const families = listConceptFamilies(first.text);
+  return listConceptFamilies(second.text).some((family) => families.includes(family));
 }
 
 /** Tells whether the lexicon makes two terms synonyms, or one a kind or a part of the other. */
@@ -50,9 +52,12 @@ function fallsUnder(term: Term, broaderTerm: Term): boolean {
     ...broaderTerm,
     text: broaderTerm.text.replace(UNRESTRICTIVE_MODIFIER, ''),
   });
-  return listTermSynsets(term).some((synset) =>
-    [...listHypernyms(synset), ...listHolonyms(synset)].some((other) =>
-      broaderSynsets.includes(other),
-    ),
+  return (
+    broaderSynsets.length > 0 &&
+    listTermSynsets(term).some((synset) =>
+      [...listHypernyms(synset), ...listHolonyms(synset)].some((other) =>
+        broaderSynsets.includes(other),
+      ),
+    )
   );
 }

@@ -10,8 +10,8 @@ import {
   isTitleCase,
   splitWords,
 } from '@/features/generation/language/text';
-import type { OutlineNode } from '@/features/generation/outline/build-outline';
 import { splitLabel } from '@/features/generation/outline/labels';
+import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import {
   FIRST_NAMES,
   isPersonNoun,

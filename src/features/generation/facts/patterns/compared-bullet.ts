@@ -16,8 +16,8 @@ import {
   readFlatList,
   type FlatList,
 } from '@/features/generation/outline/adjacent-lists';
-import type { OutlineNode } from '@/features/generation/outline/build-outline';
 import { isOrganizingLabel, splitLabel } from '@/features/generation/outline/labels';
+import type { OutlineNode } from '@/features/generation/outline/outline-node';
 
 const MIN_PARALLEL_SHARE = 0.5;
 /** `matchRecordField` words a longer value better. */

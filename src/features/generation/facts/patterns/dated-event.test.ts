@@ -31,6 +31,11 @@ describe('matchDatedEvent', () => {
     ['the date of the notes', 'Lecture date: 3 May 2024'],
     ['a vague section title', '## 1930 - Hard Times Return\n- Prices fall'],
     ['a number that looks like a year', 'Binary number: 1011'],
+    [
+      'a number beside a measurement',
+      '| Speed | Range |\n|-|-|\n| 12 knots | 1400 |\n| 15.5 knots | 1100 |',
+    ],
+    ['an event whose subject is a pronoun', '1805 - They defeated the French fleet'],
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchDatedEvent, text)).toEqual([]);
   });

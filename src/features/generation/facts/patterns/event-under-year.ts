@@ -9,7 +9,7 @@ import { findVerbLemma } from '@/features/generation/language/lexicon';
 import { tagWords } from '@/features/generation/language/tag-words';
 import { countWords } from '@/features/generation/language/text';
 import { hasTag } from '@/features/generation/language/word';
-import type { OutlineNode } from '@/features/generation/outline/build-outline';
+import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import { createYearTerm } from '@/features/generation/terms/create-term';
 import {
   isDate,
@@ -30,8 +30,11 @@ const INFLECTED_OPENING = /^([A-Z][a-z]+(?:s|ed)) (?!(?:and|are|by|in|of|were) )
 const MIN_ENTRY_WORD_COUNT = 3;
 
 /** A line below a year in a timeline: "1805", then "Nelson defeats the French fleet". */
-export const matchEventUnderYear: FactPattern = ({ node, index, text, words }, vocabulary) => {
-  if (index > 0) return [];
+export const matchEventUnderYear: FactPattern = (
+  { node, index, text, words, reference },
+  vocabulary,
+) => {
+  if (index > 0 || reference) return [];
   const agent = findAgentLine(node);
   const title = (agent ?? node).dateLine ?? (isEventLine(node) ? node.parent : null);
   const year = title?.pageIndex === node.pageIndex ? readYear(title) : undefined;

@@ -6,11 +6,7 @@ import {
   readValueTerm,
 } from '@/features/generation/facts/value-term';
 import { splitAtArrows } from '@/features/generation/language/arrows';
-import {
-  findNearestHeading,
-  isBodyNode,
-  type OutlineNode,
-} from '@/features/generation/outline/build-outline';
+import { findNearestHeading, isBodyNode } from '@/features/generation/outline/build-outline';
 import {
   isAttributeLabel,
   isLabelShaped,
@@ -18,6 +14,7 @@ import {
   splitLabel,
   type LabelledText,
 } from '@/features/generation/outline/labels';
+import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import { isDate } from '@/features/generation/terms/dates';
 
 /** Only a run of pairs shows what relation they share. */

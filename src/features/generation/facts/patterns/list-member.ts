@@ -5,12 +5,12 @@ import { readListTitle } from '@/features/generation/facts/list-title';
 import { hasArrow } from '@/features/generation/language/arrows';
 import { countWords, getStem, quoteText } from '@/features/generation/language/text';
 import { createWordSet, hasSingularIn } from '@/features/generation/language/word-lists';
-import type { OutlineNode } from '@/features/generation/outline/build-outline';
 import {
   isAttributeLabel,
   isOrganizingLabel,
   splitLabel,
 } from '@/features/generation/outline/labels';
+import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import { createPhraseTerm } from '@/features/generation/terms/create-term';
 import { getHeadNoun } from '@/features/generation/terms/term-classes';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';

@@ -13,8 +13,9 @@ import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { readParentTerm } from '@/features/generation/facts/label-term';
 import { findAliasMarker } from '@/features/generation/language/aliases';
 import { countWords } from '@/features/generation/language/text';
-import { isBodyNode, type OutlineNode } from '@/features/generation/outline/build-outline';
+import { isBodyNode } from '@/features/generation/outline/build-outline';
 import { splitLabel } from '@/features/generation/outline/labels';
+import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import { isTechnicalTerm } from '@/features/generation/terms/technical-terms';
 import { isProperName } from '@/features/generation/terms/term';
 
