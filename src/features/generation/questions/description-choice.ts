@@ -4,6 +4,7 @@ import { PREDICATE_GROUP } from '@/features/generation/facts/converse';
 import { isMainSubject } from '@/features/generation/facts/notes-profile';
 import { quoteText } from '@/features/generation/language/text';
 import { isInClue } from '@/features/generation/questions/answer-cues';
+import { attributeToNotes, mayFitOtherSubject } from '@/features/generation/questions/attribution';
 import type { QuestionBuilder } from '@/features/generation/questions/candidate';
 import { createChoiceQuestion } from '@/features/generation/questions/choice-question';
 import {
@@ -31,7 +32,7 @@ export const buildDescriptionChoice: QuestionBuilder = (fact, index) => {
   if (distractors.length < MCQ_OPTION_COUNT - 1 || isAnswerOutlier(fact, distractors)) return null;
 
   const unsuitableCount = distractors.filter((other) => !suitsSubject(fact, other)).length;
-  const prompt = fact.converse.question;
+  const { question } = fact.converse;
   const answer = getOptionText(fact, fact);
   return {
     fact,
@@ -43,7 +44,7 @@ export const buildDescriptionChoice: QuestionBuilder = (fact, index) => {
         [fact.term, createPhraseTerm(answer, index.vocabulary)],
         index.vocabulary,
       ),
-      prompt,
+      prompt: distractors.some(mayFitOtherSubject) ? attributeToNotes(question) : question,
       answer,
       wrongOptions: distractors.map((other) => ({
         option: getOptionText(fact, other),

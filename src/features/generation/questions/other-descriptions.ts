@@ -32,6 +32,8 @@ const LENGTH_WEIGHT = 4;
 const OVERLAP_WEIGHT = 3;
 const UNSUITABLE_PENALTY = 5;
 const MAX_CHECKED_COUNT = 14;
+/** A learner spots a word of this length in a compound, as "current" in "countercurrent". */
+const MIN_COMPOUND_PART_LENGTH = 7;
 
 export function canBeOption(fact: Fact, index: FactIndex): fact is DescribedFact {
   // In prose, what is said of one term too often holds for another.
@@ -141,5 +143,8 @@ function couldDescribeBoth(fact: DescribedFact, other: DescribedFact, index: Fac
 
 /** Lists the stems of the term of `fact` that the description of `other` repeats. */
 export function listOverlappingStems({ termStems }: Fact, other: Fact): string[] {
-  return termStems.filter((stem) => isInClue(stem, other));
+  const longStems = other.clueStems.filter((stem) => stem.length >= MIN_COMPOUND_PART_LENGTH);
+  return termStems.filter(
+    (stem) => isInClue(stem, other) || longStems.some((part) => stem.endsWith(part)),
+  );
 }

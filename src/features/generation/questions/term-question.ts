@@ -1,12 +1,12 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import { capitalizeText } from '@/features/generation/language/text';
+import { attributeToNotes, mayFitOtherTerm } from '@/features/generation/questions/attribution';
 import {
   createChoiceQuestion,
   type WrongOption,
 } from '@/features/generation/questions/choice-question';
 import type { Distractor } from '@/features/generation/questions/distractors';
 import type { FactIndex } from '@/features/generation/questions/fact-index';
-import { isCommonTrait } from '@/features/generation/questions/shared-trait';
 import { findTopic } from '@/features/generation/questions/topic';
 import {
   addArticle,
@@ -15,7 +15,6 @@ import {
   matchCase,
   neutralizeArticle,
 } from '@/features/generation/questions/wording';
-import { applyMidSentenceCase } from '@/features/generation/terms/create-term';
 import { findSurname } from '@/features/generation/terms/name-lists';
 import type { Term } from '@/features/generation/terms/term';
 import { isBothOption, listCollectiveOptions } from '@/features/questions/collective-options';
@@ -47,10 +46,7 @@ export function createTermQuestion(
 
   return createChoiceQuestion(fact, {
     topic: findTopic(fact, [fact.term], vocabulary),
-    prompt:
-      index.isFactList && isCommonTrait(fact)
-        ? `According to your notes, ${applyMidSentenceCase(question, vocabulary)}`
-        : question,
+    prompt: mayFitOtherTerm(fact, index) ? attributeToNotes(question) : question,
     answer: formatOption(fact.term),
     wrongOptions: [
       ...distractors.map(({ term, fact: source }) => ({

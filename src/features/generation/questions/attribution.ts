@@ -1,0 +1,26 @@
+import { PREDICATE_GROUP } from '@/features/generation/facts/converse';
+import type { Fact } from '@/features/generation/facts/fact';
+import type { FactIndex } from '@/features/generation/questions/fact-index';
+import { isCommonTrait, isDistinctive } from '@/features/generation/questions/shared-trait';
+
+/** "The longest river" means the longest in the notes, and an option may be longer. */
+const UNSCOPED_SUPERLATIVE = /^Wh\w+ (?:is|was) the (?:\w+est|most \w+) \w+\?$/;
+
+/** Limits a prompt to what the notes say, where a wrong option could be true outside them. */
+export function attributeToNotes(prompt: string): string {
+  return prompt.replace(/[.?]?$/, ', according to your notes$&');
+}
+
+/** Tells whether a term that a list of facts does not rule out could also fit the clue of `fact`. */
+export function mayFitOtherTerm(fact: Fact, { isFactList }: FactIndex): boolean {
+  if (!isFactList) return false;
+
+  const { question, term, isAboutTerm } = fact;
+  const isOpenGap = !question && !isAboutTerm && term.kind === 'concept' && !isDistinctive(fact);
+  return isOpenGap || isCommonTrait(fact) || UNSCOPED_SUPERLATIVE.test(question ?? '');
+}
+
+/** True for "eats fish", which the notes say of one subject without denying it of others. */
+export function mayFitOtherSubject(fact: Fact): boolean {
+  return fact.converse?.group === PREDICATE_GROUP && !isDistinctive(fact);
+}
