@@ -10,11 +10,16 @@ const MIN_FULL_LINE_SHARE = 0.7;
 const FINAL_PUNCTUATION = /[.!?。！？]["”’')*_]{0,4}$/;
 const UNFINISHED_ENDING = /(?:[,\u00AD]| (?:the|an|of|and|or|that|which|than|its|their))$/;
 const LOWERCASE_START = /^[(*_“"]{0,3}\p{Ll}/u;
-const LABEL_START = /^[\p{L}\d*][^\s:.,]*(?: [^\s:.,]+){0,3}(?::\**| [-–—=]) |^[QA]\d{1,3}[.)] /u;
+const LABEL_START =
+  /^[\p{L}\d*][^\s:.,]*(?: [^\s:.,]+){0,3}(?::\**| [-–—=]) |^(?:[QA]\d{1,3}|[IVX]{2,4})[.)] /u;
 /** As in "1961- Launch", "May 1961: Launch" and "c. 450 BC Laws". */
 const DATED_START =
   /^(?:[\w.,]{1,9} ){0,2}\d{2,4}(?: BCE?| CE| AD)?(?: ?[-–—:] |(?: +|—)[A-Z])|^\d{4}[.,] [A-Z]/;
 const SENTENCE_BOUNDARY = /\. [A-ZÀ-ÞА-Я]|: [A-Z].{0,130}\n[a-z]/g;
+const UNBREAKABLE_MARKUP = /^[<!]|:\/\/|\]\(/;
+const OPEN_ABBREVIATION = /\b(?:e\.g|i\.e|vs|approx)\.$/;
+const QUESTION_START = /^(?:wh(?:at|en|ere|ich|o|y)|how|and)\b[^.]*\?/i;
+const ANSWERED_QUESTION = /\? +[\p{L}\d]/u;
 const ARROW_MARKER = /^(?:[→⇒]|[-=]>)/;
 
 type LineBreak = { line: Line; nextLine: Line };
@@ -65,8 +70,7 @@ function isWrapped(lineBreak: LineBreak, openLine: Line, layout: Layout): boolea
   const startsWithLabel = LABEL_START.test(nextLine.content);
   if (isUnfinished && !startsWithLabel) return true;
   if (DATED_START.test(nextLine.content) && DATED_START.test(openLine.content)) return false;
-  // Cards typed one to a line: "which side is port? left".
-  if (line.content.includes('? ') && nextLine.content.includes('?')) return false;
+  if (openLine.content.includes('? ') && opensCard(nextLine, widthShare)) return false;
   if (!LOWERCASE_START.test(nextLine.content)) return widthShare > 1 && !startsWithLabel;
   if (openLine.kind === 'listItem' && openLine.width >= MIN_WRAP_WIDTH) return true;
 
@@ -74,14 +78,24 @@ function isWrapped(lineBreak: LineBreak, openLine: Line, layout: Layout): boolea
   return (continuesProse && !startsWithLabel) || widthShare > 1 - 2 * WIDTH_TOLERANCE;
 }
 
+/** True for a card on a line of its own: "which side is port? left". */
+function opensCard({ content }: Line, previousWidthShare: number): boolean {
+  return (
+    QUESTION_START.test(content) || (previousWidthShare <= 1 && ANSWERED_QUESTION.test(content))
+  );
+}
+
 /** Text is hard-wrapped when the breaks that look unintended nearly all end a full line. */
 function detectWrapWidth(lines: readonly Line[]): number {
-  const proseLines = lines.filter((line) => isProseLine(line) && !/^[<!]|:\/\//.test(line.content));
+  const proseLines = lines.filter(
+    (line) => isProseLine(line) && !UNBREAKABLE_MARKUP.test(line.content),
+  );
   const maxWidth = proseLines.reduce((widest, line) => Math.max(widest, line.width), 0);
   const hasSentences = proseLines.some(
     (line) => line.kind === 'listItem' || line.content.includes('.'),
   );
-  if (maxWidth < MIN_WRAP_WIDTH || maxWidth > MAX_WRAP_WIDTH || !hasSentences) return Infinity;
+  if (maxWidth < MIN_WRAP_WIDTH || maxWidth > MAX_WRAP_WIDTH) return Infinity;
+  if (!hasSentences && !proseLines.some(opensEntry)) return Infinity;
 
   const breaks = lines.flatMap((line, index) => {
     const nextLine = lines[index + 1];
@@ -90,7 +104,10 @@ function detectWrapWidth(lines: readonly Line[]): number {
   const fullBreaks = breaks.filter(
     (entry) => getWidthWithNextWord(entry) > maxWidth * (1 - WIDTH_TOLERANCE),
   );
-  const isHardWrapped = fullBreaks.length >= Math.max(1, breaks.length * MIN_FULL_LINE_SHARE);
+  // One line below the longest entry is as likely a title as the rest of that entry.
+  const minBreakCount = hasSentences && fullBreaks.some(continuesSentence) ? 1 : 2;
+  const isHardWrapped =
+    fullBreaks.length >= Math.max(minBreakCount, breaks.length * MIN_FULL_LINE_SHARE);
   return isHardWrapped ? Math.max(...fullBreaks.map(({ line }) => line.width)) : Infinity;
 }
 
@@ -99,6 +116,14 @@ function looksUnintended(lineBreak: LineBreak, maxWidth: number): boolean {
   if (!isInsideSentence(lineBreak) || nextLine.kind !== 'text' || line.width < maxWidth / 2) {
     return false;
   }
+  return continuesSentence(lineBreak) || (opensEntry(line) && !opensEntry(nextLine));
+}
+
+function opensEntry({ content }: Line): boolean {
+  return LABEL_START.test(content) || DATED_START.test(content);
+}
+
+function continuesSentence({ line, nextLine }: LineBreak): boolean {
   return (
     line.kind === 'listItem' ||
     line.content.includes('. ') ||
@@ -107,7 +132,9 @@ function looksUnintended(lineBreak: LineBreak, maxWidth: number): boolean {
 }
 
 function isInsideSentence({ line, nextLine }: LineBreak): boolean {
-  return isProseLine(line) && isProseLine(nextLine) && !hasFinalPunctuation(line.content);
+  const isOpen =
+    !hasFinalPunctuation(line.content) || OPEN_ABBREVIATION.test(line.content.slice(-8));
+  return isProseLine(line) && isProseLine(nextLine) && isOpen;
 }
 
 function isProseLine({ kind }: Line): boolean {

@@ -68,6 +68,25 @@ describe('parseBlocks', () => {
     expect(listSentences(text)).toEqual([text.replaceAll('\n', ' ')]);
   });
 
+  it.each([
+    ['after an abbreviation', ['Hitch: a knot. It ties a line to a post, e.g.\nto a bollard']],
+    [
+      'in a title of two questions',
+      ['What is a rig? Which ones can you use on a small\ndinghy?', 'A sloop.'],
+    ],
+    [
+      'in a timeline',
+      [
+        '1805 - Nelson defeats the French fleet off Cape\nTrafalgar',
+        '1869 - A canal links the Mediterranean and the\nRed Sea',
+      ],
+    ],
+  ])('undoes a wrap %s', (_, entries) => {
+    const unwrappedText = entries.map((entry) => entry.replace('\n', ' ')).join('\n');
+
+    expect(listSentences(entries.join('\n'))).toEqual(listSentences(unwrappedText));
+  });
+
   it('keeps lines typed without capitals or full stops apart', () => {
     const lines = ['the moon pulls the sea into two bulges', 'neap tides have the smallest range'];
 

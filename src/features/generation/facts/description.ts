@@ -38,7 +38,7 @@ export type Description = { term: Term; text: string; score: number };
 const RESTATED_SUBJECT = /^(.{0,60}?) ?\b(?:is|are|means(?: that)?|refers to) (?!not )/i;
 const PRONOUN_OR_SYMBOL = /^(?:|it|they|this|that|these|[, ]*\w,)$/i;
 const PAGE_REFERENCES = [
-  /\b(?:as follows|the following|figure|see \w+|same as|another (?:word|name)|link to|these)\b/i,
+  /\b(?:as follows|the following|figure|see \w+|same (?:as|idea|thing)|another (?:word|name)|link to|these)\b/i,
   /\b(?:at|on|of|to|in|for|with) that\b|\bthis\b/i,
   /^(?:e\.?g|i\.e|ex|for example|including|such as|this|also|and|or|but|yes|(?:al)?though|try|think|he|she)\b/i,
   /^(?:(?:the )?same (?!.* (?:as|but|different|with) )|meaning that )/i,

@@ -31,7 +31,9 @@ export function exchangeEndpoints(words: readonly Word[], start: number): FalseS
 
   const sourceWords = words.slice(source.start, source.end);
   const goalWords = words.slice(goal.start, goal.end);
-  if (joinWords(sourceWords) === joinWords(goalWords)) return null;
+  // What turns "small waves into large ones" changes things of one kind, and often both ways.
+  if (joinWords(sourceWords) === joinWords(goalWords) || goalWords.at(-1)?.text === 'ones')
+    return null;
 
   return {
     text: formatSentence([

@@ -7,6 +7,8 @@ const MIN_INFORMATIVE_LENGTH = 9;
 const BARE_SUBJECT_TAGS = /^DET (?:ADJ |VERB )+NOUN AUX$/;
 
 const UNSPECIFIED_SUBJECTS = [
+  /^the case (?:of|in which|where|with) /i,
+  /^the [a-z]+ [a-z]+ed (?:is|are)$/i,
   /^(?:each \w+|(?:the )?process) is$/i,
   /^the (?:\w+,$|\d)/i, // a thing or an amount from an earlier sentence
   /^the (?:first|second|last) (?:half|part) of the [a-z -]+ is$/i,

@@ -27,10 +27,26 @@ const REFERENCES = createWordSet(`
   me mentioned my respectively shown slide these this
 `);
 
-const ELLIPTICAL_PHRASES = ['does so', 'do so', 'did so', 'doing so', 'as we'];
+const ELLIPTICAL_PHRASES = [
+  'does so',
+  'do so',
+  'did so',
+  'doing so',
+  'as we',
+  'comes first',
+  'comes next',
+  'comes last',
+  'same idea',
+  'same thing',
+];
+/** As a bare subject, "the value" does not say of what, nor "the company" which. */
+const RELATIONAL_NOUNS = createWordSet(
+  'amount author company experiment firm rate ratio reason result study team total value',
+);
 const POSITION_WORDS = createWordSet('above below earlier following previous');
 const DEMONSTRATIVES = createWordSet('that those such');
 const PRONOUNS = createWordSet('he her him his it its she their them they');
+const SUBJECT_PRONOUNS = createWordSet('it they');
 const OBJECT_PRONOUNS = createWordSet('him it them');
 const NAMING_CLAUSE = /^(?:this|these) (?:\w+ )?(?:is|are) (?:called|known|referred)/;
 const TABLE_PART = /^(?:column|row)s?$/;
@@ -54,6 +70,8 @@ export function refersOutside(word: Word, index: number, words: readonly Word[])
     (word.text === 'instead' || (word.text === 'well' && previousWord?.text === 'as'))
   )
     return true;
+  if (previousWord?.lowercase === 'the' && RELATIONAL_NOUNS.has(word.text))
+    return hasTag(nextWord, 'AUX', 'VERB');
   if (word.lowercase === 'i') return !isNoun(previousWord);
   if (word.text === ':' || word.lowercase.startsWith('e.g')) {
     return nextWord === undefined || isCapitalized(nextWord.text);
@@ -64,7 +82,12 @@ export function refersOutside(word: Word, index: number, words: readonly Word[])
   if (word.text === 'ones')
     return !words.slice(0, index).some((other) => isNoun(other) && isPluralNoun(other.text));
   if (PRONOUNS.has(word.lowercase)) {
-    if (isFirstObject(words, index) || endsComplement(words, index)) return true;
+    if (
+      isFirstObject(words, index) ||
+      endsComplement(words, index) ||
+      followsOwnObject(words, index)
+    )
+      return true;
     // After "While similar to rafts,", "they" is not the rafts.
     const opensClause =
       isComma(previousWord) || (hasOpeningPhrase(words) && hasTag(nextWord, 'AUX', 'VERB'));
@@ -106,6 +129,16 @@ function isFirstObject(words: readonly Word[], index: number): boolean {
     index === verbIndex + 1 &&
     !hasTag(words[index + 1], 'ADJ', 'ADV', 'AUX', 'VERB');
   return isObject && isNounPhrase(words.slice(0, verbIndex));
+}
+
+/** In "the cargo it carries", the pronoun is not the cargo. */
+function followsOwnObject(words: readonly Word[], index: number): boolean {
+  const opening = words.slice(0, index);
+  return (
+    isOneOf(words[index], SUBJECT_PRONOUNS) &&
+    isNounPhrase(opening) &&
+    !opening.some(({ tag }) => tag === 'ADP')
+  );
 }
 
 /** In "Cook was the first man to map it", both nouns before the pronoun are Cook. */

@@ -44,6 +44,7 @@ describe('reverseClaim', () => {
       'a goal that the sentence goes on about',
       'Water flows from the bilge to the pump and leaves the hull.',
     ],
+    ['a change between things of one kind', 'A gear converts slow turns to fast ones'],
   ])('leaves %s', (_, sentence) => {
     expect(reverseSentence(sentence)).toBeUndefined();
   });

@@ -18,6 +18,10 @@ describe('getContextPenalty', () => {
     ['an object after a complement', 'Cook was the first captain to map it'],
     ['a place that is named elsewhere', 'Whalers have wintered there since 1890'],
     ['an "it" after a plural', 'Sailors believe it brings luck'],
+    ['a part of a known set', 'Nelson was in command for the first two'],
+    ['an "it" after its own object', 'The cargo it carries is called freight'],
+    ['a value of something unnamed', 'For sea water the value is about 1025'],
+    ['a position in an unnamed sequence', 'The keel comes first'],
   ])('disqualifies %s', (_, text) => {
     expect(getContextPenalty(parseWords(text))).toBe(DISQUALIFYING_PENALTY);
   });

@@ -27,6 +27,7 @@ const UNPAIRED_CORRELATIVE = /\beither\b(?! side| end|.* or )|\bnot only\b(?!.* 
 const LIST_NOUNS = createWordSet(
   'approach kind method one part reason stage step technique type way',
 );
+const SET_DETERMINERS = createWordSet('first last other the');
 const BACK_REFERENCES = createWordSet('answer half other remaining resulting same');
 const READER_PRONOUNS = createWordSet("we we'll we're we've you you'll you're you've");
 const THIRD_PERSON_PRONOUNS = createWordSet('it they them');
@@ -55,10 +56,10 @@ export function getContextPenalty(words: readonly Word[]): number {
   const isUnfinished =
     isOneOf(words.at(-1), UNFINISHED_ENDINGS) && !words.some((word) => word.text === 'how');
   // "… joins the two halves" does not say which.
-  const endsInKnownSet = [-3, -2].some(
-    (index) =>
-      words.at(index)?.text === 'the' && NUMBER_WORDS.includes(words.at(index + 1)?.text ?? ''),
-  );
+  const isNumberAt = (index: number): boolean => NUMBER_WORDS.includes(words.at(index)?.text ?? '');
+  const endsInKnownSet =
+    (words.at(-3)?.text === 'the' && isNumberAt(-2)) ||
+    (isOneOf(words.at(-2), SET_DETERMINERS) && isNumberAt(-1));
   if (
     isUnfinished ||
     endsMidClause(words) ||

@@ -20,6 +20,7 @@ describe('isDisputed', () => {
       'a lettered option with no key',
       `What keeps a boat upright?\n\nA) ${STATEMENT}\nB) Its flag\nC) Its name\nD) Its paint`,
     ],
+    ['the premise of a question', 'The mainsail is smaller than the jib. Which one do you reef?'],
   ])('keeps %s from being asked as a fact', async (_, text) => {
     expect(await listCandidates(text, 'short')).toEqual([]);
   });

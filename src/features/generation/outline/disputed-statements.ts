@@ -30,6 +30,7 @@ export function isDisputed(node: OutlineNode, sentenceIndex: number): boolean {
     QUESTION_MARKER.test(text) ||
     isUnmarkedQuestion(text) ||
     CLOSING_VERDICT.test(text) ||
+    isPremise(node, sentenceIndex) ||
     INLINE_VERDICT.test(node.sentences[sentenceIndex + 1]?.text ?? '') ||
     FALSE_VERDICT.test(nextSentence?.text ?? '') ||
     [node, node.parent, node.parent?.parent].some((block) =>
@@ -55,4 +56,14 @@ export function isAssumption(node: OutlineNode): boolean {
 function isChoice({ kind, parent }: OutlineNode): boolean {
   if (kind !== 'listItem' || !parent) return false;
   return parent.children.length > 1 && CHOICE_QUESTION.test(parent.sentences.at(-1)?.text ?? '');
+}
+
+/** True for the first half of "The wind backs and you hold course. What happens?". */
+function isPremise({ sentences }: OutlineNode, sentenceIndex: number): boolean {
+  return (
+    sentenceIndex === 0 &&
+    sentences.length === 2 &&
+    !!sentences[1]?.text.endsWith('?') &&
+    !sentences[0]?.text.endsWith('?')
+  );
 }

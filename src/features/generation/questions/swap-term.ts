@@ -68,7 +68,9 @@ export function isContradicted(
   if (!other || other.clueStems.length < MIN_CLUE_STEM_COUNT) return false;
   if (fact.specificity === 'defining') {
     const isDefinedOtherwise =
-      isFactList || other.specificity !== 'descriptive' || arePeers(fact, other);
+      (isFactList && other.isAboutTerm) ||
+      other.specificity !== 'descriptive' ||
+      arePeers(fact, other);
     return isDefinedOtherwise && !mayBeSynonyms(fact, other);
   }
   return (
