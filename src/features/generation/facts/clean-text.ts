@@ -16,7 +16,7 @@ const MAX_STRAY_LETTER_COUNT = 2;
 const CROSS_REFERENCE =
   / ?\((?:see |Fig|Table|(?:Chapter|Lesson|Slide|pp?\.|pg\.?) ?\d|[A-Z][^()]{2,40}, \d{4})[^()]{0,40}\)/g;
 const EXAMPLE_ASIDE = / ?\((?:e\.?g|i\.e|ex\b|for example)[^)]*\)/gi;
-const OPEN_ENDING = /,? etc[.…]*$|(?<=.{15}) ?\([^()]{25,}\)\.?$/;
+const OPEN_ENDING = /,? etc[.…]*$|(?<=\)| )-$|(?<=.{15}) ?\([^()]{25,}\)\.?$/;
 const CONSEQUENCE = /(?: ?(?:→|⇒|[-=]+>)|, i\.e\.|,? ex[.:] ).*/;
 /** A table cell can hold several sentences or bullets. */
 const FURTHER_POINTS = /(?<=.{12}[\w)]{3})(?<!Mrs|Prof)(?:\. +[-•A-Z]| [-•] [A-Z]).*/;

@@ -1,6 +1,11 @@
 import { findNounLemma } from '@/features/generation/language/lexicon';
 import { isSentenceOpening } from '@/features/generation/language/sentence-opening';
-import { countWords, getPhraseKey, isAcronym } from '@/features/generation/language/text';
+import {
+  countWords,
+  getPhraseKey,
+  isAcronym,
+  splitWords,
+} from '@/features/generation/language/text';
 import { INSTRUCTION_VERBS, MONTHS } from '@/features/generation/language/word-lists';
 import {
   cleanLabel,
@@ -24,6 +29,7 @@ const NOT_A_TERM = [
   /^(?:so|assuming|using|including|overview of|introduction to) /i, // a lead-in
   /^(?:examples?|(?:reason|difference|pattern)s? (?:for|between|in)) | (?:(?:dis)?advantages|examples)$/i, // a title
   /^(?:age|day|year) \d+$|\d\w? BCE?$/i, // a time
+  /\b\d\d? (?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]*\.?(?: \d{4})?$/, // a range of days
   /[?？!,，;:：=→>]| \+ /, // part of a sentence or a formula
   /\b(?:vs|versus)\b/i, // two terms
   /^[a-z]?\d+$|(?:^| )[\u0370-\u03FF](?: |$)/i, // a variable
@@ -43,8 +49,10 @@ export function readLabelTerm(
   if (countWords(term.text) > MAX_TERM_WORD_COUNT || isNumericTerm(term)) return null;
   if (NOT_A_TERM.some((pattern) => pattern.test(term.text)) || isVagueTerm(term)) return null;
 
-  const [firstWord = ''] = term.text.toLowerCase().split(' ', 1);
-  const isDayOrMonth = MONTHS.has(firstWord) && !/ \D/.test(term.text);
+  const [firstWord = ''] = term.text.toLowerCase().split(/[ /]/, 1);
+  const isDayOrMonth =
+    MONTHS.has(firstWord) &&
+    splitWords(term.text.toLowerCase()).every((word) => MONTHS.has(word) || /^\d/.test(word));
   if (isDayOrMonth || (INSTRUCTION_VERBS.has(firstWord) && term.text.includes(' '))) return null;
   return vocabulary.language.isEnglish && isSentenceOpening(term.text) ? null : term;
 }

@@ -38,11 +38,18 @@ const ELLIPTICAL_PHRASES = [
   'comes last',
   'same idea',
   'same thing',
+  'at the time',
 ];
 /** As a bare subject, "the value" does not say of what, nor "the company" which. */
 const RELATIONAL_NOUNS = createWordSet(
   'amount author company experiment firm rate ratio reason result study team total value',
 );
+/** "The warning" was given in an earlier sentence, unless "of …" or "that …" specifies it. */
+const ANAPHORIC_NOUNS = createWordSet(
+  'idea incident issue magnitude problem proposal request ruins spot warning',
+);
+const SPECIFYING_LINKS = createWordSet('about behind for of that to with');
+const COMPARED_NOUNS = createWordSet('approach ideas methods process results way');
 const POSITION_WORDS = createWordSet('above below earlier following previous');
 const DEMONSTRATIVES = createWordSet('that those such');
 const PRONOUNS = createWordSet('he her him his it its she their them they');
@@ -64,7 +71,8 @@ export function refersOutside(word: Word, index: number, words: readonly Word[])
       !NAMING_CLAUSE.test(joinWords(words.slice(index))) || !words.slice(0, index).some(canBeVerb)
     );
   }
-  if (matchPhrase(words, index, ELLIPTICAL_PHRASES) !== null) return true;
+  const phraseEnd = matchPhrase(words, index, ELLIPTICAL_PHRASES);
+  if (phraseEnd !== null) return words[phraseEnd]?.text !== 'of';
   if (
     !nextWord &&
     (word.text === 'instead' || (word.text === 'well' && previousWord?.text === 'as'))
@@ -72,6 +80,9 @@ export function refersOutside(word: Word, index: number, words: readonly Word[])
     return true;
   if (previousWord?.lowercase === 'the' && RELATIONAL_NOUNS.has(word.text))
     return hasTag(nextWord, 'AUX', 'VERB');
+  if (previousWord?.lowercase === 'the' && ANAPHORIC_NOUNS.has(word.text))
+    return !isNoun(nextWord) && !isOneOf(nextWord, SPECIFYING_LINKS);
+  if (word.text === 'similar') return isOneOf(nextWord, COMPARED_NOUNS);
   if (word.lowercase === 'i') return !isNoun(previousWord);
   if (word.text === ':' || word.lowercase.startsWith('e.g')) {
     return nextWord === undefined || isCapitalized(nextWord.text);

@@ -45,6 +45,8 @@ describe('reverseClaim', () => {
       'Water flows from the bilge to the pump and leaves the hull.',
     ],
     ['a change between things of one kind', 'A gear converts slow turns to fast ones'],
+    ['a dimension', 'The storm raised waves 12 m high'],
+    ['a "before" of place', 'The pilot gives evidence before the court'],
   ])('leaves %s', (_, sentence) => {
     expect(reverseSentence(sentence)).toBeUndefined();
   });

@@ -26,7 +26,13 @@ const PAIRED_PART_WORDS = createWordSet(`
   external horizontal inner inside internal maximum minimum negative outer outside positive vertical
 `);
 
-const RAISING_IDIOM = /^raises (?:\w+ ){0,2}(?:awareness|concern|doubt|fund|issue|money|question)/;
+const DIMENSION_WORDS = createWordSet('deep high long old strong thick wide');
+/** Phrases whose first word does not take its opposite. */
+const IDIOMS = [
+  /^raises (?:\w+ ){0,2}(?:awareness|concern|doubt|fund|issue|money|question)/,
+  /^before (?:an? |the )?(?:\w+ )?(?:audience|committee|congress|court|judge|jury|parliament|senate)$/i,
+  /^more the .* (?:grows|increases|rises)\b/,
+];
 
 /** A word of a claim, and the word that makes the claim false. */
 type Replacement = { index: number; opposite: string };
@@ -55,7 +61,8 @@ function findReversibleWord(words: readonly Word[], start: number): Replacement 
   // A word inside a further clause, or before a count, does not carry the claim.
   const isSubordinate = hasRelativeClause(words.slice(start, index));
   if (isSubordinate || hasTag(words[index + (nextText === 'than' ? 2 : 1)], 'NUM')) return null;
-  if (isCoordinated(words, index) || RAISING_IDIOM.test(joinWords(words.slice(index)))) return null;
+  if (isCoordinated(words, index)) return null;
+  if (isIdiomatic(words, index)) return null;
   if (word.text === 'greater' && !COMPARISON_LINKS.has(nextText)) return null;
 
   const namesPairedPart = isOneOf(word, PAIRED_PART_WORDS) && nextText !== 'charge';
@@ -75,6 +82,13 @@ function findExclusiveComplement(words: readonly Word[], verbIndex: number): Rep
   return opposite && !words.some(({ lowercase }) => lowercase === opposite)
     ? { index, opposite }
     : null;
+}
+
+function isIdiomatic(words: readonly Word[], index: number): boolean {
+  // A mast is "12 m high", and never "12 m low".
+  const isDimension = isOneOf(words[index], DIMENSION_WORDS) && hasTag(words[index - 2], 'NUM');
+  const rest = joinWords(words.slice(index));
+  return isDimension || IDIOMS.some((idiom) => idiom.test(rest));
 }
 
 /** In "longest and deepest", one reversed word would jar with the other. */

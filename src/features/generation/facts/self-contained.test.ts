@@ -22,6 +22,9 @@ describe('getContextPenalty', () => {
     ['an "it" after its own object', 'The cargo it carries is called freight'],
     ['a value of something unnamed', 'For sea water the value is about 1025'],
     ['a position in an unnamed sequence', 'The keel comes first'],
+    ['a task', 'List three knots that hold under a static load'],
+    ['a warning from an earlier sentence', 'Smith ignored the warning in 1912'],
+    ['a likeness to something unnamed', 'Brunel applied similar ideas to iron hulls'],
   ])('disqualifies %s', (_, text) => {
     expect(getContextPenalty(parseWords(text))).toBe(DISQUALIFYING_PENALTY);
   });

@@ -28,6 +28,8 @@ const LIST_NOUNS = createWordSet(
   'approach kind method one part reason stage step technique type way',
 );
 const SET_DETERMINERS = createWordSet('first last other the');
+/** These open an instruction in "List three knots", but are nouns elsewhere. */
+const TASK_VERBS = createWordSet('list name outline state');
 const BACK_REFERENCES = createWordSet('answer half other remaining resulting same');
 const READER_PRONOUNS = createWordSet("we we'll we're we've you you'll you're you've");
 const THIRD_PERSON_PRONOUNS = createWordSet('it they them');
@@ -103,6 +105,7 @@ function hasDependentOpening([first, second, third, fourth]: readonly Word[]): b
     hasTag(first, 'DET', 'NUM') && [second, third].some((word) => isOneOf(word, BACK_REFERENCES));
   return (
     continuesList ||
+    (isOneOf(first, TASK_VERBS) && hasTag(second, 'DET', 'NUM')) ||
     picksFromKnownSet ||
     isOneOf(first, DEPENDENT_OPENERS) ||
     isOneOf(first, INSTRUCTION_VERBS)

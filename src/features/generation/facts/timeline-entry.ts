@@ -23,7 +23,7 @@ const NUMBER_LABEL = /\b(?:code|count|default|id|number|port|size|total|value)\b
 const MEASUREMENT = /^\d[\d.,]* ?[^\s\d]*$/;
 /** In "Open from 1851 - 1936", the dash joins a range, not an event and its date. */
 const RANGE_START = /\b\d{4}$/;
-const SPACED_RANGE = /^(\d{3,4}) ([-–]) (\d{3,4})/;
+const SPACED_RANGE = /^(\d{3,4}) ([-–]) (\d{3,4}|\d\d(?= ?:| [-–—] ))/;
 const MAX_SEARCHED_NEIGHBOR_COUNT = 12;
 
 /** Reads "1066 - Battle of Hastings", "Magna Carta: 1215" or a dated table row. */

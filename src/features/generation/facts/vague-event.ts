@@ -24,6 +24,7 @@ const BRIEF_EVENT_PENALTY = 2.5;
 const MAX_TREND_WORD_COUNT = 6;
 const NOT_AN_EVENT = [
   /\b(?:continues|deepens|grows|recovers|remains|struggles|worsens|would)\b/i, // a lasting state
+  /\b(?:believed|feared|felt|hoped|wanted|wished)\b/, // an attitude
   /^an? \w+ (?:year|period)$/i,
   / (?:an?|and|of|the)$/, // cut off
   /^(?:It|They|These|This) /, // refers to another line

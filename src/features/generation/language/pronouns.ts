@@ -65,7 +65,7 @@ export function replacePronoun(
       : spacedWord;
   });
   // Without a comma, "With Amundsen he …" would give one long name.
-  const needsComma = hasTag(words[words.indexOf(pronoun.word) - 1], 'NOUN', 'PROPN', 'ADV');
+  const needsComma = hasTag(words[words.indexOf(pronoun.word) - 1], 'NOUN', 'PROPN', 'PRON', 'ADV');
   return words.flatMap((word) =>
     word === pronoun.word ? [...(needsComma ? [COMMA] : []), ...replacement] : word,
   );

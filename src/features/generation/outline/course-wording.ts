@@ -1,6 +1,7 @@
 const COURSE_WORDINGS = [
   /\b(?:ch|chapter|lec|lecture|lesson|module|paper|period|session|unit|week|wk|year)\.? ?\d{1,2}(?:[-–.]\d+|[a-z])?\b(?: notes)?/gi,
   /\b\d{1,2}\/\d{1,2}(?:\/\d{2,4})?\b(?! [a-z])/g, // the date of a lesson
+  /\((?:p|pp|pg|pages?)\.? ?\d[^()]*\)/gi,
   /\((?:cont\.?|continued|cont['’]d|(?:know|came|shared|midterm|exam)\b[^()]*)\)/gi,
   /\b(?:cheat ?sheet|knowledge organi[sz]er|study guide|key (?:dates|terms)|(?:practice|self)[ -](?:quiz|test))\b/gi,
   /\b(?:(?:class|cornell|lecture|reading|revision) notes|(?:review|revision) questions|(?:final|midterm) review)\b/gi,

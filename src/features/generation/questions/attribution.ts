@@ -5,14 +5,17 @@ import { isCommonTrait, isDistinctive } from '@/features/generation/questions/sh
 
 /** "The longest river" means the longest in the notes, and an option may be longer. */
 const UNSCOPED_SUPERLATIVE = /^Wh\w+ (?:is|was) the (?:\w+est|most \w+) \w+\?$/;
+/** A table gives one use or effect of a thing, which may have those of other rows too. */
+const MANY_VALUED_QUESTION = / used for\?$| (?:side effects?|symptoms?) of /;
 
 /** Limits a prompt to what the notes say, where a wrong option could be true outside them. */
 export function attributeToNotes(prompt: string): string {
   return prompt.replace(/[.?]?$/, ', according to your notes$&');
 }
 
-/** Tells whether a term that a list of facts does not rule out could also fit the clue of `fact`. */
+/** Tells whether a term that the notes do not rule out could also fit the clue of `fact`. */
 export function mayFitOtherTerm(fact: Fact, { isFactList }: FactIndex): boolean {
+  if (MANY_VALUED_QUESTION.test(fact.question ?? '')) return fact.sentence.node.kind === 'tableRow';
   if (!isFactList) return false;
 
   const { question, term, isAboutTerm } = fact;

@@ -69,7 +69,7 @@ export function isContradicted(
   if (fact.specificity === 'defining') {
     const isDefinedOtherwise =
       (isFactList && other.isAboutTerm) ||
-      other.specificity !== 'descriptive' ||
+      other.specificity === 'defining' ||
       arePeers(fact, other);
     return isDefinedOtherwise && !mayBeSynonyms(fact, other);
   }

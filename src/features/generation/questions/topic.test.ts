@@ -11,6 +11,7 @@ describe('findTopic', () => {
     ['Rigging (cont.)', 'Rigging'],
     ['Rigging test on Monday', null],
     ['The end', null],
+    ['Rigging (Pg 60-62)', 'Rigging'],
   ])('turns the heading %j into %j', async (heading, expectedTopic) => {
     const [question] = await listCandidates(
       `# ${heading}\nA halyard is a rope that hoists a sail up the mast of a boat.`,

@@ -1,5 +1,6 @@
 import { analyzeText } from '@test/generation';
 
+import { classifyTerm } from '@/features/generation/terms/classify-term';
 import { createTerm } from '@/features/generation/terms/create-term';
 
 describe('classifyTerm', () => {
@@ -12,4 +13,13 @@ describe('classifyTerm', () => {
 
     expect(createTerm(text, vocabulary)).toMatchObject(expectedClassification);
   });
+
+  it.each(['Theory X', 'Philosophy of Plato', 'Defeated Napoleon'])(
+    'does not take %j for a person',
+    async (text) => {
+      const { vocabulary } = await analyzeText(text);
+
+      expect(classifyTerm(text, { article: '' }, vocabulary).kind).not.toBe('person');
+    },
+  );
 });

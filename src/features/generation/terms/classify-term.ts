@@ -1,5 +1,10 @@
 import { isIndefiniteArticle } from '@/features/generation/language/articles';
-import { findNounLemma, listNounClasses } from '@/features/generation/language/lexicon';
+import {
+  findNounLemma,
+  hasTrait,
+  isKnownWord,
+  listNounClasses,
+} from '@/features/generation/language/lexicon';
 import {
   isAcronym,
   isCapitalized,
@@ -48,6 +53,8 @@ const LOWERCASE_NAME = /^(?:(?:battle|treaty) of|mount|lake|world war) | (?:empi
 const MEASURE_NOUN = /\b(?:capacity|density|energy|extent|mass|pressure|rate|size|speed)$/i;
 /** "voyage of Nansen" holds a name and is none. */
 const COMMON_NOUN_BEFORE_NAME = /^[a-z]{4,} .*[A-Z]|s of an? /;
+/** "Theory of Darwin" and "Defeated Nelson" only hold a person's name. */
+const PHRASE_WITH_NAME = /^\w+ of |^\w+ed [A-Z]/;
 const INITIALS_AND_SURNAME = /^(?!U\. ?[KNS]\.)(?:[A-Z]\. ?){2,3} ?[A-Z][a-z]/;
 const POSSESSIVE = /['’]s$/;
 const SERIES_LETTER = /^[a-hk]\d*$/;
@@ -99,11 +106,16 @@ function classifyPerson(
     isOffice(words) ||
     COURT_CASE.test(text) ||
     COMMON_NOUN_BEFORE_NAME.test(text) ||
+    (PHRASE_WITH_NAME.test(text) && !isFullName && isOrdinaryWord(firstWord)) ||
     words.some((word) => POSSESSIVE.test(word)) ||
     words.slice(isFullName ? 1 : 0).some((word) => CATEGORIES_BY_NAME_WORD.has(word));
   return isPerson && !article && !namesSomethingElse
     ? { kind: 'person', category: isPersonNoun(genus) ? genus : null }
     : null;
+}
+
+function isOrdinaryWord(word: string): boolean {
+  return isKnownWord(word) && !hasTrait(word, 'personName') && !hasTrait(word, 'person');
 }
 
 /** "Vitamin C" and "hepatitis B" are each one of a lettered series. */

@@ -50,8 +50,8 @@ export const OCCUPATIONS_BY_VERB = new Map(
 const PERSON_NOUNS = createWordSet(`
   artist astronaut astronomer author biologist brother chancellor chemist composer cousin daughter dictator economist
   emperor explorer father founder god goddess husband inventor king lawyer leader man mathematician minister
-  monarch mother painter person pharaoh philosopher physicist playwright poet president psychologist
-  queen ruler scientist sister son uncle wife woman writer
+  monarch mother painter person pharaoh philosopher physicist playwright poet premier president
+  psychologist queen ruler scientist senator sister son uncle wife woman writer
 `);
 const OCCUPATION_ENDING = /...(?:[cglmnrtv]ist|ician)$/;
 
@@ -60,7 +60,7 @@ export function isPersonNoun(noun: string): boolean {
 }
 
 const NUMBERED_SERIES =
-  /^(?:Act|Article|Class|Complex|Factor|Group|Level|Part|Stage|Title|Type) |(?:ase|sis|stem|sin) /;
+  /^(?:Act|Article|Class|Complex|Factor|Generation|Grade|Group|Level|Model|Part|Stage|Theory|Title|Type) |(?:ase|sis|stem|sin) /;
 
 /** True for "Rameses II", but not for "Stage II" or "Meiosis II". */
 export function isRegnalName(text: string): boolean {

@@ -12,6 +12,7 @@ describe('areOverlappingTerms', () => {
     ['Magellan strait', 'Magelan strait', true],
     ['1914-18', '1916-1920', true],
     ['1914-18', '1939-45', false],
+    ['CuNi pipe', 'copper-nickel pipe', true],
   ])('for %j and %j is %s', async (first, second, expected) => {
     const { vocabulary } = await analyzeText(`${first}, ${second}`);
 

@@ -7,6 +7,7 @@ import {
   getPhraseKey,
   isAcronym,
   listContentStems,
+  splitWords,
 } from '@/features/generation/language/text';
 import { findSurname, OVERLAPPING_NAME_GROUPS } from '@/features/generation/terms/name-lists';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
@@ -14,6 +15,7 @@ import { getHeadNoun } from '@/features/generation/terms/term-classes';
 
 const MIN_PHRASE_OVERLAP_SHARE = 0.25;
 const YEAR_RANGE = /^(\d{4})[-–](\d{2}|\d{4})$/;
+const SYMBOL_PAIR = /^([A-Z])[a-z]-?([A-Z])[A-Za-z]? /;
 const DOUBLED_LETTER = /([a-z])\1/g;
 const NEGATING_PREFIX = /^(?:an?|ab|anti|de|dis|i[lmnr]|non ?|un)$/;
 
@@ -28,6 +30,8 @@ export function areOverlappingTerms(first: Term, second: Term): boolean {
   if (isShortenedName(first.text, second.text) || isShortenedName(second.text, first.text))
     return true;
 
+  if (hasSymbolModifier(first.text, second.text) || hasSymbolModifier(second.text, first.text))
+    return true;
   const names = [first.text.toLowerCase(), second.text.toLowerCase()];
   if (OVERLAPPING_NAME_GROUPS.some((group) => names.every((name) => group.includes(name))))
     return true;
@@ -85,6 +89,15 @@ function isShortenedName(name: string, fullName: string): boolean {
     fullName.endsWith(otherWords.join(' ')) &&
     containsExpansion(fullName, acronym)
   );
+}
+
+/** "CuNi pipe" shortens "copper-nickel pipe". */
+function hasSymbolModifier(name: string, fullName: string): boolean {
+  const [, firstInitial, secondInitial] = SYMBOL_PAIR.exec(name) ?? [];
+  if (!firstInitial) return false;
+
+  const [firstWord, secondWord] = splitWords(fullName.toUpperCase());
+  return firstWord?.[0] === firstInitial && secondWord?.[0] === secondInitial;
 }
 
 /** Allows for a slip in spelling. */

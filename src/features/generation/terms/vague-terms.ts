@@ -16,7 +16,7 @@ import { isRepeatedPhrase, type Vocabulary } from '@/features/generation/terms/v
 const MAX_TERM_WORD_COUNT = 6;
 const RANKED_PHRASE =
   /^(?:first|second|third|fourth|fifth|final|last|only|top|original|\w+[^r]est) (?!law|amendment|good|world)/i;
-const DEGREE_PHRASE = /^(?:large|small|tiny|huge|giant) /i;
+const DEGREE_PHRASE = /^(?:[Ll]arge|[Ss]mall|[Tt]iny|[Hh]uge|[Gg]iant) [a-z]/;
 
 /** Nouns that name nothing on their own. */
 const GENERIC_NOUNS = createWordSet(`

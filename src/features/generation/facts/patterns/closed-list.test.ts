@@ -25,6 +25,7 @@ describe('matchClosedList', () => {
     ['a list with another count', 'Five famous rigs:\n- Sloop\n- Ketch\n- Yawl'],
     ['some of many parts', 'Parts of a boat:\n- Hull\n- Mast\n- Keel'],
     ['a number that is no count', 'Signs of force 3 wind:\n- Ripples\n- Foam\n- Spray'],
+    ['a task with other answers', '## Name three rigs for yachts\n- Sloop\n- Ketch\n- Yawl'],
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchClosedList, text)).toEqual([]);
   });

@@ -15,7 +15,10 @@ const MAX_ITEM_WORD_COUNT = 4;
 /** "Three kinds" alone does not say of what. */
 const MIN_TITLE_WORD_COUNT = 3;
 const FAMILY_TITLE = /\b(?:branches|kinds|layers|phases|stages|types) of \w/i;
-const OPEN_TITLE = /\b(?:common|examples?|following|he|one of|other|she|some|such|these|this)\b/i;
+const OPEN_TITLE =
+  /\b(?:common|below|examples?|following|he|one of|other|she|some|such|these|this)\b/i;
+/** "Name three knots" has other answers, unlike "Name the three rigs". */
+const OPEN_TASK = /^(?:give|list|name|state) (?!all |the )/i;
 
 /** A short list that its title shows to be complete: "The three rigs", "Types of rig". */
 export const matchClosedList: FactPattern = ({ node, index }, vocabulary) => {
@@ -55,7 +58,8 @@ export const matchClosedList: FactPattern = ({ node, index }, vocabulary) => {
 function isComplete(title: string, itemCount: number): boolean {
   const words = splitWords(title.toLowerCase());
   if (itemCount < MIN_ITEM_COUNT || itemCount > MAX_ITEM_COUNT) return false;
-  if (words.length < MIN_TITLE_WORD_COUNT || OPEN_TITLE.test(title)) return false;
+  if (words.length < MIN_TITLE_WORD_COUNT || OPEN_TITLE.test(title) || OPEN_TASK.test(title))
+    return false;
 
   const countIndex = words.findIndex(
     (word) => word === NUMBER_WORDS[itemCount] || word === String(itemCount),

@@ -36,6 +36,7 @@ describe('matchDatedEvent', () => {
       '| Speed | Range |\n|-|-|\n| 12 knots | 1400 |\n| 15.5 knots | 1100 |',
     ],
     ['an event whose subject is a pronoun', '1805 - They defeated the French fleet'],
+    ['an attitude', '1805 - Nelson hoped to trap the French fleet'],
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchDatedEvent, text)).toEqual([]);
   });
@@ -74,6 +75,12 @@ describe('matchDatedEvent', () => {
       '1805: Nelson wins at Trafalgar; Pitt falls ill',
       '“Nelson wins at Trafalgar” – in which year?',
       '1805',
+    ],
+    [
+      'a spaced range with a short end',
+      '1887 - 95 : Work on the Kiel Canal begins',
+      '“Work on the Kiel Canal begins” – in which period?',
+      '1887-95',
     ],
   ])('reads %s', async (_, text, prompt, answer) => {
     expect(await applyPattern(matchDatedEvent, text)).toContainEqual([prompt, answer]);

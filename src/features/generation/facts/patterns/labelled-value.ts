@@ -19,6 +19,7 @@ import { isDate } from '@/features/generation/terms/dates';
 
 /** Only a run of pairs shows what relation they share. */
 const MIN_PAIR_COUNT = 3;
+const BARE_NUMBER = /^\d+$/;
 
 /** One of a list of short pairs: "Peru - Lima", "sodium: Na", "el perro = dog". */
 export const matchLabelledValue: FactPattern = ({ node, index }, vocabulary) => {
@@ -32,6 +33,9 @@ export const matchLabelledValue: FactPattern = ({ node, index }, vocabulary) => 
   ) {
     return [];
   }
+
+  // A sentence that says what the numbers count is too long to be shown as the topic.
+  if (BARE_NUMBER.test(term.text) && node.parent && !node.parent.label) return [];
 
   const heading = findNearestHeading(node);
   // Unless the notes are all pairs, only the other options show what relation is meant.

@@ -30,6 +30,7 @@ describe('matchLinkedChange', () => {
     ['a hedged effect', 'As the depth increases, the salinity may increase.'],
     ['an opening that states no change', 'As the ship turns, the wake is longer.'],
     ['a fragment before a reason', 'Less stable because the ballast is lighter.'],
+    ['a doubled direction', 'The larger the sail becomes, the more the strain grows.'],
   ])('ignores %s', async (_, text) => {
     expect(await listMatches(matchLinkedChange, text)).toEqual([]);
   });

@@ -33,7 +33,7 @@ const OPEN_QUESTION = /\b(?:what|which|who|whom|when|where|why|how)\b|^(?:give|n
 const DEPENDS_ON_PAGE = [
   /^(?:and|but|what about) |\bso what\?|^\w+ \w+ s?he /i,
   /\b(?:it(?! (?:called|mean) (?:when|if|to))|they|them|this|these|we want)\b/i,
-  /\b(?:following|above|excerpt|(?:table|figure) \d)\b|(?<! (?:is|are|was|were)) there\?/i,
+  /\b(?:following|above|excerpt|listed|(?:table|figure) \d)\b|(?<! (?:is|are|was|were)) there\?/i,
   /\bis (?:more|less|higher|lower)\b(?!.* (?:than|or) )/i,
 ];
 /** In "What do you call …?" and "How do you reef …?", "you" is anyone. */
