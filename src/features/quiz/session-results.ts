@@ -18,6 +18,7 @@ export type SessionResults = {
   durationMs: number;
   /** In the order answered, without flagged questions. */
   answers: AnsweredQuestion[];
+  flaggedAnswerCount: number;
   unsavedSourceIds: string[];
   /** Misses that are not in the review loop: their source is unsaved, or the loop was full. */
   unscheduledMissCount: number;
@@ -43,6 +44,8 @@ export async function getSessionResults(
       const question = questionsById[attempt.questionId];
       return question && !question.flagged ? [{ question, attempt }] : [];
     }),
+    flaggedAnswerCount: attempts.filter(({ questionId }) => questionsById[questionId]?.flagged)
+      .length,
     unsavedSourceIds: sources.filter((source) => !source.isSaved).map((source) => source.id),
     unscheduledMissCount: unscheduledMisses.length,
   };

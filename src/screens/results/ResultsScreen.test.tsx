@@ -41,6 +41,13 @@ describe('Results of a quick quiz', () => {
     expect(screen.getByText('Prompt 2')).toBeOnTheScreen();
   });
 
+  it('says why a reported miss is not listed', async () => {
+    await finishQuickQuiz(createTestServices());
+    await pressButton(/Prompt 2/);
+    await pressButton('Report bad question');
+    expect(await screen.findByText(/1 reported question won’t be listed/)).toBeOnTheScreen();
+  });
+
   it('saves to the only subject on Free without asking', async () => {
     const services = createTestServices();
     const subject = await addSubject(services);

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { Callout } from '@/components/ui/Callout';
+import { formatCount } from '@/lib/format';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
@@ -37,6 +39,12 @@ export function ResultsScreen({ navigation, route }: StackScreenProps<'Results'>
         <ScoreSummary results={results} />
       )}
       <LoopStatus results={results} />
+      {results.flaggedAnswerCount > 0 && (
+        <Callout
+          icon="flag"
+          message={`${formatCount(results.flaggedAnswerCount, 'reported question')} won’t be listed here or asked again.`}
+        />
+      )}
     </>
   );
 
