@@ -35,6 +35,7 @@ import { matchNamedTerm } from '@/features/generation/facts/patterns/named-term'
 import { matchNestedDefinition } from '@/features/generation/facts/patterns/nested-definition';
 import { matchNextStage } from '@/features/generation/facts/patterns/next-stage';
 import { matchOpeningTerm } from '@/features/generation/facts/patterns/opening-term';
+import { matchParallelSentence } from '@/features/generation/facts/patterns/parallel-sentence';
 import { matchPassingMention } from '@/features/generation/facts/patterns/passing-mention';
 import { matchPassiveAuthor } from '@/features/generation/facts/patterns/passive-author';
 import { matchPlainClaim } from '@/features/generation/facts/patterns/plain-claim';
@@ -119,6 +120,7 @@ export const FALLBACK_PATTERNS: readonly FactPattern[] = [
 
 /** Patterns for the other terms of a sentence, which short notes need as answers and options. */
 export const MENTION_PATTERNS: readonly FactPattern[] = [
+  matchParallelSentence,
   matchPredicateTerm,
   matchClosedSetWord,
   matchPassingMention,

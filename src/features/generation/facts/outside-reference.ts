@@ -1,5 +1,6 @@
 import { hasOpeningPhrase } from '@/features/generation/language/clause';
-import { hasTrait, isKnownWord } from '@/features/generation/language/lexicon';
+import { hasTrait, isKnownWord, listNounClasses } from '@/features/generation/language/lexicon';
+import type { NounClass } from '@/features/generation/language/lexicon-format';
 import { isNounPhrase, listNounPhrases } from '@/features/generation/language/noun-phrase';
 import { isCapitalized } from '@/features/generation/language/text';
 import { canBeVerb, isFiniteVerb } from '@/features/generation/language/verb-forms';
@@ -59,6 +60,8 @@ const NAMING_CLAUSE = /^(?:this|these) (?:\w+ )?(?:is|are) (?:called|known|refer
 const TABLE_PART = /^(?:column|row)s?$/;
 const EXAMPLE_NOUNS = createWordSet('example examples instance');
 const EXAMPLE_OPENER = /^(?:for|our|another)$/;
+const MAX_PERSONAL_FACT_LENGTH = 8;
+const POSSESSION_CLASSES: NounClass[] = ['group', 'object', 'organism', 'person'];
 const TIME_NOUN = /^(?:day|time|year)s?$/;
 
 /** Tells whether `word`, at `index` in `words`, points to something that the sentence does not hold. */
@@ -83,6 +86,7 @@ export function refersOutside(word: Word, index: number, words: readonly Word[])
   if (previousWord?.lowercase === 'the' && ANAPHORIC_NOUNS.has(word.text))
     return !isNoun(nextWord) && !isOneOf(nextWord, SPECIFYING_LINKS);
   if (word.text === 'similar') return isOneOf(nextWord, COMPARED_NOUNS);
+  if (word.lowercase === 'my') return !isPersonalFact(words, nextWord);
   if (word.lowercase === 'i') return !isNoun(previousWord);
   if (word.text === ':' || word.lowercase.startsWith('e.g')) {
     return nextWord === undefined || isCapitalized(nextWord.text);
@@ -115,6 +119,16 @@ export function refersOutside(word: Word, index: number, words: readonly Word[])
   }
   if (DEMONSTRATIVES.has(word.lowercase)) return refersToEarlierText(word, previousWord, nextWord);
   return REFERENCES.has(word.lowercase);
+}
+
+/** True for "My boat is called Wren", but not for "My guess is that …". */
+function isPersonalFact(words: readonly Word[], possession: Word | undefined): boolean {
+  const [nounClass] = listNounClasses(possession?.text ?? '');
+  return (
+    words.length <= MAX_PERSONAL_FACT_LENGTH &&
+    !!nounClass &&
+    POSSESSION_CLASSES.includes(nounClass)
+  );
 }
 
 /** True for "that year", "in that case" and "such boats", but not for "those who sail". */

@@ -42,4 +42,8 @@ describe('getContextPenalty', () => {
   it('accepts "ones" after the noun that it stands for', () => {
     expect(getContextPenalty(parseWords('Large waves overtake small ones'))).toBe(0);
   });
+
+  it('accepts a brief fact about a possession of the learner', () => {
+    expect(getContextPenalty(parseWords('My boat is called Wren'))).toBe(0);
+  });
 });

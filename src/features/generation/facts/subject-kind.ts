@@ -92,8 +92,10 @@ export function describesIndividual(words: readonly Word[], term: Term): boolean
   return (verb !== undefined && isPastVerb(verb)) || hasUnknownSurname;
 }
 
-/** Only its verb shows "fish" to be a plural. */
+/** Only its verb shows "fish" to be a plural, and "Christmas" a singular. */
 export function applyVerbNumber(subject: Term, verb: Word): Term {
+  if (verb.text === 'is' || verb.text === 'was') return { ...subject, isPlural: false };
+
   const isPlural =
     INVARIANT_PLURALS.has(getHeadNoun(subject.text).toLowerCase()) &&
     !isThirdPersonSingular(verb) &&

@@ -1,6 +1,7 @@
 import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { hasEventVerb, isNamedEvent } from '@/features/generation/facts/vague-event';
 import { isCapitalized, trimFinalPunctuation } from '@/features/generation/language/text';
+import { listAdjacentNodes } from '@/features/generation/outline/build-outline';
 import { isOrganizingLabel, splitLabel } from '@/features/generation/outline/labels';
 import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import {
@@ -88,13 +89,7 @@ function isEarlyEvent({ text }: OutlineNode): boolean {
 }
 
 function listNeighbors(node: OutlineNode): OutlineNode[] {
-  return (['previous', 'next'] as const).flatMap((direction) => {
-    const neighbors: OutlineNode[] = [];
-    let neighbor = node[direction];
-    while (neighbor?.kind === node.kind && neighbors.length < MAX_SEARCHED_NEIGHBOR_COUNT) {
-      neighbors.push(neighbor);
-      neighbor = neighbor[direction];
-    }
-    return neighbors;
-  });
+  return (['previous', 'next'] as const).flatMap((direction) =>
+    listAdjacentNodes(node, direction, MAX_SEARCHED_NEIGHBOR_COUNT),
+  );
 }

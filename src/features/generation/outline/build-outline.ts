@@ -144,3 +144,15 @@ function getRank({ kind, level }: Block): number {
 export function isNumberedItem({ marker = '' }: Block): boolean {
   return /\d/.test(marker);
 }
+
+/** Lists up to `maxCount` nodes of the kind of `node` that adjoin it in `direction`, nearest first. */
+export function listAdjacentNodes(
+  node: OutlineNode,
+  direction: 'previous' | 'next',
+  maxCount: number,
+): OutlineNode[] {
+  const neighbor = node[direction];
+  return neighbor?.kind === node.kind && maxCount > 0
+    ? [neighbor, ...listAdjacentNodes(neighbor, direction, maxCount - 1)]
+    : [];
+}

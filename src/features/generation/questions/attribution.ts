@@ -18,8 +18,9 @@ export function mayFitOtherTerm(fact: Fact, { isFactList }: FactIndex): boolean 
   if (MANY_VALUED_QUESTION.test(fact.question ?? '')) return fact.sentence.node.kind === 'tableRow';
   if (!isFactList) return false;
 
-  const { question, term, isAboutTerm } = fact;
-  const isOpenGap = !question && !isAboutTerm && term.kind === 'concept' && !isDistinctive(fact);
+  const { question, term, isAboutTerm, isRemark } = fact;
+  const isOpenGap =
+    !question && !isAboutTerm && (isRemark || (term.kind === 'concept' && !isDistinctive(fact)));
   return isOpenGap || isCommonTrait(fact) || UNSCOPED_SUPERLATIVE.test(question ?? '');
 }
 

@@ -99,7 +99,7 @@ function isSaidBelow({ entry }: Fact, fact: Fact): boolean {
 
 function isShownInClue({ clueStems }: Fact, { fact: { term, termStems } }: TermEntry): boolean {
   const nameStems = term.kind === 'person' ? termStems.slice(-1) : termStems;
-  return nameStems.every((stem) => clueStems.includes(stem));
+  return nameStems.length > 0 && nameStems.every((stem) => clueStems.includes(stem));
 }
 
 /** "Warm and dry" and "warm and wet" share most words, yet their list sets them apart. */

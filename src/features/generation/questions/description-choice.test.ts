@@ -100,4 +100,10 @@ describe('buildDescriptionChoice', () => {
 
     expect(buildDescriptionChoice(getFact('Gannets'), index)?.isReserve).toBe(true);
   });
+
+  it('words the options for a singular name that ends in "s"', async () => {
+    const question = await buildQuestion(`${FACT_LIST}Michaelmas is in September.`, 'Michaelmas');
+
+    expect(question?.options).toContain('Weakens the gums');
+  });
 });

@@ -44,6 +44,7 @@ export function areOverlappingTerms(first: Term, second: Term): boolean {
   if (first.kind === 'phrase') {
     const [firstStems, secondStems] = [listContentStems(first.text), listContentStems(second.text)];
     const shorterCount = Math.min(firstStems.length, secondStems.length);
+    if (shorterCount === 0) return first.key === second.key;
     return intersection(firstStems, secondStems).length >= shorterCount * MIN_PHRASE_OVERLAP_SHARE;
   }
 

@@ -45,7 +45,7 @@ const VAGUE_MODIFIERS = createWordSet(`
 const VAGUE_NAME_OPENERS = createWordSet('different figure many most other some table');
 
 const VAGUE_PHRASES = [
-  /^(?:based|shaped|sized) /i, // the end of "wedge shaped"
+  /^(?:based|shaped|sized|times) /i, // cut from "wedge shaped" or "length times"
   /^(?:first|last)$/i, // a position in a list
   /^[a-z] | [k-z]$|^[a-z]+ [XYZ]$/, // with a variable
   /\b\d{3}0s$/, // a decade
