@@ -191,4 +191,11 @@ describe('listCandidateQuestions', () => {
       expect.arrayContaining(await generateRound(NOTES, { seed: 9, count: 5 })),
     );
   });
+
+  it('asks nothing about lists that are paired by "respectively"', async () => {
+    const text =
+      'Port and starboard are terms meaning the left side of a ship and the right side of a ship, respectively.';
+
+    expect(await generateRound(text)).toEqual([]);
+  });
 });

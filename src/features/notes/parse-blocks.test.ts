@@ -114,6 +114,7 @@ describe('parseBlocks', () => {
 
   it.each([
     ['It sank on Oct. 9 at dawn.', 1],
+    ['The crew obeyed Capt. Cook.', 1],
     ['It sank in Oct. Nobody drowned.', 2],
   ])('splits %j into %i', (text, sentenceCount) => {
     expect(listSentences(text)).toHaveLength(sentenceCount);

@@ -9,7 +9,7 @@ import {
 const SENTENCE_END =
   /[.!?]["”’')\u2060]{0,12}(?=\s)|\?(?=:[ :])|[。！？]|\.(?<=[a-z]{3}\.)(?=[A-Z][a-z]+ )/g;
 const ABBREVIATION =
-  /\b(?:e\.g|i\.e|eg|ie|vs?|cf|ca|al|approx|fig|dr|mrs?|ms|prof|st|mt|jr|excl|incl|esp|ggf|bzw)\.$/i;
+  /\b(?:e\.g|i\.e|eg|ie|vs?|cf|ca|al|approx|fig|dr|mrs?|ms|prof|capt|gen|gov|lt|sgt|st|mt|jr|excl|incl|esp|ggf|bzw)\.$/i;
 /** As in "Q1. Why …?" and "II. Rigging". */
 const ENUMERATOR = /^(?:(?:Q|Question|A|Ans|Answer) ?\d{0,3}|[IVX]{2,4}|Part [A-F\d])\.$/;
 const SHORT_MONTH = /\b(?:Jan|Feb|Mar|Apr|Aug|Sept?|Oct|Nov|Dec)\.$/;

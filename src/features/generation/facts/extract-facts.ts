@@ -51,6 +51,8 @@ export function extractFacts(
   const isProse =
     sentence.words.length > 0 && !(isTitleCase(sentence.text) && sentence.clauses.length === 0);
   if (vocabulary.language.isEnglish && !isProse) return facts;
+  // No pattern can tell which item of one list belongs to which of the other.
+  if (sentence.text.includes(' respectively')) return facts;
 
   facts.push(...applyPatterns(SENTENCE_PATTERNS, sentence, vocabulary));
   const hasFewSiblings = sentenceCount <= MAX_FULLY_SEARCHED_SENTENCE_COUNT;

@@ -40,6 +40,7 @@ const ELLIPTICAL_PHRASES = [
   'same idea',
   'same thing',
   'at the time',
+  'previously described',
 ];
 /** As a bare subject, "the value" does not say of what, nor "the company" which. */
 const RELATIONAL_NOUNS = createWordSet(

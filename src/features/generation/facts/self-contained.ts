@@ -30,7 +30,7 @@ const LIST_NOUNS = createWordSet(
 const SET_DETERMINERS = createWordSet('first last other the');
 /** These open an instruction in "List three knots", but are nouns elsewhere. */
 const TASK_VERBS = createWordSet('list name outline state');
-const BACK_REFERENCES = createWordSet('answer half other remaining resulting same');
+const BACK_REFERENCES = createWordSet('additional answer half other remaining resulting same');
 const READER_PRONOUNS = createWordSet("we we'll we're we've you you'll you're you've");
 const THIRD_PERSON_PRONOUNS = createWordSet('it they them');
 /** Words that place a sentence in a story or an argument that a question does not show. */

@@ -94,11 +94,9 @@ export function describesIndividual(words: readonly Word[], term: Term): boolean
 
 /** Only its verb shows "fish" to be a plural, and "Christmas" a singular. */
 export function applyVerbNumber(subject: Term, verb: Word): Term {
-  if (verb.text === 'is' || verb.text === 'was') return { ...subject, isPlural: false };
+  if (isThirdPersonSingular(verb) || verb.text === 'was') return { ...subject, isPlural: false };
 
   const isPlural =
-    INVARIANT_PLURALS.has(getHeadNoun(subject.text).toLowerCase()) &&
-    !isThirdPersonSingular(verb) &&
-    !isPastVerb(verb);
+    INVARIANT_PLURALS.has(getHeadNoun(subject.text).toLowerCase()) && !isPastVerb(verb);
   return isPlural ? { ...subject, isPlural } : subject;
 }

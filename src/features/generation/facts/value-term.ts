@@ -25,7 +25,7 @@ export function readValueTerm(text: string, vocabulary: Vocabulary): Term | null
   const namesOneThing =
     isDate(value) ||
     (countWords(value.replace(CLOSING_ACRONYM, '')) <= MAX_NAMED_ANSWER_WORD_COUNT &&
-      !/, |、|^to /i.test(value));
+      !/, |、|=|^to /i.test(value));
   return namesOneThing
     ? createTermFromLabel(value, vocabulary)
     : createPhraseTerm(value, vocabulary);

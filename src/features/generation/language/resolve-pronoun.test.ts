@@ -34,6 +34,10 @@ describe('resolvePronoun', () => {
       'Nansen was an explorer. With Johansen he left the ship.',
       'With Johansen, Nansen left the ship',
     ],
+    [
+      'Grace Darling was a heroine. As a child she wanted to row. She died in 1842.',
+      'Grace Darling died in 1842',
+    ],
   ])('resolves the last sentence of %j', async (text, expectedText) => {
     expect(await resolveLastSentence(text)).toBe(expectedText);
   });

@@ -23,7 +23,11 @@ import { isPersonNoun } from '@/features/generation/terms/name-lists';
 import { isOnlyPerson } from '@/features/generation/terms/term-classes';
 
 /** A sentence, with the pronoun of its subject already replaced. */
-export type Statement = { clauses: readonly Clause[]; reference: Reference | null };
+export type Statement = {
+  words: readonly Word[];
+  clauses: readonly Clause[];
+  reference: Reference | null;
+};
 
 /** What the pronoun in a sentence's subject stands for. */
 export type Reference = {
@@ -56,12 +60,19 @@ export function resolvePronoun(
   pronoun: Pronoun,
   statements: readonly Statement[],
 ): Reference | null {
-  const { clauses: [clause, ...otherClauses] = [], reference } = statements.at(-1) ?? {};
-  if (!clause || otherClauses.length > 0) return null;
-
+  const {
+    words = [],
+    clauses: [clause, ...otherClauses] = [],
+    reference,
+  } = statements.at(-1) ?? {};
   const { referent } = pronoun;
   const extendReference = (earlier: Reference | null): Reference | null =>
     earlier && { ...earlier, pronoun, distance: earlier.distance + 1 };
+  if (!reference && repeatsPronoun(referent, words)) {
+    return extendReference(resolvePronoun(pronoun, statements.slice(0, -1)));
+  }
+  if (!clause || otherClauses.length > 0) return null;
+
   if (reference?.pronoun.referent === referent) {
     return hasRival(pronoun, reference.pronoun, clause) ? null : extendReference(reference);
   }
@@ -76,6 +87,16 @@ export function resolvePronoun(
       ? readSubjectName(referent, clause)
       : readObjectName(referent, clause);
   return name && { pronoun, name, distance: 1 };
+}
+
+/** True for "As a child she sailed dinghies", which names no one else whom "she" could mean next. */
+function repeatsPronoun(referent: Referent, words: readonly Word[]): boolean {
+  return (
+    isPersonalReferent(referent) &&
+    hasTag(words[0], 'ADP', 'SCONJ') &&
+    words.some(({ text }) => text === referent) &&
+    !words.slice(1).some(({ text }) => isCapitalized(text))
+  );
 }
 
 /** A repeated pronoun keeps its meaning, unless the sentence between brought up another. */

@@ -48,7 +48,7 @@ export const MONTHS = createWordSet(`
 
 /** Verbs that the tagger often reads as nouns or adjectives: "the heart pumps blood". */
 export const AMBIGUOUS_VERBS = createWordSet(`
-  access account act affect aid aim alert anchor attack balance bear beat bend benefit bind block
+  access account act affect aid aim alert anchor attack balance ban bear beat bend benefit bind block
   boil bond boost border bounce break breed bridge build burn cache capture carry cast catch cause
   change charge check circle clean clear close clot code combine compress conduct consist construct
   contract control convert cool copy count cover cross cushion cut damage date deal decay decrease

@@ -42,8 +42,8 @@ const MAX_LABEL_LENGTH = 100;
 
 /** Words that organise notes and name nothing in the subject. */
 const ORGANIZING_WORDS = createWordSet(`
-  additional admin agenda aim also analogy ans answer appendix article aside assignment author
-  background basic bibliography bonus case caution chapter cheat column comment common concept conclusion consider
+  additional admin agenda aim also alternative analogy ans answer appendix article aside assignment
+  author background basic bibliography bonus case caution chapter cheat column comment common concept conclusion consider
   content chronology cont continued copyright course created date day deadline def definition demo description detail diagram due educational eg
   email essay etc ex exam example exercise explanation extra fact fig figure final flashcard friday further
   general glance glossary goal hint homework idea ie image important include info instance instructor intro

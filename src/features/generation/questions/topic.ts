@@ -36,6 +36,7 @@ const NON_SUBJECTS = [
   /\b(?:due|exam|quiz|test) (?:on )?(?:\w{3,6}day|tomorrow)\b/i, // a reminder
   /^[$&+%]|^\d{1,3} chapter |^(?:\D+ ){3}\d{3}$/i, // shorthand or a running header
   /^[A-Z]{3,4} ?\d{3,4}$/i, // a course code
+  /\b\d\d?\.\d\d?\.\d{2,4}$/, // a name or a course, and a date
   /\.(?:docx?|md|pdf|pptx?|txt)$/i,
 ];
 

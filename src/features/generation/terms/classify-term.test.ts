@@ -14,7 +14,7 @@ describe('classifyTerm', () => {
     expect(createTerm(text, vocabulary)).toMatchObject(expectedClassification);
   });
 
-  it.each(['Theory X', 'Philosophy of Plato', 'Defeated Napoleon'])(
+  it.each(['Theory X', 'Prime Meridian', 'Philosophy of Plato', 'Defeated Napoleon'])(
     'does not take %j for a person',
     async (text) => {
       const { vocabulary } = await analyzeText(text);

@@ -93,7 +93,10 @@ function classifyPerson(
   const [firstWord = ''] = words;
   const lastWord = words.at(-1) ?? '';
   const isFullName =
-    words.length > 1 && (FIRST_NAMES.has(firstWord) || PERSONAL_TITLES.has(firstWord));
+    words.length > 1 &&
+    (FIRST_NAMES.has(firstWord) ||
+      PERSONAL_TITLES.has(firstWord) ||
+      text.startsWith('Prime Minister '));
   const isPerson =
     isFullName ||
     INITIALS_AND_SURNAME.test(text) ||

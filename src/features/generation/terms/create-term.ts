@@ -42,6 +42,9 @@ const ARTICLE_AND_NAME = /^(?:(the) (?=..))?["“‘]?(.+?)(?:["”]|(?<!s)’)?
 /** In "Lifting / retractable keel", the two names share their last word. */
 const ALTERNATIVE_MODIFIERS = /^(\w+(?:ed|ing|al)) ?\/ ?(\w+ (\w+))$/;
 const ALIAS_SEPARATOR = / \/ |,? (?:also called|also known as|aka) |(?<=[a-z]{4})\/(?=[A-Za-z]{4})/;
+/** A slash before a number or one of these quantities divides, and gives no second name. */
+const DIVISION =
+  /\/ ?(?:\d|\w$|(?:area|charge|current|distance|hour|length|mass|minute|second|time|total|volume|year)\b)/i;
 
 export function createTerm(text: string, vocabulary: Vocabulary, usage: TermUsage = {}): Term {
   const key = getPhraseKey(text);
@@ -151,6 +154,8 @@ function isAlias(text: string): boolean {
 }
 
 function splitAlternatives(label: string): string[] {
+  if (DIVISION.test(label)) return [label];
+
   const [first = '', second = ''] = label.split(/ [-–] /);
   const acronym = getHeadNoun(first);
   if (isAcronym(acronym) && hasInitials(second, acronym)) return [first, second];

@@ -1,8 +1,8 @@
 import { createWordSet } from '@/features/generation/language/word-lists';
 
 export const PERSONAL_TITLES = createWordSet(`
-  archduke captain chancellor dr. emperor empress kaiser king lady lord mr. mrs. pope president
-  prime prince princess professor queen saint senator sir tsar
+  archduke captain chancellor dr. emperor empress kaiser king lady lord minister mr. mrs. pope
+  president prince princess professor queen saint senator sir tsar
 `);
 
 export const FIRST_NAMES = createWordSet(`

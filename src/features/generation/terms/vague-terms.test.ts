@@ -14,6 +14,10 @@ describe('isVagueTerm', () => {
     ['only exception', true],
     ['fixed amount', true],
     ['order of magnitude', false],
+    ['Experiment 2', true],
+    ['IIRC', true],
+    ['Dutchman', true],
+    ['shaped hull', true],
   ])('for %j is %s', async (text, expected) => {
     const { vocabulary } = await analyzeText(text);
 

@@ -46,6 +46,7 @@ const VAGUE_NAME_OPENERS = createWordSet('different figure many most other some 
 
 const VAGUE_PHRASES = [
   /^(?:based|shaped|sized|times) /i, // cut from "wedge shaped" or "length times"
+  /^(?:majority|rest) of /i, // a share
   /^(?:first|last)$/i, // a position in a list
   /^[a-z] | [k-z]$|^[a-z]+ [XYZ]$/, // with a variable
   /\b\d{3}0s$/, // a decade
@@ -54,12 +55,16 @@ const VAGUE_PHRASES = [
   / (?:amount|example|information|way|thing|kind|reason)s?$/,
   /(?:logist|scientist|economist|physicist|chemist|researcher|historian|scholar)s$/i,
 ];
-const NUMBERED_PART = /^(?:example|step|chapter|section|page|study|image|slide|case) \d/i;
+const NUMBERED_PART =
+  /^(?:example|step|chapter|section|page|study|image|slide|case|experiment) \d/i;
 const EXAMPLE_NAME =
   /^(?:bank|company|country|firm|person|plant|point|student) [a-z]$|^(?:[ad]?sw|pc|r|srv)\d$/i;
 const SHORTENED_NAME = /^(?:Act|Agreement|Amendment|Bill|Committee|Company|Plan|Treaty|War)$/;
 const SHORTENED_RULE = /^(?:doctrine|hypothesis|law|principle|theory)$/;
+const MARGINAL_NOTE = /^(?:FYI|IIRC|O?WTTE|TBC)$/;
+const NATIONAL = /^[A-Z][a-z]+[cs]hm[ae]n$/;
 const WORD_FRAGMENT = /^(?:.$|['’])/;
+const NON_TERMS = [WORD_FRAGMENT, NUMBERED_PART, EXAMPLE_NAME, MARGINAL_NOTE, NATIONAL];
 const NAMED_RULE = /^(?:law|theory|principle) of |['’]s (?:\w+ )?(?:law|theory|theorem)/i;
 const POSSESSIVE_PHRASE = / of (?:the|an?) |['’]s /;
 
@@ -67,7 +72,7 @@ const POSSESSIVE_PHRASE = / of (?:the|an?) |['’]s /;
 export function isVagueTerm(term: Term): boolean {
   const { text } = term;
   const [firstWord = '', secondWord] = text.toLowerCase().split(' ');
-  if (WORD_FRAGMENT.test(text) || NUMBERED_PART.test(text) || EXAMPLE_NAME.test(text)) return true;
+  if (NON_TERMS.some((pattern) => pattern.test(text))) return true;
   if (isProperName(term))
     return SHORTENED_NAME.test(text) || MONTHS.has(firstWord) || VAGUE_NAME_OPENERS.has(firstWord);
   if (term.article === 'the' && SHORTENED_RULE.test(text)) return true;

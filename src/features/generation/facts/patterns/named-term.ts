@@ -175,6 +175,7 @@ function askForName(
     subject.length <= MAX_QUESTION_SUBJECT_LENGTH &&
     !subject.some(isComma) &&
     !hasTag(subject[0], 'ADP', 'SCONJ', 'ADV') &&
+    subject[0]?.lowercase !== 'what' &&
     !hasTag(subject.at(-1), 'PRON', 'CCONJ', 'DET');
   if (!copula || !isOneOf(copula, COPULAS) || !isPlainSubject) return null;
 

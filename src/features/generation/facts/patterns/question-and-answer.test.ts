@@ -207,6 +207,10 @@ describe('matchQuestionAndAnswer', () => {
   });
 
   it.each([
+    ['π / 4', 'π / 4'],
+    ['distance / time', 'distance / time'],
+    ['1 mile/hour', '1 mile/hour'],
+    ['Speed = (log reading over hours)', 'Speed = (log reading over hours)'],
     ['Lead, poured in one piece', 'Lead'],
     ['Lead (e.g. in the keel of a yacht)', 'Lead'],
     ['Lead because it is dense', 'Lead'],
