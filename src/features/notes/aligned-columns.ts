@@ -17,12 +17,25 @@ export function markAlignedColumns(text: string): string {
     if (run?.columnKey === columnKey) run.lines.push(line);
     else runs.push({ columnKey, lines: [line] });
   }
-  return runs
-    .flatMap(({ columnKey, lines }, index) => {
-      const isWrapped = HANGING_LINE.test(runs[index + 1]?.lines[0] ?? '');
-      return columnKey && !isWrapped && isTable(lines) ? lines.map(insertTabs) : lines;
-    })
+  const markedLines = runs.flatMap(({ columnKey, lines }, index) => {
+    const isWrapped = HANGING_LINE.test(runs[index + 1]?.lines[0] ?? '');
+    return columnKey && !isWrapped && isTable(lines) ? lines.map(insertTabs) : lines;
+  });
+  return markedLines
+    .map((line, index) => (isCornerlessHeader(markedLines, index) ? insertTabs(line) : line))
     .join('\n');
+}
+
+/** The empty first cell of a header reads as indentation, or is trimmed from the paste. */
+function isCornerlessHeader(lines: readonly string[], index: number): boolean {
+  // A rule or an empty line may come before the first row.
+  const [line = '', ...nextLines] = lines.slice(index, index + 3);
+  const firstRow = nextLines.find((nextLine) => /\p{L}/u.test(nextLine)) ?? '';
+  return (
+    (index === 0 || line.startsWith('  ')) &&
+    getColumnKey(line) !== '' &&
+    line.split(COLUMN_GAP).length === firstRow.split('\t').length - 1
+  );
 }
 
 /** Returns the offsets at which the later cells of `line` start, as a string. */

@@ -11,10 +11,14 @@ const FINAL_PUNCTUATION = /[.!?。！？]["”’')*_]{0,4}$/;
 const UNFINISHED_ENDING = /(?:[,\u00AD]| (?:the|an|of|and|or|that|which|than|its|their))$/;
 const LOWERCASE_START = /^[(*_“"]{0,3}\p{Ll}/u;
 const LABEL_START =
-  /^[\p{L}\d*][^\s:.,]*(?: [^\s:.,]+){0,3}(?::\**| [-–—=]) |^(?:[QA]\d{1,3}|[IVX]{2,4})[.)] /u;
-/** As in "1961- Launch", "May 1961: Launch" and "c. 450 BC Laws". */
-const DATED_START =
-  /^(?:[\w.,]{1,9} ){0,2}\d{2,4}(?: BCE?| CE| AD)?(?: ?[-–—:] |(?: +|—)[A-Z])|^\d{4}[.,] [A-Z]/;
+  /^[\p{L}\d*][^\s:.,]*(?: [^\s:.,]+){0,3}(?::\**| {1,2}[-–—=]) |^(?:[QA]\d{1,3}|[IVX]{2,4})[.)] /u;
+const YEARS = /(?:ca?\.)?(?:\d{2,4}|\d{1,3},000|AD \d|\d(?= BC| CE| AD))(?:[-–]\d{1,4})?/;
+const ERA = / (?:BCE?|CE|AD|B\.C\.(?:E\.)?|C\.E\.|A\.D\.)/;
+const EVENT_START = / {0,2}[-–—:] | ?(?:\.{3}|…)|(?: +|—)[A-Z]/;
+/** As in "1961- Launch", "May 1961: Launch", "c.450–449 BC Laws" and "AD 9 ... ambush". */
+const DATED_START = new RegExp(
+  `^(?:[\\w.,]{1,9} ){0,2}${YEARS.source}(?:${ERA.source})?(?:${EVENT_START.source})|^\\d{4}[.,] [A-Z]`,
+);
 const SENTENCE_BOUNDARY = /\. [A-ZÀ-ÞА-Я]|: [A-Z].{0,130}\n[a-z]/g;
 const UNBREAKABLE_MARKUP = /^[<!]|:\/\/|\]\(/;
 const OPEN_ABBREVIATION = /\b(?:e\.g|i\.e|vs|approx)\.$/;

@@ -1,3 +1,5 @@
+import { findSignOffsets } from '@/features/notes/signed-answers';
+
 const FENCED_CODE = /^[ \t]*(```|~~~)[^`\n]*\n[^]*?^[ \t]*\1/gm;
 const FENCE_LINE = /^[ \t]*(?:```|~~~).*/gm;
 const MARKDOWN_FENCE = /^\s*(?:```|~~~)(?:markdown|md)\s/;
@@ -7,6 +9,7 @@ const LINKING_WORD = / (?:an?|and|for|in|is|of|that|the|to) /g;
 const MAX_LENGTH_PER_LINKING_WORD = 80;
 
 const SPECIAL_SPACE = /[\uFEFF\u00A0\u202F\r]/g;
+const QUOTE_OR_CALLOUT_MARKER = /^[ \t]*>[> ]*(?:\[!\w+\][+-]?)?/gm;
 /** Each is matched from the start of a line. */
 const NON_PROSE_LINES = [
   / *\[[^\]\n]{1,40}\]:.*(?:\n *\S.*){0,10}/, // link targets and footnotes
@@ -27,7 +30,6 @@ const NON_PROSE_PATTERNS = [
   /<(pre|figure|script|style)\b[^]{0,5000}?<\/\1>/g,
   /<!--[^]{0,5000}?-->|%%[^]{0,5000}?%%/g,
   /\$\$[^$]{1,2000}\$\$/g,
-  /^[ \t]*>[> ]*(?:\[!\w+\][+-]?)?/gm, // quote and callout markers
   new RegExp(`^(?:${NON_PROSE_LINES.map(({ source }) => source).join('|')})`, 'gm'),
   /#(?<=^#|[.?] #)[a-z][\w/-]+(?: +#[\w/-]+){0,20}(?= *$)/gm, // tags
   / [[(]\d{1,2} (?:marks?|points?|pts)[\])](?<=[.?] .{1,12})(?= *$)/gm, // what an exam question is worth
@@ -44,7 +46,14 @@ export function maskNonProse(pageText: string): string {
     );
   return NON_PROSE_PATTERNS.reduce(
     (text, pattern) => text.replace(pattern, maskText),
-    textWithoutCode,
+    maskQuoteMarkers(textWithoutCode),
+  );
+}
+
+function maskQuoteMarkers(text: string): string {
+  const signOffsets = findSignOffsets(text);
+  return text.replace(QUOTE_OR_CALLOUT_MARKER, (marker, offset: number) =>
+    signOffsets.has(offset + marker.indexOf('>')) ? marker : maskText(marker),
   );
 }
 

@@ -19,6 +19,16 @@ describe('parseBlocks', () => {
     ]);
   });
 
+  it.each([
+    'AD 9 ..... Fleet sails north',
+    '431-404 BC ..... Athens fights Sparta',
+    'c.305–304 BCE Siege of Rhodes',
+  ])('does not join the timeline entry %j to the one before it', (entry) => {
+    const text = `c. 480 B.C. Greek fleet wins at Salamis\n${entry}`;
+
+    expect(parseBlocks(text)).toHaveLength(2);
+  });
+
   it('locates a sentence in the page and its emphasis in the sentence', () => {
     expect(parseBlocks('- Ebb. The **Moon** pulls.')[0]?.sentences[1]).toEqual({
       text: 'The Moon pulls.',

@@ -8,6 +8,7 @@ import { splitInlineItems } from '@/features/notes/split-inline-items';
 import { readAsSentence, splitSentences } from '@/features/notes/split-sentences';
 import { joinStackedCells } from '@/features/notes/stacked-cells';
 import { readCells } from '@/features/notes/table-rows';
+import { removeWrappedRows } from '@/features/notes/wrapped-rows';
 
 const UNDERLINE = /^(?:=+|-+)$/;
 const BOLD_LINE = /^\*\*[^*]+\*\*$/;
@@ -17,11 +18,13 @@ const MAX_UNDERLINED_HEADING_LENGTH = 80;
 /** Reads plain text, extracted text or Markdown as blocks with offsets into `pageText`. */
 export function parseBlocks(pageText: string): Block[] {
   const text = normalizeLayout(maskNonProse(pageText));
-  const typedLines = joinStackedCells(readLines(text), text).flatMap(splitInlineItems);
+  const typedLines = joinStackedCells(removeWrappedRows(readLines(text)), text).flatMap(
+    splitInlineItems,
+  );
   const lines = joinParagraphLines(nestByMarker(joinWrappedLines(typedLines, text)), text);
   return lines
     .flatMap((line, index) => {
-      const block = createBlock(line, lines[index + 1]);
+      const block = createBlock(line, lines.slice(index + 1, index + 3));
       return block ? { ...block, followsBlankLine: lines[index - 1]?.kind === 'blank' } : [];
     })
     .filter((block) => block.sentences.some((sentence) => sentence.text !== ''));
@@ -58,7 +61,8 @@ function explainsBullet(line: Line, nextLine: Line): boolean {
   return line.kind === 'listItem' && nextLine.kind === 'text' && BOLD_LINE.test(line.content);
 }
 
-function createBlock(line: Line, nextLine: Line | undefined): Block | null {
+function createBlock(line: Line, nextLines: readonly Line[]): Block | null {
+  const [nextLine] = nextLines;
   const { kind, level, content, start } = line;
   const rule = nextLine?.kind === 'rule' ? nextLine.content : '';
   switch (kind) {
@@ -72,7 +76,7 @@ function createBlock(line: Line, nextLine: Line | undefined): Block | null {
         kind: rule.includes('|') ? 'tableHeader' : kind,
         level,
         sentences: [
-          ...(lacksCornerCell(line, nextLine) ? [readAsSentence('', start)] : []),
+          ...(lacksCornerCell(line, nextLines) ? [readAsSentence('', start)] : []),
           ...readCells(content, start),
         ],
       };
@@ -90,7 +94,8 @@ function createBlock(line: Line, nextLine: Line | undefined): Block | null {
 }
 
 /** The tab after the empty first cell of a header reads as indentation, or is trimmed from the paste. */
-function lacksCornerCell(line: Line, nextLine: Line | undefined): boolean {
+function lacksCornerCell(line: Line, nextLines: readonly Line[]): boolean {
+  const nextLine = nextLines.find(({ kind }) => kind !== 'rule' && kind !== 'blank');
   if (nextLine?.kind !== 'tableRow' || (line.level <= nextLine.level && line.start > 0))
     return false;
   return line.content.split('\t').length === nextLine.content.split('\t').length - 1;

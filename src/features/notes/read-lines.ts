@@ -1,3 +1,4 @@
+import { findSignOffsets } from '@/features/notes/signed-answers';
 import { isCsv, isTableRow } from '@/features/notes/table-rows';
 
 type LineKind = 'blank' | 'rule' | 'heading' | 'listItem' | 'tableRow' | 'text';
@@ -58,10 +59,16 @@ export function readLines(text: string): Line[] {
   ];
   const hasCsvRows = isCsv(text);
   const hasApproximateYears = text.includes('c. ') && !PRECEDING_LETTER.test(text);
+  const signOffsets = findSignOffsets(text);
   let lineStart = 0;
   return text.split('\n').map((rawLine) => {
     const opensWithYear = hasApproximateYears && APPROXIMATE_YEAR.test(rawLine);
-    const line = readLine(rawLine.trimEnd(), lineStart, opensWithYear ? [] : bullets);
+    const opensWithSign = signOffsets.has(lineStart + rawLine.search(/\S/));
+    const line = readLine(
+      rawLine.trimEnd(),
+      lineStart,
+      opensWithYear || opensWithSign ? [] : bullets,
+    );
     lineStart += rawLine.length + 1;
     return hasCsvRows && line.kind === 'text' ? { ...line, kind: 'tableRow' } : line;
   });

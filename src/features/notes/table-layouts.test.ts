@@ -47,6 +47,28 @@ describe('tables in parseBlocks', () => {
   });
 
   it.each([
+    ['directly above its rows', '\n'],
+    ['above a rule', '\n         -----    -----\n'],
+  ])('keeps the empty corner of a lined-up header %s', (_, separator) => {
+    const header = 'Rigs\n\n         Sloop    Ketch';
+    const rows = 'Masts    one      two\nSails    two      three\nCrew     small    large';
+
+    expect(listRows(header + separator + rows)[0]).toEqual(['', 'Sloop', 'Ketch']);
+  });
+
+  it.each([
+    ['an empty cell', '| Yawl | two |\n| | masts |'],
+    ['rules around it', '+---+---+\n| Gaff | two |\n| ketch | masts |'],
+  ])('drops a wrapped row of a drawn table that has %s', (_, wrappedRow) => {
+    const text = `+---+---+\n| Rig | Spars |\n+---+---+\n| Sloop | one mast |\n${wrappedRow}\n+---+---+`;
+
+    expect(listRows(text)).toEqual([
+      ['Rig', 'Spars'],
+      ['Sloop', 'one mast'],
+    ]);
+  });
+
+  it.each([
     ['a separator', 'Bow -     the front\nStern -   the rear\nBeam -    the width'],
     [
       'a wrapped cell',

@@ -29,7 +29,7 @@ export const VERDICT = /^(true|false|yes|no)(?:$|[.,:;!]| [-–—(])/i;
 
 const FRONT_MARKER = /^(?:Q\d*|Question ?\d*|T|Term|Concept|Front) ?[:.)-] ?/i;
 const BACK_MARKER =
-  /^(?:A\d*|Ans|Answer ?\d*|D|Definition|Back) ?[:.)-] ?|^(?:[-–—=:→⇒]|--?>|=>) |^::+ ?/i;
+  /^(?:A\d*|Ans|Answer ?\d*|D(?!-\w)|Definition|Back(?!-\w)) ?[:.)-] ?|^(?:[-–—=:→⇒]|--?>|=>) |^::+ ?/i;
 const ANSWER_MARKER = /^(?:A|Ans|Answer): |^Ans(?:wer)?\. |^::/i;
 const LIST_NUMBER = /^(?:\w+: )?1\.$/;
 const TERM_MARKER = /^(?:T|Term|Concept)\b/i;
@@ -45,6 +45,9 @@ const INTERROGATIVE_OPENING = /(?:^|, |^\w+ )(?:what|which|who|when|where|why|ho
 const IMPERATIVE_OPENING = /^(?:Give|List|Name|State) (?!of )/;
 const OPTION_LETTER = /^\(?[a-f][.)]?$/i;
 const SECOND_OPTION = /^B[:.)] /;
+const SECOND_OPTION_MARKER = /^\(?b[.)]/i;
+/** "> 7" is either "more than 7" or a quoted "7". */
+const AMBIGUOUS_SIGN = /^> /;
 const MAX_FRONT_SENTENCE_COUNT = 3;
 const RELATION = /^(?:the|some|\w+s) (?:.* )?of | of (?:the|an?) | (?:for|between|in) /;
 
@@ -65,6 +68,7 @@ export function readCard({ node, index, text }: NoteSentence): Card | null {
   // "A:" marks an option where "B:" follows.
   const nextSentence = node.sentences[index + 1] ?? node.next?.sentences[0];
   if (hasBackMarker && SECOND_OPTION.test(nextSentence?.text ?? '')) return null;
+  if (index === 0 && (isFirstOption(node) || AMBIGUOUS_SIGN.test(text))) return null;
 
   const frontSentences = listFrontSentences(frontNode, frontIndex);
   const markedFront = frontSentences.map((sentence) => sentence.text).join(' ');
@@ -82,6 +86,10 @@ export function readCard({ node, index, text }: NoteSentence): Card | null {
     hasFrontMarker,
     frontSentence: frontSentences[0],
   };
+}
+
+function isFirstOption({ marker = '', next }: OutlineNode): boolean {
+  return OPTION_LETTER.test(marker) && SECOND_OPTION_MARKER.test(next?.marker ?? '');
 }
 
 /** A question with options is read by `matchChoiceCard` instead. */

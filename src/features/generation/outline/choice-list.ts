@@ -1,6 +1,7 @@
 import { trimFinalPunctuation } from '@/features/generation/language/text';
 import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import { isEmphasizedLine } from '@/features/generation/outline/plain-headings';
+import { ATTEMPTED_ANSWER } from '@/features/generation/outline/question-lines';
 import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
 
 const LETTER_MARKER = /^\(?([A-Fa-f])[.)]/;
@@ -26,8 +27,7 @@ export function readChoiceList(node: OutlineNode): ChoiceList | null {
     ...listAdjacentChoices(node, 'next'),
   ];
   const question = choices[0]?.previous;
-  const answer =
-    question?.keyedAnswer?.text ?? ANSWER_LINE.exec(choices.at(-1)?.next?.text ?? '')?.[1];
+  const answer = question?.keyedAnswer?.text ?? readAnswerLine(choices.at(-1)?.next);
   const rightChoices = choices.filter(
     (choice) =>
       isMarkedChoice(choice) ||
@@ -48,6 +48,11 @@ export function readChoiceList(node: OutlineNode): ChoiceList | null {
 /** Returns the option without the mark that shows it to be right. */
 export function getChoiceText({ text }: OutlineNode): string {
   return trimFinalPunctuation(text.replace(KEY_MARK, ''));
+}
+
+function readAnswerLine(node: OutlineNode | null | undefined): string | undefined {
+  const answerNode = ATTEMPTED_ANSWER.test(node?.text ?? '') ? node?.next : node;
+  return ANSWER_LINE.exec(answerNode?.text ?? '')?.[1];
 }
 
 function isMarkedChoice({ marker = '', text }: OutlineNode): boolean {

@@ -12,6 +12,7 @@ describe('isDisputed', () => {
     ['a verdict on the next line', `1. ${STATEMENT}\n\nAnswer: False`],
     ['a verdict in the next sentence', `${STATEMENT}. False, as any angler knows.`],
     ['a verdict in brackets', `${STATEMENT} (false).`],
+    ['a key of verdicts on one line', `1. ${STATEMENT}.\n2. Eels swim.\n\nAnswers: F, T`],
     ['a myth', `Myth: ${STATEMENT}.`],
     ['a list of misconceptions', `# Common misconceptions\n- ${STATEMENT}.`],
     ['a true-or-false exercise', `# True or false\n- ${STATEMENT}.`],

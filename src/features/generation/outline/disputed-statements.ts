@@ -1,7 +1,11 @@
 import { isBodyNode } from '@/features/generation/outline/build-outline';
 import { readChoiceList } from '@/features/generation/outline/choice-list';
 import type { OutlineNode } from '@/features/generation/outline/outline-node';
-import { INLINE_VERDICT, isUnmarkedQuestion } from '@/features/generation/outline/question-lines';
+import {
+  ATTEMPTED_ANSWER,
+  INLINE_VERDICT,
+  isUnmarkedQuestion,
+} from '@/features/generation/outline/question-lines';
 
 const DOUBTING_TITLE =
   /^(?:common )?(?:myths?|misconceptions?|wrong|incorrect|false)$|\btrue ?(?:or|\/) ?false\b|^T\/F$/i;
@@ -28,6 +32,7 @@ export function isDisputed(node: OutlineNode, sentenceIndex: number): boolean {
   return (
     node.keyedAnswer !== undefined ||
     QUESTION_MARKER.test(text) ||
+    ATTEMPTED_ANSWER.test(text) ||
     isUnmarkedQuestion(text) ||
     CLOSING_VERDICT.test(text) ||
     isPremise(node, sentenceIndex) ||

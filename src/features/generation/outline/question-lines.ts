@@ -5,6 +5,10 @@ const UNMARKED_QUESTION =
 /** What follows a statement on its line: "(False)", "- True" or "F". */
 export const INLINE_VERDICT = /^(?:[-–—→=] |[([])?(True|TRUE|T|False|FALSE|F)[)\]]?\.?$/;
 
+/** What the learner chose in a marked quiz, which may be wrong. */
+export const ATTEMPTED_ANSWER =
+  /^(?:(?:your|my|selected) answer|you (?:answered|chose|selected)) ?:/i;
+
 const CARD_NUMBER = /^(?:Q|A|Question |Answer )(\d{1,3})[.:)]/;
 const QUESTION_FORMS = [
   /\?$/,

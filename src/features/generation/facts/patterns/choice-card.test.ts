@@ -46,6 +46,7 @@ describe('matchChoiceCard', () => {
 
   it.each([
     ['written out', 'b) Ketch', 'Answer: Ketch'],
+    ['given after a wrong attempt', 'b) Ketch', 'Your answer: a\nCorrect answer: b'],
     ['starred', 'b) Ketch *', ''],
     ['noted in brackets', 'b) Ketch (correct)', ''],
   ])('reads a key that is %s', async (_, option, answerLine) => {
@@ -54,6 +55,14 @@ describe('matchChoiceCard', () => {
     expect(await applyPattern(matchChoiceCard, text)).toEqual([
       ['Which rig has two masts?', 'Ketch'],
     ]);
+  });
+
+  it('does not take the first option for the back of a card', async () => {
+    const text =
+      '1. Which rope raises a sail?\nAnswer: Halyard\n2. Which rig has two masts?\nA) Sloop\nB) Ketch\nC) Cutter';
+    const questions = await listCandidates(text, 'short');
+
+    expect(questions.map(({ answer }) => answer)).toEqual(['Halyard']);
   });
 
   it('ignores a key that is the letter of one option and the text of another', async () => {
