@@ -147,14 +147,18 @@ function refersToEarlierText(
   return !hasTag(nextWord, 'ADP', 'SCONJ', 'VERB') && !isOneOf(nextWord, RELATIVE_WORDS);
 }
 
-/** In "Harrison built it", the pronoun cannot be the subject, and no other noun precedes it. */
+/** In "Harrison built it" and "Tar does not stick to it", no noun but the subject precedes the pronoun. */
 function isFirstObject(words: readonly Word[], index: number): boolean {
+  if (
+    !isOneOf(words[index], OBJECT_PRONOUNS) ||
+    hasTag(words[index + 1], 'ADJ', 'ADV', 'AUX', 'VERB')
+  )
+    return false;
+
   const verbIndex = words.findIndex(({ tag }) => tag === 'VERB');
-  const isObject =
-    isOneOf(words[index], OBJECT_PRONOUNS) &&
-    index === verbIndex + 1 &&
-    !hasTag(words[index + 1], 'ADJ', 'ADV', 'AUX', 'VERB');
-  return isObject && isNounPhrase(words.slice(0, verbIndex));
+  const followsVerb = index === verbIndex + (hasTag(words[index - 1], 'ADP') ? 2 : 1);
+  const subjectEnd = words.findIndex((word) => hasTag(word, 'AUX', 'VERB'));
+  return followsVerb && isNounPhrase(words.slice(0, subjectEnd));
 }
 
 /** In "the cargo it carries", the pronoun is not the cargo. */

@@ -25,6 +25,7 @@ describe('getContextPenalty', () => {
     ['a task', 'List three knots that hold under a static load'],
     ['a warning from an earlier sentence', 'Smith ignored the warning in 1912'],
     ['a likeness to something unnamed', 'Brunel applied similar ideas to iron hulls'],
+    ['the object of a preposition', 'The lighthouse was built on it in 1759'],
   ])('disqualifies %s', (_, text) => {
     expect(getContextPenalty(parseWords(text))).toBe(DISQUALIFYING_PENALTY);
   });

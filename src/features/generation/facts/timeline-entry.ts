@@ -24,12 +24,12 @@ const NUMBER_LABEL = /\b(?:code|count|default|id|number|port|size|total|value)\b
 const MEASUREMENT = /^\d[\d.,]* ?[^\s\d]*$/;
 /** In "Open from 1851 - 1936", the dash joins a range, not an event and its date. */
 const RANGE_START = /\b\d{4}$/;
-const SPACED_RANGE = /^(\d{3,4}) ([-–]) (\d{3,4}|\d\d(?= ?:| [-–—] ))/;
+const SPACED_RANGE = /^(\d{3,4}) ([-–]) (\d{2,4})(?=$| ?:| [-–—] | [A-Z])/;
 const MAX_SEARCHED_NEIGHBOR_COUNT = 12;
 
 /** Reads "1066 - Battle of Hastings", "Magna Carta: 1215" or a dated table row. */
 export function readTimelineEntry({ node, index, text: line }: NoteSentence): TimelineEntry | null {
-  const text = removeYearBrackets(line);
+  const text = node.kind === 'tableRow' ? line : closeUpRange(removeYearBrackets(line));
   if (node.kind === 'tableRow') {
     const label = node.sentences[0]?.text ?? '';
     if (index !== 1) return null;
@@ -37,7 +37,7 @@ export function readTimelineEntry({ node, index, text: line }: NoteSentence): Ti
     return entry && [entry.date, entry.event].includes(text) ? entry : null;
   }
 
-  const parts = splitLabel(text.replace(SPACED_RANGE, '$1$2$3'));
+  const parts = splitLabel(text);
   if (parts && DATE_LABEL.test(parts.label) && node.parent?.label) {
     return orderEntry(node.parent.label, parts.description);
   }
@@ -47,6 +47,13 @@ export function readTimelineEntry({ node, index, text: line }: NoteSentence): Ti
   const [, date, event] = LEADING_YEAR.exec(text) ?? [];
   if (date && event) return { date, event };
   return readOpeningDate(text, node);
+}
+
+/** "1887 - 95 Canal built" opens with a range, but "1918 - 14 Points" does not. */
+function closeUpRange(text: string): string {
+  return text.replace(SPACED_RANGE, (range, start: string, dash: string, end: string) =>
+    end.length > 2 || end > start.slice(-2) ? start + dash + end : range,
+  );
 }
 
 function orderEntry(first: string, second: string): TimelineEntry | null {

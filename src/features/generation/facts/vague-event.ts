@@ -27,6 +27,7 @@ const NOT_AN_EVENT = [
   /\b(?:believed|feared|felt|hoped|wanted|wished)\b/, // an attitude
   /^an? \w+ (?:year|period)$/i,
   / (?:an?|and|of|the)$/, // cut off
+  /^(?:AD \d|\d+ (?:AD|BCE?|CE)\b|present )/, // the end of a range
   /^(?:It|They|These|This) /, // refers to another line
 ];
 const EVENT_NOUN_OPENING =

@@ -1,6 +1,10 @@
 import type { FactMatch } from '@/features/generation/facts/fact';
 import { countWords, quoteText, trimFinalPunctuation } from '@/features/generation/language/text';
-import { createPhraseTerm, createTermFromLabel } from '@/features/generation/terms/create-term';
+import {
+  createPhraseTerm,
+  createTerm,
+  createTermFromLabel,
+} from '@/features/generation/terms/create-term';
 import { isDate } from '@/features/generation/terms/dates';
 import type { Term } from '@/features/generation/terms/term';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
@@ -8,6 +12,8 @@ import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 const PAIR_SCORE = 6.5;
 const MAX_VALUE_WORD_COUNT = 2;
 const MAX_NAMED_ANSWER_WORD_COUNT = 4;
+/** "Red/green" may be a pair or a quotient, so no part of it is an answer alone. */
+const SLASHED_PARTS = /[a-z]\/[a-z]{3}/i;
 const CLOSING_ACRONYM = / \([A-Z]{2,6}\)$/;
 const EMPTY_VALUE =
   /^(?:(?:yes|no)(?:\/(?:yes|no))?|true|false|none|n\/a|not known|unknown|variable|varies|depends|same|tbd|todo|[^\p{L}\p{N}]*)$/iu;
@@ -22,10 +28,13 @@ export function readValueTerm(text: string, vocabulary: Vocabulary): Term | null
   const value = trimFinalPunctuation(text);
   if (EMPTY_VALUE.test(value)) return null;
 
+  if (SLASHED_PARTS.test(value) && isShortValue(value))
+    return createTerm(value, vocabulary, { isLabel: true });
+
   const namesOneThing =
     isDate(value) ||
     (countWords(value.replace(CLOSING_ACRONYM, '')) <= MAX_NAMED_ANSWER_WORD_COUNT &&
-      !/, |、|=|^to /i.test(value));
+      !/, |、|=|^to |[a-z]{4}\/[a-z]{4}/i.test(value));
   return namesOneThing
     ? createTermFromLabel(value, vocabulary)
     : createPhraseTerm(value, vocabulary);

@@ -38,6 +38,10 @@ describe('resolvePronoun', () => {
       'Grace Darling was a heroine. As a child she wanted to row. She died in 1842.',
       'Grace Darling died in 1842',
     ],
+    [
+      '**Ballast** lowers the centre of gravity. It steadies the hull.',
+      'Ballast steadies the hull',
+    ],
   ])('resolves the last sentence of %j', async (text, expectedText) => {
     expect(await resolveLastSentence(text)).toBe(expectedText);
   });
@@ -60,6 +64,14 @@ describe('resolvePronoun', () => {
     [
       '"it" after an opening phrase',
       'Under the salvage rule, a wreck is property. It dates from 1894.',
+    ],
+    ['"it" after a singular object', 'The pine yields tar. It is stored in barrels.'],
+    ['"they" after a plural object', 'Gannets catch sprats. They are oily fish.'],
+    ['"its" after an unresolved "its"', 'Its capital is Oslo. Its population is five million.'],
+    ['"they" after "them"', 'Paints do not stop them. They have a hard shell.'],
+    [
+      '"he" after an agent',
+      'Nelson was an admiral. He was shot by Robert Guillemard. He was a French soldier.',
     ],
   ])('leaves %s', async (_, text) => {
     expect(await resolveLastSentence(text)).toBeNull();

@@ -4,6 +4,7 @@ import { listNounClasses } from '@/features/generation/language/lexicon';
 import { listNounPhrases, readNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
   isPersonalReferent,
+  readSubjectPronoun,
   type Pronoun,
   type Referent,
 } from '@/features/generation/language/pronouns';
@@ -11,6 +12,7 @@ import { isCapitalized } from '@/features/generation/language/text';
 import { isPastTense } from '@/features/generation/language/verb-forms';
 import {
   hasTag,
+  isNoun,
   isOneOf,
   isPluralNoun,
   joinWords,
@@ -21,10 +23,12 @@ import { COPULAS, createWordSet } from '@/features/generation/language/word-list
 import { isListedPerson } from '@/features/generation/terms/listed-names';
 import { isPersonNoun } from '@/features/generation/terms/name-lists';
 import { isOnlyPerson } from '@/features/generation/terms/term-classes';
+import type { TextRange } from '@/features/notes/note-structure';
 
 /** A sentence, with the pronoun of its subject already replaced. */
 export type Statement = {
   words: readonly Word[];
+  emphases: readonly TextRange[];
   clauses: readonly Clause[];
   reference: Reference | null;
 };
@@ -45,9 +49,11 @@ const NAME =
   /^(?!(?:The|An?|He|It|She|They)\b)[A-Z][^\s']*(?: (?:(?:d[aei]|of|the|v[ao]n) )?[A-Z]\S*)*$/;
 /** A name that follows no article or preposition of place may be a second person's. */
 const OTHER_PERSON = /\b(?!(?:the|an?|in|at|of|from) )[a-z]+,? [A-Z]/;
+const INTRODUCED_PERSON = / (?:by|(?:brother|daughter|sister|son)(?: called| named|,)?) [A-Z]/;
 /** After a longer sentence, a pronoun may as well refer to something in its predicate. */
 const MAX_ACTION_CLAUSE_LENGTH = 12;
 const PERSONAL_PRONOUNS = createWordSet('he her him his she');
+const OBJECT_PRONOUNS: Record<Referent, string> = { he: 'him', she: 'her', it: 'it', they: 'them' };
 const NAME_LINKS = createWordSet('by is was');
 /** The nouns that a pronoun cannot stand for. */
 const OTHER_GENDER_NOUNS: Partial<Record<Referent, ReadonlySet<string>>> = {
@@ -62,6 +68,7 @@ export function resolvePronoun(
 ): Reference | null {
   const {
     words = [],
+    emphases = [],
     clauses: [clause, ...otherClauses] = [],
     reference,
   } = statements.at(-1) ?? {};
@@ -80,11 +87,15 @@ export function resolvePronoun(
     return extendReference(resolvePronoun(pronoun, statements.slice(0, -1)));
   }
 
+  if (!reference && hasUnresolvedPronoun(referent, clause)) return null;
+
   // What another pronoun stood for is not what this one stands for.
   const isSubjectTaken = reference?.pronoun.isPossessive === false;
+  // "Its" keeps to the subject, as does any pronoun after a highlighted subject.
+  const keepsSubject = pronoun.isPossessive || emphases[0]?.start === 0;
   const name =
     !isSubjectTaken && canStandFor(referent, getSubjectWords(clause))
-      ? readSubjectName(referent, clause)
+      ? readSubjectName(referent, clause, keepsSubject)
       : readObjectName(referent, clause);
   return name && { pronoun, name, distance: 1 };
 }
@@ -106,11 +117,9 @@ function hasRival(
   clause: Clause,
 ): boolean {
   if (!previousPronoun.isPossessive) {
-    return (
-      !isPersonalReferent(referent) &&
-      givesName(clause) &&
-      canStandFor(referent, clause.words.slice(-1))
-    );
+    return isPersonalReferent(referent)
+      ? INTRODUCED_PERSON.test(getPredicateText(clause))
+      : givesName(clause) && canStandFor(referent, clause.words.slice(-1));
   }
   if (isPossessive) return false;
 
@@ -123,6 +132,18 @@ function hasRival(
   );
 }
 
+/** After "Its mast is Sitka spruce" or "Rot weakens it", the same pronoun means what it meant there. */
+function hasUnresolvedPronoun(referent: Referent, clause: Clause): boolean {
+  return (
+    readSubjectPronoun(clause)?.referent === referent ||
+    clause.words.some(
+      ({ text }, index) =>
+        text === OBJECT_PRONOUNS[referent] &&
+        !hasTag(clause.words[index + 1], 'ADJ', 'AUX', 'NOUN', 'VERB'),
+    )
+  );
+}
+
 function canStandFor(referent: Referent, phrase: readonly Word[]): boolean {
   const text = joinWords(phrase);
   if (isPersonalReferent(referent)) return NAME.test(text);
@@ -132,7 +153,7 @@ function canStandFor(referent: Referent, phrase: readonly Word[]): boolean {
   );
 }
 
-function readSubjectName(referent: Referent, clause: Clause): Word[] | null {
+function readSubjectName(referent: Referent, clause: Clause, keepsSubject: boolean): Word[] | null {
   const { words, verb, verbIndex } = clause;
   const subject = getSubjectWords(clause);
   if (readNounPhrase(subject, 0)?.end !== subject.length || givesName(clause))
@@ -147,8 +168,11 @@ function readSubjectName(referent: Referent, clause: Clause): Word[] | null {
     // "The answer was to wait" is about whoever answered.
     return hasTag(words[verbIndex + 1], 'PART', 'SCONJ') ? null : subject;
   }
-  // After "The yard built the Great Eastern", "it" may be what was built.
-  const hasRivalObject = isPastTense(verb) && readNounPhrase(words, verbIndex + 1) !== null;
+  // After "The pine yields tar", "it" may be the tar.
+  const hasRivalObject =
+    (isPastTense(verb) && readNounPhrase(words, verbIndex + 1) !== null) ||
+    (!keepsSubject &&
+      words.slice(verbIndex + 1).some((word) => isNoun(word) && canStandFor(referent, [word])));
   return words.length <= MAX_ACTION_CLAUSE_LENGTH && !hasRivalObject ? subject : null;
 }
 

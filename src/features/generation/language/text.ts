@@ -12,6 +12,8 @@ const DERIVATION =
   /^(?:[ai]bil|[ai]ti|e?ment|ness|ical|ership|(?:i|ic|it|al|ar|ag|er|or|ur|l|iv|dom|out)$)/;
 const MIN_SHARED_PREFIX_LENGTH = 5;
 const MIN_SHARED_PREFIX_SHARE = 0.8;
+/** A capital would change the meaning of "m", "kg/m3" or "cos(x)". */
+const SYMBOL = /^(?:[b-z]|[cmn]m|k[gm]|m[gls]|[a-z]{1,3}\/[a-zL]{1,3}[\d²³]?|[a-z]{1,3}\([^s]\))$/;
 const OWN_CASING = /^["'“‘]?(?:[a-z]+[A-Z]|[α-ω]-)/;
 
 export function splitWords(text: string): string[] {
@@ -90,7 +92,9 @@ export function isTitleCase(text: string): boolean {
 
 /** Uppercases the first letter, except in a word with its own casing, such as "pH" or "mRNA". */
 export function capitalizeText(text: string): string {
-  return OWN_CASING.test(text) ? text : text.replace(/^["'“‘]?./, (start) => start.toUpperCase());
+  return OWN_CASING.test(text) || SYMBOL.test(text)
+    ? text
+    : text.replace(/^["'“‘]?./, (start) => start.toUpperCase());
 }
 
 export function applyTitleCase(text: string): string {

@@ -22,6 +22,7 @@ describe('isDisputed', () => {
       `What keeps a boat upright?\n\nA) ${STATEMENT}\nB) Its flag\nC) Its name\nD) Its paint`,
     ],
     ['the premise of a question', 'The mainsail is smaller than the jib. Which one do you reef?'],
+    ['a corrected statement', 'The mainsail is smaller than the jib. No wait, check the plan.'],
   ])('keeps %s from being asked as a fact', async (_, text) => {
     expect(await listCandidates(text, 'short')).toEqual([]);
   });

@@ -7,6 +7,7 @@ import {
   isUnmarkedQuestion,
 } from '@/features/generation/outline/question-lines';
 
+const CORRECTION = /^(?:correction:|no,? wait|oops|scratch that|wait,? no)(?!\w)/i;
 const DOUBTING_TITLE =
   /^(?:common )?(?:myths?|misconceptions?|wrong|incorrect|false)$|\btrue ?(?:or|\/) ?false\b|^T\/F$/i;
 const CHOICE_QUESTION = /\bwhich (?:one )?of (?:the following|these)\b/i;
@@ -37,7 +38,7 @@ export function isDisputed(node: OutlineNode, sentenceIndex: number): boolean {
     CLOSING_VERDICT.test(text) ||
     isPremise(node, sentenceIndex) ||
     INLINE_VERDICT.test(node.sentences[sentenceIndex + 1]?.text ?? '') ||
-    FALSE_VERDICT.test(nextSentence?.text ?? '') ||
+    [FALSE_VERDICT, CORRECTION].some((pattern) => pattern.test(nextSentence?.text ?? '')) ||
     [node, node.parent, node.parent?.parent].some((block) =>
       DOUBTING_TITLE.test(block?.label ?? ''),
     ) ||

@@ -40,6 +40,9 @@ const GLOSS = / (?:the|an?|you|it) /;
 const ORDINARY_CAPITALIZED_WORD = /(?<![^ -])[A-ZÀ-ÞА-Я][a-zß-ÿа-я]+(?![^ -])/g;
 const ARTICLE_AND_NAME = /^(?:(the) (?=..))?["“‘]?(.+?)(?:["”]|(?<!s)’)?$/i;
 /** In "Lifting / retractable keel", the two names share their last word. */
+/** The brackets of "2(l + w)", "Ca(OH)2" and "cos(x)" hold no aside. */
+const BRACKETED_OPERAND =
+  /\d\(\w[^a-z]|\)[\w(]|\w\((?:\d?[^s]|\w ?[-+*/^] ?\w)\)|^\([^()]*[-+][^()]*\) ?[*/×÷]/;
 const ALTERNATIVE_MODIFIERS = /^(\w+(?:ed|ing|al)) ?\/ ?(\w+ (\w+))$/;
 const ALIAS_SEPARATOR = / \/ |,? (?:also called|also known as|aka) |(?<=[a-z]{4})\/(?=[A-Za-z]{4})/;
 /** A slash before a number or one of these quantities divides, and gives no second name. */
@@ -89,6 +92,8 @@ export function createTermFromWords(
 
 /** Creates the term of a label. In "Voice box / larynx" and "Voice box (larynx)" both are right. */
 export function createTermFromLabel(label: string, vocabulary: Vocabulary, genus?: string): Term {
+  if (BRACKETED_OPERAND.test(label)) return createTerm(label, vocabulary, { genus, isLabel: true });
+
   const asides = [...label.matchAll(BRACKETED_ASIDE)].map(([, aside = '']) => aside);
   const [name = '', ...otherNames] = splitAlternatives(label.replace(BRACKETED_ASIDE, ''));
   const [, article = '', text = name] = ARTICLE_AND_NAME.exec(name) ?? [];

@@ -37,6 +37,7 @@ describe('matchDatedEvent', () => {
     ],
     ['an event whose subject is a pronoun', '1805 - They defeated the French fleet'],
     ['an attitude', '1805 - Nelson hoped to trap the French fleet'],
+    ['a range across eras', '27 BC - AD 14 - Reign of Augustus'],
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchDatedEvent, text)).toEqual([]);
   });
@@ -81,6 +82,12 @@ describe('matchDatedEvent', () => {
       '1887 - 95 : Work on the Kiel Canal begins',
       '“Work on the Kiel Canal begins” – in which period?',
       '1887-95',
+    ],
+    [
+      'a spaced range without a separator',
+      '1869 Suez Canal opens\n1887 - 1895 Kiel Canal built',
+      '“Kiel Canal built” – in which period?',
+      '1887-1895',
     ],
   ])('reads %s', async (_, text, prompt, answer) => {
     expect(await applyPattern(matchDatedEvent, text)).toContainEqual([prompt, answer]);

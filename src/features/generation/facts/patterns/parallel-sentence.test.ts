@@ -49,4 +49,10 @@ describe('matchParallelSentence', () => {
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchParallelSentence, text)).toEqual([]);
   });
+
+  it('does not take a denial for a value', async () => {
+    const text = `${fillTemplate('The noun EN in Spanish is ES.')}\nThe noun mast in Spanish is not masa.`;
+
+    expect(await applyPattern(matchParallelSentence, text)).toHaveLength(WORD_PAIRS.length);
+  });
 });

@@ -18,13 +18,14 @@ import { COPULAS } from '@/features/generation/language/word-lists';
 import { listAdjacentNodes } from '@/features/generation/outline/build-outline';
 import { createPhraseTerm } from '@/features/generation/terms/create-term';
 
-const SCORES = { onlyValue: 7, otherValue: 5.5 };
+const SCORES = { equation: 7, relation: 5.5 };
 const MAX_SENTENCE_WORD_COUNT = 10;
 const MAX_VALUE_WORD_COUNT = 5;
 const NEIGHBOR_COUNT = 4;
-/** What precedes the only value that a thing has. */
+const DENIED_VALUE = /^(?:never|not?) /;
+/** What precedes the only value that a thing has. What a word "means" has synonyms. */
 const EQUATING_OPENINGS = [
-  / (?:equals|means|stands for) $/,
+  / (?:equals|stands for) $/,
   /^the .+ (?:for|of) .+ is $/i,
   / in [A-Z]\w+ is $| is [A-Z]\w+ for $/, // a translation
   /\d is $/, // a calculation
@@ -41,14 +42,16 @@ export const matchParallelSentence: FactPattern = (sentence, vocabulary) => {
   );
   const range = template && findValueRange(text, template);
   const value = range ? text.slice(range.start, range.end) : '';
-  if (!template || !range || countWords(value) > MAX_VALUE_WORD_COUNT) return [];
+  if (!template || !range || countWords(value) > MAX_VALUE_WORD_COUNT || DENIED_VALUE.test(value))
+    return [];
 
   const [before, after] = [text.slice(0, range.start), `${text.slice(range.end)}.`];
   const isOnlyValue = EQUATING_OPENINGS.some((pattern) => pattern.test(before));
   // The slots of a translation may hold any word, "this" and "before" too.
-  const score = isOnlyValue
-    ? SCORES.onlyValue
-    : SCORES.otherValue - getContextPenalty(sentence.words);
+  const score =
+    isOnlyValue || before.endsWith(' means ')
+      ? SCORES.equation
+      : SCORES.relation - getContextPenalty(sentence.words);
   return [
     {
       term: createPhraseTerm(value, vocabulary),

@@ -207,6 +207,10 @@ describe('matchQuestionAndAnswer', () => {
   });
 
   it.each([
+    ['2(l + w)', '2(l + w)'],
+    ['Ca(OH)2', 'Ca(OH)2'],
+    ['cos(x)', 'cos(x)'],
+    ['port/starboard', 'port/starboard'],
     ['π / 4', 'π / 4'],
     ['distance / time', 'distance / time'],
     ['1 mile/hour', '1 mile/hour'],
@@ -235,6 +239,14 @@ describe('matchQuestionAndAnswer', () => {
   ])('reads a card with %s', async (_, text) => {
     expect(await applyPattern(matchQuestionAndAnswer, text)).toEqual([
       ['Which side is port?', 'Left'],
+    ]);
+  });
+
+  it('keeps the minus of a formula', async () => {
+    const [front, back] = ['How do you calculate freeboard?', 'Depth - draught of the loaded hull'];
+
+    expect(await applyPattern(matchQuestionAndAnswer, `Q: ${front}\nA: ${back}`)).toEqual([
+      [front, back],
     ]);
   });
 });

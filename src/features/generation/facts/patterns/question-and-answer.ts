@@ -14,6 +14,7 @@ import { readLabelTerm } from '@/features/generation/facts/label-term';
 import { readValueTerm } from '@/features/generation/facts/value-term';
 import { findNounLemma, hasTrait } from '@/features/generation/language/lexicon';
 import { countWords, trimFinalPunctuation } from '@/features/generation/language/text';
+import { createPhraseTerm } from '@/features/generation/terms/create-term';
 import { convertToPerson, type Term } from '@/features/generation/terms/term';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 import { CLOZE_GAP } from '@/features/questions/question-format';
@@ -49,6 +50,8 @@ const TRUTH_VALUE = /^[01]$/;
 const NON_ANSWER =
   /\b(?:above|below|of (?:them|these))$|^(?:describe|explain|see|same as|skip(?:ped)?|idk|tbd|todo|not (?:covered|given|provided|sure))\b/i;
 const ASKS_FOR_TITLE = /^(?:what|which) (?!year).*\b(?:book|essay|novel|publish|title|write)\b/i;
+const ASKS_FOR_FORMULA = /\b(?:calculated?|equals?|equation|find|formula|work out)\b/i;
+const SPACED_OPERATOR = / [-–/] /;
 const ASKS_FOR_PERSON = /^who /i;
 
 /** The learner's own card: "Q: … A: …", "Term: … Definition: …" or a question and the next line. */
@@ -115,6 +118,10 @@ function listTypes(front: string): FactMatch['types'] {
 
 /** To "Where …?", both "In the liver" and "liver" are right. */
 function readAnswer(front: string, fullBack: string, vocabulary: Vocabulary): Term | null {
+  if (ASKS_FOR_FORMULA.test(front) && SPACED_OPERATOR.test(fullBack)) {
+    return createPhraseTerm(trimFinalPunctuation(fullBack), vocabulary);
+  }
+
   const back = removeElaboration(fullBack);
   if (countWords(back) > MAX_ANSWER_WORD_COUNT) return null;
 

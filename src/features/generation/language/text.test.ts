@@ -1,0 +1,11 @@
+import { capitalizeText } from '@/features/generation/language/text';
+
+describe('capitalizeText', () => {
+  it('capitalises a word', () => {
+    expect(capitalizeText('oar')).toBe('Oar');
+  });
+
+  it.each(['pH', 'm', 'km', 'kg/m3', 'cos(x)'])('keeps the case of %j', (text) => {
+    expect(capitalizeText(text)).toBe(text);
+  });
+});
