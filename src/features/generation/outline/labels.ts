@@ -13,12 +13,21 @@ const SEPARATORS = [
   / ?(?<!\d|https?|:)(?:::?|：)(?!\/) ?/, // not in a time or an address
   /(?<=\d) ?: /,
   / (?:--?|[–—=]) /,
-  /(?<=[a-z)])- (?!and|or)| -(?=[a-z]{4})/, // a dash with one space missing
+  /(?<=[a-z)])- (?!and|or|[-–—=:] )| -(?=[a-z]{4})/, // a dash with one space missing
 ];
-const SEPARATOR = new RegExp(SEPARATORS.map(({ source }) => source).join('|'));
+const SEPARATOR = new RegExp(SEPARATORS.map(({ source }) => source).join('|'), 'g');
 /** A tight dash or an arrow has other uses, so it counts only alone and after one or two words. */
 const WEAK_SEPARATOR = /(?:—| ?(?:→|->) ?)(?<=^[\w-]+(?: [\w-]+)? ?(?:—|→|->) ?)(?!.*(?:—|→|->))/;
 const SEPARATOR_CHARACTER = /[:：=–—→]|-[ >]| -/;
+const CLOSING_NUMBER = /(?<=^| )\d[\d,]*(?:\.\d+)?$/;
+const OPENING_NUMBER = /^\d[\d,]*(?:\.\d+)?/;
+/** The number in such a label is an index, and so opens no range or ratio. */
+const INDEXED_LABEL =
+  /\b(?:article|chapter|class|day|grade|group|layer|level|period|phase|shell|stage|step|tier|type|week|year|zone) \d+$/i;
+const RATIO_WORD = /\b(?:cross|dilution|odds|ratio|scale)\b/i;
+const YEAR = /^[12]\d{3}$/;
+/** The minus of "AB-", "Cl-" and "NO3-" is part of the name. */
+const NEGATIVE_SYMBOL = /\b(?:[A-Z][A-Za-z]?|[A-Z]\w+\d)-$/;
 const NUMBERINGS = [
   /[A-Z]?\d*(?:\.\d+)+\.?/, // "2.1" and "A1.2"
   /\d{1,2}(?:-\d)?[.):]|0\d|[A-Z]\d{1,2}(?= [-–] )/,
@@ -39,6 +48,8 @@ const STUDY_AID =
   /\b(?:hint|(?:spec\w*|syllabus) reference|(?:exam|memory|study) (?:aid|cue|hook|tip)|mnemonic|pitfall|(?:common|exam|test) (?:mistake|trap)|(?:knowledge|quick|self)[ -]check)s?$/i;
 const MAX_LABEL_WORD_COUNT = 8;
 const MAX_LABEL_LENGTH = 100;
+/** The numbers of "Apollo 11 - 1969" are too far apart to be the bounds of a range. */
+const MAX_RANGE_FACTOR = 10;
 
 /** Words that organise notes and name nothing in the subject. */
 const ORGANIZING_WORDS = createWordSet(`
@@ -69,7 +80,8 @@ const ATTRIBUTE_WORDS = createWordSet(`
 
 export function splitLabel(text: string): LabelledText | null {
   const separator = SEPARATOR_CHARACTER.test(text.slice(0, MAX_LABEL_LENGTH))
-    ? (SEPARATOR.exec(text) ?? WEAK_SEPARATOR.exec(text))
+    ? ([...text.matchAll(SEPARATOR)].find((match) => !isInRangeOrRatio(text, match)) ??
+      WEAK_SEPARATOR.exec(text))
     : null;
   const label = text.slice(0, separator?.index ?? 0);
   if (!separator || !isLabelShaped(label) || isEquation(label, separator[0])) return null;
@@ -101,18 +113,34 @@ export function isAttributeLabel(label: string): boolean {
 
 /** Drops numbering and the closing colon: "2.1 Enzymes:" gives "Enzymes". */
 export function cleanLabel(label: string): string {
-  return label
+  const name = label
     .replace(NUMBERING, '')
     .replace(UNSPACED_NUMBER, '')
     .replace(NUMBERED_PART, '')
-    .replace(COURSE_CODE, '')
-    .replace(/ ?[.:：–—-]$/, '');
+    .replace(COURSE_CODE, '');
+  return NEGATIVE_SYMBOL.test(name) ? name : name.replace(/ ?[.:：–—-]$/, '');
 }
 
 function listLabelWords(label: string): string[] {
   return splitWords(label.toLowerCase()).filter(
     (word) => !/^(?:[a-z]?\d+|[a-z])$/.test(word) && !FUNCTION_WORDS.has(word),
   );
+}
+
+/** True for the dash of "pulse 60 - 100" and the colon of "mix 3 : 1" or "scale 1: 500". */
+function isInRangeOrRatio(text: string, { 0: separator, index }: RegExpExecArray): boolean {
+  const before = text.slice(0, index);
+  const [left] = CLOSING_NUMBER.exec(before) ?? [];
+  const [right] = OPENING_NUMBER.exec(text.slice(index + separator.length)) ?? [];
+  if (!left || !right || separator.includes('=') || INDEXED_LABEL.test(before)) return false;
+  if (separator.includes(':'))
+    return (
+      RATIO_WORD.test(before) ||
+      (separator === ' : ' && ![left, right].some((number) => YEAR.test(number)))
+    );
+
+  const [low = 0, high = 0] = [left, right].map((number) => Number(number.replaceAll(',', '')));
+  return low < high && (low === 0 || high <= low * MAX_RANGE_FACTOR);
 }
 
 function isEquation(leftSide: string, separator: string): boolean {

@@ -48,6 +48,11 @@ describe('findCellHeaders', () => {
       '| Term | Meaning | Opposite | Meaning |\n|-|-|-|-|\n| Port | left | Starboard | right |',
       ['Starboard', 'Meaning'],
     ],
+    [
+      'a property of a remedy',
+      '| Illness | Drug | Side effect |\n|-|-|-|\n| Seasickness | Hyoscine | dry mouth |',
+      ['Hyoscine', 'Side effect'],
+    ],
     ['lists of comparisons', '| Wood | Steel |\n|-|-|\n| More upkeep | Rusts |', ['Steel', '']],
   ])('reads a table with %s', async (_, text, expectedHeaders) => {
     expect(await findLastCellHeaders(text)).toEqual(expectedHeaders);
@@ -55,6 +60,10 @@ describe('findCellHeaders', () => {
 
   it.each([
     ['the inputs of a calculation', '| Input | Value |\n|-|-|\n| Wind | 12 knots |'],
+    [
+      'a later column under a title that names the second',
+      '# Main ports\n\n| Island | Port | Population |\n|-|-|-|\n| Mull | Tobermory | 1,000 |',
+    ],
     ['a row with a missing cell', '| Boat | Masts | Crew |\n|-|-|-|\n| Ketch | four |'],
     [
       'the hint of a flashcard',

@@ -1,7 +1,14 @@
 import { range, uniq } from 'es-toolkit';
 
 import { isCommonWord, isKnownWord } from '@/features/generation/language/lexicon';
-import { countWords, getStem, isAcronym, isCapitalized } from '@/features/generation/language/text';
+import {
+  containsKey,
+  countWords,
+  getPhraseKey,
+  getStem,
+  isAcronym,
+  isCapitalized,
+} from '@/features/generation/language/text';
 import { isPluralNoun } from '@/features/generation/language/word';
 import { isAttributeLabel, isOrganizingLabel } from '@/features/generation/outline/labels';
 import type { OutlineNode } from '@/features/generation/outline/outline-node';
@@ -46,6 +53,10 @@ const SERIES_MEMBER = /^(?:[A-Z]\d{0,2}|\d{1,2}|[IVX]{1,4})$/;
 /** Unlike "No." or "Week", these name a series that exists outside the notes. */
 const SERIES_HEADER =
   /^(?:\w+ )?(?:amendment|article|category|class|factor|grade|group|layer|level|nerve|phase|stage|type|vitamin|zone)$/i;
+const REMEDY_HEADER =
+  /\b(?:antibiotic|drug|medication|medicine|remedy|therapy|treatment|vaccine)s?$/i;
+const REMEDY_PROPERTY_HEADER =
+  /\b(?:action|(?:adverse|side)[ -]effect|contraindication|dosage|dose|how (?:it|they) work|mechanism|route)s?\b/i;
 const INDEX_HEADER = /^(?:#|(?:s\.? ?)?no\.?)$/i;
 const ASIDE = / ?\(.*\)/;
 
@@ -73,7 +84,10 @@ export function findCellHeaders(row: OutlineNode, column: number): CellHeaders |
   }
 
   if (!columnLabel || header?.pageIndex !== row.pageIndex) return null;
-  return { subject: columnLabel, attribute: layout === 'termColumns' ? findRowLabel(row) : '' };
+  return {
+    subject: columnLabel,
+    attribute: layout === 'termColumns' ? (findRowLabel(row)?.text ?? '') : '',
+  };
 }
 
 /** A paste trims the tab before an empty last cell, which is common under "Notes". */
@@ -93,17 +107,36 @@ function qualifyName(rowLabel: string, header: string): string | undefined {
 }
 
 /** The first columns may only group the rows, and two tables may stand side by side. */
-function findSubjectColumn({ sentences: labels, children }: OutlineNode, column: number): number {
+function findSubjectColumn(header: OutlineNode, column: number): number {
+  const { sentences: labels, children } = header;
   if (INDEX_HEADER.test(labels[0]?.text ?? '')) return 1;
 
   const isDoubleTable = labels.length === 4 && labels[1]?.text === labels[3]?.text;
   if (isDoubleTable) return column < 2 ? 0 : 2;
 
+  const remedyColumn = labels.slice(0, column).findIndex(({ text }) => REMEDY_HEADER.test(text));
+  if (remedyColumn > 0 && REMEDY_PROPERTY_HEADER.test(labels[column]?.text ?? ''))
+    return remedyColumn;
+
   const rows = children.slice(0, SAMPLE_ROW_COUNT);
   const getDistinctShare = (candidate: number): number =>
     uniq(rows.map(({ sentences }) => sentences[candidate]?.text)).length / rows.length;
-  if (getDistinctShare(0) >= MIN_DISTINCT_SHARE) return 0;
+  if (getDistinctShare(0) >= MIN_DISTINCT_SHARE)
+    return column > 1 && isTitledBySecondColumn(header) ? column : 0;
   return range(column).find((candidate) => getDistinctShare(candidate) === 1) ?? column;
+}
+
+/** Under "Capitals", the last column of "Country | Capital | Population" may describe either. */
+function isTitledBySecondColumn({ sentences: labels, parent }: OutlineNode): boolean {
+  const [first = '', second = ''] = labels.map(({ text }) => text);
+  const isInTitle = (label: string): boolean =>
+    containsKey(getPhraseKey(parent?.label ?? ''), getPhraseKey(label));
+  return (
+    isInTitle(second) &&
+    !isInTitle(first) &&
+    !isAttributeLabel(second) &&
+    !isOrganizingLabel(second)
+  );
 }
 
 /** Markdown demands a header, so a table without one has data there. */
@@ -172,6 +205,12 @@ function isListedName(text: string): boolean {
 }
 
 /** A row with an empty first cell continues the row above it. */
-function findRowLabel({ sentences: [cell], previous }: OutlineNode): string {
-  return cell?.text || (previous?.kind === 'tableRow' ? findRowLabel(previous) : '');
+export function findRowLabel({
+  sentences: [cell],
+  previous,
+  pageIndex,
+}: OutlineNode): Sentence | undefined {
+  const isContinuation =
+    !cell?.text && previous?.kind === 'tableRow' && previous.pageIndex === pageIndex;
+  return isContinuation ? findRowLabel(previous) : cell;
 }

@@ -58,6 +58,12 @@ describe('couldBeCorrect', () => {
       'strait area',
       'sea area',
     ],
+    [
+      'an entry that says all of the clue and more',
+      'Galley: holds food\nForepeak: stores sails and rope\nLazarette: stores rope',
+      'Lazarette',
+      'Forepeak',
+    ],
   ])('is true for %s', async (_, text, answer, option) => {
     expect(await checkOption(text, answer, option)).toBe(true);
   });

@@ -114,9 +114,15 @@ function isContrastedEntry(fact: Fact, { facts }: TermEntry): boolean {
         isBriefEntry(other) &&
         areSiblings(fact, other) &&
         !containsPhrase(other.clue, fact.clue) &&
+        !extendsClue(other, fact) &&
         !containsPhrase(fact.clue, other.term.text),
     )
   );
+}
+
+/** "Stores sails and rope" says all that "stores rope" does, and more. */
+function extendsClue({ clueStems: longer }: Fact, { clueStems: shorter }: Fact): boolean {
+  return longer.length > shorter.length && difference(shorter, longer).length === 0;
 }
 
 /** A remark sets its term apart only within its list: "deep water for ships" also fits "Deep berth". */

@@ -17,17 +17,19 @@ const SCORE = 6.5;
 const DEGREE =
   '(?:high|low|more|less|(?:bigg|fast|high|larg|long|low|short|slow|small|strong|weak)er)';
 const CAUSE = new RegExp(`(?:^|[,:] )(${DEGREE}(?: [\\w-]+){1,3})$`, 'i');
-const EFFECT = new RegExp(`^(${DEGREE}) ([\\w-]+(?: [\\w-]+){0,2})$`, 'i');
+const EFFECT = new RegExp(`^(${DEGREE}) ((?:\\w+ of )?[\\w-]+(?: [\\w-]+){0,2})$`, 'i');
 const VERTICAL_ARROW = /^([↑↓]) ?(.+)|^(.+?) ?([↑↓])$/;
 const OTHER_DEGREES = ['the same', 'no'];
 
-/** One quantity that follows another, with arrows: "more sail -> more heel -> less comfort". */
+/**
+ * One quantity that follows another, with arrows: "more sail -> more heel -> less comfort".
+ * Only the first link is read, since a later step may be a remedy or a feedback that reverses it.
+ */
 export const matchShorthandChange: FactPattern = ({ node, text }, vocabulary) => {
   if (!isBodyNode(node) || !hasArrow(text)) return [];
 
-  const [firstStep = '', ...laterSteps] = splitAtArrows(text).map(spellOutArrow);
-  const [effect, degree = '', quantity] =
-    laterSteps.map((step) => EFFECT.exec(step)).findLast(Boolean) ?? [];
+  const [firstStep = '', secondStep = ''] = splitAtArrows(text).map(spellOutArrow);
+  const [effect, degree = '', quantity] = EFFECT.exec(secondStep) ?? [];
   const isNamedCause = /[↑↓]/.test(text) && !!readLabelTerm(firstStep, vocabulary);
   const cause = effect && (isNamedCause ? firstStep : CAUSE.exec(firstStep)?.[1]);
   const opposite = findOpposite(degree.toLowerCase());

@@ -131,4 +131,16 @@ describe('matchTableCell', () => {
       ['What goes with “el ancla”?', 'anchor'],
     ]);
   });
+
+  it('gives a row with an empty first cell the term of the row above', async () => {
+    const matches = await listMatches(
+      matchTableCell,
+      '| Boat | Sail | Effect |\n|---|---|---|\n| Ketch | Jib | pulls the bow away from the wind |\n| | Mizzen | turns the bow into the wind |',
+    );
+
+    expect(matches.at(-1)).toMatchObject({
+      term: { text: 'Ketch' },
+      clue: expect.stringContaining('turns the bow'),
+    });
+  });
 });

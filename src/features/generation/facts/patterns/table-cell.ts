@@ -10,7 +10,11 @@ import { countWords } from '@/features/generation/language/text';
 import { findNearestHeading } from '@/features/generation/outline/build-outline';
 import { isDefinitionLabel, isStudyAid } from '@/features/generation/outline/labels';
 import type { OutlineNode } from '@/features/generation/outline/outline-node';
-import { COMMENT_HEADER, findCellHeaders } from '@/features/generation/outline/table-headers';
+import {
+  COMMENT_HEADER,
+  findCellHeaders,
+  findRowLabel,
+} from '@/features/generation/outline/table-headers';
 import { createTermFromLabel } from '@/features/generation/terms/create-term';
 import { isTechnicalTerm } from '@/features/generation/terms/technical-terms';
 import type { Term } from '@/features/generation/terms/term';
@@ -37,9 +41,11 @@ export const matchTableCell: FactPattern = (sentence, vocabulary) => {
 
   const text = removeExample(sentence);
   const headers = findCellHeaders(node, index);
+  const subjectCell =
+    headers?.subject === node.sentences[0] ? findRowLabel(node) : headers?.subject;
   const subject = headers?.qualifiedName
     ? createTermFromLabel(headers.qualifiedName, vocabulary)
-    : readLabelTerm(headers?.subject.text, vocabulary);
+    : readLabelTerm(subjectCell?.text, vocabulary);
   const value = subject && readValueTerm(text.replace(OPENING_BULLET, ''), vocabulary);
   if (!headers || !subject || !value || isExampleFigure(node, subject, value)) return [];
 
@@ -54,7 +60,7 @@ export const matchTableCell: FactPattern = (sentence, vocabulary) => {
   const description = isDefinition || attribute === '' ? text : `${attribute}: ${text}`;
   const source = {
     entry: node,
-    relatedSpan: headers.subject,
+    relatedSpan: subjectCell,
     quote: `${subject.text} – ${description}`,
   };
 
