@@ -1,4 +1,4 @@
-import { createPages, generateRound } from '@test/generation';
+import { createPages, generateRound, listCandidates } from '@test/generation';
 import { countBy, uniq } from 'es-toolkit';
 
 import { getQuestionIdentity } from '@/features/generation/question-identity';
@@ -197,5 +197,16 @@ describe('listCandidateQuestions', () => {
       'Port and starboard are terms meaning the left side of a ship and the right side of a ship, respectively.';
 
     expect(await generateRound(text)).toEqual([]);
+  });
+
+  it.each([
+    ['a condition in brackets', 'A ketch sets 2 sails (only in a gale).', /gale/],
+    ['an opening condition', 'In a gale, a ketch sets 2 sails and a sloop sets 3 reefs.', /gale/],
+    ['a whole title', 'The Tide Also Turns has 12 chapters.', /Also/],
+    ['a time', 'Originally, the lifeboat had 12 oars.', /Originally/],
+  ])('keeps %s in every question', async (_, text, expectedWording) => {
+    const questions = await listCandidates(text, 'tf');
+
+    expect(questions.map(({ prompt }) => prompt)).toEqual([expect.stringMatching(expectedWording)]);
   });
 });

@@ -47,7 +47,15 @@ export function parseClauses(words: readonly Word[]): Clause[] {
     const secondStart = findSecondClauseStart(words, index);
     const firstClause = secondStart === null ? null : parseClause(words.slice(0, index));
     if (secondStart !== null && firstClause) {
-      return [firstClause, ...parseClauses(words.slice(secondStart))];
+      const laterClauses = parseClauses(words.slice(secondStart));
+      // The condition of "In a gale, the jib is furled and the mainsail is reefed" holds for both clauses.
+      const hasCondition =
+        hasOpeningPhrase(words) &&
+        !words.slice(0, firstClause.subject.start).some(({ tag }) => tag === 'NUM');
+      return [
+        firstClause,
+        ...laterClauses.filter(({ subject }) => !hasCondition || subject.start > 0),
+      ];
     }
   }
   const clause = parseClause(words);

@@ -73,6 +73,9 @@ describe('resolvePronoun', () => {
       '"he" after an agent',
       'Nelson was an admiral. He was shot by Robert Guillemard. He was a French soldier.',
     ],
+    ['"she" after a relative', 'Odd Nansen was the son of Eva Sars. She died in 1907.'],
+    ['"it" after a second place', 'Oslo is the capital of Norway. It has five million people.'],
+    ['"they" after a comparison', 'Sloops are smaller than ketches. They have two masts.'],
   ])('leaves %s', async (_, text) => {
     expect(await resolveLastSentence(text)).toBeNull();
   });

@@ -49,7 +49,11 @@ const NAME =
   /^(?!(?:The|An?|He|It|She|They)\b)[A-Z][^\s']*(?: (?:(?:d[aei]|of|the|v[ao]n) )?[A-Z]\S*)*$/;
 /** A name that follows no article or preposition of place may be a second person's. */
 const OTHER_PERSON = /\b(?!(?:the|an?|in|at|of|from) )[a-z]+,? [A-Z]/;
+const RELATED_PERSON =
+  / (?:brother|child|cousin|daughter|father|friend|husband|mother|pupil|rival|sister|son|student|teacher|wife) of [A-Z]/;
 const INTRODUCED_PERSON = / (?:by|(?:brother|daughter|sister|son)(?: called| named|,)?) [A-Z]/;
+const SINGULAR_RIVAL_LINK = / than |^\w+ (?:in|the \w+ of) (?:the )?[A-Z]/;
+const PLURAL_RIVAL_LINK = / (?:of|than) |^\w+ in /;
 /** After a longer sentence, a pronoun may as well refer to something in its predicate. */
 const MAX_ACTION_CLAUSE_LENGTH = 12;
 const PERSONAL_PRONOUNS = createWordSet('he her him his she');
@@ -162,11 +166,15 @@ function readSubjectName(referent: Referent, clause: Clause, keepsSubject: boole
   if (referent === 'it' && words.slice(0, clause.subject.start).some(({ tag }) => tag === 'NOUN'))
     return null;
   if (isPersonalReferent(referent))
-    return OTHER_PERSON.test(getPredicateText(clause)) ? null : subject;
+    return [OTHER_PERSON, RELATED_PERSON].some((pattern) => pattern.test(getPredicateText(clause)))
+      ? null
+      : subject;
 
   if (isOneOf(verb, COPULAS) && words[verbIndex + 1]?.tag !== 'VERB') {
     // "The answer was to wait" is about whoever answered.
-    return hasTag(words[verbIndex + 1], 'PART', 'SCONJ') ? null : subject;
+    return hasTag(words[verbIndex + 1], 'PART', 'SCONJ') || hasRivalComplement(referent, clause)
+      ? null
+      : subject;
   }
   // After "The pine yields tar", "it" may be the tar.
   const hasRivalObject =
@@ -174,6 +182,12 @@ function readSubjectName(referent: Referent, clause: Clause, keepsSubject: boole
     (!keepsSubject &&
       words.slice(verbIndex + 1).some((word) => isNoun(word) && canStandFor(referent, [word])));
   return words.length <= MAX_ACTION_CLAUSE_LENGTH && !hasRivalObject ? subject : null;
+}
+
+/** After "Oslo is the capital of Norway" or "Sloops are smaller than ketches", the pronoun may mean either. */
+function hasRivalComplement(referent: Referent, clause: Clause): boolean {
+  const rivalLink = referent === 'they' ? PLURAL_RIVAL_LINK : SINGULAR_RIVAL_LINK;
+  return rivalLink.test(getPredicateText(clause)) && canStandFor(referent, clause.words.slice(-1));
 }
 
 /** In "The front of a boat is called the bow", the subject and the name are one thing. */

@@ -24,7 +24,13 @@ import { isOnlyPerson } from '@/features/generation/terms/term-classes';
 import { FORMULA_PLACEHOLDER } from '@/features/notes/strip-markup';
 
 /** "Eventually" and "most notably" add nothing to a fact, while a hedge such as "usually" does. */
-const SENTENCE_ADVERB = /^(?:more |most )?(?!usually|generally|typically|possibly)[a-z]{5,}ly$/;
+const SENTENCE_ADVERB = /^(?:more |most )?[a-z]{5,}ly$/;
+const LIMITING_ADVERBS = createWordSet(
+  'formerly generally ideally initially occasionally originally possibly previously typically usually',
+);
+/** Without "(only when molten)" or "(on Everest)", a statement would claim too much. */
+const LIMITING_ASIDE =
+  /^(?:at|during|except|if|in|on|only|unless|when) (?!(?:the )?(?:Fig|Table|page|other words))| only$/;
 const LEAD_INS = [
   'note that',
   'recall that',
@@ -69,8 +75,12 @@ export function simplifyWords(words: readonly Word[]): Word[] {
       index += 1;
       continue;
     }
+    const isInTitle = index > 0 && isCapitalized(word.text);
     const isConnective =
-      isOneOf(word, CONNECTIVES) && !isAliasPhrase(words, index) && previousWord?.text !== 'but';
+      !isInTitle &&
+      isOneOf(word, CONNECTIVES) &&
+      !isAliasPhrase(words, index) &&
+      previousWord?.text !== 'but';
     if (!aside && !isConnective) simplifiedWords.push(word);
     index = aside?.end ?? index + 1;
   }
@@ -126,7 +136,10 @@ function isDiscourseMarker(words: readonly Word[]): boolean {
   if (words.length > MAX_MARKER_WORD_COUNT) return false;
   const text = joinWords(words).toLowerCase();
   return (
-    DISCOURSE_MARKERS.includes(text) || (hasTag(words.at(-1), 'ADV') && SENTENCE_ADVERB.test(text))
+    DISCOURSE_MARKERS.includes(text) ||
+    (hasTag(words.at(-1), 'ADV') &&
+      SENTENCE_ADVERB.test(text) &&
+      !isOneOf(words.at(-1), LIMITING_ADVERBS))
   );
 }
 
@@ -140,7 +153,7 @@ function readBracketedAside(words: readonly Word[], start: number): Aside | null
   const closeIndex = findWordIndex(words, start, (word) => word.text === ')');
   const content = joinWords(words.slice(start + 1, closeIndex));
   const isFunctionCall = !words[start].hasLeadingSpace && !isAcronym(content) && content.length < 9;
-  if (isFunctionCall) return null;
+  if (isFunctionCall || LIMITING_ASIDE.test(content)) return null;
 
   const aliasStart = matchPhrase(words, start + 1, ALIAS_MARKERS);
   const alias = aliasStart === null ? undefined : readAlias(words.slice(aliasStart, closeIndex));

@@ -21,8 +21,10 @@ describe('isDisputed', () => {
       'a lettered option with no key',
       `What keeps a boat upright?\n\nA) ${STATEMENT}\nB) Its flag\nC) Its name\nD) Its paint`,
     ],
-    ['the premise of a question', 'The mainsail is smaller than the jib. Which one do you reef?'],
-    ['a corrected statement', 'The mainsail is smaller than the jib. No wait, check the plan.'],
+    ['the premise of a question', `${STATEMENT}. Where does it live?`],
+    ['a corrected statement', `${STATEMENT}. No wait, check the book.`],
+    ['a denial in brackets', `${STATEMENT} (not true).`],
+    ['a myth inside a paragraph', `Eels swim. Myth: ${STATEMENT}.`],
   ])('keeps %s from being asked as a fact', async (_, text) => {
     expect(await listCandidates(text, 'short')).toEqual([]);
   });

@@ -7,17 +7,18 @@ import {
   isUnmarkedQuestion,
 } from '@/features/generation/outline/question-lines';
 
-const CORRECTION = /^(?:correction:|no,? wait|oops|scratch that|wait,? no)(?!\w)/i;
+const CORRECTION =
+  /^(?:correction:|no,? wait|oops|scratch that|wait,? no|th(?:is|at) is (?:a myth|false|not true|wrong))(?!\w)/i;
 const DOUBTING_TITLE =
   /^(?:common )?(?:myths?|misconceptions?|wrong|incorrect|false)$|\btrue ?(?:or|\/) ?false\b|^T\/F$/i;
 const CHOICE_QUESTION = /\bwhich (?:one )?of (?:the following|these)\b/i;
 const ASSUMPTIONS_TITLE = /\bassumptions\b/i;
 const MAX_ASSUMPTION_COUNT = 10;
-const QUESTION_MARKER = /^(?:Q|Question) ?\d* ?[:.)] /;
+const DOUBTING_MARKER = /^(?:Q|Question|Myth|Misconception) ?\d* ?[:.)] /;
 const FALSE_VERDICT =
   /^(?:(?:A\d*|Ans|Answer) ?[:.)-] ?)?(?:false|incorrect|wrong)(?:$|[.,:;!]| [-–—(])/i;
 const MARKED_VERDICT = /^(?:A\d*|Ans|Answer) ?[:.)-] ?(?:true|false)\.?$/i;
-const CLOSING_VERDICT = /[-–—(→>] ?(?:false|incorrect|wrong|myth)\)?\.?$/i;
+const CLOSING_VERDICT = /[-–—(→>] ?(?:false|incorrect|wrong|myth|not true)\)?\.?$/i;
 
 /** Tells whether the notes quote a statement in order to test or refute it, and do not assert it. */
 export function isDisputed(node: OutlineNode, sentenceIndex: number): boolean {
@@ -32,7 +33,7 @@ export function isDisputed(node: OutlineNode, sentenceIndex: number): boolean {
   const nextSentence = node.sentences[sentenceIndex + 1] ?? node.next?.sentences[0];
   return (
     node.keyedAnswer !== undefined ||
-    QUESTION_MARKER.test(text) ||
+    DOUBTING_MARKER.test(text) ||
     ATTEMPTED_ANSWER.test(text) ||
     isUnmarkedQuestion(text) ||
     CLOSING_VERDICT.test(text) ||

@@ -5,6 +5,7 @@ import { isCommonTrait, isDistinctive } from '@/features/generation/questions/sh
 
 /** "The longest river" means the longest in the notes, and an option may be longer. */
 const UNSCOPED_SUPERLATIVE = /^Wh\w+ (?:is|was) the (?:\w+est|most \w+) \w+\?$/;
+const MEMBERSHIP = /\b(?:member|one|part) of /;
 /** A table gives one use or effect of a thing, which may have those of other rows too. */
 const MANY_VALUED_QUESTION = / used for\?$| (?:side effects?|symptoms?) of /;
 
@@ -21,7 +22,13 @@ export function mayFitOtherTerm(fact: Fact, { isFactList }: FactIndex): boolean 
   const { question, term, isAboutTerm, isRemark } = fact;
   const isOpenGap =
     !question && !isAboutTerm && (isRemark || (term.kind === 'concept' && !isDistinctive(fact)));
-  return isOpenGap || isCommonTrait(fact) || UNSCOPED_SUPERLATIVE.test(question ?? '');
+  const isOpenSubject =
+    !!isAboutTerm &&
+    fact.specificity === 'descriptive' &&
+    (fact.clueStems.length === 1 || MEMBERSHIP.test(fact.clue));
+  return (
+    isOpenGap || isOpenSubject || isCommonTrait(fact) || UNSCOPED_SUPERLATIVE.test(question ?? '')
+  );
 }
 
 /** True for "eats fish", which the notes say of one subject without denying it of others. */

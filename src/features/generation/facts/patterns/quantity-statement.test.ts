@@ -27,4 +27,11 @@ describe('matchQuantityStatement', () => {
       [],
     );
   });
+
+  it.each(['A clipper has twenty three sails.', 'A crew of 24 is divisible by 4.'])(
+    'finds no single answer in %j',
+    async (text) => {
+      expect(await applyPattern(matchQuantityStatement, text)).toEqual([]);
+    },
+  );
 });

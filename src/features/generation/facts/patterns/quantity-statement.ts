@@ -26,6 +26,8 @@ const APPROXIMATIONS = createWordSet('about almost approximately around least ne
 const BOUNDS = createWordSet('above below between from most over than under');
 /** How many kinds there are matters less than what they are. */
 const KIND_NOUN = /^(?:(?:dis)?advantages|benefits|forms|kinds|meanings|reasons|sorts|types|ways)$/;
+/** "24 is divisible by" several numbers. */
+const MANY_VALUED_WORDS = createWordSet('divisible multiple');
 const PRECISE_PERCENTAGE = /\.\d+%/;
 const INTEGER = /^\d{1,3}$/;
 const PRONOUN_OR_CODE = /^(?:one|1|0\d*)$/i;
@@ -44,7 +46,8 @@ export const matchQuantityStatement: FactPattern = ({ clauses }, vocabulary) =>
       words.length > MAX_CLAUSE_LENGTH ||
       numbers.length > MAX_NUMBER_COUNT ||
       listsItsItems ||
-      isDatedFigure
+      isDatedFigure ||
+      words.some((word) => isOneOf(word, MANY_VALUED_WORDS))
     ) {
       return [];
     }
@@ -58,6 +61,8 @@ export const matchQuantityStatement: FactPattern = ({ clauses }, vocabulary) =>
         const isIncidental =
           !/\d/.test(number.text) && (start < verbIndex || words[start - 2]?.text === 'one');
         const labelsSubject = start === verbIndex - 1;
+        // "Twenty three" and "12 500" are one number each.
+        if (numbers.some((other) => Math.abs(words.indexOf(other) - start) === 1)) return [];
         if (!term || isIncidental || labelsSubject || KIND_NOUN.test(words[start + 1]?.text ?? ''))
           return [];
 
