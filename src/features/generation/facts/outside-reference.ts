@@ -42,6 +42,7 @@ const ELLIPTICAL_PHRASES = [
   'at the time',
   'previously described',
 ];
+const ELLIPTICAL_OPENERS = new Set(ELLIPTICAL_PHRASES.flatMap((phrase) => phrase.split(' ', 1)));
 /** As a bare subject, "the value" does not say of what, nor "the company" which. */
 const RELATIONAL_NOUNS = createWordSet(
   'amount author company experiment firm rate ratio reason result study team total value',
@@ -75,7 +76,9 @@ export function refersOutside(word: Word, index: number, words: readonly Word[])
       !NAMING_CLAUSE.test(joinWords(words.slice(index))) || !words.slice(0, index).some(canBeVerb)
     );
   }
-  const phraseEnd = matchPhrase(words, index, ELLIPTICAL_PHRASES);
+  const phraseEnd = ELLIPTICAL_OPENERS.has(word.lowercase)
+    ? matchPhrase(words, index, ELLIPTICAL_PHRASES)
+    : null;
   if (phraseEnd !== null) return words[phraseEnd]?.text !== 'of';
   if (
     !nextWord &&

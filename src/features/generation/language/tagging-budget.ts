@@ -6,7 +6,7 @@ import { countWords } from '@/features/generation/language/text';
 const MAX_TAGGED_LENGTH = 14_000;
 /** Very long notes take longer to parse, so they tag less to keep the total time down. */
 const MIN_VERY_LONG_NOTES_LENGTH = 70_000;
-const MAX_TAGGED_LENGTH_IN_VERY_LONG_NOTES = 10_500;
+const MAX_TAGGED_LENGTH_IN_VERY_LONG_NOTES = 9_500;
 const MAX_BRIEF_DEFINITION_LENGTH = 180;
 const MAX_PLAIN_SENTENCE_WORD_COUNT = 16;
 /** The order in which sentences are picked. */
