@@ -126,6 +126,9 @@ function belongsToPhrase(
 
   const isListMember =
     isExample(phrase, words) ||
+    (previousWord?.tag === 'ADP' &&
+      isIndefiniteArticle(term.article) &&
+      words[range.end + 1]?.text === 'or') ||
     isOneOf(previousWord, LIST_OPENERS) ||
     isOneOf(previousWord, REFERRING_WORDS) ||
     (isComma(previousWord) && openingEnd !== range.start - 1) ||

@@ -21,7 +21,7 @@ const SCORE = 7;
 /** Four words or more, with no digit or comma, which would make it a citation or a list. */
 const BRACKETED_PHRASE = / ?\(((?:[^\s()\d,=+]+ ){3,}[^\s()\d,=]+)\)/g;
 const ASIDE_OPENING =
-  /^(?:an? (?:form|kind|type) of|such|like|including|which|as|in|from|see|e\.g\.|\w+ed) /;
+  /^(?:an? (?:form|kind|type) of|more|less|(?:great|high|larg|small|strong|weak)er|such|like|including|which|as|in|from|see|e\.g\.|\w+ed) /;
 
 /** A clause that carries the sentence on: "they drift (so they need an anchor)". */
 const CLAUSE_OPENING = /^(?:so|and|but|because|since|(?:al)?though|unless|if|it|they|we|you) /;

@@ -35,6 +35,8 @@ export const matchNestedDefinition: FactPattern = (sentence, vocabulary) => {
   if (!isBodyNode(node) || index > 0 || parent?.pageIndex !== node.pageIndex) return [];
 
   const definition = readDefinitionText(sentence);
+  if (definition && followsBareName(node)) return [];
+
   const text = definition ?? sentence.text.replace(PRONOUN_SUBJECT, '');
   const isRole = isRoleInList(sentence);
   if ((countWords(text) < MIN_WORD_COUNT && !isRole) || findAliasMarker(text) === 0) return [];
@@ -66,6 +68,16 @@ export const matchNestedDefinition: FactPattern = (sentence, vocabulary) => {
     { ...remark, ...source, specificity: 'descriptive', isRole, types: listTypes(remark, node) },
   ];
 };
+
+/** In a list that has lost its indentation, a definition belongs to the name right above it. */
+function followsBareName({ previous, parent }: OutlineNode): boolean {
+  return (
+    !!previous &&
+    previous !== parent &&
+    previous.label === previous.text &&
+    findAliasMarker(previous.text) !== 0
+  );
+}
 
 function listTypes({ isAboutTerm, term, types }: FactMatch, node: OutlineNode): FactMatch['types'] {
   if (isAboutTerm && isProperName(term)) return types;

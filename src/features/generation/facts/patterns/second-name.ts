@@ -8,6 +8,7 @@ import { isVagueTerm } from '@/features/generation/terms/vague-terms';
 import { isRepeatedPhrase } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 6.5;
+const PHRASE_EXTENSION = /^(?:of|(?!called|named|termed)\w+ed)$/;
 
 /** A synonym in an aside: "The trachea, also called the windpipe, …". */
 export const matchSecondName: FactPattern = ({ text, words }, vocabulary) => {
@@ -18,8 +19,8 @@ export const matchSecondName: FactPattern = ({ text, words }, vocabulary) => {
     const secondName = alias
       ? createTerm(alias, vocabulary, { article: isPluralNoun(alias) ? '' : term.article })
       : null;
-    // In "the rate of flow, or flux," the synonym may belong to either noun.
-    const isAmbiguous = words[range.start - 1]?.text === 'of' && !term.article;
+    // In "the rate of flow, or flux" and "salted cod, aka bacalao", the synonym may belong to the longer phrase.
+    const isAmbiguous = PHRASE_EXTENSION.test(words[range.start - 1]?.text ?? '') && !term.article;
     if (!secondName || isVagueTerm(secondName) || isAmbiguous) return [];
 
     // In "a meeting, or summit," the "or" may offer a choice and no synonym.
