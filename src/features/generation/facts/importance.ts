@@ -37,7 +37,7 @@ export function getImportance(term: Term, profile: NotesProfile): Importance {
   if (definedKeys.has(term.key) || vocabulary.highlightedKeys.has(term.key)) return 'key';
   if (profile.subtypeKeys.has(term.key) || isNotableName(term) || term.aliases.length > 0)
     return 'key';
-  if (isFactList && (isProperName(term) || findCategory(term))) return 'key';
+  if (isFactList && (isProperName(term) || findCategory(term.text))) return 'key';
   if (!vocabulary.language.isEnglish && isProperName(term)) return 'recurring';
 
   if (term.kind !== 'concept') return 'incidental';

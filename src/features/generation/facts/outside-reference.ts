@@ -25,7 +25,7 @@ import { FIRST_NAMES } from '@/features/generation/terms/name-lists';
 
 const REFERENCES = createWordSet(`
   aforementioned chapter diagram discussed etc etc. exam figure former here i latter lecture let's
-  me mentioned my respectively shown slide these this
+  me mentioned respectively shown slide these this
 `);
 
 const ELLIPTICAL_PHRASES = [

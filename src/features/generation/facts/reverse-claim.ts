@@ -61,8 +61,7 @@ function findReversibleWord(words: readonly Word[], start: number): Replacement 
   // A word inside a further clause, or before a count, does not carry the claim.
   const isSubordinate = hasRelativeClause(words.slice(start, index));
   if (isSubordinate || hasTag(words[index + (nextText === 'than' ? 2 : 1)], 'NUM')) return null;
-  if (isCoordinated(words, index)) return null;
-  if (isIdiomatic(words, index)) return null;
+  if (isCoordinated(words, index) || isIdiomatic(words, index)) return null;
   if (word.text === 'greater' && !COMPARISON_LINKS.has(nextText)) return null;
 
   const namesPairedPart = isOneOf(word, PAIRED_PART_WORDS) && nextText !== 'charge';

@@ -51,7 +51,8 @@ function deriveTemplate(text: string, otherText: string): Template | null {
   // Each slot holds at least one word.
   const listInnerWords = (allWords: string[]): string[] =>
     allWords.slice(opening.length + 1, -ending.length - 1);
-  const isShared = (word: string): boolean => listInnerWords(otherWords).includes(word);
+  const otherInnerWords = listInnerWords(otherWords);
+  const isShared = (word: string): boolean => otherInnerWords.includes(word);
   const linkedWords = dropRightWhile(
     listInnerWords(words),
     (word) => !isShared(word) || ARTICLES.has(word),

@@ -29,14 +29,14 @@ const MAX_SEARCHED_NEIGHBOR_COUNT = 12;
 
 /** Reads "1066 - Battle of Hastings", "Magna Carta: 1215" or a dated table row. */
 export function readTimelineEntry({ node, index, text: line }: NoteSentence): TimelineEntry | null {
-  const text = node.kind === 'tableRow' ? line : closeUpRange(removeYearBrackets(line));
   if (node.kind === 'tableRow') {
     const label = node.sentences[0]?.text ?? '';
     if (index !== 1) return null;
-    const entry = orderEntry(label, text) ?? readOpeningDate(`${label} - ${text}`, node);
-    return entry && [entry.date, entry.event].includes(text) ? entry : null;
+    const entry = orderEntry(label, line) ?? readOpeningDate(`${label} - ${line}`, node);
+    return entry && [entry.date, entry.event].includes(line) ? entry : null;
   }
 
+  const text = removeRangeSpaces(removeYearBrackets(line));
   const parts = splitLabel(text);
   if (parts && DATE_LABEL.test(parts.label) && node.parent?.label) {
     return orderEntry(node.parent.label, parts.description);
@@ -50,7 +50,7 @@ export function readTimelineEntry({ node, index, text: line }: NoteSentence): Ti
 }
 
 /** "1887 - 95 Canal built" opens with a range, but "1918 - 14 Points" does not. */
-function closeUpRange(text: string): string {
+function removeRangeSpaces(text: string): string {
   return text.replace(SPACED_RANGE, (range, start: string, dash: string, end: string) =>
     end.length > 2 || end > start.slice(-2) ? start + dash + end : range,
   );

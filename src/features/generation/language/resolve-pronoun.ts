@@ -52,8 +52,8 @@ const OTHER_PERSON = /\b(?!(?:the|an?|in|at|of|from) )[a-z]+,? [A-Z]/;
 const RELATED_PERSON =
   / (?:brother|child|cousin|daughter|father|friend|husband|mother|pupil|rival|sister|son|student|teacher|wife) of [A-Z]/;
 const INTRODUCED_PERSON = / (?:by|(?:brother|daughter|sister|son)(?: called| named|,)?) [A-Z]/;
-const SINGULAR_RIVAL_LINK = / than |^\w+ (?:in|the \w+ of) (?:the )?[A-Z]/;
-const PLURAL_RIVAL_LINK = / (?:of|than) |^\w+ in /;
+const SINGULAR_ANTECEDENT_LINK = / than |^\w+ (?:in|the \w+ of) (?:the )?[A-Z]/;
+const PLURAL_ANTECEDENT_LINK = / (?:of|than) |^\w+ in /;
 /** After a longer sentence, a pronoun may as well refer to something in its predicate. */
 const MAX_ACTION_CLAUSE_LENGTH = 12;
 const PERSONAL_PRONOUNS = createWordSet('he her him his she');
@@ -85,7 +85,9 @@ export function resolvePronoun(
   if (!clause || otherClauses.length > 0) return null;
 
   if (reference?.pronoun.referent === referent) {
-    return hasRival(pronoun, reference.pronoun, clause) ? null : extendReference(reference);
+    return hasOtherAntecedent(pronoun, reference.pronoun, clause)
+      ? null
+      : extendReference(reference);
   }
   if (isPersonalReferent(referent) && !mentionsPerson(clause)) {
     return extendReference(resolvePronoun(pronoun, statements.slice(0, -1)));
@@ -115,7 +117,7 @@ function repeatsPronoun(referent: Referent, words: readonly Word[]): boolean {
 }
 
 /** A repeated pronoun keeps its meaning, unless the sentence between brought up another. */
-function hasRival(
+function hasOtherAntecedent(
   { referent, isPossessive }: Pronoun,
   previousPronoun: Pronoun,
   clause: Clause,
@@ -172,22 +174,25 @@ function readSubjectName(referent: Referent, clause: Clause, keepsSubject: boole
 
   if (isOneOf(verb, COPULAS) && words[verbIndex + 1]?.tag !== 'VERB') {
     // "The answer was to wait" is about whoever answered.
-    return hasTag(words[verbIndex + 1], 'PART', 'SCONJ') || hasRivalComplement(referent, clause)
+    return hasTag(words[verbIndex + 1], 'PART', 'SCONJ') ||
+      hasAntecedentInComplement(referent, clause)
       ? null
       : subject;
   }
   // After "The pine yields tar", "it" may be the tar.
-  const hasRivalObject =
+  const hasAntecedentInObject =
     (isPastTense(verb) && readNounPhrase(words, verbIndex + 1) !== null) ||
     (!keepsSubject &&
       words.slice(verbIndex + 1).some((word) => isNoun(word) && canStandFor(referent, [word])));
-  return words.length <= MAX_ACTION_CLAUSE_LENGTH && !hasRivalObject ? subject : null;
+  return words.length <= MAX_ACTION_CLAUSE_LENGTH && !hasAntecedentInObject ? subject : null;
 }
 
 /** After "Oslo is the capital of Norway" or "Sloops are smaller than ketches", the pronoun may mean either. */
-function hasRivalComplement(referent: Referent, clause: Clause): boolean {
-  const rivalLink = referent === 'they' ? PLURAL_RIVAL_LINK : SINGULAR_RIVAL_LINK;
-  return rivalLink.test(getPredicateText(clause)) && canStandFor(referent, clause.words.slice(-1));
+function hasAntecedentInComplement(referent: Referent, clause: Clause): boolean {
+  const antecedentLink = referent === 'they' ? PLURAL_ANTECEDENT_LINK : SINGULAR_ANTECEDENT_LINK;
+  return (
+    antecedentLink.test(getPredicateText(clause)) && canStandFor(referent, clause.words.slice(-1))
+  );
 }
 
 /** In "The front of a boat is called the bow", the subject and the name are one thing. */

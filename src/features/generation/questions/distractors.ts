@@ -69,7 +69,7 @@ export function isTrueSibling(
   if (
     !fact ||
     answer.kind !== 'concept' ||
-    findCategory(term) ||
+    findCategory(term.text) ||
     (fact.score >= MIN_FACT_SCORE && isConcreteTerm(answer) && areLexicalSiblings(answer, term)) ||
     fact.termStems.at(-1) === getHeadNoun(answer.key)
   )

@@ -95,8 +95,8 @@ function rateKinds(answer: Term, candidate: Term): number {
       : WEIGHTS.otherNameCategory;
   }
   if (answer.category === null) return 0;
-  if (candidate.category === null) return findCategory(answer) ? WEIGHTS.otherGenus : 0;
-  return answer.kind === 'place' || findCategory(answer)
+  if (candidate.category === null) return findCategory(answer.text) ? WEIGHTS.otherGenus : 0;
+  return answer.kind === 'place' || findCategory(answer.text)
     ? WEIGHTS.otherCategory
     : WEIGHTS.otherGenus;
 }

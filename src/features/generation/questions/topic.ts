@@ -65,7 +65,7 @@ function getSubjectLabel(node: OutlineNode, vocabulary: Vocabulary): string | nu
   if (!subjectLabelsByNode.has(node)) {
     const label = removeCourseWording(node.label ?? '');
     const isSubject =
-      namesSubject({ ...node, label }, vocabulary) && !isStrayLine(node, vocabulary);
+      namesSubject({ ...node, label }, vocabulary) && !isFalseHeading(node, vocabulary);
     subjectLabelsByNode.set(node, isSubject ? label : null);
   }
   return subjectLabelsByNode.get(node) ?? null;
@@ -99,7 +99,7 @@ function namesSubject({ kind, label, level }: OutlineNode, vocabulary: Vocabular
 }
 
 /** True for a line that only has a heading's shape: the author's name, an answer or shorthand. */
-function isStrayLine(node: OutlineNode, vocabulary: Vocabulary): boolean {
+function isFalseHeading(node: OutlineNode, vocabulary: Vocabulary): boolean {
   const { text, level, previous } = node;
   if (node.keyedQuestion) return true;
   if (!previous) return isAuthorName(node, vocabulary);

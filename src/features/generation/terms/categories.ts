@@ -29,11 +29,7 @@ const getCategoriesBySynset = once(() => {
   return groupBy(entries, ({ synset }) => synset);
 });
 
-export function findCategory({ text }: Pick<Term, 'text'>): Category | undefined {
-  return findCategoryOfText(text);
-}
-
-const findCategoryOfText = memoize((text: string): Category | undefined => {
+export const findCategory = memoize((text: string): Category | undefined => {
   const categories = getCategoriesByKey();
   return (
     categories.get(getMemberKey(text, 'name')) ?? categories.get(getMemberKey(text, 'concept'))
@@ -57,7 +53,7 @@ export function listCategoryMembers(term: Term): string[] {
   const hasOtherCategory =
     term.category !== null && (term.kind === 'place' || term.kind === 'name');
   const category =
-    findCategory(term) ??
+    findCategory(term.text) ??
     CATEGORIES.find(isNamedCategory) ??
     (hasOtherCategory ? undefined : findLexicalCategory(term));
   return category?.members ?? [];

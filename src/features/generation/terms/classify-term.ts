@@ -133,7 +133,7 @@ function classifyLetteredTerm([
 
 function classifyListedTerm(text: string, { genus, article }: TermUsage): Classification | null {
   if (COUNTRY_NAMES.has(text.toLowerCase())) return { kind: 'place', category: 'country' };
-  const category = findCategory({ text });
+  const category = findCategory(text);
   // Units are named after people: "Newton discovered gravity".
   if (!category || (genus === 'person' && category.name === 'unit')) return null;
   // "A turkey" is no country, and "the English" are no language.

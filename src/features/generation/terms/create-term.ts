@@ -39,10 +39,10 @@ const JOINED_NAMES = /^([A-Z][a-z]+)-([A-Z][a-z]+)/;
 const GLOSS = / (?:the|an?|you|it) /;
 const ORDINARY_CAPITALIZED_WORD = /(?<![^ -])[A-ZÀ-ÞА-Я][a-zß-ÿа-я]+(?![^ -])/g;
 const ARTICLE_AND_NAME = /^(?:(the) (?=..))?["“‘]?(.+?)(?:["”]|(?<!s)’)?$/i;
-/** In "Lifting / retractable keel", the two names share their last word. */
 /** The brackets of "2(l + w)", "Ca(OH)2" and "cos(x)" hold no aside. */
 const BRACKETED_OPERAND =
   /\d\(\w[^a-z]|\)[\w(]|\w\((?:\d?[^s]|\w ?[-+*/^] ?\w)\)|^\([^()]*[-+][^()]*\) ?[*/×÷]/;
+/** In "Lifting / retractable keel", the two names share their last word. */
 const ALTERNATIVE_MODIFIERS = /^(\w+(?:ed|ing|al)) ?\/ ?(\w+ (\w+))$/;
 const ALIAS_SEPARATOR = / \/ |,? (?:also called|also known as|aka) |(?<=[a-z]{4})\/(?=[A-Za-z]{4})/;
 /** A slash before a number or one of these quantities divides, and gives no second name. */

@@ -34,7 +34,7 @@ export function areLexicalSiblings(first: Term, second: Term): boolean {
 
 /** Tells whether the lexicon makes two terms synonyms, or one a kind or a part of the other. */
 export function areLexicallyNested(first: Term, second: Term): boolean {
-  return fallsUnder(first, second) || fallsUnder(second, first);
+  return isKindOrPartOf(first, second) || isKindOrPartOf(second, first);
 }
 
 /** Returns how many countries, continents and the like hold both of two places. */
@@ -47,7 +47,7 @@ export function countSharedRegions(first: Term, second: Term): number {
   return intersection(firstRegions, secondRegions).length;
 }
 
-function fallsUnder(term: Term, broaderTerm: Term): boolean {
+function isKindOrPartOf(term: Term, broaderTerm: Term): boolean {
   const broaderSynsets = listOwnSynsets({
     ...broaderTerm,
     text: broaderTerm.text.replace(UNRESTRICTIVE_MODIFIER, ''),

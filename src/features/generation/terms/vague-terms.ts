@@ -106,7 +106,7 @@ export function isEstablishedTerm(term: Term, vocabulary: Vocabulary): boolean {
 /** "The line" refers back to a term that was named in full earlier, unlike "the heart". */
 export function isBackReference(term: Term): boolean {
   const { article, text } = term;
-  return article === 'the' && !text.includes(' ') && isCommonWord(text) && !findCategory(term);
+  return article === 'the' && !text.includes(' ') && isCommonWord(text) && !findCategory(term.text);
 }
 
 /** True for "large fjord", but not for a fixed compound such as "large intestine". */
