@@ -7,6 +7,8 @@ const NOISE_PATTERNS = [
   /[\u0300-\u036F\u2190-\u22FF\uE000-\uF8FF\uFFFD©±†‡]|\uD835/, // mathematics or misread symbols
   /= -?\d[\d.]|\)\/\(|×(?! ?\w)/, // a calculation
   /[a-z]- (?!and|or|to)[a-z]|[a-z]{2}\d\.\d|[a-z]{4}\.,/, // a broken word
+  /‘[^’']*$/, // an unclosed quote
+  /^- ?[A-Za-z]+ (?!indicates|is|means|refers)\w+ |--\.?$/, // a stray dash
 ];
 /** In "the '#' key" the symbol is what the sentence is about. */
 const QUOTED_SYMBOL = /['‘][<>#@*]['’]/g;

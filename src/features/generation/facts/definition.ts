@@ -7,6 +7,7 @@ import {
   readNounPhrase,
 } from '@/features/generation/language/noun-phrase';
 import { hasRelativeClause } from '@/features/generation/language/phrase-form';
+import { removeDashedAside } from '@/features/generation/language/remove-asides';
 import {
   findWordIndex,
   hasTag,
@@ -46,20 +47,30 @@ const PRONOUN_GENUS =
 const MIN_INDEFINITE_LENGTH = 6;
 const MIN_DEFINITE_LENGTH = 4;
 const ADJECTIVE_PHRASE =
-  /^\w+(?:al|ent|lar|llel) (?:to|on|based) |^(?:labell?ed|\w+ized and|\w+ed and\/or) /;
+  /^\w+(?:al|ent|lar|llel) (?:to|on|based|up) |^(?:labell?ed|\w+ized and|\w+ed and\/or) /;
+/** A comparison, a translation or a second statement says what the subject is like, not what it means. */
+const NON_DEFINITIONS = [
+  /^the same (?:\w+ ){1,3}as /,
+  /^[A-Z][a-z]+ for ["“‘']/,
+  /^(?:members|an extension) of /,
+  /,? (?:but becomes?|(?:as|so|until) they are|as it will) /,
+];
 /** "Means that …" gives a consequence and no meaning. */
 const CONSEQUENCE_OPENERS = createWordSet('it that they');
 const ARGUMENT_LINKS = createWordSet('because if rather so');
 
 /** Returns the words after the verb of `clause`, where they define its subject. */
 export function readDefinition({ words, verb, verbIndex }: Clause): Word[] | null {
+  // What "only refers to" something makes use of it.
+  if (words[verbIndex - 1]?.text === 'only') return null;
+
   const verbEnd = matchPhrase(words, verbIndex, DEFINING_VERBS);
   if (verbEnd === null && !isOneOf(verb, COPULAS)) return null;
   if (isDeniedAt(words, verbIndex)) return null;
 
-  const start = verbEnd ?? verbIndex + 1;
-  const end = findWordIndex(words, start, (_, index) => startsSecondPredicate(words, index));
-  const definition = removeExampleLink(words.slice(start, end));
+  const predicate = removeDashedAside(words.slice(verbEnd ?? verbIndex + 1));
+  const end = findWordIndex(predicate, 0, (_, index) => startsSecondPredicate(predicate, index));
+  const definition = removeExampleLink(predicate.slice(0, end));
   if (verbEnd === null) return isDefining(definition) ? definition : null;
 
   const isConsequence = isOneOf(definition[0], CONSEQUENCE_OPENERS);
@@ -72,6 +83,7 @@ function isDefining(definition: readonly Word[]): boolean {
   const text = joinWords(definition);
   if (PRONOUN_GENUS.test(text)) return definition.length > MIN_DEFINITE_LENGTH;
   if (definition.length < minLength) return false;
+  if (NON_DEFINITIONS.some((pattern) => pattern.test(text))) return false;
   if (isOneOf(firstWord, CLAUSE_OPENERS)) return true;
 
   const genus =

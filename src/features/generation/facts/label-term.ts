@@ -1,4 +1,4 @@
-import { findNounLemma } from '@/features/generation/language/lexicon';
+import { findNounLemma, hasTrait } from '@/features/generation/language/lexicon';
 import { isSentenceOpening } from '@/features/generation/language/sentence-opening';
 import {
   countWords,
@@ -6,7 +6,11 @@ import {
   isAcronym,
   splitWords,
 } from '@/features/generation/language/text';
-import { INSTRUCTION_VERBS, MONTHS } from '@/features/generation/language/word-lists';
+import {
+  createWordSet,
+  INSTRUCTION_VERBS,
+  MONTHS,
+} from '@/features/generation/language/word-lists';
 import {
   cleanLabel,
   isAttributeLabel,
@@ -15,6 +19,7 @@ import {
 import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import { createTermFromLabel } from '@/features/generation/terms/create-term';
 import { isNumericTerm, isProperName, type Term } from '@/features/generation/terms/term';
+import { getHeadNoun } from '@/features/generation/terms/term-classes';
 import { isVagueTerm } from '@/features/generation/terms/vague-terms';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
@@ -22,15 +27,23 @@ const MAX_TERM_WORD_COUNT = 6;
 const MIN_FIELD_COUNT = 3;
 const TITLE_WORDING =
   /^what (?:is|are) (?:an? )?(.+)\?$|^(.+?)(?: [-–])? (?:basics|overview|summary)$/i;
+/** The hyphen of a suffix, as in "-itis", is no bullet. */
+const UNSPACED_BULLET = /^-(?=[a-z]+ [a-z]{3})/i;
+const DEFINITION_TITLE = /^definition of (?:an? )?([\w -]+)$|^([\w -]+) definition$/i;
+/** With one of these, "definition" is a part of the term. */
+const DEFINITION_MODIFIERS = createWordSet(
+  'activity case class data dictionary function method problem project scope task type variable',
+);
 const TOPIC_LINK = / (?:and|&|at|by|for|from|in|on|to|with) /;
 const NAMED_RULE = /\b(?:law|principle|rule|theory) of /i;
 const NOT_A_TERM = [
   /[a-z]['’]s$/, // cut off before its noun
   /^(?:so|assuming|using|including|overview of|introduction to) /i, // a lead-in
   /^(?:examples?|(?:reason|difference|pattern)s? (?:for|between|in)) | (?:(?:dis)?advantages|examples)$/i, // a title
-  /^(?:age|day|year) \d+$|\d\w? BCE?$/i, // a time
+  /^(?:age|day|year) \d+$|\d\w? BCE?$|^undated$/i, // a time
+  /^(?:III?|VI{1,3}|IX|XI{1,3})$/, // a Roman numeral that is no symbol or acronym
   /\b\d\d? (?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]*\.?(?: \d{4})?$/, // a range of days
-  /[?？!,，;:：=→>]| \+ /, // part of a sentence or a formula
+  /[?？!,，;:：=→>]| \+ | but /, // part of a sentence or a formula
   /\b(?:vs|versus)\b/i, // two terms
   /^[a-z]?\d+$|(?:^| )[\u0370-\u03FF](?: |$)/i, // a variable
   /(?:^|of )\d\S* [a-z]+s\b/, // a measurement
@@ -42,7 +55,11 @@ export function readLabelTerm(
   label: string | null | undefined,
   vocabulary: Vocabulary,
 ): Term | null {
-  const name = cleanLabel(label ?? '').replace(TITLE_WORDING, '$1$2');
+  const name = removeDefinitionWording(
+    cleanLabel(label ?? '')
+      .replace(UNSPACED_BULLET, '')
+      .replace(TITLE_WORDING, '$1$2'),
+  );
   if (isOrganizingLabel(name) || isPropertyLabel(name, vocabulary)) return null;
 
   const term = createTermFromLabel(name, vocabulary);
@@ -55,6 +72,16 @@ export function readLabelTerm(
     splitWords(term.text.toLowerCase()).every((word) => MONTHS.has(word) || /^\d/.test(word));
   if (isDayOrMonth || (INSTRUCTION_VERBS.has(firstWord) && term.text.includes(' '))) return null;
   return vocabulary.language.isEnglish && isSentenceOpening(term.text) ? null : term;
+}
+
+/** "Leeway definition" gives "Leeway", but "Recursive definition" and "Definition of done" are terms. */
+function removeDefinitionWording(name: string): string {
+  if (!DEFINITION_TITLE.test(name)) return name;
+
+  const subject = name.replace(DEFINITION_TITLE, '$1$2');
+  const head = getHeadNoun(subject).toLowerCase();
+  const isDefinedNoun = !!findNounLemma(head) && !hasTrait(head, 'adjective');
+  return isDefinedNoun && !DEFINITION_MODIFIERS.has(head) ? subject : name;
 }
 
 /** Returns the term that the lines below `parent` are about. "Tides and currents" is a topic instead. */

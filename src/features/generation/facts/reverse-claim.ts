@@ -31,6 +31,10 @@ const DIMENSION_WORDS = createWordSet('deep high long old strong thick wide');
 const IDIOMS = [
   /^raises (?:\w+ ){0,2}(?:awareness|concern|doubt|fund|issue|money|question)/,
   /^before (?:an? |the )?(?:\w+ )?(?:audience|committee|congress|court|judge|jury|parliament|senate)$/i,
+  /^more than (?:just|merely|simply) /,
+  /^\w+(?<!s) enough /,
+  /^stimulates? (?:\w+ ){1,3}to /,
+  /^external world/,
   /^more the .* (?:grows|increases|rises)\b/,
 ];
 

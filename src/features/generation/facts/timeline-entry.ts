@@ -25,16 +25,15 @@ const MEASUREMENT = /^\d[\d.,]* ?[^\s\d]*$/;
 /** In "Open from 1851 - 1936", the dash joins a range, not an event and its date. */
 const RANGE_START = /\b\d{4}$/;
 const SPACED_RANGE = /^(\d{3,4}) ([-–]) (\d{2,4})(?=$| ?:| [-–—] | [A-Z])/;
+const NON_YEAR_NUMBER = /^(?:[<>] ?)?(?:\d\d?|\d+[.,]\d+|[3-9]\d{3}|\d{5,})$/;
+/** The full stop of "Before Indep. 1905: …" ends no sentence, and the year is only a bound. */
+const ABBREVIATED_BOUND = /^(?:after|before|since|until) \w+\.$/i;
 const MAX_SEARCHED_NEIGHBOR_COUNT = 12;
 
 /** Reads "1066 - Battle of Hastings", "Magna Carta: 1215" or a dated table row. */
 export function readTimelineEntry({ node, index, text: line }: NoteSentence): TimelineEntry | null {
-  if (node.kind === 'tableRow') {
-    const label = node.sentences[0]?.text ?? '';
-    if (index !== 1) return null;
-    const entry = orderEntry(label, line) ?? readOpeningDate(`${label} - ${line}`, node);
-    return entry && [entry.date, entry.event].includes(line) ? entry : null;
-  }
+  if (node.kind === 'tableRow') return index === 1 ? readTableEntry(node) : null;
+  if (ABBREVIATED_BOUND.test(node.sentences[index - 1]?.text ?? '')) return null;
 
   const text = removeRangeSpaces(removeYearBrackets(line));
   const parts = splitLabel(text);
@@ -47,6 +46,19 @@ export function readTimelineEntry({ node, index, text: line }: NoteSentence): Ti
   const [, date, event] = LEADING_YEAR.exec(text) ?? [];
   if (date && event) return { date, event };
   return readOpeningDate(text, node);
+}
+
+function readTableEntry(row: OutlineNode): TimelineEntry | null {
+  const [first = '', second = ''] = row.sentences.map(({ text }) => removeYearBrackets(text));
+  if (isYear(second) && [row.previous, row.next].some(hasNumberInSecondCell)) return null;
+
+  const entry = orderEntry(first, second) ?? readOpeningDate(`${first} - ${second}`, row);
+  return entry && [entry.date, entry.event].includes(second) ? entry : null;
+}
+
+/** In a column with "49" or "2.5", "1000" is no year either. */
+function hasNumberInSecondCell(node: OutlineNode | null): boolean {
+  return node?.kind === 'tableRow' && NON_YEAR_NUMBER.test(node.sentences[1]?.text ?? '');
 }
 
 /** "1887 - 95 Canal built" opens with a range, but "1918 - 14 Points" does not. */

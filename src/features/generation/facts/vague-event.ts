@@ -26,7 +26,7 @@ const NOT_AN_EVENT = [
   /\b(?:continues|deepens|grows|recovers|remains|struggles|worsens|would)\b/i, // a lasting state
   /\b(?:believed|feared|felt|hoped|wanted|wished)\b/, // an attitude
   /^an? \w+ (?:year|period)$/i,
-  / (?:an?|and|of|the)$/, // cut off
+  / (?:an?|and|by|from|into|of|the|with)$/, // cut off
   /^(?:AD \d|\d+ (?:AD|BCE?|CE)\b|present )/, // the end of a range
   /^(?:It|They|These|This) /, // refers to another line
 ];

@@ -32,6 +32,8 @@ const MIN_LENGTH = 5;
 const MAX_EXAMPLE_LIST_LENGTH = 10;
 const MEANING_LINKS = ['which means that it is', 'which means that', 'meaning that', 'meaning'];
 const IDENTITY_LINKS = ['which is defined as', 'which is', 'which are', 'that is ,', 'literally'];
+/** "The wrecks of which still lie offshore" is a relative clause. */
+const RELATIVE_LINKS = ['of which', 'of whom'];
 const OPENING_MARKS = createWordSet(', — :');
 const CLOSING_MARKS = createWordSet(', — ;');
 const EXAMPLE_MARKERS = createWordSet('like such');
@@ -67,7 +69,7 @@ function findAppositionEnd(words: readonly Word[], start: number): number {
   return listsExamples && words.length - end <= MAX_EXAMPLE_LIST_LENGTH ? words.length : end;
 }
 
-/** Passes over ", wind, and tide" at `start`. Returns `start` where no such list follows. */
+/** Passes over ", wind, and tide into power" at `start`. Returns `start` where no such list follows. */
 function skipListItems(words: readonly Word[], start: number): number {
   let end = start;
   while (isComma(words[end])) {
@@ -76,7 +78,8 @@ function skipListItems(words: readonly Word[], start: number): number {
     end = item.end;
   }
   const lastItemStart = end > start ? matchPhrase(words, end, LAST_ITEM_LINKS) : null;
-  return lastItemStart === null ? start : (readNounPhrase(words, lastItemStart)?.end ?? start);
+  if (lastItemStart === null || !readNounPhrase(words, lastItemStart)) return start;
+  return findWordIndex(words, lastItemStart, (word) => isOneOf(word, CLOSING_MARKS));
 }
 
 /** Tells whether `rest`, which follows `words` in the sentence, holds further items of a list. */
@@ -96,6 +99,7 @@ function readQualifiedNounPhrase(words: Word[], endsSentence: boolean): Appositi
   if (!genus || !qualifier || qualifier.tag === 'CCONJ' || findMainVerbIndex(words) !== null) {
     return null;
   }
+  if (matchPhrase(words, genus.end, RELATIVE_LINKS) !== null) return null;
 
   const isPlural = isPluralNoun(words[genus.end - 1]?.text ?? '');
   // A bare plural could be the next item of a list, but no list ends without "and" or "or".

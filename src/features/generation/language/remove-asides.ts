@@ -71,6 +71,15 @@ export function removeInterruption(words: readonly Word[], subjectStart: number)
   return resumesAtVerb ? remainingWords : words;
 }
 
+/** Drops the aside of "a pipe that lets water—rain or spray—run off the deck". */
+export function removeDashedAside(words: readonly Word[]): readonly Word[] {
+  const openIndex = findWordIndex(words, 0, ({ text }) => text === '—');
+  const closeIndex = findWordIndex(words, openIndex + 1, ({ text }) => text === '—');
+  const [nextWord, ...rest] = words.slice(closeIndex + 1);
+  if (!nextWord || rest.length === 0) return words;
+  return [...words.slice(0, openIndex), { ...nextWord, hasLeadingSpace: true }, ...rest];
+}
+
 function removeOpeningAside(words: readonly Word[]): readonly Word[] {
   const hasAside =
     matchPhrase(words, 0, CONCESSION_OPENERS) !== null ||

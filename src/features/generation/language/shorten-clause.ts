@@ -11,7 +11,7 @@ import {
   matchPhrase,
   type Word,
 } from '@/features/generation/language/word';
-import { createWordSet } from '@/features/generation/language/word-lists';
+import { createWordSet, RELATIVE_WORDS } from '@/features/generation/language/word-lists';
 
 const MAX_UNTRIMMED_LENGTH = 20;
 const MAX_CLAUSE_LENGTH = 30;
@@ -84,8 +84,12 @@ function startsAfterthought(words: readonly Word[], index: number): boolean {
   if (isOneOf(word, DASHES)) return words.filter(({ text }) => text === word?.text).length === 1;
   if (startsSecondAction(words, index)) return true;
   if (!isComma(word) || !nextWord || words.some((entry) => entry.text === 'only')) return false;
-  // In "not a hull, but a raft", the second half is the point.
-  if (nextWord.text === 'but') return !words.slice(0, index).some(({ text }) => text === 'not');
+  // In "not a hull, but a raft" and "a hull, but whose …", the second half is the point.
+  if (nextWord.text === 'but')
+    return (
+      !isOneOf(wordAfterNext, RELATIVE_WORDS) &&
+      !words.slice(0, index).some(({ text }) => text === 'not')
+    );
   if (nextWord.text === 'such' && resumesAfterAside(words.slice(index + 1))) return false;
   if (
     isOneOf(nextWord, AFTERTHOUGHT_OPENERS) ||
@@ -111,6 +115,10 @@ function startsSecondAction(words: readonly Word[], index: number): boolean {
   const conjunctionIndex = isComma(words[index]) ? index + 1 : index;
   if (!hasTag(words[conjunctionIndex], 'CCONJ') || hasTag(words[index - 1], 'VERB', 'ADJ', 'PUNCT'))
     return false;
+
+  // In "marked by fog and reduced visibility", the past form is an adjective.
+  const precedesBareNoun = hasTag(words[index + 2], 'ADJ', 'NOUN');
+  if (precedesBareNoun && words.slice(0, index).some(({ text }) => text === 'by')) return false;
 
   const verb = words.slice(conjunctionIndex + 1).find((word) => word.tag !== 'ADV');
   return verb?.tag === 'VERB' && isPastTense(verb);

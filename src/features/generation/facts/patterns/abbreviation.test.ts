@@ -37,4 +37,29 @@ describe('matchAbbreviation', () => {
       await applyPattern(matchAbbreviation, 'Some viruses hold ribonucleic acid (RNA).'),
     ).toEqual([['What does RNA stand for?', 'ribonucleic acid']]);
   });
+
+  it.each([
+    ['a Roman numeral after a word', 'In this salt, it is indium(III).'],
+    ['an expansion that lacks its last word', 'Note the Rated Pressure (RPU).'],
+  ])('asks nothing about %s', async (_, text) => {
+    expect(await applyPattern(matchAbbreviation, text)).toEqual([]);
+  });
+
+  it('prefers a noun to "and" as the source of an initial', async () => {
+    const text = 'Learn anchoring, approach and arrival (AAA).';
+
+    expect(await applyPattern(matchAbbreviation, text)).toContainEqual([
+      'What does AAA stand for?',
+      'anchoring, approach and arrival',
+    ]);
+  });
+
+  it('prefers a whole word to the part after a prefix', async () => {
+    const text = 'SPT = Sail Pre-tension Tool';
+
+    expect(await applyPattern(matchAbbreviation, text)).toContainEqual([
+      'What does SPT stand for?',
+      'Sail Pre-tension Tool',
+    ]);
+  });
 });

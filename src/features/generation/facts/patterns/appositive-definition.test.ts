@@ -86,4 +86,36 @@ describe('matchAppositiveDefinition', () => {
 
     expect(await applyPattern(matchAppositiveDefinition, text)).toEqual([]);
   });
+
+  it.each([
+    [
+      'a fact that sums up the clause',
+      'A sloop is faster than a gaff ketch, a fact that surprises many sailors.',
+    ],
+    [
+      'the noun of an aside',
+      'The dinghy is, by careful design, a light boat that one person can lift.',
+    ],
+    [
+      'the next item of a list',
+      'Pupils learn knots, the history of celestial navigation, the care and repair of sails, the law of salvage.',
+    ],
+    [
+      'a term that has lost its modifiers',
+      'The Hansen build platform, a frame that holds a new hull, was designed in Oslo. A platform is costly.',
+    ],
+    ['an "of which" clause', 'The storm sank cargo ships, the wrecks of which lie off the coast.'],
+  ])('asks nothing about %s', async (_, text) => {
+    expect(await applyPattern(matchAppositiveDefinition, text)).toEqual([]);
+  });
+
+  it('keeps the words after a list inside the definition', async () => {
+    const text =
+      'Crews rely on dead reckoning, which is the process of turning data like speed, heading, and time into a position.';
+
+    expect(await applyPattern(matchAppositiveDefinition, text)).toContainEqual([
+      'Which term means “the process of turning data like speed, heading, and time into a position”?',
+      'dead reckoning',
+    ]);
+  });
 });

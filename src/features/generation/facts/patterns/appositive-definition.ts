@@ -1,5 +1,6 @@
 import { cutWords } from '@/features/generation/facts/cloze';
 import { describeTerm } from '@/features/generation/facts/description';
+import { hasDetachedModifier } from '@/features/generation/facts/detached-modifier';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { findGenus, opensWithOpinion } from '@/features/generation/facts/genus';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
@@ -13,8 +14,11 @@ import { isUniqueDescription } from '@/features/generation/facts/uniqueness';
 import { readApposition, type Apposition } from '@/features/generation/language/apposition';
 import { isIndefiniteArticle } from '@/features/generation/language/articles';
 import { hasOpeningPhrase } from '@/features/generation/language/clause';
+import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import { hasRelativeClause } from '@/features/generation/language/phrase-form';
+import { canBeVerb } from '@/features/generation/language/verb-forms';
 import {
+  hasTag,
   isComma,
   isOneOf,
   joinWords,
@@ -30,9 +34,13 @@ import { isRepeatedPhrase, type Vocabulary } from '@/features/generation/terms/v
 
 const SCORE = 7.5;
 /** These sum up the whole clause before them. */
+const SUMMARY_NOUNS = createWordSet(
+  'achievement departure fact feat finding gesture move reminder trend victory',
+);
+/** These do so too, unless a relative clause narrows them. */
 const COMMENT_NOUNS = createWordSet(`
-  achievement change characteristic decision degree departure development fact feat finding gesture
-  level move name outcome part phrase reminder result shift sign step trend victory
+  change characteristic decision degree development level name outcome part phrase result shift sign
+  step
 `);
 const STATISTIC = /\d{3}/;
 /** What follows "northern Norway" may describe all of Norway. */
@@ -110,13 +118,16 @@ function isComment(words: readonly Word[], term: Term): boolean {
   // "A process called scouring" has a name of its own.
   if (words.some(({ text }) => text === 'called' || text === 'termed')) return true;
   if (term.kind === 'concept' && words.some(({ text }) => STATISTIC.test(text))) return true;
-  if (!isIndefiniteArticle(words[0]?.text) || hasRelativeClause(words)) return false;
-  return isProperName(term) || COMMENT_NOUNS.has(findGenus(words) ?? '');
+  if (!isIndefiniteArticle(words[0]?.text)) return false;
+
+  const genus = findGenus(words) ?? '';
+  if (SUMMARY_NOUNS.has(genus)) return true;
+  return !hasRelativeClause(words) && (isProperName(term) || COMMENT_NOUNS.has(genus));
 }
 
 /** The apposition may instead sum up the clause, continue a list or describe an earlier noun. */
 function belongsToPhrase(
-  { isPlural }: Apposition,
+  apposition: Apposition,
   phrase: TermPhrase,
   words: readonly Word[],
 ): boolean {
@@ -135,9 +146,28 @@ function belongsToPhrase(
     (previousWord?.tag === 'CCONJ' && !isComma(words[range.start - 2]));
 
   return (
-    (isPlural ?? term.isPlural) === term.isPlural &&
+    (apposition.isPlural ?? term.isPlural) === term.isPlural &&
     !isListMember &&
     openingEnd !== range.end &&
-    !isPartOfLongerPhrase(phrase, words)
+    !isPartOfLongerPhrase(phrase, words) &&
+    !hasDetachedModifier(phrase, words) &&
+    !endsVerblessPhrase(apposition, phrase, words)
   );
+}
+
+/** True for the last noun of the aside ", by design," and of the list item ", the care of sails,". */
+function endsVerblessPhrase(
+  apposition: Apposition,
+  { range }: TermPhrase,
+  words: readonly Word[],
+): boolean {
+  const commaIndex = words.slice(0, range.start).findLastIndex(isComma);
+  const leadingWords = words.slice(commaIndex + 1, range.start);
+  if (!hasTag(leadingWords.at(-1), 'ADP', 'PART') || hasTag(leadingWords[0], 'CCONJ')) return false;
+
+  const isOfPhrase = leadingWords.at(-1)?.text === 'of' && isNounPhrase(leadingWords.slice(0, -1));
+  if (!isOfPhrase && leadingWords.some(canBeVerb)) return false;
+
+  // A subject has no verb before it either, but has one after the apposition.
+  return !canBeVerb(words[takeWordsThrough(words, apposition.words).length + 1]);
 }

@@ -55,4 +55,14 @@ describe('matchBracketedDefinition', () => {
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchBracketedDefinition, text)).toEqual([]);
   });
+
+  it.each([
+    ['the unit of a value', 'The hull displaces 3 kilolitres (the volume of a small tank).'],
+    [
+      'the name of the whole statement',
+      'A floating hull displaces seawater (the principle of flotation).',
+    ],
+  ])('asks nothing about %s', async (_, text) => {
+    expect(await applyPattern(matchBracketedDefinition, text)).toEqual([]);
+  });
 });

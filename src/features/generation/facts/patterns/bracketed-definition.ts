@@ -1,5 +1,6 @@
 import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { describeTerm } from '@/features/generation/facts/description';
+import { hasDetachedModifier } from '@/features/generation/facts/detached-modifier';
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { findOpeningNoun } from '@/features/generation/facts/genus';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
@@ -14,17 +15,19 @@ import { hasTag, isOneOf, type Word } from '@/features/generation/language/word'
 import { createWordSet } from '@/features/generation/language/word-lists';
 import { isTechnicalTerm } from '@/features/generation/terms/technical-terms';
 import type { Term } from '@/features/generation/terms/term';
-import { isOnlyPerson } from '@/features/generation/terms/term-classes';
 import { isRepeatedPhrase, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 7;
 /** Four words or more, with no digit or comma, which would make it a citation or a list. */
 const BRACKETED_PHRASE = / ?\(((?:[^\s()\d,=+]+ ){3,}[^\s()\d,=]+)\)/g;
 const ASIDE_OPENING =
-  /^(?:an? (?:form|kind|type) of|more|less|(?:great|high|larg|small|strong|weak)er|such|like|including|which|as|in|from|see|e\.g\.|\w+ed) /;
+  /^(?:(?:an? )?(?:form|kind|type) of|more|less|(?:great|high|larg|small|strong|weak)er|such|like|including|which|as|in|from|see|e\.g\.|\w+ed) /;
 
 /** A clause that carries the sentence on: "they drift (so they need an anchor)". */
 const CLAUSE_OPENING = /^(?:so|and|but|because|since|(?:al)?though|unless|if|it|they|we|you) /;
+
+/** "(the law of flotation)" names the whole statement. */
+const NAMED_RULE = /^the (?:doctrine|law|principle|rule|theory) of /;
 
 /** After one of these, the brackets explain a longer phrase or an earlier sentence. */
 const INNER_LINKS = createWordSet('of these this through');
@@ -34,7 +37,8 @@ export const matchBracketedDefinition: FactPattern = (sentence, vocabulary) => {
   if (!sentence.text.includes('(')) return [];
 
   return [...sentence.text.matchAll(BRACKETED_PHRASE)].flatMap(({ 1: definition = '', index }) => {
-    if (ASIDE_OPENING.test(definition) || CLAUSE_OPENING.test(definition)) return [];
+    if ([ASIDE_OPENING, CLAUSE_OPENING, NAMED_RULE].some((pattern) => pattern.test(definition)))
+      return [];
 
     const term = findDefinedTerm(sentence, { definition, index }, vocabulary);
     return term ? [describeTerm({ term, text: definition, score: SCORE }, vocabulary)] : [];
@@ -58,6 +62,8 @@ function findDefinedTerm(
   if (
     !phrase ||
     isOneOf(words[phrase.range.start - 1], INNER_LINKS) ||
+    hasTag(words[phrase.range.start - 1], 'NUM') ||
+    hasDetachedModifier(phrase, words) ||
     !canExplain(gloss, phrase.term)
   )
     return null;
@@ -79,6 +85,6 @@ function isGloss(words: readonly Word[]): boolean {
 /** In "distress signals (a flare at night)" and "mutiny (a deckhand refusing orders)", the brackets give an example. */
 function canExplain(gloss: readonly Word[], { isPlural, kind, classes }: Term): boolean {
   if (!isIndefiniteArticle(gloss[0]?.text)) return true;
-  const namesPerson = isOnlyPerson(listNounClasses(findOpeningNoun(gloss)));
+  const namesPerson = listNounClasses(findOpeningNoun(gloss))[0] === 'person';
   return !isPlural && (!namesPerson || kind !== 'concept' || classes.includes('person'));
 }

@@ -66,4 +66,36 @@ describe('matchCopularDefinition', () => {
       { specificity: 'descriptive' },
     ]);
   });
+
+  it.each([
+    ['a further description', 'A keel is also a weight that keeps the boat upright.'],
+    ['a comparison', 'Metric tons are the same mass as those of France.'],
+    ['a translation', 'Mayday is French for "come and help me".'],
+    [
+      'a second statement after "but"',
+      'Pitch is a solid at room temperature, but becomes a liquid in the sun.',
+    ],
+    ['what a thing only refers to', 'The autopilot only refers to the compass heading.'],
+  ])('asks nothing about %s', async (_, text) => {
+    expect(await applyPattern(matchCopularDefinition, text)).toEqual([]);
+  });
+
+  it('reads on after an aside between dashes', async () => {
+    const text = 'A scupper is a hole that allows water—rain or spray—to leave the deck.';
+
+    expect(await applyPattern(matchCopularDefinition, text)).toContainEqual([
+      'Which term means “a hole that allows water to leave the deck”?',
+      'scupper',
+    ]);
+  });
+
+  it('keeps a participle that modifies the next noun', async () => {
+    const text =
+      'A squall is a brief storm marked by very sudden gusts of cold wind and reduced horizontal visibility over the open sea near a coast.';
+
+    expect(await applyPattern(matchCopularDefinition, text)).toContainEqual([
+      'Which term means “a brief storm marked by very sudden gusts of cold wind and reduced horizontal visibility over the open sea near a coast”?',
+      'squall',
+    ]);
+  });
 });

@@ -33,7 +33,7 @@ const BROAD_GENUS_NOUNS = createWordSet('approach means method technique way');
 const ROLE_NOUNS = createWordSet(`
   assumption attempt backbone basis block cause characteristic complication component consequence core
   cornerstone example factor feature focus
-  foundation hallmark key link name opposite part reason result sign solution source stuff subset theme
+  foundation hallmark key link name opposite outcome part reason result sign solution source stuff subset theme
 `);
 /** A superlative further on describes something else than the term. */
 const RANKED_OPENING_LENGTH = 5;
@@ -42,11 +42,12 @@ const PLURAL_PRONOUN_GENUS = /^(?:those (?=that|wh|in which)|(?:the )?ones )/;
 const LOWERCASE_WORD = /^[a-z]+$/;
 
 /** "An isotope is an atom that …", "Inertia refers to …". */
-export const matchCopularDefinition: FactPattern = ({ clauses }, vocabulary) =>
+export const matchCopularDefinition: FactPattern = ({ text, clauses }, vocabulary) =>
   clauses.flatMap((clause) => {
     const subject = getSubjectWords(clause);
     const definition = readDefinition(clause);
     if (!definition || !(isNounPhrase(subject) || isLinkedTerm(subject, vocabulary))) return [];
+    if (isFurtherDescription(text, clause)) return [];
     if (isUniqueDescription(definition.slice(0, RANKED_OPENING_LENGTH))) return [];
 
     const term = createTermFromWords(subject, vocabulary, findGenus(definition));
@@ -84,6 +85,12 @@ function askForTerm(term: Term, clause: Clause, definition: Word[]): FactMatch |
   return isMeaning
     ? { ...match, ...askForMeaning(term, formatDefinition(definition, term)) }
     : match;
+}
+
+/** True for "A keel is also a weight that …". Only `text` still has the "also". */
+function isFurtherDescription(text: string, { words, verb, verbIndex }: Clause): boolean {
+  const article = words[verbIndex + 1]?.text;
+  return isIndefiniteArticle(article) && text.includes(` ${verb.text} also ${article} `);
 }
 
 /** True for "right to roam", where the notes repeat it. */

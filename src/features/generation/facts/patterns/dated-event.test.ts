@@ -165,4 +165,32 @@ describe('matchDatedEvent', () => {
 
     expect(matches.map(({ term }) => term.text)).toEqual(['1779']);
   });
+
+  it.each([
+    [
+      'a year-like number in a column of numbers',
+      '| Part | Load |\n|---|---|\n| Jib Sheet | 49 |\n| Anchor Chain | 1500 |',
+    ],
+    ['a year that is only a bound', '- Before Indep. 1905: Norway shares a king with Sweden'],
+  ])('asks nothing about %s', async (_, text) => {
+    expect(await applyPattern(matchDatedEvent, text)).toEqual([]);
+  });
+
+  it('reads a bracketed year in a table cell', async () => {
+    const text = '| Year | Event |\n|---|---|\n| [1805] | Battle of Trafalgar |';
+
+    expect(await applyPattern(matchDatedEvent, text)).toContainEqual([
+      '“Battle of Trafalgar” – in which year?',
+      '1805',
+    ]);
+  });
+
+  it('keeps a range with spaces whole', async () => {
+    const text = '- Viking Age: 793 - 1066';
+
+    expect(await applyPattern(matchDatedEvent, text)).toContainEqual([
+      '“Viking Age” – in which period?',
+      '793-1066',
+    ]);
+  });
 });

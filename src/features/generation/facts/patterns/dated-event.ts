@@ -19,6 +19,7 @@ const SCORE = 8;
 const MIN_EVENT_WORD_COUNT = 2;
 const APPROXIMATION = /(?:^| )(?:ca?\.|circa) ?(?!\d+[05]0 BC)\d/;
 const FURTHER_EVENTS = /(?<=.{20}) ?; .*/;
+const SPACED_RANGE_DASH = /(?<=\d) ?([-–]) ?(?=\d)/;
 const YEAR_RANGE = /^(?:AD )?\d{1,4}[-–]\d{1,4}(?![-–\d])/;
 
 /** A line of a timeline: "1066 - Battle of Hastings", "Magna Carta: 1215" or a dated table row. */
@@ -32,12 +33,13 @@ export const matchDatedEvent: FactPattern = (sentence, vocabulary) => {
   if (!entry || (countWords(event) < MIN_EVENT_WORD_COUNT && !event.includes('-'))) return [];
 
   const { node } = sentence;
-  const [year] = listYears(entry.date);
+  const dateText = entry.date.replace(SPACED_RANGE_DASH, '$1');
+  const [year] = listYears(dateText);
   // Where the entries around it share the year, only the full date tells them apart.
   const isYearShared = [node.previous, node.next].every(
     (entry) => year && entry?.text.includes(year.text),
   );
-  const date = createTerm(year && !isYearShared ? year.text : entry.date, vocabulary);
+  const date = createTerm(year && !isYearShared ? year.text : dateText, vocabulary);
   const term: Term = date.kind === 'quantity' ? { ...date, kind: 'year' } : date;
   const source = {
     score: SCORE - getEventPenalty(event, { date: term, node }, vocabulary),

@@ -34,4 +34,10 @@ describe('matchDatedName', () => {
   ])('ignores %s', async (_, text) => {
     expect(await applyPattern(matchDatedName, text)).toEqual([]);
   });
+
+  it('ignores the year in which an act was repealed', async () => {
+    const text = '- Repealed Harbour Act (1850)';
+
+    expect(await applyPattern(matchDatedName, text)).toEqual([]);
+  });
 });

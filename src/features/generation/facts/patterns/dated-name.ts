@@ -9,6 +9,8 @@ const NAME_AND_YEAR = new RegExp(
   `(${NAME.source})(?: of (\\d{4})\\b(?![–-])| \\((\\d{4})\\))`,
   'g',
 );
+/** The year of "Repealed Harbour Act (1850)" is not that of the act. */
+const LATER_CHANGE = /^(?:Abolished|Amended|Repealed|Revoked) /;
 const POSSESSIVE_OPENING = /^\w+['’]s /;
 const OPENING_WORD = /^(?:The|In|After|Before|During|Under|Following) (?:the )?/;
 /** After "and", the capitals may be only the end of a longer name. */
@@ -22,6 +24,7 @@ export const matchDatedName: FactPattern = ({ text }, vocabulary) => {
     const name = createTerm(phrase.replace(OPENING_WORD, ''), vocabulary, { article: 'the' });
     const isWholeName = name.text.includes(' ') && !NAME_LINK.test(text.slice(0, match.index));
     if (!isWholeName || !DATED_CATEGORIES.has(name.category ?? '')) return [];
+    if (LATER_CHANGE.test(name.text)) return [];
     // Inside a sentence, the year of a court case is only a part of its citation.
     if (name.category === 'case' && match.index > 0) return [];
 

@@ -70,4 +70,10 @@ describe('matchEventUnderYear', () => {
       ),
     ).toEqual([['“French fleet slips out of Toulon” – in which year?', '1805']]);
   });
+
+  it('ignores a line after an entry of another year', async () => {
+    const text = '## 1805\n- 1803: War resumes\n- The Admiralty appointed Nelson to the fleet';
+
+    expect(await applyPattern(matchEventUnderYear, text)).toEqual([]);
+  });
 });

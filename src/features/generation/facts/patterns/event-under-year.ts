@@ -16,6 +16,7 @@ import {
   listYears,
   removeOpeningMonth,
   removeYearBrackets,
+  splitOpeningDate,
 } from '@/features/generation/terms/dates';
 
 const SCORE = 7.5;
@@ -38,7 +39,7 @@ export const matchEventUnderYear: FactPattern = (
   const agent = findAgentLine(node);
   const title = (agent ?? node).dateLine ?? (isEventLine(node) ? node.parent : null);
   const year = title?.pageIndex === node.pageIndex ? readYear(title) : undefined;
-  if (!title || !year || LATER_OR_EARLIER.test(text)) return [];
+  if (!title || !year || LATER_OR_EARLIER.test(text) || followsOtherYear(node, year)) return [];
 
   const line = agent ? `${agent.text} ${lowerFirst(text)}` : text;
   const undatedLine = removeOpeningMonth(line);
@@ -69,6 +70,12 @@ function readYear(title: OutlineNode): string | undefined {
   const isEntryDate =
     title.next?.dateLine === title && isDate(title.text) && !/\b20\d\d/.test(title.text);
   return year ?? (isEntryDate ? listYears(title.text)[0]?.text : undefined);
+}
+
+/** A line after "1803: War resumes" may belong to that year and not to the title's. */
+function followsOtherYear({ previous, parent }: OutlineNode, year: string): boolean {
+  const opening = previous?.parent === parent ? splitOpeningDate(previous.text) : null;
+  return opening !== null && !opening.date.includes(year);
 }
 
 /** Returns the name between a date and a line without a subject: "1888", "Nansen", "Crosses Greenland". */

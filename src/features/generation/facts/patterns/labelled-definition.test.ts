@@ -85,4 +85,65 @@ describe('matchLabelledDefinition', () => {
 
     expect(match?.term.aliases).toEqual([]);
   });
+
+  it.each([
+    ['an undated entry', '- undated: a voyage that reached the coast of Iceland'],
+    ['a Roman numeral', '- III: the right to inspect any foreign ship'],
+    [
+      'the description of a second label',
+      '- Small rigs: sloop: a boat with one mast and two sails',
+    ],
+    [
+      'a label that opens two lines in a row',
+      '- bosun = person who owns the log\n- bosun = team that keeps the log',
+    ],
+    ['the first half of a range', '- Channel depth 5 - 100 m measured at the lowest tide'],
+  ])('asks nothing about %s', async (_, text) => {
+    expect(await applyPattern(matchLabelledDefinition, text)).toEqual([]);
+  });
+
+  it('drops "definition" after the term', async () => {
+    const text = '- Leeway definition: the sideways drift of a boat';
+
+    expect(await applyPattern(matchLabelledDefinition, text)).toContainEqual([
+      'Which term means “the sideways drift of a boat”?',
+      'Leeway',
+    ]);
+  });
+
+  it('drops "definition of" before the term', async () => {
+    const text = '- Definition of leeway: the sideways drift of a boat';
+
+    expect(await applyPattern(matchLabelledDefinition, text)).toContainEqual([
+      'Which term means “the sideways drift of a boat”?',
+      'leeway',
+    ]);
+  });
+
+  it('keeps "definition" after an adjective', async () => {
+    const text = '- Ostensive definition: an explanation that points at a thing';
+
+    expect(await applyPattern(matchLabelledDefinition, text)).toContainEqual([
+      'Which term means “an explanation that points at a thing”?',
+      'Ostensive definition',
+    ]);
+  });
+
+  it('drops a bullet that has no space after it', async () => {
+    const text = '-spring tide: a tide that follows a full moon';
+
+    expect(await applyPattern(matchLabelledDefinition, text)).toContainEqual([
+      'Which term means “a tide that follows a full moon”?',
+      'spring tide',
+    ]);
+  });
+
+  it('does not give a use as a meaning', async () => {
+    const text = '## Uses of fibres\n- Hemp - making ropes and heavy sails for ships';
+
+    expect(await applyPattern(matchLabelledDefinition, text)).toContainEqual([
+      'Which term matches “Making ropes and heavy sails for ships”?',
+      'Hemp',
+    ]);
+  });
 });

@@ -1,7 +1,8 @@
 import type { NoteSentence } from '@/features/generation/analyze-notes';
-import { describeTerm } from '@/features/generation/facts/description';
+import { describeByRemark, describeTerm } from '@/features/generation/facts/description';
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
+import { isSplitValue } from '@/features/generation/facts/measure';
 import { isShortValue } from '@/features/generation/facts/value-term';
 import { countWords, isAcronym, isTitleCase } from '@/features/generation/language/text';
 import { isBodyNode } from '@/features/generation/outline/build-outline';
@@ -12,6 +13,10 @@ const SYNONYM_PENALTY = 2;
 /** Below such a title, the text after a label is its remedy and not its meaning. */
 const REMEDY_LIST_TITLE =
   /\b(?:challenge|issue|problem)s\b.* (?:addressed|fixes|solutions|solved)\b/i;
+/** Below such a title, the text after a label is what it is used for or does. */
+const USE_LIST_TITLE = /^(?:\w+ )?(?:applications|uses) of /i;
+/** In "Rigs: sloop: one mast", the description belongs to the second label. */
+const INNER_LABEL = /^(?:[\w-]+ ){0,2}[\w-]+(?: \([^()]*\))? ?: /;
 const MAX_BARE_LABEL_WORD_COUNT = 3;
 /** "Heat -> faster decay" gives an effect, not a meaning. */
 const ARROW_BEFORE_EFFECT = /(?:→|->) ?(?:more|less|fewer|higher|lower|faster|slower|\w+creases?) /;
@@ -25,15 +30,20 @@ export const matchLabelledDefinition: FactPattern = (sentence, vocabulary) => {
     return [];
   }
 
+  const title = sentence.node.parent?.label ?? '';
   if (
+    isSplitValue(parts) ||
     isSidebarTitle(sentence, parts) ||
-    REMEDY_LIST_TITLE.test(sentence.node.parent?.label ?? '')
+    REMEDY_LIST_TITLE.test(title) ||
+    INNER_LABEL.test(parts.description) ||
+    isRepeatedLabel(sentence, parts.label)
   ) {
     return [];
   }
 
+  const describe = USE_LIST_TITLE.test(title) ? describeByRemark : describeTerm;
   const match = {
-    ...describeTerm({ term, text: parts.description, score: SCORE }, vocabulary),
+    ...describe({ term, text: parts.description, score: SCORE }, vocabulary),
     entry: sentence.node,
   };
   if (!isShortValue(match.clue)) return [match];
@@ -64,6 +74,11 @@ function isSidebarTitle(sentence: NoteSentence, { label, description }: Labelled
     !isAcronym(label) &&
     listNeighborEntries(sentence).length === 0
   );
+}
+
+/** A label that opens two lines in a row is a sample value or a speaker, and neither line defines it. */
+function isRepeatedLabel(sentence: NoteSentence, label: string): boolean {
+  return listNeighborEntries(sentence).some((entry) => entry.label === label);
 }
 
 function listNeighborEntries({ node, index }: NoteSentence): LabelledText[] {

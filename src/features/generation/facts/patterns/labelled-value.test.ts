@@ -17,4 +17,25 @@ describe('matchLabelledValue', () => {
 
     expect(await applyPattern(matchLabelledValue, text)).toEqual([]);
   });
+
+  it.each([
+    [
+      'numbers whose measure no title names',
+      'Boats differ.\n\n## Fleet\n- Sloop = 30%\n- Ketch = 20%\n- Barque = 5%',
+    ],
+    ['ranges', '- Depth 5 - 100 m\n- Speed 1 - 40 knots\n- Length 2 - 90 m'],
+    ['ratios', '- 3: 1\n- 9: 2\n- 5: 4'],
+  ])('asks nothing about %s', async (_, text) => {
+    expect(await applyPattern(matchLabelledValue, text)).toEqual([]);
+  });
+
+  it('asks for a number in a later section whose title names the measure', async () => {
+    const text =
+      'Boats differ.\n\n## Speed limits\n- Harbour = 5 knots\n- Canal = 4 knots\n- Estuary = 8 knots';
+
+    expect(await applyPattern(matchLabelledValue, text)).toContainEqual([
+      'What goes with “Canal”?',
+      '4 knots',
+    ]);
+  });
 });

@@ -1,11 +1,13 @@
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { isPropertyLabel } from '@/features/generation/facts/label-term';
+import { isSplitValue, namesMeasure } from '@/features/generation/facts/measure';
 import {
   askForPairedValue,
   isShortValue,
   readValueTerm,
 } from '@/features/generation/facts/value-term';
 import { splitAtArrows } from '@/features/generation/language/arrows';
+import { isSentenceOpening } from '@/features/generation/language/sentence-opening';
 import { findNearestHeading, isBodyNode } from '@/features/generation/outline/build-outline';
 import {
   isAttributeLabel,
@@ -19,7 +21,7 @@ import { isDate } from '@/features/generation/terms/dates';
 
 /** Only a run of pairs shows what relation they share. */
 const MIN_PAIR_COUNT = 3;
-const BARE_NUMBER = /^\d+$/;
+const NUMERIC_VALUE = /^\d/;
 
 /** One of a list of short pairs: "Peru - Lima", "sodium: Na", "el perro = dog". */
 export const matchLabelledValue: FactPattern = ({ node, index }, vocabulary) => {
@@ -34,8 +36,7 @@ export const matchLabelledValue: FactPattern = ({ node, index }, vocabulary) => 
     return [];
   }
 
-  // A sentence that says what the numbers count is too long to be shown as the topic.
-  if (BARE_NUMBER.test(term.text) && node.parent && !node.parent.label) return [];
+  if (NUMERIC_VALUE.test(term.text) && !explainsNumber(pair.label, node)) return [];
 
   const heading = findNearestHeading(node);
   // Unless the notes are all pairs, only the other options show what relation is meant.
@@ -46,6 +47,14 @@ export const matchLabelledValue: FactPattern = ({ node, index }, vocabulary) => 
   return [{ ...askForPairedValue(term, pair.label), types, pool: `values under ${heading?.text}` }];
 };
 
+/** The label or the topic must say what a number measures, unless the notes have no other subject. */
+function explainsNumber(label: string, { parent }: OutlineNode): boolean {
+  if (isSentenceOpening(label)) return false;
+  if (!parent || namesMeasure(label)) return true;
+  // A parent without a label is a sentence, which is too long to be shown as the topic.
+  return parent.label !== null && (!parent.previous || namesMeasure(parent.label));
+}
+
 function readPair(node: OutlineNode | null | undefined): LabelledText | null {
   const [sentence] = node?.sentences ?? [];
   const pair =
@@ -53,6 +62,8 @@ function readPair(node: OutlineNode | null | undefined): LabelledText | null {
       ? (splitLabel(sentence.text) ?? splitAtOnlyArrow(sentence.text))
       : null;
   if (!pair || pair.description === '' || !isShortValue(pair.description)) return null;
+  if (isSplitValue(pair)) return null;
+
   const isTermLabel = !isOrganizingLabel(pair.label) && !isAttributeLabel(pair.label);
   return isTermLabel && !isDate(pair.label) && !isDate(pair.description) ? pair : null;
 }

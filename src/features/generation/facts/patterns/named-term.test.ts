@@ -123,4 +123,11 @@ describe('matchNamedTerm', () => {
       ['If there is a loss of grip on the water, called _____, the boat slows down.', 'cavitation'],
     ]);
   });
+
+  it('ignores the first words of a longer name', async () => {
+    const text =
+      'The crew joined a small society known as the Order of the Eternal Being, which met in port.';
+
+    expect(await applyPattern(matchNamedTerm, text)).toEqual([]);
+  });
 });

@@ -11,6 +11,7 @@ import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import { readGivenName } from '@/features/generation/language/given-name';
 import { isDeniedAt } from '@/features/generation/language/negation';
 import { readNounPhrase } from '@/features/generation/language/noun-phrase';
+import { isCapitalized } from '@/features/generation/language/text';
 import { canBeVerb } from '@/features/generation/language/verb-forms';
 import {
   hasTag,
@@ -101,9 +102,6 @@ function matchNameAt(
     createTermFromWords(words.slice(name.start, name.end), vocabulary),
     genus,
   );
-  const isCutShort =
-    hasTag(words[name.end], 'ADP', 'PART') &&
-    (term.text.endsWith('ing') || isPersonNoun(term.text));
   // Being given as a name makes a term even of "a set".
   const isVague =
     isVagueTerm(term) && !(isGenericNoun(term.text) && words[name.end]?.text !== 'of');
@@ -111,7 +109,7 @@ function matchNameAt(
   const isOpinion = words[cueIndex]?.text === 'described' && !isUnmistakableTerm(term);
   if (
     isVague ||
-    isCutShort ||
+    isCutShort(term, words[name.end]) ||
     isOpinion ||
     isActiveVoice(description) ||
     includesMainVerb(name, words)
@@ -132,6 +130,12 @@ function matchNameAt(
     specificity: 'defining',
     score: isElliptical(description) ? 0 : SCORE - getContextPenalty(removeQuantifier(keptWords)),
   };
+}
+
+/** True for the first words of "heaving to" and of "the Order of the Rising Sun". */
+function isCutShort({ text }: Term, nextWord: Word | undefined): boolean {
+  if (isCapitalized(text) && isCapitalized(nextWord?.text ?? '')) return true;
+  return hasTag(nextWord, 'ADP', 'PART') && (text.endsWith('ing') || isPersonNoun(text));
 }
 
 /** "This mixing of fresh and salt water" says what it is, and so needs no sentence before it. */

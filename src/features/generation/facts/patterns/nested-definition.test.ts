@@ -130,4 +130,15 @@ describe('matchNestedDefinition', () => {
       ),
     ).toContainEqual(['Who owns a tavern in Bristol?', 'John Silver']);
   });
+
+  it.each([
+    [
+      'the attitude of a named person',
+      '- Buoyancy\n  - Archimedes felt that a crown does not float in water',
+    ],
+    ['a dated event', '- Mutiny\n  - On 3 May, the crew seized the ship near the coast'],
+    ['a comment on the section', '## Pilotage\n\nThis is a frequent topic for oral exams.'],
+  ])('asks nothing about %s', async (_, text) => {
+    expect(await applyPattern(matchNestedDefinition, text)).toEqual([]);
+  });
 });

@@ -11,6 +11,7 @@ import {
 import { describeByRemark, describeTerm } from '@/features/generation/facts/description';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { readParentTerm } from '@/features/generation/facts/label-term';
+import { isNarrativeLine } from '@/features/generation/facts/narrative-line';
 import { findAliasMarker } from '@/features/generation/language/aliases';
 import { countWords } from '@/features/generation/language/text';
 import { isBodyNode } from '@/features/generation/outline/build-outline';
@@ -33,6 +34,7 @@ export const matchNestedDefinition: FactPattern = (sentence, vocabulary) => {
   const { node, index } = sentence;
   const { parent } = node;
   if (!isBodyNode(node) || index > 0 || parent?.pageIndex !== node.pageIndex) return [];
+  if (isNarrativeLine(sentence, vocabulary)) return [];
 
   const definition = readDefinitionText(sentence);
   if (definition && followsBareName(node)) return [];

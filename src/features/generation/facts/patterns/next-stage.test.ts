@@ -53,4 +53,11 @@ describe('matchNextStage', () => {
       await applyPattern(matchNextStage, '# Lunar method\n1. Sextant\n2. Almanac\n3. Chronometer'),
     ).toEqual([]);
   });
+
+  it('ignores stages that are named by their number', async () => {
+    const text =
+      '## Stages of a storm\n1. Phase 1: calm air\n2. Phase 2: rising wind\n3. Phase 3: heavy rain';
+
+    expect(await applyPattern(matchNextStage, text)).toEqual([]);
+  });
 });

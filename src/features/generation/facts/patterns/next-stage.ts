@@ -12,6 +12,8 @@ const SCORE = 6.5;
 const MIN_STAGE_COUNT = 3;
 const MAX_BLOCK_COUNT = 15;
 const MAX_STAGE_WORD_COUNT = 12;
+/** Such a name gives its own position away. */
+const NUMBERED_STAGE = /^(?:level|phase|stage|step) (?:\d+|[IV]+)\b/i;
 
 /** A numbered list whose title shows it to be in order: "Stages of a launch", "1. Rigging", "2. Floating". */
 export const matchNextStage: FactPattern = ({ node, index }, vocabulary) => {
@@ -26,7 +28,7 @@ export const matchNextStage: FactPattern = ({ node, index }, vocabulary) => {
     .flatMap((sibling) => readStage(sibling, vocabulary) ?? []);
   const position = siblings.indexOf(node);
   const [previousStage, term] = [stages[position - 1], stages[position]];
-  if (!term || stages.length < siblings.length) return [];
+  if (!term || stages.length < siblings.length || NUMBERED_STAGE.test(term.text)) return [];
 
   const opening = `In ${quoteText(title.text)},`;
   const predicate = previousStage

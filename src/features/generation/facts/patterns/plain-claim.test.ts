@@ -31,4 +31,11 @@ describe('matchPlainClaim', () => {
   ])('ignores %s', async (_, text) => {
     expect(await listReversals(text)).toEqual([]);
   });
+
+  it.each([
+    ['a claim that is true only of its label', '- Keel fatigue: a keel develops cracks'],
+    ['a setting', '- Deckhands can open the logbook (yes/no)'],
+  ])('asks nothing about %s', async (_, text) => {
+    expect(await applyPattern(matchPlainClaim, text)).toEqual([]);
+  });
 });

@@ -1,4 +1,8 @@
-import { createClaimMatch, readClaimSubject } from '@/features/generation/facts/claim';
+import {
+  createClaimMatch,
+  listGeneralClauses,
+  readClaimSubject,
+} from '@/features/generation/facts/claim';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import type { FalseStatement } from '@/features/generation/facts/false-statement';
 import { opensWithOpinion } from '@/features/generation/facts/genus';
@@ -25,8 +29,8 @@ const UNNEGATABLE_WORDS = createWordSet('which without');
 const UNCERTAIN_AUXILIARIES = createWordSet('could may might should will would');
 
 /** A general claim about a term, to be judged true or false: "A keel resists sideways drift". */
-export const matchPlainClaim: FactPattern = ({ clauses }, vocabulary) =>
-  clauses.flatMap((clause): FactMatch[] => {
+export const matchPlainClaim: FactPattern = (sentence, vocabulary) =>
+  listGeneralClauses(sentence, vocabulary).flatMap((clause): FactMatch[] => {
     const term = readClaimSubject(clause, vocabulary);
     if (!term || !isWorthJudging(clause, term)) return [];
 

@@ -41,4 +41,11 @@ describe('matchRelativeClause', () => {
 
     expect(matches).toEqual([['The _____ stops the sideways drift of a boat.', 'keel']]);
   });
+
+  it.each([
+    ['an adjective after "be"', 'Rigs can be lateen, where one long yard carries the sail.'],
+    ['a location', 'Flares are kept in deck lockers, where a latch is fitted to keep water out.'],
+  ])('asks nothing about %s', async (_, text) => {
+    expect(await applyPattern(matchRelativeClause, text)).toEqual([]);
+  });
 });

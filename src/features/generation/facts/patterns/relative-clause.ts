@@ -1,6 +1,11 @@
+import { hasDetachedModifier } from '@/features/generation/facts/detached-modifier';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
-import { isPartOfLongerPhrase, listTermPhrases } from '@/features/generation/facts/term-phrases';
+import {
+  isPartOfLongerPhrase,
+  listTermPhrases,
+  type TermPhrase,
+} from '@/features/generation/facts/term-phrases';
 import { isHedgedOrNegated } from '@/features/generation/language/negation';
 import {
   canBeVerb,
@@ -40,7 +45,9 @@ export const matchRelativeClause: FactPattern = ({ text, words }, vocabulary) =>
 
   return listTermPhrases(words, 0, vocabulary).flatMap(({ term, range }): FactMatch[] => {
     const isLoneTerm =
-      !isPartOfLongerPhrase({ term, range }, words) && !hasTag(words[range.start - 1], 'CCONJ');
+      !isPartOfLongerPhrase({ term, range }, words) &&
+      !hasDetachedModifier({ term, range }, words) &&
+      !hasTag(words[range.start - 1], 'CCONJ');
     const settingStart = matchPhrase(words, range.end, SETTING_LINKS);
     const start =
       settingStart ??
@@ -52,7 +59,9 @@ export const matchRelativeClause: FactPattern = ({ text, words }, vocabulary) =>
       findWordIndex(words, start, (word, index) => endsClause(word, words[index + 1])),
     );
     const isSetting = settingStart !== null;
-    const isExplanation = isSetting ? term.kind === 'concept' : isPredicateOf(clause, term);
+    const isExplanation = isSetting
+      ? canBeSetting({ term, range }, words)
+      : isPredicateOf(clause, term);
     const minLength = isSetting && isNoun(clause.at(-1)) ? MIN_SETTING_LENGTH : MIN_CLAUSE_LENGTH;
     if (!isExplanation || clause.length < minLength) return [];
     if (clause.some((word) => isOneOf(word, DEPENDENT_WORDS))) return [];
@@ -72,6 +81,15 @@ export const matchRelativeClause: FactPattern = ({ text, words }, vocabulary) =>
     ];
   });
 };
+
+/** False for the adjective of "may be tidal, where …" and the location of "kept in lockers, where …". */
+function canBeSetting({ term, range }: TermPhrase, words: readonly Word[]): boolean {
+  const previousText = words[range.start - 1]?.text;
+  const isAdjective = previousText === 'be' && term.article === '';
+  const isLocation =
+    previousText === 'in' && term.isPlural && words[range.end + 1]?.text === 'where';
+  return term.kind === 'concept' && !isAdjective && !isLocation;
+}
 
 function isPredicateOf([verb]: readonly Word[], { isPlural }: Term): boolean {
   if (!verb || !canBeVerb(verb) || CONSEQUENCE_VERB.test(verb.text)) return false;

@@ -38,4 +38,11 @@ describe('matchReversibleClaim', () => {
 
     expect(match?.claim?.reversal?.text).toBe('Bilge keels raise rolling speeds.');
   });
+
+  it.each([
+    ['a change with nothing to compare', 'Hemp ropes become more flexible.'],
+    ['an adjective before "enough"', 'Hemp rope is strong enough to hold a barge.'],
+  ])('asks nothing about %s', async (_, text) => {
+    expect(await applyPattern(matchReversibleClaim, text)).toEqual([]);
+  });
 });

@@ -1,4 +1,8 @@
-import { createClaimMatch, readClaimSubject } from '@/features/generation/facts/claim';
+import {
+  createClaimMatch,
+  listGeneralClauses,
+  readClaimSubject,
+} from '@/features/generation/facts/claim';
 import { askForDirection } from '@/features/generation/facts/direction';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { isUnqualifiedClaim, takeMainClaim } from '@/features/generation/facts/false-statement';
@@ -6,11 +10,12 @@ import { reverseClaim } from '@/features/generation/facts/reverse-claim';
 
 const SCORE = 6.5;
 /** "Cork is more buoyant" leaves unsaid what it is compared with. */
-const OPEN_COMPARISON = / (?:is|are|an?|\w+ing) (?:more|less) (?!.* (?:than|in|at|for|with) )/;
+const OPEN_COMPARISON =
+  / (?:is|are|was|were|an?|becomes?|even|much|slightly|(?:receive|require|take)s?|\w+ing) (?:more|less|fewer) (?!.* (?:than|in|at|for|with) )/;
 
 /** A claim that one change turns into its opposite: "Cork is lighter than water". */
-export const matchReversibleClaim: FactPattern = ({ clauses }, vocabulary) =>
-  clauses.flatMap((clause): FactMatch[] => {
+export const matchReversibleClaim: FactPattern = (sentence, vocabulary) =>
+  listGeneralClauses(sentence, vocabulary).flatMap((clause): FactMatch[] => {
     const words = takeMainClaim(clause.words, clause.verbIndex);
     const reversal = reverseClaim(words, clause.verbIndex);
     if (!reversal || !isUnqualifiedClaim(words) || OPEN_COMPARISON.test(reversal.text)) return [];

@@ -24,4 +24,11 @@ describe('matchSecondName', () => {
 
     expect(await applyPattern(matchSecondName, text)).toEqual([]);
   });
+
+  it('ignores an alternative after a relative clause', async () => {
+    const text =
+      'A boat may carry a genoa, which suits a steady breeze, or spinnaker, which suits a run. A spinnaker is light.';
+
+    expect(await applyPattern(matchSecondName, text)).toEqual([]);
+  });
 });

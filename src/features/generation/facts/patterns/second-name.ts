@@ -1,3 +1,4 @@
+import { hasDetachedModifier } from '@/features/generation/facts/detached-modifier';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { listTermPhrases } from '@/features/generation/facts/term-phrases';
 import { findAliasMarker } from '@/features/generation/language/aliases';
@@ -22,10 +23,16 @@ export const matchSecondName: FactPattern = ({ text, words }, vocabulary) => {
     // In "the rate of flow, or flux" and "salted cod, aka bacalao", the synonym may belong to the longer phrase.
     const isAmbiguous = PHRASE_EXTENSION.test(words[range.start - 1]?.text ?? '') && !term.article;
     if (!secondName || isVagueTerm(secondName) || isAmbiguous) return [];
+    if (hasDetachedModifier({ term, range }, words)) return [];
 
     // In "a meeting, or summit," the "or" may offer a choice and no synonym.
     const isExplicit = findAliasMarker(text) >= 0;
-    const isGloss = term.text.includes(' ') && isRepeatedPhrase(vocabulary, secondName.key);
+    // After "a tack, which …", it offers an alternative to the noun before "which".
+    const endsRelativeClause = words.slice(0, range.start).some(({ text }) => text === 'which');
+    const isGloss =
+      !endsRelativeClause &&
+      term.text.includes(' ') &&
+      isRepeatedPhrase(vocabulary, secondName.key);
     if (!(isExplicit || isGloss) || !isTechnicalTerm(secondName)) return [];
 
     const firstName = `${term.article} ${term.midSentenceText}`.trim();
