@@ -25,8 +25,6 @@ export type Card = {
   frontSentence?: Sentence;
 };
 
-export const VERDICT = /^(true|false|yes|no)(?:$|[.,:;!]| [-–—(])/i;
-
 const FRONT_MARKER = /^(?:Q\d*|Question ?\d*|T|Term|Concept|Front) ?[:.)-] ?/i;
 const BACK_MARKER =
   /^(?:A\d*|Ans|Answer ?\d*|D(?!-\w)|Definition|Back(?!-\w)) ?[:.)-] ?|^(?:[-–—=:→⇒]|--?>|=>) |^::+ ?/i;

@@ -1,5 +1,6 @@
 import type { FactMatch } from '@/features/generation/facts/fact';
 import { countWords, quoteText, trimFinalPunctuation } from '@/features/generation/language/text';
+import { isBareVerdict } from '@/features/generation/outline/verdicts';
 import {
   createPhraseTerm,
   createTerm,
@@ -16,7 +17,7 @@ const MAX_NAMED_ANSWER_WORD_COUNT = 4;
 const SLASHED_PARTS = /[a-z]\/[a-z]{3}/i;
 const CLOSING_ACRONYM = / \([A-Z]{2,6}\)$/;
 const EMPTY_VALUE =
-  /^(?:(?:yes|no)(?:\/(?:yes|no))?|true|false|none|n\/a|not known|unknown|variable|varies|depends|same|tbd|todo|[^\p{L}\p{N}]*)$/iu;
+  /^(?:none|n\/a|not known|unknown|variable|varies|depends|same|tbd|todo|[^\p{L}\p{N}]*)$/iu;
 
 /** A value this short makes a better answer than a clue. */
 export function isShortValue(text: string): boolean {
@@ -26,7 +27,7 @@ export function isShortValue(text: string): boolean {
 /** Returns the term for a cell, a value or a learner's own answer, or null when it says nothing. */
 export function readValueTerm(text: string, vocabulary: Vocabulary): Term | null {
   const value = trimFinalPunctuation(text);
-  if (EMPTY_VALUE.test(value)) return null;
+  if (EMPTY_VALUE.test(value) || value.split('/').every(isBareVerdict)) return null;
 
   if (SLASHED_PARTS.test(value) && isShortValue(value))
     return createTerm(value, vocabulary, { isLabel: true });

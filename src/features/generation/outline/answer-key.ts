@@ -2,14 +2,11 @@ import { takeRight, zip } from 'es-toolkit';
 
 import type { OutlineNode } from '@/features/generation/outline/outline-node';
 import { readCardNumber } from '@/features/generation/outline/question-lines';
+import { countKeyVerdicts } from '@/features/generation/outline/verdicts';
 import { isTableBlock } from '@/features/notes/note-structure';
 
 const ANSWER_KEY_TITLE =
   /^(?:(?:\w+ )?answer(?:s| key| sheet)|key|mark scheme|solutions)(?: \(.*\))?:?$/i;
-/** A whole key on one line: "Answers: F, T, F", "Key: FTF" or "1-True 2-False". */
-const VERDICT_KEY =
-  /(?:^|(?:answers?|key|solutions)\b)((?:[\d\W]{0,8}(?:true|false|t|f)){2,})\W{0,2}$/i;
-const VERDICT = /true|false|t|f/gi;
 
 export function isAnswerKeyTitle({ text }: OutlineNode): boolean {
   return ANSWER_KEY_TITLE.test(text);
@@ -20,7 +17,8 @@ export function linkAnswerKeys(nodes: readonly OutlineNode[]): void {
   const numberedItems: OutlineNode[] = [];
   for (const node of nodes) {
     if (getItemNumber(node)) numberedItems.push(node);
-    for (const item of takeRight(numberedItems, countVerdicts(node))) item.keyedAnswer ??= node;
+    const verdictCount = isTableBlock(node) ? 0 : countKeyVerdicts(node.text);
+    for (const item of takeRight(numberedItems, verdictCount)) item.keyedAnswer ??= node;
     if (!isAnswerKeyTitle(node)) continue;
 
     const answers = listAnswers(node);
@@ -35,11 +33,6 @@ export function linkAnswerKeys(nodes: readonly OutlineNode[]): void {
       answer.keyedQuestion = question;
     }
   }
-}
-
-function countVerdicts(node: OutlineNode): number {
-  if (isTableBlock(node)) return 0;
-  return VERDICT_KEY.exec(node.text)?.[1]?.match(VERDICT)?.length ?? 0;
 }
 
 function listAnswers(title: OutlineNode): OutlineNode[] {

@@ -1,24 +1,22 @@
 import { isBodyNode } from '@/features/generation/outline/build-outline';
 import { readChoiceList } from '@/features/generation/outline/choice-list';
 import type { OutlineNode } from '@/features/generation/outline/outline-node';
+import { ATTEMPTED_ANSWER, isUnmarkedQuestion } from '@/features/generation/outline/question-lines';
 import {
-  ATTEMPTED_ANSWER,
-  INLINE_VERDICT,
-  isUnmarkedQuestion,
-} from '@/features/generation/outline/question-lines';
+  closesWithRefutation,
+  isBareVerdict,
+  isInlineVerdict,
+  mentionsTrueOrFalse,
+  opensWithRefutation,
+} from '@/features/generation/outline/verdicts';
 
 const CORRECTION =
   /^(?:correction:|no,? wait|oops|scratch that|wait,? no|th(?:is|at) is (?:a myth|false|not true|wrong))(?!\w)/i;
-const DOUBTING_TITLE =
-  /^(?:common )?(?:myths?|misconceptions?|wrong|incorrect|false)$|\btrue ?(?:or|\/) ?false\b|^T\/F$/i;
+const DOUBTING_TITLE = /^(?:common )?(?:myths?|misconceptions?|wrong|incorrect|false)$/i;
 const CHOICE_QUESTION = /\bwhich (?:one )?of (?:the following|these)\b/i;
 const ASSUMPTIONS_TITLE = /\bassumptions\b/i;
 const MAX_ASSUMPTION_COUNT = 10;
 const DOUBTING_MARKER = /^(?:Q|Question|Myth|Misconception) ?\d* ?[:.)] /;
-const FALSE_VERDICT =
-  /^(?:(?:A\d*|Ans|Answer) ?[:.)-] ?)?(?:false|incorrect|wrong)(?:$|[.,:;!]| [-–—(])/i;
-const MARKED_VERDICT = /^(?:A\d*|Ans|Answer) ?[:.)-] ?(?:true|false)\.?$/i;
-const CLOSING_VERDICT = /[-–—(→>] ?(?:false|incorrect|wrong|myth|not true)\)?\.?$/i;
 
 /** Tells whether the notes quote a statement in order to test or refute it, and do not assert it. */
 export function isDisputed(node: OutlineNode, sentenceIndex: number): boolean {
@@ -28,21 +26,20 @@ export function isDisputed(node: OutlineNode, sentenceIndex: number): boolean {
   if (choiceList) return !choiceList.rightChoices.includes(node);
 
   const text = node.sentences[sentenceIndex]?.text ?? '';
-  if (MARKED_VERDICT.test(text) || INLINE_VERDICT.test(text)) return false;
+  if (isBareVerdict(text) || isInlineVerdict(text)) return false;
 
-  const nextSentence = node.sentences[sentenceIndex + 1] ?? node.next?.sentences[0];
+  const nextText = (node.sentences[sentenceIndex + 1] ?? node.next?.sentences[0])?.text ?? '';
   return (
     node.keyedAnswer !== undefined ||
     DOUBTING_MARKER.test(text) ||
     ATTEMPTED_ANSWER.test(text) ||
     isUnmarkedQuestion(text) ||
-    CLOSING_VERDICT.test(text) ||
+    closesWithRefutation(text) ||
     isPremise(node, sentenceIndex) ||
-    INLINE_VERDICT.test(node.sentences[sentenceIndex + 1]?.text ?? '') ||
-    [FALSE_VERDICT, CORRECTION].some((pattern) => pattern.test(nextSentence?.text ?? '')) ||
-    [node, node.parent, node.parent?.parent].some((block) =>
-      DOUBTING_TITLE.test(block?.label ?? ''),
-    ) ||
+    isInlineVerdict(node.sentences[sentenceIndex + 1]?.text ?? '') ||
+    opensWithRefutation(nextText) ||
+    CORRECTION.test(nextText) ||
+    [node, node.parent, node.parent?.parent].some((block) => isDoubtingTitle(block?.label ?? '')) ||
     isChoice(node)
   );
 }
@@ -57,6 +54,10 @@ export function isAssumption(node: OutlineNode): boolean {
   return [node.parent, leadIn].some((title) =>
     ASSUMPTIONS_TITLE.test(title?.sentences[0]?.text ?? ''),
   );
+}
+
+function isDoubtingTitle(label: string): boolean {
+  return DOUBTING_TITLE.test(label) || mentionsTrueOrFalse(label);
 }
 
 /** Below "Which of the following is true?", most items are not. */

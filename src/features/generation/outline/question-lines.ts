@@ -2,9 +2,6 @@
 const UNMARKED_QUESTION =
   /^(?:(?:what(?: \w+)?|when|where|why|how) (?:is|are|was|were|do|does|did)|how (?:many|much)|which(?! is| are| \w+s )|who) [^.:,?]+$/i;
 
-/** What follows a statement on its line: "(False)", "- True" or "F". */
-export const INLINE_VERDICT = /^(?:[-–—→=] |[([])?(True|TRUE|T|False|FALSE|F)[)\]]?\.?$/;
-
 /** What the learner chose in a marked quiz, which may be wrong. */
 export const ATTEMPTED_ANSWER =
   /^(?:(?:your|my|selected) answer|you (?:answered|chose|selected)) ?:/i;

@@ -2,7 +2,6 @@ import {
   findTermToDefine,
   formatFront,
   readCard,
-  VERDICT,
   type Card,
 } from '@/features/generation/facts/card';
 import { removeElaboration } from '@/features/generation/facts/card-answer';
@@ -14,6 +13,7 @@ import { readLabelTerm } from '@/features/generation/facts/label-term';
 import { readValueTerm } from '@/features/generation/facts/value-term';
 import { findNounLemma, hasTrait } from '@/features/generation/language/lexicon';
 import { countWords, trimFinalPunctuation } from '@/features/generation/language/text';
+import { readVerdict } from '@/features/generation/outline/verdicts';
 import { createPhraseTerm } from '@/features/generation/terms/create-term';
 import { convertToPerson, type Term } from '@/features/generation/terms/term';
 import type { Vocabulary } from '@/features/generation/terms/vocabulary';
@@ -136,7 +136,8 @@ function readAnswer(front: string, fullBack: string, vocabulary: Vocabulary): Te
 /** False where the back was read only in part, or is not the only answer. */
 function answersFront({ text, kind, isPlural }: Term, front: string): boolean {
   if (TRUTH_VALUE.test(text)) return front.endsWith('?') || OPEN_QUESTION.test(front);
-  if (ASKS_FOR_ANY.test(front) || NON_ANSWER.test(text) || VERDICT.test(text)) return false;
+  if (ASKS_FOR_ANY.test(front) || NON_ANSWER.test(text)) return false;
+  if (readVerdict(text) !== undefined) return false;
   if (kind === 'phrase' || text.includes(' and ')) return true;
   return !SECOND_QUESTION.test(front) && (isPlural || !ASKS_FOR_SEVERAL.test(front));
 }

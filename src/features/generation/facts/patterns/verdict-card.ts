@@ -1,5 +1,5 @@
 import type { NoteSentence } from '@/features/generation/analyze-notes';
-import { readCard, removeFrontMarker, VERDICT, type Card } from '@/features/generation/facts/card';
+import { readCard, removeFrontMarker, type Card } from '@/features/generation/facts/card';
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import { tagWords } from '@/features/generation/language/tag-words';
@@ -9,26 +9,28 @@ import {
   trimFinalPunctuation,
 } from '@/features/generation/language/text';
 import { isBodyNode } from '@/features/generation/outline/build-outline';
-import { INLINE_VERDICT } from '@/features/generation/outline/question-lines';
+import {
+  readInlineVerdict,
+  readVerdict,
+  removeTrueOrFalse,
+} from '@/features/generation/outline/verdicts';
 import { createPhraseTerm } from '@/features/generation/terms/create-term';
 
 const SCORE = 7.5;
-const TRUE_OR_FALSE =
-  /^(?:true ?(?:or|\/) ?false|T\/F)(?:[:?,.]| ?[-–—])? | \(?(?:true ?(?:or|\/) ?false|T\/F)\)?\??$/i;
 const CLOSED_QUESTION = /^(?:are|can|did|do|does|has|have|is|must|should|was|were|will) .*\?$/i;
 
 /** The learner's own card with "True", "False", "Yes" or "No" on its back. */
 export const matchVerdictCard: FactPattern = (sentence, vocabulary) => {
   const card = readJudgedStatement(sentence) ?? readCard(sentence);
-  const verdict = card && VERDICT.exec(card.back)?.[1]?.toLowerCase();
-  if (!card || !verdict) return [];
+  const verdict = readVerdict(card?.back ?? '');
+  if (!card || verdict === undefined) return [];
 
-  const front = capitalizeText(trimFinalPunctuation(card.front.replace(TRUE_OR_FALSE, '')));
+  const front = capitalizeText(trimFinalPunctuation(removeTrueOrFalse(card.front)));
   const isQuestion = CLOSED_QUESTION.test(front);
   if (front.endsWith('?') && !isQuestion) return [];
 
   const statement = isQuestion ? `The answer to ${quoteText(front)} is yes` : front;
-  const isFalse = verdict === 'false' || verdict === 'no';
+  const isFalse = !verdict;
   const reversal = isFalse ? { text: `${statement}.`, change: 'Your own card denies this.' } : null;
   return [
     {
@@ -54,11 +56,11 @@ function readJudgedStatement({
   text,
 }: NoteSentence): Pick<Card, 'front' | 'back' | 'frontSentence'> | null {
   const [statement] = node.sentences;
-  const verdict = index === 1 && isBodyNode(node) ? INLINE_VERDICT.exec(text)?.[1] : undefined;
-  if (!statement || !verdict) return null;
+  const verdict = index === 1 && isBodyNode(node) ? readInlineVerdict(text) : undefined;
+  if (!statement || verdict === undefined) return null;
   return {
     front: removeFrontMarker(statement.text),
-    back: verdict.startsWith('T') ? 'True' : 'False',
+    back: verdict ? 'True' : 'False',
     frontSentence: statement,
   };
 }
