@@ -20,6 +20,11 @@ const REWRITES: [RegExp, (match: string, ...groups: string[]) => string][] = [
   ],
   // As labels, "Front" and "Back" would be taken for terms.
   [/^Front:(.*\n{1,2})Back:/gm, (_, front) => `Q:    ${front}A:   `],
+  // The summary of a collapsed section is its heading, unless it is a question or "Show answer".
+  [
+    /^((?:<details> ?)?<summary>)(?!.*(?:\?|answer|solution))(?=.{1,60}<\/summary>(?:<br>)? *$)/gim,
+    (tags) => '######'.padEnd(tags.length),
+  ],
   // The lines of a drawn table.
   [/[\u2500-\u256C]/g, (line) => ('│┃║'.includes(line) ? '|' : '-')],
   // A tick marks the right option as a star does.

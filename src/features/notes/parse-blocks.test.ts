@@ -174,4 +174,68 @@ describe('parseBlocks', () => {
       'Then rest.',
     ]);
   });
+
+  it.each([
+    [
+      'list items in a cell',
+      '| Spars | <ul><li>Boom</li><li>Mast</li></ul> |',
+      ['Spars', 'Boom. Mast'],
+    ],
+    [
+      'lowercase list items in a cell',
+      '| Spars | <li>boom</li><li>mast</li> |',
+      ['Spars', 'boom; mast'],
+    ],
+    ['a closing break tag', '| Sloop | Cheap</br>Fast |', ['Sloop', 'Cheap. Fast']],
+    ['an escaped pipe', '| Flag | red \\| white |', ['Flag', 'red | white']],
+    ['a wiki link in a cell', '| [[Boats|Sloop]] | one mast |', ['Sloop', 'one mast']],
+    ['a wiki link to a heading', 'Ease the [[#sheet]] first.', ['Ease the sheet first.']],
+    ['a nested tag', 'Aft: toward the stern #Boats/terms', ['Aft: toward the stern']],
+    ['a tag before a term', '- #def **Aft**: toward the stern', ['Aft: toward the stern']],
+    ['a block identifier on its own line', 'Keels add weight.\n^a81f0c', ['Keels add weight.']],
+    ['a mark count in escaped brackets', '## Define leeway \\[2\\]', ['Define leeway']],
+  ])('reads %s', (_, text, expectedSentences) => {
+    expect(listSentences(text)).toEqual(expectedSentences);
+  });
+
+  it.each([
+    ['Halyard', 'heading'],
+    ['Show answer', 'paragraph'],
+  ])('reads the summary %j of a collapsed section as a %s', (summary, expectedKind) => {
+    const [block] = parseBlocks(`<details><summary>${summary}</summary>\nA rope.\n</details>`);
+
+    expect(block?.kind).toBe(expectedKind);
+  });
+
+  it('undoes a wrap inside brackets', () => {
+    expect(listSentences('Ports (Oslo and old\nBergen)')).toEqual(['Ports (Oslo and old Bergen)']);
+  });
+
+  it('undoes the wraps that leave a few words below the longest lines', () => {
+    const lines = [
+      'Cog was the main cargo ship of the towns around',
+      'Lubeck',
+      'Knarr carried cattle',
+      'Caravel was built for long voyages south beyond',
+      'Cape Verde',
+    ];
+
+    expect(listSentences(lines.join('\n'))).toHaveLength(3);
+  });
+
+  it('keeps a lowercase entry apart from a full line where paragraphs start in lowercase', () => {
+    const lines = [
+      'Rigging',
+      '',
+      'halyard = the rope that hoists a sail right up its',
+      'mast in any weather',
+      '',
+      'sheet = the rope that trims a sail to suit whatever',
+      'wind is blowing at present',
+      'stay = the wire that holds a mast up from ahead',
+      'boom = a spar',
+    ];
+
+    expect(listSentences(lines.join('\n')).at(-1)).toBe('boom = a spar');
+  });
 });

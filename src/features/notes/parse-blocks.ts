@@ -1,4 +1,5 @@
-import { hasFinalPunctuation, joinWrappedLines } from '@/features/notes/join-wrapped-lines';
+import { joinWrappedLines } from '@/features/notes/join-wrapped-lines';
+import { hasFinalPunctuation } from '@/features/notes/line-break';
 import { maskNonProse } from '@/features/notes/mask-non-prose';
 import { nestByMarker } from '@/features/notes/nest-by-marker';
 import { normalizeLayout } from '@/features/notes/normalize-layout';

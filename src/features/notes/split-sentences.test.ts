@@ -6,6 +6,7 @@ describe('splitSentences', () => {
     ['a short unit', 'The lake covers 40 sq. miles of moor.'],
     ['a spaced ellipsis', 'The log reads “we drift . . . and wait” twice.'],
     ['an approximate year', 'The cog appeared c. 1150 in Frisia.'],
+    ['a shortened name', 'The fleet of Den. was lost in a gale.'],
     ['a company name', 'Hull Works Inc. built the yacht.'],
   ])('does not split at %s', (_, text) => {
     expect(splitSentences(text, 0)).toMatchObject([{ text }]);
@@ -13,5 +14,9 @@ describe('splitSentences', () => {
 
   it('does not split at initials that open an emphasis', () => {
     expect(splitSentences('_H.W. Tilman_ sailed south.', 0)).toHaveLength(1);
+  });
+
+  it('splits after a short name where a pronoun opens the next sentence', () => {
+    expect(splitSentences('We steer by the Sun. it sets in the west.', 0)).toHaveLength(2);
   });
 });

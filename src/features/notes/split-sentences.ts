@@ -8,6 +8,8 @@ import {
 
 const SENTENCE_END =
   /[.!?]["”’')\u2060]{0,12}(?=\s)|\?(?=:[ :])|[。！？]|\.(?<=[a-z]{3}\.)(?=[A-Z][a-z]+ )/g;
+/** The ": keel" of "The ____ stops the drift: keel". A list after the colon is part of the sentence. */
+const GAP_ANSWER = /: (?<=___[^:]*: )(?<=[^:]{20}: )(?!.* and )[^:,_]+$/;
 const ABBREVIATION =
   /\b(?:e\.g|i\.e|eg|ie|vs?|cf|ca|al|approx|fig|dr|mrs?|ms|prof|capt|gen|gov|lt|sgt|st|mt|jr|excl|incl|esp|ggf|bzw)\.$/i;
 /** As in "Q1. Why …?" and "II. Rigging". */
@@ -21,7 +23,10 @@ const SINGLE_INITIAL = /(?:^|\p{Lu}[\p{Ll}.]+ |by )\p{Lu}\.$/u;
 const LONE_CAPITAL = /(?<![\w°])[A-Z]\.$/;
 /** These end a sentence only before a capital. */
 const OPEN_ENDING =
-  /(?:\b(?:etc|Corp|Inc|Ltd|Sec|dept|est|ft|govt|lb|max|min|no|oz|sq|temp)\.|\. ?\.|["”’')])$/;
+  /(?:\b(?:etc|Const|Corp|Govt|Inc|Ltd|Sec|cert|dept|desc|est|ft|govt|info|lb|max|mech|min|no|oz|qty|sq|temp)\.|\. ?\.|["”’')])$/;
+/** As in "Can." and "Ger.". It may also be a whole name, so the next word decides. */
+const SHORTENED_NAME = /\b[A-Z][a-z]{1,2}\.$/;
+const LOWERCASE_SENTENCE_OPENING = /^\s+(?:an?|he|how|its?|she|the(?:re|se|y)?|this|we|wh\w+)\b/;
 const LETTER_LABEL = /\b(?:vitamin|type|group|class|hepatitis|plan) .\.$/i;
 const ABBREVIATION_WINDOW_LENGTH = 16;
 const MAX_SENTENCE_LENGTH = 350;
@@ -38,6 +43,11 @@ export function splitSentences(source: string, pageOffset: number): Sentence[] {
     if (!isSentenceEnd(maskedText, { start, end })) continue;
     sentences.push(createSentence(markup, { start, end }, pageOffset));
     start = end;
+  }
+  const gapSentenceLength = maskedText.slice(start).search(GAP_ANSWER);
+  if (gapSentenceLength > 0) {
+    sentences.push(createSentence(markup, { start, end: start + gapSentenceLength }, pageOffset));
+    start += gapSentenceLength;
   }
   sentences.push(createSentence(markup, { start, end: maskedText.length }, pageOffset));
   return sentences.filter((sentence) => sentence.text !== '');
@@ -67,6 +77,9 @@ function isSentenceEnd(text: string, { start, end }: TextRange): boolean {
   const continuesInLowercase = /^\s+[a-z(]/.test(rest);
   const isInitial = LONE_CAPITAL.test(tail) && !LETTER_LABEL.test(tail);
   if (isInitial && (continuesInLowercase || /^\s+[A-Z]\./.test(rest))) return false;
+  const isShortenedName = SHORTENED_NAME.test(tail) && !/^\s*[a-z]/.test(text.slice(start, end));
+  if (isShortenedName && continuesInLowercase && !LOWERCASE_SENTENCE_OPENING.test(rest))
+    return false;
   return !/^\s+\./.test(rest) && !(continuesInLowercase && OPEN_ENDING.test(tail));
 }
 

@@ -49,7 +49,7 @@ const REWRITES: [RegExp, (content: string) => string][] = [
   [/( \^(?!\d{4}$)\w[\w-]{3,60})$/g, () => ''], // a block identifier, but no exponent
   [/(\[(?:edit|\w+ needed|note \d+|\w+\?)\])(?!\()/g, () => ''], // a wiki's editorial marks
   [/(\[(?<=[.,;:)"”]\[|\w{4}\[)[1-9]\d{0,2}\](?:\[\d{1,3}\])*)(?!\()/g, () => ''], // citation marks
-  [/\[\[(?:[^\]|\n]{1,200}\|)?([^\]\n]{1,200})\]\]/g, (label) => label],
+  [/\[\[(?:[^\]|\n]{1,200}\|)?#?([^\]\n]{1,200})\]\]/g, (label) => label],
   [/\{\{(?:c\d+::|(?=\w))([^}:]{1,200})(?:::[^}]{0,200})?\}\}/g, (gap) => `[${gap}]`],
   [/==(?<!\w==)(?=\S)([^=]{1,200})==/g, (highlight) => `**${highlight}**`],
   [/((?<=^|\*)==(?=[A-Z])|(?<=[a-z])==(?=\*|$))/g, () => ''], // half of a highlight
@@ -57,9 +57,11 @@ const REWRITES: [RegExp, (content: string) => string][] = [
   [/( ?[†‡]|[⁴-⁹](?<=[a-z]{5}.)|【\d[^】]{0,80}】)/g, () => ''], // footnote marks
   [/( https?:\/\/\S{1,300})$/g, () => ''],
   [/(<\/?(?:b|strong|mark)>)/g, () => '**'],
-  [/(?<=[\w)'’])( {0,3}<br ?\/?>)(?= ?(?:<br|[-•] |[A-Z]\w))/g, () => '. '], // the next point in a table cell
+  [/(?<=[\w)'’])( {0,3}<\/?br ?\/?>)(?= ?(?:<br|[-•] |[A-Z]\w))/g, () => '. '], // the next point in a table cell
   [/<br ?\/?><(?:i|em)>([^<*]{1,200})<\/(?:i|em)>/g, (example) => `. **${example}**`],
-  [/(<br ?\/?>|<\/summary>)/g, () => ' '],
+  [/(?<=[\w)'’])( ?<\/(?:div|li|p)> ?<(?:div|li|p)>)(?= ?[A-Z])/g, () => '. '],
+  [/(?<=[\w)'’])( ?<\/li> ?<li>)/g, () => '; '],
+  [/(<br ?\/?>|<\/(?:br|div|li|p|summary)>)/g, () => ' '],
   [/(\.)(?<=\w\w\.)(?=\S{0,9}["?®])[^\sa-km-z*]{2,14}[\])!](?= [A-Z]|$)/g, (stop) => stop], // misread citation marks
   [/(\.)\[\d{1,3}(?= [A-Z])/g, (stop) => stop], // a citation mark whose bracket was read as a digit
   [/\$(?=\S)([^$]{1,300})(?<=\S)\$(?!\d)/g, renderFormula],

@@ -8,11 +8,13 @@ const CSV_FORMATS = [
   { row: /^(?:".*"|[^,]*[^,\d]),(?! )|^\d+,[A-Z"]/, cell: /(?<=^|,)(?:"((?:[^"]|"")*)"|[^,]*)/g },
 ];
 const ESCAPED_CELL = /^"(.*"".*)"$/;
+const ESCAPED_PIPE_OR_WIKI_LINK = /\\\||\[\[[^\]]{1,200}\]\]/g;
 const MIN_CSV_ROW_COUNT = 3;
 const MIN_CSV_ROW_SHARE = 0.8;
 
 /** Spreadsheets and flashcard apps copy their cells with tabs between them. */
-export function isTableRow(text: string): boolean {
+export function isTableRow(line: string): boolean {
+  const text = maskInnerPipes(line);
   return text.startsWith('|') || / \| |^[^|$`[(]+\w\|[^|]/.test(text) || /[^\s:.]\t/.test(text);
 }
 
@@ -25,16 +27,23 @@ export function isCsv(text: string): boolean {
 
 /** Reads the cells of `row`, which starts at `pageOffset` in its page. */
 export function readCells(row: string, pageOffset: number): Sentence[] {
-  const separator = ['|', '\t'].find((character) => row.includes(character));
+  const maskedRow = maskInnerPipes(row);
+  const separator = ['|', '\t'].find((character) => maskedRow.includes(character));
   if (!separator) return readCsvCells(row, pageOffset);
 
-  let cellStart = pageOffset;
-  const cells = row.split(separator).map((source) => {
-    const cell = readCell(source, ESCAPED_CELL.exec(source)?.[1], cellStart);
-    cellStart += source.length + separator.length;
+  let cellStart = 0;
+  const cells = maskedRow.split(separator).map(({ length }) => {
+    const source = row.slice(cellStart, cellStart + length);
+    const cell = readCell(source, ESCAPED_CELL.exec(source)?.[1], pageOffset + cellStart);
+    cellStart += length + separator.length;
     return cell;
   });
   return cells.slice(row.startsWith('|') ? 1 : 0, row.endsWith('|') ? -1 : undefined);
+}
+
+/** An escaped pipe, or one in "[[page|label]]", separates no cells. The length does not change. */
+function maskInnerPipes(row: string): string {
+  return row.replace(ESCAPED_PIPE_OR_WIKI_LINK, (match) => match.replaceAll('|', MARKUP_FILLER));
 }
 
 function readCsvCells(row: string, pageOffset: number): Sentence[] {

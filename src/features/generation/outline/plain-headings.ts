@@ -2,7 +2,7 @@ import { countWords, isTitleCase } from '@/features/generation/language/text';
 import { removeCourseWording } from '@/features/generation/outline/course-wording';
 import { cleanLabel, isLabelShaped, splitLabel } from '@/features/generation/outline/labels';
 import { isUnmarkedQuestion } from '@/features/generation/outline/question-lines';
-import { hasFinalPunctuation } from '@/features/notes/join-wrapped-lines';
+import { hasFinalPunctuation } from '@/features/notes/line-break';
 import type { Block } from '@/features/notes/note-structure';
 
 /** "What Moves a Boat?" is a title, while "What is Beaufort Force?" may be a card. */
@@ -13,7 +13,7 @@ const MIN_INDENTATION = 2;
 const MAX_TERM_WORD_COUNT = 4;
 const MIN_PAIR_COUNT = 3;
 
-export function isEmphasizedLine({ sentences: [sentence] }: Block): boolean {
+export function isEmphasizedLine({ sentences: [sentence] }: Pick<Block, 'sentences'>): boolean {
   return (
     sentence?.emphases.some(({ start, end }) => start === 0 && end === sentence.text.length) ??
     false
