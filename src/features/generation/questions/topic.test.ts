@@ -32,4 +32,22 @@ describe('findTopic', () => {
 
     expect(questions.find(({ answer }) => answer === 'halyard')?.topic).toBeNull();
   });
+
+  it('hides a heading that holds the acronym of the answer', async () => {
+    const [question] = await listCandidates(
+      '# Using DR\nDead reckoning is a method that finds a position from speed and time.',
+      'short',
+    );
+
+    expect(question?.topic).toBeNull();
+  });
+
+  it('does not take a question for a topic', async () => {
+    const questions = await listCandidates(
+      '- What is rigging?\n  - Ropes\n  - A halyard is a rope that hoists a sail up the mast of a boat.',
+      'short',
+    );
+
+    expect(questions.at(-1)?.topic).toBeNull();
+  });
 });

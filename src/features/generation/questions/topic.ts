@@ -1,7 +1,7 @@
 import { isCleanText } from '@/features/generation/facts/clean-text';
 import type { Fact } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
-import { containsExpansion } from '@/features/generation/language/acronyms';
+import { containsExpansion, hasInitials } from '@/features/generation/language/acronyms';
 import { isCommonWord } from '@/features/generation/language/lexicon';
 import { isSentenceOpening } from '@/features/generation/language/sentence-opening';
 import {
@@ -9,6 +9,7 @@ import {
   areStemsRelated,
   capitalizeText,
   getStem,
+  isAcronym,
   isContentWord,
   isTitleCase,
   listContentStems,
@@ -19,6 +20,7 @@ import { listAncestors, PLAIN_HEADING_RANK } from '@/features/generation/outline
 import { removeCourseWording } from '@/features/generation/outline/course-wording';
 import { isAttributeLabel, isOrganizingLabel } from '@/features/generation/outline/labels';
 import type { OutlineNode } from '@/features/generation/outline/outline-node';
+import { isQuestionText } from '@/features/generation/outline/question-lines';
 import { getSpellingPenalty } from '@/features/generation/questions/misspelling';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
 import { isRepeatedPhrase, type Vocabulary } from '@/features/generation/terms/vocabulary';
@@ -79,6 +81,7 @@ function namesSubject({ kind, label, level }: OutlineNode, vocabulary: Vocabular
   const isLessonDate = words.some((word) => MONTHS.has(word)) && DAY_NUMBER.test(label);
   if (
     INSTRUCTION_VERBS.has(words[0] ?? '') ||
+    isQuestion(label) ||
     isLessonDate ||
     getSpellingPenalty(label, vocabulary) > 0
   )
@@ -120,7 +123,12 @@ function isAuthorName({ text, next }: OutlineNode, vocabulary: Vocabulary): bool
 function hintsAtTerm(label: string, term: Term, { clueStems }: Fact): boolean {
   const names = [term.text, ...term.aliases];
   if (
-    names.some((name) => containsPhrase(label, name) || containsExpansion(label, name)) ||
+    names.some(
+      (name) =>
+        containsPhrase(label, name) ||
+        containsExpansion(label, name) ||
+        containsAcronym(label, name),
+    ) ||
     (isNumericTerm(term) && /\d{3}|century/i.test(label))
   ) {
     return true;
@@ -132,6 +140,19 @@ function hintsAtTerm(label: string, term: Term, { clueStems }: Fact): boolean {
   return names
     .flatMap(listContentStems)
     .some((stem) => isShownBy(labelStems, stem) && !isShownBy(clueStems, stem));
+}
+
+/** True where `label` has "UN" and `name` is "United Nations". */
+function containsAcronym(label: string, name: string): boolean {
+  return splitWords(label)
+    .filter(isAcronym)
+    .map((word) => word.replace(/s$/, ''))
+    .some((acronym) => hasInitials(name, acronym) || containsExpansion(name, acronym));
+}
+
+/** "Who Are Skippers" is a chapter's title, while "Who are the skippers" is a card. */
+function isQuestion(label: string): boolean {
+  return label.endsWith('?') || (isQuestionText(label) && !/^\w+ [A-Z]/.test(label));
 }
 
 /** A heading such as "Back to top" has no word that is rare or that the notes use again. */
