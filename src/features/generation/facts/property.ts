@@ -38,6 +38,11 @@ const BARE_DATE_HEADER = /^(?:year|date|when)\??$/i;
 const PURPOSE_PREDICATE = /^is (\w+) for$/;
 /** Such a name reads badly after a quoted value. */
 const COMPOUND_HEADER = / of |\(/;
+/** Such a cell describes what came before or after its subject, and not the subject. */
+const RELATED_EVENT_HEADER = /\b(?:rationale|reaction|response)\b/i;
+/** A merit, a drawback or an application of one thing often holds for its peers too, so it makes no false statement. */
+const EVALUATION_HEADER =
+  /^(?:(?:dis)?advantage|application|benefit|con|drawback|limitation|pro|strength|weakness)(?:e?s)?$/i;
 const COUNT_HEADER = /^(?:number|no\.) of /i;
 const DATE_HEADER = /year|date|when|since|born|ed$/i;
 
@@ -118,7 +123,8 @@ export function describeByProperty(
 ): FactMatch {
   const match = describeByRemark(description, vocabulary);
   const converse = { ...askForDescription(description.term, match.clue), group: attribute };
-  const remark: FactMatch = { ...match, converse, types: ['mcq', 'tf'] };
+  const types: QuestionType[] = EVALUATION_HEADER.test(attribute) ? ['mcq'] : ['mcq', 'tf'];
+  const remark: FactMatch = { ...match, converse, types };
   if (
     attribute === '' ||
     SUMMARY_HEADER.test(attribute) ||
@@ -138,7 +144,10 @@ export function describeByProperty(
   const property = COMPOUND_HEADER.test(attribute)
     ? null
     : readPropertyName(attribute, isProperName(description.term), vocabulary);
-  const isStandalone = countWords(remark.clue) >= MIN_STANDALONE_WORD_COUNT && remark.frame;
+  const isStandalone =
+    countWords(remark.clue) >= MIN_STANDALONE_WORD_COUNT &&
+    remark.frame &&
+    !RELATED_EVENT_HEADER.test(attribute);
   if (isStandalone && (isAttributeLabel(attribute) || !property)) return remark;
   if (property) {
     const score = remark.score + NAMED_PROPERTY_BONUS;

@@ -26,8 +26,9 @@ const INDEXED_LABEL =
   /\b(?:article|chapter|class|day|grade|group|layer|level|period|phase|shell|stage|step|tier|type|week|year|zone) \d+$/i;
 const RATIO_WORD = /\b(?:cross|dilution|odds|ratio|scale)\b/i;
 const YEAR = /^[12]\d{3}$/;
-/** The minus of "AB-", "Cl-" and "NO3-" is part of the name. */
-const NEGATIVE_SYMBOL = /\b(?:[A-Z][A-Za-z]?|[A-Z]\w+\d)-$/;
+/** The minus of "AB-", "Cl-", "NO3-" and "recA-" is part of the name. */
+const NEGATIVE_SYMBOL = /\b(?:[A-Z][A-Za-z]?|[A-Z]\w+\d|[a-z]+[A-Z])-$/;
+const ASIDE = / ?\(.*\)/;
 const NUMBERINGS = [
   /[A-Z]?\d*(?:\.\d+)+\.?/, // "2.1" and "A1.2"
   /\d{1,2}(?:-\d)?[.):]|0\d|[A-Z]\d{1,2}(?= [-–] )/,
@@ -119,6 +120,11 @@ export function cleanLabel(label: string): string {
     .replace(NUMBERED_PART, '')
     .replace(COURSE_CODE, '');
   return NEGATIVE_SYMBOL.test(name) ? name : name.replace(/ ?[.:：–—-]$/, '');
+}
+
+/** "Length (m)" gives "Length". */
+export function removeLabelAside(label: string): string {
+  return label.replace(ASIDE, '');
 }
 
 function listLabelWords(label: string): string[] {

@@ -78,4 +78,61 @@ describe('findCellHeaders', () => {
       await findLastCellHeaders('| Who | Why they sail |\n|-|-|\n| Racers | To win a cup |'),
     ).toBeNull();
   });
+
+  it.each([
+    [
+      'field names below a neutral corner',
+      '| Element | Wet berth | Swing mooring |\n|-|-|-|\n| Cost | high | low |\n| Capacity | ten | one |',
+      ['Swing mooring', 'Capacity'],
+    ],
+    [
+      'lettered kinds across the top',
+      '| | A-class | J-class |\n|-|-|-|\n| Hulls | 2 | 1 |',
+      ['J-class', 'Hulls'],
+    ],
+    [
+      'kinds below "Type"',
+      '| Type | Masts | Crew |\n|-|-|-|\n| Ketch | two | four |',
+      ['Ketch', 'Crew'],
+    ],
+    [
+      'an attribute with an aside across the top',
+      '| Feature | Purpose (short) | Crew |\n|-|-|-|\n| Winch | hauling | two |',
+      ['Winch', 'Crew'],
+    ],
+    [
+      'a column of card numbers',
+      '| Card # | French | English |\n|-|-|-|\n| 1 | voile | sail |',
+      ['voile', 'English'],
+    ],
+  ])('finds the subject of a table with %s', async (_, text, expectedHeaders) => {
+    expect(await findLastCellHeaders(text)).toEqual(expectedHeaders);
+  });
+
+  it.each([
+    ['field names', 'Buoy\tShape\tColour\nPort mark\tCan\tRed', ['Port mark', 'Colour']],
+    [
+      'numbers below its header',
+      'River\tLength\tMouth\nRhine\t1230 km\tNorth Sea',
+      ['Rhine', 'Mouth'],
+    ],
+    [
+      'another column count',
+      'Boat\tRig\tHull\tCrew\nProa\tcrab claw\tdouble\ttwo',
+      ['Proa', 'Crew'],
+    ],
+  ])(
+    'separates an adjoining tab-separated table that has %s',
+    async (_, table, expectedHeaders) => {
+      const firstTable = 'Country\tCapital\tCurrency\nPeru\tLima\tSol\nJapan\tTokyo\tYen';
+
+      expect(await findLastCellHeaders(`${firstTable}\n${table}`)).toEqual(expectedHeaders);
+    },
+  );
+
+  it('does not take a row of common nouns for a second header', async () => {
+    const table = 'Animal\tClass\tHome\nOtter\tMammal\tRiver\nGull\tBird\tCliff\nCod\tFish\tSea';
+
+    expect(await findLastCellHeaders(table)).toEqual(['Cod', 'Home']);
+  });
 });

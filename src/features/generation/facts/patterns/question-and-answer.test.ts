@@ -249,4 +249,43 @@ describe('matchQuestionAndAnswer', () => {
       [front, back],
     ]);
   });
+
+  it.each([
+    ['a bold answer in a bullet', '- Which knot makes a fixed loop? **Bowline**', ['Bowline']],
+    [
+      'an answer below its title',
+      'Question;\nWhich knot makes a fixed loop?\nAnswer;\nBowline',
+      ['Bowline'],
+    ],
+    [
+      'gaps with their answers after a colon',
+      'The ____ stops the sideways drift: Keel\nA boat is steered with its ____: Rudder',
+      ['Keel', 'Rudder'],
+    ],
+  ])('reads the answers of %s', async (_, text, expectedAnswers) => {
+    const matches = await listMatches(matchQuestionAndAnswer, text);
+
+    expect(matches.map(({ term }) => term.text)).toEqual(expectedAnswers);
+  });
+
+  it.each([
+    [
+      'a second task',
+      '1. Why do boats heel? Give an example of each cause.\n2. Why do sails flap?',
+    ],
+    [
+      'the comment on a displayed formula',
+      'Q: What is the formula for hull speed?\nA: Longer hulls are faster than short ones.',
+    ],
+    [
+      'an emphasized title',
+      'Which knot makes a loop?\nNot sure\n\nWhich side is port?\n\n_Anchors_\n\n- A kedge is light.',
+    ],
+    [
+      'the answer to the next question',
+      '# Knots\n\n- Bowline\n\nWhich knot makes a loop?\n\n- Sheet bend\n\nWhich knot joins two ropes?',
+    ],
+  ])('does not take %s for the answer', async (_, text) => {
+    expect(await listMatches(matchQuestionAndAnswer, text)).toEqual([]);
+  });
 });

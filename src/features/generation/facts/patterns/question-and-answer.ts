@@ -48,9 +48,11 @@ const TRUTH_VALUE = /^[01]$/;
 
 /** A back that refers to an answer elsewhere, or goes on with the question. */
 const NON_ANSWER =
-  /\b(?:above|below|of (?:them|these))$|^(?:describe|explain|see|same as|skip(?:ped)?|idk|tbd|todo|not (?:covered|given|provided|sure))\b/i;
+  /\b(?:above|below|of (?:them|these))$|^(?:describe|discuss|explain|justify|(?:give|list|name|provide) (?:an example|examples|one|two|three)|see|same as|skip(?:ped)?|idk|tbd|todo|not (?:covered|given|provided|sure))\b/i;
 const ASKS_FOR_TITLE = /^(?:what|which) (?!year).*\b(?:book|essay|novel|publish|title|write)\b/i;
 const ASKS_FOR_FORMULA = /\b(?:calculated?|equals?|equation|find|formula|work out)\b/i;
+const NAMES_FORMULA = /^what is the (?:equation|formula) /i;
+const FORMULA_PART = /[\d=+×*/÷²]| (?:[-–x]|divided|minus|multiplied|over|per|plus|times) /;
 const SPACED_OPERATOR = / [-–/] /;
 const ASKS_FOR_PERSON = /^who /i;
 
@@ -138,6 +140,8 @@ function answersFront({ text, kind, isPlural }: Term, front: string): boolean {
   if (TRUTH_VALUE.test(text)) return front.endsWith('?') || OPEN_QUESTION.test(front);
   if (ASKS_FOR_ANY.test(front) || NON_ANSWER.test(text)) return false;
   if (readVerdict(text) !== undefined) return false;
+  // A displayed formula is masked, which leaves the comment below it as the back.
+  if (kind === 'phrase' && NAMES_FORMULA.test(front)) return FORMULA_PART.test(text);
   if (kind === 'phrase' || text.includes(' and ')) return true;
   return !SECOND_QUESTION.test(front) && (isPlural || !ASKS_FOR_SEVERAL.test(front));
 }

@@ -143,4 +143,50 @@ describe('matchTableCell', () => {
       clue: expect.stringContaining('turns the bow'),
     });
   });
+
+  it('skips a row whose sentence a stray separator has cut', async () => {
+    const table =
+      '| Term | Definition | |\n|-|-|-|\n| Meridian | Runs in a north | south direction. |';
+
+    expect(await listMatches(matchTableCell, table)).toEqual([]);
+  });
+
+  it('keeps the minus of a mutant gene', async () => {
+    const [match] = await listMatches(matchTableCell, 'recA-\ta strain that cannot repair its DNA');
+
+    expect(match?.term.text).toBe('recA-');
+  });
+
+  it('words the header "What it holds" as a verb', async () => {
+    const table =
+      '| Part | Material | What it holds |\n|-|-|-|\n| Forestay | wire | the mast against the pull of the sail |';
+
+    expect(await applyPattern(matchTableCell, table)).toContainEqual([
+      'Which of these holds “the mast against the pull of the sail”?',
+      'Forestay',
+    ]);
+  });
+
+  it('names the column of a reaction to the subject', async () => {
+    const table =
+      '| Law | Description | Public Reaction |\n|-|-|-|\n| Harbour Act | | A long strike by the pilots of every port |';
+    const [match] = await listMatches(matchTableCell, table);
+
+    expect(match?.question).toContain('the public reaction');
+  });
+
+  it('makes no true/false statement of an advantage', async () => {
+    const table =
+      '| Rig | Masts | Advantages |\n|-|-|-|\n| Sloop | one | Easy to handle with a small crew |';
+
+    expect((await listMatches(matchTableCell, table)).at(-1)?.types).toEqual(['mcq']);
+  });
+
+  it('asks for an amount below an abbreviated header', async () => {
+    const table = '| Radio | Max. Range | Band |\n|-|-|-|\n| VHF set | 40 km | |';
+
+    expect(await applyPattern(matchTableCell, table)).toEqual([
+      ['What is the maximum range of “VHF set”?', '40 km'],
+    ]);
+  });
 });

@@ -6,7 +6,7 @@ import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
 import { askForPropertyValue, describeByProperty } from '@/features/generation/facts/property';
 import { isShortValue, readValueTerm } from '@/features/generation/facts/value-term';
-import { countWords } from '@/features/generation/language/text';
+import { countWords, isAcronym, splitWords } from '@/features/generation/language/text';
 import { findNearestHeading } from '@/features/generation/outline/build-outline';
 import { isDefinitionLabel, isStudyAid } from '@/features/generation/outline/labels';
 import type { OutlineNode } from '@/features/generation/outline/outline-node';
@@ -108,7 +108,11 @@ function isExampleFigure(row: OutlineNode, subject: Term, value: Term): boolean 
 
   const isRowLabel = row.sentences[0]?.text.includes(subject.text);
   const isEveryday =
-    isRowLabel && subject.kind === 'concept' && !subject.category && !isTechnicalTerm(subject);
+    isRowLabel &&
+    subject.kind === 'concept' &&
+    !subject.category &&
+    !isTechnicalTerm(subject) &&
+    !splitWords(subject.text).some(isAcronym);
   return isEveryday || EXAMPLE_SECTION.test(findNearestHeading(row)?.text ?? '');
 }
 
