@@ -19,8 +19,12 @@ const CLASS_LINK = /\b(?:became|is|are|studied|was|was in|were|worked as|(?:kind
 const SHARED_CATEGORIES = new Set(['celestial body', 'continent', 'ocean', 'organization']);
 
 /** Tells whether no other term of its kind could stand where `phrase` follows the verb. */
-export function isExclusiveObject({ words, verb }: Clause, { term, range }: TermPhrase): boolean {
-  if (isHedgedOrNegated(words)) return false;
+export function isExclusiveObject(
+  { words, verb }: Pick<Clause, 'words' | 'verb'>,
+  { term, range }: TermPhrase,
+): boolean {
+  // Only one thing can hold for "most" of a kind.
+  if (isHedgedOrNegated(words[0]?.lowercase === 'most' ? words.slice(1) : words)) return false;
   if (isPastVerb(verb) && isProperName(term)) return true;
 
   const precedingText = joinWords(words.slice(0, range.start));

@@ -2,9 +2,15 @@ import { uniq } from 'es-toolkit';
 
 import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { isCleanText } from '@/features/generation/facts/clean-text';
-import type { Fact, FactMatch, FactPattern } from '@/features/generation/facts/fact';
+import {
+  suitsType,
+  type Fact,
+  type FactMatch,
+  type FactPattern,
+} from '@/features/generation/facts/fact';
 import {
   FALLBACK_PATTERNS,
+  LAST_RESORT_PATTERNS,
   MENTION_PATTERNS,
   SENTENCE_PATTERNS,
   STRUCTURE_PATTERNS,
@@ -28,10 +34,14 @@ import type { QuestionSpan } from '@/types/question';
 const MAX_SENTENCE_LENGTH = 500;
 const STRUCTURE_MARK = /[:=–→>[]| -|- |^\d/;
 const HIGH_SCORE = 7.5;
+/** `scoreFact` may still put a fact with a lower score, or a clue of one word, below its threshold. */
+const MIN_RELIABLE_SCORE = 4;
 /** A highlight over more sentences would hide the one that is asked. */
 const MAX_SHOWN_ANTECEDENT_DISTANCE = 2;
 /** Longer notes have enough siblings for a definition, so they skip the extra search. */
 const MAX_FULLY_SEARCHED_SENTENCE_COUNT = 150;
+/** Longer notes are no short fact list, even without their headings. */
+const MAX_LEFTOVER_SEARCH_SENTENCE_COUNT = 20;
 
 /** Runs the patterns on one of the `sentenceCount` sentences of the notes. */
 export function extractFacts(
@@ -60,7 +70,20 @@ export function extractFacts(
     facts.push(...applyPatterns(FALLBACK_PATTERNS, sentence, vocabulary));
   }
   if (hasFewSiblings) facts.push(...applyPatterns(MENTION_PATTERNS, sentence, vocabulary));
+  if (sentenceCount <= MAX_LEFTOVER_SEARCH_SENTENCE_COUNT && !facts.some(givesMultipleChoice)) {
+    facts.push(...applyPatterns(LAST_RESORT_PATTERNS, sentence, vocabulary));
+  }
   return facts;
+}
+
+function givesMultipleChoice(fact: Fact): boolean {
+  const hasOptions = !fact.claim || !!fact.claim.choice;
+  return (
+    fact.score >= MIN_RELIABLE_SCORE &&
+    fact.clueStems.length > 1 &&
+    suitsType(fact, 'mcq') &&
+    hasOptions
+  );
 }
 
 /** Long notes leave most sentences untagged. Inside a paragraph, such a one is no entry or card either. */

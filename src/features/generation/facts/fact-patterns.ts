@@ -27,6 +27,7 @@ import { matchForeignYear } from '@/features/generation/facts/patterns/foreign-y
 import { matchIdentifiedTerm } from '@/features/generation/facts/patterns/identified-term';
 import { matchLabelledDefinition } from '@/features/generation/facts/patterns/labelled-definition';
 import { matchLabelledValue } from '@/features/generation/facts/patterns/labelled-value';
+import { matchLeftoverSentence } from '@/features/generation/facts/patterns/leftover-sentence';
 import { matchLinkedChange } from '@/features/generation/facts/patterns/linked-change';
 import { matchListMember } from '@/features/generation/facts/patterns/list-member';
 import { matchListedPerson } from '@/features/generation/facts/patterns/listed-person';
@@ -125,3 +126,6 @@ export const MENTION_PATTERNS: readonly FactPattern[] = [
   matchClosedSetWord,
   matchPassingMention,
 ];
+
+/** Patterns for a sentence that gave no multiple-choice question. Only a short fact list asks them. */
+export const LAST_RESORT_PATTERNS: readonly FactPattern[] = [matchLeftoverSentence];

@@ -1,9 +1,7 @@
 import type { AnalyzedNotes, NoteSentence } from '@/features/generation/analyze-notes';
 import type { Fact } from '@/features/generation/facts/fact';
-import {
-  DISQUALIFYING_PENALTY,
-  getContextPenalty,
-} from '@/features/generation/facts/self-contained';
+import { LAST_RESORT_PATTERNS } from '@/features/generation/facts/fact-patterns';
+import { isSelfContained } from '@/features/generation/facts/self-contained';
 import { listSubtypeKeys } from '@/features/generation/facts/term-families';
 import { containsKey, getPhraseKey } from '@/features/generation/language/text';
 import { joinWords } from '@/features/generation/language/word';
@@ -63,6 +61,14 @@ export function isMainSubject({ term, specificity }: Fact, { mainSubject }: Note
   return !!mainSubject && specificity === 'descriptive' && containsKey(mainSubject.key, term.key);
 }
 
+/** Tells whether `fact` is a last resort in notes that need not ask every sentence. */
+export function isUnneededLastResort(
+  { pattern }: Fact,
+  { isShortFactList }: NotesProfile,
+): boolean {
+  return !isShortFactList && LAST_RESORT_PATTERNS.includes(pattern);
+}
+
 function findMainSubject(sentences: readonly NoteSentence[], facts: readonly Fact[]): Term | null {
   const opening = facts.find(
     ({ sentence, isAboutTerm }) => sentence === sentences[0] && isAboutTerm,
@@ -81,7 +87,7 @@ function findMainSubject(sentences: readonly NoteSentence[], facts: readonly Fac
 
 function isPlainFact({ text, clauses: [clause] }: NoteSentence): boolean {
   if (!clause || splitLabel(text)) return false;
-  return getContextPenalty(clause.words) < DISQUALIFYING_PENALTY;
+  return isSelfContained(clause.words);
 }
 
 function isBriefSentence({ text, words, clauses }: NoteSentence): boolean {

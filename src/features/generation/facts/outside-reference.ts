@@ -1,6 +1,12 @@
 import { hasOpeningPhrase } from '@/features/generation/language/clause';
-import { hasTrait, isKnownWord, listNounClasses } from '@/features/generation/language/lexicon';
+import {
+  hasTrait,
+  isKnownWord,
+  isMostly,
+  listNounClasses,
+} from '@/features/generation/language/lexicon';
 import type { NounClass } from '@/features/generation/language/lexicon-format';
+import { isPersonWord } from '@/features/generation/language/name-description';
 import { isNounPhrase, listNounPhrases } from '@/features/generation/language/noun-phrase';
 import { isCapitalized } from '@/features/generation/language/text';
 import { canBeVerb, isFiniteVerb } from '@/features/generation/language/verb-forms';
@@ -53,9 +59,13 @@ const ANAPHORIC_NOUNS = createWordSet(
 );
 const SPECIFYING_LINKS = createWordSet('about behind for of that to with');
 const COMPARED_NOUNS = createWordSet('approach ideas methods process results way');
+/** "A leading figure" is a person, and no illustration. */
+const PROMINENCE_ADJECTIVES = createWordSet(
+  'central historical important influential key leading major political prominent public',
+);
 const POSITION_WORDS = createWordSet('above below earlier following previous');
 const DEMONSTRATIVES = createWordSet('that those such');
-const PRONOUNS = createWordSet('he her him his it its she their them they');
+export const PRONOUNS = createWordSet('he her him his it its she their them they');
 const SUBJECT_PRONOUNS = createWordSet('it they');
 const OBJECT_PRONOUNS = createWordSet('him it them');
 const NAMING_CLAUSE = /^(?:this|these) (?:\w+ )?(?:is|are) (?:called|known|referred)/;
@@ -89,6 +99,7 @@ export function refersOutside(word: Word, index: number, words: readonly Word[])
     return hasTag(nextWord, 'AUX', 'VERB');
   if (previousWord?.lowercase === 'the' && ANAPHORIC_NOUNS.has(word.text))
     return !isNoun(nextWord) && !isOneOf(nextWord, SPECIFYING_LINKS);
+  if (word.text === 'figure' && isOneOf(previousWord, PROMINENCE_ADJECTIVES)) return false;
   if (word.text === 'similar') return isOneOf(nextWord, COMPARED_NOUNS);
   if (word.lowercase === 'my') return !isPersonalFact(words, nextWord);
   if (word.lowercase === 'i') return !isNoun(previousWord);
@@ -152,11 +163,12 @@ function refersToEarlierText(
 
 /** In "Harrison built it" and "Tar does not stick to it", no noun but the subject precedes the pronoun. */
 function isFirstObject(words: readonly Word[], index: number): boolean {
-  if (
-    !isOneOf(words[index], OBJECT_PRONOUNS) ||
-    hasTag(words[index + 1], 'ADJ', 'ADV', 'AUX', 'VERB')
-  )
-    return false;
+  const [word, nextWord] = words.slice(index);
+  const isObject =
+    word?.text === 'her'
+      ? !nextWord || hasTag(nextWord, 'ADP', 'DET', 'PART') || hasTag(words[index + 2], 'DET')
+      : isOneOf(word, OBJECT_PRONOUNS) && !hasTag(nextWord, 'ADJ', 'ADV', 'AUX', 'VERB');
+  if (!isObject) return false;
 
   const verbIndex = words.findIndex(({ tag }) => tag === 'VERB');
   const followsVerb = index === verbIndex + (hasTag(words[index - 1], 'ADP') ? 2 : 1);
@@ -188,7 +200,7 @@ function endsComplement(words: readonly Word[], index: number): boolean {
   );
 }
 
-function canBeAntecedent(word: Word, { lowercase: pronoun }: Word): boolean {
+export function canBeAntecedent(word: Word, { lowercase: pronoun }: Word): boolean {
   if (TIME_NOUN.test(word.text)) return false;
   if (/^(?:person|individual|someone|child|patient)/.test(word.text)) return true;
   if (pronoun === 'them')
@@ -207,6 +219,8 @@ function canBeAntecedent(word: Word, { lowercase: pronoun }: Word): boolean {
   return (
     isCapitalized(word.text) ||
     word.tag === 'PROPN' ||
-    (pronoun.startsWith('it') && !isPluralNoun(word.text))
+    (pronoun.startsWith('it')
+      ? !isPluralNoun(word.text)
+      : isPersonWord(word) || isMostly(word.text, 'personName'))
   );
 }

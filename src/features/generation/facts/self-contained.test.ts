@@ -47,4 +47,17 @@ describe('getContextPenalty', () => {
   it('accepts a brief fact about a possession of the learner', () => {
     expect(getContextPenalty(parseWords('My boat is called Wren'))).toBe(0);
   });
+
+  it.each([
+    'Most yachts have a keel',
+    'Both oars and sails drive a galley',
+    'Cook was a leading figure in navigation',
+    'A buoy shows where the channel is',
+  ])('accepts "%s"', (text) => {
+    expect(getContextPenalty(parseWords(text))).toBe(0);
+  });
+
+  it('rejects "her" as the first object', () => {
+    expect(getContextPenalty(parseWords('Nansen called her a marvel'))).toBe(DISQUALIFYING_PENALTY);
+  });
 });

@@ -22,6 +22,10 @@ const DEPENDENT_OPENERS = createWordSet(`
   nor now or other others otherwise rather she so some such that that's their then they yet
 `);
 const UNFINISHED_ENDINGS = createWordSet('is are was were that the');
+const QUESTION_WORDS = createWordSet('how what where');
+/** "Most boats", "both oars and sails" and "another name for" pick from no earlier set. */
+const INDEPENDENT_OPENING =
+  /^(?:most (?!of )|both (?:\w+ ){1,2}and |another (?:name|term|word) for )/i;
 const CLAUSE_OPENERS = createWordSet('if where which');
 const UNPAIRED_CORRELATIVE = /\beither\b(?! side| end|.* or )|\bnot only\b(?!.* but )/;
 const LIST_NOUNS = createWordSet(
@@ -56,7 +60,8 @@ const SENTENCE_END = /^[a-z]{2}[^:=]*\.$/;
 export function getContextPenalty(words: readonly Word[]): number {
   // "… so the formula is" goes on in something that a question cannot show.
   const isUnfinished =
-    isOneOf(words.at(-1), UNFINISHED_ENDINGS) && !words.some((word) => word.text === 'how');
+    isOneOf(words.at(-1), UNFINISHED_ENDINGS) &&
+    !words.some((word) => isOneOf(word, QUESTION_WORDS));
   // "… joins the two halves" does not say which.
   const isNumberAt = (index: number): boolean => NUMBER_WORDS.includes(words.at(index)?.text ?? '');
   const endsInKnownSet =
@@ -80,6 +85,10 @@ export function getContextPenalty(words: readonly Word[]): number {
   );
 }
 
+export function isSelfContained(words: readonly Word[]): boolean {
+  return getContextPenalty(words) < DISQUALIFYING_PENALTY;
+}
+
 /** True for "… if a sudden squall" and for an "either" with no "or". */
 function endsMidClause(words: readonly Word[]): boolean {
   const hasCorrelative = words.some(({ text }) => text === 'either' || text === 'only');
@@ -97,7 +106,8 @@ function endsMidClause(words: readonly Word[]): boolean {
   );
 }
 
-function hasDependentOpening([first, second, third, fourth]: readonly Word[]): boolean {
+function hasDependentOpening(words: readonly Word[]): boolean {
+  const [first, second, third, fourth] = words;
   const continuesList =
     isOneOf(second, ORDINALS) &&
     (hasTag(third, 'AUX') || (isOneOf(third, LIST_NOUNS) && !hasTag(fourth, 'ADP')));
@@ -107,9 +117,13 @@ function hasDependentOpening([first, second, third, fourth]: readonly Word[]): b
     continuesList ||
     (isOneOf(first, TASK_VERBS) && hasTag(second, 'DET', 'NUM')) ||
     picksFromKnownSet ||
-    isOneOf(first, DEPENDENT_OPENERS) ||
+    (isOneOf(first, DEPENDENT_OPENERS) && !hasIndependentOpening(words)) ||
     isOneOf(first, INSTRUCTION_VERBS)
   );
+}
+
+function hasIndependentOpening(words: readonly Word[]): boolean {
+  return hasTag(words[1], 'ADJ', 'NOUN', 'PROPN') && INDEPENDENT_OPENING.test(joinWords(words));
 }
 
 /** Tells whether the sentence goes on after a blank line or a page break. */

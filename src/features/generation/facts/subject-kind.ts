@@ -3,11 +3,17 @@ import { getSubjectWords, type Clause } from '@/features/generation/language/cla
 import {
   findNounLemma,
   hasPersonSense,
+  isCommonWord,
   isKnownWord,
   isMostly,
 } from '@/features/generation/language/lexicon';
+import { isPersonWord } from '@/features/generation/language/name-description';
 import { isCapitalized, isTitleCase } from '@/features/generation/language/text';
-import { isPastVerb, isThirdPersonSingular } from '@/features/generation/language/verb-forms';
+import {
+  isPastTense,
+  isPastVerb,
+  isThirdPersonSingular,
+} from '@/features/generation/language/verb-forms';
 import {
   findWordIndex,
   hasTag,
@@ -21,13 +27,19 @@ import {
   createWordSet,
   INVARIANT_PLURALS,
 } from '@/features/generation/language/word-lists';
-import { OCCUPATIONS_BY_VERB, PERSONAL_VERBS } from '@/features/generation/terms/name-lists';
+import {
+  isPersonNoun,
+  OCCUPATIONS_BY_VERB,
+  PERSONAL_VERBS,
+} from '@/features/generation/terms/name-lists';
 import type { Term } from '@/features/generation/terms/term';
-import { getHeadNoun } from '@/features/generation/terms/term-classes';
+import { getHeadNoun, isOnlyPerson } from '@/features/generation/terms/term-classes';
 
 const INDEFINITE_OBJECT = /^(?:that|an?|many|[a-z]+s)$/;
 const PERSONAL_PARTICIPLES = createWordSet('assassinated born crowned elected');
 const PAIR_OF_NAMES = /^[A-Z]\w+ and [A-Z]\w+$/;
+const SINGLE_NAME = /^[A-Z][a-z]+$/;
+const MAX_CLIPPED_WORD_LENGTH = 4;
 const CITATION = /^[A-Z][a-z]+ (?:state|claim|suggest|note)e?[sd] that /;
 
 /** Returns what the predicate shows the subject to be: "person" for one who "argued". */
@@ -37,6 +49,7 @@ export function inferSubjectGenus(clause: Clause): string | undefined {
   const isCitedAuthor = CITATION.test(joinWords(words.slice(subject.start)));
   if (isCitedAuthor && !findNounLemma(words[subject.start]?.text ?? '')) return 'person';
   if (isNamedWithPronoun(clause)) return 'person';
+  if (takesOffice(clause)) return 'person';
   // "Old customs died" names nobody.
   const head = words[subject.end - 1];
   if (
@@ -64,6 +77,16 @@ function isNamedWithPronoun(clause: Clause): boolean {
     !OCCUPATIONS_BY_VERB.has(verb.text) &&
     isMostly(name?.text ?? '', 'personName') &&
     words.slice(verbIndex + 2).some(({ text }) => text === 'his' || text === 'her')
+  );
+}
+
+/** True for "Olaf becomes king". */
+function takesOffice(clause: Clause): boolean {
+  const { words, verb, verbIndex } = clause;
+  return (
+    SINGLE_NAME.test(joinWords(getSubjectWords(clause))) &&
+    ['became', 'becomes'].includes(verb.text) &&
+    isPersonWord(words[verbIndex + 1])
   );
 }
 
@@ -99,4 +122,30 @@ export function applyVerbNumber(subject: Term, verb: Word): Term {
   const isPlural =
     INVARIANT_PLURALS.has(getHeadNoun(subject.text).toLowerCase()) && !isPastVerb(verb);
   return isPlural ? { ...subject, isPlural } : subject;
+}
+
+/** True for "Nansen", "sailors" and "the mate". */
+export function isPersonalSubject({ kind, text, classes, article, isPlural }: Term): boolean {
+  return (
+    kind === 'person' ||
+    text.endsWith('people') ||
+    (isOnlyPerson(classes) && (isPlural || article !== ''))
+  );
+}
+
+/** Returns null where the subject may be a person or a thing, so that it is asked as a gap. */
+export function chooseInterrogative(subject: Term, verb: Word): 'Who' | 'What' | null {
+  const { kind, text, article, classes, category } = subject;
+  if (kind === 'person') return 'Who';
+  // What acted in the past may be a people or an organisation.
+  if (isPastTense(verb)) return null;
+  // The lexicon knows "temps" and "subs" only as people.
+  if (isPersonalSubject(subject)) {
+    const noun = findNounLemma(getHeadNoun(text)) ?? text;
+    return noun.length > MAX_CLIPPED_WORD_LENGTH || isCommonWord(noun) || isPersonNoun(noun)
+      ? 'Who'
+      : null;
+  }
+  const mayBeName = !article && !category && classes.length === 0 && SINGLE_NAME.test(text);
+  return mayBeName ? null : 'What';
 }

@@ -16,7 +16,12 @@ import {
   type Word,
   type WordRange,
 } from '@/features/generation/language/word';
-import { createWordSet, MONTHS, RELATIVE_WORDS } from '@/features/generation/language/word-lists';
+import {
+  createWordSet,
+  MONTHS,
+  ORDINALS,
+  RELATIVE_WORDS,
+} from '@/features/generation/language/word-lists';
 
 /** An independent clause. Words before `subject` are an opening phrase such as "In 1066,". */
 export type Clause = { words: Word[]; subject: WordRange; verb: Word; verbIndex: number };
@@ -33,8 +38,9 @@ const YEAR = /^\d{4}$/;
 const OPENING_MODIFIER = /(?:ly|ing|^to)$/;
 const MAX_DATED_OPENING_LENGTH = 6;
 const MAX_UNMARKED_OPENING_LENGTH = 5;
-const SETTING_PREPOSITIONS = createWordSet('at during for in on with');
+const SETTING_PREPOSITIONS = createWordSet('after as at before by during for in on with');
 const SUBJECT_OPENERS = createWordSet('a an he it she the they');
+const APPROXIMATIONS = createWordSet('about around');
 
 /** Splits a simplified sentence into its independent clauses. A fragment has none. */
 export function parseClauses(words: readonly Word[]): Clause[] {
@@ -138,7 +144,13 @@ function findSubjectStart(words: readonly Word[]): number {
 }
 
 /** True for "In a gale, …" and "When the wind drops, …". */
-export function hasOpeningPhrase([firstWord]: readonly Word[]): boolean {
+export function hasOpeningPhrase([firstWord, secondWord, thirdWord]: readonly Word[]): boolean {
+  // "Around 300 ships" is a subject, unlike "Around 1600" and "Around 300 BC".
+  const isCount =
+    secondWord?.tag === 'NUM' &&
+    !YEAR.test(secondWord.text) &&
+    !isCapitalized(thirdWord?.text ?? '');
+  if (isCount && isOneOf(firstWord, APPROXIMATIONS)) return false;
   return hasTag(firstWord, 'ADP', 'SCONJ') || isOneOf(firstWord, OPENING_WORDS);
 }
 
@@ -168,11 +180,15 @@ function findUnmarkedOpeningEnd(words: readonly Word[]): number | null {
 
   const end = findWordIndex(words, 2, (word, index) => {
     const previousWord = words[index - 1];
+    const followsOrdinal = index === 2 && isOneOf(previousWord, ORDINALS); // "At first"
     const startsName =
-      isCapitalized(word.text) && previousWord?.tag === 'NOUN' && !isCapitalized(previousWord.text);
+      isCapitalized(word.text) &&
+      (previousWord?.tag === 'NOUN' || followsOrdinal) &&
+      !isCapitalized(previousWord?.text ?? '');
     return (
       startsName ||
-      (isOneOf(word, SUBJECT_OPENERS) && hasTag(previousWord, 'NOUN', 'PROPN', 'PRON', 'NUM'))
+      (isOneOf(word, SUBJECT_OPENERS) &&
+        (hasTag(previousWord, 'NOUN', 'PROPN', 'PRON', 'NUM') || followsOrdinal))
     );
   });
   return end <= MAX_UNMARKED_OPENING_LENGTH &&

@@ -111,7 +111,7 @@ export function getSingularVerb(verb: Word): string {
   if (irregularForm) return irregularForm;
   if (verb.tag === 'AUX' || isPastTense(verb) || /[^s]s$/.test(verb.text)) return verb.text;
   if (/[^aeiou]y$/.test(verb.text)) return `${verb.text.slice(0, -1)}ies`;
-  return /(?:s|x|z|ch|sh|o)$/.test(verb.text) ? `${verb.text}es` : `${verb.text}s`;
+  return /(?:s|x|z|ch|sh|[^o]o)$/.test(verb.text) ? `${verb.text}es` : `${verb.text}s`;
 }
 
 function getPluralVerb(verb: Word): string {

@@ -1,6 +1,13 @@
-import { findNounLemma, findVerbLemma, isMostly } from '@/features/generation/language/lexicon';
+import { isIndefiniteArticle } from '@/features/generation/language/articles';
+import {
+  findNounLemma,
+  findVerbLemma,
+  hasTrait,
+  isMostly,
+} from '@/features/generation/language/lexicon';
+import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import { isKnownVerb } from '@/features/generation/language/tag-words';
-import { isCapitalized } from '@/features/generation/language/text';
+import { isAcronym, isCapitalized } from '@/features/generation/language/text';
 import {
   canBeVerb,
   getBaseForm,
@@ -34,6 +41,9 @@ const DESCRIBING_PARTICIPLES = createWordSet(`
 `);
 const NAMING_PARTICIPLES = createWordSet('called known termed');
 const VERBS_BEFORE_OF = createWordSet('consist consisted consists died dispose disposes');
+const INVARIANT_PAST_FORMS = createWordSet('beat cut hit put set shut split');
+const OBJECT_PRONOUNS = createWordSet('him them');
+const PARTICLES = createWordSet('down forward off out up');
 const LINK_WORDS = createWordSet('as how so what why');
 const ADJECTIVE_ENDING = /(?:al|ic|ive|ous|ar|an)$/;
 const SURE_ADJECTIVE_ENDING = /...(?:ic|ous)$/;
@@ -42,7 +52,7 @@ const BOUNDARY_MARKS = createWordSet(', ; : —');
 /** Returns the index of the finite verb that follows the subject, or null in a fragment. */
 export function findMainVerbIndex(words: readonly Word[]): number | null {
   const limit = findWordIndex(words, 0, isClauseBoundary);
-  for (const isVerb of [isMainVerb, isMistaggedVerb]) {
+  for (const isVerb of [isMainVerb, isMistaggedVerb, isVerbByPosition]) {
     const verbIndex = findWordIndex(
       words,
       1,
@@ -54,7 +64,7 @@ export function findMainVerbIndex(words: readonly Word[]): number | null {
 }
 
 function isClauseBoundary(word: Word): boolean {
-  return BOUNDARY_MARKS.has(word.text) || isOneOf(word, RELATIVE_WORDS);
+  return BOUNDARY_MARKS.has(word.text) || (isOneOf(word, RELATIVE_WORDS) && !isAcronym(word.text));
 }
 
 function isMainVerb(word: Word, index: number, words: readonly Word[]): boolean {
@@ -105,6 +115,31 @@ function isMistaggedVerb(word: Word, index: number, words: readonly Word[]): boo
     return false;
   }
   return agreesWithSubject(word, subject) && isKnownVerb(getBaseForm(word));
+}
+
+/** True where the neighbours leave no other reading: "A cleat clamps", "Drake beat the", "Gulls squawk". */
+function isVerbByPosition(word: Word, index: number, words: readonly Word[]): boolean {
+  const subject = words.slice(0, index);
+  const rest = words.slice(index + 1);
+  const isVerbForm = !!findVerbLemma(word.text) || isPastTense(word);
+  if (!isVerbForm || isCapitalized(word.text) || isGerund(word)) return false;
+  if (!isNounPhrase(subject) || rest.some((other) => isOneOf(other, FINITE_AUXILIARIES)))
+    return false;
+
+  const hasObject =
+    hasTag(rest[isOneOf(rest[0], PARTICLES) ? 1 : 0], 'DET', 'NUM', 'PROPN') ||
+    isOneOf(rest[0], OBJECT_PRONOUNS);
+  if (isPastTense(word) || isOneOf(word, INVARIANT_PAST_FORMS)) {
+    return hasObject && !isOneOf(word, NAMING_PARTICIPLES);
+  }
+
+  const hasSingularArticle = isIndefiniteArticle(subject[0]?.lowercase);
+  const cannotBeNoun = isThirdPersonSingular(word)
+    ? hasSingularArticle && !subject.some(({ text }) => text === 'of') && rest[0]?.text !== 'of'
+    : words.length === 2;
+  return (
+    agreesWithSubject(word, subject) && (hasObject || cannotBeNoun || rest[0]?.text === 'because')
+  );
 }
 
 function canEndSubject(subject: readonly Word[]): boolean {
@@ -170,7 +205,8 @@ function agreesWithSubject(verb: Word, subject: readonly Word[]): boolean {
     isOneOf(head, INVARIANT_PLURALS) ||
     subject.some((word) => word.tag === 'CCONJ');
   // A subject such as "Athens" or "rickets" looks plural and is not.
-  const trustsVerb = head.tag === 'PROPN' || verb.tag === 'VERB';
+  const trustsVerb =
+    head.tag === 'PROPN' || hasTrait(head.text, 'capitalized') || verb.tag === 'VERB';
   if (hidesNumber || (isThirdPersonSingular(verb) && trustsVerb)) return true;
   return isThirdPersonSingular(verb) !== isPluralNoun(head.text);
 }

@@ -12,12 +12,14 @@ import {
   matchPhrase,
   type Word,
 } from '@/features/generation/language/word';
-import { MONTHS } from '@/features/generation/language/word-lists';
+import { createWordSet, MONTHS } from '@/features/generation/language/word-lists';
 
 export type Referent = 'he' | 'she' | 'it' | 'they';
 
 /** A third-person pronoun in the subject of a clause. */
 export type Pronoun = { word: Word; referent: Referent; isPossessive: boolean };
+
+export const PERSONAL_PRONOUNS = createWordSet('he her him his she');
 
 const REFERENTS_BY_PRONOUN = new Map<string, Referent>([
   ['he', 'he'],

@@ -75,6 +75,8 @@ describe('resolvePronoun', () => {
     ],
     ['"she" after a relative', 'Odd Nansen was the son of Eva Sars. She died in 1907.'],
     ['"it" after a second place', 'Oslo is the capital of Norway. It has five million people.'],
+    ['"it" after a related thing', 'Cassiterite is the ore of tin. It melts at 232 degrees.'],
+    ['"she" after a country', 'Norway became independent. She died in 1907.'],
     ['"they" after a comparison', 'Sloops are smaller than ketches. They have two masts.'],
   ])('leaves %s', async (_, text) => {
     expect(await resolveLastSentence(text)).toBeNull();

@@ -1,9 +1,10 @@
 import { hasLeadingArticle } from '@/features/generation/language/articles';
 import { getSubjectWords, type Clause } from '@/features/generation/language/clause';
-import { listNounClasses } from '@/features/generation/language/lexicon';
+import { isPersonWord } from '@/features/generation/language/name-description';
 import { listNounPhrases, readNounPhrase } from '@/features/generation/language/noun-phrase';
 import {
   isPersonalReferent,
+  PERSONAL_PRONOUNS,
   readSubjectPronoun,
   type Pronoun,
   type Referent,
@@ -20,9 +21,7 @@ import {
   type Word,
 } from '@/features/generation/language/word';
 import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
-import { isListedPerson } from '@/features/generation/terms/listed-names';
-import { isPersonNoun } from '@/features/generation/terms/name-lists';
-import { isOnlyPerson } from '@/features/generation/terms/term-classes';
+import { isListedPerson, isListedPlace } from '@/features/generation/terms/listed-names';
 import type { TextRange } from '@/features/notes/note-structure';
 
 /** A sentence, with the pronoun of its subject already replaced. */
@@ -54,9 +53,14 @@ const RELATED_PERSON =
 const INTRODUCED_PERSON = / (?:by|(?:brother|daughter|sister|son)(?: called| named|,)?) [A-Z]/;
 const SINGULAR_ANTECEDENT_LINK = / than |^\w+ (?:in|the \w+ of) (?:the )?[A-Z]/;
 const PLURAL_ANTECEDENT_LINK = / (?:of|than) |^\w+ in /;
+/** "Is the source of tar" brings up a second thing, unlike "is a kind of tar" and "is the study of tides". */
+const RELATION_NOUNS = createWordSet(`
+  allotrope alloy cause component compound cure ingredient isotope opposite ore oxide part product
+  result sign site source symbol symptom treatment unit
+`);
+const RELATION_TO_THING = /(\w+) (?:for|in|of) (?:the |an? )?\w+(?: \w+)?$/;
 /** After a longer sentence, a pronoun may as well refer to something in its predicate. */
 const MAX_ACTION_CLAUSE_LENGTH = 12;
-const PERSONAL_PRONOUNS = createWordSet('he her him his she');
 const OBJECT_PRONOUNS: Record<Referent, string> = { he: 'him', she: 'her', it: 'it', they: 'them' };
 const NAME_LINKS = createWordSet('by is was');
 /** The nouns that a pronoun cannot stand for. */
@@ -134,7 +138,7 @@ function hasOtherAntecedent(
   const possession = subject.slice(subject.findIndex(({ text }) => text.includes("'")) + 1);
   if (!isPersonalReferent(referent)) return canStandFor(referent, possession);
   return possession.some(
-    ({ lowercase }) => isPersonWord(lowercase) && !OTHER_GENDER_NOUNS[referent]?.has(lowercase),
+    (word) => isPersonWord(word) && !OTHER_GENDER_NOUNS[referent]?.has(word.lowercase),
   );
 }
 
@@ -152,7 +156,8 @@ function hasUnresolvedPronoun(referent: Referent, clause: Clause): boolean {
 
 function canStandFor(referent: Referent, phrase: readonly Word[]): boolean {
   const text = joinWords(phrase);
-  if (isPersonalReferent(referent)) return NAME.test(text);
+  if (isPersonalReferent(referent))
+    return NAME.test(text) && (isListedPerson(text) || !isListedPlace(text));
   return (
     isPluralNoun(phrase.at(-1)?.text ?? '') === (referent === 'they') &&
     (hasLeadingArticle(text) || !isListedPerson(text))
@@ -190,8 +195,11 @@ function readSubjectName(referent: Referent, clause: Clause, keepsSubject: boole
 /** After "Oslo is the capital of Norway" or "Sloops are smaller than ketches", the pronoun may mean either. */
 function hasAntecedentInComplement(referent: Referent, clause: Clause): boolean {
   const antecedentLink = referent === 'they' ? PLURAL_ANTECEDENT_LINK : SINGULAR_ANTECEDENT_LINK;
+  const predicate = getPredicateText(clause);
+  const [, relation = ''] = RELATION_TO_THING.exec(predicate) ?? [];
   return (
-    antecedentLink.test(getPredicateText(clause)) && canStandFor(referent, clause.words.slice(-1))
+    (antecedentLink.test(predicate) || RELATION_NOUNS.has(relation)) &&
+    canStandFor(referent, clause.words.slice(-1))
   );
 }
 
@@ -222,14 +230,9 @@ function mentionsPerson(clause: Clause): boolean {
     NAME.test(joinWords(getSubjectWords(clause))) ||
     OTHER_PERSON.test(getPredicateText(clause)) ||
     clause.words.some(
-      (word) =>
-        isOneOf(word, PERSONAL_PRONOUNS) || (word.tag === 'NOUN' && isPersonWord(word.text)),
+      (word) => isOneOf(word, PERSONAL_PRONOUNS) || (word.tag === 'NOUN' && isPersonWord(word)),
     )
   );
-}
-
-function isPersonWord(noun: string): boolean {
-  return !isPluralNoun(noun) && (isPersonNoun(noun) || isOnlyPerson(listNounClasses(noun)));
 }
 
 function givesName(clause: Clause): boolean {

@@ -1,5 +1,9 @@
 import { isIndefiniteArticle } from '@/features/generation/language/articles';
-import { hasPersonSense, hasTrait, listNounClasses } from '@/features/generation/language/lexicon';
+import { hasTrait } from '@/features/generation/language/lexicon';
+import {
+  readOccupation,
+  removeOpeningRelation,
+} from '@/features/generation/language/name-description';
 import { isNounPhrase } from '@/features/generation/language/noun-phrase';
 import { isAcronym, isCapitalized } from '@/features/generation/language/text';
 import { canBeVerb } from '@/features/generation/language/verb-forms';
@@ -8,7 +12,6 @@ import {
   hasTag,
   isComma,
   isOneOf,
-  isPluralNoun,
   joinWords,
   matchPhrase,
   type Word,
@@ -19,8 +22,6 @@ import {
   createWordSet,
   DISCOURSE_MARKERS,
 } from '@/features/generation/language/word-lists';
-import { isPersonNoun, PERSONAL_TITLES } from '@/features/generation/terms/name-lists';
-import { isOnlyPerson } from '@/features/generation/terms/term-classes';
 import { FORMULA_PLACEHOLDER } from '@/features/notes/strip-markup';
 
 /** "Eventually" and "most notably" add nothing to a fact, while a hedge such as "usually" does. */
@@ -54,11 +55,12 @@ const CAPITALIZED_WORD = /^[A-Z][a-z]/;
 const FINAL_MARKS = createWordSet('. ! , ;');
 
 /** Drops what a question does not need: asides, discourse markers and the full stop. */
-export function simplifyWords(words: readonly Word[]): Word[] {
+export function simplifyWords(taggedWords: readonly Word[]): Word[] {
+  const words = removeOpeningRelation(taggedWords);
   const simplifiedWords: Word[] = [];
   let index = findContentStart(words);
   for (let word = words[index]; word; word = words[index]) {
-    const aside =
+    const aside: Aside | null =
       readTermMarker(words, index) ??
       readBracketedAside(words, index) ??
       readCommaAside(words, index) ??
@@ -188,39 +190,6 @@ function isListItem(words: readonly Word[], { start, end }: WordRange): boolean 
     ? Math.min(nearbyIndex, findWordIndex(words, 0, canBeVerb))
     : nearbyIndex;
   return words.slice(listStart, start).some(isComma);
-}
-
-/** Reads "the Polish chemist" before "Marie Curie", so that the name stands alone. */
-function readOccupation(words: readonly Word[], start: number): Aside | null {
-  const isPhraseWord = (word: Word | undefined, index: number): boolean =>
-    hasTag(word, 'DET', 'ADJ', 'NOUN', 'PROPN') || joinsOccupations(words, index);
-  const previousWord = words[start - 1];
-  if (!isPhraseWord(words[start], start) || isPhraseWord(previousWord, start - 1)) return null;
-  // "Their" or "the senator and" would be left standing before the name.
-  const isSecondOccupation = previousWord?.text === 'and' && describesPerson(words[start - 2]);
-  if (previousWord?.tag === 'PRON' || isSecondOccupation) return null;
-
-  const phrase = words.slice(
-    start,
-    findWordIndex(words, start, (word, index) => !isPhraseWord(word, index)),
-  );
-  const isOccupation = (word: Word): boolean =>
-    !isCapitalized(word.text) || (word === words[0] && !PERSONAL_TITLES.has(word.lowercase));
-  const nameStart = phrase.findLastIndex(isOccupation) + 1;
-  const isFullName = phrase.length - nameStart > 1;
-  return isFullName && describesPerson(phrase[nameStart - 1]) ? { end: start + nameStart } : null;
-}
-
-/** True at the "and" of "navigator and surveyor". */
-function joinsOccupations(words: readonly Word[], index: number): boolean {
-  if (words[index]?.text !== 'and') return false;
-  const firstNoun = words[index - 1]?.text ?? '';
-  return !isPluralNoun(firstNoun) && hasPersonSense(firstNoun) && describesPerson(words[index + 1]);
-}
-
-function describesPerson(word: Word | undefined): boolean {
-  if (!word || isPluralNoun(word.text)) return false;
-  return isPersonNoun(word.lowercase) || isOnlyPerson(listNounClasses(word.text));
 }
 
 function readAlias(words: readonly Word[]): string | undefined {

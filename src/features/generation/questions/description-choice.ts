@@ -11,6 +11,7 @@ import {
   canBeOption,
   findOtherDescriptions,
   getOptionText,
+  isAbsurdPredicate,
   listOverlappingStems,
   suitsSubject,
   type DescribedFact,
@@ -22,6 +23,7 @@ import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
 /** Terms are quicker to read. */
 const PENALTY = 0.5;
 const PENALTY_PER_UNSUITABLE_OPTION = 0.5;
+const PENALTY_PER_ABSURD_OPTION = 1;
 const MAX_LENGTH_RATIO = 1.15;
 
 /** Shows the term, and offers what the notes say of it and of three other terms. */
@@ -32,12 +34,17 @@ export const buildDescriptionChoice: QuestionBuilder = (fact, index) => {
   if (distractors.length < MCQ_OPTION_COUNT - 1 || isAnswerOutlier(fact, distractors)) return null;
 
   const unsuitableCount = distractors.filter((other) => !suitsSubject(fact, other)).length;
+  const absurdCount = distractors.filter((other) => isAbsurdPredicate(fact, other)).length;
   const { question } = fact.converse;
   const answer = getOptionText(fact, fact);
   return {
     fact,
-    score: fact.score - PENALTY - unsuitableCount * PENALTY_PER_UNSUITABLE_OPTION,
-    isReserve: unsuitableCount > 0,
+    score:
+      fact.score -
+      PENALTY -
+      unsuitableCount * PENALTY_PER_UNSUITABLE_OPTION -
+      absurdCount * PENALTY_PER_ABSURD_OPTION,
+    isReserve: unsuitableCount + absurdCount > 0,
     question: createChoiceQuestion(fact, {
       topic: findTopic(
         { ...fact, clueStems: fact.termStems },

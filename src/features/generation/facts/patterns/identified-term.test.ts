@@ -4,6 +4,12 @@ import { matchIdentifiedTerm } from '@/features/generation/facts/patterns/identi
 
 describe('matchIdentifiedTerm', () => {
   it.each([
+    [
+      'a synonym',
+      'Another name for a rope is a hawser.',
+      'What is another name for a rope?',
+      'hawser',
+    ],
     ['a capital', 'The capital of Peru is Lima.', 'What is the capital of Peru?', 'Lima'],
     [
       'a superlative',

@@ -19,6 +19,7 @@ const SCORE = 8;
 const MIN_DESCRIPTION_LENGTH = 4;
 /** "The only sailing ship" leaves unsaid what sets it apart. */
 const INCOMPLETE_DESCRIPTION = /^the only \w+(?: \w+)?$/i;
+const SYNONYM_OPENING = /^another (?:name|term|word) for /i;
 
 /** A description that the sentence's last words identify: "The capital of Peru is Lima". */
 export const matchIdentifiedTerm: FactPattern = ({ words, clauses }, vocabulary) => {
@@ -34,8 +35,11 @@ export const matchIdentifiedTerm: FactPattern = ({ words, clauses }, vocabulary)
     !INCOMPLETE_DESCRIPTION.test(joinWords(description)) &&
     !description.some((word) => word.tag === 'PUNCT') &&
     !hasTag(description.at(-1), 'PRON', 'CCONJ');
-  const isDefining = isSpecific(description) && (isProperName(term) || isTechnicalTerm(term));
-  if (!(isUnique || isDefining) || !isPlain || isVagueTerm(term) || opensWithOpinion(description)) {
+  const isSynonym = SYNONYM_OPENING.test(joinWords(description));
+  const isDefining =
+    isSynonym || (isSpecific(description) && (isProperName(term) || isTechnicalTerm(term)));
+  const isOpinion = !isSynonym && opensWithOpinion(description);
+  if (!(isUnique || isDefining) || !isPlain || isVagueTerm(term) || isOpinion) {
     return [];
   }
 
@@ -45,10 +49,11 @@ export const matchIdentifiedTerm: FactPattern = ({ words, clauses }, vocabulary)
     {
       term,
       ...cutWords(words, name),
-      question: subject.startsWith('the ')
-        ? `${interrogative} ${words[copulaIndex]?.text} ${subject}?`
-        : null,
-      converse: isUnique ? undefined : askForDefinition(term, subject),
+      question:
+        isSynonym || subject.startsWith('the ')
+          ? `${interrogative} ${words[copulaIndex]?.text} ${subject}?`
+          : null,
+      converse: isUnique || isSynonym ? undefined : askForDefinition(term, subject),
       specificity: isUnique ? 'unique' : 'defining',
       score: SCORE - getContextPenalty(words),
     },

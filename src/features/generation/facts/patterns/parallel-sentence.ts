@@ -1,5 +1,6 @@
 import type { NoteSentence } from '@/features/generation/analyze-notes';
 import type { FactPattern } from '@/features/generation/facts/fact';
+import { listEarlierSentences } from '@/features/generation/facts/lead-in';
 import { refersOutside } from '@/features/generation/facts/outside-reference';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import {
@@ -79,13 +80,9 @@ function statesRelation({ opening, link, ending }: Template, text: string): bool
   );
 }
 
-function listNeighborTexts({ node, index }: NoteSentence): string[] {
-  const earlierSentences = [
-    ...listAdjacentNodes(node, 'previous', NEIGHBOR_COUNT)
-      .reverse()
-      .flatMap(({ sentences }) => sentences),
-    ...node.sentences.slice(0, index),
-  ];
+function listNeighborTexts(sentence: NoteSentence): string[] {
+  const { node, index } = sentence;
+  const earlierSentences = listEarlierSentences(sentence, NEIGHBOR_COUNT);
   const laterSentences = [
     ...node.sentences.slice(index + 1),
     ...listAdjacentNodes(node, 'next', NEIGHBOR_COUNT).flatMap(({ sentences }) => sentences),

@@ -20,4 +20,13 @@ describe('matchPredicateTerm', () => {
 
     expect(matches).toEqual([]);
   });
+
+  it.each([
+    ['a noun with its verb', 'Comfort falls as wind rises.', 'wind rises'],
+    ['the start of a title', 'Nansen wrote Letters on Skiing.', 'Letters'],
+  ])('does not ask for %s', async (_, text, fragment) => {
+    const matches = await applyPattern(matchPredicateTerm, text);
+
+    expect(matches.map(([, answer]) => answer)).not.toContain(fragment);
+  });
 });

@@ -34,4 +34,10 @@ describe('matchQuantityStatement', () => {
       expect(await applyPattern(matchQuantityStatement, text)).toEqual([]);
     },
   );
+
+  it('asks for a count that opens the sentence', async () => {
+    expect(await applyPattern(matchQuantityStatement, 'Eight rowers sit in the boat.')).toEqual([
+      ['_____ rowers sit in the boat.', 'Eight'],
+    ]);
+  });
 });

@@ -59,14 +59,16 @@ export const matchQuantityStatement: FactPattern = ({ clauses }, vocabulary) =>
         const start = words.indexOf(number);
         // The number in "the gap between two waves" or "one of two systems" is no fact.
         const isIncidental =
-          !/\d/.test(number.text) && (start < verbIndex || words[start - 2]?.text === 'one');
+          !/\d/.test(number.text) &&
+          ((start > 0 && start < verbIndex) || words[start - 2]?.text === 'one');
         const labelsSubject = start === verbIndex - 1;
         // "Twenty three" and "12 500" are one number each.
         if (numbers.some((other) => Math.abs(words.indexOf(other) - start) === 1)) return [];
         if (!term || isIncidental || labelsSubject || KIND_NOUN.test(words[start + 1]?.text ?? ''))
           return [];
 
-        const isWeak = isHedgedOrNegated(words) || PRECISE_PERCENTAGE.test(number.text);
+        const isWeak =
+          start === 0 || isHedgedOrNegated(words) || PRECISE_PERCENTAGE.test(number.text);
         return [
           {
             term,
@@ -105,7 +107,8 @@ function mergeRanges(words: readonly Word[]): readonly Word[] {
 }
 
 function readQuantity(number: Word, words: readonly Word[], vocabulary: Vocabulary): Term | null {
-  const [previousWord, , nextWord] = words.slice(words.indexOf(number) - 1);
+  const index = words.indexOf(number);
+  const [previousWord, nextWord] = [words[index - 1], words[index + 1]];
   const term = createTerm(number.text, vocabulary);
   const unit = nextWord && hasTag(nextWord, 'NOUN', 'PROPN', 'NUM') ? nextWord.text : '';
   // "carried 1500 passengers" gives a count, but "in 1500 sailors …" a year.
@@ -120,8 +123,8 @@ function isExactAmount(number: Word, words: readonly Word[]): boolean {
   const [previousWord, nextWord] = [words[index - 1], words[index + 1]];
   const isCountOfOne = number.text === 'one' && previousWord?.text === 'has' && isNoun(nextWord);
   if (isCountOfOne) return true;
-  if (!previousWord || PRONOUN_OR_CODE.test(number.text) || isCapitalized(number.text))
-    return false;
+  if (!previousWord) return countsSubject(words);
+  if (PRONOUN_OR_CODE.test(number.text) || isCapitalized(number.text)) return false;
 
   const isDate =
     isOneOf(previousWord, MONTHS) ||
@@ -135,4 +138,10 @@ function isExactAmount(number: Word, words: readonly Word[]): boolean {
     !hasTag(previousWord, 'DET', 'PROPN') &&
     !isOneOf(previousWord, BOUNDS)
   );
+}
+
+/** True for "Eight rowers crew the boat", but not for "Two boats race if …", which is about any two. */
+function countsSubject(words: readonly Word[]): boolean {
+  const [, noun, verb] = words;
+  return isPluralNoun(noun?.text ?? '') && hasTag(verb, 'AUX', 'VERB') && !isHedgedOrNegated(words);
 }

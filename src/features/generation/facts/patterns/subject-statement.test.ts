@@ -124,4 +124,22 @@ describe('matchSubjectStatement', () => {
       ),
     ).toEqual([['Who charted Newfoundland?', 'James Cook']]);
   });
+
+  it.each([
+    [
+      'a clipped word that also means a person',
+      'Cabin temps fall at night.',
+      '_____ fall at night.',
+    ],
+    ['a name that takes an office', 'Haakon becomes king.', 'Who becomes king?'],
+    [
+      'a participle before a plural complement',
+      'Tendrils are modified leaves.',
+      '_____ are modified leaves.',
+    ],
+  ])('words the prompt for %s', async (_, text, expected) => {
+    const [match] = await applyPattern(matchSubjectStatement, text);
+
+    expect(match?.[0]).toBe(expected);
+  });
 });

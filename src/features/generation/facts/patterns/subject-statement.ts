@@ -9,6 +9,7 @@ import {
 } from '@/features/generation/facts/self-contained';
 import {
   applyVerbNumber,
+  chooseInterrogative,
   inferSubjectGenus,
   isPairOfAuthors,
   namesAuthor,
@@ -36,7 +37,7 @@ import {
 import { COPULAS, createWordSet } from '@/features/generation/language/word-lists';
 import { createTermFromWords } from '@/features/generation/terms/create-term';
 import type { Term } from '@/features/generation/terms/term';
-import { getHeadNoun, isOnlyPerson } from '@/features/generation/terms/term-classes';
+import { getHeadNoun } from '@/features/generation/terms/term-classes';
 import { isEstablishedTerm, isGenericNoun } from '@/features/generation/terms/vague-terms';
 
 const SCORES: Record<Specificity, number> = { unique: 8, defining: 7.5, descriptive: 6 };
@@ -144,15 +145,12 @@ function hasComplement({ words, verb, verbIndex }: Clause): boolean {
   return (
     isOneOf(verb, COPULAS) &&
     (!isPassiveParticiple(firstWord) ||
-      (secondWord?.tag === 'NOUN' && isPluralNoun(secondWord.text)))
+      (hasTag(secondWord, 'NOUN', 'VERB') && isPluralNoun(secondWord?.text ?? '')))
   );
 }
 
-function buildDirectQuestion(
-  clause: Clause,
-  { kind, classes, article, isPlural, text }: Term,
-  specificity: Specificity,
-): string | null {
+function buildDirectQuestion(clause: Clause, term: Term, specificity: Specificity): string | null {
+  const { kind, isPlural } = term;
   // "What is a reptile?" would ask for a definition, and not for the thing that is one.
   if (specificity !== 'unique' && (hasComplement(clause) || kind === 'place' || kind === 'name'))
     return null;
@@ -160,22 +158,15 @@ function buildDirectQuestion(
   // Many things happen "when the wind drops", but one term names it.
   if (specificity === 'defining' && isOneOf(clause.verb, OCCURRENCE_VERBS))
     return `Which term names what ${joinWords(clause.words.slice(clause.verbIndex))}?`;
-  // What acted in the past may be a people or an organisation, which "What" does not fit.
-  if (kind !== 'person' && isPastTense(clause.verb)) return null;
-  const isPerson =
-    kind === 'person' ||
-    text.endsWith('people') ||
-    (isOnlyPerson(classes) && (isPlural || article !== ''));
+  const interrogative = chooseInterrogative(term, clause.verb);
+  if (!interrogative) return null;
   // The reason in "… is the tallest mast because …" is no part of the question.
   const mainClaim = takeMainClaim(clause.words, clause.verbIndex);
   const words =
     specificity === 'unique' && !mainClaim.slice(clause.verbIndex).some(isComma)
       ? mainClaim
       : clause.words;
-  return askForSubject(
-    { ...clause, words: [...words] },
-    { interrogative: isPerson ? 'Who' : 'What', isPlural },
-  );
+  return askForSubject({ ...clause, words: [...words] }, { interrogative, isPlural });
 }
 
 /** "Miners needed a larger strike" tells a story; "Darwin proposed …" is a fact to learn. */
