@@ -77,13 +77,8 @@ export function extractFacts(
 }
 
 function givesMultipleChoice(fact: Fact): boolean {
-  const hasOptions = !fact.claim || !!fact.claim.choice;
-  return (
-    fact.score >= MIN_RELIABLE_SCORE &&
-    fact.clueStems.length > 1 &&
-    suitsType(fact, 'mcq') &&
-    hasOptions
-  );
+  if (fact.score < MIN_RELIABLE_SCORE || !suitsType(fact, 'mcq')) return false;
+  return fact.claim ? !!fact.claim.choice : fact.clueStems.length > 1;
 }
 
 /** Long notes leave most sentences untagged. Inside a paragraph, such a one is no entry or card either. */
