@@ -8,6 +8,7 @@ import { areParallelCards, arePeers } from '@/features/generation/facts/fact-rel
 import { WORDED_ANSWER_POOL } from '@/features/generation/facts/patterns/question-and-answer';
 import { containsKey, getStem, isAcronym } from '@/features/generation/language/text';
 import { isOrganizingLabel } from '@/features/generation/outline/labels';
+import { areSisterTerms } from '@/features/generation/terms/sister-groups';
 import { isRareWord } from '@/features/generation/terms/technical-terms';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
 import {
@@ -98,6 +99,7 @@ function areInUniformList(fact: Fact, other: Fact): boolean {
 function areOneFamily(first: Term, second: Term): boolean {
   const hasNarrowCategory = first.category !== null && first.category !== 'process';
   if (hasNarrowCategory && first.category === second.category) return true;
+  if (areSisterTerms(first, second)) return true;
 
   const [firstHead = '', secondHead = ''] = [first, second].map(({ text }) => getHeadNoun(text));
   return (

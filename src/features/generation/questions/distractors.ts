@@ -18,6 +18,7 @@ import { listSupplementaryTerms } from '@/features/generation/questions/suppleme
 import { findCategory } from '@/features/generation/terms/categories';
 import { matchNumber } from '@/features/generation/terms/inflect-term';
 import { areOverlappingTerms } from '@/features/generation/terms/overlapping-terms';
+import { areSisterTerms } from '@/features/generation/terms/sister-groups';
 import type { Term } from '@/features/generation/terms/term';
 import { getHeadNoun, isConcreteTerm } from '@/features/generation/terms/term-classes';
 import { areLexicalSiblings } from '@/features/generation/terms/term-relations';
@@ -40,7 +41,7 @@ type DistractorRequest = {
 };
 
 /** Below a true sibling from the notes, above a term of another kind. */
-const SUPPLEMENTARY_SIMILARITY = 3;
+const SUPPLEMENTARY_SIMILARITIES = { sister: 4.4, other: 3 };
 /** Above what a person or a place scores against a concept. */
 const MIN_UNRELATED_SIMILARITY = -3;
 /** A learner takes a defined or highlighted term for a possible answer more readily. */
@@ -70,6 +71,7 @@ export function isTrueSibling(
     !fact ||
     answer.kind !== 'concept' ||
     findCategory(term.text) ||
+    areSisterTerms(answer, term) ||
     (fact.score >= MIN_FACT_SCORE && isConcreteTerm(answer) && areLexicalSiblings(answer, term)) ||
     fact.termStems.at(-1) === getHeadNoun(answer.key)
   )
@@ -133,7 +135,11 @@ function rankCandidates(fact: Fact, index: FactIndex): Distractor[] {
     });
   const supplements = listSupplementaryTerms(fact, index, random)
     .filter((term) => !containsPhrase(fact.sentence.text, term.text))
-    .map((term) => ({ term, fact: null, similarity: SUPPLEMENTARY_SIMILARITY }));
+    .map((term) => ({
+      term,
+      fact: null,
+      similarity: SUPPLEMENTARY_SIMILARITIES[areSisterTerms(fact.term, term) ? 'sister' : 'other'],
+    }));
 
   const minSimilarity = getMinSimilarity(fact, index);
   const candidates = [...siblings, ...supplements]

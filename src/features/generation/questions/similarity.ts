@@ -3,6 +3,7 @@ import { arePeers, areSiblings } from '@/features/generation/facts/fact-relation
 import { getLengthRatio, isAcronym } from '@/features/generation/language/text';
 import { findCategory } from '@/features/generation/terms/categories';
 import { NAME_CATEGORY_NAMES } from '@/features/generation/terms/name-lists';
+import { areSisterTerms } from '@/features/generation/terms/sister-groups';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
 import { haveDifferentClasses, haveSharedClass } from '@/features/generation/terms/term-classes';
 import { areLexicalSiblings } from '@/features/generation/terms/term-relations';
@@ -84,6 +85,7 @@ function ratePooledKinds(answer: Term, candidate: Term): number {
 
 function rateKinds(answer: Term, candidate: Term): number {
   if (answer.kind === 'year' || answer.kind === 'quantity') return rateNumbers(answer, candidate);
+  if (areSisterTerms(answer, candidate)) return WEIGHTS.sameCategory;
   if (answer.category !== null && answer.category === candidate.category) {
     return answer.category === 'process' ? WEIGHTS.sameBroadKind : WEIGHTS.sameCategory;
   }

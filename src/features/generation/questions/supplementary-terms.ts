@@ -3,14 +3,17 @@ import { sortBy } from 'es-toolkit';
 import type { Fact } from '@/features/generation/facts/fact';
 import type { NotesProfile } from '@/features/generation/facts/notes-profile';
 import { matchQuestionAndAnswer } from '@/features/generation/facts/patterns/question-and-answer';
+import { isClassification } from '@/features/generation/facts/converse';
 import { isUniqueDescription } from '@/features/generation/facts/uniqueness';
 import { removeLeadingArticle } from '@/features/generation/language/articles';
 import { tagWords } from '@/features/generation/language/tag-words';
-import { getStem } from '@/features/generation/language/text';
+import { containsKey, getStem } from '@/features/generation/language/text';
 import { listNearbyNumbers } from '@/features/generation/questions/nearby-numbers';
+import { isCommonTrait } from '@/features/generation/questions/shared-trait';
 import { listCategoryMembers } from '@/features/generation/terms/categories';
 import { createTerm } from '@/features/generation/terms/create-term';
 import { matchNumber } from '@/features/generation/terms/inflect-term';
+import { listSisterTerms } from '@/features/generation/terms/sister-groups';
 import type { Term } from '@/features/generation/terms/term';
 import { areLexicallyNested, countSharedRegions } from '@/features/generation/terms/term-relations';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
@@ -18,6 +21,7 @@ import { shuffleItems, type RandomSource } from '@/lib/random';
 
 /** The categories list mostly men, whom such a clue rules out. */
 const FEMININE_WORD = /\b(?:her|queen|she|wife|woman)\b/;
+const MIN_ROLE_STEM_COUNT = 2;
 const NAMING_QUESTION = /\b(?:called|known as|named|most|least)\b|\b(?:is|the) \w+est\b/;
 
 /**
@@ -26,17 +30,57 @@ const NAMING_QUESTION = /\b(?:called|known as|named|most|least)\b|\b(?:is|the) \
  */
 export function listSupplementaryTerms(
   fact: Fact,
-  { vocabulary, isFactList }: NotesProfile,
+  profile: NotesProfile,
   random: RandomSource,
 ): Term[] {
   const { term } = fact;
-  const identifiesPerson =
-    term.kind === 'person' && fact.specificity === 'defining' && / (?:is|was) the /.test(fact.clue);
-  if (fact.specificity !== 'unique' && !identifiesPerson && !(isFactList && fact.isExclusive))
-    return [];
   if (term.kind === 'year' || term.kind === 'quantity') {
-    return listNearbyNumbers(term, random).map((text) => createTerm(text, vocabulary));
+    const numbers = hasOneAnswer(fact, profile) ? listNearbyNumbers(term, random) : [];
+    return numbers.map((text) => createTerm(text, profile.vocabulary));
   }
+  const sisters = listSisters(fact, profile, random);
+  return sisters.length > 0 ? sisters : listOtherMembers(fact, profile, random);
+}
+
+function hasOneAnswer(
+  { term, specificity, clue, isExclusive }: Fact,
+  { isFactList }: NotesProfile,
+): boolean {
+  const identifiesPerson =
+    term.kind === 'person' && specificity === 'defining' && / (?:is|was) the /.test(clue);
+  return specificity === 'unique' || identifiesPerson || (isFactList && !!isExclusive);
+}
+
+function listSisters(fact: Fact, profile: NotesProfile, random: RandomSource): Term[] {
+  const { vocabulary } = profile;
+  const sisters = listSisterTerms(fact.term, fact.sentence.position, vocabulary);
+  if (sisters.length === 0 || !rulesOutSisters(fact, profile)) return [];
+
+  const terms = shuffleItems(sisters, random)
+    .map((sister) => createMember(sister, fact.term, vocabulary))
+    .filter(({ key }) => !containsKey(fact.clueStems.join(' '), key));
+  return sortBy(terms, [
+    ({ isPlural }) => isPlural !== fact.term.isPlural,
+    ({ key }) => listMentions(vocabulary, key).length === 0,
+  ]);
+}
+
+/** A definition fits one term of a group, and so does a typed sentence that says what its subject does. */
+function rulesOutSisters(fact: Fact, profile: NotesProfile): boolean {
+  if (fact.pool || fact.isRemark || isClassification(fact)) return false;
+  if (fact.specificity === 'defining' || hasOneAnswer(fact, profile)) return true;
+  return (
+    profile.isFactList &&
+    !!fact.isAboutTerm &&
+    fact.clueStems.length >= MIN_ROLE_STEM_COUNT &&
+    !isCommonTrait(fact)
+  );
+}
+
+function listOtherMembers(fact: Fact, profile: NotesProfile, random: RandomSource): Term[] {
+  const { term } = fact;
+  const { vocabulary, isFactList } = profile;
+  if (!hasOneAnswer(fact, profile)) return [];
   // "Mercury" is a planet only where the clue speaks of one.
   const isCategoryNamed = fact.clueStems.includes(getStem(term.category ?? ''));
   if ((!isFactList && !isCategoryNamed) || isOpenCard(fact)) return [];

@@ -117,7 +117,7 @@ export const CATEGORIES = [
   ...parseCategories(CONCEPTS, 'concept'),
 ];
 
-function parseCategories(entries: string, kind: TermKind): Category[] {
+export function parseCategories(entries: string, kind: TermKind): Category[] {
   return [...entries.matchAll(ENTRY)].map(([, name = '', hypernyms, members = '']) => ({
     name,
     kind,

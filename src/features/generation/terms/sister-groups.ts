@@ -1,0 +1,60 @@
+import { difference, memoize, once, union } from 'es-toolkit';
+
+import { removeLeadingArticle } from '@/features/generation/language/articles';
+import { listNounSynsets } from '@/features/generation/language/lexicon';
+import { getPhraseKey, listContentStems } from '@/features/generation/language/text';
+import type { Category } from '@/features/generation/terms/category-lists';
+import { SISTER_GROUPS } from '@/features/generation/terms/sister-group-lists';
+import type { Term } from '@/features/generation/terms/term';
+import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
+
+/** A word further from a term than this many sentences says nothing about its sense. */
+const MAX_CONTEXT_DISTANCE = 12;
+
+const getGroupsByMemberKey = once(() => {
+  const groupsByKey = new Map<string, Category[]>();
+  for (const group of SISTER_GROUPS) {
+    for (const key of group.members.map(getMemberKey))
+      groupsByKey.set(key, [...(groupsByKey.get(key) ?? []), group]);
+  }
+  return groupsByKey;
+});
+
+/** Equal for British and American spellings. */
+const getMemberKey = memoize((text: string): string =>
+  getPhraseKey(removeLeadingArticle(text.toLowerCase()))
+    .replace('izati', 'isati')
+    .replace(/[ao]e/g, 'e'),
+);
+
+/** True for "simile" and "metaphor", which courses teach as alternatives. */
+export function areSisterTerms(first: Term, second: Term): boolean {
+  return listGroups(first).some((group) => listGroups(second).includes(group));
+}
+
+/** Returns the other members of the first group of `term` that the sentences around `position` confirm. */
+export function listSisterTerms(term: Term, position: number, vocabulary: Vocabulary): string[] {
+  const isNearby = (key: string): boolean =>
+    listMentions(vocabulary, key).some(
+      (mention) => Math.abs(mention.position - position) <= MAX_CONTEXT_DISTANCE,
+    );
+  for (const { name, members } of listGroups(term)) {
+    const sisters = members.filter((member) => getMemberKey(member) !== getMemberKey(term.text));
+    const contextKeys = union(
+      difference(listContentStems(name), term.key.split(' ')),
+      sisters.map((sister) => getPhraseKey(removeLeadingArticle(sister))),
+    );
+    if (contextKeys.filter(isNearby).length >= getMinContextWordCount(term)) return sisters;
+  }
+  return [];
+}
+
+function listGroups({ kind, text }: Term): Category[] {
+  return kind === 'concept' ? (getGroupsByMemberKey().get(getMemberKey(text)) ?? []) : [];
+}
+
+/** A compound has one sense. A single word needs more confirmation the more senses it has. */
+function getMinContextWordCount({ text }: Term): number {
+  if (text.includes(' ')) return 0;
+  return listNounSynsets(text).length > 1 ? 2 : 1;
+}
