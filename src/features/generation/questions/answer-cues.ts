@@ -16,6 +16,8 @@ import { containsPhrase } from '@/features/notes/find-passage';
 
 /** A longer difference is a root of its own, as in "thermal" and "thermocline". */
 const MAX_SUFFIX_LENGTH = 4;
+/** A longer clue has the letters of an acronym among its initials by chance. */
+const MAX_SPELLING_CLUE_STEM_COUNT = 4;
 const PHRASAL_VERB = /\b(\w+) (back|down|off|out|over|up)\b/;
 
 /** Tells whether the clue shows every word of the answer, or of an alias, in some form. */
@@ -71,10 +73,23 @@ export function overlapsOnlyAnswer(fact: Fact, distractors: readonly Term[]): bo
   );
 }
 
-/** Tells whether the clue shows every word that sets the answer apart from `distractors`. */
+/** Tells whether the clue shows every word, or the initials, that set the answer apart from `distractors`. */
 export function revealsDistinction(fact: Fact, distractors: readonly Term[]): boolean {
   const stems = listDistinctiveStems(fact, distractors);
-  return stems.length > 0 && stems.every((stem) => fact.clueStems.includes(stem));
+  if (stems.length > 0 && stems.every((stem) => fact.clueStems.includes(stem))) return true;
+  return (
+    matchesInitials(fact.term, fact) && !distractors.some((term) => matchesInitials(term, fact))
+  );
+}
+
+/** True for "very high frequency" under "What is VHF?", and for "VHF" under "frequencies that are very high". */
+function matchesInitials({ text }: Term, { clue, clueStems }: Fact): boolean {
+  if (clueStems.length > MAX_SPELLING_CLUE_STEM_COUNT) return false;
+
+  const words = splitWords(clue);
+  if (!isAcronym(text)) return words.some((word) => isAcronym(word) && hasInitials(text, word));
+  const initials = words.map((word) => word.charAt(0).toUpperCase());
+  return [...text].every((letter) => initials.includes(letter));
 }
 
 function listDistinctiveStems({ termStems }: Fact, distractors: readonly Term[]): string[] {

@@ -1,6 +1,9 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import { countWords } from '@/features/generation/language/text';
-import { overlapsOnlyAnswer } from '@/features/generation/questions/answer-cues';
+import {
+  overlapsOnlyAnswer,
+  revealsDistinction,
+} from '@/features/generation/questions/answer-cues';
 import type { QuestionBuilder } from '@/features/generation/questions/candidate';
 import { findDistractors, isTrueSibling } from '@/features/generation/questions/distractors';
 import { isCommonTrait } from '@/features/generation/questions/shared-trait';
@@ -36,7 +39,8 @@ export const buildContrastChoice: QuestionBuilder = (fact, index) => {
     !index.isFactList && canBePair(fact) && [fact.term, ...terms].every(canBeJoined)
       ? 1
       : MAX_DISTRACTOR_COUNT;
-  if (terms.length < minCount || overlapsOnlyAnswer(fact, terms)) return null;
+  if (terms.length < minCount) return null;
+  if (overlapsOnlyAnswer(fact, terms) || revealsDistinction(fact, terms)) return null;
 
   return {
     fact,

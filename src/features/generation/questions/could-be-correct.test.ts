@@ -21,6 +21,42 @@ describe('couldBeCorrect', () => {
       'Tidal features',
       'Tidal bars',
     ],
+    [
+      'a listed kind of the answer',
+      'Fouling is the growth of marine life on a hull.\n\nFouling takes two forms: sliming and encrusting.\n\nSliming is the spread of a thin film of algae.',
+      'Fouling',
+      'Sliming',
+    ],
+    [
+      'a term that the next sentence puts in the category',
+      'Cardinal marks are buoys that show the safe side of a hazard. Conical beacons are in this category.',
+      'Cardinal marks',
+      'Conical beacons',
+    ],
+    [
+      'an alias in the bullet below',
+      '- Sea anchor: a canvas cone that slows a boat\n  - a.k.a. drift or parachute anchor\n- Drift anchor: a device towed from the bow',
+      'Sea anchor',
+      'Drift anchor',
+    ],
+    [
+      'a term whose acronym is in the clue',
+      '- Traffic Separation Scheme (TSS): a pair of one-way routes at sea\n- Shipping Lane: a corridor reserved for large vessels (coastal TSS)',
+      'Shipping Lane',
+      'Traffic Separation Scheme',
+    ],
+    [
+      'a term defined in nearly the same words',
+      '- Fathomer: light and cheap gear for depth sounding\n- Plumbix: a cheap waterproof depth sounder',
+      'Fathomer',
+      'Plumbix',
+    ],
+    [
+      'a term whose genus modifies the answer',
+      'A ferry vessel is a ship that carries passengers on a fixed route.\n\nA vaporetto is a ferry that serves canals.',
+      'ferry vessel',
+      'vaporetto',
+    ],
     ['the subject of the paragraph', `${EROSION} ${ABRASION}`, 'Abrasion', 'Coastal erosion'],
     [
       'a term in the paragraph about the answer',

@@ -2,10 +2,15 @@ import { difference } from 'es-toolkit';
 
 import { isClassification } from '@/features/generation/facts/converse';
 import type { Fact } from '@/features/generation/facts/fact';
-import { arePeers, areSiblings } from '@/features/generation/facts/fact-relations';
+import { arePeers, areSiblings, haveSameHead } from '@/features/generation/facts/fact-relations';
 import { findAliasMarker } from '@/features/generation/language/aliases';
 import { hasOppositeStem } from '@/features/generation/language/opposites';
-import { containsKey, listContentStems } from '@/features/generation/language/text';
+import {
+  containsKey,
+  getStem,
+  isAcronym,
+  listContentStems,
+} from '@/features/generation/language/text';
 import {
   listNearbyEntries,
   type FactIndex,
@@ -13,6 +18,7 @@ import {
 } from '@/features/generation/questions/fact-index';
 import { areRelatedTerms, listOtherMentions } from '@/features/generation/questions/related-terms';
 import { areOverlappingTerms, listTermKeys } from '@/features/generation/terms/overlapping-terms';
+import { areSisterTerms } from '@/features/generation/terms/sister-groups';
 import { haveSharedClass } from '@/features/generation/terms/term-classes';
 import { areLexicallyNested } from '@/features/generation/terms/term-relations';
 import { containsPhrase } from '@/features/notes/find-passage';
@@ -23,6 +29,9 @@ const CONFLICTING_SHARE = { unique: 1, defining: 0.6, descriptive: 0.5 };
 /** Fewer shared words than this show only that two sentences have the same subject matter. */
 const MIN_SIGNIFICANT_STEM_COUNT = 3;
 
+/** The "er" of "sounder", and the "ter" of "plotter". */
+const AGENT_ENDING = /(?:(?<=([gmnpt]))\1)?er$/;
+
 const MAX_COMPARED_LINE_COUNT = 12;
 const MAX_BRIEF_ENTRY_STEM_COUNT = 4;
 
@@ -31,6 +40,7 @@ export function couldBeCorrect(fact: Fact, candidate: TermEntry, index: FactInde
   if (isContrastedEntry(fact, candidate)) return false;
 
   if (isShownInClue(fact, candidate) || areRelatedTerms(fact, candidate, index)) return true;
+  if (mayBeParaphrase(fact, candidate.fact)) return true;
   if (hasOtherDefinition(fact, candidate) || hasOtherRole(fact, candidate)) return false;
   if (mayBeInSameClass(fact, candidate) || isNestedInLexicon(fact, candidate)) return true;
   if (candidate.facts.some((other) => isOtherNameFor(other, fact))) return true;
@@ -46,6 +56,20 @@ export function couldBeCorrect(fact: Fact, candidate: TermEntry, index: FactInde
       coversClue(stems, fact, MIN_SIGNIFICANT_STEM_COUNT),
     )
   );
+}
+
+/** "Light, cheap gear for depth sounding" fits "a cheap depth sounder". Contrasted definitions are worded alike. */
+function mayBeParaphrase(fact: Fact, other: Fact): boolean {
+  const [stems, otherStems] = [fact.clueStems, other.clueStems];
+  const areContrasted =
+    stems[0] === otherStems[0] ||
+    stems.at(-1) === otherStems.at(-1) ||
+    haveSameHead(fact, other) ||
+    areSisterTerms(fact.term, other.term);
+  if (fact.specificity !== 'defining' || areContrasted) return false;
+
+  const roots = otherStems.map((stem) => stem.replace(AGENT_ENDING, ''));
+  return coversClue([...otherStems, ...roots], fact, MIN_SIGNIFICANT_STEM_COUNT);
 }
 
 /** "An ion with a positive charge" and "an ion with a negative charge" define two things. */
@@ -99,7 +123,11 @@ function isSaidBelow({ entry }: Fact, fact: Fact): boolean {
 
 function isShownInClue({ clueStems }: Fact, { fact: { term, termStems } }: TermEntry): boolean {
   const nameStems = term.kind === 'person' ? termStems.slice(-1) : termStems;
-  return nameStems.length > 0 && nameStems.every((stem) => clueStems.includes(stem));
+  const isShown = (stem: string): boolean => clueStems.includes(stem);
+  return (
+    (nameStems.length > 0 && nameStems.every(isShown)) ||
+    term.aliases.filter(isAcronym).map(getStem).some(isShown)
+  );
 }
 
 /** "Warm and dry" and "warm and wet" share most words, yet their list sets them apart. */

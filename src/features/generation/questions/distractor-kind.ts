@@ -8,6 +8,8 @@ import { areParallelCards, arePeers } from '@/features/generation/facts/fact-rel
 import { WORDED_ANSWER_POOL } from '@/features/generation/facts/patterns/question-and-answer';
 import { containsKey, getStem, isAcronym } from '@/features/generation/language/text';
 import { isOrganizingLabel } from '@/features/generation/outline/labels';
+import { describesWoman } from '@/features/generation/questions/clue-kind';
+import { isFemaleName } from '@/features/generation/terms/name-lists';
 import { areSisterTerms } from '@/features/generation/terms/sister-groups';
 import { isRareWord } from '@/features/generation/terms/technical-terms';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
@@ -44,7 +46,8 @@ export function matchKinds(
   if (!source || isNumericTerm(answer) || answer.kind === 'modifier') return 'close';
   if (fact.pool === WORDED_ANSWER_POOL) return areParallelCards(fact, source) ? 'close' : 'none';
   if (answer.kind === 'person' || term.kind === 'person') {
-    return areBothPeople(answer, term) ? 'close' : 'none';
+    const mayBeWoman = isFemaleName(term.text) || describesWoman(source);
+    return areBothPeople(answer, term) && (mayBeWoman || !describesWoman(fact)) ? 'close' : 'none';
   }
   if (areInUniformList(fact, source) || areOneFamily(answer, term)) return 'close';
   // A remark means little outside its own list.

@@ -1,20 +1,15 @@
 import { sortBy } from 'es-toolkit';
 
 import type { Fact } from '@/features/generation/facts/fact';
-import { arePeers, haveSameHead } from '@/features/generation/facts/fact-relations';
-import { matchQuestionAndAnswer } from '@/features/generation/facts/patterns/question-and-answer';
+import { arePeers } from '@/features/generation/facts/fact-relations';
 import { MIN_FACT_SCORE } from '@/features/generation/facts/score-fact';
-import { hasTrait } from '@/features/generation/language/lexicon';
+import { isCard } from '@/features/generation/questions/clue-kind';
 import { couldBeCorrect } from '@/features/generation/questions/could-be-correct';
 import { matchKinds, type KindMatch } from '@/features/generation/questions/distractor-kind';
-import {
-  findEntry,
-  listNearbyEntries,
-  type FactIndex,
-  type TermEntry,
-} from '@/features/generation/questions/fact-index';
+import { findEntry, type FactIndex } from '@/features/generation/questions/fact-index';
 import { MIN_SIBLING_SIMILARITY, rateSimilarity } from '@/features/generation/questions/similarity';
 import { listSupplementaryTerms } from '@/features/generation/questions/supplementary-terms';
+import { listUsableEntries } from '@/features/generation/questions/usable-entries';
 import { findCategory } from '@/features/generation/terms/categories';
 import { matchNumber } from '@/features/generation/terms/inflect-term';
 import { areOverlappingTerms } from '@/features/generation/terms/overlapping-terms';
@@ -22,7 +17,6 @@ import { areSisterTerms } from '@/features/generation/terms/sister-groups';
 import type { Term } from '@/features/generation/terms/term';
 import { getHeadNoun, isConcreteTerm } from '@/features/generation/terms/term-classes';
 import { areLexicalSiblings } from '@/features/generation/terms/term-relations';
-import { listMentions } from '@/features/generation/terms/vocabulary';
 import { containsPhrase } from '@/features/notes/find-passage';
 import { createRandomSource, deriveSeed } from '@/lib/random';
 
@@ -48,10 +42,6 @@ const MIN_UNRELATED_SIMILARITY = -3;
 const KEY_TERM_BONUS = 1;
 /** Varies the choice among equals, so that a round does not repeat the same few options. */
 const SIMILARITY_JITTER = 0.5;
-
-/** A term with no fact of its own must recur this often to pass for one. */
-const MIN_PLAIN_TERM_MENTION_COUNT = 3;
-const MIN_DETAILED_CLUE_STEM_COUNT = 7;
 
 const MIN_TRUE_SIBLING_SIMILARITY = 4.5;
 const MAX_CANDIDATE_COUNT = 14;
@@ -116,23 +106,17 @@ function isSurelyWrong(candidate: Distractor, fact: Fact, index: FactIndex): boo
 
 function rankCandidates(fact: Fact, index: FactIndex): Distractor[] {
   const random = createRandomSource(deriveSeed(fact.clue));
-  const entries = listNearbyEntries(index, fact);
-  const broadKeys = listBroadKeys(entries);
-  const siblings = entries
-    .filter(
-      (entry) => isUsableDistractor(entry, fact, index) && !broadKeys.has(entry.fact.term.key),
-    )
-    .map((entry) => {
-      const sibling = entry.facts.find((other) => arePeers(fact, other)) ?? entry.fact;
-      // A cell or a stage is quoted as it is.
-      const isValue = fact.pool !== undefined && fact.specificity === 'unique';
-      const term = isValue ? sibling.term : matchNumber(sibling.term, fact.term, index.vocabulary);
-      const similarity =
-        rateSimilarity(fact, sibling, term) +
-        (entry.importance === 'key' && !index.isFactList ? KEY_TERM_BONUS : 0) +
-        random() * SIMILARITY_JITTER;
-      return { term, fact: sibling, similarity };
-    });
+  const siblings = listUsableEntries(fact, index).map((entry) => {
+    const sibling = entry.facts.find((other) => arePeers(fact, other)) ?? entry.fact;
+    // A cell or a stage is quoted as it is.
+    const isValue = fact.pool !== undefined && fact.specificity === 'unique';
+    const term = isValue ? sibling.term : matchNumber(sibling.term, fact.term, index.vocabulary);
+    const similarity =
+      rateSimilarity(fact, sibling, term) +
+      (entry.importance === 'key' && !index.isFactList ? KEY_TERM_BONUS : 0) +
+      random() * SIMILARITY_JITTER;
+    return { term, fact: sibling, similarity };
+  });
   const supplements = listSupplementaryTerms(fact, index, random)
     .filter((term) => !containsPhrase(fact.sentence.text, term.text))
     .map((term) => ({
@@ -157,55 +141,10 @@ function rankCandidates(fact: Fact, index: FactIndex): Distractor[] {
 }
 
 /** Where another term is surely wrong, an easy question beats none. */
-function getMinSimilarity(
-  { specificity, isRemark, term, pattern }: Fact,
-  { isFactList }: FactIndex,
-): number {
+function getMinSimilarity(fact: Fact, { isFactList }: FactIndex): number {
   if (isFactList) return -Infinity;
-  const isDefinition = specificity === 'defining' && !isRemark && term.kind === 'concept';
-  const isConceptCard = pattern === matchQuestionAndAnswer && term.kind === 'concept';
-  return isDefinition || isConceptCard ? MIN_UNRELATED_SIMILARITY : MIN_SIBLING_SIMILARITY;
-}
-
-/** Notes that define "spring tide" use "tide" for a family, to which the answer may belong. */
-function listBroadKeys(entries: readonly TermEntry[]): Set<string> {
-  const compounds = entries
-    .flatMap(({ fact, importance }) =>
-      importance === 'key' && fact.term.kind !== 'place' ? fact : [],
-    )
-    .filter(({ term }) => term.text.includes(' ') && !term.text.includes(' of '));
-  return new Set(compounds.map(({ termStems }) => termStems.at(-1) ?? ''));
-}
-
-function isUsableDistractor(
-  { fact: sibling, importance }: TermEntry,
-  fact: Fact,
-  { isFactList, subtypeKeys, vocabulary }: FactIndex,
-): boolean {
-  // Whatever a part does, the subject of the notes can be said to do too.
-  if (importance === 'pervasive') return fact.specificity !== 'descriptive';
-
-  // A brief or lone description may well fit a close relative about which the notes say nothing.
-  const isRelative = haveSameHead(sibling, fact) && fact.term.kind === 'concept';
-  const mayFitRelative =
-    fact.specificity === 'descriptive' &&
-    (fact.clueStems.length < MIN_DETAILED_CLUE_STEM_COUNT || !subtypeKeys.has(fact.term.key));
-  const isOnlyMentioned = sibling.clue === '';
-  const isDescribed =
-    sibling.score > 0 || sibling.isAboutTerm || sibling.specificity !== 'descriptive';
-  if (mayFitRelative && isRelative && !isDescribed) return false;
-  // Only a definition rules out an adjective about which the notes say nothing.
-  if (isOnlyMentioned && sibling.term.kind === 'modifier') return fact.specificity === 'defining';
-  // A lone name that neither the notes nor the lexicon say anything of belongs to an example.
-  const { kind, text } = sibling.term;
-  const isUnknownName = kind === 'person' && !text.includes(' ') && !hasTrait(text, 'personName');
-  if (isUnknownName && sibling.score <= 0 && !isFactList) return false;
-  if (importance === 'key' || importance === 'technical') return true;
-  if (sibling.pattern === matchQuestionAndAnswer && fact.pattern === sibling.pattern) return true;
-  if (isFactList || fact.pool || sibling.term.kind !== 'concept') return true;
-  return (
-    importance === 'recurring' &&
-    (sibling.score > 0 || isRelative || !vocabulary.language.isEnglish) &&
-    listMentions(vocabulary, sibling.term.key).length >= MIN_PLAIN_TERM_MENTION_COUNT
-  );
+  const isDefinition = fact.specificity === 'defining' && !fact.isRemark;
+  return fact.term.kind === 'concept' && (isDefinition || isCard(fact))
+    ? MIN_UNRELATED_SIMILARITY
+    : MIN_SIBLING_SIMILARITY;
 }

@@ -3,21 +3,22 @@ import { listCandidates } from '@test/generation';
 const ABBREVIATION = 'Report the estimated time of arrival (ETA). Update the ETA often. ';
 
 describe('buildExpansionChoice', () => {
-  it('varies two words with words of the notes that have the same initials', async () => {
-    const [question] = await listCandidates(
-      `${ABBREVIATION}Mind the tiller and the anchorage.`,
-      'mcq',
-    );
+  it('varies two words with others of the same initial and kind', async () => {
+    const text = 'The fee is set by the National Harbour Commission (NHC). Ask the NHC first.';
+
+    const [question] = await listCandidates(text, 'mcq');
 
     expect(question?.options.sort()).toEqual([
-      'Estimated tiller of anchorage',
-      'Estimated tiller of arrival',
-      'Estimated time of anchorage',
-      'Estimated time of arrival',
+      'National Harbour Coalition',
+      'National Harbour Commission',
+      'Normal Harbour Coalition',
+      'Normal Harbour Commission',
     ]);
   });
 
-  it('makes no question where the notes lack such words', async () => {
-    expect(await listCandidates(ABBREVIATION, 'mcq')).toEqual([]);
+  it('takes no noun of another class from the notes', async () => {
+    expect(
+      await listCandidates(`${ABBREVIATION}Mind the tiller and the anchorage.`, 'mcq'),
+    ).toEqual([]);
   });
 });

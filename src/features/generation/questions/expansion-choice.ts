@@ -1,25 +1,18 @@
-import { groupBy, maxBy } from 'es-toolkit';
-
 import type { Fact } from '@/features/generation/facts/fact';
 import { findNounLemma, isMostly } from '@/features/generation/language/lexicon';
 import {
   areStemsRelated,
   capitalizeText,
   getStem,
+  isAcronym,
   isContentWord,
-  splitWords,
 } from '@/features/generation/language/text';
 import type { QuestionBuilder } from '@/features/generation/questions/candidate';
 import { createChoiceQuestion } from '@/features/generation/questions/choice-question';
+import { listSubstitutes } from '@/features/generation/questions/expansion-words';
 import { findTopic } from '@/features/generation/questions/topic';
-import { isSpecificWord } from '@/features/generation/terms/vague-terms';
-import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
-
-/** Inflected forms and words such as "whatever", which would not fit an expansion. */
-const EXCLUDED_ENDING = /(?:[^s]s|ed|ing|ght|ever)$/;
-const PLAIN_WORD = /^[A-Za-z][a-z]{3,}$/;
-
-const wordGroupsByVocabulary = new WeakMap<Vocabulary, Record<string, string[]>>();
+import { getRegularPlural } from '@/features/generation/terms/inflect-term';
+import type { Vocabulary } from '@/features/generation/terms/vocabulary';
 
 /**
  * Offers an acronym's expansion and three with the same initials. Two words are varied in every
@@ -27,7 +20,8 @@ const wordGroupsByVocabulary = new WeakMap<Vocabulary, Record<string, string[]>>
  */
 export const buildExpansionChoice: QuestionBuilder = (fact, { vocabulary }) => {
   const answer = capitalizeText(fact.term.text);
-  const [first, second] = splitWords(answer)
+  const [first, second] = answer
+    .split(' ')
     .flatMap((word) => {
       const substitute = findSubstitute(word, fact, vocabulary);
       return substitute ? { word, substitute } : [];
@@ -53,29 +47,22 @@ export const buildExpansionChoice: QuestionBuilder = (fact, { vocabulary }) => {
   };
 };
 
-/** Returns the notes' most frequent other word with the initial and part of speech of `word`. */
-function findSubstitute(word: string, { termStems }: Fact, vocabulary: Vocabulary): string | null {
-  if (!PLAIN_WORD.test(word) || !isContentWord(word)) return null;
-  const partOfSpeech = isMostly(word, 'adjective') ? 'adjective' : 'noun';
-  if (partOfSpeech === 'noun' && !findNounLemma(word)) return null;
+/** Returns another word with the initial, the case and the grammatical number of `word`. */
+function findSubstitute(
+  word: string,
+  { term, termStems }: Fact,
+  vocabulary: Vocabulary,
+): string | null {
+  if (!isContentWord(word) || isAcronym(word)) return null;
+  // A last word such as "variable" is a noun here, so no adjective can replace it.
+  if (term.text.endsWith(word) && isMostly(word, 'adjective')) return null;
 
-  const initial = word.charAt(0).toLowerCase();
-  const candidates = listWordsWithInitial(vocabulary, initial).filter(
-    (other) =>
-      PLAIN_WORD.test(other) &&
-      isMostly(other, partOfSpeech) &&
-      !EXCLUDED_ENDING.test(other) &&
-      isSpecificWord(other) &&
-      !termStems.some((stem) => areStemsRelated(stem, getStem(other))),
+  const lemma = findNounLemma(word) ?? word.toLowerCase();
+  const substitute = listSubstitutes(lemma, vocabulary).find(
+    (other) => !termStems.some((stem) => areStemsRelated(stem, getStem(other))),
   );
-  const substitute = maxBy(candidates, (other) => listMentions(vocabulary, getStem(other)).length);
-  return substitute ? word.charAt(0) + substitute.slice(1) : null;
-}
+  if (!substitute) return null;
 
-function listWordsWithInitial(vocabulary: Vocabulary, initial: string): string[] {
-  const wordsByInitial =
-    wordGroupsByVocabulary.get(vocabulary) ??
-    groupBy([...vocabulary.stemsByWord.keys()], (word) => word.charAt(0));
-  wordGroupsByVocabulary.set(vocabulary, wordsByInitial);
-  return wordsByInitial[initial] ?? [];
+  const isPlural = lemma !== word.toLowerCase();
+  return word.charAt(0) + (isPlural ? getRegularPlural(substitute) : substitute).slice(1);
 }

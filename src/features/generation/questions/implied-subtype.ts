@@ -72,3 +72,22 @@ export function isFamilyAndMember(first: Term, second: Term, vocabulary: Vocabul
   const hasSameHead = getStem(getHeadNoun(first.text)) === getStem(getHeadNoun(second.text));
   return hasSameHead && hasKinds(first) !== hasKinds(second);
 }
+
+/**
+ * Tells whether its name or its genus ties the term of `fact` to `broaderTerm`: a "storm jib" is
+ * much like "storm sails", and what is defined as "a ferry" may be a "ferry vessel".
+ */
+export function resemblesKindOf(
+  { term, termStems }: Fact,
+  broaderTerm: Term,
+  vocabulary: Vocabulary,
+): boolean {
+  if (term.kind !== 'concept' || broaderTerm.kind !== 'concept') return false;
+  if (broaderTerm.key.includes(' of ')) return false;
+  if (broaderTerm.key.includes(' '))
+    return broaderTerm.key.startsWith(`${getStem(term.category ?? '')} `);
+  return (
+    termStems.length > 1 &&
+    listMentions(vocabulary, `${termStems[0]} ${broaderTerm.key}`).length > 0
+  );
+}

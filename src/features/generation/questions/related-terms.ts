@@ -10,7 +10,9 @@ import {
   isFamilyAndMember,
   isImpliedSubtype,
   KIND_STEMS,
+  resemblesKindOf,
 } from '@/features/generation/questions/implied-subtype';
+import { isStatedKindOrAlias } from '@/features/generation/questions/stated-relations';
 import { listTermKeys } from '@/features/generation/terms/overlapping-terms';
 import type { Term } from '@/features/generation/terms/term';
 import {
@@ -34,6 +36,9 @@ export function areRelatedTerms(fact: Fact, candidate: TermEntry, index: FactInd
     listOtherMentions(term, fact, index.vocabulary).some(
       (mention) => isListedInColumn(mention, fact, term) || relatesTerms(mention, fact, term),
     ) ||
+    isStatedKindOrAlias(term, fact, index.vocabulary) ||
+    isStatedKindOrAlias(fact.term, candidate.fact, index.vocabulary) ||
+    resemblesKindOf(candidate.fact, fact.term, index.vocabulary) ||
     isFamilyAndMember(fact.term, term, index.vocabulary)
   );
 }

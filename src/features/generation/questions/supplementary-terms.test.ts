@@ -14,9 +14,21 @@ describe('listSupplementaryTerms', () => {
     ['the place of an event', 'Grieg was born in Bergen.', 'Bergen', 'Oslo'],
     ['a material', 'The breakwater is made of shale.', 'shale', 'granite'],
     ['a unit, in the plural', 'Depth is measured in fathoms.', 'fathoms', 'joules'],
+    [
+      'a definition',
+      'An embargo is an order that halts all trade with a port.',
+      'embargo',
+      'tariff',
+    ],
     ['a range', 'A fresh breeze is 17 to 21 knots.', '17 to 21', '13 to 17'],
   ])('supplies others of its kind for %s', async (_, text, answer, expectedOption) => {
     expect(await listOptions(text, answer)).toContain(expectedOption);
+  });
+
+  it('supplies no year beside the end of a range', async () => {
+    expect(
+      await listOptions('1. **Viking Age** - 793 - 1066\n2. **Age of Sail** - 1571 - 1862', '1066'),
+    ).toEqual([]);
   });
 
   it('puts the nearest places first', async () => {

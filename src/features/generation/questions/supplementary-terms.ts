@@ -2,25 +2,25 @@ import { sortBy } from 'es-toolkit';
 
 import type { Fact } from '@/features/generation/facts/fact';
 import type { NotesProfile } from '@/features/generation/facts/notes-profile';
-import { matchQuestionAndAnswer } from '@/features/generation/facts/patterns/question-and-answer';
 import { isClassification } from '@/features/generation/facts/converse';
 import { isUniqueDescription } from '@/features/generation/facts/uniqueness';
 import { removeLeadingArticle } from '@/features/generation/language/articles';
 import { tagWords } from '@/features/generation/language/tag-words';
 import { containsKey, getStem } from '@/features/generation/language/text';
+import { describesWoman, isCard } from '@/features/generation/questions/clue-kind';
 import { listNearbyNumbers } from '@/features/generation/questions/nearby-numbers';
 import { isCommonTrait } from '@/features/generation/questions/shared-trait';
 import { listCategoryMembers } from '@/features/generation/terms/categories';
 import { createTerm } from '@/features/generation/terms/create-term';
+import { isEndOfRange } from '@/features/generation/terms/dates';
 import { matchNumber } from '@/features/generation/terms/inflect-term';
+import { normalizeSpelling } from '@/features/generation/terms/overlapping-terms';
 import { listSisterTerms } from '@/features/generation/terms/sister-groups';
 import type { Term } from '@/features/generation/terms/term';
 import { areLexicallyNested, countSharedRegions } from '@/features/generation/terms/term-relations';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 import { shuffleItems, type RandomSource } from '@/lib/random';
 
-/** The categories list mostly men, whom such a clue rules out. */
-const FEMININE_WORD = /\b(?:her|queen|she|wife|woman)\b/;
 const MIN_ROLE_STEM_COUNT = 2;
 const NAMING_QUESTION = /\b(?:called|known as|named|most|least)\b|\b(?:is|the) \w+est\b/;
 
@@ -34,6 +34,8 @@ export function listSupplementaryTerms(
   random: RandomSource,
 ): Term[] {
   const { term } = fact;
+  // A nearby year may lie inside the range.
+  if (term.kind === 'year' && isEndOfRange(term.text, fact.sentence.text)) return [];
   if (term.kind === 'year' || term.kind === 'quantity') {
     const numbers = hasOneAnswer(fact, profile) ? listNearbyNumbers(term, random) : [];
     return numbers.map((text) => createTerm(text, profile.vocabulary));
@@ -56,9 +58,10 @@ function listSisters(fact: Fact, profile: NotesProfile, random: RandomSource): T
   const sisters = listSisterTerms(fact.term, fact.sentence.position, vocabulary);
   if (sisters.length === 0 || !rulesOutSisters(fact, profile)) return [];
 
+  const clueKey = normalizeSpelling(fact.clueStems.join(' '));
   const terms = shuffleItems(sisters, random)
     .map((sister) => createMember(sister, fact.term, vocabulary))
-    .filter(({ key }) => !containsKey(fact.clueStems.join(' '), key));
+    .filter(({ key }) => !containsKey(clueKey, normalizeSpelling(key)));
   return sortBy(terms, [
     ({ isPlural }) => isPlural !== fact.term.isPlural,
     ({ key }) => listMentions(vocabulary, key).length === 0,
@@ -84,7 +87,8 @@ function listOtherMembers(fact: Fact, profile: NotesProfile, random: RandomSourc
   // "Mercury" is a planet only where the clue speaks of one.
   const isCategoryNamed = fact.clueStems.includes(getStem(term.category ?? ''));
   if ((!isFactList && !isCategoryNamed) || isOpenCard(fact)) return [];
-  if (term.kind === 'person' && FEMININE_WORD.test(fact.clue)) return [];
+  // The categories list mostly men.
+  if (describesWoman(fact)) return [];
   const members = shuffleItems(listCategoryMembers(term), random)
     .map((member) => createMember(member, term, vocabulary))
     .filter(
@@ -111,10 +115,7 @@ function createMember(member: string, answer: Term, vocabulary: Vocabulary): Ter
 }
 
 /** "Which planet has rings?" has more answers than the one on its card. */
-function isOpenCard({ pattern, clue }: Fact): boolean {
-  return (
-    pattern === matchQuestionAndAnswer &&
-    !NAMING_QUESTION.test(clue) &&
-    !isUniqueDescription(tagWords(clue))
-  );
+function isOpenCard(fact: Fact): boolean {
+  const { clue } = fact;
+  return isCard(fact) && !NAMING_QUESTION.test(clue) && !isUniqueDescription(tagWords(clue));
 }

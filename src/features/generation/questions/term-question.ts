@@ -1,5 +1,5 @@
 import type { Fact } from '@/features/generation/facts/fact';
-import { capitalizeText } from '@/features/generation/language/text';
+import { capitalizeText, isCapitalized } from '@/features/generation/language/text';
 import { attributeToNotes, mayFitOtherTerm } from '@/features/generation/questions/attribution';
 import {
   createChoiceQuestion,
@@ -61,8 +61,11 @@ export function createTermQuestion(
 /** What the notes say of the other term shows why "Both" is wrong. */
 function explainCollectiveOptions(answer: Term, distractors: readonly Distractor[]): WrongOption[] {
   const terms = [answer, ...distractors.map(({ term }) => term)];
+  const formatName = (term: Term): string => capitalizeText(matchCase(term, answer));
   const otherFact = distractors[0]?.fact;
-  return listCollectiveOptions(terms.map(({ midSentenceText }) => midSentenceText)).map(
+  const texts = terms.map(({ midSentenceText }) => midSentenceText);
+  // A capital on one term alone would single it out.
+  return listCollectiveOptions(texts.some(isCapitalized) ? terms.map(formatName) : texts).map(
     (option) => ({
       option,
       explanation: otherFact && isBothOption(option) ? explainDistractor(otherFact) : null,

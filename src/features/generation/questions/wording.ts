@@ -2,6 +2,7 @@ import { removeCrossReferences } from '@/features/generation/facts/clean-text';
 import type { Fact, FactMatch, Frame } from '@/features/generation/facts/fact';
 import { removeClozeMarks } from '@/features/generation/facts/patterns/cloze-card';
 import { isIndefiniteArticle } from '@/features/generation/language/articles';
+import { findNounLemma } from '@/features/generation/language/lexicon';
 import {
   applyTitleCase,
   capitalizeText,
@@ -16,6 +17,7 @@ import { truncateText } from '@/features/notes/truncate-text';
 import { CLOZE_GAP } from '@/features/questions/question-format';
 import { quoteNotes } from '@/features/questions/quote-notes';
 
+const LONG_UPPERCASE_WORD = /^[A-Z]{6,}$/;
 const MAX_QUOTE_LENGTH = 240;
 /** The case of a symbol such as "kg" or "Na" is part of its meaning. */
 const MAX_SYMBOL_LENGTH = 2;
@@ -48,11 +50,17 @@ export function formatPrompt(
 /** Writes `term` in the casing of `model`, so that casing does not single out the answer. */
 export function matchCase(term: Term, model: Term): string {
   if (term.text.length <= MAX_SYMBOL_LENGTH) return term.text;
+  if (isUppercaseWord(model.text)) return term.text.toUpperCase();
   if (isAcronym(model.text) || /^\d/.test(model.text)) return capitalizeText(term.text);
   if (isProperName(term) || !isCapitalized(model.text)) return term.midSentenceText;
   if (!model.text.includes(' ') || model.kind === 'phrase') return capitalizeText(term.text);
   if (term === model) return term.text;
   return isTitleCase(model.text) ? applyTitleCase(term.text) : capitalizeText(term.midSentenceText);
+}
+
+/** True for a glossary's "BALLAST", but not for an acronym. */
+function isUppercaseWord(text: string): boolean {
+  return LONG_UPPERCASE_WORD.test(text) && findNounLemma(text) !== undefined;
 }
 
 export function explainFact(fact: Fact): string {

@@ -1,7 +1,7 @@
 import { groupBy, memoize, once } from 'es-toolkit';
 
 import { removeLeadingArticle } from '@/features/generation/language/articles';
-import { findNounLemma, listNounSynsets } from '@/features/generation/language/lexicon';
+import { findNounLemma, isMostly, listNounSynsets } from '@/features/generation/language/lexicon';
 import { listHypernyms } from '@/features/generation/language/taxonomy';
 import { CATEGORIES, type Category } from '@/features/generation/terms/category-lists';
 import { isProperName, type Term, type TermKind } from '@/features/generation/terms/term';
@@ -38,6 +38,9 @@ export const findCategory = memoize((text: string): Category | undefined => {
 
 /** Returns the nearest category that the lexicon puts the commonest sense of `term` in. */
 export function findLexicalCategory(term: Pick<Term, 'text' | 'kind'>): Category | undefined {
+  // In notes typed without capitals, "ares" is a god and not the plural of the unit "are".
+  if (term.kind === 'concept' && isMostly(term.text, 'personName')) return undefined;
+
   const [synset] = listTermSynsets(term);
   return (synset === undefined ? [] : listHypernyms(synset).slice(1))
     .flatMap((hypernym) => getCategoriesBySynset()[hypernym] ?? [])

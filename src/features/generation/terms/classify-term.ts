@@ -22,7 +22,7 @@ import {
   FIRST_NAMES,
   isPersonNoun,
   isRegnalName,
-  PERSONAL_TITLES,
+  opensWithTitle,
   PLACE_NOUNS,
   WELL_KNOWN_SURNAMES,
 } from '@/features/generation/terms/name-lists';
@@ -92,11 +92,7 @@ function classifyPerson(
   const words = text.toLowerCase().split(' ');
   const [firstWord = ''] = words;
   const lastWord = words.at(-1) ?? '';
-  const isFullName =
-    words.length > 1 &&
-    (FIRST_NAMES.has(firstWord) ||
-      PERSONAL_TITLES.has(firstWord) ||
-      text.startsWith('Prime Minister '));
+  const isFullName = (words.length > 1 && FIRST_NAMES.has(firstWord)) || opensWithTitle(words);
   const isPerson =
     isFullName ||
     INITIALS_AND_SURNAME.test(text) ||

@@ -174,6 +174,7 @@ function lowercaseCommonWords(text: string, vocabulary: Vocabulary): string {
   const isOrdinaryWord = (word: string): boolean =>
     vocabulary.language.isEnglish
       ? !isAlwaysCapitalized(vocabulary, word) &&
+        !isSymbol(word) &&
         !isListedPlace(word) &&
         !isListedPerson(word) &&
         !hasTrait(word, 'capitalized')
@@ -185,6 +186,11 @@ function lowercaseCommonWords(text: string, vocabulary: Vocabulary): string {
       ? word.toLowerCase()
       : word,
   );
+}
+
+/** True for "Rh" and "Mg", whose case is part of their meaning. */
+function isSymbol(word: string): boolean {
+  return word.length === 2 && isContentWord(word) && !/[aeiouy]/i.test(word);
 }
 
 /** Notes typed without capitals still get "Queen Elizabeth II" as an option. */

@@ -22,6 +22,7 @@ const YEAR_IN_TEXT = new RegExp(
   `(?<![\\w.,$£€/–-])(?:${YEAR}|${EARLY_YEAR})(?![\\w%/–-]|[.,]\\d)`,
   'g',
 );
+const RANGE_IN_TEXT = new RegExp(YEAR_RANGE, 'g');
 
 const DATE_OPENING = new RegExp(
   `^${QUALIFIER}?(${FULL_DATE}|${YEAR_RANGE}|${YEAR}(?:, ${MONTH})?)(?: ?[-–—:] ?|,? )(?=\\D)`,
@@ -72,4 +73,9 @@ export function removeYearBrackets(text: string): string {
 /** Drops the month and day that open an event of a known year: "Oct. 21: …". */
 export function removeOpeningMonth(text: string): string {
   return text.replace(MONTH_OPENING, '');
+}
+
+/** Tells whether `text` has `year` as an end of a range, such as "793 - 1066". */
+export function isEndOfRange(year: string, text: string): boolean {
+  return text.match(RANGE_IN_TEXT)?.some((range) => range.includes(year)) ?? false;
 }

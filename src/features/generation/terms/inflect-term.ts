@@ -37,9 +37,13 @@ export function matchNumber(term: Term, model: Term, vocabulary: Vocabulary): Te
   };
 }
 
+export function getRegularPlural(noun: string): string {
+  return noun.replace(/(?<=[^aeiou])y$/, 'ie').replace(/(?:ss|[cs]h|x)$/, '$&e') + 's';
+}
+
 function findPlural({ text, article }: Term, vocabulary: Vocabulary): string | null {
   const head = getHeadNoun(text);
-  const plural = head.replace(/(?<=[^aeiou])y$/, 'ie').replace(/(?:ss|[cs]h|x)$/, '$&e') + 's';
+  const plural = getRegularPlural(head);
   if (isIndefiniteArticle(article) && !IRREGULAR_SINGULAR.test(head)) return plural;
 
   // "The ozone layer" is one of a kind, even where the notes speak of other layers.

@@ -5,21 +5,45 @@ export const PERSONAL_TITLES = createWordSet(`
   president prince princess professor queen saint senator sir tsar
 `);
 
-export const FIRST_NAMES = createWordSet(`
-  abraham ada adam adolf agatha alan albert alexander alfred alice amelia andrew ann anna anne
-  anthony antoine arthur barack barbara ben benito benjamin bill bob brian carl catherine charles
-  charlotte chris christopher claude daniel david diana dmitri donald douglas dwight edgar edmund
-  edward edwin eleanor elizabeth elvis emile emily emma eric erik ernest ferdinand fidel francis
-  frank franklin franz frederick friedrich galileo genghis george gerald gregor guido gustav hans
-  harold harriet harry helen henri henry herbert herman hugh isaac ivan jack jacob jacques james
-  jane jean jeff jim joan joe johann johannes john jonathan jose joseph juan julius karl katherine
-  kenneth larry laura leo leon leonardo lewis louis lucy ludwig lyndon mahatma mao marco margaret
-  maria marie mark martin mary matthew max maximilien maya michael mikhail muhammad napoleon neil
-  nelson neville nicholas nick nicolaus niels nikita nikola oliver oscar otto pablo patrick paul
-  peter philip pierre rachel ralph richard robert roger ronald rosa rosalind sam samuel sarah
-  sigmund simon sophie stephen steve susan theodore thomas tim tom tony victor vincent vladimir
-  walter wilhelm william winston wolfgang woodrow yuri
+const FEMALE_FIRST_NAMES = createWordSet(`
+  ada agatha alice amelia ann anna anne barbara catherine charlotte diana eleanor elizabeth emily
+  emma harriet helen jane joan katherine laura lucy margaret maria marie mary maya rachel rosa
+  rosalind sarah sophie susan
 `);
+const MALE_FIRST_NAMES = createWordSet(`
+  abraham adam adolf alan albert alexander alfred andrew anthony antoine arthur barack ben benito
+  benjamin bill bob brian carl charles chris christopher claude daniel david dmitri donald douglas
+  dwight edgar edmund edward edwin elvis emile eric erik ernest ferdinand fidel francis frank
+  franklin franz frederick friedrich galileo genghis george gerald gregor guido gustav hans harold
+  harry henri henry herbert herman hugh isaac ivan jack jacob jacques james jean jeff jim joe johann
+  johannes john jonathan jose joseph juan julius karl kenneth larry leo leon leonardo lewis louis
+  ludwig lyndon mahatma mao marco mark martin matthew max maximilien michael mikhail muhammad
+  napoleon neil nelson neville nicholas nick nicolaus niels nikita nikola oliver oscar otto pablo
+  patrick paul peter philip pierre ralph richard robert roger ronald sam samuel sigmund simon
+  stephen steve theodore thomas tim tom tony victor vincent vladimir walter wilhelm william winston
+  wolfgang woodrow yuri
+`);
+const FEMALE_TITLES = createWordSet('empress lady mrs. princess queen');
+
+export const FIRST_NAMES = new Set([...FEMALE_FIRST_NAMES, ...MALE_FIRST_NAMES]);
+
+export function isFemaleName(name: string): boolean {
+  const [firstWord = ''] = name.toLowerCase().split(' ', 1);
+  return FEMALE_FIRST_NAMES.has(firstWord) || FEMALE_TITLES.has(firstWord);
+}
+
+export function isMaleName(name: string): boolean {
+  const [firstWord = ''] = name.toLowerCase().split(' ', 1);
+  return MALE_FIRST_NAMES.has(firstWord);
+}
+
+const TITLE_MODIFIERS = createWordSet('crown first foreign prime vice');
+
+/** True for the lowercase words of "Captain Cook" and "Vice President Adams". */
+export function opensWithTitle(words: readonly string[]): boolean {
+  const [title = '', name] = TITLE_MODIFIERS.has(words[0] ?? '') ? words.slice(1) : words;
+  return PERSONAL_TITLES.has(title) && name !== undefined;
+}
 
 export const WELL_KNOWN_SURNAMES = createWordSet(`
   archimedes aristotle augustus bach beethoven bismarck bohr caesar churchill cleopatra columbus

@@ -1,4 +1,4 @@
-import { intersection } from 'es-toolkit';
+import { intersection, memoize } from 'es-toolkit';
 import { distance } from 'fastest-levenshtein';
 
 import { containsExpansion, hasInitials } from '@/features/generation/language/acronyms';
@@ -16,7 +16,9 @@ import { getHeadNoun } from '@/features/generation/terms/term-classes';
 const MIN_PHRASE_OVERLAP_SHARE = 0.25;
 const YEAR_RANGE = /^(\d{4})[-–](\d{2}|\d{4})$/;
 const SYMBOL_PAIR = /^([A-Z])[a-z]-?([A-Z])[A-Za-z]? /;
-const DOUBLED_LETTER = /([a-z])\1/g;
+const DOUBLED_CONSONANT = /(?<=[aeiou])([b-df-hj-np-tz])\1/g;
+const PRACTITIONER_ENDING = /(?:er|ist|ician)s?$/;
+const FIELD_ENDING = /(?:y|ics|ism)$/;
 const NEGATING_PREFIX = /^(?:an?|ab|anti|de|dis|i[lmnr]|non ?|un)$/;
 
 /** True for aliases, and for a broader and a narrower term: "cell" and "nerve cell". */
@@ -36,6 +38,7 @@ export function areOverlappingTerms(first: Term, second: Term): boolean {
   if (OVERLAPPING_NAME_GROUPS.some((group) => names.every((name) => group.includes(name))))
     return true;
   if (haveSameSpelling(first, second)) return true;
+  if (isPractitionerOf(first, second) || isPractitionerOf(second, first)) return true;
   if (first.kind === 'person' && haveSameSurname(first, second)) return true;
   if (first.kind === 'modifier') {
     const [firstHead = '', secondHead = ''] = [first, second].map(({ key }) => getHeadNoun(key));
@@ -107,7 +110,26 @@ function haveSameSurname(first: Term, second: Term): boolean {
   return !!firstSurname && !!secondSurname && distance(firstSurname, secondSurname) <= 1;
 }
 
-/** Allows for a doubled letter: "Magellan" and "Magelan". */
+/** Allows for "Magellan" and "Magelan", "haemal" and "hemal", and "ionise" and "ionize". */
 function haveSameSpelling(first: Term, second: Term): boolean {
-  return first.text.replace(DOUBLED_LETTER, '$1') === second.text.replace(DOUBLED_LETTER, '$1');
+  return getSpellingKey(first.text) === getSpellingKey(second.text);
+}
+
+/** Like `getPhraseKey`, but also equal for a term in capitals and for its other spellings. */
+export const getSpellingKey = memoize((text: string): string =>
+  normalizeSpelling(getPhraseKey(text.toLowerCase())),
+);
+
+/** Equal for British and American spellings, and for a word with and without a doubled consonant. */
+export function normalizeSpelling(key: string): string {
+  return key.replace(DOUBLED_CONSONANT, '$1').replace(/[ao]e/g, 'e').replace(/iz/g, 'is');
+}
+
+/** What is said of an "oceanographer" can be said of "oceanography". */
+function isPractitionerOf({ text }: Term, field: Term): boolean {
+  return (
+    PRACTITIONER_ENDING.test(text) &&
+    text.replace(PRACTITIONER_ENDING, '').toLowerCase() ===
+      field.text.replace(FIELD_ENDING, '').toLowerCase()
+  );
 }

@@ -97,7 +97,7 @@ const MATHEMATICS_AND_COMPUTING = `
   fraction number: the numerator, the denominator, the reciprocal, the remainder, the exponent, the coefficient;
   data structure: a stack, a queue, an array, a linked list, a hash table, a binary tree;
   class object: inheritance, encapsulation, polymorphism, instantiation, recursion;
-  code program: a compiler, an interpreter, a debugger, a linker;
+  code program: a compiler, a debugger, a linker, a text editor;
   code program: a variable, a loop, a function, a comment, an operator;
   data type: an integer, a string, a boolean, a float;
   sort algorithm: bubble sort, merge sort, insertion sort, selection sort;

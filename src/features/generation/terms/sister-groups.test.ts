@@ -28,7 +28,7 @@ describe('listSisterTerms', () => {
   });
 
   it('recognises an American spelling', async () => {
-    const text = 'Polarization filters the glare out of light.';
+    const text = 'Polarization filters the glare out of light waves.';
 
     expect(await listSisters('Polarization', text)).toContain('refraction');
   });

@@ -1,9 +1,10 @@
-import { difference, memoize, once, union } from 'es-toolkit';
+import { difference, once, union } from 'es-toolkit';
 
 import { removeLeadingArticle } from '@/features/generation/language/articles';
 import { listNounSynsets } from '@/features/generation/language/lexicon';
 import { getPhraseKey, listContentStems } from '@/features/generation/language/text';
 import type { Category } from '@/features/generation/terms/category-lists';
+import { getSpellingKey } from '@/features/generation/terms/overlapping-terms';
 import { SISTER_GROUPS } from '@/features/generation/terms/sister-group-lists';
 import type { Term } from '@/features/generation/terms/term';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
@@ -20,13 +21,6 @@ const getGroupsByMemberKey = once(() => {
   return groupsByKey;
 });
 
-/** Equal for British and American spellings. */
-const getMemberKey = memoize((text: string): string =>
-  getPhraseKey(removeLeadingArticle(text.toLowerCase()))
-    .replace('izati', 'isati')
-    .replace(/[ao]e/g, 'e'),
-);
-
 /** True for "simile" and "metaphor", which courses teach as alternatives. */
 export function areSisterTerms(first: Term, second: Term): boolean {
   return listGroups(first).some((group) => listGroups(second).includes(group));
@@ -39,7 +33,7 @@ export function listSisterTerms(term: Term, position: number, vocabulary: Vocabu
       (mention) => Math.abs(mention.position - position) <= MAX_CONTEXT_DISTANCE,
     );
   for (const { name, members } of listGroups(term)) {
-    const sisters = members.filter((member) => getMemberKey(member) !== getMemberKey(term.text));
+    const sisters = members.filter((member) => getMemberKey(member) !== getSpellingKey(term.text));
     const contextKeys = union(
       difference(listContentStems(name), term.key.split(' ')),
       sisters.map((sister) => getPhraseKey(removeLeadingArticle(sister))),
@@ -50,11 +44,15 @@ export function listSisterTerms(term: Term, position: number, vocabulary: Vocabu
 }
 
 function listGroups({ kind, text }: Term): Category[] {
-  return kind === 'concept' ? (getGroupsByMemberKey().get(getMemberKey(text)) ?? []) : [];
+  return kind === 'concept' ? (getGroupsByMemberKey().get(getSpellingKey(text)) ?? []) : [];
 }
 
 /** A compound has one sense. A single word needs more confirmation the more senses it has. */
 function getMinContextWordCount({ text }: Term): number {
   if (text.includes(' ')) return 0;
   return listNounSynsets(text).length > 1 ? 2 : 1;
+}
+
+function getMemberKey(member: string): string {
+  return getSpellingKey(removeLeadingArticle(member));
 }

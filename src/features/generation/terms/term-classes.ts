@@ -1,8 +1,10 @@
 import { intersection, memoize } from 'es-toolkit';
 
 import { findNounLemma, hasTrait, listNounClasses } from '@/features/generation/language/lexicon';
+import { isTitleCase } from '@/features/generation/language/text';
 import { createWordSet } from '@/features/generation/language/word-lists';
-import type { Term, TermClass } from '@/features/generation/terms/term';
+import { isPersonNoun } from '@/features/generation/terms/name-lists';
+import { convertToPerson, type Term, type TermClass } from '@/features/generation/terms/term';
 
 const CONCRETE_CLASSES: TermClass[] = ['bodyPart', 'object', 'organism', 'process', 'substance'];
 const PROCESS_ENDING = /...(?:tion|sion|sis|ing)$/;
@@ -60,5 +62,12 @@ const listOwnClasses = memoize((text: string): TermClass[] => {
 /** Returns `term` as a member of `genus`, which its definition gives. */
 export function applyGenus(term: Term, genus: string | undefined): Term {
   if (!genus || EMPTY_GENUS_NOUNS.has(genus)) return term;
+  if (isPersonNoun(genus) && isUnlistedName(term))
+    return { ...convertToPerson(term), category: genus, classes: [] };
   return { ...term, category: term.category ?? genus, classes: listTermClasses(term.text, genus) };
+}
+
+/** True for "Tupaia Raiatea", but not for "Harbour Master", whose head is an ordinary noun. */
+function isUnlistedName({ text, article }: Term): boolean {
+  return !article && text.includes(' ') && isTitleCase(text) && !findNounLemma(getHeadNoun(text));
 }

@@ -1,7 +1,7 @@
 import { analyzeText } from '@test/generation';
 
 import { createTerm } from '@/features/generation/terms/create-term';
-import { isVagueTerm } from '@/features/generation/terms/vague-terms';
+import { isSectionTitle, isVagueTerm } from '@/features/generation/terms/vague-terms';
 
 describe('isVagueTerm', () => {
   it.each([
@@ -22,5 +22,15 @@ describe('isVagueTerm', () => {
     const { vocabulary } = await analyzeText(text);
 
     expect(isVagueTerm(createTerm(text, vocabulary))).toBe(expected);
+  });
+});
+
+describe('isSectionTitle', () => {
+  it.each([
+    ['Key Sailing Terms', true],
+    ['Causes of the Mutiny', true],
+    ['Key exchange', false],
+  ])('for %j is %s', (text, expected) => {
+    expect(isSectionTitle(text)).toBe(expected);
   });
 });

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 import { findNounLemma, isCommonWord, isSuperlative } from '@/features/generation/language/lexicon';
 import { countWords, isContentWord, isTitleCase } from '@/features/generation/language/text';
 import {
@@ -66,6 +68,11 @@ const NATIONAL = /^[A-Z][a-z]+[cs]hm[ae]n$/;
 const WORD_FRAGMENT = /^(?:.$|['’])/;
 const NON_TERMS = [WORD_FRAGMENT, NUMBERED_PART, EXAMPLE_NAME, MARGINAL_NOTE, NATIONAL];
 const NAMED_RULE = /^(?:law|theory|principle) of |['’]s (?:\w+ )?(?:law|theory|theorem)/i;
+const SECTION_TITLES = [
+  /^(?:Key|Important|Main) .*s$/,
+  / (?:Basics|Concepts|Content|Definitions|Examples|Overview|Summary|Terminology|Terms)$/,
+  /^(?:aftermath|causes|effects|examples|importance|types) of |^terms of the /i,
+];
 const POSSESSIVE_PHRASE = / of (?:the|an?) |['’]s /;
 
 /** Tells whether a term is too general or too dependent on its context to be an answer. */
@@ -81,6 +88,11 @@ export function isVagueTerm(term: Term): boolean {
   if ((isSizedTerm(text) || isRankedPhrase(text)) && !isTitleCase(text)) return true;
   return isGenericNoun(firstWord) && (!secondWord || (secondWord === 'of' && !findNounLemma(text)));
 }
+
+/** True for "Key Sailing Terms" and "Causes of the Mutiny", which name a part of the notes. */
+export const isSectionTitle = memoize((text: string): boolean =>
+  SECTION_TITLES.some((pattern) => pattern.test(text)),
+);
 
 export function isSpecificWord(word: string): boolean {
   return isContentWord(word) && !VAGUE_MODIFIERS.has(word) && !isGenericNoun(word);
