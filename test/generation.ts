@@ -1,3 +1,5 @@
+import { maxBy } from 'es-toolkit';
+
 import { analyzeNotes } from '@/features/generation/analyze-notes';
 import type { FactPattern } from '@/features/generation/facts/fact';
 import { MIN_FACT_SCORE } from '@/features/generation/facts/score-fact';
@@ -5,6 +7,7 @@ import { indexNotes } from '@/features/generation/index-notes';
 import { parseClauses } from '@/features/generation/language/clause';
 import { simplifyWords } from '@/features/generation/language/simplify-words';
 import { tagWords } from '@/features/generation/language/tag-words';
+import { buildCandidate } from '@/features/generation/questions/build-candidate';
 import { formatPrompt } from '@/features/generation/questions/wording';
 import {
   listCandidateQuestions,
@@ -77,4 +80,13 @@ export async function listMatches(pattern: FactPattern, text: string) {
 export async function applyPattern(pattern: FactPattern, text: string) {
   const matches = await listMatches(pattern, text);
   return matches.map((match) => [formatPrompt(match, match.term.article), match.term.text]);
+}
+
+/** Returns the question of `type` for the last askable passage of `text`, or throws. */
+export async function buildLastCandidate(text: string, type: QuestionType) {
+  const notes = await indexNotes(createPages(text), createTimeSlicer(signal));
+  const passage = maxBy(notes.passages, ({ facts }) => facts[0].span.spanEnd);
+  const candidate = passage && buildCandidate(passage, type, notes);
+  if (!candidate) throw new Error(`The last passage gives no question of type "${type}"`);
+  return { notes, candidate };
 }

@@ -50,11 +50,11 @@ async function generateQuestions(request: GenerationRequest): Promise<QuestionDr
       ),
   });
 
+  // With one type there is no better way to ask a fact, and a short list is meant to be asked whole.
+  const needsFullRound = request.types.length === 1 || notes.index.isShortFactList;
   const round = await selectRound(shortlist, {
     count,
-    // With one type there is no better way to ask a fact.
-    minCount: request.types.length === 1 ? count : Math.max(MIN_ROUND_SIZE, count / 2),
-    takesPassableReserves: notes.index.isShortFactList,
+    minCount: needsFullRound ? count : Math.max(MIN_ROUND_SIZE, count / 2),
     layout,
     slicer,
   });

@@ -15,8 +15,6 @@ import {
   WIDTH_TOLERANCE,
 } from '@/features/notes/wrap-width';
 
-export { hasFinalPunctuation } from '@/features/notes/line-break';
-
 const UNFINISHED_ENDING = /(?:[,\u00AD]| (?:the|an|of|and|n?or|that|which|than|its|their))$/;
 const SENTENCE_BOUNDARY = /\. [A-ZÀ-ÞА-Я]|: [A-Z].{0,130}\n[a-z]/g;
 const LOWERCASE_PARAGRAPH = /\n\n[a-z]{2}/g;

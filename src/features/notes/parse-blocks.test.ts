@@ -42,6 +42,7 @@ describe('parseBlocks', () => {
     ['front matter', '---\ntitle: Sea\n---\nTides turn.'],
     ['code', '```\ndepth = 4\n```\nTides turn.'],
     ['images and link targets', '![chart](chart.png)\n\n[Tides](https://example.com) turn.'],
+    ["Bear's highlight", '::Tides:: turn.'],
     ['HTML and highlights', '<span>==Tides==</span>&nbsp;turn.'],
     ['footnotes', 'Tides turn.[^1]\n\n[^1]: Twice a day.'],
     ['a wiki’s marks', 'Tides turn.[2][3][citation needed]'],

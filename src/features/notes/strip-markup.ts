@@ -52,6 +52,7 @@ const REWRITES: [RegExp, (content: string) => string][] = [
   [/\[\[(?:[^\]|\n]{1,200}\|)?#?([^\]\n]{1,200})\]\]/g, (label) => label],
   [/\{\{(?:c\d+::|(?=\w))([^}:]{1,200})(?:::[^}]{0,200})?\}\}/g, (gap) => `[${gap}]`],
   [/==(?<!\w==)(?=\S)([^=]{1,200})==/g, (highlight) => `**${highlight}**`],
+  [/^::(?=\w)([^:]{1,200})::/g, (highlight) => `**${highlight}**`], // Bear's highlight
   [/((?<=^|\*)==(?=[A-Z])|(?<=[a-z])==(?=\*|$))/g, () => ''], // half of a highlight
   [/(:(?<!\S:)[a-z][a-z_]{2,30}:)(?!\w)/g, () => ''], // an emoji's short code
   [/( ?[†‡]|[⁴-⁹](?<=[a-z]{5}.)|【\d[^】]{0,80}】)/g, () => ''], // footnote marks

@@ -1,7 +1,7 @@
 import { startsListItem } from '@/features/extraction/cleanup/list-markers';
 import { getCenterY, getRight } from '@/features/extraction/layout/geometry';
 import type { Row } from '@/features/extraction/layout/group-rows';
-import { hasFinalPunctuation } from '@/features/notes/join-wrapped-lines';
+import { hasFinalPunctuation } from '@/features/notes/line-break';
 
 const DEFAULT_LINE_PITCH_EM = 1.3;
 const MIN_LINE_PITCH_EM = 0.8;

@@ -127,5 +127,5 @@ export const MENTION_PATTERNS: readonly FactPattern[] = [
   matchPassingMention,
 ];
 
-/** Patterns for a sentence that gave no multiple-choice question. Only a short fact list asks them. */
+/** Patterns for a sentence that gave no multiple-choice question. */
 export const LAST_RESORT_PATTERNS: readonly FactPattern[] = [matchLeftoverSentence];

@@ -77,6 +77,10 @@ export type FactMatch = {
   isRemark?: boolean;
   /** The clue is the first thing said of an entry, and so sets it apart from its peers in a few words. */
   isRole?: boolean;
+  /** The question is the learner's own. */
+  isCard?: boolean;
+  /** Only a short list of facts asks it, where a round needs nearly every sentence. */
+  isLastResort?: boolean;
   /** The bullet, heading or table row that names the term. The entries beside it are its peers. */
   entry?: OutlineNode;
   /** Facts of a pool take their distractors only from each other. */

@@ -1,7 +1,7 @@
 import { isEventVerb } from '@/features/generation/facts/event-verbs';
 import type { Fact } from '@/features/generation/facts/fact';
 import { mentionsKeyTerm } from '@/features/generation/facts/importance';
-import { isUnneededLastResort, type NotesProfile } from '@/features/generation/facts/notes-profile';
+import type { NotesProfile } from '@/features/generation/facts/notes-profile';
 import { getSubjectWords } from '@/features/generation/language/clause';
 import { isCommonWord } from '@/features/generation/language/lexicon';
 import { isCapitalized } from '@/features/generation/language/text';
@@ -16,10 +16,10 @@ const PRICE = /^[$£€]/;
 const UNNAMED_SUBJECT = /^(?:[Tt]he|[Aa]n?) (?:[^A-Z]*|[A-Z][a-z]+)$/;
 
 /** Prose is full of numbers from examples and anecdotes. Those that matter belong to a key term. */
-export function isIncidentalNumber(fact: Fact, profile: NotesProfile): boolean {
-  const { term, sentence, frame } = fact;
-  if (isNumericTerm(term) && isUnneededLastResort(fact, profile)) return true;
-
+export function isIncidentalNumber(
+  { term, sentence, frame }: Fact,
+  profile: NotesProfile,
+): boolean {
   const isCutFromProse = frame?.takesArticle && sentence.words.length > 0 && !profile.isFactList;
   if (!isNumericTerm(term) || !isCutFromProse) return false;
 

@@ -55,17 +55,9 @@ export function findLeadIn(sentence: NoteSentence, language: Language): LeadIn |
   );
   if (start < 0) return null;
 
-  const texts = statements.slice(start).map(formatSentence);
-  const text = texts.join(' ');
-  if (!isCleanText(text, language)) return null;
-  if (countWords(text) <= MAX_WORD_COUNT) return { text, span: earlierSentences[start] };
-
-  // A biography names its subject once. The last sentence stays, since it may name someone else.
-  const isAboutPerson = pronouns.every((pronoun) => isOneOf(pronoun, PERSONAL_PRONOUNS));
-  const abridgedText = `${texts[0]} … ${texts.at(-1)}`;
-  return isAboutPerson && countWords(abridgedText) <= MAX_WORD_COUNT
-    ? { text: abridgedText }
-    : null;
+  const text = statements.slice(start).map(formatSentence).join(' ');
+  const isUsable = isCleanText(text, language) && countWords(text) <= MAX_WORD_COUNT;
+  return isUsable ? { text, span: earlierSentences[start] } : null;
 }
 
 function isUnresolvedPronoun(word: Word, index: number, words: readonly Word[]): boolean {

@@ -1,6 +1,5 @@
 import type { AnalyzedNotes, NoteSentence } from '@/features/generation/analyze-notes';
 import type { Fact } from '@/features/generation/facts/fact';
-import { LAST_RESORT_PATTERNS } from '@/features/generation/facts/fact-patterns';
 import { isSelfContained } from '@/features/generation/facts/self-contained';
 import { listSubtypeKeys } from '@/features/generation/facts/term-families';
 import { containsKey, getPhraseKey } from '@/features/generation/language/text';
@@ -59,14 +58,6 @@ export function createNotesProfile(
 /** Tells whether `fact` describes the main subject, and asks for it. */
 export function isMainSubject({ term, specificity }: Fact, { mainSubject }: NotesProfile): boolean {
   return !!mainSubject && specificity === 'descriptive' && containsKey(mainSubject.key, term.key);
-}
-
-/** Tells whether `fact` is a last resort in notes that need not ask every sentence. */
-export function isUnneededLastResort(
-  { pattern }: Fact,
-  { isShortFactList }: NotesProfile,
-): boolean {
-  return !isShortFactList && LAST_RESORT_PATTERNS.includes(pattern);
 }
 
 function findMainSubject(sentences: readonly NoteSentence[], facts: readonly Fact[]): Term | null {

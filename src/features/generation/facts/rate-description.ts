@@ -2,10 +2,8 @@ import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { measureInformation } from '@/features/generation/facts/clue-information';
 import { isEventVerb } from '@/features/generation/facts/event-verbs';
 import type { Fact } from '@/features/generation/facts/fact';
-import { LAST_RESORT_PATTERNS } from '@/features/generation/facts/fact-patterns';
 import { getImportance, type Importance } from '@/features/generation/facts/importance';
-import { isUnneededLastResort, type NotesProfile } from '@/features/generation/facts/notes-profile';
-import { DISQUALIFYING_PENALTY } from '@/features/generation/facts/self-contained';
+import type { NotesProfile } from '@/features/generation/facts/notes-profile';
 import { removeLeadingArticle } from '@/features/generation/language/articles';
 import { getPhraseKey } from '@/features/generation/language/text';
 import { isNoun, isOneOf, isPluralNoun } from '@/features/generation/language/word';
@@ -39,15 +37,13 @@ const PRICE_OR_STATISTIC = /[$£€]\d|\d%.* \d{4}/;
 
 /** A description is worth asking when its term matters and its clue says enough to identify it. */
 export function rateDescription(fact: Fact, profile: NotesProfile): number {
-  if (isUnneededLastResort(fact, profile)) return -DISQUALIFYING_PENALTY;
-
   const setting = getSetting(fact, profile);
   const importance = getImportanceInContext(fact, profile);
   // A claim that is asked whole shows its term, so the rest of it need not identify the term.
   const minInformation = Math.min(
     MIN_INFORMATION[setting],
     fact.claim ? MIN_CLAIM_INFORMATION : Infinity,
-    LAST_RESORT_PATTERNS.includes(fact.pattern) ? MIN_LAST_RESORT_INFORMATION : Infinity,
+    fact.isLastResort ? MIN_LAST_RESORT_INFORMATION : Infinity,
     fact.isRole ? MIN_ROLE_INFORMATION : Infinity,
   );
   const missingInformation = minInformation - measureInformation(fact, profile);

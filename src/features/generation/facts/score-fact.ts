@@ -37,7 +37,7 @@ export function scoreFact(fact: Fact, profile: NotesProfile): number {
   const maxWordCount = MAX_CLUE_WORD_COUNTS[language.isEnglish ? 'english' : 'other'];
   if (fact.score <= 0 || fact.clueStems.length === 0 || wordCount > maxWordCount) return 0;
 
-  if (describesWholeList(fact)) return 0;
+  if (describesWholeList(fact) || (fact.isLastResort && !profile.isShortFactList)) return 0;
   if (fact.specificity === 'descriptive' && isAssumption(fact.sentence.node)) return 0;
 
   const isBriefDefinition =

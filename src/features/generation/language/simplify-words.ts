@@ -121,11 +121,17 @@ function findContentStart(words: readonly Word[]): number {
   return matchPhrase(words, 0, LEAD_INS) ?? 0;
 }
 
-/** Reads "the term" before a term that opens a clause, but not in "The term of a lease". */
+/** Reads "the term" or "the Dutch word" before a term that opens a clause, but not in "The term of a lease". */
 function readTermMarker(words: readonly Word[], start: number): Aside | null {
   const opensClause = !hasTag(words[start - 1], 'ADP', 'AUX', 'VERB');
-  const end = opensClause ? matchPhrase(words, start, ['the term', 'the word']) : null;
-  return end === null || hasTag(words[end], 'ADP', 'AUX', 'VERB') ? null : { end };
+  if (!opensClause || words[start]?.lowercase !== 'the') return null;
+
+  const namesLanguage = isCapitalized(words[start + 1]?.text ?? '');
+  const end = start + (namesLanguage ? 3 : 2);
+  const isMarker =
+    ['term', 'word'].includes(words[end - 1]?.text ?? '') &&
+    !hasTag(words[end], 'ADP', 'AUX', 'VERB');
+  return isMarker ? { end } : null;
 }
 
 /** True for "C. Rigging is …", but not for "C. Darwin was …". */

@@ -1,14 +1,12 @@
 import { sumBy } from 'es-toolkit';
 
-import { countWords } from '@/features/generation/language/text';
-
 /** Some 140 sentences. The rest of the prose gives no questions. */
 const MAX_TAGGED_LENGTH = 14_000;
 /** Very long notes take longer to parse, so they tag less to keep the total time down. */
 const MIN_VERY_LONG_NOTES_LENGTH = 70_000;
 const MAX_TAGGED_LENGTH_IN_VERY_LONG_NOTES = 9_500;
 const MAX_BRIEF_DEFINITION_LENGTH = 180;
-const MAX_PLAIN_SENTENCE_WORD_COUNT = 16;
+const MAX_PLAIN_SENTENCE_LENGTH = 100;
 /** The order in which sentences are picked. */
 const TIERS = { briefDefinition: 0, longDefinition: 1, plain: 2, other: 3 };
 /** Its multiples, taken modulo 1, fall evenly over the unit interval. */
@@ -48,5 +46,5 @@ function getTier(text: string): number {
     return text.length <= MAX_BRIEF_DEFINITION_LENGTH
       ? TIERS.briefDefinition
       : TIERS.longDefinition;
-  return countWords(text) <= MAX_PLAIN_SENTENCE_WORD_COUNT ? TIERS.plain : TIERS.other;
+  return text.length <= MAX_PLAIN_SENTENCE_LENGTH ? TIERS.plain : TIERS.other;
 }

@@ -94,8 +94,10 @@ export function isDefinitionLabel(label: string): boolean {
 }
 
 export function isLabelShaped(text: string): boolean {
+  if (text === '' || text.length > MAX_LABEL_LENGTH) return false;
+
   const hasBalancedBrackets = text.split('(').length === text.split(')').length;
-  return text !== '' && countWords(text) <= MAX_LABEL_WORD_COUNT && hasBalancedBrackets;
+  return countWords(text) <= MAX_LABEL_WORD_COUNT && hasBalancedBrackets;
 }
 
 /** True for "Key points", "Example 2" and "Step 3". */

@@ -1,11 +1,26 @@
 import type { Fact } from '@/features/generation/facts/fact';
+import type { Distractor } from '@/features/generation/questions/distractors';
 import type { FactIndex } from '@/features/generation/questions/fact-index';
 import type { QuestionDraft } from '@/types/question';
+
+export type QuestionForm =
+  | 'termChoice'
+  | 'descriptionChoice'
+  | 'contrastChoice'
+  | 'closedChoice'
+  | 'expansionChoice'
+  | 'trueStatement'
+  | 'falseStatement'
+  | 'shortAnswer'
+  | 'narrowGap';
 
 /** A question with the fact that it asks. `score` is on the scale of `Fact.score`. */
 export type Candidate = {
   question: QuestionDraft;
   fact: Fact;
+  form: QuestionForm;
+  /** The other terms that the options or a false statement show. */
+  distractors?: readonly Distractor[];
   score: number;
   /** The key is right, but the question is easily guessed or open to other answers. */
   isReserve: boolean;

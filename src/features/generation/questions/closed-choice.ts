@@ -16,6 +16,7 @@ export const buildClosedChoice: QuestionBuilder = (fact, { vocabulary }) => {
 
   return {
     fact,
+    form: 'closedChoice',
     score: fact.score,
     isReserve: false,
     question: createChoiceQuestion(fact, {

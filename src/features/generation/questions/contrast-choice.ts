@@ -44,6 +44,8 @@ export const buildContrastChoice: QuestionBuilder = (fact, index) => {
 
   return {
     fact,
+    form: 'contrastChoice',
+    distractors,
     score: fact.score - (MCQ_OPTION_COUNT - 1 - terms.length) * PENALTY_PER_MISSING_TERM,
     isReserve: false,
     question: createTermQuestion(fact, distractors, index),

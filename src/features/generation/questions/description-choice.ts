@@ -39,6 +39,7 @@ export const buildDescriptionChoice: QuestionBuilder = (fact, index) => {
   const answer = getOptionText(fact, fact);
   return {
     fact,
+    form: 'descriptionChoice',
     score:
       fact.score -
       PENALTY -

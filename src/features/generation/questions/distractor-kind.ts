@@ -8,7 +8,7 @@ import { areParallelCards, arePeers } from '@/features/generation/facts/fact-rel
 import { WORDED_ANSWER_POOL } from '@/features/generation/facts/patterns/question-and-answer';
 import { containsKey, getStem, isAcronym } from '@/features/generation/language/text';
 import { isOrganizingLabel } from '@/features/generation/outline/labels';
-import { describesWoman } from '@/features/generation/questions/clue-kind';
+import { describesWoman } from '@/features/generation/questions/answer-gender';
 import { isFemaleName } from '@/features/generation/terms/name-lists';
 import { areSisterTerms } from '@/features/generation/terms/sister-groups';
 import { isRareWord } from '@/features/generation/terms/technical-terms';

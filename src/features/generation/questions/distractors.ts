@@ -3,7 +3,6 @@ import { sortBy } from 'es-toolkit';
 import type { Fact } from '@/features/generation/facts/fact';
 import { arePeers } from '@/features/generation/facts/fact-relations';
 import { MIN_FACT_SCORE } from '@/features/generation/facts/score-fact';
-import { isCard } from '@/features/generation/questions/clue-kind';
 import { couldBeCorrect } from '@/features/generation/questions/could-be-correct';
 import { matchKinds, type KindMatch } from '@/features/generation/questions/distractor-kind';
 import { findEntry, type FactIndex } from '@/features/generation/questions/fact-index';
@@ -144,7 +143,7 @@ function rankCandidates(fact: Fact, index: FactIndex): Distractor[] {
 function getMinSimilarity(fact: Fact, { isFactList }: FactIndex): number {
   if (isFactList) return -Infinity;
   const isDefinition = fact.specificity === 'defining' && !fact.isRemark;
-  return fact.term.kind === 'concept' && (isDefinition || isCard(fact))
+  return fact.term.kind === 'concept' && (isDefinition || fact.isCard)
     ? MIN_UNRELATED_SIMILARITY
     : MIN_SIBLING_SIMILARITY;
 }

@@ -27,7 +27,8 @@ export const buildExpansionChoice: QuestionBuilder = (fact, { vocabulary }) => {
       return substitute ? { word, substitute } : [];
     })
     .slice(-2);
-  if (!fact.question || !first || !second || first.substitute === second.substitute) return null;
+  if (!fact.question || !first || !second) return null;
+  if (getStem(first.substitute) === getStem(second.substitute)) return null;
 
   const options = [answer, answer.replace(first.word, first.substitute)].flatMap((option) => [
     option,
@@ -35,6 +36,7 @@ export const buildExpansionChoice: QuestionBuilder = (fact, { vocabulary }) => {
   ]);
   return {
     fact,
+    form: 'expansionChoice',
     score: fact.score,
     // A made-up expansion is often easy to spot, so a mixed round has the learner type it.
     isReserve: true,

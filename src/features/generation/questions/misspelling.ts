@@ -85,7 +85,7 @@ function isMisspelt(word: string, { stemsByWord }: Vocabulary): boolean {
   );
 }
 
-const isUnknownWord = memoize(
+export const isUnknownWord = memoize(
   (word: string): boolean =>
     ORDINARY_WORD.test(word) &&
     !isInTaggerVocabulary(word) &&

@@ -4,19 +4,12 @@ import { buildClosedChoice } from '@/features/generation/questions/closed-choice
 import { buildContrastChoice } from '@/features/generation/questions/contrast-choice';
 import { buildDescriptionChoice } from '@/features/generation/questions/description-choice';
 import { buildExpansionChoice } from '@/features/generation/questions/expansion-choice';
-import { buildInitialChoice } from '@/features/generation/questions/initial-choice';
 import { buildTermChoice } from '@/features/generation/questions/term-choice';
 
 /** Offers four terms of one kind or else, in this order, four descriptions, fewer terms, or looser terms. */
 export const buildMultipleChoice: QuestionBuilder = (fact, index) => {
   if (fact.claim) return buildClosedChoice(fact, index);
-  if (fact.pool === ABBREVIATION_POOL) {
-    // A dozen sentences seldom hold the words with which to vary an expansion.
-    return (
-      buildExpansionChoice(fact, index) ??
-      (index.isShortFactList ? buildInitialChoice(fact, index) : null)
-    );
-  }
+  if (fact.pool === ABBREVIATION_POOL) return buildExpansionChoice(fact, index);
 
   const termChoice = buildTermChoice(fact, index);
   if (termChoice?.hasCloseOptions && !termChoice.isReserve) return termChoice;

@@ -49,6 +49,7 @@ export const buildShortAnswer: QuestionBuilder = (fact, index) => {
     Math.max(0, wordCount - 2) * PENALTY_PER_EXTRA_WORD;
   return {
     fact,
+    form: narrowQuestion ? 'narrowGap' : 'shortAnswer',
     score: fact.score - penalty,
     isReserve: narrowQuestion
       ? countRevealedWords(term.text, fact) > 0

@@ -2,6 +2,7 @@ import type { Fact } from '@/features/generation/facts/fact';
 import { arePeers, areSiblings } from '@/features/generation/facts/fact-relations';
 import { getLengthRatio, isAcronym } from '@/features/generation/language/text';
 import { findCategory } from '@/features/generation/terms/categories';
+import { listYears } from '@/features/generation/terms/dates';
 import { NAME_CATEGORY_NAMES } from '@/features/generation/terms/name-lists';
 import { areSisterTerms } from '@/features/generation/terms/sister-groups';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
@@ -50,6 +51,7 @@ const ENDING_LENGTH = 3;
 const MIN_LENGTH_RATIO = 0.3;
 const NEARBY_SENTENCE_COUNT = 15;
 const YEARS_PER_POINT = 15;
+const MAX_DATE_DISTANCE_YEARS = 100;
 const MAX_QUANTITY_RATIO = 20;
 
 /** Rates how plausible `term`, a form of the term of `candidate`, is as a wrong answer to `fact`. */
@@ -85,6 +87,7 @@ function ratePooledKinds(answer: Term, candidate: Term): number {
 
 function rateKinds(answer: Term, candidate: Term): number {
   if (answer.kind === 'year' || answer.kind === 'quantity') return rateNumbers(answer, candidate);
+  if (answer.kind === 'date' && areFarApart(answer, candidate)) return WEIGHTS.otherKind;
   if (areSisterTerms(answer, candidate)) return WEIGHTS.sameCategory;
   if (answer.category !== null && answer.category === candidate.category) {
     return answer.category === 'process' ? WEIGHTS.sameBroadKind : WEIGHTS.sameCategory;
@@ -129,6 +132,12 @@ function rateNumbers(answer: Term, candidate: Term): number {
   return larger <= MAX_QUANTITY_RATIO * Math.max(1, smaller)
     ? WEIGHTS.sameBroadKind
     : WEIGHTS.otherKind;
+}
+
+/** A date from another century is wrong on sight. */
+function areFarApart(first: Term, second: Term): boolean {
+  const getYear = ({ text }: Term): number => parseInt(listYears(text)[0]?.text ?? '', 10);
+  return Math.abs(getYear(first) - getYear(second)) > MAX_DATE_DISTANCE_YEARS;
 }
 
 function rateForms(answer: Term, candidate: Term): number {

@@ -1,7 +1,12 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import { findAliasMarker } from '@/features/generation/language/aliases';
 import { removeLeadingArticle } from '@/features/generation/language/articles';
-import { containsKey, countWords, getPhraseKey } from '@/features/generation/language/text';
+import {
+  containsKey,
+  countWords,
+  getPhraseKey,
+  getStem,
+} from '@/features/generation/language/text';
 import type { Term } from '@/features/generation/terms/term';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
@@ -23,7 +28,9 @@ export function isStatedKindOrAlias(term: Term, fact: Fact, vocabulary: Vocabula
     listMentions(vocabulary, term.key).some(
       ({ text, stemText, position }) =>
         (followsFact(position) && EXAMPLE_OF_PREVIOUS_TERM.test(text)) ||
-        (stemText.includes(fact.term.key) && introducesTerm(text, fact.term, term)),
+        (stemText.includes(fact.term.key) &&
+          (introducesTerm(text, fact.term, term) ||
+            stemText.includes(` ${term.key} ${getStem('called')} `))),
     )
   );
 }

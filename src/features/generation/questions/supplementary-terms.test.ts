@@ -26,9 +26,7 @@ describe('listSupplementaryTerms', () => {
   });
 
   it('supplies no year beside the end of a range', async () => {
-    expect(
-      await listOptions('1. **Viking Age** - 793 - 1066\n2. **Age of Sail** - 1571 - 1862', '1066'),
-    ).toEqual([]);
+    expect(await listOptions('The Age of Sail ran from 1571 - 1862.', '1571')).toEqual([]);
   });
 
   it('puts the nearest places first', async () => {

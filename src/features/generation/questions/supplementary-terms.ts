@@ -1,13 +1,13 @@
 import { sortBy } from 'es-toolkit';
 
+import { isClassification } from '@/features/generation/facts/converse';
 import type { Fact } from '@/features/generation/facts/fact';
 import type { NotesProfile } from '@/features/generation/facts/notes-profile';
-import { isClassification } from '@/features/generation/facts/converse';
 import { isUniqueDescription } from '@/features/generation/facts/uniqueness';
 import { removeLeadingArticle } from '@/features/generation/language/articles';
 import { tagWords } from '@/features/generation/language/tag-words';
 import { containsKey, getStem } from '@/features/generation/language/text';
-import { describesWoman, isCard } from '@/features/generation/questions/clue-kind';
+import { describesWoman } from '@/features/generation/questions/answer-gender';
 import { listNearbyNumbers } from '@/features/generation/questions/nearby-numbers';
 import { isCommonTrait } from '@/features/generation/questions/shared-trait';
 import { listCategoryMembers } from '@/features/generation/terms/categories';
@@ -115,7 +115,6 @@ function createMember(member: string, answer: Term, vocabulary: Vocabulary): Ter
 }
 
 /** "Which planet has rings?" has more answers than the one on its card. */
-function isOpenCard(fact: Fact): boolean {
-  const { clue } = fact;
-  return isCard(fact) && !NAMING_QUESTION.test(clue) && !isUniqueDescription(tagWords(clue));
+function isOpenCard({ isCard, clue }: Fact): boolean {
+  return !!isCard && !NAMING_QUESTION.test(clue) && !isUniqueDescription(tagWords(clue));
 }

@@ -16,7 +16,7 @@ describe('swapTerm', () => {
   it('inserts a term that the notes define differently', async () => {
     const text = `${HAWSER}${FILLER}A fender is a soft cushion that protects the paint from knocks.`;
 
-    expect((await getSwap(text, 'hawser'))?.insertedTerm.text).toBe('fender');
+    expect((await getSwap(text, 'hawser'))?.distractor.term.text).toBe('fender');
   });
 
   it('does not insert a term whose definition shares several words', async () => {

@@ -8,9 +8,8 @@ import { hasOppositeStem } from '@/features/generation/language/opposites';
 import { findDistractors, type Distractor } from '@/features/generation/questions/distractors';
 import type { FactIndex } from '@/features/generation/questions/fact-index';
 import { fillFrame, matchCase } from '@/features/generation/questions/wording';
-import type { Term } from '@/features/generation/terms/term';
 
-export type Swap = FalseStatement & { insertedTerm: Term };
+export type Swap = FalseStatement & { distractor: Distractor };
 
 const MIN_SWAP_SIMILARITY = 3;
 const CANDIDATE_COUNT = 3;
@@ -41,7 +40,7 @@ export function swapTerm(fact: Fact, frame: Frame, index: FactIndex): Swap | nul
       text,
     ),
     change: describeSwap(originalText, text),
-    insertedTerm: term,
+    distractor,
   };
 }
 

@@ -67,6 +67,8 @@ export function buildTermChoice(
 
   return {
     fact,
+    form: 'termChoice',
+    distractors,
     score:
       fact.score +
       rateDistractors(distractors) -

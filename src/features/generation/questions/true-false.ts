@@ -45,12 +45,14 @@ export const buildTrueFalse: QuestionBuilder = (fact, index) => {
 
   return {
     fact,
+    form: isFalse ? 'falseStatement' : 'trueStatement',
+    distractors: isFalse && swap ? [swap.distractor] : [],
     score: fact.score - penalty,
     isReserve: claim !== undefined && claim.isPredictable && !isKeyClaim,
     question: {
       ...fact.span,
       type: 'tf',
-      topic: findTopic(fact, swap ? [term, swap.insertedTerm] : [], index.vocabulary),
+      topic: findTopic(fact, swap ? [term, swap.distractor.term] : [], index.vocabulary),
       prompt: isFalse ? falseStatement.text : trueStatement,
       options: [...TRUE_FALSE_OPTIONS],
       answer,

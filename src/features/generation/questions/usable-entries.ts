@@ -1,7 +1,6 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import { haveSameHead } from '@/features/generation/facts/fact-relations';
 import { hasTrait } from '@/features/generation/language/lexicon';
-import { isCard } from '@/features/generation/questions/clue-kind';
 import {
   listNearbyEntries,
   type FactIndex,
@@ -71,7 +70,7 @@ function isUsableDistractor(
   const isUnknownName = kind === 'person' && !text.includes(' ') && !hasTrait(text, 'personName');
   if (isUnknownName && sibling.score <= 0 && !isFactList) return false;
   if (importance === 'key' || importance === 'technical') return true;
-  if (isCard(fact) && isCard(sibling)) return true;
+  if (fact.isCard && sibling.isCard) return true;
   if (isFactList || fact.pool || sibling.term.kind !== 'concept') return true;
   return (
     importance === 'recurring' &&

@@ -5,6 +5,7 @@ import type { IndexedNotes, Passage } from '@/features/generation/index-notes';
 import { formatIdentity, getPassageKey } from '@/features/generation/question-identity';
 import { buildCandidate } from '@/features/generation/questions/build-candidate';
 import type { Candidate } from '@/features/generation/questions/candidate';
+import { createCandidateRater } from '@/features/generation/ranking/rate-candidate';
 import { rankPassages, type RegionLayout } from '@/features/generation/selection/rank-passages';
 import { QUESTION_TYPES } from '@/features/questions/question-format';
 import type { TimeSlicer } from '@/lib/time-slicer';
@@ -16,7 +17,9 @@ const SPARE_PASSAGE_COUNT = 4;
 const MIN_PASSAGE_COUNT = 18;
 /** A passage with no regular question counts for less, so that the search for better ones goes on. */
 const RESERVE_PASSAGE_WEIGHT = 0.5;
-const ASKED_PASSAGE_PENALTY = 4;
+const ASKED_PASSAGE_PENALTY = 6;
+/** Multiple choice takes the longest to build, and no mixed round uses more than this. */
+const SUFFICIENT_CHOICE_COUNT = 15;
 /** Checking a distractor reads all its mentions, so trying every row of a long table is quadratic. */
 const MAX_CONSECUTIVE_FAILURE_COUNT = 150;
 
@@ -41,7 +44,17 @@ export async function buildShortlist(
   const [askedPassages, newPassages] = partition(rankPassages(notes.passages, layout), isAsked);
 
   const maxPassageCount = Math.max(MIN_PASSAGE_COUNT, count + SPARE_PASSAGE_COUNT);
+  const rateCandidate = createCandidateRater(notes);
   const shortlist: Candidate[] = [];
+  const buildCandidates = (passage: Passage, openTypes: readonly QuestionType[]): Candidate[] => {
+    const buildTypes = (someTypes: readonly QuestionType[]): Candidate[] =>
+      someTypes.flatMap((type) => buildCandidate(passage, type, notes) ?? []).map(rateCandidate);
+    const [choiceTypes, otherTypes] = partition(openTypes, (type) => type === 'mcq');
+    const others = buildTypes(otherTypes);
+    const needsChoice = others.every(({ isReserve }) => isReserve) || !hasEnoughChoices(shortlist);
+    return needsChoice ? [...buildTypes(choiceTypes), ...others] : others;
+  };
+
   let passageCount = 0;
   let failureCount = 0;
   await slicer.mapItems([...newPassages, ...askedPassages], (passage) => {
@@ -50,9 +63,10 @@ export async function buildShortlist(
     if (!openTypes.some((type) => passage.facts.some((fact) => suitsType(fact, type)))) return;
 
     const penalty = isAsked(passage) ? ASKED_PASSAGE_PENALTY : 0;
-    const candidates = openTypes
-      .flatMap((type) => buildCandidate(passage, type, notes) ?? [])
-      .map((candidate) => ({ ...candidate, score: candidate.score - penalty }));
+    const candidates = buildCandidates(passage, openTypes).map((candidate) => ({
+      ...candidate,
+      score: candidate.score - penalty,
+    }));
     failureCount = candidates.length === 0 ? failureCount + 1 : 0;
     if (candidates.length === 0) return;
 
@@ -66,4 +80,11 @@ export async function buildShortlist(
 function identifyQuestion(question: QuestionDraft, { pages }: IndexedNotes): string | null {
   const page = pages.get(question.pageIndex);
   return page ? formatIdentity(question.type, getPassageKey(question, page)) : null;
+}
+
+function hasEnoughChoices(shortlist: readonly Candidate[]): boolean {
+  const choices = shortlist.filter(
+    ({ question, isReserve }) => question.type === 'mcq' && !isReserve,
+  );
+  return choices.length >= SUFFICIENT_CHOICE_COUNT;
 }

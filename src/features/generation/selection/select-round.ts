@@ -9,17 +9,15 @@ import { isNumericTerm } from '@/features/generation/terms/term';
 import { TRUE_FALSE_OPTIONS } from '@/features/questions/question-format';
 import type { TimeSlicer } from '@/lib/time-slicer';
 
-const SAME_TYPE_PENALTY = { mcq: 0.45, tf: 0.8, short: 0.7 };
-const SAME_TRUTH_VALUE_PENALTY = 1;
+const SAME_TYPE_PENALTY = { mcq: 0.2, tf: 1.1, short: 0.9 };
+const SAME_TRUTH_VALUE_PENALTY = 1.5;
 const SAME_ANSWER_PENALTY = 3.5;
 const SAME_PATTERN_PENALTY = 0.1;
-const SAME_POOL_PENALTY = 0.6;
+const SAME_POOL_PENALTY = 1;
 const SAME_REGION_PENALTY = 0.5;
 const ANSWER_LEAK_PENALTY = 3;
 const ANSWER_LEAK_SHARE = 0.5;
 const DUPLICATE_SHARE = 0.75;
-/** Below this, a reserve's options are absurd. */
-const MIN_PASSABLE_SCORE = -3.2;
 /** Some claims can only be stated as true, and too many of them would reward a guess. */
 const MAX_TRUE_STATEMENT_SURPLUS = 3;
 
@@ -27,8 +25,7 @@ type RoundRequest = {
   count: number;
   /** Reserve questions fill the round only up to this size. */
   minCount: number;
-  /** The better reserves fill the rest too, since a short list of facts is meant to be asked whole. */
-  takesPassableReserves?: boolean;
+
   layout: RegionLayout;
   slicer: TimeSlicer;
 };
@@ -36,26 +33,18 @@ type RoundRequest = {
 /** Picks the best candidate `count` times, each time marking down those that resemble the pick. */
 export async function selectRound(
   candidates: readonly Candidate[],
-  { count, minCount, takesPassableReserves, layout, slicer }: RoundRequest,
+  { count, minCount, layout, slicer }: RoundRequest,
 ): Promise<Candidate[]> {
   const picks: Candidate[] = [];
-  const passableQuestions = new Set(
-    candidates.flatMap(({ question, score }) =>
-      takesPassableReserves && score >= MIN_PASSABLE_SCORE ? question : [],
-    ),
-  );
+
   let remaining = candidates;
   await slicer.mapItems(range(count), () => {
     const allowsTrueStatement = countTrueStatementSurplus(picks) < MAX_TRUE_STATEMENT_SURPLUS;
     const regularCandidates = remaining.filter(
       (candidate) => !candidate.isReserve && (allowsTrueStatement || !isTrueStatement(candidate)),
     );
-    const isAcceptedReserve = ({ question }: Candidate): boolean =>
-      picks.length < minCount || passableQuestions.has(question);
-    const pick = maxBy(
-      regularCandidates.length > 0 ? regularCandidates : remaining.filter(isAcceptedReserve),
-      ({ score }) => score,
-    );
+    const needsReserve = regularCandidates.length === 0 && picks.length < minCount;
+    const pick = maxBy(needsReserve ? remaining : regularCandidates, ({ score }) => score);
     if (!pick) return;
     picks.push(pick);
     remaining = remaining

@@ -98,9 +98,7 @@ export function isSpecificWord(word: string): boolean {
   return isContentWord(word) && !VAGUE_MODIFIERS.has(word) && !isGenericNoun(word);
 }
 
-export function isGenericNoun(noun: string): boolean {
-  return hasSingularIn(GENERIC_NOUNS, noun);
-}
+export const isGenericNoun = memoize((noun: string): boolean => hasSingularIn(GENERIC_NOUNS, noun));
 
 /** "Medium of exchange" is a term where the notes repeat it; "wall of the heart" is a description. */
 export function isEstablishedTerm(term: Term, vocabulary: Vocabulary): boolean {

@@ -44,6 +44,7 @@ export const matchCountedList: FactPattern = (sentence, vocabulary) => {
       term,
       ...cutWords(words, lastItem),
       specificity: 'unique',
+      types: term.kind === 'modifier' ? ['mcq', 'short'] : undefined,
       score: SCORE - getContextPenalty(words),
     },
   ];

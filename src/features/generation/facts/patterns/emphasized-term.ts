@@ -14,6 +14,8 @@ import type { QuestionType } from '@/types/question';
 const SCORE = 5.5;
 const MAX_LOWERCASE_WORD_COUNT = 2;
 const MIN_CONTEXT_WORD_COUNT = 4;
+/** A gap after this seems to ask how many. */
+const NUMBER_POSITION = /\bthere (?:are|were) $/i;
 
 /** A sentence with a term in bold, italics or highlighter. Works in every language. */
 export const matchEmphasizedTerm: FactPattern = (sentence, vocabulary) => {
@@ -25,6 +27,7 @@ export const matchEmphasizedTerm: FactPattern = (sentence, vocabulary) => {
     const phrase = text.slice(range.start, range.end);
     const term = readLabelTerm(phrase, vocabulary);
     const hasContext = countWords(text) - countWords(phrase) >= MIN_CONTEXT_WORD_COUNT;
+    if (NUMBER_POSITION.test(text.slice(0, range.start))) return [];
     if (!term || !hasContext || isStress(phrase, sentence, vocabulary)) return [];
 
     const cloze = cutTerm(term, range, sentence);

@@ -37,6 +37,8 @@ export const matchExplainedAdjective: FactPattern = ({ words }, vocabulary) => {
       term: { ...createTerm(adjective, vocabulary), kind: 'modifier' },
       ...cutWords(words, { start, end }),
       specificity: 'defining',
+      // With another adjective that holds for the subject, both halves would still be true.
+      types: ['mcq', 'short'],
       score: SCORE - getContextPenalty(words),
     },
   ];

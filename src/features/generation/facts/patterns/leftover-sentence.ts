@@ -31,7 +31,13 @@ export const matchLeftoverSentence: FactPattern = (sentence, vocabulary) => {
 
   const matches = [matchYearStatement, matchQuantityStatement, matchAnyTerm]
     .flatMap((pattern) => pattern(sentence, vocabulary))
-    .map((match): FactMatch => ({ ...match, question: null, score: SCORE, types: ['mcq'] }));
+    .map((match): FactMatch => ({
+      ...match,
+      question: null,
+      score: SCORE,
+      types: ['mcq'],
+      isLastResort: true,
+    }));
   if (matches.length === 0 || isSelfContained(sentence.words)) return matches;
 
   const leadIn = sentence.clauses.length <= 1 ? findLeadIn(sentence, vocabulary.language) : null;

@@ -106,6 +106,7 @@ function askForAnswer(
     question,
     frame: null,
     specificity: 'unique',
+    isCard: true,
     types: listTypes(front),
     score: isLongAnswer ? LONG_ANSWER_SCORE : SCORE,
     pool: isLongAnswer ? longAnswerPool : undefined,

@@ -1,4 +1,4 @@
-import { listMatches } from '@test/generation';
+import { applyPattern, listMatches } from '@test/generation';
 
 import { matchReversibleClaim } from '@/features/generation/facts/patterns/reversible-claim';
 

@@ -30,7 +30,7 @@ export const matchYearStatement: FactPattern = (sentence, vocabulary) => {
     const countsSubject = getSubjectWords(clause).some(
       (word) => word.tag === 'NUM' && !isYear(word.text),
     );
-    if (countsSubject || STATISTIC.test(text)) return [];
+    if (countsSubject || STATISTIC.test(text) || text.includes(' same year')) return [];
 
     return listYears(text)
       .filter((year) => followsTimeWord(text.slice(0, year.index)))
