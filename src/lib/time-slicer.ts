@@ -1,7 +1,7 @@
 import { assertNotCancelled } from '@/lib/cancellation';
 
 /** With the item that overruns it, a slice stays under 50 ms on a phone. */
-const SLICE_DURATION_MS = 20;
+const SLICE_DURATION_MS = 25;
 
 /** Runs synchronous work in slices, so that the interface can draw and take taps between them. */
 export type TimeSlicer = {

@@ -69,7 +69,7 @@ function isWrapped(lineBreak: LineBreak, openLine: Line, layout: Layout): boolea
   }
 
   const startsWithLabel = LABEL_START.test(nextLine.content);
-  if (isUnfinished && !startsWithLabel) return true;
+  if (isUnfinished && (!startsWithLabel || widthShare > 1)) return true;
   if (UNCLOSED_BRACKET.test(line.content) && UNOPENED_BRACKET.test(nextLine.content)) return true;
   if (DATED_START.test(nextLine.content) && DATED_START.test(openLine.content)) return false;
   if (openLine.content.includes('? ') && opensCard(nextLine, widthShare)) return false;

@@ -239,4 +239,18 @@ describe('parseBlocks', () => {
 
     expect(listSentences(lines.join('\n')).at(-1)).toBe('boom = a spar');
   });
+
+  it('joins a wrap that falls before a word with a colon', () => {
+    const lines = [
+      'leeway: the sideways drift of a boat that is caused by the',
+      'wind: the angle between the heading and the track that a',
+      'boat really follows.',
+      '',
+      'fetch: the open water upwind.',
+      '',
+      'swell: waves from far away.',
+    ];
+
+    expect(parseBlocks(lines.join('\n'))).toHaveLength(3);
+  });
 });

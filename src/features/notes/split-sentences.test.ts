@@ -8,6 +8,9 @@ describe('splitSentences', () => {
     ['an approximate year', 'The cog appeared c. 1150 in Frisia.'],
     ['a shortened name', 'The fleet of Den. was lost in a gale.'],
     ['a company name', 'Hull Works Inc. built the yacht.'],
+    ['a shortened opening word', 'Elev. pressure brings calm weather.'],
+    ['a shortened adjective', 'Reef the sm. jib first.'],
+    ['initials before a name', 'The crew called the U.S. Coast Guard.'],
   ])('does not split at %s', (_, text) => {
     expect(splitSentences(text, 0)).toMatchObject([{ text }]);
   });
@@ -18,5 +21,15 @@ describe('splitSentences', () => {
 
   it('splits after a short name where a pronoun opens the next sentence', () => {
     expect(splitSentences('We steer by the Sun. it sets in the west.', 0)).toHaveLength(2);
+  });
+
+  it('splits between initials and a pronoun', () => {
+    expect(splitSentences('The yacht was built in the U.S. It sank twice.', 0)).toHaveLength(2);
+  });
+
+  it('drops a space before a comma', () => {
+    expect(splitSentences('Reef early , reef deep.', 0)).toMatchObject([
+      { text: 'Reef early, reef deep.' },
+    ]);
   });
 });

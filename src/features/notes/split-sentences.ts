@@ -18,15 +18,21 @@ const SHORT_MONTH = /\b(?:Jan|Feb|Mar|Apr|Aug|Sept?|Oct|Nov|Dec)\.$/;
 /** As in "c. 1500" and "ch. 8". */
 const NUMBER_PREFIX = /\b(?:[bcdr]|[Cc]h|pp?|Art|No|Sec)\.$/;
 const INITIALS = /(?:^|[\s(])(?:\p{L}\.){2,}$/u;
+/** The date of "44 B.C. The fleet sails" belongs to its event. */
+const ERA = /(?:B\.C|C\.E|A\.D)\.$/;
 const SINGLE_INITIAL = /(?:^|\p{Lu}[\p{Ll}.]+ |by )\p{Lu}\.$/u;
 /** As in "E. coli" and "H. G. Wells". */
 const LONE_CAPITAL = /(?<![\w°])[A-Z]\.$/;
 /** These end a sentence only before a capital. */
-const OPEN_ENDING =
-  /(?:\b(?:etc|Const|Corp|Govt|Inc|Ltd|Sec|cert|dept|desc|est|ft|govt|info|lb|max|mech|min|no|oz|qty|sq|temp)\.|\. ?\.|["”’')])$/;
-/** As in "Can." and "Ger.". It may also be a whole name, so the next word decides. */
-const SHORTENED_NAME = /\b[A-Z][a-z]{1,2}\.$/;
-const LOWERCASE_SENTENCE_OPENING = /^\s+(?:an?|he|how|its?|she|the(?:re|se|y)?|this|we|wh\w+)\b/;
+const OPEN_ENDINGS = [
+  /\b(?:Const|Corp|Inc|Ltd|Sec|ant|cert|desc|est|inf|info|lb|max|mech|min|no|oz|post|qty|sup|temp)\.$/,
+  /\b(?:avg|conc|decr|dept|etc|ft|govt|incr|lg|sm|sq)\.$/i,
+  /(?:\. ?\.|["”’')])$/,
+];
+/** As in "Can." and an opening "Elev.". It may also be a whole word, so the next word decides. */
+const SHORTENED_WORD = /(?:\b[A-Z][a-z]{1,2}|^[A-Z][a-z]{3,4})\.$/;
+const SENTENCE_OPENING = /^\s+(?:an?|he|how|its?|she|the(?:re|se|y)?|this|we|wh\w+)\b/i;
+const CAPITALIZED_PRONOUN_OR_ARTICLE = /^\s+(?:He|It|She|The|There|They|This) /;
 const LETTER_LABEL = /\b(?:vitamin|type|group|class|hepatitis|plan) .\.$/i;
 const ABBREVIATION_WINDOW_LENGTH = 16;
 const MAX_SENTENCE_LENGTH = 350;
@@ -67,7 +73,9 @@ function isSentenceEnd(text: string, { start, end }: TextRange): boolean {
   const ending = text.slice(Math.max(start, end - ABBREVIATION_WINDOW_LENGTH), end);
   const tail = ending.replaceAll(MARKUP_FILLER, '').replace(/\s+/g, ' ').trimStart();
   const rest = text.slice(end, end + ABBREVIATION_WINDOW_LENGTH);
-  if (ABBREVIATION.test(tail) || INITIALS.test(tail) || ENUMERATOR.test(tail)) return false;
+  if (ABBREVIATION.test(tail) || ENUMERATOR.test(tail)) return false;
+  if (INITIALS.test(tail))
+    return tail.includes(' ') && !ERA.test(tail) && CAPITALIZED_PRONOUN_OR_ARTICLE.test(rest);
   // A month ends no sentence that it opens, and none before its day or year.
   const isBeforeNumber = /^\s+\d/.test(rest);
   if (SHORT_MONTH.test(tail) && (isBeforeNumber || !tail.includes(' '))) return false;
@@ -77,10 +85,11 @@ function isSentenceEnd(text: string, { start, end }: TextRange): boolean {
   const continuesInLowercase = /^\s+[a-z(]/.test(rest);
   const isInitial = LONE_CAPITAL.test(tail) && !LETTER_LABEL.test(tail);
   if (isInitial && (continuesInLowercase || /^\s+[A-Z]\./.test(rest))) return false;
-  const isShortenedName = SHORTENED_NAME.test(tail) && !/^\s*[a-z]/.test(text.slice(start, end));
-  if (isShortenedName && continuesInLowercase && !LOWERCASE_SENTENCE_OPENING.test(rest))
-    return false;
-  return !/^\s+\./.test(rest) && !(continuesInLowercase && OPEN_ENDING.test(tail));
+  if (!continuesInLowercase) return !/^\s+\./.test(rest);
+
+  const isShortenedWord = SHORTENED_WORD.test(tail) && !/^\s*[a-z]/.test(text.slice(start, end));
+  if (isShortenedWord && !SENTENCE_OPENING.test(rest)) return false;
+  return !OPEN_ENDINGS.some((pattern) => pattern.test(tail));
 }
 
 function createSentence(

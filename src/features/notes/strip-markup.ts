@@ -125,6 +125,7 @@ export function collapseMaskedText(maskedText: string): string {
   return maskedText
     .replaceAll(MARKUP_FILLER, '')
     .replace(/\s{2,}|[^\S ]/g, ' ')
+    .replaceAll(' , ', ', ')
     .replace(/[ﬀ-ﬆ]/g, (ligature) => ligature.normalize('NFKC'));
 }
 

@@ -13,6 +13,9 @@ const ELABORATION = new RegExp(ELABORATIONS.map(({ source }) => source).join('|'
 /** In "Usually, the …" and "If so, the …", the answer comes after the comma. */
 const INTRODUCTION =
   /^(?:after|as|because|before|during|first|for|if|no|not|only|when|with|yes)\b|ly$/i;
+/** "Two things - …" and "A sailor, the Norwegian …" only announce the answer. */
+const ANNOUNCEMENT =
+  /^(?:[Tt]wo|[Tt]hree|[Ff]our) (?:parts|reasons|things|ways)\b|^An? \w+, the .* [A-Z]\w+$/;
 const FURTHER_ANSWER = /, (?:and|or|whereas|while) |; /;
 const ACCEPTED_ALIAS = /\((?:also accept|accept|or|aka):? /;
 
@@ -21,5 +24,7 @@ export function removeElaboration(back: string): string {
   const text = trimFinalPunctuation(back).replace(ACCEPTED_ALIAS, '(');
   const [answer = text] = text.split(ELABORATION, 1);
   const isBrief = countWords(answer) <= MAX_BRIEF_ANSWER_WORD_COUNT && !/[,(]/.test(answer);
-  return isBrief && !INTRODUCTION.test(answer) && !FURTHER_ANSWER.test(text) ? answer : text;
+  const isComplete =
+    !INTRODUCTION.test(answer) && !ANNOUNCEMENT.test(text) && !FURTHER_ANSWER.test(text);
+  return isBrief && isComplete ? answer : text;
 }

@@ -51,10 +51,13 @@ export function extractFacts(
 ): Fact[] {
   if (sentence.text === '' || sentence.text.length > MAX_SENTENCE_LENGTH) return [];
   if (isUntaggedProse(sentence, vocabulary)) return [];
-  if (isInCourseSection(sentence.node) || isDisputed(sentence.node, sentence.index)) return [];
+  if (isInCourseSection(sentence.node) || isCutOff(sentence)) return [];
 
-  if (isCutOff(sentence)) return [];
+  const facts = findFacts(sentence, vocabulary, sentenceCount);
+  return facts.length > 0 && isDisputed(sentence.node, sentence.index) ? [] : facts;
+}
 
+function findFacts(sentence: NoteSentence, vocabulary: Vocabulary, sentenceCount: number): Fact[] {
   const facts = applyPatterns(STRUCTURE_PATTERNS, sentence, vocabulary);
   // The wording of an entry's definition is not a fact of its own.
   if (facts.some(isHighScoring)) return facts;
@@ -81,14 +84,17 @@ function givesMultipleChoice(fact: Fact): boolean {
   return fact.claim ? !!fact.claim.choice : fact.clueStems.length > 1;
 }
 
-/** Long notes leave most sentences untagged. Inside a paragraph, such a one is no entry or card either. */
+/** Long notes leave most sentences untagged. In running text, such a one is no entry or card either. */
 function isUntaggedProse(
   { words, node, index, text }: NoteSentence,
   { language }: Vocabulary,
 ): boolean {
-  if (!language.isEnglish || words.length > 0 || node.kind !== 'paragraph' || index === 0)
-    return false;
-  return !STRUCTURE_MARK.test(text) && !node.sentences[index - 1]?.text.endsWith('?');
+  if (!language.isEnglish || words.length > 0 || node.kind !== 'paragraph') return false;
+
+  const previousSentence = node.sentences[index - 1] ?? node.previous?.sentences.at(-1);
+  const continuesText =
+    index > 0 || (node.sentences.length > 1 && !!previousSentence?.text.endsWith('.'));
+  return continuesText && !STRUCTURE_MARK.test(text) && !previousSentence?.text.endsWith('?');
 }
 
 function isHighScoring({ score, termStems, clueStems }: Fact): boolean {

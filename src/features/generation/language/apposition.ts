@@ -89,6 +89,11 @@ function continuesAsList(rest: readonly Word[], words: readonly Word[]): boolean
   const isBeforeLastItem = rest[1]?.text === 'and' && !hasRelativeClause(words);
   const item = rest.slice(isBeforeLastItem ? 2 : 1);
   if (hasTag(item[0], 'NOUN', 'PROPN', 'ADJ') || isOneOf(item[0], ITEM_OPENERS)) return true;
+  const itemEnd = findWordIndex(item, 0, isComma);
+  const isMiddleItem =
+    item[itemEnd + 1]?.text === 'and' &&
+    !item.slice(0, itemEnd).some((word) => hasTag(word, 'AUX', 'VERB'));
+  if (isMiddleItem) return true;
   return isBeforeLastItem && (isOneOf(item[0], LAST_ITEM_OPENERS) || hasTag(item[0], 'ADP'));
 }
 

@@ -78,6 +78,7 @@ describe('resolvePronoun', () => {
     ['"it" after a related thing', 'Cassiterite is the ore of tin. It melts at 232 degrees.'],
     ['"she" after a country', 'Norway became independent. She died in 1907.'],
     ['"they" after a comparison', 'Sloops are smaller than ketches. They have two masts.'],
+    ['a pronoun after a thing and its container', 'Diesel is in the tank. It has a steel lid.'],
   ])('leaves %s', async (_, text) => {
     expect(await resolveLastSentence(text)).toBeNull();
   });

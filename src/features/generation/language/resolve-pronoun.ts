@@ -51,7 +51,7 @@ const OTHER_PERSON = /\b(?!(?:the|an?|in|at|of|from) )[a-z]+,? [A-Z]/;
 const RELATED_PERSON =
   / (?:brother|child|cousin|daughter|father|friend|husband|mother|pupil|rival|sister|son|student|teacher|wife) of [A-Z]/;
 const INTRODUCED_PERSON = / (?:by|(?:brother|daughter|sister|son)(?: called| named|,)?) [A-Z]/;
-const SINGULAR_ANTECEDENT_LINK = / than |^\w+ (?:in|the \w+ of) (?:the )?[A-Z]/;
+const SINGULAR_ANTECEDENT_LINK = / than |^\w+ in(?:side)? |^\w+ the \w+ of (?:the )?[A-Z]/;
 const PLURAL_ANTECEDENT_LINK = / (?:of|than) |^\w+ in /;
 /** "Is the source of tar" brings up a second thing, unlike "is a kind of tar" and "is the study of tides". */
 const RELATION_NOUNS = createWordSet(`

@@ -1,4 +1,4 @@
-import { capitalizeText } from '@/features/generation/language/text';
+import { capitalizeText, getStem } from '@/features/generation/language/text';
 
 describe('capitalizeText', () => {
   it('capitalises a word', () => {
@@ -7,5 +7,15 @@ describe('capitalizeText', () => {
 
   it.each(['pH', 'm', 'km', 'kg/m3', 'cos(x)'])('keeps the case of %j', (text) => {
     expect(capitalizeText(text)).toBe(text);
+  });
+});
+
+describe('getStem', () => {
+  it.each([
+    ['walrus', 'walruses'],
+    ['torpedo', 'torpedoes'],
+    ['cause', 'causes'],
+  ])('is equal for %j and %j', (singular, plural) => {
+    expect(getStem(plural)).toBe(getStem(singular));
   });
 });

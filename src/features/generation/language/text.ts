@@ -8,8 +8,8 @@ const UNSPACED_CHARACTER = /[\u3040-\u9FFF]/g;
 const CHARACTERS_PER_UNSPACED_WORD = 2;
 const INFLECTION =
   /(?<=...)(?:(?<=([bgmnpt]))\1(?:ing|ed)|ing|ied|ed|ie|ae|um|on|[aeiouyаеиоуыя])$/;
-/** The "es" of "viruses" and "octopuses". */
-const LATIN_NOUN_PLURAL = /(?<=[lnprt]us)es$/;
+/** The "es" of "walruses" and "torpedoes". */
+const ES_PLURAL_ENDING = /(?<=[lnprt]us|\w{3}[^aeiouh]o)es$/;
 const DERIVATION =
   /^(?:[ai]bil|[ai]ti|e?ment|ness|ical|ership|(?:i|ic|it|al|ar|ag|er|or|ur|l|iv|dom|out)$)/;
 const MIN_SHARED_PREFIX_LENGTH = 5;
@@ -35,7 +35,7 @@ export function getLengthRatio(first: string, second: string): number {
 
 /** Returns a key that the inflections of a word share, Latin plurals included. */
 export const getStem = memoize((word: string): string => {
-  const lowercaseWord = word.toLowerCase().replace(LATIN_NOUN_PLURAL, '');
+  const lowercaseWord = word.toLowerCase().replace(ES_PLURAL_ENDING, '');
   if (word.length <= 3 || word === word.toUpperCase()) return lowercaseWord;
   const hasPluralEnding = lowercaseWord.endsWith('s') && !lowercaseWord.endsWith('ss');
   return (hasPluralEnding ? lowercaseWord.slice(0, -1) : lowercaseWord).replace(INFLECTION, '');
@@ -94,7 +94,7 @@ export function isTitleCase(text: string): boolean {
 
 /** Uppercases the first letter, except in a word with its own casing, such as "pH" or "mRNA". */
 export function capitalizeText(text: string): string {
-  return OWN_CASING.test(text) || SYMBOL.test(text)
+  return isCapitalized(text) || OWN_CASING.test(text) || SYMBOL.test(text)
     ? text
     : text.replace(/^["'“‘]?./, (start) => start.toUpperCase());
 }

@@ -1,8 +1,14 @@
 import { range, uniq } from 'es-toolkit';
 
-import { containsKey, countWords, getPhraseKey } from '@/features/generation/language/text';
+import {
+  containsKey,
+  countWords,
+  getPhraseKey,
+  isCapitalized,
+} from '@/features/generation/language/text';
 import { isAttributeLabel, isOrganizingLabel } from '@/features/generation/outline/labels';
 import type { OutlineNode } from '@/features/generation/outline/outline-node';
+import { isFieldName } from '@/features/generation/outline/property-nouns';
 import {
   getTableLayout,
   MAX_TABLE_LABEL_WORD_COUNT,
@@ -44,6 +50,7 @@ export function findCellHeaders(row: OutlineNode, column: number): CellHeaders |
   const columnLabel = header?.sentences[column];
   if (!rowLabel || (column === 0 && layout !== 'listColumns')) return null;
   if (header ? !fitsHeader(row, header) || hasStraySeparator(row, header) : column > 1) return null;
+  if (!header && isTwoColumnHeader(row)) return null;
   if (INPUT_TABLE_HEADER.test(header?.text ?? '')) return null;
   if (PROMPTING_HEADER.test(columnLabel?.text ?? '')) return null;
   if (CARD_TABLE_HEADER.test(header?.text ?? ''))
@@ -75,6 +82,17 @@ function fitsHeader(
   const missingCount = labels.length - cells.length;
   return (
     missingCount === 0 || (missingCount === 1 && COMMENT_HEADER.test(labels.at(-1)?.text ?? ''))
+  );
+}
+
+/** A table of two columns seldom has a header, but "Book, Author" is no data. */
+function isTwoColumnHeader({ previous, sentences }: OutlineNode): boolean {
+  const label = sentences[1]?.text ?? '';
+  return (
+    previous?.kind !== 'tableRow' &&
+    !label.includes(' ') &&
+    isCapitalized(label) &&
+    isFieldName(label)
   );
 }
 

@@ -1,4 +1,9 @@
-import { findNounLemma, findVerbLemma, isCommonWord } from '@/features/generation/language/lexicon';
+import {
+  findNounLemma,
+  findVerbLemma,
+  hasTrait,
+  isCommonWord,
+} from '@/features/generation/language/lexicon';
 import { countWords, isCapitalized, splitWords } from '@/features/generation/language/text';
 import { isFieldName } from '@/features/generation/outline/property-nouns';
 import { isTableBlock, type Block } from '@/features/notes/note-structure';
@@ -40,12 +45,17 @@ function opensNextTable(row: Block, previousRow: Block, nextRow: Block | undefin
   return (
     previousRow.sentences.length !== labels.length ||
     hasMoreFieldNames ||
+    (labels.every(isCommonWord) && !isRowOfNames(row) && neighbors.every(isRowOfNames)) ||
     (countFieldNames(row) > 0 && neighbors.some(hasNumericCell))
   );
 }
 
 function countFieldNames({ sentences }: Block): number {
   return sentences.filter(({ text }) => isFieldName(text)).length;
+}
+
+function isRowOfNames({ sentences }: Block): boolean {
+  return sentences.filter(({ text }) => hasTrait(text, 'capitalized')).length > 1;
 }
 
 function hasNumericCell({ sentences }: Block): boolean {

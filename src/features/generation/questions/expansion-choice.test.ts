@@ -21,4 +21,12 @@ describe('buildExpansionChoice', () => {
       await listCandidates(`${ABBREVIATION}Mind the tiller and the anchorage.`, 'mcq'),
     ).toEqual([]);
   });
+
+  it('takes no synonym of a word from the notes', async () => {
+    const text =
+      'Charts come on a Digital Versatile Disc (DVD). The DVD is a disk. Keep the disk in a drawer.';
+    const [question] = await listCandidates(text, 'mcq');
+
+    expect(question?.options.filter((option) => option.endsWith('Disk'))).toEqual([]);
+  });
 });

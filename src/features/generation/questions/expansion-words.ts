@@ -1,6 +1,6 @@
 import { groupBy, intersection } from 'es-toolkit';
 
-import { isMostly, listNounClasses } from '@/features/generation/language/lexicon';
+import { isMostly, listNounClasses, listNounSynsets } from '@/features/generation/language/lexicon';
 import { getStem } from '@/features/generation/language/text';
 import { createWordSet, NUMBER_WORDS } from '@/features/generation/language/word-lists';
 import { isSpecificWord } from '@/features/generation/terms/vague-terms';
@@ -23,7 +23,7 @@ const INTERCHANGEABLE_NOUNS = [
   unit utility`,
   `capacity coefficient cost count demand density factor force frequency income increase level limit
   load percentage power pressure price product range rate ratio return value velocity volume`,
-  'deficiency disease disorder dysfunction infection injury sickness syndrome therapy treatment',
+  'deficiency disease disorder dysfunction infection injury sickness syndrome therapy',
 ].map(createWordSet);
 
 /** Inflected forms and words such as "whatever", which would not fit an expansion. */
@@ -56,6 +56,7 @@ function isClassifyingAdjective(word: string): boolean {
   return CLASSIFYING_ADJECTIVE.test(word) && isMostly(word, 'adjective') && isSpecificWord(word);
 }
 
+/** A synonym is left out, since "disk" for "disc" would be right too. */
 function isNounOfSameClass(word: string, noun: string): boolean {
   return (
     PLAIN_WORD.test(word) &&
@@ -63,6 +64,7 @@ function isNounOfSameClass(word: string, noun: string): boolean {
     !EXCLUDED_ENDING.test(word) &&
     !NUMBER_WORDS.includes(word) &&
     isSpecificWord(word) &&
+    intersection(listNounSynsets(word), listNounSynsets(noun)).length === 0 &&
     intersection(listNounClasses(word), listNounClasses(noun)).length > 0
   );
 }

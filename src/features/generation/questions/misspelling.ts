@@ -18,6 +18,8 @@ const ORDINARY_WORD = /^[A-Za-z][a-z]{2,20}$/;
 const CONTRACTION_STEM = /^(?:are|could|did|does|had|has|have|is|should|was|were|would)n$/i;
 /** A shorter name or term is one letter from some word by chance. */
 const MIN_LONG_WORD_LENGTH = 8;
+/** A longer word has too many edits, so only a vowel or a doubled letter is added to it. */
+const MAX_FULLY_EDITED_WORD_LENGTH = 9;
 const MAX_TYPO_MENTION_COUNT = 2;
 /** The tagger learnt its vocabulary from the web, and lists these. */
 const FREQUENT_TYPOS = createWordSet(
@@ -103,7 +105,10 @@ function listEdits(word: string): string[] {
       return [
         start + end,
         start + end.charAt(0) + letter + end.slice(1),
-        ...FREQUENT_LETTERS.map((addition) => start + letter + addition + end),
+        ...(word.length > MAX_FULLY_EDITED_WORD_LENGTH
+          ? [letter, ...VOWELS]
+          : FREQUENT_LETTERS
+        ).map((addition) => start + letter + addition + end),
         ...(word.length < MIN_LONG_WORD_LENGTH || !VOWELS.includes(letter)
           ? []
           : VOWELS.map((replacement) => start + replacement + end)),

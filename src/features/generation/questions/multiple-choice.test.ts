@@ -131,4 +131,13 @@ Swell: a train of long smooth crests`;
   ])('for the card %j makes %i questions with built-in options', async (front, expectedCount) => {
     expect(await listCandidates(`Q: ${front}\nA: Saturn`, 'mcq')).toHaveLength(expectedCount);
   });
+
+  it('attributes a description to the notes where its options are sister terms from outside them', async () => {
+    const [question] = await listCandidates(
+      'A tariff protects local shipyards from cheap imports.',
+      'mcq',
+    );
+
+    expect(question?.prompt).toMatch(/, according to your notes\?$/);
+  });
 });

@@ -30,4 +30,10 @@ describe('swapTerm', () => {
 
     expect(await getSwap(text, 'Gannets')).toBeNull();
   });
+
+  it('inserts no term whose definition rewords the opening of the clue', async () => {
+    const text = `A hawser is a rope that moors a large cargo ship to the stone quay. ${FILLER}A warp is a long hauling rope that moves a boat along a canal.`;
+
+    expect(await getSwap(text, 'hawser')).toBeNull();
+  });
 });

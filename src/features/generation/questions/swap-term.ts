@@ -14,6 +14,7 @@ export type Swap = FalseStatement & { distractor: Distractor };
 const MIN_SWAP_SIMILARITY = 3;
 const CANDIDATE_COUNT = 3;
 const MIN_CLUE_STEM_COUNT = 2;
+const OPENING_STEM_COUNT = 5;
 const MIN_SYNONYM_STEM_COUNT = 2;
 
 /** Puts another term into the fact's statement. Returns null where none makes it surely false. */
@@ -89,5 +90,12 @@ function mayBeSynonyms(first: Fact, second: Fact): boolean {
     haveSameHead(first, second) ||
     arePeers(first, second) ||
     hasOppositeStem(first.clueStems, second.clueStems);
-  return sharedCount >= MIN_SYNONYM_STEM_COUNT && !areContrasted;
+  return (
+    (sharedCount >= MIN_SYNONYM_STEM_COUNT && !areContrasted) || repeatsOpeningStem(first, second)
+  );
+}
+
+/** True for "a rope that moors a ship" and "the first heavy rope that …". */
+function repeatsOpeningStem({ clueStems: [firstStem = ''] }: Fact, { clueStems }: Fact): boolean {
+  return clueStems[0] !== firstStem && clueStems.slice(0, OPENING_STEM_COUNT).includes(firstStem);
 }

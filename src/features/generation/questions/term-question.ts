@@ -7,6 +7,7 @@ import {
 } from '@/features/generation/questions/choice-question';
 import type { Distractor } from '@/features/generation/questions/distractors';
 import type { FactIndex } from '@/features/generation/questions/fact-index';
+import { isDistinctive } from '@/features/generation/questions/shared-trait';
 import { findTopic } from '@/features/generation/questions/topic';
 import {
   addArticle,
@@ -42,11 +43,14 @@ export function createTermQuestion(
     const text = hasOwnArticles ? term.midSentenceText : matchCase(term, fact.term);
     return capitalizeText(addArticle(hasOwnArticles ? term.article : '', text));
   };
+  // The notes say nothing of a sister term that they lack, so they do not rule it out.
+  const mayFitSupplement = !isDistinctive(fact) && distractors.some(({ fact: source }) => !source);
   const question = formatPrompt(fact, hasOwnArticles ? '' : fact.term.article) ?? '';
 
   return createChoiceQuestion(fact, {
     topic: findTopic(fact, [fact.term], vocabulary),
-    prompt: mayFitOtherTerm(fact, index) ? attributeToNotes(question) : question,
+    prompt:
+      mayFitSupplement || mayFitOtherTerm(fact, index) ? attributeToNotes(question) : question,
     answer: formatOption(fact.term),
     wrongOptions: [
       ...distractors.map(({ term, fact: source }) => ({

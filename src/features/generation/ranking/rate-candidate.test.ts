@@ -50,6 +50,6 @@ describe('createCandidateRater', () => {
     const text = `Lagune: ein flaches Gewässer, das vom offenen Meer getrennt ist und nicht tief wird
 Nehrung: ein schmaler Streifen aus Sand, der sich vor einer Bucht oder an der Küste bildet`;
 
-    expect(await rateLastEntry(text, 'short', { score: 7 })).toHaveProperty('score', 7);
+    expect(await rateLastEntry(text, 'tf', { score: 7 })).toHaveProperty('score', 7);
   });
 });

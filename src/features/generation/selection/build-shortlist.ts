@@ -13,13 +13,11 @@ import type { GenerationRequest } from '@/types/generation';
 import type { QuestionDraft, QuestionType } from '@/types/question';
 
 /** Questions are built for more passages than requested, to leave a choice. */
-const SPARE_PASSAGE_COUNT = 4;
+const SPARE_PASSAGE_COUNT = 3;
 const MIN_PASSAGE_COUNT = 18;
 /** A passage with no regular question counts for less, so that the search for better ones goes on. */
 const RESERVE_PASSAGE_WEIGHT = 0.5;
 const ASKED_PASSAGE_PENALTY = 6;
-/** Multiple choice takes the longest to build, and no mixed round uses more than this. */
-const SUFFICIENT_CHOICE_COUNT = 15;
 /** Checking a distractor reads all its mentions, so trying every row of a long table is quadratic. */
 const MAX_CONSECUTIVE_FAILURE_COUNT = 150;
 
@@ -46,15 +44,6 @@ export async function buildShortlist(
   const maxPassageCount = Math.max(MIN_PASSAGE_COUNT, count + SPARE_PASSAGE_COUNT);
   const rateCandidate = createCandidateRater(notes);
   const shortlist: Candidate[] = [];
-  const buildCandidates = (passage: Passage, openTypes: readonly QuestionType[]): Candidate[] => {
-    const buildTypes = (someTypes: readonly QuestionType[]): Candidate[] =>
-      someTypes.flatMap((type) => buildCandidate(passage, type, notes) ?? []).map(rateCandidate);
-    const [choiceTypes, otherTypes] = partition(openTypes, (type) => type === 'mcq');
-    const others = buildTypes(otherTypes);
-    const needsChoice = others.every(({ isReserve }) => isReserve) || !hasEnoughChoices(shortlist);
-    return needsChoice ? [...buildTypes(choiceTypes), ...others] : others;
-  };
-
   let passageCount = 0;
   let failureCount = 0;
   await slicer.mapItems([...newPassages, ...askedPassages], (passage) => {
@@ -63,10 +52,10 @@ export async function buildShortlist(
     if (!openTypes.some((type) => passage.facts.some((fact) => suitsType(fact, type)))) return;
 
     const penalty = isAsked(passage) ? ASKED_PASSAGE_PENALTY : 0;
-    const candidates = buildCandidates(passage, openTypes).map((candidate) => ({
-      ...candidate,
-      score: candidate.score - penalty,
-    }));
+    const candidates = openTypes
+      .flatMap((type) => buildCandidate(passage, type, notes) ?? [])
+      .map(rateCandidate)
+      .map((candidate) => ({ ...candidate, score: candidate.score - penalty }));
     failureCount = candidates.length === 0 ? failureCount + 1 : 0;
     if (candidates.length === 0) return;
 
@@ -80,11 +69,4 @@ export async function buildShortlist(
 function identifyQuestion(question: QuestionDraft, { pages }: IndexedNotes): string | null {
   const page = pages.get(question.pageIndex);
   return page ? formatIdentity(question.type, getPassageKey(question, page)) : null;
-}
-
-function hasEnoughChoices(shortlist: readonly Candidate[]): boolean {
-  const choices = shortlist.filter(
-    ({ question, isReserve }) => question.type === 'mcq' && !isReserve,
-  );
-  return choices.length >= SUFFICIENT_CHOICE_COUNT;
 }

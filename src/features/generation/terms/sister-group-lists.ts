@@ -73,8 +73,8 @@ const PHYSICAL_SCIENCES = `
   circuit current: a resistor, a capacitor, a diode, a fuse, a transformer, a voltmeter;
   nucleus atom: fission, fusion, ionisation, beta decay;
   orbit star sun: a comet, an asteroid, a nebula, a galaxy, a supernova, a black hole, a white dwarf;
-  rock sediment plate: weathering, erosion, deposition, subduction, compaction;
-  river erosion coast: abrasion, attrition, hydraulic action, saltation, traction, longshore drift;
+  rock sediment plate: erosion, deposition, subduction, compaction;
+  river erosion coast: abrasion, hydraulic action, saltation, traction, longshore drift;
   river: a tributary, a meander, a delta, a confluence, a floodplain, an oxbow lake, a watershed;
   glacier ice: a moraine, a crevasse, a drumlin, a cirque, a fjord;
   volcano rock: magma, lava, ash, sediment;
@@ -82,8 +82,8 @@ const PHYSICAL_SCIENCES = `
   earth: the lithosphere, the hydrosphere, the atmosphere, the biosphere;
   earthquake: the epicentre, the focus, the fault, the aftershock;
   cloud: cirrus, cumulus, stratus, cumulonimbus;
-  storm weather wind: a hurricane, a tornado, a blizzard, a drought, a tsunami;
-  biome climate: tundra, taiga, savanna, rainforest, desert;
+  storm weather wind: a hurricane, a blizzard, a drought, a tsunami;
+  biome climate: tundra, taiga, savanna, rainforest;
   equator map: latitude, longitude, altitude, bearing;
 `;
 
@@ -99,11 +99,10 @@ const MATHEMATICS_AND_COMPUTING = `
   class object: inheritance, encapsulation, polymorphism, instantiation, recursion;
   code program: a compiler, a debugger, a linker, a text editor;
   code program: a variable, a loop, a function, a comment, an operator;
-  data type: an integer, a string, a boolean, a float;
-  sort algorithm: bubble sort, merge sort, insertion sort, selection sort;
-  network packet: a router, a switch, a firewall, a modem, a repeater;
+  data type: an integer, a string, a boolean, a pointer;
+    network packet: a router, a switch, a firewall, a modem, a repeater;
   network data: bandwidth, latency, jitter, packet loss;
-  security attack: phishing, ransomware, spyware, denial of service;
+  security attack: phishing, ransomware, brute force, denial of service;
   security data user: authentication, authorisation, auditing, encoding;
   data key: encryption, decryption, compression, compilation;
   security data: confidentiality, integrity, availability, non-repudiation;

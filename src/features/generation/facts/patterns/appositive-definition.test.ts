@@ -105,6 +105,14 @@ describe('matchAppositiveDefinition', () => {
       'The Hansen build platform, a frame that holds a new hull, was designed in Oslo. A platform is costly.',
     ],
     ['an "of which" clause', 'The storm sank cargo ships, the wrecks of which lie off the coast.'],
+    [
+      'a second role of the subject',
+      'The drogue acts as a sea brake, a cone that steadies a drifting boat.',
+    ],
+    [
+      'the second item of a long list',
+      'The bosun is the petty officer, the practical head of the deck, the senior member of the crew, and a teacher.',
+    ],
   ])('asks nothing about %s', async (_, text) => {
     expect(await applyPattern(matchAppositiveDefinition, text)).toEqual([]);
   });

@@ -22,6 +22,7 @@ import {
   isComma,
   isOneOf,
   joinWords,
+  matchPhrase,
   takeWordsThrough,
   type Word,
 } from '@/features/generation/language/word';
@@ -145,9 +146,15 @@ function belongsToPhrase(
     (isComma(previousWord) && openingEnd !== range.start - 1) ||
     (previousWord?.tag === 'CCONJ' && !isComma(words[range.start - 2]));
 
+  // "… acts as a brake, a weight that …" names two roles of the subject.
+  const isSecondRole =
+    matchPhrase(words, range.start - 2, ['act as', 'acts as']) !== null &&
+    isIndefiniteArticle(words[range.end + 1]?.text);
+
   return (
     (apposition.isPlural ?? term.isPlural) === term.isPlural &&
     !isListMember &&
+    !isSecondRole &&
     openingEnd !== range.end &&
     !isPartOfLongerPhrase(phrase, words) &&
     !hasDetachedModifier(phrase, words) &&

@@ -1,4 +1,4 @@
-import { applyPattern } from '@test/generation';
+import { applyPattern, listMatches } from '@test/generation';
 
 import { matchCountedList } from '@/features/generation/facts/patterns/counted-list';
 
@@ -37,5 +37,14 @@ describe('matchCountedList', () => {
     const text = 'Two sailors, Ann and Ben, approach a lock.';
 
     expect(await applyPattern(matchCountedList, text)).toEqual([]);
+  });
+
+  it('gives no statement about a list of adjectives', async () => {
+    const [match] = await listMatches(
+      matchCountedList,
+      'There are three types of hulls: flat, round, and inflatable.',
+    );
+
+    expect(match?.types).toEqual(['mcq', 'short']);
   });
 });

@@ -26,4 +26,13 @@ describe('matchEmphasizedTerm', () => {
 
     expect(await applyPattern(matchEmphasizedTerm, text)).toEqual([]);
   });
+
+  it('leaves no gap that seems to ask how many', async () => {
+    expect(
+      await applyPattern(
+        matchEmphasizedTerm,
+        'There are **tidal** streams, driven by the pull of the moon.',
+      ),
+    ).toEqual([]);
+  });
 });

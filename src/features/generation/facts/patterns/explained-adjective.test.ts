@@ -1,4 +1,4 @@
-import { applyPattern } from '@test/generation';
+import { applyPattern, listMatches } from '@test/generation';
 
 import { matchExplainedAdjective } from '@/features/generation/facts/patterns/explained-adjective';
 
@@ -15,5 +15,14 @@ describe('matchExplainedAdjective', () => {
     expect(await applyPattern(matchExplainedAdjective, 'Oak is hard: it blunts tools.')).toEqual(
       [],
     );
+  });
+
+  it('gives no statement, which another adjective could leave true', async () => {
+    const [match] = await listMatches(
+      matchExplainedAdjective,
+      'Cork is buoyant, meaning that it floats.',
+    );
+
+    expect(match?.types).toEqual(['mcq', 'short']);
   });
 });

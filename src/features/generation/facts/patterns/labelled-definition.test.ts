@@ -146,4 +146,13 @@ describe('matchLabelledDefinition', () => {
       'Hemp',
     ]);
   });
+
+  it('takes an entry of a list of examples for a remark', async () => {
+    const [match] = await listMatches(
+      matchLabelledDefinition,
+      'Examples of navigation:\n- Coastal pilotage: taking a bearing on a lighthouse',
+    );
+
+    expect(match?.isRemark).toBe(true);
+  });
 });

@@ -13,8 +13,8 @@ const SYNONYM_PENALTY = 2;
 /** Below such a title, the text after a label is its remedy and not its meaning. */
 const REMEDY_LIST_TITLE =
   /\b(?:challenge|issue|problem)s\b.* (?:addressed|fixes|solutions|solved)\b/i;
-/** Below such a title, the text after a label is what it is used for or does. */
-const USE_LIST_TITLE = /^(?:\w+ )?(?:applications|uses) of /i;
+/** Below such a title, the text after a label is a use or an example, and no meaning. */
+const USE_LIST_TITLE = /^(?:\w+ )?(?:applications|examples|uses) of /i;
 /** In "Rigs: sloop: one mast", the description belongs to the second label. */
 const INNER_LABEL = /^(?:[\w-]+ ){0,2}[\w-]+(?: \([^()]*\))? ?: /;
 const MAX_BARE_LABEL_WORD_COUNT = 3;

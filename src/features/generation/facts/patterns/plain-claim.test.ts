@@ -35,6 +35,7 @@ describe('matchPlainClaim', () => {
   it.each([
     ['a claim that is true only of its label', '- Keel fatigue: a keel develops cracks'],
     ['a setting', '- Deckhands can open the logbook (yes/no)'],
+    ['an emphatic reply', 'A keel does prevent the sideways drift of a boat.'],
   ])('asks nothing about %s', async (_, text) => {
     expect(await applyPattern(matchPlainClaim, text)).toEqual([]);
   });

@@ -26,6 +26,8 @@ const NEGATED_AUXILIARIES = new Map(
 );
 /** A "not" before one of these is hard to read, or jars with the clause that follows. */
 const UNNEGATABLE_WORDS = createWordSet('which without');
+/** "Cork does float" answers a doubt that the question does not show. */
+const EMPHATIC_AUXILIARIES = createWordSet('do does');
 const UNCERTAIN_AUXILIARIES = createWordSet('could may might should will would');
 
 /** A general claim about a term, to be judged true or false: "A keel resists sideways drift". */
@@ -41,6 +43,7 @@ export const matchPlainClaim: FactPattern = (sentence, vocabulary) =>
 /** False for a possibility, an opinion, and the past of anything but a treaty, a body or the like. */
 function isWorthJudging({ words, verb, verbIndex }: Clause, term: Term): boolean {
   if (term.kind === 'person' || isOneOf(verb, UNCERTAIN_AUXILIARIES)) return false;
+  if (isOneOf(verb, EMPHATIC_AUXILIARIES) && hasTag(words[verbIndex + 1], 'VERB')) return false;
   if (isOneOf(verb, COPULAS) && opensWithOpinion(words.slice(verbIndex + 1))) return false;
 
   return (

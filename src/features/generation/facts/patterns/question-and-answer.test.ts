@@ -285,6 +285,8 @@ describe('matchQuestionAndAnswer', () => {
       'the answer to the next question',
       '# Knots\n\n- Bowline\n\nWhich knot makes a loop?\n\n- Sheet bend\n\nWhich knot joins two ropes?',
     ],
+    ['a hint', 'Q: Which sail is in front?\nA: Hint: three letters'],
+    ['a denial', 'Q: Which side is port?\nA: Not right. **Left**.'],
   ])('does not take %s for the answer', async (_, text) => {
     expect(await listMatches(matchQuestionAndAnswer, text)).toEqual([]);
   });

@@ -46,9 +46,14 @@ const ASKS_FOR_SEVERAL = /^what (?:are|were) the (?:\w+ ){0,2}\w+s (?:of|in|for)
 /** How some exports mark a statement true or false. */
 const TRUTH_VALUE = /^[01]$/;
 
-/** A back that refers to an answer elsewhere, or goes on with the question. */
-const NON_ANSWER =
-  /\b(?:above|below|of (?:them|these))$|^(?:describe|discuss|explain|justify|(?:give|list|name|provide) (?:an example|examples|one|two|three)|see|same as|skip(?:ped)?|idk|tbd|todo|not (?:covered|given|provided|sure))\b/i;
+const NON_ANSWERS = [
+  /\b(?:above|below|of (?:them|these))$|^(?:see|same as)\b/i, // an answer elsewhere
+  /^(?:describe|discuss|explain|justify)\b/i, // the rest of the question
+  /^(?:give|list|name|provide) (?:an example|examples|one|two|three)\b/i,
+  /^(?:skip(?:ped)?|idk|tbd|todo|not (?:covered|given|provided|sure))\b/i, // no answer yet
+  /^[Nn]ot (?:the )?[\w-]+$/, // what the answer is not
+  /^(?:clue|common mistake|hint|mistake|note|tip|wrong):/i, // a comment
+];
 const ASKS_FOR_TITLE = /^(?:what|which) (?!year).*\b(?:book|essay|novel|publish|title|write)\b/i;
 const ASKS_FOR_FORMULA = /\b(?:calculated?|equals?|equation|find|formula|work out)\b/i;
 const NAMES_FORMULA = /^what is the (?:equation|formula) /i;
@@ -139,7 +144,7 @@ function readAnswer(front: string, fullBack: string, vocabulary: Vocabulary): Te
 /** False where the back was read only in part, or is not the only answer. */
 function answersFront({ text, kind, isPlural }: Term, front: string): boolean {
   if (TRUTH_VALUE.test(text)) return front.endsWith('?') || OPEN_QUESTION.test(front);
-  if (ASKS_FOR_ANY.test(front) || NON_ANSWER.test(text)) return false;
+  if (ASKS_FOR_ANY.test(front) || NON_ANSWERS.some((pattern) => pattern.test(text))) return false;
   if (readVerdict(text) !== undefined) return false;
   // A displayed formula is masked, which leaves the comment below it as the back.
   if (kind === 'phrase' && NAMES_FORMULA.test(front)) return FORMULA_PART.test(text);

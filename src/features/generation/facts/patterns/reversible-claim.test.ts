@@ -42,6 +42,7 @@ describe('matchReversibleClaim', () => {
   it.each([
     ['a change with nothing to compare', 'Hemp ropes become more flexible.'],
     ['an adjective before "enough"', 'Hemp rope is strong enough to hold a barge.'],
+    ['a bare verb', 'Lodestones attract.'],
   ])('asks nothing about %s', async (_, text) => {
     expect(await applyPattern(matchReversibleClaim, text)).toEqual([]);
   });

@@ -17,6 +17,9 @@ const OPEN_COMPARISON =
 export const matchReversibleClaim: FactPattern = (sentence, vocabulary) =>
   listGeneralClauses(sentence, vocabulary).flatMap((clause): FactMatch[] => {
     const words = takeMainClaim(clause.words, clause.verbIndex);
+    // Magnets both attract and repel, so a bare verb has no false opposite.
+    if (words.length === 2) return [];
+
     const reversal = reverseClaim(words, clause.verbIndex);
     if (!reversal || !isUnqualifiedClaim(words) || OPEN_COMPARISON.test(reversal.text)) return [];
 

@@ -189,4 +189,13 @@ describe('matchTableCell', () => {
       ['What is the maximum range of “VHF set”?', '40 km'],
     ]);
   });
+
+  it('does not ask the unruled header of two columns', async () => {
+    const matches = await listMatches(
+      matchTableCell,
+      'Book\tAuthor\nTyphoon\tConrad\nKidnapped\tStevenson\nRedburn\tMelville',
+    );
+
+    expect(matches.map(({ term }) => term.text)).toEqual(['Conrad', 'Stevenson', 'Melville']);
+  });
 });

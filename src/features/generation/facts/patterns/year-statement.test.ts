@@ -73,4 +73,10 @@ describe('matchYearStatement', () => {
       await applyPattern(matchYearStatement, 'Cook mapped New Zealand in 1769 and 1770.'),
     ).toEqual([]);
   });
+
+  it('ignores a year that an earlier sentence gave', async () => {
+    expect(
+      await applyPattern(matchYearStatement, 'In the same year, 1912, the Titanic sank.'),
+    ).toEqual([]);
+  });
 });

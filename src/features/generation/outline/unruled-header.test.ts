@@ -1,0 +1,18 @@
+import { isUnruledHeader } from '@/features/generation/outline/unruled-header';
+import { parseBlocks } from '@/features/notes/parse-blocks';
+
+describe('isUnruledHeader', () => {
+  it('finds a second header between rows of names', () => {
+    const blocks = parseBlocks(
+      'Country\tCapital\tLanguage\nNorway\tOslo\tNorwegian\nSpain\tMadrid\tSpanish\nRiver\tContinent\tMouth\nNile\tAfrica\tMediterranean',
+    );
+
+    expect(blocks.map((_, index) => isUnruledHeader(blocks, index))).toEqual([
+      true,
+      false,
+      false,
+      true,
+      false,
+    ]);
+  });
+});
