@@ -8,7 +8,7 @@ import type { QuestionDraft } from '@/types/question';
 
 import type { Example } from './fit-logistic-model';
 
-export type Rating = Pick<QuestionDraft, 'topic' | 'prompt' | 'options' | 'answer'> & {
+type Rating = Pick<QuestionDraft, 'topic' | 'prompt' | 'options' | 'answer'> & {
   isAcceptable: boolean;
 };
 

@@ -78,6 +78,17 @@ He organised famine relief in Russia. He won the Nobel Peace Prize in 1922. He d
     expect(await generateRound(text, { types: ['mcq'] })).toHaveLength(10);
   });
 
+  it.each([1, 2, 3, 4])('asks a sentence before a prompt quotes it, with seed %i', async (seed) => {
+    const text =
+      'A ketch has two masts and a cabin.\nIt can carry up to 12 guests.\nA yawl has three sails.\nA cutter has four winches.';
+
+    const round = await generateRound(text, { types: ['mcq'], seed });
+
+    expect(round.at(-1)?.prompt).toBe(
+      'A ketch has two masts and a cabin. It can carry up to _____ guests.',
+    );
+  });
+
   it('mixes all three types', async () => {
     const round = await generateRound(FACTS.join('\n'));
 

@@ -1,5 +1,8 @@
+import { sortBy } from 'es-toolkit';
+
 import { indexNotes } from '@/features/generation/index-notes';
 import { buildCandidate } from '@/features/generation/questions/build-candidate';
+import type { Candidate } from '@/features/generation/questions/candidate';
 import { buildShortlist } from '@/features/generation/selection/build-shortlist';
 import { selectRound } from '@/features/generation/selection/select-round';
 import { QUESTION_TYPES } from '@/features/questions/question-format';
@@ -59,7 +62,14 @@ async function generateQuestions(request: GenerationRequest): Promise<QuestionDr
     slicer,
   });
   onProgress({ fraction: 1, readyCount: round.length });
-  return shuffleItems(round, createRandomSource(seed)).map(({ question }) => question);
+  return orderRound(round, seed).map(({ question }) => question);
+}
+
+/** A last-resort prompt may quote the sentences before its own, so it follows their questions. */
+function orderRound(round: readonly Candidate[], seed: number): Candidate[] {
+  return sortBy(shuffleItems(round, createRandomSource(seed)), [
+    ({ fact }) => (fact.isLastResort ? fact.sentence.position : -1),
+  ]);
 }
 
 /** Reports only visible steps, because every report redraws the screen. */

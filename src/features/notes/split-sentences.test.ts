@@ -32,4 +32,8 @@ describe('splitSentences', () => {
       { text: 'Reef early, reef deep.' },
     ]);
   });
+
+  it('splits after a short name that has an article', () => {
+    expect(splitSentences('Take a sight of the Sun. sextants measure angles.', 0)).toHaveLength(2);
+  });
 });

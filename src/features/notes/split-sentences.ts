@@ -30,7 +30,7 @@ const OPEN_ENDINGS = [
   /(?:\. ?\.|["”’')])$/,
 ];
 /** As in "Can." and an opening "Elev.". It may also be a whole word, so the next word decides. */
-const SHORTENED_WORD = /(?:\b[A-Z][a-z]{1,2}|^[A-Z][a-z]{3,4})\.$/;
+const SHORTENED_WORD = /(?:\b(?<!the )[A-Z][a-z]{1,2}|^[A-Z][a-z]{3,4})\.$/;
 const SENTENCE_OPENING = /^\s+(?:an?|he|how|its?|she|the(?:re|se|y)?|this|we|wh\w+)\b/i;
 const CAPITALIZED_PRONOUN_OR_ARTICLE = /^\s+(?:He|It|She|The|There|They|This) /;
 const LETTER_LABEL = /\b(?:vitamin|type|group|class|hepatitis|plan) .\.$/i;

@@ -80,8 +80,9 @@ function removeDefinitionWording(name: string): string {
 
   const subject = name.replace(DEFINITION_TITLE, '$1$2');
   const head = getHeadNoun(subject).toLowerCase();
-  const isDefinedNoun = !!findNounLemma(head) && !hasTrait(head, 'adjective');
-  return isDefinedNoun && !DEFINITION_MODIFIERS.has(head) ? subject : name;
+  const isModifier =
+    name.startsWith(subject) && (hasTrait(head, 'adjective') || DEFINITION_MODIFIERS.has(head));
+  return findNounLemma(head) && !isModifier ? subject : name;
 }
 
 /** Returns the term that the lines below `parent` are about. "Tides and currents" is a topic instead. */

@@ -1,15 +1,16 @@
 import type { NoteSentence } from '@/features/generation/analyze-notes';
 import { isCleanText } from '@/features/generation/facts/clean-text';
-import {
-  canBeAntecedent,
-  PRONOUNS,
-  refersOutside,
-} from '@/features/generation/facts/outside-reference';
+import { listEarlierSentences } from '@/features/generation/facts/earlier-sentences';
+import { canBeAntecedent, refersOutside } from '@/features/generation/facts/outside-reference';
 import { isSelfContained } from '@/features/generation/facts/self-contained';
 import { getSubjectWords, parseClauses } from '@/features/generation/language/clause';
 import type { Language } from '@/features/generation/language/detect-language';
 import { isPersonWord } from '@/features/generation/language/name-description';
-import { PERSONAL_PRONOUNS } from '@/features/generation/language/pronouns';
+import {
+  PERSONAL_PRONOUNS,
+  PLURAL_PRONOUNS,
+  PRONOUNS,
+} from '@/features/generation/language/pronouns';
 import { simplifyWords } from '@/features/generation/language/simplify-words';
 import { tagWords } from '@/features/generation/language/tag-words';
 import { countWords, isCapitalized } from '@/features/generation/language/text';
@@ -21,15 +22,13 @@ import {
   type Word,
 } from '@/features/generation/language/word';
 import { createWordSet } from '@/features/generation/language/word-lists';
-import { listAdjacentNodes } from '@/features/generation/outline/build-outline';
 import { isListedPlace } from '@/features/generation/terms/listed-names';
-import type { Sentence, Span } from '@/features/notes/note-structure';
+import type { Span } from '@/features/notes/note-structure';
 
 /** The sentences that a prompt shows before its own, so that the learner resolves its pronouns. */
 export type LeadIn = { text: string; span?: Span };
 
 const DEMONSTRATIVES = createWordSet('there these this');
-const PLURAL_PRONOUNS = createWordSet('their them they');
 const MAX_SEARCHED_NODE_COUNT = 15;
 const MAX_WORD_COUNT = 22;
 const PLACEHOLDER_NOUN: Word = {
@@ -80,12 +79,4 @@ function hasAntecedent(statement: readonly Word[], pronoun: Word): boolean {
       ? isPersonWord(word) || (isInSubject && !isListedPlace(word.text))
       : isInSubject || !isCapitalized(pronoun.text);
   });
-}
-
-/** Lists the sentences before this one in its own block and in up to `nodeCount` blocks of its page. */
-export function listEarlierSentences({ node, index }: NoteSentence, nodeCount: number): Sentence[] {
-  const earlierNodes = listAdjacentNodes(node, 'previous', nodeCount)
-    .filter(({ pageIndex }) => pageIndex === node.pageIndex)
-    .reverse();
-  return [...earlierNodes.flatMap(({ sentences }) => sentences), ...node.sentences.slice(0, index)];
 }

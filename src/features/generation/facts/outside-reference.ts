@@ -8,6 +8,7 @@ import {
 import type { NounClass } from '@/features/generation/language/lexicon-format';
 import { isPersonWord } from '@/features/generation/language/name-description';
 import { isNounPhrase, listNounPhrases } from '@/features/generation/language/noun-phrase';
+import { PRONOUNS } from '@/features/generation/language/pronouns';
 import { isCapitalized } from '@/features/generation/language/text';
 import { canBeVerb, isFiniteVerb } from '@/features/generation/language/verb-forms';
 import {
@@ -65,7 +66,6 @@ const PROMINENCE_ADJECTIVES = createWordSet(
 );
 const POSITION_WORDS = createWordSet('above below earlier following previous');
 const DEMONSTRATIVES = createWordSet('that those such');
-export const PRONOUNS = createWordSet('he her him his it its she their them they');
 const SUBJECT_PRONOUNS = createWordSet('it they');
 const OBJECT_PRONOUNS = createWordSet('him it them');
 const NAMING_CLAUSE = /^(?:this|these) (?:\w+ )?(?:is|are) (?:called|known|referred)/;

@@ -20,6 +20,8 @@ export type Referent = 'he' | 'she' | 'it' | 'they';
 export type Pronoun = { word: Word; referent: Referent; isPossessive: boolean };
 
 export const PERSONAL_PRONOUNS = createWordSet('he her him his she');
+export const PLURAL_PRONOUNS = createWordSet('their them they');
+export const PRONOUNS = new Set([...PERSONAL_PRONOUNS, ...PLURAL_PRONOUNS, 'it', 'its']);
 
 const REFERENTS_BY_PRONOUN = new Map<string, Referent>([
   ['he', 'he'],

@@ -17,6 +17,12 @@ describe('trimTrailingClause', () => {
     expect(trimPredicate(CLAIM + ending)).toBe(CLAIM);
   });
 
+  it('keeps a clause that resumes with an adverb after an example', () => {
+    const predicate = `${CLAIM}, whereas soft ropes, such as hemp, slowly lose their shape`;
+
+    expect(trimPredicate(predicate)).toBe(predicate);
+  });
+
   it('keeps a short clause whole', () => {
     const predicate = `${CLAIM}, which is strong`;
 

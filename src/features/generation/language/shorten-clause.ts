@@ -103,7 +103,8 @@ function startsAfterthought(words: readonly Word[], index: number): boolean {
 }
 
 /** True for "such as a gale, to pass", whose last words complete the clause before the aside. */
-function resumesAfterAside(words: readonly Word[]): boolean {
+function resumesAfterAside(aside: readonly Word[]): boolean {
+  const words = aside.filter((word) => word.tag !== 'ADV');
   return words.some(
     (word, index) =>
       isComma(words[index - 1]) && hasTag(word, 'VERB', 'AUX', 'PART') && !isGerund(word),

@@ -86,14 +86,10 @@ function fitsHeader(
 }
 
 /** A table of two columns seldom has a header, but "Book, Author" is no data. */
-function isTwoColumnHeader({ previous, sentences }: OutlineNode): boolean {
-  const label = sentences[1]?.text ?? '';
-  return (
-    previous?.kind !== 'tableRow' &&
-    !label.includes(' ') &&
-    isCapitalized(label) &&
-    isFieldName(label)
-  );
+function isTwoColumnHeader({ previous, sentences, next }: OutlineNode): boolean {
+  const [label = '', nextValue = ''] = [sentences[1]?.text, next?.sentences[1]?.text];
+  const isLabel = !label.includes(' ') && isCapitalized(label) && isFieldName(label);
+  return previous?.kind !== 'tableRow' && isLabel && !isFieldName(nextValue);
 }
 
 /** A separator inside a sentence pushes the end of it, with the full stop, into an unnamed last column. */

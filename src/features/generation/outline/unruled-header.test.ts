@@ -15,4 +15,12 @@ describe('isUnruledHeader', () => {
       false,
     ]);
   });
+
+  it('takes no row for a header whose neighbour has as many field names', () => {
+    const blocks = parseBlocks(
+      'Part\tType\tCount\nRib\tBone\t24\nHeart\tOrgan\tOne\nLung\tOrgan\t2',
+    );
+
+    expect(isUnruledHeader(blocks, 2)).toBe(false);
+  });
 });

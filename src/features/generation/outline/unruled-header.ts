@@ -40,13 +40,12 @@ function opensNextTable(row: Block, previousRow: Block, nextRow: Block | undefin
   if (nextRow.kind !== 'tableRow' || nextRow.sentences.length !== labels.length) return false;
 
   const neighbors = [previousRow, nextRow];
-  const hasMoreFieldNames =
-    countFieldNames(row) >= Math.max(...neighbors.map(countFieldNames)) + MIN_FIELD_NAME_SURPLUS;
+  const fieldNameSurplus = countFieldNames(row) - Math.max(...neighbors.map(countFieldNames));
   return (
     previousRow.sentences.length !== labels.length ||
-    hasMoreFieldNames ||
+    fieldNameSurplus >= MIN_FIELD_NAME_SURPLUS ||
     (labels.every(isCommonWord) && !isRowOfNames(row) && neighbors.every(isRowOfNames)) ||
-    (countFieldNames(row) > 0 && neighbors.some(hasNumericCell))
+    (fieldNameSurplus > 0 && neighbors.some(hasNumericCell))
   );
 }
 

@@ -14,7 +14,7 @@ export type QuestionForm =
   | 'shortAnswer'
   | 'narrowGap';
 
-/** A question with the fact that it asks. `score` is on the scale of `Fact.score`. */
+/** A question with the fact that it asks. `score` is on the scale of `Fact.score` until the ranking replaces it. */
 export type Candidate = {
   question: QuestionDraft;
   fact: Fact;

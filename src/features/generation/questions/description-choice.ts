@@ -11,7 +11,7 @@ import {
   canBeOption,
   findOtherDescriptions,
   getOptionText,
-  isAbsurdPredicate,
+  hasPersonMismatch,
   listOverlappingStems,
   suitsSubject,
   type DescribedFact,
@@ -23,7 +23,7 @@ import { MCQ_OPTION_COUNT } from '@/features/questions/question-format';
 /** Terms are quicker to read. */
 const PENALTY = 0.5;
 const PENALTY_PER_UNSUITABLE_OPTION = 0.5;
-const PENALTY_PER_ABSURD_OPTION = 1;
+const PENALTY_PER_PERSON_MISMATCH = 1;
 const MAX_LENGTH_RATIO = 1.15;
 
 /** Shows the term, and offers what the notes say of it and of three other terms. */
@@ -34,7 +34,7 @@ export const buildDescriptionChoice: QuestionBuilder = (fact, index) => {
   if (distractors.length < MCQ_OPTION_COUNT - 1 || isAnswerOutlier(fact, distractors)) return null;
 
   const unsuitableCount = distractors.filter((other) => !suitsSubject(fact, other)).length;
-  const absurdCount = distractors.filter((other) => isAbsurdPredicate(fact, other)).length;
+  const mismatchCount = distractors.filter((other) => hasPersonMismatch(fact, other)).length;
   const { question } = fact.converse;
   const answer = getOptionText(fact, fact);
   return {
@@ -44,8 +44,8 @@ export const buildDescriptionChoice: QuestionBuilder = (fact, index) => {
       fact.score -
       PENALTY -
       unsuitableCount * PENALTY_PER_UNSUITABLE_OPTION -
-      absurdCount * PENALTY_PER_ABSURD_OPTION,
-    isReserve: unsuitableCount + absurdCount > 0,
+      mismatchCount * PENALTY_PER_PERSON_MISMATCH,
+    isReserve: unsuitableCount + mismatchCount > 0,
     question: createChoiceQuestion(fact, {
       topic: findTopic(
         { ...fact, clueStems: fact.termStems },

@@ -3,7 +3,7 @@ import { removeLeadingArticle } from '@/features/generation/language/articles';
 import { containsKey, getPhraseKey, getStem } from '@/features/generation/language/text';
 import { NUMBER_WORDS } from '@/features/generation/language/word-lists';
 import { listAncestors } from '@/features/generation/outline/build-outline';
-import type { Term } from '@/features/generation/terms/term';
+import { haveSameCategory, type Term } from '@/features/generation/terms/term';
 import { getHeadNoun } from '@/features/generation/terms/term-classes';
 import { isGenericNoun } from '@/features/generation/terms/vague-terms';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
@@ -17,8 +17,7 @@ export function isImpliedSubtype(fact: Fact, broaderTerm: Term): boolean {
   if (fact.term.kind !== 'concept' || broaderTerm.kind !== 'concept') return false;
   if (extendsName(fact.term, broaderTerm)) return true;
 
-  const hasSameCategory =
-    fact.term.category !== null && fact.term.category === broaderTerm.category;
+  const hasSameCategory = haveSameCategory(fact.term, broaderTerm);
   return (
     hasSameCategory &&
     (isInParagraphAbout(fact, broaderTerm) || isUnderJointHeading(fact, broaderTerm))

@@ -32,7 +32,7 @@ const ROUGH_MARK = /[;/]|\d[.,]\d|\)$/;
 const LENGTH_WEIGHT = 4;
 const OVERLAP_WEIGHT = 3;
 const UNSUITABLE_PENALTY = 5;
-const ABSURD_PENALTY = 8;
+const PERSON_MISMATCH_PENALTY = 8;
 const MAX_CHECKED_COUNT = 14;
 /** A learner spots a word of this length in a compound, as "current" in "countercurrent". */
 const MIN_COMPOUND_PART_LENGTH = 7;
@@ -120,7 +120,7 @@ export function suitsSubject(fact: DescribedFact, other: DescribedFact): boolean
 }
 
 /** Tells whether only one of the two subjects is a person, so that the other's predicate is absurd. */
-export function isAbsurdPredicate(fact: DescribedFact, other: DescribedFact): boolean {
+export function hasPersonMismatch(fact: DescribedFact, other: DescribedFact): boolean {
   return (
     fact.converse.group === PREDICATE_GROUP &&
     isPersonalSubject(fact.term) !== isPersonalSubject(other.term) &&
@@ -137,7 +137,7 @@ function rateOption(fact: DescribedFact, other: DescribedFact): number {
     rateSimilarity(fact, other, other.term) +
     getLengthRatio(fact.converse.text, other.converse.text) * LENGTH_WEIGHT +
     overlapCount * OVERLAP_WEIGHT -
-    (isAbsurdPredicate(fact, other) ? ABSURD_PENALTY : 0) -
+    (hasPersonMismatch(fact, other) ? PERSON_MISMATCH_PENALTY : 0) -
     (suitsSubject(fact, other) ? 0 : UNSUITABLE_PENALTY) -
     (fact.converse.isPast === other.converse.isPast ? 0 : UNSUITABLE_PENALTY)
   );

@@ -5,7 +5,7 @@ import { findCategory } from '@/features/generation/terms/categories';
 import { listYears } from '@/features/generation/terms/dates';
 import { NAME_CATEGORY_NAMES } from '@/features/generation/terms/name-lists';
 import { areSisterTerms } from '@/features/generation/terms/sister-groups';
-import { isNumericTerm, type Term } from '@/features/generation/terms/term';
+import { haveSameCategory, isNumericTerm, type Term } from '@/features/generation/terms/term';
 import { haveDifferentClasses, haveSharedClass } from '@/features/generation/terms/term-classes';
 import { areLexicalSiblings } from '@/features/generation/terms/term-relations';
 
@@ -51,7 +51,7 @@ const ENDING_LENGTH = 3;
 const MIN_LENGTH_RATIO = 0.3;
 const NEARBY_SENTENCE_COUNT = 15;
 const YEARS_PER_POINT = 15;
-const MAX_DATE_DISTANCE_YEARS = 100;
+const MAX_YEAR_DISTANCE = 100;
 const MAX_QUANTITY_RATIO = 20;
 
 /** Rates how plausible `term`, a form of the term of `candidate`, is as a wrong answer to `fact`. */
@@ -87,9 +87,9 @@ function ratePooledKinds(answer: Term, candidate: Term): number {
 
 function rateKinds(answer: Term, candidate: Term): number {
   if (answer.kind === 'year' || answer.kind === 'quantity') return rateNumbers(answer, candidate);
-  if (answer.kind === 'date' && areFarApart(answer, candidate)) return WEIGHTS.otherKind;
+  if (answer.kind === 'date' && exceedsMaxYearDistance(answer, candidate)) return WEIGHTS.otherKind;
   if (areSisterTerms(answer, candidate)) return WEIGHTS.sameCategory;
-  if (answer.category !== null && answer.category === candidate.category) {
+  if (haveSameCategory(answer, candidate)) {
     return answer.category === 'process' ? WEIGHTS.sameBroadKind : WEIGHTS.sameCategory;
   }
   if (answer.kind !== candidate.kind) return rateKindMismatch([answer, candidate]);
@@ -135,9 +135,9 @@ function rateNumbers(answer: Term, candidate: Term): number {
 }
 
 /** A date from another century is wrong on sight. */
-function areFarApart(first: Term, second: Term): boolean {
+function exceedsMaxYearDistance(first: Term, second: Term): boolean {
   const getYear = ({ text }: Term): number => parseInt(listYears(text)[0]?.text ?? '', 10);
-  return Math.abs(getYear(first) - getYear(second)) > MAX_DATE_DISTANCE_YEARS;
+  return Math.abs(getYear(first) - getYear(second)) > MAX_YEAR_DISTANCE;
 }
 
 function rateForms(answer: Term, candidate: Term): number {

@@ -10,7 +10,7 @@ const SCORE_SCALE = 20;
 /** From this probability on, a reserve counts as a regular question. */
 const MIN_PROMOTED_PROBABILITY = 0.65;
 
-/** Returns a function that scores a candidate by how likely a teacher is to accept it. */
+/** Returns a function that scores a candidate by the probability that it is rated acceptable. */
 export function createCandidateRater(notes: IndexedNotes): (candidate: Candidate) => Candidate {
   // The model is fitted to English notes.
   if (!notes.index.vocabulary.language.isEnglish) return (candidate) => candidate;

@@ -23,6 +23,7 @@ const MALE_FIRST_NAMES = createWordSet(`
   stephen steve theodore thomas tim tom tony victor vincent vladimir walter wilhelm william winston
   wolfgang woodrow yuri
 `);
+const MALE_TITLES = createWordSet('emperor king lord mr. pope prince sir tsar');
 const FEMALE_TITLES = createWordSet('empress lady mrs. princess queen');
 
 export const FIRST_NAMES = new Set([...FEMALE_FIRST_NAMES, ...MALE_FIRST_NAMES]);
@@ -34,7 +35,7 @@ export function isFemaleName(name: string): boolean {
 
 export function isMaleName(name: string): boolean {
   const [firstWord = ''] = name.toLowerCase().split(' ', 1);
-  return MALE_FIRST_NAMES.has(firstWord);
+  return MALE_FIRST_NAMES.has(firstWord) || MALE_TITLES.has(firstWord);
 }
 
 const TITLE_MODIFIERS = createWordSet('crown first foreign prime vice');

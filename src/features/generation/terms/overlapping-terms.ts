@@ -1,4 +1,4 @@
-import { intersection, memoize } from 'es-toolkit';
+import { intersection } from 'es-toolkit';
 import { distance } from 'fastest-levenshtein';
 
 import { containsExpansion, hasInitials } from '@/features/generation/language/acronyms';
@@ -10,13 +10,13 @@ import {
   splitWords,
 } from '@/features/generation/language/text';
 import { findSurname, OVERLAPPING_NAME_GROUPS } from '@/features/generation/terms/name-lists';
+import { getSpellingKey } from '@/features/generation/terms/spelling-key';
 import { isNumericTerm, type Term } from '@/features/generation/terms/term';
 import { getHeadNoun } from '@/features/generation/terms/term-classes';
 
 const MIN_PHRASE_OVERLAP_SHARE = 0.25;
 const YEAR_RANGE = /^(\d{4})[-–](\d{2}|\d{4})$/;
 const SYMBOL_PAIR = /^([A-Z])[a-z]-?([A-Z])[A-Za-z]? /;
-const DOUBLED_CONSONANT = /(?<=[aeiou])([b-df-hj-np-tz])\1/g;
 const PRACTITIONER_ENDING = /(?:er|ist|ician)s?$/;
 const FIELD_ENDING = /(?:y|ics|ism)$/;
 const NEGATING_PREFIX = /^(?:an?|ab|anti|de|dis|i[lmnr]|non ?|un)$/;
@@ -113,16 +113,6 @@ function haveSameSurname(first: Term, second: Term): boolean {
 /** Allows for "Magellan" and "Magelan", "haemal" and "hemal", and "ionise" and "ionize". */
 function haveSameSpelling(first: Term, second: Term): boolean {
   return getSpellingKey(first.text) === getSpellingKey(second.text);
-}
-
-/** Like `getPhraseKey`, but also equal for a term in capitals and for its other spellings. */
-export const getSpellingKey = memoize((text: string): string =>
-  normalizeSpelling(getPhraseKey(text.toLowerCase())),
-);
-
-/** Equal for British and American spellings, and for a word with and without a doubled consonant. */
-export function normalizeSpelling(key: string): string {
-  return key.replace(DOUBLED_CONSONANT, '$1').replace(/[ao]e/g, 'e').replace(/iz/g, 'is');
 }
 
 /** What is said of an "oceanographer" can be said of "oceanography". */

@@ -162,10 +162,12 @@ const CONTRASTING_CATEGORY_NAMES = [
   'subject',
 ];
 
-export const SISTER_GROUPS = [
+export type SisterGroup = { contextWords: string; members: string[] };
+
+export const SISTER_GROUPS: SisterGroup[] = [
   ...parseCategories(
     LIFE_SCIENCES + PHYSICAL_SCIENCES + MATHEMATICS_AND_COMPUTING + HUMANITIES,
     'concept',
   ),
   ...CATEGORIES.filter(({ name }) => CONTRASTING_CATEGORY_NAMES.includes(name)),
-];
+].map(({ name, members }) => ({ contextWords: name, members }));

@@ -3,9 +3,8 @@ import { difference, once, union } from 'es-toolkit';
 import { removeLeadingArticle } from '@/features/generation/language/articles';
 import { listNounSynsets } from '@/features/generation/language/lexicon';
 import { getPhraseKey, listContentStems } from '@/features/generation/language/text';
-import type { Category } from '@/features/generation/terms/category-lists';
-import { getSpellingKey } from '@/features/generation/terms/overlapping-terms';
-import { SISTER_GROUPS } from '@/features/generation/terms/sister-group-lists';
+import { SISTER_GROUPS, type SisterGroup } from '@/features/generation/terms/sister-group-lists';
+import { getSpellingKey } from '@/features/generation/terms/spelling-key';
 import type { Term } from '@/features/generation/terms/term';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
@@ -13,7 +12,7 @@ import { listMentions, type Vocabulary } from '@/features/generation/terms/vocab
 const MAX_CONTEXT_DISTANCE = 12;
 
 const getGroupsByMemberKey = once(() => {
-  const groupsByKey = new Map<string, Category[]>();
+  const groupsByKey = new Map<string, SisterGroup[]>();
   for (const group of SISTER_GROUPS) {
     for (const key of group.members.map(getMemberKey))
       groupsByKey.set(key, [...(groupsByKey.get(key) ?? []), group]);
@@ -32,10 +31,10 @@ export function listSisterTerms(term: Term, position: number, vocabulary: Vocabu
     listMentions(vocabulary, key).some(
       (mention) => Math.abs(mention.position - position) <= MAX_CONTEXT_DISTANCE,
     );
-  for (const { name, members } of listGroups(term)) {
+  for (const { contextWords, members } of listGroups(term)) {
     const sisters = members.filter((member) => getMemberKey(member) !== getSpellingKey(term.text));
     const contextKeys = union(
-      difference(listContentStems(name), term.key.split(' ')),
+      difference(listContentStems(contextWords), term.key.split(' ')),
       sisters.map((sister) => getPhraseKey(removeLeadingArticle(sister))),
     );
     if (contextKeys.filter(isNearby).length >= getMinContextWordCount(term)) return sisters;
@@ -43,7 +42,7 @@ export function listSisterTerms(term: Term, position: number, vocabulary: Vocabu
   return [];
 }
 
-function listGroups({ kind, text }: Term): Category[] {
+function listGroups({ kind, text }: Term): SisterGroup[] {
   return kind === 'concept' ? (getGroupsByMemberKey().get(getSpellingKey(text)) ?? []) : [];
 }
 

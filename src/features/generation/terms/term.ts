@@ -46,3 +46,7 @@ export function isProperName({ kind }: Pick<Term, 'kind'>): boolean {
 export function convertToPerson(term: Term): Term {
   return { ...term, kind: 'person', midSentenceText: term.text, isPlural: false };
 }
+
+export function haveSameCategory(first: Term, second: Term): boolean {
+  return first.category !== null && first.category === second.category;
+}

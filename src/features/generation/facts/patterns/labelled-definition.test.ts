@@ -155,4 +155,25 @@ describe('matchLabelledDefinition', () => {
 
     expect(match?.isRemark).toBe(true);
   });
+
+  it('keeps a definition whose term opens the next line too', async () => {
+    const matches = await applyPattern(
+      matchLabelledDefinition,
+      'Leeway: the sideways drift of a boat under sail\nLeeway: grows in a gale',
+    );
+
+    expect(matches).toContainEqual([
+      'Which term means “the sideways drift of a boat under sail”?',
+      'Leeway',
+    ]);
+  });
+
+  it('takes the term out of "Definition of …", although it is an adjective too', async () => {
+    const [match] = await listMatches(
+      matchLabelledDefinition,
+      'Definition of current: a steady flow of water in one direction',
+    );
+
+    expect(match?.term.text).toBe('current');
+  });
 });

@@ -4,7 +4,12 @@ import type { FactPattern } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
 import { isSplitValue } from '@/features/generation/facts/measure';
 import { isShortValue } from '@/features/generation/facts/value-term';
-import { countWords, isAcronym, isTitleCase } from '@/features/generation/language/text';
+import {
+  countWords,
+  isAcronym,
+  isCapitalized,
+  isTitleCase,
+} from '@/features/generation/language/text';
 import { isBodyNode } from '@/features/generation/outline/build-outline';
 import { splitLabel, type LabelledText } from '@/features/generation/outline/labels';
 
@@ -76,9 +81,11 @@ function isSidebarTitle(sentence: NoteSentence, { label, description }: Labelled
   );
 }
 
-/** A label that opens two lines in a row is a sample value or a speaker, and neither line defines it. */
+/** A lowercase label that opens two lines in a row is a sample value, and neither line defines it. */
 function isRepeatedLabel(sentence: NoteSentence, label: string): boolean {
-  return listNeighborEntries(sentence).some((entry) => entry.label === label);
+  return (
+    !isCapitalized(label) && listNeighborEntries(sentence).some((entry) => entry.label === label)
+  );
 }
 
 function listNeighborEntries({ node, index }: NoteSentence): LabelledText[] {

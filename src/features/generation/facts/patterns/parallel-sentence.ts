@@ -1,6 +1,6 @@
 import type { NoteSentence } from '@/features/generation/analyze-notes';
+import { listEarlierSentences } from '@/features/generation/facts/earlier-sentences';
 import type { FactPattern } from '@/features/generation/facts/fact';
-import { listEarlierSentences } from '@/features/generation/facts/lead-in';
 import { refersOutside } from '@/features/generation/facts/outside-reference';
 import { getContextPenalty } from '@/features/generation/facts/self-contained';
 import {

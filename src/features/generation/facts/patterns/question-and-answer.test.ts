@@ -290,4 +290,13 @@ describe('matchQuestionAndAnswer', () => {
   ])('does not take %s for the answer', async (_, text) => {
     expect(await listMatches(matchQuestionAndAnswer, text)).toEqual([]);
   });
+
+  it('takes a denial that nothing follows for the answer', async () => {
+    expect(
+      await applyPattern(
+        matchQuestionAndAnswer,
+        'Q: What was the verdict on the captain?\nA: Not guilty',
+      ),
+    ).toEqual([['What was the verdict on the captain?', 'Not guilty']]);
+  });
 });

@@ -11,6 +11,7 @@ import { describeTerm } from '@/features/generation/facts/description';
 import type { FactMatch, FactPattern } from '@/features/generation/facts/fact';
 import { readLabelTerm } from '@/features/generation/facts/label-term';
 import { readValueTerm } from '@/features/generation/facts/value-term';
+import { hasArrow } from '@/features/generation/language/arrows';
 import { findNounLemma, hasTrait } from '@/features/generation/language/lexicon';
 import { countWords, trimFinalPunctuation } from '@/features/generation/language/text';
 import { readVerdict } from '@/features/generation/outline/verdicts';
@@ -51,9 +52,10 @@ const NON_ANSWERS = [
   /^(?:describe|discuss|explain|justify)\b/i, // the rest of the question
   /^(?:give|list|name|provide) (?:an example|examples|one|two|three)\b/i,
   /^(?:skip(?:ped)?|idk|tbd|todo|not (?:covered|given|provided|sure))\b/i, // no answer yet
-  /^[Nn]ot (?:the )?[\w-]+$/, // what the answer is not
   /^(?:clue|common mistake|hint|mistake|note|tip|wrong):/i, // a comment
 ];
+/** In "Not port. Starboard.", the answer is the next sentence. */
+const DENIAL = /^not (?:the )?[\w-]+\.?$/i;
 const ASKS_FOR_TITLE = /^(?:what|which) (?!year).*\b(?:book|essay|novel|publish|title|write)\b/i;
 const ASKS_FOR_FORMULA = /\b(?:calculated?|equals?|equation|find|formula|work out)\b/i;
 const NAMES_FORMULA = /^what is the (?:equation|formula) /i;
@@ -66,6 +68,7 @@ export const matchQuestionAndAnswer: FactPattern = (sentence, vocabulary) => {
   const card = readCard(sentence);
   const match = card && (askForTerm(card, vocabulary) ?? askForAnswer(card, vocabulary));
   if (!card || !match) return [];
+  if (DENIAL.test(card.back) && sentence.index < sentence.node.sentences.length - 1) return [];
 
   const quote = card.isTermCard ? `${card.front}: ${card.back}` : `${card.front} ${card.back}`;
   return [{ ...match, relatedSpan: card.frontSentence, quote }];
@@ -147,7 +150,8 @@ function answersFront({ text, kind, isPlural }: Term, front: string): boolean {
   if (ASKS_FOR_ANY.test(front) || NON_ANSWERS.some((pattern) => pattern.test(text))) return false;
   if (readVerdict(text) !== undefined) return false;
   // A displayed formula is masked, which leaves the comment below it as the back.
-  if (kind === 'phrase' && NAMES_FORMULA.test(front)) return FORMULA_PART.test(text);
+  if (kind === 'phrase' && NAMES_FORMULA.test(front))
+    return FORMULA_PART.test(text) || hasArrow(text);
   if (kind === 'phrase' || text.includes(' and ')) return true;
   return !SECOND_QUESTION.test(front) && (isPlural || !ASKS_FOR_SEVERAL.test(front));
 }

@@ -198,4 +198,10 @@ describe('matchTableCell', () => {
 
     expect(matches.map(({ term }) => term.text)).toEqual(['Conrad', 'Stevenson', 'Melville']);
   });
+
+  it('asks the first row of two columns whose values are all field names', async () => {
+    const matches = await listMatches(matchTableCell, 'Fathom\tLength\nTonne\tMass\nKnot\tSpeed');
+
+    expect(matches.map(({ term }) => term.text)).toContain('Length');
+  });
 });

@@ -1,14 +1,14 @@
 import type { Fact } from '@/features/generation/facts/fact';
 import { arePeers } from '@/features/generation/facts/fact-relations';
 import { MIN_FACT_SCORE } from '@/features/generation/facts/score-fact';
-import { removeLeadingArticle } from '@/features/generation/language/articles';
+import { hasLeadingArticle } from '@/features/generation/language/articles';
 import { countWords, isContentWord, splitWords } from '@/features/generation/language/text';
 import type { Candidate } from '@/features/generation/questions/candidate';
 import type { Distractor } from '@/features/generation/questions/distractors';
 import { getShare, type Signals } from '@/features/generation/ranking/signals/signals';
 import { areSisterTerms } from '@/features/generation/terms/sister-groups';
 import { isTechnicalTerm } from '@/features/generation/terms/technical-terms';
-import { isNumericTerm, type Term } from '@/features/generation/terms/term';
+import { haveSameCategory, isNumericTerm } from '@/features/generation/terms/term';
 
 const MAX_WORD_COUNT_RANGE = 3;
 
@@ -40,7 +40,9 @@ function measureDistractors(fact: Fact, distractors: readonly Distractor[]): Sig
     otherKindShare: getShare(distractors, ({ kindMatch }) => kindMatch === 'none'),
     otherClassShare: getShare(distractors, ({ term }) => term.classes[0] !== fact.term.classes[0]),
     sameCategoryShare: getShare(distractors, ({ term }) => haveSameCategory(fact.term, term)),
-    hasOwnNumber: distractors.every(({ term }) => term.isPlural !== fact.term.isPlural),
+    hasUniqueGrammaticalNumber: distractors.every(
+      ({ term }) => term.isPlural !== fact.term.isPlural,
+    ),
     everydayWordShare: isTechnicalTerm(fact.term)
       ? getShare(distractors, ({ term }) => !isTechnicalTerm(term))
       : 0,
@@ -61,10 +63,6 @@ function measureOptionTexts(options: readonly string[]): Signals {
       Math.max(...wordCounts) - Math.min(...wordCounts),
       MAX_WORD_COUNT_RANGE,
     ),
-    hasOptionWithArticle: options.some((option) => removeLeadingArticle(option) !== option),
+    hasOptionWithArticle: options.some(hasLeadingArticle),
   };
-}
-
-function haveSameCategory(first: Term, second: Term): boolean {
-  return first.category !== null && first.category === second.category;
 }

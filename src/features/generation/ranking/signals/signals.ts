@@ -1,4 +1,4 @@
-/** Measurements of a question by name. Each has a weight in signal-weights.json; true counts as 1. */
+/** Measurements of a question by name. Each has a weight in assets/ranking-model.json; true counts as 1. */
 export type Signals = Record<string, number | boolean>;
 
 /** Returns the share of `items` that satisfy `predicate`, or 0 where there are none. */

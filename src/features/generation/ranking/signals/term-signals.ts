@@ -11,14 +11,14 @@ import { listMentions } from '@/features/generation/terms/vocabulary';
 
 const MAX_WORD_COUNT = 6;
 const MAX_MENTION_COUNT = 8;
-const ECHO_PREFIX_LENGTH = 4;
+const SHARED_PREFIX_LENGTH = 4;
 
 /** Measures the term that a question asks for or about. */
 export function measureTerm({ fact, form, question }: Candidate, profile: NotesProfile): Signals {
   const { term, termStems, clueStems } = fact;
   const words = splitWords(term.text);
   const mentionCount = listMentions(profile.vocabulary, term.key).length;
-  const isEchoed = (stem: string): boolean =>
+  const hasSimilarClueStem = (stem: string): boolean =>
     clueStems.some((clueStem) => areStemsSimilar(stem, clueStem));
 
   return {
@@ -34,17 +34,18 @@ export function measureTerm({ fact, form, question }: Candidate, profile: NotesP
     isNumberedTerm: !isNumericTerm(term) && /\d/.test(term.text),
     hasAlias: term.aliases.length > 0,
     endsInAdjective: isMostly(words.at(-1) ?? '', 'adjective'),
-    isFirstAnswerWordEchoed: question.type !== 'tf' && isEchoed(termStems[0] ?? ''),
-    echoedSubjectWordShare: form === 'trueStatement' ? getShare(termStems, isEchoed) : 0,
-    echoedOptionWordShare: question.type === 'mcq' ? getShare(termStems, isEchoed) : 0,
+    isFirstAnswerWordInClue: question.type !== 'tf' && hasSimilarClueStem(termStems[0] ?? ''),
+    statementTermInClueShare:
+      form === 'trueStatement' ? getShare(termStems, hasSimilarClueStem) : 0,
+    choiceTermInClueShare: question.type === 'mcq' ? getShare(termStems, hasSimilarClueStem) : 0,
   };
 }
 
 /** Looser than `areStemsRelated`: true for "drift" and "spindrift", and for "tidal" and "tidally". */
 function areStemsSimilar(first: string, second: string): boolean {
-  if (Math.min(first.length, second.length) < ECHO_PREFIX_LENGTH) return false;
+  if (Math.min(first.length, second.length) < SHARED_PREFIX_LENGTH) return false;
   return (
-    second.startsWith(first.slice(0, ECHO_PREFIX_LENGTH)) ||
+    second.startsWith(first.slice(0, SHARED_PREFIX_LENGTH)) ||
     first.includes(second) ||
     second.includes(first)
   );
