@@ -41,6 +41,8 @@ async function generateQuestions(request: GenerationRequest): Promise<QuestionDr
   const notes = await indexNotes(request.pages, slicer, (fraction) =>
     reportProgress(fraction * INDEXING_SHARE, 0),
   );
+  // The first question also indexes the word lists, so it starts a slice of its own.
+  await slicer.yieldToInterface();
   const layout = { sentenceCount: notes.index.sentenceCount, regionCount: count };
   const shortlist = await buildShortlist(notes, {
     ...request,

@@ -37,7 +37,7 @@ const DEFINITION_MODIFIERS = createWordSet(
 const TOPIC_LINK = / (?:and|&|at|by|for|from|in|on|to|with) /;
 const NAMED_RULE = /\b(?:law|principle|rule|theory) of /i;
 const NOT_A_TERM = [
-  /[a-z]['’]s$/, // cut off before its noun
+  /[a-z]['’]s$| re$/, // cut off before its noun
   /^(?:so|assuming|using|including|overview of|introduction to) /i, // a lead-in
   /^(?:examples?|(?:reason|difference|pattern)s? (?:for|between|in)) | (?:(?:dis)?advantages|examples)$/i, // a title
   /^(?:age|day|year) \d+$|\d\w? BCE?$|^undated$/i, // a time

@@ -26,7 +26,7 @@ const IDENTITY_LINKS = [', which is', ', which are'];
 const INTRODUCING_NOUNS = createWordSet(
   'concept doctrine field idea notion phenomenon practice process sense',
 );
-const KIND_OR_PART_NOUN = /^(?:form|kind|type|base|edge|end|tip|top)s?$/;
+const KIND_OR_PART_NOUN = /^(?:form|kind|type|base|edge|end|tip|top|wing)s?$/;
 
 /** Lists the terms from `start` on. An "of" phrase stays whole where it is a term of its own. */
 export function listTermPhrases(

@@ -113,6 +113,14 @@ describe('matchAppositiveDefinition', () => {
       'the second item of a long list',
       'The bosun is the petty officer, the practical head of the deck, the senior member of the crew, and a teacher.',
     ],
+    [
+      'an apposition with a name of its own',
+      'Salt attacks metal fittings, a slow reaction known as galvanic corrosion.',
+    ],
+    [
+      'a supposition',
+      'Suppose that to buy a racing dinghy, the yard required that you also buy a trailer.',
+    ],
   ])('asks nothing about %s', async (_, text) => {
     expect(await applyPattern(matchAppositiveDefinition, text)).toEqual([]);
   });

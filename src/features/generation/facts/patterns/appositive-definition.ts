@@ -34,6 +34,9 @@ import { isBackReference } from '@/features/generation/terms/vague-terms';
 import { isRepeatedPhrase, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
 const SCORE = 7.5;
+const OWN_NAME = / (?:called|known as|termed) /;
+/** After "Suppose that to buy a boat, …", the comma opens a clause. */
+const SUPPOSITION_VERBS = createWordSet('assume imagine suppose');
 /** These sum up the whole clause before them. */
 const SUMMARY_NOUNS = createWordSet(
   'achievement departure fact feat finding gesture move reminder trend victory',
@@ -56,6 +59,7 @@ export const matchAppositiveDefinition: FactPattern = ({ text, words, clauses },
   const isSentence = clauses.length > 0 || text.endsWith('.');
   if (
     !isSentence ||
+    isOneOf(words[0], SUPPOSITION_VERBS) ||
     !words.some(({ tag }, index) => tag === 'PUNCT' && readApposition(words, index))
   )
     return [];
@@ -117,7 +121,7 @@ function isComment(words: readonly Word[], term: Term): boolean {
   if (opensWithOpinion(words) || (term.kind === 'place' && !isUniqueDescription(words)))
     return true;
   // "A process called scouring" has a name of its own.
-  if (words.some(({ text }) => text === 'called' || text === 'termed')) return true;
+  if (OWN_NAME.test(joinWords(words))) return true;
   if (term.kind === 'concept' && words.some(({ text }) => STATISTIC.test(text))) return true;
   if (!isIndefiniteArticle(words[0]?.text)) return false;
 

@@ -98,6 +98,7 @@ describe('matchLabelledDefinition', () => {
       '- bosun = person who owns the log\n- bosun = team that keeps the log',
     ],
     ['the first half of a range', '- Channel depth 5 - 100 m measured at the lowest tide'],
+    ['a label that ends in "re"', 'Worries re: reaching the harbour before dark'],
   ])('asks nothing about %s', async (_, text) => {
     expect(await applyPattern(matchLabelledDefinition, text)).toEqual([]);
   });

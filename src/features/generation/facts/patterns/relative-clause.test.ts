@@ -48,4 +48,11 @@ describe('matchRelativeClause', () => {
   ])('asks nothing about %s', async (_, text) => {
     expect(await applyPattern(matchRelativeClause, text)).toEqual([]);
   });
+
+  it('does not say of a whole what the notes say of its wing', async () => {
+    const text =
+      'The plan pleased the radical wing of the Navy League, which wanted to double the size of the fleet.';
+
+    expect(await applyPattern(matchRelativeClause, text)).toEqual([]);
+  });
 });
