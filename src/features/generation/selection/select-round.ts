@@ -25,7 +25,6 @@ type RoundRequest = {
   count: number;
   /** Reserve questions fill the round only up to this size. */
   minCount: number;
-
   layout: RegionLayout;
   slicer: TimeSlicer;
 };
@@ -36,7 +35,6 @@ export async function selectRound(
   { count, minCount, layout, slicer }: RoundRequest,
 ): Promise<Candidate[]> {
   const picks: Candidate[] = [];
-
   let remaining = candidates;
   await slicer.mapItems(range(count), () => {
     const allowsTrueStatement = countTrueStatementSurplus(picks) < MAX_TRUE_STATEMENT_SURPLUS;
