@@ -1,5 +1,5 @@
 import { indexNotes } from '@/features/generation/index-notes';
-import { buildCandidate } from '@/features/generation/questions/build-candidate';
+import { buildCandidates } from '@/features/generation/questions/build-candidate';
 import { createSignalReader } from '@/features/generation/ranking/measure-signals';
 import { splitPastedText } from '@/features/notes/split-pasted-text';
 import { QUESTION_TYPES } from '@/features/questions/question-format';
@@ -22,9 +22,7 @@ export async function listExamples(text: string, ratings: readonly Rating[]): Pr
   const readSignals = createSignalReader(notes);
 
   return notes.passages
-    .flatMap((passage) =>
-      QUESTION_TYPES.flatMap((type) => buildCandidate(passage, type, notes) ?? []),
-    )
+    .flatMap((passage) => buildCandidates(passage, QUESTION_TYPES, notes))
     .flatMap((candidate) => {
       const isAcceptable = verdictsByKey.get(getQuestionKey(candidate.question));
       return isAcceptable === undefined ? [] : { signals: readSignals(candidate), isAcceptable };

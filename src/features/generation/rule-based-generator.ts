@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 
 import { indexNotes } from '@/features/generation/index-notes';
-import { buildCandidate } from '@/features/generation/questions/build-candidate';
+import { buildCandidates } from '@/features/generation/questions/build-candidate';
 import type { Candidate } from '@/features/generation/questions/candidate';
 import { buildShortlist } from '@/features/generation/selection/build-shortlist';
 import { selectRound } from '@/features/generation/selection/select-round';
@@ -27,7 +27,7 @@ export async function listCandidateQuestions(
   const slicer = createTimeSlicer(signal);
   const notes = await indexNotes(pages, slicer);
   const questionLists = await slicer.mapItems(notes.passages, (passage) =>
-    QUESTION_TYPES.flatMap((type) => buildCandidate(passage, type, notes)?.question ?? []),
+    buildCandidates(passage, QUESTION_TYPES, notes).map(({ question }) => question),
   );
   return questionLists.flat();
 }

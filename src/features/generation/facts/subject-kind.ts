@@ -49,7 +49,7 @@ export function inferSubjectGenus(clause: Clause): string | undefined {
   const isCitedAuthor = CITATION.test(joinWords(words.slice(subject.start)));
   if (isCitedAuthor && !findNounLemma(words[subject.start]?.text ?? '')) return 'person';
   if (isNamedWithPronoun(clause)) return 'person';
-  if (takesOffice(clause)) return 'person';
+  if (becomesTitleHolder(clause)) return 'person';
   // "Old customs died" names nobody.
   const head = words[subject.end - 1];
   if (
@@ -81,7 +81,7 @@ function isNamedWithPronoun(clause: Clause): boolean {
 }
 
 /** True for "Olaf becomes king". */
-function takesOffice(clause: Clause): boolean {
+function becomesTitleHolder(clause: Clause): boolean {
   const { words, verb, verbIndex } = clause;
   return (
     SINGLE_NAME.test(joinWords(getSubjectWords(clause))) &&

@@ -119,10 +119,11 @@ function isMistaggedVerb(word: Word, index: number, words: readonly Word[]): boo
 
 /** True where the neighbours leave no other reading: "A cleat clamps", "Drake beat the", "Gulls squawk". */
 function isVerbByPosition(word: Word, index: number, words: readonly Word[]): boolean {
-  const subject = words.slice(0, index);
-  const rest = words.slice(index + 1);
   const isVerbForm = !!findVerbLemma(word.text) || isPastTense(word);
   if (!isVerbForm || isCapitalized(word.text) || isGerund(word)) return false;
+
+  const subject = words.slice(0, index);
+  const rest = words.slice(index + 1);
   if (!isNounPhrase(subject) || rest.some((other) => isOneOf(other, FINITE_AUXILIARIES)))
     return false;
 

@@ -63,7 +63,7 @@ function detectTableLayout(header: OutlineNode): TableLayout {
   if (columnLabels.length > 1 && columnLabels.every(isListedName)) return 'termColumns';
   if (
     (hasLongRowLabel && !FIELD_NAME.test(columnLabels[0] ?? '')) ||
-    arePeers(corner, columnLabels[0] ?? '', header.parent?.text ?? '')
+    arePeerHeaders(corner, columnLabels[0] ?? '', header.parent?.text ?? '')
   ) {
     return 'listColumns';
   }
@@ -92,7 +92,7 @@ function isAttributeColumn(label: string): boolean {
 }
 
 /** "RAM" and "ROM", "Plant cell" and "Animal cell", or any two that the title compares. */
-function arePeers(first: string, second: string, title: string): boolean {
+function arePeerHeaders(first: string, second: string, title: string): boolean {
   if (first === '') return false;
 
   const heads = [first, second].map((header) => getHeadNoun(removeLabelAside(header)));

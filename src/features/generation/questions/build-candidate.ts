@@ -28,6 +28,15 @@ const MAX_FACTS_PER_PASSAGE = 5;
 /** An option of the wrong kind spoils a question more than an easy statement does. */
 const RESERVE_PENALTIES: Record<QuestionType, number> = { mcq: 7, tf: 4, short: 5 };
 
+/** Returns the passage's best question of each of `types` that it has one for. */
+export function buildCandidates(
+  passage: Passage,
+  types: readonly QuestionType[],
+  notes: IndexedNotes,
+): Candidate[] {
+  return types.flatMap((type) => buildCandidate(passage, type, notes) ?? []);
+}
+
 /** Returns the passage's best question of `type`. It depends on nothing but the notes' text. */
 export function buildCandidate(
   passage: Passage,

@@ -60,13 +60,15 @@ export function couldBeCorrect(fact: Fact, candidate: TermEntry, index: FactInde
 
 /** "Light, cheap gear for depth sounding" fits "a cheap depth sounder". Contrasted definitions are worded alike. */
 function mayBeParaphrase(fact: Fact, other: Fact): boolean {
+  if (fact.specificity !== 'defining') return false;
+
   const [stems, otherStems] = [fact.clueStems, other.clueStems];
   const areContrasted =
     stems[0] === otherStems[0] ||
     stems.at(-1) === otherStems.at(-1) ||
     haveSameHead(fact, other) ||
     areSisterTerms(fact.term, other.term);
-  if (fact.specificity !== 'defining' || areContrasted) return false;
+  if (areContrasted) return false;
 
   const roots = otherStems.map((stem) => stem.replace(AGENT_ENDING, ''));
   return coversClue([...otherStems, ...roots], fact, MIN_SIGNIFICANT_STEM_COUNT);

@@ -12,7 +12,7 @@ import { describesWoman } from '@/features/generation/questions/answer-gender';
 import { isFemaleName } from '@/features/generation/terms/name-lists';
 import { areSisterTerms } from '@/features/generation/terms/sister-groups';
 import { isRareWord } from '@/features/generation/terms/technical-terms';
-import { isNumericTerm, type Term } from '@/features/generation/terms/term';
+import { haveSameCategory, isNumericTerm, type Term } from '@/features/generation/terms/term';
 import {
   getHeadNoun,
   haveDifferentClasses,
@@ -100,8 +100,7 @@ function areInUniformList(fact: Fact, other: Fact): boolean {
 
 /** True for two treaties, for "spring tide" and "neap tide", and for "barometer" and "anemometer". */
 function areOneFamily(first: Term, second: Term): boolean {
-  const hasNarrowCategory = first.category !== null && first.category !== 'process';
-  if (hasNarrowCategory && first.category === second.category) return true;
+  if (haveSameCategory(first, second) && first.category !== 'process') return true;
   if (areSisterTerms(first, second)) return true;
 
   const [firstHead = '', secondHead = ''] = [first, second].map(({ text }) => getHeadNoun(text));

@@ -7,7 +7,7 @@ import { isSpecificWord } from '@/features/generation/terms/vague-terms';
 import { listMentions, type Vocabulary } from '@/features/generation/terms/vocabulary';
 
 /** Adjectives that could modify nearly any name. */
-const STOCK_ADJECTIVES = createWordSet(`
+const GENERIC_ADJECTIVES = createWordSet(`
   active basic central direct external functional general hybrid internal joint local multiple normal
   open primary regional standard total universal virtual
 `);
@@ -43,13 +43,16 @@ export function listSubstitutes(word: string, vocabulary: Vocabulary): string[] 
     const adjectives = notesWords.filter(isClassifyingAdjective);
     return [
       ...sortByFrequency(adjectives, vocabulary),
-      ...[...STOCK_ADJECTIVES].filter(hasSameInitial),
+      ...[...GENERIC_ADJECTIVES].filter(hasSameInitial),
     ];
   }
 
-  const stockNouns = INTERCHANGEABLE_NOUNS.find((nouns) => nouns.has(word)) ?? [];
+  const interchangeableNouns = INTERCHANGEABLE_NOUNS.find((nouns) => nouns.has(word)) ?? [];
   const nouns = notesWords.filter((other) => isNounOfSameClass(other, word));
-  return [...[...stockNouns].filter(hasSameInitial), ...sortByFrequency(nouns, vocabulary)];
+  return [
+    ...[...interchangeableNouns].filter(hasSameInitial),
+    ...sortByFrequency(nouns, vocabulary),
+  ];
 }
 
 function isClassifyingAdjective(word: string): boolean {

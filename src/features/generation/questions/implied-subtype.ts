@@ -17,9 +17,8 @@ export function isImpliedSubtype(fact: Fact, broaderTerm: Term): boolean {
   if (fact.term.kind !== 'concept' || broaderTerm.kind !== 'concept') return false;
   if (extendsName(fact.term, broaderTerm)) return true;
 
-  const hasSameCategory = haveSameCategory(fact.term, broaderTerm);
   return (
-    hasSameCategory &&
+    haveSameCategory(fact.term, broaderTerm) &&
     (isInParagraphAbout(fact, broaderTerm) || isUnderJointHeading(fact, broaderTerm))
   );
 }

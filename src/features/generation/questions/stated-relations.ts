@@ -29,10 +29,14 @@ export function isStatedKindOrAlias(term: Term, fact: Fact, vocabulary: Vocabula
       ({ text, stemText, position }) =>
         (followsFact(position) && EXAMPLE_OF_PREVIOUS_TERM.test(text)) ||
         (stemText.includes(fact.term.key) &&
-          (introducesTerm(text, fact.term, term) ||
-            stemText.includes(` ${term.key} ${getStem('called')} `))),
+          (introducesTerm(text, fact.term, term) || precedesGivenName(stemText, term))),
     )
   );
+}
+
+/** True for "tarred fibre" in "a tarred fibre called oakum". */
+function precedesGivenName(stemText: string, { key }: Term): boolean {
+  return stemText.includes(` ${key} ${getStem('called')} `);
 }
 
 /** True for "Tides take two forms: springs and neaps" and for "A gybe is also called a jibe". */

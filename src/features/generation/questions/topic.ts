@@ -81,7 +81,7 @@ function namesSubject({ kind, label, level }: OutlineNode, vocabulary: Vocabular
   const isLessonDate = words.some((word) => MONTHS.has(word)) && DAY_NUMBER.test(label);
   if (
     INSTRUCTION_VERBS.has(words[0] ?? '') ||
-    isQuestion(label) ||
+    isQuestionLabel(label) ||
     isLessonDate ||
     getSpellingPenalty(label, vocabulary) > 0
   )
@@ -151,7 +151,7 @@ function containsAcronym(label: string, name: string): boolean {
 }
 
 /** "Who Are Skippers" is a chapter's title, while "Who are the skippers" is a card. */
-function isQuestion(label: string): boolean {
+function isQuestionLabel(label: string): boolean {
   return label.endsWith('?') || (isQuestionText(label) && !/^\w+ [A-Z]/.test(label));
 }
 

@@ -3,7 +3,7 @@ import { partition } from 'es-toolkit';
 import { suitsType } from '@/features/generation/facts/fact';
 import type { IndexedNotes, Passage } from '@/features/generation/index-notes';
 import { formatIdentity, getPassageKey } from '@/features/generation/question-identity';
-import { buildCandidate } from '@/features/generation/questions/build-candidate';
+import { buildCandidates } from '@/features/generation/questions/build-candidate';
 import type { Candidate } from '@/features/generation/questions/candidate';
 import { createCandidateRater } from '@/features/generation/ranking/rate-candidate';
 import { rankPassages, type RegionLayout } from '@/features/generation/selection/rank-passages';
@@ -52,8 +52,7 @@ export async function buildShortlist(
     if (!openTypes.some((type) => passage.facts.some((fact) => suitsType(fact, type)))) return;
 
     const penalty = isAsked(passage) ? ASKED_PASSAGE_PENALTY : 0;
-    const candidates = openTypes
-      .flatMap((type) => buildCandidate(passage, type, notes) ?? [])
+    const candidates = buildCandidates(passage, openTypes, notes)
       .map(rateCandidate)
       .map((candidate) => ({ ...candidate, score: candidate.score - penalty }));
     failureCount = candidates.length === 0 ? failureCount + 1 : 0;

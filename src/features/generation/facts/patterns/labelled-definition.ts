@@ -46,9 +46,9 @@ export const matchLabelledDefinition: FactPattern = (sentence, vocabulary) => {
     return [];
   }
 
-  const describe = USE_LIST_TITLE.test(title) ? describeByRemark : describeTerm;
+  const describeEntry = USE_LIST_TITLE.test(title) ? describeByRemark : describeTerm;
   const match = {
-    ...describe({ term, text: parts.description, score: SCORE }, vocabulary),
+    ...describeEntry({ term, text: parts.description, score: SCORE }, vocabulary),
     entry: sentence.node,
   };
   if (!isShortValue(match.clue)) return [match];

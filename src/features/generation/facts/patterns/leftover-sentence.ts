@@ -50,14 +50,14 @@ const matchAnyTerm: FactPattern = (sentence, vocabulary) => {
 
   // The parser may have found a verb that the tagger took for a noun.
   const words = sentence.words.map((word) => (word.text === verb.text ? verb : word));
+  const verbIndex = words.indexOf(verb);
   return listTermPhrases(words, 0, vocabulary)
-    .filter((phrase) => canBeGap(phrase, words, words.indexOf(verb)))
+    .filter((phrase) => canBeGap(phrase, words, verbIndex))
     .map((phrase) => ({
       term: phrase.term,
       ...cutWords(words, phrase.range),
       specificity: 'descriptive',
-      isExclusive:
-        phrase.range.start > words.indexOf(verb) && isExclusiveObject({ words, verb }, phrase),
+      isExclusive: phrase.range.start > verbIndex && isExclusiveObject({ words, verb }, phrase),
       score: SCORE,
     }));
 };

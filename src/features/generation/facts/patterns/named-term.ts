@@ -109,7 +109,7 @@ function matchNameAt(
   const isOpinion = words[cueIndex]?.text === 'described' && !isUnmistakableTerm(term);
   if (
     isVague ||
-    isCutShort(term, words[name.end]) ||
+    isTruncatedName(term, words[name.end]) ||
     isOpinion ||
     isActiveVoice(description) ||
     includesMainVerb(name, words)
@@ -133,7 +133,7 @@ function matchNameAt(
 }
 
 /** True for the first words of "heaving to" and of "the Order of the Rising Sun". */
-function isCutShort({ text }: Term, nextWord: Word | undefined): boolean {
+function isTruncatedName({ text }: Term, nextWord: Word | undefined): boolean {
   if (isCapitalized(text) && isCapitalized(nextWord?.text ?? '')) return true;
   return hasTag(nextWord, 'ADP', 'PART') && (text.endsWith('ing') || isPersonNoun(text));
 }

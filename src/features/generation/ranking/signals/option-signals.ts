@@ -43,7 +43,7 @@ function measureDistractors(fact: Fact, distractors: readonly Distractor[]): Sig
     hasUniqueGrammaticalNumber: distractors.every(
       ({ term }) => term.isPlural !== fact.term.isPlural,
     ),
-    everydayWordShare: isTechnicalTerm(fact.term)
+    nonTechnicalShare: isTechnicalTerm(fact.term)
       ? getShare(distractors, ({ term }) => !isTechnicalTerm(term))
       : 0,
     sisterShare: getShare(distractors, ({ term }) => areSisterTerms(fact.term, term)),
